@@ -1,0 +1,96 @@
+CREATE EXTENSION IF NOT EXISTS unaccent;
+
+CREATE TABLE organisations (
+    id                uuid PRIMARY KEY,
+    name              text NOT NULL,
+    timezone          text NOT NULL,
+    currency          text NOT NULL,
+    currency_exponent integer NOT NULL,
+    created_at        timestamptz NOT NULL
+);
+
+CREATE TABLE users (
+    id            uuid PRIMARY KEY,
+    email         text NOT NULL UNIQUE, -- trimmed and lower case
+    password_hash text NOT NULL
+);
+
+CREATE TABLE members (
+    org_id     uuid NOT NULL REFERENCES organisations,
+    id         uuid NOT NULL,
+    user_id    uuid NOT NULL REFERENCES users,
+    name       text NOT NULL,
+    role       text NOT NULL CHECK (role IN ('employee', 'manager', 'admin')),
+    manager_id uuid,
+    -- The organisation's id, the ids of the manager chain from the top down, and the member's own id.
+    -- A caller may see a member's records when this array contains the caller's scope id.
+    scope_ids  uuid[] NOT NULL,
+    is_field   boolean NOT NULL,
+    active     boolean NOT NULL,
+    created_at timestamptz NOT NULL,
+    PRIMARY KEY (org_id, id),
+    FOREIGN KEY (org_id, manager_id) REFERENCES members,
+    CONSTRAINT members_user_key UNIQUE (org_id, user_id)
+);
+CREATE UNIQUE INDEX members_active_user_key ON members (user_id) WHERE active;
+CREATE INDEX members_name_idx ON members (org_id, name, id);
+CREATE INDEX members_manager_idx ON members (org_id, manager_id);
+CREATE INDEX members_scope_idx ON members USING gin (scope_ids) WITH (fastupdate = off);
+
+CREATE VIEW member_profiles AS
+SELECT m.org_id, m.id, m.user_id, m.name, u.email, m.role, m.manager_id, manager.name AS manager_name,
+       m.scope_ids, m.is_field, m.active
+FROM members m
+JOIN users u ON u.id = m.user_id
+LEFT JOIN members manager ON manager.org_id = m.org_id AND manager.id = m.manager_id;
+
+CREATE TABLE sites (
+    org_id     uuid NOT NULL REFERENCES organisations,
+    id         uuid NOT NULL,
+    name       text NOT NULL,
+    lat        double precision NOT NULL,
+    lng        double precision NOT NULL,
+    radius_m   integer NOT NULL CHECK (radius_m BETWEEN 50 AND 1000),
+    archived   boolean NOT NULL DEFAULT false,
+    created_by uuid NOT NULL,
+    PRIMARY KEY (org_id, id),
+    FOREIGN KEY (org_id, created_by) REFERENCES members
+);
+
+CREATE TABLE auth_sessions (
+    org_id     uuid NOT NULL,
+    id         uuid NOT NULL,
+    member_id  uuid NOT NULL,
+    expires_at timestamptz NOT NULL,
+    PRIMARY KEY (org_id, id),
+    FOREIGN KEY (org_id, member_id) REFERENCES members
+);
+CREATE INDEX auth_sessions_member_idx ON auth_sessions (org_id, member_id);
+
+-- A code belongs to a membership, so that a former employer's admin cannot reset the user's password.
+CREATE TABLE reset_codes (
+    org_id     uuid NOT NULL,
+    member_id  uuid NOT NULL,
+    code_hash  bytea NOT NULL,
+    expires_at timestamptz NOT NULL,
+    PRIMARY KEY (org_id, member_id),
+    FOREIGN KEY (org_id, member_id) REFERENCES members
+);
+
+CREATE TABLE invites (
+    org_id     uuid NOT NULL,
+    id         uuid NOT NULL,
+    code       text NOT NULL UNIQUE,
+    role       text NOT NULL CHECK (role IN ('employee', 'manager', 'admin')),
+    email      text,
+    is_field   boolean NOT NULL,
+    manager_id uuid,
+    expires_at timestamptz NOT NULL,
+    used_by    uuid,
+    created_by uuid NOT NULL,
+    PRIMARY KEY (org_id, id),
+    FOREIGN KEY (org_id, manager_id) REFERENCES members,
+    FOREIGN KEY (org_id, used_by) REFERENCES members,
+    FOREIGN KEY (org_id, created_by) REFERENCES members
+);
+CREATE INDEX invites_unused_idx ON invites (org_id, expires_at, id) WHERE used_by IS NULL;

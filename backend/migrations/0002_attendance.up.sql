@@ -1,0 +1,96 @@
+CREATE TABLE attendance_rules (
+    org_id               uuid PRIMARY KEY REFERENCES organisations,
+    late_grace_min       integer NOT NULL,
+    early_grace_min      integer NOT NULL,
+    require_geofence     boolean NOT NULL,
+    exempt_field_members boolean NOT NULL
+);
+
+CREATE TABLE shift_templates (
+    org_id     uuid NOT NULL,
+    id         uuid NOT NULL,
+    name       text NOT NULL,
+    start_min  integer NOT NULL CHECK (start_min BETWEEN 0 AND 1439), -- minutes after local midnight
+    end_min    integer NOT NULL CHECK (end_min BETWEEN 0 AND 1439),
+    site_id    uuid,
+    archived   boolean NOT NULL DEFAULT false,
+    created_by uuid NOT NULL,
+    PRIMARY KEY (org_id, id),
+    FOREIGN KEY (org_id, site_id) REFERENCES sites,
+    FOREIGN KEY (org_id, created_by) REFERENCES members
+);
+
+-- A shift copies its template and the grace, so that editing either leaves started shifts unchanged.
+CREATE TABLE shifts (
+    org_id          uuid NOT NULL,
+    id              uuid NOT NULL,
+    member_id       uuid NOT NULL,
+    date            date NOT NULL,
+    template_id     uuid NOT NULL,
+    name            text NOT NULL,
+    starts_at       timestamptz NOT NULL,
+    ends_at         timestamptz NOT NULL,
+    site_id         uuid,
+    late_grace_min  integer NOT NULL,
+    early_grace_min integer NOT NULL,
+    created_by      uuid NOT NULL,
+    PRIMARY KEY (org_id, id),
+    FOREIGN KEY (org_id, member_id) REFERENCES members,
+    FOREIGN KEY (org_id, template_id) REFERENCES shift_templates,
+    FOREIGN KEY (org_id, site_id) REFERENCES sites,
+    FOREIGN KEY (org_id, created_by) REFERENCES members,
+    CONSTRAINT shifts_member_date_key UNIQUE (org_id, member_id, date)
+);
+CREATE INDEX shifts_date_idx ON shifts (org_id, date, member_id);
+
+-- A record stores no work date: it is derived on read, so arrival order and later shift changes cannot outdate it.
+CREATE TABLE clock_records (
+    org_id      uuid NOT NULL,
+    id          uuid NOT NULL,
+    member_id   uuid NOT NULL,
+    type        text NOT NULL CHECK (type IN ('in', 'out')),
+    at          timestamptz NOT NULL,
+    device_at   timestamptz NOT NULL, -- differs from at when the phone's clock was wrong
+    received_at timestamptz NOT NULL,
+    lat         double precision,
+    lng         double precision,
+    accuracy_m  double precision,
+    is_mock     boolean NOT NULL,
+    site_id     uuid,
+    in_fence    boolean NOT NULL,
+    note        text,
+    PRIMARY KEY (org_id, id),
+    FOREIGN KEY (org_id, member_id) REFERENCES members,
+    FOREIGN KEY (org_id, site_id) REFERENCES sites
+);
+CREATE INDEX clock_records_member_idx ON clock_records (org_id, member_id, at);
+
+-- id is the id of the clock-in that opened the session.
+CREATE TABLE track_sessions (
+    org_id          uuid NOT NULL,
+    id              uuid NOT NULL,
+    member_id       uuid NOT NULL,
+    started_at      timestamptz NOT NULL,
+    ended_at        timestamptz,
+    clock_offset_us bigint NOT NULL, -- added to each point's device time
+    paused          boolean NOT NULL DEFAULT false,
+    distance_m      double precision NOT NULL DEFAULT 0,
+    PRIMARY KEY (org_id, id),
+    FOREIGN KEY (org_id, id) REFERENCES clock_records,
+    FOREIGN KEY (org_id, member_id) REFERENCES members
+);
+CREATE INDEX track_sessions_member_idx ON track_sessions (org_id, member_id, started_at);
+CREATE INDEX track_sessions_open_idx ON track_sessions (started_at) WHERE ended_at IS NULL;
+
+-- No foreign keys: each upload has just read the session, and a key check per point costs a quarter of the upload rate.
+CREATE TABLE track_points (
+    org_id     uuid NOT NULL,
+    member_id  uuid NOT NULL,
+    at         timestamptz NOT NULL,
+    session_id uuid NOT NULL,
+    lat        double precision NOT NULL,
+    lng        double precision NOT NULL,
+    accuracy_m double precision NOT NULL,
+    speed      double precision,
+    PRIMARY KEY (org_id, member_id, at)
+);
