@@ -1,3 +1,4 @@
+import { resolveWithin } from '../utils/resolveWithin';
 import type { LocationFix, LocationService } from './location';
 
 export const FIX_TIMEOUT_MS = 15_000;
@@ -11,13 +12,9 @@ export function isCurrentFix(fix: LocationFix, now: number): boolean {
 
 /** Resolves to the current position, or to null when there is none within `FIX_TIMEOUT_MS`. */
 export async function acquireFix(location: LocationService): Promise<LocationFix | null> {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const timeout = new Promise<null>((resolve) => {
-    timer = setTimeout(() => resolve(null), FIX_TIMEOUT_MS);
-  });
-  const currentFix = await Promise.race([location.getCurrentFix().catch(() => null), timeout]);
-  clearTimeout(timer);
-
+  const currentFix = await resolveWithin(location.getCurrentFix(), FIX_TIMEOUT_MS).catch(
+    () => null,
+  );
   const fix = currentFix ?? (await location.getLastKnownFix(MAX_FIX_AGE_MS).catch(() => null));
   return fix && isCurrentFix(fix, Date.now()) ? fix : null;
 }

@@ -2,7 +2,12 @@ import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { Linking } from 'react-native';
 
-import type { LocationFix, LocationService, LocationTaskHandler, PermissionStatus } from '../location';
+import type {
+  LocationFix,
+  LocationService,
+  LocationTaskHandler,
+  PermissionStatus,
+} from '../location';
 
 const TASK_NAME = 'daymark-route-tracking';
 
@@ -50,7 +55,8 @@ export const nativeLocation: LocationService = {
       isServiceEnabled,
       foreground: toStatus(foreground),
       background: toStatus(background),
-      isPrecise: foreground.android?.accuracy !== 'coarse' && foreground.ios?.accuracy !== 'reduced',
+      isPrecise:
+        foreground.android?.accuracy !== 'coarse' && foreground.ios?.accuracy !== 'reduced',
     };
   },
   async requestForegroundPermission() {
@@ -64,7 +70,10 @@ export const nativeLocation: LocationService = {
     return toFix(await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }));
   },
   async getLastKnownFix(maxAgeMs) {
-    const position = await Location.getLastKnownPositionAsync({ maxAge: maxAgeMs, requiredAccuracy: 200 });
+    const position = await Location.getLastKnownPositionAsync({
+      maxAge: maxAgeMs,
+      requiredAccuracy: 200,
+    });
     return position && toFix(position);
   },
   async watchFixes(listener) {
@@ -87,7 +96,11 @@ export const nativeLocation: LocationService = {
  * an event for an undefined task unregisters the task.
  */
 export function defineLocationTask(handler: LocationTaskHandler): void {
-  TaskManager.defineTask<{ locations: Location.LocationObject[] } | null>(TASK_NAME, ({ data, error }) =>
-    error || !data ? handler.handleLocationError() : handler.handleFixes(data.locations.map(toFix)),
+  TaskManager.defineTask<{ locations: Location.LocationObject[] } | null>(
+    TASK_NAME,
+    ({ data, error }) =>
+      error || !data
+        ? handler.handleLocationError()
+        : handler.handleFixes(data.locations.map(toFix)),
   );
 }

@@ -1,0 +1,95 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { Text, View } from 'react-native';
+
+import type { MarkerAppearance } from '../../services/map';
+import { COLORS, FILLS, FONTS } from '../../theme';
+
+const { white, primary, foreground } = COLORS.light;
+
+/** The side of the square that holds any symbol. Its centre is the marker's position. */
+export const MARKER_SIZE = 44;
+/** Twice the pin's height, so that its tip is at the centre. */
+export const PIN_MARKER_SIZE = 80;
+
+// Map markers render outside the app's view tree on Android, so these use no theme classes.
+function Disc({ size, color, text }: { size: number; color: string; text?: string }) {
+  return (
+    <View
+      style={{
+        width: size,
+        height: size,
+        borderRadius: size / 2,
+        borderWidth: 3,
+        borderColor: white,
+        backgroundColor: color,
+        alignItems: 'center',
+        justifyContent: 'center',
+      }}
+    >
+      {text !== undefined && (
+        <Text
+          allowFontScaling={false}
+          style={{ color: white, fontFamily: FONTS.bold, fontSize: 12 }}
+        >
+          {text}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function renderSymbol(marker: MarkerAppearance) {
+  switch (marker.kind) {
+    case 'position':
+      return <Disc size={22} color={primary} />;
+    case 'start':
+      return <Disc size={22} color={FILLS.green} />;
+    case 'end':
+      return <Disc size={22} color={FILLS.red} />;
+    case 'avatar':
+      return <Disc size={40} color={FILLS[marker.tone]} text={marker.initials} />;
+    case 'numbered':
+      return <Disc size={36} color={FILLS.violet} text={String(marker.number)} />;
+    case 'cluster':
+      return <Disc size={MARKER_SIZE} color={primary} text={`+${marker.count}`} />;
+    case 'pin':
+      return <Ionicons name="location" size={40} color={primary} style={{ marginBottom: 36 }} />;
+  }
+}
+
+export function getMarkerSize({ kind }: MarkerAppearance): number {
+  return kind === 'pin' ? PIN_MARKER_SIZE : MARKER_SIZE;
+}
+
+/** The picture of a map marker, for every implementation of `MapView`. */
+export function MarkerSymbol({ marker }: { marker: MarkerAppearance }) {
+  const size = getMarkerSize(marker);
+  return (
+    <View style={{ width: size, height: size, alignItems: 'center', justifyContent: 'center' }}>
+      {renderSymbol(marker)}
+    </View>
+  );
+}
+
+/** The label of a circle or a polyline. */
+export function MapLabel({ text }: { text: string }) {
+  return (
+    <View
+      style={{
+        maxWidth: 200,
+        borderRadius: 14,
+        paddingHorizontal: 12,
+        paddingVertical: 6,
+        backgroundColor: foreground,
+      }}
+    >
+      <Text
+        allowFontScaling={false}
+        numberOfLines={1}
+        style={{ color: white, fontFamily: FONTS.semibold, fontSize: 12 }}
+      >
+        {text}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ClockType, Shift } from '../../../api/schema';
+
+const MINUTE_MS = 60_000;
+const SHIFT_WINDOW_LEAD_MS = 4 * 60 * MINUTE_MS;
+
+/** The shift that a clock-in at `time` belongs to: the one whose window holds it, or that of `date`. */
+export function findShift(shifts: Shift[], time: number, date: string): Shift | undefined {
+  const getStartDistance = (shift: Shift) => Math.abs(Date.parse(shift.starts_at) - time);
+  const [nearestShift] = shifts
+    .filter(
+      ({ starts_at, ends_at }) =>
+        time >= Date.parse(starts_at) - SHIFT_WINDOW_LEAD_MS && time <= Date.parse(ends_at),
+    )
+    .sort((first, second) => getStartDistance(first) - getStartDistance(second));
+  return nearestShift ?? shifts.find((shift) => shift.date === date);
+}
+
+export interface Punctuality {
+  status: 'normal' | 'late' | 'early';
+  /** From the shift's start or to its end, rounded up. */
+  minutes: number;
+}
+
+/** A hint for a record made at `time`. The server computes the status that counts. */
+export function getPunctuality(type: ClockType, shift: Shift, time: number): Punctuality {
+  const [status, deviationMs, graceMin] =
+    type === 'in'
+      ? (['late', time - Date.parse(shift.starts_at), shift.late_grace_min] as const)
+      : (['early', Date.parse(shift.ends_at) - time, shift.early_grace_min] as const);
+  return deviationMs > graceMin * MINUTE_MS
+    ? { status, minutes: Math.ceil(deviationMs / MINUTE_MS) }
+    : { status: 'normal', minutes: 0 };
+}

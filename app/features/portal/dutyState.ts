@@ -1,0 +1,52 @@
+import type { Portal, Shift } from '../../api/schema';
+import type { MemberQueue } from '../../store/queueStorage';
+import { findShift } from '../attendance/clock/shiftRules';
+import { getDeviceTime, getLatestRecord, type KnownClockRecord } from '../tracking/latestRecord';
+
+const HOUR_MS = 3_600_000;
+const ON_DUTY_LIMIT_MS = 16 * HOUR_MS;
+const CLOCK_OUT_LIMIT_MS = 24 * HOUR_MS;
+
+export type DutyState =
+  | { status: 'on_duty'; shift: Shift | undefined; clockIn: KnownClockRecord }
+  | {
+      status: 'off_duty';
+      shift: Shift | undefined;
+      /** A clock-in of 16 to 24 hours ago, which a clock-out can still close. */
+      overdueClockIn?: KnownClockRecord;
+      /** The latest clock-out of this shift or, without a shift, of today. */
+      clockOut?: KnownClockRecord;
+    };
+
+interface DutyStateInput {
+  portal: Pick<Portal, 'shifts' | 'last_record'>;
+  queue: MemberQueue;
+  now: number;
+  /** Returns the calendar date of an instant in the organisation's timezone. */
+  getDate: (time: number) => string;
+}
+
+/** Merges the server's last answer, which may be days old, with the offline queue. */
+export function getDutyState({ portal, queue, now, getDate }: DutyStateInput): DutyState {
+  const findShiftAt = (time: number) => findShift(portal.shifts, time, getDate(time));
+  const shift = findShiftAt(now);
+  const record = getLatestRecord(queue, portal.last_record);
+  if (!record) return { status: 'off_duty', shift };
+
+  const recordTime = Date.parse(record.at);
+  if (record.type === 'out') {
+    const isCurrent = shift
+      ? findShiftAt(recordTime) === shift
+      : getDate(recordTime) === getDate(now);
+    return { status: 'off_duty', shift, clockOut: isCurrent ? record : undefined };
+  }
+
+  const elapsedMs = now - getDeviceTime(record);
+  if (elapsedMs < ON_DUTY_LIMIT_MS)
+    return { status: 'on_duty', shift: findShiftAt(recordTime), clockIn: record };
+  return {
+    status: 'off_duty',
+    shift,
+    overdueClockIn: elapsedMs < CLOCK_OUT_LIMIT_MS ? record : undefined,
+  };
+}

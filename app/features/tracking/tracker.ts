@@ -1,0 +1,155 @@
+import { Mutex } from 'async-mutex';
+import { AppState } from 'react-native';
+import { createStore } from 'zustand';
+
+import type { TrackPointInput } from '../../api/schema';
+import type { LocationFix, LocationService } from '../../services/location';
+import type { OfflineQueue } from '../../store/offlineQueue';
+import type { PreferencesStore } from '../../store/preferencesStore';
+import type { KeyValueStorage } from '../../store/queueStorage';
+import type { SessionStore } from '../../store/sessionStore';
+import { getLatestRecord } from './latestRecord';
+import { selectTrackPoints } from './sampling';
+import {
+  createTrackSession,
+  createTrackSessionStorage,
+  hasTrackingAccess,
+  type TrackSessionState,
+} from './trackSession';
+
+const MIN_UPLOAD_INTERVAL_MS = 60_000;
+
+interface TrackerDependencies {
+  location: LocationService;
+  storage: KeyValueStorage;
+  queue: OfflineQueue;
+  sessionStore: SessionStore;
+  preferencesStore: PreferencesStore;
+  /** A pause or resume has entered the queue. */
+  onChangeQueued: () => void;
+  reportError: (error: unknown) => void;
+}
+
+function toTrackPoint({ timestamp, lat, lng, accuracyM, speed }: LocationFix): TrackPointInput {
+  return { at: new Date(timestamp).toISOString(), lat, lng, accuracy_m: accuracyM, speed };
+}
+
+/**
+ * Runs the location task exactly while the member is on duty and may be tracked. It derives that
+ * from stored state at every call, so it recovers from a kill at any step.
+ */
+export function createTracker(dependencies: TrackerDependencies) {
+  const { location, queue, sessionStore, preferencesStore, onChangeQueued, reportError } =
+    dependencies;
+  const sessions = createTrackSessionStorage(dependencies.storage);
+  const mutex = new Mutex();
+  const store = createStore(() => ({ isTracking: false }));
+  let hasStartedTask = false;
+
+  async function canTrack(): Promise<boolean> {
+    if (!preferencesStore.persist.hasHydrated()) await preferencesStore.persist.rehydrate();
+    const { isLocationSharingEnabled, hasAcknowledgedBatteryWarning } = preferencesStore.getState();
+    const isField = sessionStore.getState().member?.is_field ?? false;
+    if (!isField || !isLocationSharingEnabled || !hasAcknowledgedBatteryWarning) return false;
+    return hasTrackingAccess(await location.getAccess());
+  }
+
+  async function stopTask() {
+    hasStartedTask = false;
+    store.setState({ isTracking: false });
+    await location.stopTracking();
+  }
+
+  /** Resolves to whether the task runs. In the background it cannot start, only keep running. */
+  async function startTask(session: TrackSessionState): Promise<boolean> {
+    if (hasStartedTask) return true;
+    if (AppState.currentState === 'background') return session.status === 'collecting';
+    await location.startTracking().then(() => (hasStartedTask = true), reportError);
+    return hasStartedTask;
+  }
+
+  /** The session of the open clock-in, unless it is closed or past its deadline. */
+  async function findOpenSession(memberId: string): Promise<TrackSessionState | undefined> {
+    const record = getLatestRecord(await queue.readQueue(memberId));
+    if (record?.type !== 'in') return undefined;
+    let session = await sessions.readSession(memberId);
+    if (session?.id !== record.id) {
+      session = createTrackSession(record);
+      await sessions.writeSession(memberId, session).catch(reportError);
+    }
+    return session.status !== 'closed' && Date.now() < session.collectUntil ? session : undefined;
+  }
+
+  async function setCollecting(memberId: string, session: TrackSessionState, isEnabled: boolean) {
+    await queue.enqueueItem(memberId, { kind: 'tracking', sessionId: session.id, isEnabled });
+    onChangeQueued();
+    await sessions.writeSession(memberId, {
+      ...session,
+      status: isEnabled ? 'collecting' : 'paused',
+      // The platform can deliver cached fixes from the time of the pause.
+      collectFrom: Date.now(),
+      lastPoint: null,
+    });
+  }
+
+  /** Resolves to the id of the member being tracked, if any. */
+  async function reconcileTask(): Promise<string | undefined> {
+    await sessionStore.getState().hydrate();
+    const { member, isHydrated } = sessionStore.getState();
+    // A storage error says nothing about the session, so the task stays as it is.
+    if (!member && !isHydrated) return undefined;
+
+    const session = member && (await findOpenSession(member.id));
+    const isTracking = !!session && (await canTrack()) && (await startTask(session));
+    if (isTracking) store.setState({ isTracking });
+    else await stopTask();
+
+    if (session && isTracking !== (session.status === 'collecting')) {
+      await setCollecting(member.id, session, isTracking);
+    }
+    return isTracking ? member.id : undefined;
+  }
+
+  async function queueSampledFixes(fixes: LocationFix[]): Promise<boolean> {
+    const memberId = await reconcileTask();
+    const session = memberId && (await sessions.readSession(memberId));
+    if (!session) return false;
+    const points = selectTrackPoints(fixes, session);
+    const lastPoint = points.at(-1);
+    if (!lastPoint) return false;
+
+    await queue.enqueuePoints(memberId, session.id, points.map(toTrackPoint));
+    const now = Date.now();
+    // The absolute value keeps uploads going after the phone's clock is set back.
+    const isUploadDue = Math.abs(now - session.lastUploadAt) >= MIN_UPLOAD_INTERVAL_MS;
+    const lastUploadAt = isUploadDue ? now : session.lastUploadAt;
+    await sessions.writeSession(memberId, { ...session, lastPoint, lastUploadAt });
+    return isUploadDue;
+  }
+
+  return {
+    store,
+    canTrack,
+
+    /** Starts, pauses, resumes or stops tracking to match the current state. Never rejects. */
+    async reconcile(): Promise<void> {
+      await mutex.runExclusive(reconcileTask).catch(reportError);
+    },
+
+    /** Makes the next `reconcile` start the task again: a reboot restores it without its service. */
+    invalidateTask() {
+      hasStartedTask = false;
+    },
+
+    /** Queues the fixes that the sampling rule keeps. Resolves to whether an upload is due. */
+    recordFixes: (fixes: LocationFix[]) => mutex.runExclusive(() => queueSampledFixes(fixes)),
+
+    /** Ends collection for a session that the server no longer accepts points for. */
+    closeSession: (memberId: string, sessionId: string) =>
+      mutex.runExclusive(async () => {
+        const session = await sessions.readSession(memberId);
+        if (session?.id === sessionId)
+          await sessions.writeSession(memberId, { ...session, status: 'closed' });
+      }),
+  };
+}
