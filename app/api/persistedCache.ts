@@ -1,0 +1,68 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { QueryClient } from '@tanstack/react-query';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+  type PersistedClient,
+} from '@tanstack/react-query-persist-client';
+
+import type { SessionStore } from '../store/sessionStore';
+
+/** Increment when a cached response changes shape. */
+const CACHE_VERSION = 1;
+const MAX_AGE_MS = 14 * 24 * 60 * 60 * 1000;
+/** At most 1.5 MB of UTF-8. Android cannot read a stored value above 2 MB. */
+const MAX_CACHE_LENGTH = 500_000;
+
+/** Serialises the most recently updated queries that fit in MAX_CACHE_LENGTH. */
+function serialiseCache(client: PersistedClient): string {
+  let remainingLength = MAX_CACHE_LENGTH;
+  const queries = [...client.clientState.queries]
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    // A serialised ApiError loses its class, so only the data of a failed refetch is kept.
+    .map((query) => ({ ...query, state: { ...query.state, status: 'success', error: null } }))
+    .filter((query) => {
+      const { length } = JSON.stringify(query);
+      if (length > remainingLength) return false;
+      remainingLength -= length;
+      return true;
+    });
+  return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
+}
+
+/** Stores the query cache across restarts, and clears it when the member changes. */
+export function persistCache(queryClient: QueryClient, sessionStore: SessionStore) {
+  const persister = createAsyncStoragePersister({
+    storage: AsyncStorage,
+    key: 'daymark.cache',
+    serialize: serialiseCache,
+  });
+  const options = { queryClient, persister, buster: String(CACHE_VERSION) };
+
+  const unsubscribeCache = persistQueryClientSubscribe({
+    ...options,
+    dehydrateOptions: {
+      // The default omits a query whose last refetch failed, which is every query while offline.
+      shouldDehydrateQuery: ({ state }) =>
+        state.data !== undefined && state.error?.status !== 403 && state.error?.status !== 404,
+      shouldDehydrateMutation: () => false,
+    },
+  });
+  const unsubscribeSession = sessionStore.subscribe((state, previous) => {
+    if (!previous.member || previous.member.id === state.member?.id) return;
+    queryClient.clear();
+    void persister.removeClient();
+  });
+
+  return {
+    async restore() {
+      if (!sessionStore.getState().member) return persister.removeClient();
+      await persistQueryClientRestore({ ...options, maxAge: MAX_AGE_MS });
+    },
+    dispose() {
+      unsubscribeCache();
+      unsubscribeSession();
+    },
+  };
+}

@@ -1,0 +1,34 @@
+import { clsx } from 'clsx';
+import { View } from 'react-native';
+
+import { TINT_CLASSES, type Tone } from '../theme';
+import { getInitials } from '../utils/text';
+import { Text } from './Text';
+
+const TONES: Tone[] = ['blue', 'green', 'violet', 'amber', 'orange'];
+
+function selectTone(name: string): Tone {
+  const checksum = [...name].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  return TONES[checksum % TONES.length] ?? 'blue';
+}
+
+/** A person's initials. One name always gets the same tone. */
+export function Avatar({ name, size = 40 }: { name: string; size?: number }) {
+  const tone = selectTone(name);
+  return (
+    <View
+      aria-hidden
+      className={clsx('items-center justify-center rounded-full', TINT_CLASSES[tone])}
+      style={{ width: size, height: size }}
+    >
+      <Text
+        weight="semibold"
+        color={tone}
+        allowFontScaling={false}
+        style={{ fontSize: size * 0.36, lineHeight: size * 0.5 }}
+      >
+        {getInitials(name)}
+      </Text>
+    </View>
+  );
+}

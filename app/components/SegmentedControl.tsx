@@ -1,0 +1,45 @@
+import { clsx } from 'clsx';
+import { Pressable, View } from 'react-native';
+
+import type { ChoiceProps } from './ChipRow';
+import { Text } from './Text';
+
+/** Two to four exclusive options, side by side. */
+export function SegmentedControl<Value extends string>({
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value>) {
+  return (
+    <View role="radiogroup" className="flex-row rounded-control bg-border">
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Pressable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            className="min-h-11 flex-1 p-[3px] active:opacity-70"
+          >
+            <View
+              className={clsx(
+                'grow items-center justify-center rounded-[9px] p-1',
+                isSelected ? 'bg-surface' : 'bg-transparent',
+              )}
+            >
+              <Text
+                variant="label"
+                weight={isSelected ? 'semibold' : 'medium'}
+                color={isSelected ? 'foreground' : 'muted'}
+                className="text-center"
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,28 @@
+import { View } from 'react-native';
+
+import type { Submittable } from '../hooks/useApiForm';
+import { useIsOffline } from '../hooks/useIsOffline';
+import { Button } from './Button';
+import { Notice } from './Notice';
+import { Text } from './Text';
+
+/** Submits a `useApiForm` form and shows its form-level error. It is disabled while offline. */
+export function SubmitButton({ form, label }: { form: Submittable; label: string }) {
+  const isOffline = useIsOffline();
+  return (
+    <View className="gap-2">
+      {form.error ? <Notice tone="red" message={form.error} /> : null}
+      <Button
+        label={label}
+        onPress={form.submit}
+        isLoading={form.isSubmitting}
+        isDisabled={isOffline}
+      />
+      {isOffline && (
+        <Text variant="secondary" className="text-center">
+          Reconnect to continue. What you entered stays here.
+        </Text>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,62 @@
+import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+
+import { IconCircle } from './IconCircle';
+import { Text } from './Text';
+
+/** Clears the tab bar and a pinned footer. */
+const BOTTOM_OFFSET = 88;
+
+function presentToast(
+  type: 'success' | 'error',
+  message: string,
+  feedback: NotificationFeedbackType,
+) {
+  Toast.show({ type, text1: message, visibilityTime: type === 'error' ? 5000 : 2500 });
+  AccessibilityInfo.announceForAccessibility(message);
+  // The call rejects on a phone without a haptic engine.
+  notificationAsync(feedback).catch(() => undefined);
+}
+
+/** Confirms an action with a toast and a haptic. */
+export function showToast(message: string) {
+  presentToast('success', message, NotificationFeedbackType.Success);
+}
+
+/** Reports a failed action that has no form to show it in. */
+export function showErrorToast(message: string) {
+  presentToast('error', message, NotificationFeedbackType.Error);
+}
+
+function ToastBody({ message, isError }: { message?: string; isError?: boolean }) {
+  if (!message) return null;
+  return (
+    <View className="w-full px-4">
+      <View className="flex-row items-center gap-3 rounded-control bg-foreground px-4 py-3">
+        <View className="rounded-full bg-surface">
+          <IconCircle
+            icon={isError ? 'alert' : 'checkmark'}
+            tone={isError ? 'red' : 'green'}
+            size={24}
+          />
+        </View>
+        <Text weight="medium" color="surface" className="flex-1">
+          {message}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const CONFIG: ToastConfig = {
+  success: ({ text1 }) => <ToastBody message={text1} />,
+  error: ({ text1 }) => <ToastBody message={text1} isError />,
+};
+
+/** Draws toasts. It is mounted once, above the navigator. */
+export function ToastHost() {
+  const { bottom } = useSafeAreaInsets();
+  return <Toast config={CONFIG} position="bottom" bottomOffset={bottom + BOTTOM_OFFSET} />;
+}

@@ -1,0 +1,7 @@
+export * from './useApiAction';
+export * from './useApiForm';
+export * from './useFormat';
+export * from './useIsOffline';
+export * from './usePagedQuery';
+export * from './useRefresh';
+export * from './useRuntime';

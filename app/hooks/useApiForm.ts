@@ -1,0 +1,125 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { getIn, useFormik, type FormikValues } from 'formik';
+import { useRef, useState } from 'react';
+import type { Schema } from 'yup';
+
+import { toApiError } from '../api/ApiError';
+import { useConfirm } from '../components/ConfirmDialog';
+import type { FieldProps } from '../components/fields/Field';
+import { showToast } from '../components/Toast';
+import { createId } from '../utils/createId';
+
+interface ApiFormOptions<Values, Result> {
+  /** Named and nested like the request body, so that a 422 finds its field. */
+  initialValues: Values;
+  schema?: Schema;
+  /** `id` is the same on every retry, so a create is stored once. */
+  submit: (values: Values, id: string) => Promise<Result>;
+  successMessage?: string;
+  onSuccess?: (result: Result, values: Values) => unknown;
+  /** Whether leaving with unsaved input asks first. Defaults to true. */
+  shouldConfirmLeave?: boolean;
+}
+
+/** The paths of `Values`, one level deep: `name` or `organisation.name`. */
+type FieldPath<Values> = {
+  [Key in keyof Values & string]:
+    | Key
+    | (Values[Key] extends Record<string, unknown>
+        ? `${Key}.${keyof Values[Key] & string}`
+        : never);
+}[keyof Values & string];
+
+type FieldValue<Values, Path> = Path extends keyof Values
+  ? Values[Path]
+  : Path extends `${infer Key extends keyof Values & string}.${infer Rest}`
+    ? FieldValue<Values[Key], Rest>
+    : never;
+
+/** The part of a form that `SubmitButton` needs. */
+export interface Submittable {
+  submit: () => void;
+  isSubmitting: boolean;
+  /** A failure that belongs to no single field. */
+  error?: string;
+}
+
+/**
+ * A Formik form that sends one request. Spread `form.bindField(path)` on each field, and pass the
+ * form to `SubmitButton`. Input is kept after any failure.
+ */
+export function useApiForm<Values extends FormikValues, Result>(
+  options: ApiFormOptions<Values, Result>,
+) {
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const [id, setId] = useState(createId);
+  // Formik would erase these at its next validation, which any blur starts.
+  const [serverErrors, setServerErrors] = useState<Record<string, string | undefined>>({});
+  const [error, setError] = useState<string>();
+  const phase = useRef<'editing' | 'submitting' | 'saved'>('editing');
+  const mutation = useMutation({ mutationFn: (values: Values) => options.submit(values, id) });
+
+  const formik = useFormik<Values>({
+    initialValues: options.initialValues,
+    validationSchema: options.schema,
+    onSubmit: async (values, { resetForm }) => {
+      try {
+        const result = await mutation.mutateAsync(values);
+        phase.current = 'saved';
+        if (options.successMessage) showToast(options.successMessage);
+        await options.onSuccess?.(result, values);
+        resetForm({ values });
+        setId(createId());
+      } catch (cause) {
+        const { fields, message } = toApiError(cause);
+        const paths = Object.keys(fields);
+        const unboundPath = paths.find((path) => getIn(values, path) === undefined);
+        setServerErrors(fields);
+        if (paths.length === 0) setError(message);
+        else if (unboundPath) setError(fields[unboundPath]);
+      }
+    },
+  });
+
+  usePreventRemove(formik.dirty && (options.shouldConfirmLeave ?? true), async ({ data }) => {
+    const canLeave =
+      phase.current === 'saved' ||
+      (await confirm({
+        title: 'Discard your changes?',
+        message: 'What you entered has not been saved.',
+        confirmLabel: 'Discard',
+        cancelLabel: 'Keep editing',
+        isDestructive: true,
+      }));
+    if (canLeave) navigation.dispatch(data.action);
+  });
+
+  async function submit() {
+    if (phase.current !== 'editing') return;
+    phase.current = 'submitting';
+    setError(undefined);
+    setServerErrors({});
+    await formik.submitForm().finally(() => (phase.current = 'editing'));
+  }
+
+  function bindField<Path extends FieldPath<Values>>(
+    path: Path,
+  ): FieldProps<FieldValue<Values, Path>> {
+    const { value, touched, error: validationError } = formik.getFieldMeta(path);
+    return {
+      value,
+      error: serverErrors[path] ?? (touched ? validationError : undefined),
+      onChange: (nextValue) => {
+        setServerErrors((errors) => ({ ...errors, [path]: undefined }));
+        void formik.setFieldValue(path, nextValue);
+      },
+      // An empty field is reported at submit, not when the focus passes through it.
+      onBlur: () => void (value !== '' && formik.setFieldTouched(path)),
+    };
+  }
+
+  const { values, dirty: isDirty, isSubmitting } = formik;
+  return { values, isDirty, isSubmitting, error, bindField, submit };
+}

@@ -1,0 +1,60 @@
+import { createApi } from './api/client';
+import { monitorConnectivity } from './api/connectivity';
+import { persistCache } from './api/persistedCache';
+import { createQueryClient } from './api/queryClient';
+import { createDuty } from './features/tracking/duty';
+import type { Services } from './services';
+import { createPreferencesStore } from './store/preferencesStore';
+import { createSessionStore } from './store/sessionStore';
+
+/** Builds everything that works with no component mounted, as in a headless location event. */
+export function createRuntime(services: Services) {
+  const { crashReports } = services;
+  const reportError = (error: unknown) =>
+    crashReports.recordError(error instanceof Error ? error : new Error(String(error)));
+
+  const sessionStore = createSessionStore(services.secureStorage, reportError);
+  const preferencesStore = createPreferencesStore();
+  const queryClient = createQueryClient();
+  const cache = persistCache(queryClient, sessionStore);
+  const connectivity = monitorConnectivity(services.network, (): Promise<void> =>
+    api.get('/healthz'),
+  );
+  const api = createApi({
+    baseUrl: services.apiUrl,
+    adapter: services.httpAdapter,
+    sessionStore,
+    onUnreachable: connectivity.markOffline,
+  });
+  const duty = createDuty({ services, api, sessionStore, preferencesStore, queryClient });
+
+  sessionStore.subscribe(({ member }, previous) => {
+    if (member?.id !== previous.member?.id) crashReports.setMemberId(member?.id ?? null);
+  });
+
+  const ready = Promise.all([
+    sessionStore.getState().hydrate(),
+    preferencesStore.persist.rehydrate(),
+  ])
+    .then(cache.restore)
+    .catch(reportError);
+
+  return {
+    services,
+    api,
+    sessionStore,
+    preferencesStore,
+    queryClient,
+    duty,
+    /** Resolves when the session, preferences and query cache have been read. Never rejects. */
+    ready,
+    /** Removes the runtime's timers and subscriptions. */
+    dispose() {
+      duty.dispose();
+      connectivity.dispose();
+      cache.dispose();
+    },
+  };
+}
+
+export type Runtime = ReturnType<typeof createRuntime>;

@@ -1,0 +1,4 @@
+/** The system share sheet. */
+export interface ShareService {
+  shareText(message: string): Promise<void>;
+}

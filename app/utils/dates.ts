@@ -1,0 +1,95 @@
+import { addDays, addMonths, format, parseISO, startOfISOWeek } from 'date-fns';
+import { formatInTimeZone } from 'date-fns-tz';
+import { getCalendars, getLocales } from 'expo-localization';
+
+import { resolveTimezone } from './timezones';
+
+/** An RFC 3339 string, epoch milliseconds or a Date. A calendar date is a `YYYY-MM-DD` string. */
+export type Instant = string | number | Date;
+
+const ISO_DATE = 'yyyy-MM-dd';
+
+const DATE_STYLES = {
+  /** 21 Jan */
+  short: { day: 'numeric', month: 'short' },
+  /** Thu 21 Jan */
+  medium: { weekday: 'short', day: 'numeric', month: 'short' },
+  /** Thursday 21 January */
+  long: { weekday: 'long', day: 'numeric', month: 'long' },
+  /** Thu, 21 Jan 2027 */
+  full: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
+  /** January 2027 */
+  month: { month: 'long', year: 'numeric' },
+  /** Thu */
+  weekday: { weekday: 'short' },
+  /** 21 */
+  day: { day: 'numeric' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export type DateStyle = keyof typeof DATE_STYLES;
+
+// Constructing an Intl formatter is slow on Hermes, and lists format in every row.
+const formatters = new Map<string, Intl.DateTimeFormat>();
+
+function getFormatter(style: DateStyle | 'time', timeZone: string): Intl.DateTimeFormat {
+  const key = `${style} ${timeZone}`;
+  let formatter = formatters.get(key);
+  if (!formatter) {
+    const options = style === 'time' ? getTimeOptions() : DATE_STYLES[style];
+    formatter = new Intl.DateTimeFormat(getLocales()[0].languageTag, { ...options, timeZone });
+    formatters.set(key, formatter);
+  }
+  return formatter;
+}
+
+function getTimeOptions(): Intl.DateTimeFormatOptions {
+  return getCalendars()[0].uses24hourClock
+    ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
+    : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };
+}
+
+/** Formats a calendar date, or a `YYYY-MM` month, in the phone's locale. */
+export function formatDate(date: string, style: DateStyle = 'medium'): string {
+  return getFormatter(style, 'UTC').format(new Date(date));
+}
+
+/** Formats an `HH:MM` time of day in the phone's locale. */
+export function formatTimeOfDay(time: string): string {
+  return getFormatter('time', 'UTC').format(new Date(`2000-01-01T${time}:00Z`));
+}
+
+/** The calendar date `dayCount` days after `date`. */
+export function addDaysToDate(date: string, dayCount: number): string {
+  return format(addDays(parseISO(date), dayCount), ISO_DATE);
+}
+
+/** The `YYYY-MM` month `monthCount` months after `month`. */
+export function addMonthsToMonth(month: string, monthCount: number): string {
+  return format(addMonths(parseISO(month), monthCount), 'yyyy-MM');
+}
+
+/** The Monday on or before `date`. */
+export function getWeekStart(date: string): string {
+  return format(startOfISOWeek(parseISO(date)), ISO_DATE);
+}
+
+/** Formatters for instants in `timezone`. Screens get them from `useFormat`. */
+export function createZonedFormat(timezone: string) {
+  const timeZone = resolveTimezone(timezone);
+  const toDate = (instant: Instant) => formatInTimeZone(instant, timeZone, ISO_DATE);
+  const formatTime = (instant: Instant) => getFormatter('time', timeZone).format(new Date(instant));
+
+  return {
+    /** The calendar date of `instant`. */
+    toDate,
+    getToday: () => toDate(Date.now()),
+    /** The hour of `instant`, from 0 to 23. */
+    getHour: (instant: Instant) => Number(formatInTimeZone(instant, timeZone, 'H')),
+    formatTime,
+    formatTimeRange: (start: Instant, end: Instant) => `${formatTime(start)} – ${formatTime(end)}`,
+    formatDateTime: (instant: Instant) =>
+      `${formatDate(toDate(instant), 'short')}, ${formatTime(instant)}`,
+  };
+}
+
+export type ZonedFormat = ReturnType<typeof createZonedFormat>;

@@ -1,0 +1,23 @@
+import { rawTimeZones } from '@vvo/tzdb';
+
+/** The tzdb entry that covers `timezone` or one of its aliases. */
+export function findTimezone(timezone: string) {
+  return (
+    rawTimeZones.find(({ name }) => name === timezone) ??
+    rawTimeZones.find(({ group }) => group.includes(timezone))
+  );
+}
+
+function isSupported(timeZone: string): boolean {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
+  } catch {
+    return false;
+  }
+}
+
+/** A name for `timezone` that Intl accepts. Hermes on iOS knows some zones by an alias only. */
+export function resolveTimezone(timezone: string): string {
+  if (isSupported(timezone)) return timezone;
+  return findTimezone(timezone)?.group.find(isSupported) ?? 'UTC';
+}
