@@ -1,0 +1,67 @@
+// Command daymark is the Daymark server. docs/deployment.md describes its settings.
+package main
+
+import (
+	"context"
+	"fmt"
+	"log/slog"
+	"net"
+	"os"
+	"os/signal"
+	"syscall"
+	"time"
+
+	"github.com/caarlos0/env/v11"
+	"golang.org/x/crypto/bcrypt"
+
+	"daymark/backend/internal/platform/config"
+	"daymark/backend/internal/platform/mail"
+	"daymark/backend/internal/platform/postgres"
+	"daymark/backend/internal/server"
+)
+
+func main() {
+	if len(os.Args) != 2 || os.Args[1] != "serve" {
+		fmt.Fprintln(os.Stderr, "usage: daymark serve")
+		os.Exit(2)
+	}
+	logger := slog.New(slog.NewJSONHandler(os.Stdout, nil))
+	if err := runServer(logger); err != nil {
+		logger.Error("server failed", "error", err)
+		os.Exit(1)
+	}
+}
+
+func runServer(logger *slog.Logger) error {
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	defer stop()
+
+	settings, err := config.Parse(env.ToMap(os.Environ()))
+	if err != nil {
+		return err
+	}
+	options := server.Options{Config: settings, Logger: logger, Now: time.Now, BcryptCost: bcrypt.DefaultCost}
+	if settings.SMTPURL != "" {
+		if options.SendMail, err = mail.NewSMTPSender(settings.SMTPURL, settings.MailFrom); err != nil {
+			return err
+		}
+	}
+	if options.Database, err = postgres.Open(ctx, settings.DatabaseURL); err != nil {
+		return err
+	}
+	defer options.Database.Close()
+	if err := options.Database.Migrate(ctx); err != nil {
+		return err
+	}
+
+	replica, err := server.New(options)
+	if err != nil {
+		return err
+	}
+	listener, err := net.Listen("tcp", settings.HTTPAddr)
+	if err != nil {
+		return err
+	}
+	logger.Info("listening", "address", listener.Addr().String())
+	return replica.Serve(ctx, listener)
+}

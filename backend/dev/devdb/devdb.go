@@ -1,0 +1,79 @@
+// Package devdb creates and drops the databases of development, tests and benchmarks.
+package devdb
+
+import (
+	"cmp"
+	"context"
+	"crypto/rand"
+	"errors"
+	"fmt"
+	"net/url"
+	"os"
+	"strings"
+
+	"github.com/jackc/pgerrcode"
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgconn"
+
+	"daymark/backend/internal/platform/postgres"
+)
+
+// GetURL returns DATABASE_URL, or the address of daymark_dev on localhost.
+func GetURL() string {
+	return cmp.Or(os.Getenv("DATABASE_URL"), "postgres://localhost/daymark_dev")
+}
+
+// Open connects to the database at databaseURL and migrates it, after creating it if it is missing.
+func Open(ctx context.Context, databaseURL string) (*postgres.Database, error) {
+	database, err := postgres.Open(ctx, databaseURL)
+	if pgErr, ok := errors.AsType[*pgconn.PgError](err); ok && pgErr.Code == pgerrcode.InvalidCatalogName {
+		if err := executeOnServer(ctx, databaseURL, "CREATE DATABASE %s"); err != nil {
+			return nil, err
+		}
+		database, err = postgres.Open(ctx, databaseURL)
+	}
+	if err != nil {
+		return nil, err
+	}
+	return database, database.Migrate(ctx)
+}
+
+// Scratch is a migrated database with a random name, on the server that GetURL names.
+type Scratch struct {
+	*postgres.Database
+	URL string
+}
+
+// OpenScratch creates a scratch database.
+func OpenScratch(ctx context.Context) (*Scratch, error) {
+	address, err := url.Parse(GetURL())
+	if err != nil {
+		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	address.Path = "/daymark_scratch_" + strings.ToLower(rand.Text())
+	database, err := Open(ctx, address.String())
+	return &Scratch{Database: database, URL: address.String()}, err
+}
+
+// Drop closes and deletes the database.
+func (s *Scratch) Drop() error {
+	s.Close()
+	return executeOnServer(context.Background(), s.URL, "DROP DATABASE %s WITH (FORCE)")
+}
+
+// executeOnServer runs statementFormat, with the name of databaseURL's database, from the postgres database.
+func executeOnServer(ctx context.Context, databaseURL, statementFormat string) error {
+	config, err := pgx.ParseConfig(databaseURL)
+	if err != nil {
+		return err
+	}
+	statement := fmt.Sprintf(statementFormat, pgx.Identifier{config.Database}.Sanitize())
+	config.Database = "postgres"
+	conn, err := pgx.ConnectConfig(ctx, config)
+	if err != nil {
+		return err
+	}
+	defer conn.Close(ctx)
+	_, err = conn.Exec(ctx, statement)
+	return err
+}

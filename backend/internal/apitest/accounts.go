@@ -1,0 +1,61 @@
+package apitest
+
+import (
+	"maps"
+
+	"github.com/google/uuid"
+
+	"daymark/backend/internal/api"
+)
+
+// Password is the password of every member that this package creates.
+const Password = "correct horse"
+
+// GenerateEmail returns an unused email address.
+func GenerateEmail() string {
+	return uuid.NewString() + "@acme.test"
+}
+
+// Register creates an organisation in UTC and USD, and returns its admin.
+func (e *Env) Register() *Client {
+	return e.RegisterIn("UTC", "USD")
+}
+
+// RegisterIn creates an organisation and returns its admin.
+func (e *Env) RegisterIn(timezone, currency string) *Client {
+	e.T.Helper()
+	return e.NewClient(e.NewAnonymousClient().Post("/auth/register", JSON{
+		"email": GenerateEmail(), "password": Password, "name": "Ana Admin",
+		"organisation": JSON{"name": "Acme", "timezone": timezone, "currency": currency},
+	}))
+}
+
+// NewClient returns a client for a response that holds an api.AuthSession.
+func (e *Env) NewClient(response *Response) *Client {
+	e.T.Helper()
+	session := Decode[api.AuthSession](response)
+	return &Client{Member: session.Member, Env: e, Token: session.Token}
+}
+
+// AddMember invites a member into the admin's organisation and returns them signed in.
+// inviteFields may set role, which defaults to employee, is_field and manager_id.
+func (c *Client) AddMember(name string, inviteFields JSON) *Client {
+	c.Env.T.Helper()
+	body := JSON{"role": api.RoleEmployee}
+	maps.Copy(body, inviteFields)
+	invite := Decode[api.Invite](c.Post("/invites", body))
+	return c.Env.NewClient(c.Env.NewAnonymousClient().Post("/invites/accept", JSON{
+		"code": invite.Code, "email": GenerateEmail(), "password": Password, "name": name,
+	}))
+}
+
+// PatchMember changes member as this client.
+func (c *Client) PatchMember(member *Client, patch JSON) *Response {
+	return c.Patch("/members/"+member.ID.String(), patch)
+}
+
+// Login signs the member in once more and returns a client with the new token.
+func (c *Client) Login() *Client {
+	c.Env.T.Helper()
+	return c.Env.NewClient(c.Post("/auth/login", JSON{"email": c.Email, "password": Password}))
+}

@@ -1,0 +1,114 @@
+// Package apitest runs the real router on PostgreSQL for HTTP tests.
+// Tests of a package share one scratch database; each has its own server, clock and organisation.
+package apitest
+
+import (
+	"context"
+	"log"
+	"log/slog"
+	"os"
+	"strings"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/require"
+	"golang.org/x/crypto/bcrypt"
+
+	"daymark/backend/dev/devdb"
+	"daymark/backend/dev/standin"
+	"daymark/backend/internal/platform/config"
+	"daymark/backend/internal/platform/mail"
+	"daymark/backend/internal/platform/postgres"
+	"daymark/backend/internal/server"
+)
+
+// StartTime is where every test's clock starts: Monday 1 March 2027, 08:00 UTC.
+var StartTime = time.Date(2027, time.March, 1, 8, 0, 0, 0, time.UTC)
+
+var sharedDatabase *devdb.Scratch
+
+// RunMain is the TestMain of every package that has HTTP tests.
+func RunMain(m *testing.M) {
+	var err error
+	if sharedDatabase, err = devdb.OpenScratch(context.Background()); err != nil {
+		log.Fatalf("create test database (set DATABASE_URL to a PostgreSQL server): %v", err)
+	}
+	exitCode := m.Run()
+	if err := sharedDatabase.Drop(); err != nil {
+		log.Fatalf("drop test database: %v", err)
+	}
+	os.Exit(exitCode)
+}
+
+// Env is one test's server and stand-ins.
+type Env struct {
+	T        testing.TB
+	Server   *server.Server
+	Database *postgres.Database
+	Clock    *standin.Clock
+	Mail     *standin.Recorder[mail.Message]
+}
+
+// Option changes the server's options before it is constructed.
+type Option func(*server.Options)
+
+// New returns a server on the package's shared database, and marks the test parallel.
+func New(t *testing.T, options ...Option) *Env {
+	t.Parallel()
+	return newEnv(t, sharedDatabase.Database, options)
+}
+
+// NewIsolated is New with a database of its own. A test that runs jobs needs one, because jobs span organisations.
+func NewIsolated(t *testing.T, options ...Option) *Env {
+	t.Parallel()
+	scratch, err := devdb.OpenScratch(t.Context())
+	require.NoError(t, err)
+	t.Cleanup(func() { require.NoError(t, scratch.Drop()) })
+	return newEnv(t, scratch.Database, options)
+}
+
+func newEnv(t *testing.T, database *postgres.Database, options []Option) *Env {
+	env := &Env{T: t, Database: database, Clock: &standin.Clock{}, Mail: &standin.Recorder[mail.Message]{}}
+	env.Clock.Set(StartTime)
+	serverOptions := server.Options{
+		Config:     config.Config{JWTSecret: strings.Repeat("s", 32), AuthRateLimitPerMin: 10_000},
+		Database:   database,
+		Logger:     slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelError})),
+		Now:        env.Clock.Now,
+		BcryptCost: bcrypt.MinCost,
+		SendMail:   env.Mail.Send,
+	}
+	for _, option := range options {
+		option(&serverOptions)
+	}
+	var err error
+	env.Server, err = server.New(serverOptions)
+	require.NoError(t, err)
+	return env
+}
+
+// StartJobs runs the job workers until the test ends.
+func (e *Env) StartJobs() {
+	require.NoError(e.T, e.Server.Jobs.Start(context.Background()))
+	e.T.Cleanup(func() { require.NoError(e.T, e.Server.Jobs.Stop(context.Background())) })
+}
+
+// RunScheduledJob runs the named scheduled job once.
+func (e *Env) RunScheduledJob(name string) {
+	require.NoError(e.T, e.Server.Jobs.RunScheduled(e.T.Context(), name))
+}
+
+// WaitUntil polls condition until it holds.
+func (e *Env) WaitUntil(condition func() bool) {
+	e.T.Helper()
+	require.Eventually(e.T, condition, time.Minute, 20*time.Millisecond)
+}
+
+// ParseTime parses an RFC 3339 instant.
+func ParseTime(text string) time.Time {
+	instant, err := time.Parse(time.RFC3339Nano, text)
+	if err != nil {
+		panic(err)
+	}
+	return instant
+}

@@ -1,0 +1,111 @@
+package auth
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+
+	"daymark/backend/internal/api"
+	"daymark/backend/internal/db"
+	"daymark/backend/internal/organisation"
+	"daymark/backend/internal/platform/apperror"
+	"daymark/backend/internal/platform/mail"
+	"daymark/backend/internal/platform/optional"
+	"daymark/backend/internal/platform/page"
+	"daymark/backend/internal/platform/postgres"
+)
+
+const inviteLifetime = 7 * 24 * time.Hour
+
+type inviteMailArgs struct {
+	OrgID    uuid.UUID `json:"org_id"`
+	InviteID uuid.UUID `json:"invite_id"`
+}
+
+func (inviteMailArgs) Kind() string { return "invite_mail" }
+
+// CreateInvite is for admins.
+func (s *Service) CreateInvite(ctx context.Context, request api.CreateInviteRequestObject) (api.CreateInviteResponseObject, error) {
+	caller, err := organisation.RequireAdmin(ctx)
+	if err != nil {
+		return nil, err
+	}
+	input := request.Body
+	if input.ManagerID != nil {
+		if _, err := organisation.GetManager(ctx, s.database.Queries, caller.OrgID, *input.ManagerID); err != nil {
+			return nil, err
+		}
+	}
+	params := db.CreateInviteParams{
+		OrgID: caller.OrgID, ID: optional.GetID(input.ID), Code: generateCode(), Role: input.Role,
+		IsField: optional.Get(input.IsField, false), ManagerID: input.ManagerID,
+		ExpiresAt: s.now().Add(inviteLifetime), CreatedBy: caller.MemberID,
+	}
+	if input.Email != nil {
+		params.Email = new(normaliseEmail(*input.Email))
+	}
+	invite, err := postgres.QueryInTx(ctx, s.database, func(tx *postgres.Tx) (db.Invite, error) {
+		invite, err := tx.CreateInvite(ctx, params)
+		if err != nil {
+			return invite, postgres.ReplaceNoRows(err, apperror.ErrIDConflict)
+		}
+		isNew := invite.Code == params.Code
+		if isNew && invite.Email != nil && s.options.SendMail != nil {
+			err = s.queue.Enqueue(ctx, tx, inviteMailArgs{OrgID: invite.OrgID, InviteID: invite.ID})
+		}
+		return invite, err
+	})
+	return api.CreateInvite201JSONResponse(toInvite(invite)), err
+}
+
+// ListInvites is for admins.
+func (s *Service) ListInvites(ctx context.Context, request api.ListInvitesRequestObject) (api.ListInvitesResponseObject, error) {
+	caller, err := organisation.RequireAdmin(ctx)
+	if err != nil {
+		return nil, err
+	}
+	after, err := page.Parse(request.Params.Cursor, request.Params.Limit, page.MaxTime)
+	if err != nil {
+		return nil, err
+	}
+	rows, err := s.database.ListUsableInvites(ctx, db.ListUsableInvitesParams{
+		OrgID: caller.OrgID, Now: s.now(), AfterExpiresAt: after.Key, AfterID: after.ID, RowLimit: after.RowLimit(),
+	})
+	if err != nil {
+		return nil, err
+	}
+	rows, nextCursor := page.Cut(rows, after, func(row db.Invite) (time.Time, uuid.UUID) { return row.ExpiresAt, row.ID })
+	return api.ListInvites200JSONResponse{Items: page.Map(rows, toInvite), NextCursor: nextCursor}, nil
+}
+
+// RevokeInvite is for admins.
+func (s *Service) RevokeInvite(ctx context.Context, request api.RevokeInviteRequestObject) (api.RevokeInviteResponseObject, error) {
+	caller, err := organisation.RequireAdmin(ctx)
+	if err != nil {
+		return nil, err
+	}
+	_, err = s.database.DeleteUnusedInvite(ctx, caller.OrgID, request.ID)
+	return api.RevokeInvite204Response{}, err
+}
+
+func (s *Service) sendInviteMail(ctx context.Context, args inviteMailArgs) error {
+	invite, err := s.database.GetInviteMail(ctx, args.OrgID, args.InviteID)
+	if err != nil {
+		return postgres.ReplaceNoRows(err, nil) // The invite has been used or revoked.
+	}
+	return s.options.SendMail(ctx, mail.Message{
+		To:      *invite.Email,
+		Subject: fmt.Sprintf("Join %s on Daymark", invite.OrganisationName),
+		Body: fmt.Sprintf("%s has invited you to %s.\n\nOpen Daymark, choose “Join with an invite code” and enter:\n\n%s\n\n"+
+			"The code works once, for 7 days.\n", invite.CreatorName, invite.OrganisationName, invite.Code),
+	})
+}
+
+func toInvite(row db.Invite) api.Invite {
+	return api.Invite{
+		ID: row.ID, Code: row.Code, Role: row.Role, Email: row.Email,
+		IsField: row.IsField, ManagerID: row.ManagerID, ExpiresAt: row.ExpiresAt,
+	}
+}

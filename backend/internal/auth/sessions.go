@@ -1,0 +1,128 @@
+package auth
+
+import (
+	"context"
+	"net/http"
+	"time"
+
+	"github.com/golang-jwt/jwt/v5"
+	"github.com/google/uuid"
+
+	"daymark/backend/internal/api"
+	"daymark/backend/internal/db"
+	"daymark/backend/internal/organisation"
+	"daymark/backend/internal/platform/apperror"
+	"daymark/backend/internal/platform/postgres"
+)
+
+// A session expires after sessionLifetime without use. Use extends it at most once per renewalInterval.
+const (
+	sessionLifetime = 30 * 24 * time.Hour
+	renewalInterval = 24 * time.Hour
+)
+
+var (
+	errWrongCredentials = apperror.New(http.StatusUnauthorized, "wrong_credentials", "That email and password don’t match.")
+	errDeactivated      = apperror.New(http.StatusUnauthorized, "deactivated", "Your account has been deactivated. Ask your admin for help.")
+
+	tokenParser = jwt.NewParser(jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Name}))
+)
+
+// tokenClaims only names a session. Expiry, role and the active flag are read from the database.
+type tokenClaims struct {
+	jwt.RegisteredClaims
+	OrgID     uuid.UUID `json:"org"`
+	SessionID uuid.UUID `json:"sid"`
+}
+
+// Authenticate returns the active member that token belongs to, or a 401.
+func (s *Service) Authenticate(ctx context.Context, token string) (organisation.Caller, error) {
+	var claims tokenClaims
+	getKey := func(*jwt.Token) (any, error) { return s.options.JWTSecret, nil }
+	if _, err := tokenParser.ParseWithClaims(token, &claims, getKey); err != nil {
+		return organisation.Caller{}, apperror.ErrUnauthenticated
+	}
+	now := s.now()
+	row, err := s.database.GetCaller(ctx, claims.OrgID, claims.SessionID, now)
+	if err != nil {
+		return organisation.Caller{}, postgres.ReplaceNoRows(err, apperror.ErrUnauthenticated)
+	}
+	if expiresAt := now.Add(sessionLifetime); expiresAt.Sub(row.ExpiresAt) > renewalInterval {
+		if err := s.database.ExtendAuthSession(ctx, claims.OrgID, claims.SessionID, expiresAt); err != nil {
+			return organisation.Caller{}, err
+		}
+	}
+	location, err := organisation.LoadLocation(row.Timezone)
+	return organisation.Caller{
+		OrgID: claims.OrgID, MemberID: row.MemberID, AuthSessionID: claims.SessionID,
+		Name: row.Name, Role: row.Role, IsField: row.IsField, Location: location,
+	}, err
+}
+
+// Login is public.
+func (s *Service) Login(ctx context.Context, request api.LoginRequestObject) (api.LoginResponseObject, error) {
+	user, err := s.database.GetUserByEmail(ctx, normaliseEmail(request.Body.Email))
+	if err != nil && !postgres.IsNoRows(err) {
+		return nil, err
+	}
+	if !s.verifyPassword(user.PasswordHash, request.Body.Password) {
+		return nil, errWrongCredentials
+	}
+	session, err := postgres.QueryInTx(ctx, s.database, func(tx *postgres.Tx) (api.AuthSession, error) {
+		// A password change that commits during the comparison above must not leave this token valid.
+		if _, err := tx.LockUserPassword(ctx, user.ID, user.PasswordHash); err != nil {
+			return api.AuthSession{}, postgres.ReplaceNoRows(err, errWrongCredentials)
+		}
+		member, err := tx.GetActiveMemberByEmail(ctx, user.Email)
+		if err != nil {
+			return api.AuthSession{}, postgres.ReplaceNoRows(err, errDeactivated)
+		}
+		return s.startSession(ctx, tx, member)
+	})
+	return api.Login200JSONResponse(session), err
+}
+
+// Logout is open to every member.
+func (s *Service) Logout(ctx context.Context, _ api.LogoutRequestObject) (api.LogoutResponseObject, error) {
+	caller := organisation.GetCaller(ctx)
+	return api.Logout204Response{}, s.database.DeleteAuthSession(ctx, caller.OrgID, caller.AuthSessionID)
+}
+
+// RevokeDeactivatedMember deletes the sessions, reset code and unused invites of a deactivated member.
+func (s *Service) RevokeDeactivatedMember(ctx context.Context, tx *postgres.Tx, change organisation.MemberChange) error {
+	if !change.IsDeactivation() {
+		return nil
+	}
+	if err := tx.DeleteUnusedInvitesByCreator(ctx, change.After.OrgID, change.After.ID); err != nil {
+		return err
+	}
+	return revokeCredentials(ctx, tx, change.After.OrgID, change.After.ID, uuid.Nil)
+}
+
+// revokeCredentials deletes the member's reset code, and every session but keptSessionID.
+func revokeCredentials(ctx context.Context, tx *postgres.Tx, orgID, memberID, keptSessionID uuid.UUID) error {
+	if err := tx.DeleteResetCode(ctx, orgID, memberID); err != nil {
+		return err
+	}
+	return tx.DeleteOtherAuthSessions(ctx, orgID, memberID, keptSessionID)
+}
+
+func (s *Service) startSession(ctx context.Context, tx *postgres.Tx, member db.Member) (api.AuthSession, error) {
+	claims := tokenClaims{OrgID: member.OrgID, SessionID: uuid.New()}
+	err := tx.CreateAuthSession(ctx, db.CreateAuthSessionParams{
+		OrgID: member.OrgID, ID: claims.SessionID, MemberID: member.ID, ExpiresAt: s.now().Add(sessionLifetime),
+	})
+	if err != nil {
+		return api.AuthSession{}, err
+	}
+	token, err := jwt.NewWithClaims(jwt.SigningMethodHS256, claims).SignedString(s.options.JWTSecret)
+	if err != nil {
+		return api.AuthSession{}, err
+	}
+	me, err := organisation.LoadMe(ctx, tx.Queries, member.OrgID, member.ID)
+	return api.AuthSession{Token: token, Member: me.Member, Organisation: me.Organisation}, err
+}
+
+func (s *Service) deleteExpiredSessions(ctx context.Context) error {
+	return s.database.DeleteExpiredAuthSessions(ctx, s.now())
+}
