@@ -112,3 +112,8 @@ func ParseTime(text string) time.Time {
 	}
 	return instant
 }
+
+// GetSharedDatabase returns the database that New uses.
+func GetSharedDatabase() *postgres.Database {
+	return sharedDatabase.Database
+}

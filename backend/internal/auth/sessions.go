@@ -88,15 +88,19 @@ func (s *Service) Logout(ctx context.Context, _ api.LogoutRequestObject) (api.Lo
 	return api.Logout204Response{}, s.database.DeleteAuthSession(ctx, caller.OrgID, caller.AuthSessionID)
 }
 
-// RevokeDeactivatedMember deletes the sessions, reset code and unused invites of a deactivated member.
+// RevokeDeactivatedMember deletes the sessions and reset code of a deactivated member,
+// and the unused invites of a member who is no longer an active admin.
 func (s *Service) RevokeDeactivatedMember(ctx context.Context, tx *postgres.Tx, change organisation.MemberChange) error {
+	member := change.After
+	if !member.Active || member.Role != api.RoleAdmin {
+		if err := tx.DeleteUnusedInvitesByCreator(ctx, member.OrgID, member.ID); err != nil {
+			return err
+		}
+	}
 	if !change.IsDeactivation() {
 		return nil
 	}
-	if err := tx.DeleteUnusedInvitesByCreator(ctx, change.After.OrgID, change.After.ID); err != nil {
-		return err
-	}
-	return revokeCredentials(ctx, tx, change.After.OrgID, change.After.ID, uuid.Nil)
+	return revokeCredentials(ctx, tx, member.OrgID, member.ID, uuid.Nil)
 }
 
 // revokeCredentials deletes the member's reset code, and every session but keptSessionID.
