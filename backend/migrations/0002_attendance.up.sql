@@ -43,27 +43,37 @@ CREATE TABLE shifts (
 );
 CREATE INDEX shifts_date_idx ON shifts (org_id, date, member_id);
 
+CREATE VIEW shift_details AS
+SELECT s.org_id, s.id, s.member_id, s.date, s.template_id, s.name, s.starts_at, s.ends_at, s.site_id,
+       site.name AS site_name, s.late_grace_min, s.early_grace_min, s.created_by
+FROM shifts s
+LEFT JOIN sites site ON site.org_id = s.org_id AND site.id = s.site_id;
+
 -- A record stores no work date: it is derived on read, so arrival order and later shift changes cannot outdate it.
 CREATE TABLE clock_records (
-    org_id      uuid NOT NULL,
-    id          uuid NOT NULL,
-    member_id   uuid NOT NULL,
-    type        text NOT NULL CHECK (type IN ('in', 'out')),
-    at          timestamptz NOT NULL,
-    device_at   timestamptz NOT NULL, -- differs from at when the phone's clock was wrong
-    received_at timestamptz NOT NULL,
-    lat         double precision,
-    lng         double precision,
-    accuracy_m  double precision,
-    is_mock     boolean NOT NULL,
-    site_id     uuid,
-    in_fence    boolean NOT NULL,
-    note        text,
+    org_id          uuid NOT NULL,
+    id              uuid NOT NULL,
+    member_id       uuid NOT NULL,
+    -- Counts the member's records in order of arrival. Of two concurrent writers, one violates the key and retries.
+    sequence_number integer NOT NULL,
+    type            text NOT NULL CHECK (type IN ('in', 'out')),
+    at              timestamptz NOT NULL,
+    device_at       timestamptz NOT NULL, -- differs from at when the phone's clock was wrong
+    received_at     timestamptz NOT NULL,
+    lat             double precision,
+    lng             double precision,
+    accuracy_m      double precision,
+    is_mock         boolean NOT NULL,
+    site_id         uuid, -- the site whose geofence contains the fix
+    outside_site    boolean NOT NULL, -- a geofence applied and the fix was outside it
+    note            text,
     PRIMARY KEY (org_id, id),
     FOREIGN KEY (org_id, member_id) REFERENCES members,
-    FOREIGN KEY (org_id, site_id) REFERENCES sites
+    FOREIGN KEY (org_id, site_id) REFERENCES sites,
+    CONSTRAINT clock_records_sequence_key UNIQUE (org_id, member_id, sequence_number)
 );
-CREATE INDEX clock_records_member_idx ON clock_records (org_id, member_id, at);
+-- type descends because a clock-out sorts before a clock-in at the same instant.
+CREATE INDEX clock_records_member_idx ON clock_records (org_id, member_id, at, type DESC);
 
 -- id is the id of the clock-in that opened the session.
 CREATE TABLE track_sessions (
@@ -74,13 +84,15 @@ CREATE TABLE track_sessions (
     ended_at        timestamptz,
     clock_offset_us bigint NOT NULL, -- added to each point's device time
     paused          boolean NOT NULL DEFAULT false,
-    distance_m      double precision NOT NULL DEFAULT 0,
+    distance_m      double precision NOT NULL DEFAULT 0, -- set once the session has ended
+    points_deleted  boolean NOT NULL DEFAULT false, -- by the retention job
     PRIMARY KEY (org_id, id),
     FOREIGN KEY (org_id, id) REFERENCES clock_records,
     FOREIGN KEY (org_id, member_id) REFERENCES members
 );
 CREATE INDEX track_sessions_member_idx ON track_sessions (org_id, member_id, started_at);
 CREATE INDEX track_sessions_open_idx ON track_sessions (started_at) WHERE ended_at IS NULL;
+CREATE INDEX track_sessions_retention_idx ON track_sessions (ended_at) WHERE ended_at IS NOT NULL AND NOT points_deleted;
 
 -- No foreign keys: each upload has just read the session, and a key check per point costs a quarter of the upload rate.
 CREATE TABLE track_points (

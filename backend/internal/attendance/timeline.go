@@ -1,0 +1,84 @@
+package attendance
+
+import (
+	"context"
+	"slices"
+	"time"
+
+	"github.com/google/uuid"
+
+	"daymark/backend/internal/db"
+	"daymark/backend/internal/organisation"
+	"daymark/backend/internal/platform/calendar"
+	"daymark/backend/internal/scheduling"
+)
+
+// shiftMarginDays is how many dates away a shift can still affect the work date of a record.
+const shiftMarginDays = 2
+
+// loadWindow bounds the shifts and records that can affect a range of work dates.
+type loadWindow struct {
+	shiftDates             calendar.Range
+	recordsFrom, recordsTo time.Time
+}
+
+// newLoadWindow reaches back to the clock-in of the earliest possible clock-out,
+// and forward to the clock-out of a clock-in at the end of a shift that ends on the next date.
+func newLoadWindow(dates calendar.Range, location *time.Location) loadWindow {
+	return loadWindow{
+		shiftDates:  dates.Extend(shiftMarginDays),
+		recordsFrom: calendar.ResolveLocalTime(dates.From, 0, location).Add(-maxPairDuration),
+		recordsTo:   calendar.ResolveLocalTime(calendar.AddDays(dates.To, 2), 0, location).Add(maxPairDuration),
+	}
+}
+
+// LoadTimeline returns a timeline that determines the days of one member on dates. It checks no permission.
+func LoadTimeline(ctx context.Context, queries *db.Queries, caller organisation.Caller, memberID uuid.UUID, dates calendar.Range, now time.Time) (Timeline, error) {
+	timelines, err := loadTimelines(ctx, queries, caller, []uuid.UUID{memberID}, dates, now)
+	if err != nil {
+		return Timeline{}, err
+	}
+	return *timelines[memberID], nil
+}
+
+// GetCurrentDates returns the work dates that Timeline.ComputeCurrentDay can return at now.
+func GetCurrentDates(now time.Time, location *time.Location) calendar.Range {
+	earliestClockIn := now.Add(-MaxDutyDuration)
+	return calendar.Range{
+		From: calendar.AddDays(calendar.GetDate(earliestClockIn, location), -1),
+		To:   calendar.GetDate(now.Add(MaxFutureDuration+shiftMargin), location),
+	}
+}
+
+func loadTimelines(
+	ctx context.Context, queries *db.Queries, caller organisation.Caller, memberIDs []uuid.UUID, dates calendar.Range, now time.Time,
+) (map[uuid.UUID]*Timeline, error) {
+	window := newLoadWindow(dates, caller.Location)
+	shifts, err := scheduling.LoadShifts(ctx, queries, caller.OrgID, memberIDs, window.shiftDates)
+	if err != nil {
+		return nil, err
+	}
+	rows, err := queries.ListClockRecords(ctx, db.ListClockRecordsParams{
+		OrgID: caller.OrgID, MemberIDs: memberIDs, FromInstant: window.recordsFrom, ToInstant: window.recordsTo,
+	})
+	if err != nil {
+		return nil, err
+	}
+
+	timelines := make(map[uuid.UUID]*Timeline, len(memberIDs))
+	for _, memberID := range memberIDs {
+		timelines[memberID] = &Timeline{Location: caller.Location, Now: now}
+	}
+	for _, shift := range shifts {
+		timeline := timelines[shift.MemberID]
+		timeline.Shifts = append(timeline.Shifts, shift)
+	}
+	for _, row := range rows {
+		timeline := timelines[row.ClockRecord.MemberID]
+		timeline.Records = append(timeline.Records, toClockRecord(row.ClockRecord, row.SiteName))
+	}
+	for _, timeline := range timelines {
+		slices.SortFunc(timeline.Records, compareRecords)
+	}
+	return timelines, nil
+}

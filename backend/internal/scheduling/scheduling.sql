@@ -1,0 +1,100 @@
+-- name: ListShiftTemplates :many
+SELECT sqlc.embed(t), site.name AS site_name
+FROM shift_templates t
+LEFT JOIN sites site ON site.org_id = t.org_id AND site.id = t.site_id
+WHERE t.org_id = @org_id AND NOT t.archived AND (t.start_min, t.id) > (@after_start_min::integer, @after_id::uuid)
+ORDER BY t.start_min, t.id
+LIMIT @row_limit::integer;
+
+-- name: GetShiftTemplate :one
+SELECT sqlc.embed(t), site.name AS site_name
+FROM shift_templates t
+LEFT JOIN sites site ON site.org_id = t.org_id AND site.id = t.site_id
+WHERE t.org_id = @org_id AND t.id = @id;
+
+-- name: LockShiftTemplate :one
+SELECT * FROM shift_templates WHERE org_id = @org_id AND id = @id AND NOT archived FOR NO KEY UPDATE;
+
+-- name: InsertShiftTemplate :exec
+INSERT INTO shift_templates (org_id, id, name, start_min, end_min, site_id, created_by)
+VALUES (@org_id, @id, @name, @start_min, @end_min, @site_id, @created_by);
+
+-- name: UpdateShiftTemplate :one
+UPDATE shift_templates SET name = @name, start_min = @start_min, end_min = @end_min, site_id = @site_id
+WHERE org_id = @org_id AND id = @id
+RETURNING *;
+
+-- name: ArchiveShiftTemplate :one
+UPDATE shift_templates SET archived = true WHERE org_id = @org_id AND id = @id RETURNING id;
+
+-- name: LockAssignableSite :one
+SELECT id FROM sites WHERE org_id = @org_id AND id = @id AND NOT archived FOR SHARE;
+
+-- name: LockShiftSource :one
+-- The lock makes a concurrent edit of the template or the rule wait, so that the edit includes the new shift.
+SELECT sqlc.embed(t), r.late_grace_min, r.early_grace_min
+FROM shift_templates t
+JOIN attendance_rules r ON r.org_id = t.org_id
+WHERE t.org_id = @org_id AND t.id = @template_id
+FOR SHARE;
+
+-- name: LockSchedulableMember :one
+SELECT active, scope_ids FROM members WHERE org_id = @org_id AND id = @id FOR SHARE;
+
+-- name: ListTeamShifts :many
+SELECT s.* FROM shift_details s
+JOIN members m ON m.org_id = s.org_id AND m.id = s.member_id
+WHERE s.org_id = @org_id AND m.scope_ids @> ARRAY[@scope_id::uuid]
+  AND s.date BETWEEN @from_date AND @to_date AND (s.date, s.member_id) > (@after_date::date, @after_member_id::uuid)
+ORDER BY s.date, s.member_id
+LIMIT @row_limit::integer;
+
+-- name: ListMemberShifts :many
+SELECT * FROM shift_details
+WHERE org_id = @org_id AND member_id = ANY (@member_ids::uuid[]) AND date BETWEEN @from_date AND @to_date
+ORDER BY member_id, date;
+
+-- name: GetShift :one
+SELECT * FROM shift_details WHERE org_id = @org_id AND id = @id;
+
+-- name: InsertShift :exec
+INSERT INTO shifts (org_id, id, member_id, date, template_id, name, starts_at, ends_at, site_id,
+                    late_grace_min, early_grace_min, created_by)
+VALUES (@org_id, @id, @member_id, @date, @template_id, @name, @starts_at, @ends_at, @site_id,
+        @late_grace_min, @early_grace_min, @created_by);
+
+-- name: ReassignShift :exec
+UPDATE shifts
+SET template_id = @template_id, name = @name, starts_at = @starts_at, ends_at = @ends_at, site_id = @site_id,
+    late_grace_min = @late_grace_min, early_grace_min = @early_grace_min
+WHERE org_id = @org_id AND id = @id;
+
+-- name: DeleteShift :exec
+DELETE FROM shifts WHERE org_id = @org_id AND id = @id;
+
+-- name: ListUpcomingShiftDates :many
+-- The condition on date is there for the index.
+SELECT DISTINCT date FROM shifts
+WHERE org_id = @org_id AND template_id = @template_id AND date >= @today AND starts_at > @now;
+
+-- name: UpdateUpcomingShifts :exec
+UPDATE shifts s SET name = @name, site_id = @site_id, starts_at = period.starts_at, ends_at = period.ends_at
+FROM (SELECT unnest(@dates::date[]) AS date, unnest(@start_instants::timestamptz[]) AS starts_at,
+             unnest(@end_instants::timestamptz[]) AS ends_at) period
+WHERE s.org_id = @org_id AND s.template_id = @template_id AND s.date = period.date AND s.starts_at > @now;
+
+-- name: UpdateUpcomingShiftGrace :exec
+UPDATE shifts SET late_grace_min = @late_grace_min, early_grace_min = @early_grace_min
+WHERE org_id = @org_id AND date >= @today AND starts_at > @now
+  AND (late_grace_min <> @late_grace_min OR early_grace_min <> @early_grace_min);
+
+-- name: DeleteUpcomingShifts :exec
+DELETE FROM shifts WHERE org_id = @org_id AND member_id = @member_id AND starts_at > @now;
+
+-- name: IsSiteScheduled :one
+SELECT (EXISTS (SELECT FROM shift_templates t WHERE t.org_id = @org_id AND t.site_id = @site_id::uuid AND NOT t.archived)
+     OR EXISTS (SELECT FROM shifts s WHERE s.org_id = @org_id AND s.site_id = @site_id::uuid
+                                       AND s.date >= @from_date AND s.ends_at > @now))::boolean;
+
+-- name: HasShifts :one
+SELECT EXISTS (SELECT FROM shifts WHERE org_id = @org_id);

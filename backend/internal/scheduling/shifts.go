@@ -1,0 +1,193 @@
+package scheduling
+
+import (
+	"cmp"
+	"context"
+	"slices"
+	"time"
+
+	"github.com/google/uuid"
+
+	"daymark/backend/internal/api"
+	"daymark/backend/internal/db"
+	"daymark/backend/internal/organisation"
+	"daymark/backend/internal/platform/apperror"
+	"daymark/backend/internal/platform/calendar"
+	"daymark/backend/internal/platform/optional"
+	"daymark/backend/internal/platform/page"
+	"daymark/backend/internal/platform/postgres"
+)
+
+var (
+	errShiftExists     = apperror.NewConflict("shift_exists", "This person already has a shift on that date.")
+	errInactiveMember  = apperror.NewInvalidField("member_id", "Choose an active member.")
+	errInvalidTemplate = apperror.NewInvalidField("template_id", "That shift template has been removed. Choose another.")
+)
+
+// ListShifts is open to every member, for their own shifts and their team's.
+func (s *Service) ListShifts(ctx context.Context, request api.ListShiftsRequestObject) (api.ListShiftsResponseObject, error) {
+	caller, params := organisation.GetCaller(ctx), request.Params
+	dates, err := calendar.NewRange(params.From.Time, params.To.Time)
+	if err != nil {
+		return nil, err
+	}
+	after, err := page.Parse(params.Cursor, params.Limit, calendar.AddDays(dates.From, -1))
+	if err != nil {
+		return nil, err
+	}
+	var rows []db.ShiftDetail
+	if params.MemberID != nil || !caller.IsManager() {
+		rows, err = s.listMemberShiftsAfter(ctx, caller, optional.Get(params.MemberID, caller.MemberID), dates, after.Key)
+	} else {
+		rows, err = s.database.ListTeamShifts(ctx, db.ListTeamShiftsParams{
+			OrgID: caller.OrgID, ScopeID: caller.ScopeID(), FromDate: dates.From, ToDate: dates.To,
+			AfterDate: after.Key, AfterMemberID: after.ID, RowLimit: after.RowLimit(),
+		})
+	}
+	if err != nil {
+		return nil, err
+	}
+	rows, nextCursor := page.Cut(rows, after, func(row db.ShiftDetail) (time.Time, uuid.UUID) { return row.Date, row.MemberID })
+	return api.ListShifts200JSONResponse{Items: page.Map(rows, toShift), NextCursor: nextCursor}, nil
+}
+
+// CreateShift is for managers, for their team and themselves, and for admins.
+func (s *Service) CreateShift(ctx context.Context, request api.CreateShiftRequestObject) (api.CreateShiftResponseObject, error) {
+	caller, err := organisation.RequireManager(ctx)
+	if err != nil {
+		return nil, err
+	}
+	id := optional.GetID(request.Body.ID)
+	insertErr := s.database.RunInTx(ctx, func(tx *postgres.Tx) error { return insertShift(ctx, tx, caller, id, *request.Body) })
+
+	// A stored row outranks insertErr, because a repeated request must succeed.
+	row, err := s.database.GetShift(ctx, caller.OrgID, id)
+	if err != nil {
+		return nil, cmp.Or(insertErr, err)
+	}
+	if row.CreatedBy != caller.MemberID {
+		return nil, apperror.ErrIDConflict
+	}
+	return api.CreateShift201JSONResponse(toShift(row)), nil
+}
+
+// UpdateShift has the permissions of CreateShift.
+func (s *Service) UpdateShift(ctx context.Context, request api.UpdateShiftRequestObject) (api.UpdateShiftResponseObject, error) {
+	shift, err := s.getEditableShift(ctx, request.ID)
+	if err != nil {
+		return nil, err
+	}
+	err = s.database.RunInTx(ctx, func(tx *postgres.Tx) error {
+		return s.reassignShift(ctx, tx, shift, request.Body.TemplateID, organisation.GetCaller(ctx).Location)
+	})
+	if err != nil {
+		return nil, err
+	}
+	row, err := s.database.GetShift(ctx, shift.OrgID, shift.ID)
+	return api.UpdateShift200JSONResponse(toShift(row)), err
+}
+
+// DeleteShift has the permissions of CreateShift.
+func (s *Service) DeleteShift(ctx context.Context, request api.DeleteShiftRequestObject) (api.DeleteShiftResponseObject, error) {
+	shift, err := s.getEditableShift(ctx, request.ID)
+	if err != nil {
+		return nil, err
+	}
+	return api.DeleteShift204Response{}, s.database.DeleteShift(ctx, shift.OrgID, shift.ID)
+}
+
+// LoadShifts returns the shifts of memberIDs on dates, by member and then by date. It checks no permission.
+func LoadShifts(ctx context.Context, queries *db.Queries, orgID uuid.UUID, memberIDs []uuid.UUID, dates calendar.Range) ([]api.Shift, error) {
+	rows, err := queries.ListMemberShifts(ctx, db.ListMemberShiftsParams{
+		OrgID: orgID, MemberIDs: memberIDs, FromDate: dates.From, ToDate: dates.To,
+	})
+	return page.Map(rows, toShift), err
+}
+
+// listMemberShiftsAfter needs no row limit, because a member has at most one shift on each of dates.
+func (s *Service) listMemberShiftsAfter(
+	ctx context.Context, caller organisation.Caller, memberID uuid.UUID, dates calendar.Range, afterDate time.Time,
+) ([]db.ShiftDetail, error) {
+	if err := organisation.RequireInScope(ctx, s.database.Queries, caller, memberID); err != nil {
+		return nil, err
+	}
+	rows, err := s.database.ListMemberShifts(ctx, db.ListMemberShiftsParams{
+		OrgID: caller.OrgID, MemberIDs: []uuid.UUID{memberID}, FromDate: dates.From, ToDate: dates.To,
+	})
+	return slices.DeleteFunc(rows, func(row db.ShiftDetail) bool { return !row.Date.After(afterDate) }), err
+}
+
+func (s *Service) getEditableShift(ctx context.Context, id uuid.UUID) (db.ShiftDetail, error) {
+	caller, err := organisation.RequireManager(ctx)
+	if err != nil {
+		return db.ShiftDetail{}, err
+	}
+	shift, err := s.database.GetShift(ctx, caller.OrgID, id)
+	if err != nil {
+		return db.ShiftDetail{}, err
+	}
+	return shift, organisation.RequireInScope(ctx, s.database.Queries, caller, shift.MemberID)
+}
+
+func insertShift(ctx context.Context, tx *postgres.Tx, caller organisation.Caller, id uuid.UUID, input api.ShiftInput) error {
+	// The lock makes a concurrent deactivation wait, so that it releases this shift too.
+	member, err := tx.LockSchedulableMember(ctx, caller.OrgID, input.MemberID)
+	switch {
+	case err != nil:
+		return err
+	case !slices.Contains(member.ScopeIDs, caller.ScopeID()):
+		return apperror.ErrForbidden
+	case !member.Active:
+		return errInactiveMember
+	}
+	source, err := lockShiftSource(ctx, tx, caller.OrgID, input.TemplateID)
+	if err != nil {
+		return err
+	}
+	template := source.ShiftTemplate
+	startsAt, endsAt := computePeriod(template, input.Date.Time, caller.Location)
+	err = tx.InsertShift(ctx, db.InsertShiftParams{
+		OrgID: caller.OrgID, ID: id, CreatedBy: caller.MemberID, MemberID: input.MemberID, Date: input.Date.Time,
+		TemplateID: template.ID, Name: template.Name, SiteID: template.SiteID, StartsAt: startsAt, EndsAt: endsAt,
+		LateGraceMin: source.LateGraceMin, EarlyGraceMin: source.EarlyGraceMin,
+	})
+	if postgres.IsViolation(err, "shifts_member_date_key") {
+		return errShiftExists
+	}
+	return err
+}
+
+func (s *Service) reassignShift(ctx context.Context, tx *postgres.Tx, shift db.ShiftDetail, templateID uuid.UUID, location *time.Location) error {
+	source, err := lockShiftSource(ctx, tx, shift.OrgID, templateID)
+	if err != nil {
+		return err
+	}
+	template := source.ShiftTemplate
+	startsAt, endsAt := computePeriod(template, shift.Date, location)
+	if !startsAt.After(s.now()) {
+		// A started shift keeps the grace that applied on its date.
+		source.LateGraceMin, source.EarlyGraceMin = shift.LateGraceMin, shift.EarlyGraceMin
+	}
+	return tx.ReassignShift(ctx, db.ReassignShiftParams{
+		OrgID: shift.OrgID, ID: shift.ID,
+		TemplateID: template.ID, Name: template.Name, SiteID: template.SiteID, StartsAt: startsAt, EndsAt: endsAt,
+		LateGraceMin: source.LateGraceMin, EarlyGraceMin: source.EarlyGraceMin,
+	})
+}
+
+// lockShiftSource returns the template and the grace that a shift copies.
+func lockShiftSource(ctx context.Context, tx *postgres.Tx, orgID, templateID uuid.UUID) (db.LockShiftSourceRow, error) {
+	source, err := tx.LockShiftSource(ctx, orgID, templateID)
+	if err == nil && source.ShiftTemplate.Archived {
+		err = errInvalidTemplate
+	}
+	return source, err
+}
+
+func toShift(row db.ShiftDetail) api.Shift {
+	return api.Shift{
+		ID: row.ID, MemberID: row.MemberID, Date: api.Date{Time: row.Date}, TemplateID: row.TemplateID, Name: row.Name,
+		StartsAt: row.StartsAt, EndsAt: row.EndsAt, SiteID: row.SiteID, SiteName: row.SiteName,
+		LateGraceMin: row.LateGraceMin, EarlyGraceMin: row.EarlyGraceMin,
+	}
+}

@@ -1,0 +1,68 @@
+package tracking
+
+import (
+	"context"
+	"time"
+
+	"github.com/google/uuid"
+
+	"daymark/backend/internal/api"
+	"daymark/backend/internal/attendance"
+	"daymark/backend/internal/db"
+	"daymark/backend/internal/organisation"
+	"daymark/backend/internal/platform/page"
+)
+
+// maxCurrentPointAge is the age from which a point no longer shows where a member is.
+const maxCurrentPointAge = 15 * time.Minute
+
+// ListTeamLocations is for managers and admins.
+func (s *Service) ListTeamLocations(ctx context.Context, request api.ListTeamLocationsRequestObject) (api.ListTeamLocationsResponseObject, error) {
+	caller, err := organisation.RequireManager(ctx)
+	if err != nil {
+		return nil, err
+	}
+	after, err := page.Parse(request.Params.Cursor, request.Params.Limit, "")
+	if err != nil {
+		return nil, err
+	}
+	now := s.now()
+	rows, err := s.database.ListTeamLocations(ctx, db.ListTeamLocationsParams{
+		OrgID: caller.OrgID, ScopeID: caller.ScopeID(), CallerID: caller.MemberID,
+		AfterName: after.Key, AfterID: after.ID, RowLimit: after.RowLimit(),
+		ClockedSince: now.Add(-attendance.MaxDutyDuration), Cutoff: getRetentionCutoff(now),
+	})
+	if err != nil {
+		return nil, err
+	}
+	rows, nextCursor := page.Cut(rows, after, func(row db.ListTeamLocationsRow) (string, uuid.UUID) { return row.Name, row.ID })
+	items := page.Map(rows, func(row db.ListTeamLocationsRow) api.TeamLocation { return toTeamLocation(row, now) })
+	return api.ListTeamLocations200JSONResponse{Items: items, NextCursor: nextCursor}, nil
+}
+
+// toTeamLocation leaves out the point of a member who has turned sharing off.
+func toTeamLocation(row db.ListTeamLocationsRow, now time.Time) api.TeamLocation {
+	location := api.TeamLocation{MemberID: row.ID, Name: row.Name, IsField: row.IsField, Status: computeLocationStatus(row, now)}
+	if row.IsClockedIn {
+		location.ClockedInAt = new(row.ClockedAt)
+	}
+	if row.HasPoint && !row.Paused && location.Status != api.LocationStatusTrackingOff {
+		location.Point = &api.Position{At: row.PointAt, Lat: row.Lat, Lng: row.Lng, AccuracyM: row.AccuracyM}
+	}
+	return location
+}
+
+func computeLocationStatus(row db.ListTeamLocationsRow, now time.Time) api.LocationStatus {
+	switch {
+	case !row.IsClockedIn:
+		return api.LocationStatusOffDuty
+	case !row.IsField:
+		return api.LocationStatusOnDuty
+	case !row.HasOpenSession || row.Paused || now.Sub(row.ClockedAt) >= maxSessionDuration:
+		return api.LocationStatusTrackingOff
+	case !row.HasPoint || now.Sub(row.PointAt) >= maxCurrentPointAge:
+		return api.LocationStatusNoSignal
+	default:
+		return api.LocationStatusOnDuty
+	}
+}

@@ -1,0 +1,119 @@
+-- name: GetTrackSession :one
+SELECT * FROM track_sessions WHERE org_id = @org_id AND member_id = @member_id AND id = @id;
+
+-- name: LockTrackSession :one
+SELECT * FROM track_sessions WHERE org_id = @org_id AND id = @id FOR NO KEY UPDATE;
+
+-- name: LockOpenTrackSessions :many
+SELECT * FROM track_sessions WHERE org_id = @org_id AND member_id = @member_id AND ended_at IS NULL FOR NO KEY UPDATE;
+
+-- name: LockOverdueTrackSessions :many
+SELECT * FROM track_sessions WHERE ended_at IS NULL AND started_at <= @started_before
+ORDER BY started_at
+LIMIT @row_limit::integer
+FOR NO KEY UPDATE SKIP LOCKED;
+
+-- name: ListTrackSessions :many
+SELECT * FROM track_sessions WHERE org_id = @org_id AND id = ANY (@ids::uuid[]) ORDER BY started_at;
+
+-- name: InsertTrackSession :one
+INSERT INTO track_sessions (org_id, id, member_id, started_at, clock_offset_us)
+VALUES (@org_id, @id, @member_id, @started_at, @clock_offset_us)
+RETURNING *;
+
+-- name: SetTrackSessionPaused :execrows
+UPDATE track_sessions SET paused = @paused WHERE org_id = @org_id AND id = @id;
+
+-- name: SetTrackSessionEnd :exec
+UPDATE track_sessions SET ended_at = @ended_at WHERE org_id = @org_id AND id = @id;
+
+-- name: SetTrackSessionDistance :exec
+UPDATE track_sessions SET distance_m = @distance_m WHERE org_id = @org_id AND id = @id;
+
+-- name: LockClockIn :one
+-- The lock orders the opening of a clock-in's session and the record that ends it.
+SELECT * FROM clock_records
+WHERE org_id = @org_id AND member_id = @member_id AND id = @id AND type = 'in'
+FOR NO KEY UPDATE;
+
+-- name: GetRecordAfterClockIn :one
+SELECT * FROM clock_records WHERE org_id = @org_id AND member_id = @member_id AND at > @at
+ORDER BY at, type DESC
+LIMIT 1;
+
+-- name: InsertTrackPoints :one
+-- Returns no row, and stores nothing, when the session's end is no longer the one that the points were filtered by.
+WITH session AS (
+    SELECT s.org_id, s.member_id, s.id FROM track_sessions s
+    WHERE s.org_id = @org_id AND s.id = @session_id AND s.ended_at IS NOT DISTINCT FROM sqlc.narg(ended_at)::timestamptz
+    FOR NO KEY UPDATE
+), inserted AS (
+    INSERT INTO track_points (org_id, member_id, session_id, at, lat, lng, accuracy_m, speed)
+    SELECT session.org_id, session.member_id, session.id, unnest(@instants::timestamptz[]), unnest(@lats::float8[]),
+           unnest(@lngs::float8[]), unnest(@accuracies::float8[]), nullif(unnest(@speeds::float8[]), @unknown_speed::float8)
+    FROM session
+    ON CONFLICT DO NOTHING
+    RETURNING 1
+)
+SELECT (SELECT count(*) FROM inserted)::integer AS inserted_count FROM session;
+
+-- name: ListTrackPoints :many
+SELECT at, lat, lng, accuracy_m FROM track_points
+WHERE org_id = @org_id AND member_id = @member_id AND at BETWEEN @from_instant AND @to_instant
+ORDER BY at;
+
+-- name: DeleteTrackPointsAfter :exec
+DELETE FROM track_points
+WHERE org_id = @org_id AND member_id = @member_id AND session_id = @session_id AND at > @after AND at <= @until;
+
+-- name: DeleteExpiredTrackPoints :execrows
+-- Sessions lead the way to expired points, so that track_points needs no index on time alone.
+WITH session AS (
+    SELECT s.org_id, s.id, s.member_id, s.started_at, s.ended_at FROM track_sessions s
+    WHERE s.ended_at < @ended_before::timestamptz AND NOT s.points_deleted AND s.started_at < @cutoff::timestamptz
+    ORDER BY s.ended_at
+    LIMIT @row_limit::integer
+    FOR NO KEY UPDATE SKIP LOCKED
+), deleted AS (
+    DELETE FROM track_points p USING session
+    WHERE p.org_id = session.org_id AND p.member_id = session.member_id
+      AND p.at BETWEEN session.started_at AND session.ended_at AND p.at < @cutoff::timestamptz
+)
+UPDATE track_sessions s SET points_deleted = true
+WHERE (s.org_id, s.id) IN (SELECT org_id, id FROM session) AND s.ended_at < @cutoff::timestamptz;
+
+-- name: ListTeamLocations :many
+-- sqlc types a lateral column as not null, so each has a default and a boolean that says whether it is set.
+SELECT m.id, m.name, m.is_field,
+       coalesce(record.type = 'in', false)::boolean AS is_clocked_in,
+       coalesce(record.at, 'epoch')::timestamptz AS clocked_at,
+       coalesce(session.id = record.id AND session.ended_at IS NULL, false)::boolean AS has_open_session,
+       coalesce(session.paused, false)::boolean AS paused,
+       (point.at IS NOT NULL)::boolean AS has_point,
+       coalesce(point.at, 'epoch')::timestamptz AS point_at,
+       coalesce(point.lat, 0)::float8 AS lat,
+       coalesce(point.lng, 0)::float8 AS lng,
+       coalesce(point.accuracy_m, 0)::float8 AS accuracy_m
+FROM (
+    SELECT t.id, t.name, t.is_field FROM members t
+    WHERE t.org_id = @org_id AND t.scope_ids @> ARRAY[@scope_id::uuid] AND t.active AND t.id <> @caller_id
+      AND (t.name, t.id) > (@after_name::text, @after_id::uuid)
+    ORDER BY t.name, t.id
+    LIMIT @row_limit::integer
+) m
+LEFT JOIN LATERAL (
+    SELECT r.id, r.type, r.at FROM clock_records r
+    WHERE r.org_id = @org_id AND r.member_id = m.id AND r.at >= @clocked_since
+    ORDER BY r.at DESC, r.type LIMIT 1
+) record ON true
+LEFT JOIN LATERAL (
+    SELECT s.id, s.ended_at, s.paused FROM track_sessions s
+    WHERE m.is_field AND s.org_id = @org_id AND s.member_id = m.id
+    ORDER BY s.started_at DESC LIMIT 1
+) session ON true
+LEFT JOIN LATERAL (
+    SELECT p.at, p.lat, p.lng, p.accuracy_m FROM track_points p
+    WHERE m.is_field AND p.org_id = @org_id AND p.member_id = m.id AND p.at >= @cutoff
+    ORDER BY p.at DESC LIMIT 1
+) point ON true
+ORDER BY m.name, m.id;
