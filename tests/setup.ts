@@ -14,7 +14,7 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
-// jest-expo stubs these native modules with functions that return undefined.
+// The mock of expo-crypto returns no id, and the locale is fixed for the expected dates and times.
 jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-GB', currencyCode: 'GBP', measurementSystem: 'metric' }],

@@ -1,4 +1,5 @@
 import { rawTimeZones } from '@vvo/tzdb';
+import { getCalendars } from 'expo-localization';
 
 /** The tzdb entry that covers `timezone` or one of its aliases. */
 export function findTimezone(timezone: string) {
@@ -20,4 +21,10 @@ function isSupported(timeZone: string): boolean {
 export function resolveTimezone(timezone: string): string {
   if (isSupported(timezone)) return timezone;
   return findTimezone(timezone)?.group.find(isSupported) ?? 'UTC';
+}
+
+/** The phone's timezone under its current name, or '' when it is unknown. */
+export function getPhoneTimezone(): string {
+  const { timeZone } = getCalendars()[0];
+  return timeZone ? (findTimezone(timeZone)?.name ?? timeZone) : '';
 }

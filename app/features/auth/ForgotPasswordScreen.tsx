@@ -1,0 +1,63 @@
+import { useQuery } from '@tanstack/react-query';
+import { object } from 'yup';
+
+import {
+  Button,
+  EmailField,
+  EmptyState,
+  QueryState,
+  Screen,
+  Skeleton,
+  SubmitButton,
+  Text,
+} from '../../components';
+import { useApi, useApiForm } from '../../hooks';
+import type { ScreenProps } from '../../navigation/types';
+import { emailSchema } from '../../utils/validation';
+
+const schema = object({ email: emailSchema });
+
+/** Mails a reset code, or points to an admin when the server sends no mail. */
+export function ForgotPasswordScreen({ navigation, route }: ScreenProps<'ForgotPassword'>) {
+  const api = useApi();
+  const serverInfo = useQuery({
+    queryKey: ['server-info'],
+    queryFn: () => api.get('/server-info'),
+  });
+  const form = useApiForm({
+    initialValues: { email: route.params?.email ?? '' },
+    schema,
+    submit: (body) => api.post('/auth/password-reset', { body }),
+    onSuccess: (_, { email }) =>
+      navigation.navigate('ResetPassword', { email, isCodeMailed: true }),
+    shouldConfirmLeave: false,
+  });
+  const enterCode = {
+    label: 'I have a code',
+    onPress: () => navigation.navigate('ResetPassword', { ...form.values, isCodeMailed: false }),
+  };
+
+  return (
+    <Screen title="Forgot password">
+      <QueryState query={serverInfo} skeleton={<Skeleton className="h-48 rounded-card" />}>
+        {({ email_enabled }) =>
+          email_enabled ? (
+            <>
+              <Text color="muted">We’ll email you a code to set a new password.</Text>
+              <EmailField label="Work email" onSubmit={form.submit} {...form.bindField('email')} />
+              <SubmitButton form={form} label="Email me a code" />
+              <Button {...enterCode} variant="text" />
+            </>
+          ) : (
+            <EmptyState
+              icon="key-outline"
+              title="Ask your admin for a code"
+              message="They can create a reset code from your page under Members."
+              action={enterCode}
+            />
+          )
+        }
+      </QueryState>
+    </Screen>
+  );
+}

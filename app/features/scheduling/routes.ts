@@ -1,0 +1,5 @@
+import type { Screens } from '../../navigation/types';
+
+export type SchedulingParams = Record<never, never>;
+
+export const schedulingScreens: Screens<SchedulingParams> = {};

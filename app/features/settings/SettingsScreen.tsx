@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import Constants from 'expo-constants';
+import { View } from 'react-native';
+
+import {
+  Avatar,
+  Badge,
+  Card,
+  ListCard,
+  ListRow,
+  Screen,
+  SectionHeader,
+  SegmentedControl,
+  SwitchField,
+  Text,
+} from '../../components';
+import { useMember, useOrganisation, usePreference } from '../../hooks';
+import { ROLES } from '../../theme';
+import { SignOutButton } from './components/SignOutButton';
+
+const THEME_OPTIONS = [
+  { value: 'system', label: 'Automatic' },
+  { value: 'light', label: 'Light' },
+  { value: 'dark', label: 'Dark' },
+] as const;
+
+/** The Settings tab. */
+export function SettingsScreen() {
+  const navigation = useNavigation();
+  const member = useMember();
+  const organisation = useOrganisation();
+  const [theme, setTheme] = usePreference('theme');
+  const [isSharing, setIsSharing] = usePreference('isLocationSharingEnabled');
+
+  return (
+    <Screen title="Settings" hasLargeTitle>
+      <Card className="flex-row items-center gap-3">
+        <Avatar name={member.name} size={56} />
+        <View className="flex-1">
+          <Text variant="title" numberOfLines={2}>
+            {member.name}
+          </Text>
+          <Text variant="secondary" numberOfLines={2}>
+            {organisation.name}
+          </Text>
+        </View>
+        <Badge {...ROLES[member.role]} />
+      </Card>
+      <ListCard>
+        <ListRow
+          icon="person-outline"
+          title="Profile"
+          subtitle={member.email}
+          onPress={() => navigation.navigate('Profile')}
+        />
+        <ListRow
+          icon="lock-closed-outline"
+          tone="violet"
+          title="Change password"
+          onPress={() => navigation.navigate('ChangePassword')}
+        />
+      </ListCard>
+
+      {member.is_field && (
+        <>
+          <SectionHeader title="Location" />
+          <ListCard>
+            <SwitchField
+              icon="navigate-outline"
+              tone="green"
+              label="Location sharing"
+              hint={
+                isSharing
+                  ? 'Your route is recorded while you are clocked in. You, your managers and admins can see it.'
+                  : 'Your route is not recorded. You can still clock in and out.'
+              }
+              value={isSharing}
+              onChange={setIsSharing}
+            />
+          </ListCard>
+        </>
+      )}
+
+      <SectionHeader title="Appearance" />
+      <SegmentedControl options={THEME_OPTIONS} value={theme} onChange={setTheme} />
+
+      <SignOutButton />
+      <Text variant="secondary" className="text-center">
+        Daymark {Constants.expoConfig?.version}
+      </Text>
+    </Screen>
+  );
+}

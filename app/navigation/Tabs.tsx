@@ -1,0 +1,60 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ComponentType } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon, type IconName } from '../components';
+import { PortalScreen } from '../features/portal/PortalScreen';
+import { SettingsScreen } from '../features/settings/SettingsScreen';
+import { FONTS, useTheme } from '../theme';
+import type { TabParams } from './types';
+
+interface TabDefinition {
+  name: keyof TabParams;
+  component: ComponentType;
+  icon: IconName;
+  activeIcon: IconName;
+}
+
+const TABS: TabDefinition[] = [
+  { name: 'Portal', component: PortalScreen, icon: 'home-outline', activeIcon: 'home' },
+  { name: 'Settings', component: SettingsScreen, icon: 'settings-outline', activeIcon: 'settings' },
+];
+
+const TAB_BAR_HEIGHT = 58;
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+/** The bottom tabs, which are the first screen of the signed-in stack. */
+export function Tabs() {
+  const { colors } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.blue,
+        tabBarInactiveTintColor: colors.muted,
+        tabBarLabelStyle: { fontFamily: FONTS.medium, fontSize: 12, lineHeight: 16 },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
+      }}
+    >
+      {TABS.map(({ name, component, icon, activeIcon }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            tabBarAccessibilityLabel: name,
+            tabBarIcon: ({ focused }) => (
+              <Icon
+                name={focused ? activeIcon : icon}
+                size={24}
+                color={focused ? 'blue' : 'muted'}
+              />
+            ),
+          }}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}

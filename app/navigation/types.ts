@@ -1,0 +1,42 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+import type { ComponentType } from 'react';
+
+import type { AttendanceParams } from '../features/attendance/routes';
+import type { AuthParams } from '../features/auth/routes';
+import type { OrganisationParams } from '../features/organisation/routes';
+import type { SchedulingParams } from '../features/scheduling/routes';
+import type { SettingsParams } from '../features/settings/routes';
+import type { TrackingParams } from '../features/tracking/routes';
+
+export type TabParams = {
+  Portal: undefined;
+  Settings: undefined;
+};
+
+export type RootParams = { Tabs: NavigatorScreenParams<TabParams> | undefined } & AuthParams &
+  AttendanceParams &
+  OrganisationParams &
+  SchedulingParams &
+  SettingsParams &
+  TrackingParams;
+
+export type ScreenName = keyof RootParams;
+
+/** The `route` and `navigation` props of a stack screen. */
+export type ScreenProps<Name extends ScreenName> = StackScreenProps<RootParams, Name>;
+
+export type ScreenComponents<Names extends ScreenName> = {
+  [Name in Names]: ComponentType<ScreenProps<Name>>;
+};
+
+/** The screens that a feature's `routes.ts` exports, one for each key of its `Params`. */
+export type Screens<Params> = ScreenComponents<keyof Params & ScreenName>;
+
+declare global {
+  // Types every `useNavigation()` call.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends RootParams {}
+  }
+}

@@ -1,0 +1,5 @@
+/* The box around an input shows its focus, as on a phone. */
+input,
+textarea {
+  outline: none;
+}

@@ -1,0 +1,30 @@
+import { matchesSearch } from '../../../app/utils/text';
+import { findRow, insertRow, type Database } from '../database';
+import { buildPage, buildSite } from '../fixtures';
+import type { Router } from '../router';
+
+/** The caller, members and sites. */
+export function addOrganisationHandlers({ handle }: Router, database: Database) {
+  const { member, organisation } = database;
+
+  handle('get', '/me', () => ({ member, organisation }));
+  handle('patch', '/me', ({ body }) => Object.assign(member, body));
+  handle('patch', '/organisation', ({ body }) => Object.assign(organisation, body));
+  handle('get', '/members', ({ query }) =>
+    buildPage(
+      database.members.filter(
+        ({ name, active }) =>
+          active === (query?.active ?? true) && matchesSearch(name, query?.q ?? ''),
+      ),
+    ),
+  );
+  handle('get', '/members/{id}', ({ path }) => findRow(database.members, path.id));
+  handle('patch', '/members/{id}', ({ path, body }) =>
+    Object.assign(findRow(database.members, path.id), body),
+  );
+  handle('get', '/sites', () => buildPage(database.sites));
+  handle('post', '/sites', ({ body }) => insertRow(database.sites, buildSite(body)));
+  handle('put', '/sites/{id}', ({ path, body }) =>
+    Object.assign(findRow(database.sites, path.id), body, path),
+  );
+}

@@ -1,0 +1,36 @@
+import type { Member } from '../../app/api/schema';
+import { createDatabase } from './database';
+import { addAttendanceHandlers } from './handlers/attendance';
+import { addAuthHandlers } from './handlers/auth';
+import { addOrganisationHandlers } from './handlers/organisation';
+import { addPortalHandlers } from './handlers/portal';
+import { addSchedulingHandlers } from './handlers/scheduling';
+import { addSystemHandlers } from './handlers/system';
+import { addTrackingHandlers } from './handlers/tracking';
+import { createRouter } from './router';
+
+export * from './fixtures';
+export { HttpError } from './router';
+
+const DOMAINS = [
+  addAttendanceHandlers,
+  addAuthHandlers,
+  addOrganisationHandlers,
+  addPortalHandlers,
+  addSchedulingHandlers,
+  addSystemHandlers,
+  addTrackingHandlers,
+];
+
+/**
+ * An in-memory server for the main calls. It stores what it receives and applies no business rule,
+ * so a test sets up a refusal with `fail`, or any response with `handle`.
+ */
+export function createMemoryServer(memberOverrides?: Partial<Member>) {
+  const router = createRouter();
+  const database = createDatabase(memberOverrides);
+  DOMAINS.forEach((addHandlers) => addHandlers(router, database));
+  return { ...router, database };
+}
+
+export type MemoryServer = ReturnType<typeof createMemoryServer>;

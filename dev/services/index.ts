@@ -1,0 +1,40 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getAdapter, type AxiosAdapter } from 'axios';
+
+import type { Services } from '../../app/services';
+import { DateTimePicker } from './DateTimePicker';
+import { createFakeLocation } from './location';
+import { MapView } from './MapView';
+import { createFakeNetwork } from './network';
+
+const SECURE_KEY_PREFIX = 'fake-keychain.';
+
+/** A stand-in for every service. Requests go to `apiUrl`, through `adapter` if one is given. */
+export function createDevServices(
+  apiUrl: string,
+  adapter: AxiosAdapter = getAdapter(['xhr', 'http', 'fetch']),
+) {
+  const network = createFakeNetwork();
+  const recordedErrors: Error[] = [];
+  const sharedMessages: string[] = [];
+
+  const services = {
+    apiUrl,
+    httpAdapter: network.wrapAdapter(adapter),
+    secureStorage: {
+      getItem: (key) => AsyncStorage.getItem(SECURE_KEY_PREFIX + key),
+      setItem: (key, value) => AsyncStorage.setItem(SECURE_KEY_PREFIX + key, value),
+      removeItem: (key) => AsyncStorage.removeItem(SECURE_KEY_PREFIX + key),
+    },
+    network,
+    crashReports: { recordError: (error) => void recordedErrors.push(error), setMemberId() {} },
+    share: { shareText: async (message) => void sharedMessages.push(message) },
+    location: createFakeLocation(),
+    MapView,
+    DateTimePicker,
+  } satisfies Services;
+
+  return { ...services, recordedErrors, sharedMessages };
+}
+
+export type DevServices = ReturnType<typeof createDevServices>;

@@ -1,0 +1,18 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+/** Presses the last button named `name`, which is the dialog's when one covers a namesake. */
+export async function pressButton(name: string | RegExp) {
+  const button = (await screen.findAllByRole('button', { name })).at(-1);
+  if (button) await act(async () => fireEvent.press(button));
+}
+
+/** Replaces the text of the input labelled `label`. */
+export async function enterText(label: string, text: string) {
+  const input = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(input, text));
+}
+
+/** Enters each text in the input that its key labels. */
+export async function fillForm(textByLabel: Record<string, string>) {
+  for (const [label, text] of Object.entries(textByLabel)) await enterText(label, text);
+}
