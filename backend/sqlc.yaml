@@ -26,5 +26,21 @@ sql:
           - { db_type: date, nullable: true, go_type: { import: time, type: Time, pointer: true } }
           - { db_type: pg_catalog.int4, go_type: int }
           - { db_type: pg_catalog.int4, nullable: true, go_type: { type: int, pointer: true } }
+          - { db_type: pg_catalog.int8, go_type: int }
+          - { db_type: pg_catalog.int8, nullable: true, go_type: { type: int, pointer: true } }
+          - { column: '*.permissions', go_type: { import: daymark/backend/internal/api, type: Permission, slice: true } }
           - { column: '*.role', go_type: daymark/backend/internal/api.Role }
           - { column: clock_records.type, go_type: daymark/backend/internal/api.ClockType }
+          - { column: track_sessions.clock_offset_us, go_type: int64 }
+          - { column: notifications.kind, go_type: daymark/backend/internal/api.NotificationKind }
+          - { column: devices.platform, go_type: daymark/backend/internal/api.DevicePlatform }
+          - { column: form_templates.kind, go_type: daymark/backend/internal/api.RequestKind }
+          - { column: requests.kind, go_type: daymark/backend/internal/api.RequestKind }
+          - { column: requests.state, go_type: daymark/backend/internal/api.RequestState }
+          - { column: request_events.type, go_type: daymark/backend/internal/api.RequestEventType }
+          - { column: leave_half_days.period, go_type: daymark/backend/internal/api.HalfDayPeriod }
+          - { column: leave_entries.type, go_type: daymark/backend/internal/api.LeaveEntryType }
+          - { column: notification_settings.muted_kinds, go_type: { import: daymark/backend/internal/api, type: NotificationKind, slice: true } }
+          - { column: approval_flows.steps, go_type: { import: daymark/backend/internal/api, type: FlowStep, slice: true } }
+          - { column: '*.fields', go_type: { import: daymark/backend/internal/api, type: FormField, slice: true } }
+          - { column: notifications.link, go_type: { import: daymark/backend/internal/api, type: Link, pointer: true } }

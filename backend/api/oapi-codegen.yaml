@@ -9,6 +9,7 @@ compatibility:
   always-prefix-enum-values: true
 output-options:
   name-normalizer: ToCamelCaseWithInitialisms
+  skip-prune: true # keeps the WebSocket messages, which no operation refers to
   type-mapping:
     number:
       default: { type: float64 }

@@ -13,6 +13,12 @@ tags:
   - name: scheduling
   - name: attendance
   - name: tracking
+  - name: files
+  - name: notifications
+  - name: workflow
+  - name: leave
+  - name: expenses
+  - name: timesheets
   - name: portal
   - name: system
 
@@ -216,7 +222,7 @@ paths:
         - { $ref: '#/components/parameters/Search' }
         - name: team_only
           in: query
-          description: Only the caller and the members below them; everyone for an admin.
+          description: Only the caller and the members below them; everyone for hr and admins.
           schema: { type: boolean }
         - name: managers_only
           in: query
@@ -224,7 +230,7 @@ paths:
           schema: { type: boolean }
         - name: active
           in: query
-          description: Defaults to true. Only an admin may pass false.
+          description: Defaults to true. Only hr and admins may pass false.
           schema: { type: boolean }
         - { $ref: '#/components/parameters/Cursor' }
         - { $ref: '#/components/parameters/Limit' }
@@ -395,6 +401,97 @@ paths:
       responses:
         '204': { description: Cleared. }
         default: { $ref: '#/components/responses/Error' }
+  /schedule:
+    get:
+      tags: [scheduling]
+      operationId: getSchedule
+      summary: 'A week''s grid, by name. Managers see their team, hr and admins everyone; an employee sees their manager''s team.'
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+        - { $ref: '#/components/parameters/Search' }
+        - { name: week_start, in: query, required: true, description: A Monday., schema: { type: string, format: date } }
+        - { name: site_id, in: query, description: Only members with a shift at this site., schema: { type: string, format: uuid } }
+        - { name: manager_id, in: query, description: Only this manager and their team., schema: { type: string, format: uuid } }
+        - { name: member_id, in: query, description: Only this member., schema: { type: string, format: uuid } }
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ScheduleWeek' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /schedule/options:
+    get:
+      tags: [scheduling]
+      operationId: getShiftOptions
+      summary: 'Every template, with the warnings that assigning it would raise. Permissions are those of createShift.'
+      parameters:
+        - { name: member_id, in: query, required: true, schema: { type: string, format: uuid } }
+        - { name: date, in: query, required: true, schema: { type: string, format: date } }
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ShiftOptions' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /schedule/autofill:
+    post:
+      tags: [scheduling]
+      operationId: autofillSchedule
+      summary: 'Fills empty cells. With unchanged data, applying gives what `dry_run` showed. Managers and admins.'
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/AutofillInput' } } }
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ScheduleBatch' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /schedule/copy:
+    post:
+      tags: [scheduling]
+      operationId: copyPreviousWeek
+      summary: 'Copies the previous week into empty cells, within the limits of auto-fill. Managers and admins.'
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/CopyWeekInput' } } }
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ScheduleBatch' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /schedule/batches/{id}:
+    delete:
+      tags: [scheduling]
+      operationId: undoScheduleBatch
+      summary: 'Deletes the batch''s shifts that are unchanged and have no clock record. For its author and admins.'
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/UndoResult' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /schedule/settings:
+    get:
+      tags: [scheduling]
+      operationId: getScheduleSettings
+      summary: 'The organisation''s scheduling limits.'
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ScheduleSettings' } } }
+        default: { $ref: '#/components/responses/Error' }
+    put:
+      tags: [scheduling]
+      operationId: updateScheduleSettings
+      summary: Admin only.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ScheduleSettings' } } }
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ScheduleSettings' } } }
+        default: { $ref: '#/components/responses/Error' }
 
   # attendance
   /attendance/rule:
@@ -513,6 +610,765 @@ paths:
           content: { application/json: { schema: { $ref: '#/components/schemas/TeamLocationPage' } } }
         default: { $ref: '#/components/responses/Error' }
 
+  # files
+  /files:
+    post:
+      tags: [files]
+      operationId: uploadFile
+      summary: Stores a photo or document of at most 10 MiB. Only the uploader sees it until a record refers to it.
+      requestBody:
+        required: true
+        content: { multipart/form-data: { schema: { $ref: '#/components/schemas/FileUpload' } } }
+      responses:
+        '201':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/StoredFile' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /files/{id}:
+    get:
+      tags: [files]
+      operationId: downloadFile
+      summary: 'The content, for those who may see the record that refers to it.'
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+        - { name: thumbnail, in: query, description: A photo at most 320 px on its longest side., schema: { type: boolean } }
+      responses:
+        '200': { $ref: '#/components/responses/Download' }
+        default: { $ref: '#/components/responses/Error' }
+
+  # notifications
+  /notifications:
+    get:
+      tags: [notifications]
+      operationId: listNotifications
+      summary: 'The caller''s inbox, newest first.'
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: One page.
+          content: { application/json: { schema: { $ref: '#/components/schemas/NotificationPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /notifications/read:
+    post:
+      tags: [notifications]
+      operationId: markNotificationsRead
+      summary: 'Marks the caller''s entries read.'
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/NotificationsReadInput' } } }
+      responses:
+        '204': { description: Done. }
+        default: { $ref: '#/components/responses/Error' }
+  /notification-settings:
+    get:
+      tags: [notifications]
+      operationId: getNotificationSettings
+      summary: The kinds that the caller gets no push for.
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/NotificationSettings' } } }
+        default: { $ref: '#/components/responses/Error' }
+    put:
+      tags: [notifications]
+      operationId: updateNotificationSettings
+      summary: A muted kind still reaches the inbox.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/NotificationSettings' } } }
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/NotificationSettings' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /device:
+    put:
+      tags: [notifications]
+      operationId: registerDevice
+      summary: 'Binds a push token to the caller''s sign-in. It is removed when that sign-in ends.'
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/DeviceInput' } } }
+      responses:
+        '204': { description: Done. }
+        default: { $ref: '#/components/responses/Error' }
+
+  # workflow
+  /approval-flows:
+    get:
+      tags: [workflow]
+      operationId: listApprovalFlows
+      summary: 'Flows that are not archived, by name. Admin only.'
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: One page.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ApprovalFlowPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      tags: [workflow]
+      operationId: createApprovalFlow
+      summary: Admin only.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ApprovalFlowInput' } } }
+      responses:
+        '201':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ApprovalFlow' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /approval-flows/{id}:
+    put:
+      tags: [workflow]
+      operationId: updateApprovalFlow
+      summary: Admin only. Submitted requests keep their steps.
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ApprovalFlowInput' } } }
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ApprovalFlow' } } }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      tags: [workflow]
+      operationId: archiveApprovalFlow
+      summary: Admin only. 409 while a form uses the flow.
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      responses:
+        '204': { description: Done. }
+        default: { $ref: '#/components/responses/Error' }
+  /approval-flow-previews:
+    post:
+      tags: [workflow]
+      operationId: previewApprovalFlow
+      summary: Who would approve for a member. Admin only.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/FlowPreviewInput' } } }
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/FlowPreview' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /form-templates:
+    get:
+      tags: [workflow]
+      operationId: listFormTemplates
+      summary: 'Forms that are not archived, by name.'
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: One page.
+          content: { application/json: { schema: { $ref: '#/components/schemas/FormTemplatePage' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      tags: [workflow]
+      operationId: createFormTemplate
+      summary: 'Admin only. The kinds correction, overtime and swap have only their preset form.'
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/FormTemplateInput' } } }
+      responses:
+        '201':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/FormTemplate' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /form-templates/{id}:
+    get:
+      tags: [workflow]
+      operationId: getFormTemplate
+      summary: 'One form, archived or not.'
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/FormTemplate' } } }
+        default: { $ref: '#/components/responses/Error' }
+    put:
+      tags: [workflow]
+      operationId: updateFormTemplate
+      summary: Admin only. The kind is fixed. Submitted requests keep their fields.
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/FormTemplateInput' } } }
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/FormTemplate' } } }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      tags: [workflow]
+      operationId: archiveFormTemplate
+      summary: Admin only. 409 for the last form of any kind but general.
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      responses:
+        '204': { description: Done. }
+        default: { $ref: '#/components/responses/Error' }
+  /requests:
+    get:
+      tags: [workflow]
+      operationId: listRequests
+      summary: '`mine` and `done` are newest first; `to_approve` and `all_pending` are longest waiting first.'
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+        - { $ref: '#/components/parameters/Search' }
+        - { name: view, in: query, description: 'Defaults to `mine`.', schema: { $ref: '#/components/schemas/RequestView' }, x-oapi-codegen-extra-tags: { validate: 'omitnil,enum' } }
+        - { name: kinds, in: query, schema: { type: array, items: { $ref: '#/components/schemas/RequestKind' } }, x-oapi-codegen-extra-tags: { validate: 'omitnil,dive,enum' } }
+        - { name: state, in: query, schema: { $ref: '#/components/schemas/RequestState' }, x-oapi-codegen-extra-tags: { validate: 'omitnil,enum' } }
+      responses:
+        '200':
+          description: One page.
+          content: { application/json: { schema: { $ref: '#/components/schemas/RequestPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      tags: [workflow]
+      operationId: submitRequest
+      summary: 'Submits a request. The id of the caller''s draft submits that draft with this content.'
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/RequestInput' } } }
+      responses:
+        '201':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Request' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /request-previews:
+    post:
+      tags: [workflow]
+      operationId: previewRequest
+      summary: What submitting would do. Incomplete content is allowed and nothing is stored.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/RequestInput' } } }
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/RequestPreview' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /requests/{id}:
+    get:
+      tags: [workflow]
+      operationId: getRequest
+      summary: 'One request, with `detail`.'
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Request' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /requests/{id}/draft:
+    put:
+      tags: [workflow]
+      operationId: saveDraft
+      summary: 'Creates or replaces a draft, which only its author sees. Incomplete content is allowed.'
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/RequestInput' } } }
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Request' } } }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      tags: [workflow]
+      operationId: deleteDraft
+      summary: 'Deletes the caller''s draft.'
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      responses:
+        '204': { description: Done. }
+        default: { $ref: '#/components/responses/Error' }
+  /requests/{id}/actions:
+    post:
+      tags: [workflow]
+      operationId: actOnRequest
+      summary: 'For a current approver. 409 when `step` or `revision` is no longer current.'
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/RequestActionInput' } } }
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Request' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /requests/{id}/withdraw:
+    post:
+      tags: [workflow]
+      operationId: withdrawRequest
+      summary: 'For the submitter, while pending.'
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Request' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /requests/{id}/resubmit:
+    post:
+      tags: [workflow]
+      operationId: resubmitRequest
+      summary: For the submitter of a returned request. It takes the current form and flow and restarts at step 0.
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/RequestContentInput' } } }
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Request' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /requests/{id}/cancel:
+    post:
+      tags: [workflow]
+      operationId: cancelRequest
+      summary: 'Cancels approved leave. For the member before it starts, and for hr and admins at any time.'
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/CommentInput' } } }
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Request' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /requests/{id}/reassign:
+    post:
+      tags: [workflow]
+      operationId: reassignRequest
+      summary: Gives the current step to another member. Admin only.
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ReassignInput' } } }
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Request' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /requests/{id}/comments:
+    post:
+      tags: [workflow]
+      operationId: commentOnRequest
+      summary: For anyone who may see the request.
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/RequestCommentInput' } } }
+      responses:
+        '201':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/RequestEvent' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  # leave
+  /leave/types:
+    get:
+      tags: [leave]
+      operationId: listLeaveTypes
+      summary: 'Types that are not archived, by name.'
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: One page.
+          content: { application/json: { schema: { $ref: '#/components/schemas/LeaveTypePage' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      tags: [leave]
+      operationId: createLeaveType
+      summary: For hr and admins.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/LeaveTypeInput' } } }
+      responses:
+        '201':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/LeaveType' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /leave/types/{id}:
+    put:
+      tags: [leave]
+      operationId: updateLeaveType
+      summary: For hr and admins. A changed allowance applies from the current year on.
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/LeaveTypeInput' } } }
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/LeaveType' } } }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      tags: [leave]
+      operationId: archiveLeaveType
+      summary: For hr and admins. 409 for the default type.
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      responses:
+        '204': { description: Done. }
+        default: { $ref: '#/components/responses/Error' }
+  /leave/working-days:
+    get:
+      tags: [leave]
+      operationId: getWorkingDays
+      summary: The weekdays that count as leave in a week without shifts.
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/WorkingDays' } } }
+        default: { $ref: '#/components/responses/Error' }
+    put:
+      tags: [leave]
+      operationId: updateWorkingDays
+      summary: For hr and admins.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/WorkingDays' } } }
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/WorkingDays' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /holidays:
+    get:
+      tags: [leave]
+      operationId: listHolidays
+      summary: Holidays by date.
+      parameters:
+        - { $ref: '#/components/parameters/From' }
+        - { $ref: '#/components/parameters/To' }
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: One page.
+          content: { application/json: { schema: { $ref: '#/components/schemas/HolidayPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      tags: [leave]
+      operationId: createHoliday
+      summary: For hr and admins.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/HolidayInput' } } }
+      responses:
+        '201':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Holiday' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /holidays/{id}:
+    delete:
+      tags: [leave]
+      operationId: deleteHoliday
+      summary: For hr and admins.
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      responses:
+        '204': { description: Done. }
+        default: { $ref: '#/components/responses/Error' }
+  /leave/balances:
+    get:
+      tags: [leave]
+      operationId: getLeaveBalances
+      summary: 'For the member, their manager chain, hr and admins.'
+      parameters:
+        - { $ref: '#/components/parameters/MemberID' }
+        - { name: year, in: query, description: Defaults to the current year., schema: { type: integer }, x-oapi-codegen-extra-tags: { validate: 'omitnil,min=2000,max=2200' } }
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/LeaveBalances' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /leave/entries:
+    get:
+      tags: [leave]
+      operationId: listLeaveEntries
+      summary: 'The ledger of one balance, newest first. Permissions are those of getLeaveBalances.'
+      parameters:
+        - { $ref: '#/components/parameters/MemberID' }
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+        - { name: leave_type_id, in: query, required: true, schema: { type: string, format: uuid } }
+        - { name: year, in: query, required: true, schema: { type: integer }, x-oapi-codegen-extra-tags: { validate: 'min=2000,max=2200' } }
+      responses:
+        '200':
+          description: One page.
+          content: { application/json: { schema: { $ref: '#/components/schemas/LeaveEntryPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /leave/adjustments:
+    post:
+      tags: [leave]
+      operationId: createLeaveAdjustment
+      summary: For hr and admins.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/LeaveAdjustmentInput' } } }
+      responses:
+        '201':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/LeaveEntry' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /leave/absences:
+    get:
+      tags: [leave]
+      operationId: listAbsences
+      summary: 'Pending and approved leave in the caller''s scope, and the approved leave of colleagues with the same manager, by start date.'
+      parameters:
+        - { $ref: '#/components/parameters/From' }
+        - { $ref: '#/components/parameters/To' }
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: One page.
+          content: { application/json: { schema: { $ref: '#/components/schemas/AbsencePage' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  # expenses
+  /expense-categories:
+    get:
+      tags: [expenses]
+      operationId: listExpenseCategories
+      summary: 'Categories that are not archived, by name.'
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: One page.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ExpenseCategoryPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      tags: [expenses]
+      operationId: createExpenseCategory
+      summary: For finance and admins.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ExpenseCategoryInput' } } }
+      responses:
+        '201':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ExpenseCategory' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /expense-categories/{id}:
+    put:
+      tags: [expenses]
+      operationId: updateExpenseCategory
+      summary: For finance and admins.
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ExpenseCategoryInput' } } }
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ExpenseCategory' } } }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      tags: [expenses]
+      operationId: archiveExpenseCategory
+      summary: For finance and admins. 409 for the last one.
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      responses:
+        '204': { description: Done. }
+        default: { $ref: '#/components/responses/Error' }
+  /claims:
+    get:
+      tags: [expenses]
+      operationId: listClaims
+      summary: 'The caller''s claims, newest first.'
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+        - { $ref: '#/components/parameters/Search' }
+        - { name: everyone, in: query, description: Every submitted claim. For finance and admins., schema: { type: boolean } }
+        - { name: status, in: query, schema: { $ref: '#/components/schemas/ClaimStatus' }, x-oapi-codegen-extra-tags: { validate: 'omitnil,enum' } }
+      responses:
+        '200':
+          description: One page.
+          content: { application/json: { schema: { $ref: '#/components/schemas/RequestPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /claims/totals:
+    get:
+      tags: [expenses]
+      operationId: getClaimTotals
+      summary: 'Open claims by status, and the claims paid this year.'
+      parameters:
+        - { name: everyone, in: query, description: For finance and admins., schema: { type: boolean } }
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ClaimTotals' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /claims/payments:
+    post:
+      tags: [expenses]
+      operationId: payClaims
+      summary: 'Marks approved claims paid, all or none. 409 when one is already paid. For finance and admins.'
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/PaymentInput' } } }
+      responses:
+        '204': { description: Done. }
+        default: { $ref: '#/components/responses/Error' }
+  /claims/export:
+    get:
+      tags: [expenses]
+      operationId: exportClaims
+      summary: One row a claim line. For finance and admins.
+      parameters:
+        - { name: format, in: query, required: true, schema: { $ref: '#/components/schemas/ExportFormat' }, x-oapi-codegen-extra-tags: { validate: enum } }
+        - { name: status, in: query, required: true, schema: { $ref: '#/components/schemas/ClaimStatus' }, x-oapi-codegen-extra-tags: { validate: enum } }
+        - { name: from, in: query, description: 'The first submission date, or payment date of paid claims.', schema: { type: string, format: date } }
+        - { name: to, in: query, schema: { type: string, format: date } }
+      responses:
+        '200': { $ref: '#/components/responses/Download' }
+        default: { $ref: '#/components/responses/Error' }
+
+  # timesheets
+  /timesheets:
+    get:
+      tags: [timesheets]
+      operationId: listTimesheets
+      summary: 'Totals for each member, by name. Locked dates give their locked figures. Managers see their team, hr and admins everyone.'
+      parameters:
+        - { $ref: '#/components/parameters/From' }
+        - { $ref: '#/components/parameters/To' }
+        - { $ref: '#/components/parameters/Search' }
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: One page.
+          content: { application/json: { schema: { $ref: '#/components/schemas/TimesheetPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /timesheets/members/{id}:
+    get:
+      tags: [timesheets]
+      operationId: getTimesheet
+      summary: 'One member''s days, for the member, their manager chain, hr and admins.'
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+        - { $ref: '#/components/parameters/From' }
+        - { $ref: '#/components/parameters/To' }
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/TimesheetDetail' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /timesheets/exceptions:
+    get:
+      tags: [timesheets]
+      operationId: listTimesheetExceptions
+      summary: 'What to resolve before locking, by member name and date. Scope is that of listTimesheets.'
+      parameters:
+        - { $ref: '#/components/parameters/From' }
+        - { $ref: '#/components/parameters/To' }
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: One page.
+          content: { application/json: { schema: { $ref: '#/components/schemas/TimesheetExceptionPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /timesheets/adjustments:
+    get:
+      tags: [timesheets]
+      operationId: listTimesheetAdjustments
+      summary: Locked days whose figures have since changed. Scope is that of listTimesheets.
+      parameters:
+        - { $ref: '#/components/parameters/From' }
+        - { $ref: '#/components/parameters/To' }
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: One page.
+          content: { application/json: { schema: { $ref: '#/components/schemas/TimesheetAdjustmentPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /timesheets/export:
+    get:
+      tags: [timesheets]
+      operationId: exportTimesheets
+      summary: Scope is that of listTimesheets.
+      parameters:
+        - { $ref: '#/components/parameters/From' }
+        - { $ref: '#/components/parameters/To' }
+        - { name: format, in: query, required: true, schema: { $ref: '#/components/schemas/ExportFormat' }, x-oapi-codegen-extra-tags: { validate: enum } }
+        - { name: per_day, in: query, schema: { type: boolean } }
+      responses:
+        '200': { $ref: '#/components/responses/Download' }
+        default: { $ref: '#/components/responses/Error' }
+  /timesheets/locks:
+    get:
+      tags: [timesheets]
+      operationId: listTimesheetLocks
+      summary: 'Locks, released ones included, latest period first. Managers, hr and admins.'
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: One page.
+          content: { application/json: { schema: { $ref: '#/components/schemas/TimesheetLockPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      tags: [timesheets]
+      operationId: lockTimesheets
+      summary: Freezes the figures of a period that has ended. 409 when it overlaps a lock. For hr and admins.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/TimesheetLockInput' } } }
+      responses:
+        '201':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/TimesheetLock' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /timesheets/locks/{id}/unlock:
+    post:
+      tags: [timesheets]
+      operationId: unlockTimesheets
+      summary: For hr and admins.
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/UnlockInput' } } }
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/TimesheetLock' } } }
+        default: { $ref: '#/components/responses/Error' }
+
   # portal
   /portal:
     get:
@@ -530,6 +1386,11 @@ components:
     bearer: { type: http, scheme: bearer, bearerFormat: JWT }
 
   responses:
+    Download:
+      description: A file.
+      headers:
+        Content-Disposition: { required: true, schema: { type: string } }
+      content: { '*/*': { schema: { type: string, format: binary } } }
     Error:
       description: A refusal or failure.
       content: { application/json: { schema: { $ref: '#/components/schemas/ErrorBody' } } }
@@ -625,6 +1486,10 @@ components:
         lat: { type: number }
         lng: { type: number }
         accuracy_m: { type: number }
+    ExportFormat:
+      type: string
+      enum: [csv, xlsx]
+      x-oapi-codegen-extra-tags: { validate: 'omitnil,enum' }
 
     # system
     ServerInfo:
@@ -758,7 +1623,7 @@ components:
         organisation: { $ref: '#/components/schemas/Organisation' }
     Member:
       type: object
-      required: [id, org_id, user_id, name, email, role, manager_id, manager_name, is_field, active]
+      required: [id, org_id, user_id, name, email, role, manager_id, manager_name, is_field, active, permissions]
       properties:
         id: { type: string, format: uuid }
         org_id: { type: string, format: uuid }
@@ -770,6 +1635,7 @@ components:
         manager_name: { type: string, nullable: true }
         is_field: { type: boolean }
         active: { type: boolean }
+        permissions: { type: array, items: { $ref: '#/components/schemas/Permission' } }
     MemberPage:
       type: object
       required: [items, next_cursor]
@@ -787,6 +1653,10 @@ components:
         manager_id: { $ref: '#/components/schemas/ClearableID' }
         is_field: { type: boolean }
         active: { type: boolean }
+        permissions:
+          type: array
+          items: { $ref: '#/components/schemas/Permission' }
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,unique,dive,enum' }
     SiteInput:
       type: object
       required: [name, lat, lng, radius_m]
@@ -811,6 +1681,10 @@ components:
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Site' } }
         next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    Permission:
+      type: string
+      enum: [hr, finance]
+      x-oapi-codegen-extra-tags: { validate: 'omitnil,enum' }
 
     # scheduling
     ShiftTemplateInput:
@@ -822,6 +1696,11 @@ components:
         start: { $ref: '#/components/schemas/TimeOfDay' }
         end: { $ref: '#/components/schemas/TimeOfDay' }
         site_id: { type: string, format: uuid, nullable: true }
+        required_headcount:
+          type: array
+          items: { type: integer }
+          description: Monday first. All zero means no requirement.
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,len=7,dive,min=0,max=10000' }
     ShiftTemplatePatch:
       type: object
       properties:
@@ -829,10 +1708,14 @@ components:
         start: { $ref: '#/components/schemas/TimeOfDay' }
         end: { $ref: '#/components/schemas/TimeOfDay' }
         site_id: { $ref: '#/components/schemas/ClearableID' }
+        required_headcount:
+          type: array
+          items: { type: integer }
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,len=7,dive,min=0,max=10000' }
     ShiftTemplate:
       type: object
       description: A template whose `end` is not after its `start` ends the next day.
-      required: [id, name, start, end, site_id, site_name]
+      required: [id, name, start, end, site_id, site_name, required_headcount]
       properties:
         id: { type: string, format: uuid }
         name: { type: string }
@@ -840,6 +1723,7 @@ components:
         end: { $ref: '#/components/schemas/TimeOfDay' }
         site_id: { type: string, format: uuid, nullable: true }
         site_name: { type: string, nullable: true }
+        required_headcount: { type: array, items: { type: integer } }
     ShiftTemplatePage:
       type: object
       required: [items, next_cursor]
@@ -880,6 +1764,117 @@ components:
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Shift' } }
         next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    ScheduleSettings:
+      type: object
+      required: [min_rest_hours]
+      properties:
+        min_rest_hours: { type: integer, x-go-type: '*int', x-oapi-codegen-extra-tags: { validate: 'required,min=0,max=24' } }
+    ScheduleRow:
+      type: object
+      required: [member_id, name, can_edit, shifts, leave_dates]
+      properties:
+        member_id: { type: string, format: uuid }
+        name: { type: string }
+        can_edit: { type: boolean }
+        shifts: { type: array, items: { $ref: '#/components/schemas/Shift' } }
+        leave_dates:
+          type: array
+          items: { type: string, format: date }
+          description: Dates with approved leave. A shift on one of them needs cover.
+    DayCoverage:
+      type: object
+      description: 'Counts cover every member that the filters match, without those on leave.'
+      required: [date, assigned_count, required_count]
+      properties:
+        date: { type: string, format: date }
+        assigned_count: { type: integer }
+        required_count: { type: integer }
+        holiday_name: { type: string }
+    ScheduleWeek:
+      type: object
+      required: [items, next_cursor, coverage, templates]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/ScheduleRow' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+        coverage: { type: array, items: { $ref: '#/components/schemas/DayCoverage' } }
+        templates: { type: array, items: { $ref: '#/components/schemas/ShiftTemplate' } }
+    ShiftWarning:
+      type: string
+      enum: [on_leave, short_rest, seventh_shift]
+      x-oapi-codegen-extra-tags: { validate: 'omitnil,enum' }
+    ShiftOption:
+      type: object
+      required: [template, warnings]
+      properties:
+        template: { $ref: '#/components/schemas/ShiftTemplate' }
+        warnings: { type: array, items: { $ref: '#/components/schemas/ShiftWarning' } }
+    ShiftOptions:
+      type: object
+      required: [options]
+      properties:
+        options: { type: array, items: { $ref: '#/components/schemas/ShiftOption' } }
+    AutofillInput:
+      type: object
+      required: [week_start]
+      properties:
+        id: { type: string, format: uuid }
+        week_start: { $ref: '#/components/schemas/RequiredDate' }
+        template_ids:
+          type: array
+          items: { type: string, format: uuid }
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,min=1,max=200,unique' }
+        member_ids:
+          type: array
+          items: { type: string, format: uuid }
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,min=1,max=10000,unique' }
+        dry_run: { type: boolean }
+    CopyWeekInput:
+      type: object
+      required: [week_start]
+      properties:
+        id: { type: string, format: uuid }
+        week_start: { $ref: '#/components/schemas/RequiredDate' }
+        member_ids:
+          type: array
+          items: { type: string, format: uuid }
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,min=1,max=10000,unique' }
+        dry_run: { type: boolean }
+    UnfilledReason:
+      type: string
+      enum: [weekly_limit_reached, on_leave, short_rest, already_scheduled, no_members]
+      x-oapi-codegen-extra-tags: { validate: 'omitnil,enum' }
+    UnfilledPosition:
+      type: object
+      description: One open position.
+      required: [date, template_id, template_name, reason, message]
+      properties:
+        date: { type: string, format: date }
+        template_id: { type: string, format: uuid }
+        template_name: { type: string }
+        reason: { $ref: '#/components/schemas/UnfilledReason' }
+        message: { type: string, description: 'The reason in the user''s words.' }
+    ScheduleBatch:
+      type: object
+      required: [id, shifts, unfilled_positions, members]
+      properties:
+        id: { type: string, format: uuid }
+        shifts: { type: array, items: { $ref: '#/components/schemas/Shift' } }
+        unfilled_positions: { type: array, items: { $ref: '#/components/schemas/UnfilledPosition' } }
+        members: { type: array, items: { $ref: '#/components/schemas/MemberRef' }, description: 'The members of `shifts`.' }
+    UndoResult:
+      type: object
+      required: [removed_count, kept_count]
+      properties:
+        removed_count: { type: integer }
+        kept_count: { type: integer }
+    SwapContext:
+      type: object
+      required: [colleague, shift, warnings]
+      properties:
+        colleague: { $ref: '#/components/schemas/MemberRef' }
+        shift: { $ref: '#/components/schemas/Shift' }
+        colleague_shift: { $ref: '#/components/schemas/Shift' }
+        warnings: { type: array, items: { $ref: '#/components/schemas/ShiftWarning' } }
 
     # attendance
     AttendanceRuleInput:
@@ -919,7 +1914,7 @@ components:
         tracking_enabled: { type: boolean, description: A field member's clock-in opens a track session with the record's id. }
     AttendanceFlag:
       type: string
-      enum: [missing_clock_out, missing_clock_in, outside_site, no_location, mock_location, clock_skew, uploaded_late]
+      enum: [missing_clock_out, missing_clock_in, outside_site, no_location, mock_location, clock_skew, uploaded_late, corrected, half_day_leave, holiday, worked_on_leave]
     ClockRecord:
       type: object
       description: Coordinates are absent when the record has none, or when the caller may not see the member's location.
@@ -938,6 +1933,9 @@ components:
         in_fence: { type: boolean }
         note: { type: string }
         flags: { type: array, items: { $ref: '#/components/schemas/AttendanceFlag' } }
+        correction:
+          allOf: [{ $ref: '#/components/schemas/Correction' }]
+          description: Present when an approved correction added the record.
     AttendanceStatus:
       type: string
       enum: [leave, absent, late, early, normal]
@@ -953,6 +1951,13 @@ components:
         early_min: { type: integer }
         shift: { $ref: '#/components/schemas/Shift' }
         records: { type: array, items: { $ref: '#/components/schemas/ClockRecord' } }
+        leave: { type: array, items: { $ref: '#/components/schemas/DayLeave' } }
+        holiday_name: { type: string }
+        overtime_min: { type: integer, description: Approved overtime. }
+        replaced_records:
+          type: array
+          items: { $ref: '#/components/schemas/ClockRecord' }
+          description: Originals that a correction replaced. They count for nothing.
     AttendanceMonth:
       type: object
       required: [days]
@@ -963,8 +1968,8 @@ components:
       description: |
         `in` has an open clock-in; `out` has clocked out; `expected` has a shift whose grace has not passed;
         `missing` has a running shift past its grace and no clock-in; `absent` has the day status absent;
-        `off` has no shift and no record.
-      enum: [in, out, expected, missing, absent, 'off']
+        `leave` has the day status leave; `off` has no shift and no record.
+      enum: [in, out, expected, missing, absent, 'off', leave]
     TeamAttendance:
       type: object
       required: [member_id, name, presence, day]
@@ -979,6 +1984,22 @@ components:
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/TeamAttendance' } }
         next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    DayLeave:
+      type: object
+      required: [request_id, leave_type_id, leave_type_name, day_count]
+      properties:
+        request_id: { type: string, format: uuid }
+        leave_type_id: { type: string, format: uuid }
+        leave_type_name: { type: string }
+        half_day_period: { $ref: '#/components/schemas/HalfDayPeriod' }
+        day_count: { type: number, description: The days charged for this date. }
+    Correction:
+      type: object
+      required: [request_id, approver_name, approved_at]
+      properties:
+        request_id: { type: string, format: uuid }
+        approver_name: { type: string }
+        approved_at: { type: string, format: date-time }
 
     # tracking
     TrackPointInput:
@@ -1071,6 +2092,706 @@ components:
         items: { type: array, items: { $ref: '#/components/schemas/TeamLocation' } }
         next_cursor: { $ref: '#/components/schemas/NextCursor' }
 
+    # files
+    FileUpload:
+      type: object
+      description: 'The optional `id` part precedes the `file` part.'
+      required: [file]
+      properties:
+        id: { type: string, format: uuid }
+        file: { type: string, format: binary }
+    StoredFile:
+      type: object
+      required: [id, name, content_type, size_bytes]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        content_type: { type: string }
+        size_bytes: { type: integer }
+        width: { type: integer }
+        height: { type: integer }
+
+    # notifications
+    NotificationKind:
+      type: string
+      enum: [approval, request_update, schedule, reminder]
+      x-oapi-codegen-extra-tags: { validate: 'omitnil,enum' }
+    LinkType:
+      type: string
+      enum: [request, schedule, clock]
+      x-oapi-codegen-extra-tags: { validate: 'omitnil,enum' }
+    Link:
+      type: object
+      description: 'The screen that a notification opens. A push carries it as `data.body`.'
+      required: [type]
+      properties:
+        type: { $ref: '#/components/schemas/LinkType' }
+        id: { type: string, format: uuid }
+        date: { type: string, format: date }
+    Notification:
+      type: object
+      required: [id, kind, title, body, at, is_read]
+      properties:
+        id: { type: string, format: uuid }
+        kind: { $ref: '#/components/schemas/NotificationKind' }
+        title: { type: string }
+        body: { type: string }
+        at: { type: string, format: date-time }
+        is_read: { type: boolean }
+        link: { $ref: '#/components/schemas/Link' }
+    NotificationPage:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Notification' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    NotificationsReadInput:
+      type: object
+      properties:
+        ids:
+          type: array
+          items: { type: string, format: uuid }
+          description: Absent means every entry.
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,max=200' }
+    NotificationSettings:
+      type: object
+      required: [muted_kinds]
+      properties:
+        muted_kinds:
+          type: array
+          items: { $ref: '#/components/schemas/NotificationKind' }
+          x-oapi-codegen-extra-tags: { validate: 'required,unique,dive,enum' }
+    DevicePlatform:
+      type: string
+      enum: [ios, android]
+      x-oapi-codegen-extra-tags: { validate: 'omitnil,enum' }
+    DeviceInput:
+      type: object
+      required: [token, platform]
+      properties:
+        token: { type: string, x-oapi-codegen-extra-tags: { validate: 'required,max=4096' } }
+        platform: { $ref: '#/components/schemas/DevicePlatform' }
+    LiveTopic:
+      type: string
+      enum: [ready, requests, notifications, schedule]
+      x-oapi-codegen-extra-tags: { validate: 'omitnil,enum' }
+    LiveEvent:
+      type: object
+      description: 'A message of the WebSocket at /live, whose client first sends {"token": "..."}. It is only a hint to refetch. `ready` follows authentication and any gap in delivery. Close code 4401 means that the token has ended.'
+      required: [topic]
+      properties:
+        topic: { $ref: '#/components/schemas/LiveTopic' }
+        id: { type: string, format: uuid }
+
+    # workflow
+    StepType:
+      type: string
+      enum: [manager, role, member]
+      x-oapi-codegen-extra-tags: { validate: 'omitnil,enum' }
+    FlowStep:
+      type: object
+      description: 'With both conditions, the step applies when either is met.'
+      required: [type]
+      properties:
+        type: { $ref: '#/components/schemas/StepType' }
+        ref:
+          type: string
+          description: 'The role or permission of a `role` step, or the member id of a `member` step.'
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,max=200' }
+        ref_name: { type: string, description: 'The name of a `member` step''s member. Ignored in requests.' }
+        min_amount_minor: { type: integer, x-oapi-codegen-extra-tags: { validate: 'omitnil,min=1,max=500000000' } }
+        min_days: { type: number, x-oapi-codegen-extra-tags: { validate: 'omitnil,min=0.5,max=366' } }
+    ApprovalFlowInput:
+      type: object
+      required: [name, steps]
+      properties:
+        id: { type: string, format: uuid }
+        name: { $ref: '#/components/schemas/NameText' }
+        steps:
+          type: array
+          items: { $ref: '#/components/schemas/FlowStep' }
+          x-oapi-codegen-extra-tags: { validate: 'min=1,max=10,dive' }
+    ApprovalFlow:
+      type: object
+      required: [id, name, steps, form_names]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        steps: { type: array, items: { $ref: '#/components/schemas/FlowStep' } }
+        form_names: { type: array, items: { type: string } }
+    ApprovalFlowPage:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/ApprovalFlow' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    FlowPreviewInput:
+      type: object
+      required: [steps, member_id]
+      properties:
+        steps:
+          type: array
+          items: { $ref: '#/components/schemas/FlowStep' }
+          x-oapi-codegen-extra-tags: { validate: 'min=1,max=10,dive' }
+        member_id: { $ref: '#/components/schemas/RequiredID' }
+        amount_minor: { type: integer }
+        day_count: { type: number }
+    FlowPreview:
+      type: object
+      required: [chain]
+      properties:
+        chain: { type: array, items: { $ref: '#/components/schemas/ChainStep' } }
+    MemberRef:
+      type: object
+      required: [id, name]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+    ChainStepState:
+      type: string
+      enum: [approved, rejected, returned, current, waiting, skipped]
+      x-oapi-codegen-extra-tags: { validate: 'omitnil,enum' }
+    ApproverFallback:
+      type: string
+      description: 'Why the approvers differ from those that the step names. `manager` means that conditions skipped every step.'
+      enum: [none, admins, sole_admin, manager, reassigned]
+      x-oapi-codegen-extra-tags: { validate: 'omitnil,enum' }
+    ChainStep:
+      type: object
+      required: [type, state, fallback, approvers, approver_count]
+      properties:
+        type: { $ref: '#/components/schemas/StepType' }
+        ref: { type: string }
+        state: { $ref: '#/components/schemas/ChainStepState' }
+        fallback: { $ref: '#/components/schemas/ApproverFallback' }
+        approvers: { type: array, items: { $ref: '#/components/schemas/MemberRef' }, description: At most 10 of them. }
+        approver_count: { type: integer }
+        actor: { $ref: '#/components/schemas/MemberRef' }
+        acted_at: { type: string, format: date-time }
+    FieldType:
+      type: string
+      description: 'In `data`, text, multiline, choice, date and time are strings; number is a number; money is integer minor units; multiple_choice is an array of strings; yes_no is a boolean; the other types are ids.'
+      enum: [text, multiline, number, money, date, time, choice, multiple_choice, yes_no, photo, member]
+      x-oapi-codegen-extra-tags: { validate: 'omitnil,enum' }
+    FormField:
+      type: object
+      required: [key, label, type, required]
+      properties:
+        key: { type: string, x-oapi-codegen-extra-tags: { validate: 'required,max=64' } }
+        label: { $ref: '#/components/schemas/NameText' }
+        type: { $ref: '#/components/schemas/FieldType' }
+        required: { type: boolean }
+        options:
+          type: array
+          items: { type: string }
+          description: Required for choice and multiple_choice.
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,max=50,unique,dive,notblank,max=200' }
+    RequestKind:
+      type: string
+      description: 'Built-in keys of `data`. leave: leave_type_id?, start_date, end_date, half_day_period? (am, pm). expense: title?. correction: date (the work date), clock_in_at? and clock_out_at? (instants, at least one), replaced_record_ids?, reason. overtime: date, minutes, reason?. swap: shift_id, colleague_id, colleague_shift_id?.'
+      enum: [leave, expense, general, correction, overtime, swap]
+      x-oapi-codegen-extra-tags: { validate: 'omitnil,enum' }
+    FormTemplateInput:
+      type: object
+      required: [name, kind, flow_id, fields]
+      properties:
+        id: { type: string, format: uuid }
+        name: { $ref: '#/components/schemas/NameText' }
+        kind: { $ref: '#/components/schemas/RequestKind' }
+        flow_id: { $ref: '#/components/schemas/RequiredID' }
+        fields:
+          type: array
+          items: { $ref: '#/components/schemas/FormField' }
+          description: Custom fields only.
+          x-oapi-codegen-extra-tags: { validate: 'max=50,unique=Key,dive' }
+    FormTemplate:
+      type: object
+      required: [id, name, kind, flow_id, flow_name, fields, archived]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        kind: { $ref: '#/components/schemas/RequestKind' }
+        flow_id: { type: string, format: uuid }
+        flow_name: { type: string }
+        fields: { type: array, items: { $ref: '#/components/schemas/FormField' } }
+        archived: { type: boolean }
+    FormTemplatePage:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/FormTemplate' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    RequestState:
+      type: string
+      enum: [draft, pending, approved, rejected, returned, withdrawn, cancelled]
+      x-oapi-codegen-extra-tags: { validate: 'omitnil,enum' }
+    RequestView:
+      type: string
+      description: '`done` holds the requests that the caller has acted on. `all_pending` is for admins.'
+      enum: [mine, to_approve, done, all_pending]
+      x-oapi-codegen-extra-tags: { validate: 'omitnil,enum' }
+    RequestInput:
+      type: object
+      required: [template_id]
+      properties:
+        id: { type: string, format: uuid }
+        template_id: { $ref: '#/components/schemas/RequiredID' }
+        data: { type: object, additionalProperties: true }
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/ExpenseItemInput' }
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,max=50' }
+    RequestContentInput:
+      type: object
+      properties:
+        data: { type: object, additionalProperties: true }
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/ExpenseItemInput' }
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,max=50' }
+    ApprovalActionType:
+      type: string
+      enum: [approve, reject, return]
+      x-oapi-codegen-extra-tags: { validate: 'omitnil,enum' }
+    RequestActionInput:
+      type: object
+      required: [action, step]
+      properties:
+        action: { $ref: '#/components/schemas/ApprovalActionType' }
+        step: { type: integer, x-go-type: '*int', x-oapi-codegen-extra-tags: { validate: 'required,min=0' } }
+        revision: { type: integer }
+        comment: { $ref: '#/components/schemas/NoteText' }
+    CommentInput:
+      type: object
+      properties:
+        comment: { $ref: '#/components/schemas/NoteText' }
+    RequestCommentInput:
+      type: object
+      required: [comment]
+      properties:
+        id: { type: string, format: uuid }
+        comment: { type: string, x-oapi-codegen-extra-tags: { validate: 'notblank,max=4000' } }
+    ReassignInput:
+      type: object
+      required: [member_id, step]
+      properties:
+        member_id: { $ref: '#/components/schemas/RequiredID' }
+        step: { type: integer, x-go-type: '*int', x-oapi-codegen-extra-tags: { validate: 'required,min=0' } }
+    Request:
+      type: object
+      required: [id, template_id, template_name, kind, member_id, member_name, title, state, step, step_count, revision, total_minor, approver_names, updated_at]
+      properties:
+        id: { type: string, format: uuid }
+        template_id: { type: string, format: uuid }
+        template_name: { type: string }
+        kind: { $ref: '#/components/schemas/RequestKind' }
+        member_id: { type: string, format: uuid }
+        member_name: { type: string }
+        title: { type: string, description: 'The leave type, the claim''s title or the first text value; otherwise the form''s name.' }
+        state: { $ref: '#/components/schemas/RequestState' }
+        step: { type: integer }
+        step_count: { type: integer }
+        revision: { type: integer, description: The number of submissions. }
+        total_minor: { type: integer, description: 'The sum of a claim''s lines, or of a form''s money fields.' }
+        day_count: { type: number }
+        start_date: { type: string, format: date }
+        end_date: { type: string, format: date }
+        approver_names: { type: array, items: { type: string }, description: Up to 3 current approvers. }
+        waiting_since: { type: string, format: date-time }
+        submitted_at: { type: string, format: date-time }
+        updated_at: { type: string, format: date-time }
+        paid_on: { type: string, format: date }
+        detail: { allOf: [{ $ref: '#/components/schemas/RequestDetail' }], description: Only from getRequest. }
+    RequestPage:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Request' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    RequestEventType:
+      type: string
+      enum: [submit, approve, reject, return, withdraw, cancel, reassign, comment]
+      x-oapi-codegen-extra-tags: { validate: 'omitnil,enum' }
+    RequestEvent:
+      type: object
+      required: [id, type, actor, at]
+      properties:
+        id: { type: string, format: uuid }
+        type: { $ref: '#/components/schemas/RequestEventType' }
+        actor: { $ref: '#/components/schemas/MemberRef' }
+        comment: { type: string }
+        at: { type: string, format: date-time }
+    RequestOperation:
+      type: string
+      enum: [decide, withdraw, edit, cancel, reassign, pay]
+      x-oapi-codegen-extra-tags: { validate: 'omitnil,enum' }
+    RequestDetail:
+      type: object
+      required: [fields, data, labels, items, chain, history, allowed_operations]
+      properties:
+        fields: { type: array, items: { $ref: '#/components/schemas/FormField' } }
+        data: { type: object, additionalProperties: true }
+        labels: { type: object, additionalProperties: { type: string }, description: 'The names of the ids in `data`.' }
+        items: { type: array, items: { $ref: '#/components/schemas/ExpenseItem' } }
+        chain: { type: array, items: { $ref: '#/components/schemas/ChainStep' } }
+        history: { type: array, items: { $ref: '#/components/schemas/RequestEvent' } }
+        allowed_operations: { type: array, items: { $ref: '#/components/schemas/RequestOperation' } }
+        leave: { $ref: '#/components/schemas/LeaveContext' }
+        payment: { $ref: '#/components/schemas/Payment' }
+        day:
+          allOf: [{ $ref: '#/components/schemas/AttendanceDay' }]
+          description: 'The work date of a correction or overtime request, without coordinates.'
+        swap: { $ref: '#/components/schemas/SwapContext' }
+    RequestPreview:
+      type: object
+      required: [chain, total_minor, duplicate_item_indexes, fields]
+      properties:
+        chain: { type: array, items: { $ref: '#/components/schemas/ChainStep' } }
+        total_minor: { type: integer }
+        day_count: { type: number }
+        leave: { $ref: '#/components/schemas/LeaveContext' }
+        swap: { $ref: '#/components/schemas/SwapContext' }
+        duplicate_item_indexes: { type: array, items: { type: integer } }
+        fields: { type: object, additionalProperties: { type: string }, description: The field errors that submitting would get. }
+
+    # leave
+    LeaveTypeInput:
+      type: object
+      required: [name]
+      properties:
+        id: { type: string, format: uuid }
+        name: { $ref: '#/components/schemas/NameText' }
+        allowance_days:
+          type: number
+          nullable: true
+          description: Null or absent means no limit. Days are multiples of 0.5.
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,min=0,max=366' }
+        carry_over_cap_days: { type: number, x-oapi-codegen-extra-tags: { validate: 'omitnil,min=0,max=366' } }
+        is_default: { type: boolean }
+    LeaveType:
+      type: object
+      required: [id, name, allowance_days, carry_over_cap_days, is_default]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        allowance_days: { type: number, nullable: true }
+        carry_over_cap_days: { type: number }
+        is_default: { type: boolean }
+    LeaveTypePage:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/LeaveType' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    WorkingDays:
+      type: object
+      required: [weekdays]
+      properties:
+        weekdays:
+          type: array
+          items: { type: integer }
+          description: 1 is Monday and 7 is Sunday.
+          x-oapi-codegen-extra-tags: { validate: 'min=1,unique,dive,min=1,max=7' }
+    HolidayInput:
+      type: object
+      required: [date, name]
+      properties:
+        id: { type: string, format: uuid }
+        date: { $ref: '#/components/schemas/RequiredDate' }
+        name: { $ref: '#/components/schemas/NameText' }
+    Holiday:
+      type: object
+      required: [id, date, name]
+      properties:
+        id: { type: string, format: uuid }
+        date: { type: string, format: date }
+        name: { type: string }
+    HolidayPage:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Holiday' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    LeaveBalance:
+      type: object
+      required: [leave_type, year, allowance_days, carried_over_days, adjusted_days, taken_days, pending_days, remaining_days]
+      properties:
+        leave_type: { $ref: '#/components/schemas/LeaveType' }
+        year: { type: integer }
+        allowance_days: { type: number, nullable: true }
+        carried_over_days: { type: number }
+        adjusted_days: { type: number }
+        taken_days: { type: number }
+        pending_days: { type: number }
+        remaining_days: { type: number, nullable: true }
+    LeaveBalances:
+      type: object
+      required: [balances]
+      properties:
+        balances: { type: array, items: { $ref: '#/components/schemas/LeaveBalance' } }
+    LeaveEntryType:
+      type: string
+      enum: [reserve, release, adjustment]
+      x-oapi-codegen-extra-tags: { validate: 'omitnil,enum' }
+    LeaveEntry:
+      type: object
+      required: [id, type, days, actor_name, at]
+      properties:
+        id: { type: string, format: uuid }
+        type: { $ref: '#/components/schemas/LeaveEntryType' }
+        days: { type: number, description: The signed change of the remaining days. }
+        request_id: { type: string, format: uuid }
+        start_date: { type: string, format: date }
+        end_date: { type: string, format: date }
+        note: { type: string }
+        actor_name: { type: string }
+        at: { type: string, format: date-time }
+    LeaveEntryPage:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/LeaveEntry' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    LeaveAdjustmentInput:
+      type: object
+      required: [member_id, leave_type_id, year, days, note]
+      properties:
+        id: { type: string, format: uuid }
+        member_id: { $ref: '#/components/schemas/RequiredID' }
+        leave_type_id: { $ref: '#/components/schemas/RequiredID' }
+        year: { type: integer, x-oapi-codegen-extra-tags: { validate: 'min=2000,max=2200' } }
+        days: { type: number, x-oapi-codegen-extra-tags: { validate: 'required,min=-366,max=366' } }
+        note: { type: string, x-oapi-codegen-extra-tags: { validate: 'notblank,max=4000' } }
+    HalfDayPeriod:
+      type: string
+      enum: [am, pm]
+      x-oapi-codegen-extra-tags: { validate: 'omitnil,enum' }
+    Absence:
+      type: object
+      description: '`request_id` and `leave_type_name` are present only when the caller may open the request.'
+      required: [member_id, member_name, start_date, end_date, is_pending]
+      properties:
+        member_id: { type: string, format: uuid }
+        member_name: { type: string }
+        start_date: { type: string, format: date }
+        end_date: { type: string, format: date }
+        half_day_period: { $ref: '#/components/schemas/HalfDayPeriod' }
+        is_pending: { type: boolean }
+        request_id: { type: string, format: uuid }
+        leave_type_name: { type: string }
+    AbsencePage:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Absence' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    LeaveContext:
+      type: object
+      required: [balances, shifts, others_away]
+      properties:
+        balances:
+          type: array
+          items: { $ref: '#/components/schemas/LeaveBalance' }
+          description: 'One for each year that the leave touches, with this request counted while it holds days.'
+        shifts: { type: array, items: { $ref: '#/components/schemas/Shift' } }
+        others_away: { type: array, items: { $ref: '#/components/schemas/Absence' } }
+
+    # expenses
+    ExpenseCategoryInput:
+      type: object
+      required: [name]
+      properties:
+        id: { type: string, format: uuid }
+        name: { $ref: '#/components/schemas/NameText' }
+        requires_receipt: { type: boolean }
+    ExpenseCategory:
+      type: object
+      required: [id, name, requires_receipt]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        requires_receipt: { type: boolean }
+    ExpenseCategoryPage:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/ExpenseCategory' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    ExpenseItemInput:
+      type: object
+      description: 'Lines are validated on submission, so that a draft can hold an incomplete one.'
+      required: [category, amount_minor, date]
+      properties:
+        category: { type: string, description: The name of a category. }
+        amount_minor: { type: integer }
+        date: { type: string, format: date }
+        note: { type: string }
+        receipt_file_id: { type: string, format: uuid }
+    ExpenseItem:
+      type: object
+      required: [category, amount_minor, date, is_duplicate]
+      properties:
+        category: { type: string }
+        amount_minor: { type: integer }
+        date: { type: string, format: date }
+        note: { type: string }
+        receipt_file_id: { type: string, format: uuid }
+        is_duplicate:
+          type: boolean
+          description: 'Another open or approved claim of the member has a line with this date, category and amount.'
+    ClaimStatus:
+      type: string
+      description: '`closed` is rejected or withdrawn.'
+      enum: [draft, pending, returned, to_pay, paid, closed]
+      x-oapi-codegen-extra-tags: { validate: 'omitnil,enum' }
+    ClaimTotal:
+      type: object
+      required: [status, claim_count, total_minor]
+      properties:
+        status: { $ref: '#/components/schemas/ClaimStatus' }
+        claim_count: { type: integer }
+        total_minor: { type: integer }
+    ClaimTotals:
+      type: object
+      required: [totals]
+      properties:
+        totals: { type: array, items: { $ref: '#/components/schemas/ClaimTotal' } }
+    PaymentInput:
+      type: object
+      required: [request_ids, paid_on, reference]
+      properties:
+        id: { type: string, format: uuid }
+        request_ids:
+          type: array
+          items: { type: string, format: uuid }
+          x-oapi-codegen-extra-tags: { validate: 'min=1,max=200,unique' }
+        paid_on: { $ref: '#/components/schemas/RequiredDate' }
+        reference: { $ref: '#/components/schemas/NameText' }
+    Payment:
+      type: object
+      required: [paid_on, reference, paid_by_name]
+      properties:
+        paid_on: { type: string, format: date }
+        reference: { type: string }
+        paid_by_name: { type: string }
+
+    # timesheets
+    LeaveTotal:
+      type: object
+      required: [leave_type_id, leave_type_name, day_count]
+      properties:
+        leave_type_id: { type: string, format: uuid }
+        leave_type_name: { type: string }
+        day_count: { type: number }
+    TimesheetFigures:
+      type: object
+      required: [scheduled_min, worked_min, overtime_min, late_min, early_min, absent_day_count, holiday_min, worked_on_leave_min, leave]
+      properties:
+        scheduled_min: { type: integer }
+        worked_min: { type: integer }
+        overtime_min: { type: integer }
+        late_min: { type: integer }
+        early_min: { type: integer }
+        absent_day_count: { type: number }
+        holiday_min: { type: integer, description: 'The part of `worked_min` that was worked on holidays.' }
+        worked_on_leave_min:
+          type: integer
+          description: 'Time clocked during leave. It is not part of `worked_min`, so it is never paid twice.'
+        leave: { type: array, items: { $ref: '#/components/schemas/LeaveTotal' } }
+    Timesheet:
+      type: object
+      required: [member_id, name, figures, exception_count]
+      properties:
+        member_id: { type: string, format: uuid }
+        name: { type: string }
+        figures: { $ref: '#/components/schemas/TimesheetFigures' }
+        exception_count: { type: integer }
+    TimesheetPage:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Timesheet' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    TimesheetDay:
+      type: object
+      required: [date, status, flags, figures, is_locked]
+      properties:
+        date: { type: string, format: date }
+        status: { allOf: [{ $ref: '#/components/schemas/AttendanceStatus' }], nullable: true }
+        flags: { type: array, items: { $ref: '#/components/schemas/AttendanceFlag' } }
+        figures: { $ref: '#/components/schemas/TimesheetFigures' }
+        is_locked: { type: boolean }
+    TimesheetDetail:
+      type: object
+      required: [timesheet, days]
+      properties:
+        timesheet: { $ref: '#/components/schemas/Timesheet' }
+        days: { type: array, items: { $ref: '#/components/schemas/TimesheetDay' } }
+    ExceptionType:
+      type: string
+      enum: [missing_clock_out, missing_clock_in, absent, worked_on_leave, pending_request, mock_location]
+      x-oapi-codegen-extra-tags: { validate: 'omitnil,enum' }
+    TimesheetException:
+      type: object
+      required: [member_id, name, date, type]
+      properties:
+        member_id: { type: string, format: uuid }
+        name: { type: string }
+        date: { type: string, format: date }
+        type: { $ref: '#/components/schemas/ExceptionType' }
+        request_id: { type: string, format: uuid }
+    TimesheetExceptionPage:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/TimesheetException' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    TimesheetAdjustment:
+      type: object
+      required: [member_id, name, date, locked, current]
+      properties:
+        member_id: { type: string, format: uuid }
+        name: { type: string }
+        date: { type: string, format: date }
+        locked: { $ref: '#/components/schemas/TimesheetFigures' }
+        current: { $ref: '#/components/schemas/TimesheetFigures' }
+    TimesheetAdjustmentPage:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/TimesheetAdjustment' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    TimesheetLockInput:
+      type: object
+      required: [from, to]
+      properties:
+        id: { type: string, format: uuid }
+        from: { $ref: '#/components/schemas/RequiredDate' }
+        to: { $ref: '#/components/schemas/RequiredDate' }
+    UnlockInput:
+      type: object
+      required: [reason]
+      properties:
+        reason: { type: string, x-oapi-codegen-extra-tags: { validate: 'notblank,max=4000' } }
+    TimesheetLock:
+      type: object
+      required: [id, from, to, locked_by_name, locked_at]
+      properties:
+        id: { type: string, format: uuid }
+        from: { type: string, format: date }
+        to: { type: string, format: date }
+        locked_by_name: { type: string }
+        locked_at: { type: string, format: date-time }
+        unlocked_by_name: { type: string }
+        unlocked_at: { type: string, format: date-time }
+        unlock_reason: { type: string }
+    TimesheetLockPage:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/TimesheetLock' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+
     # portal
     SetupProgress:
       type: object
@@ -1081,15 +2802,16 @@ components:
         has_shift: { type: boolean }
     TeamSummary:
       type: object
-      required: [member_count, in_count, late_count, absent_count]
+      required: [member_count, in_count, late_count, absent_count, leave_count]
       properties:
         member_count: { type: integer }
         in_count: { type: integer }
         late_count: { type: integer }
         absent_count: { type: integer, description: Members whose presence is `missing` or `absent`. }
+        leave_count: { type: integer }
     Portal:
       type: object
-      required: [member, organisation, rule, sites, shifts, today, distance_m]
+      required: [member, organisation, rule, sites, shifts, today, distance_m, pending_approval_count, unread_notification_count]
       properties:
         member: { $ref: '#/components/schemas/Member' }
         organisation: { $ref: '#/components/schemas/Organisation' }
@@ -1108,3 +2830,5 @@ components:
         distance_m: { type: number, description: The route distance of `today`. }
         setup: { description: Admins only., allOf: [{ $ref: '#/components/schemas/SetupProgress' }] }
         team: { description: Managers and admins with a team., allOf: [{ $ref: '#/components/schemas/TeamSummary' }] }
+        pending_approval_count: { type: integer }
+        unread_notification_count: { type: integer }

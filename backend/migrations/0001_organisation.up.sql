@@ -16,18 +16,19 @@ CREATE TABLE users (
 );
 
 CREATE TABLE members (
-    org_id     uuid NOT NULL REFERENCES organisations,
-    id         uuid NOT NULL,
-    user_id    uuid NOT NULL REFERENCES users,
-    name       text NOT NULL,
-    role       text NOT NULL CHECK (role IN ('employee', 'manager', 'admin')),
-    manager_id uuid,
+    org_id      uuid NOT NULL REFERENCES organisations,
+    id          uuid NOT NULL,
+    user_id     uuid NOT NULL REFERENCES users,
+    name        text NOT NULL,
+    role        text NOT NULL CHECK (role IN ('employee', 'manager', 'admin')),
+    permissions text[] NOT NULL DEFAULT '{}' CHECK (permissions <@ ARRAY['hr', 'finance']),
+    manager_id  uuid,
     -- The organisation's id, the ids of the manager chain from the top down, and the member's own id.
     -- A caller may see a member's records when this array contains the caller's scope id.
-    scope_ids  uuid[] NOT NULL,
-    is_field   boolean NOT NULL,
-    active     boolean NOT NULL,
-    created_at timestamptz NOT NULL,
+    scope_ids   uuid[] NOT NULL,
+    is_field    boolean NOT NULL,
+    active      boolean NOT NULL,
+    created_at  timestamptz NOT NULL,
     PRIMARY KEY (org_id, id),
     FOREIGN KEY (org_id, manager_id) REFERENCES members,
     CONSTRAINT members_user_key UNIQUE (org_id, user_id)
@@ -38,7 +39,7 @@ CREATE INDEX members_manager_idx ON members (org_id, manager_id);
 CREATE INDEX members_scope_idx ON members USING gin (scope_ids) WITH (fastupdate = off);
 
 CREATE VIEW member_profiles AS
-SELECT m.org_id, m.id, m.user_id, m.name, u.email, m.role, m.manager_id, manager.name AS manager_name,
+SELECT m.org_id, m.id, m.user_id, m.name, u.email, m.role, m.permissions, m.manager_id, manager.name AS manager_name,
        m.scope_ids, m.is_field, m.active
 FROM members m
 JOIN users u ON u.id = m.user_id

@@ -21,7 +21,7 @@ SELECT members.* FROM members JOIN users ON users.id = members.user_id
 WHERE users.email = $1 AND members.active;
 
 -- name: GetCaller :one
-SELECT s.member_id, s.expires_at, m.name, m.role, m.is_field, o.timezone
+SELECT s.member_id, s.expires_at, m.name, m.role, m.permissions, m.is_field, o.timezone
 FROM auth_sessions s
 JOIN members m ON m.org_id = s.org_id AND m.id = s.member_id
 JOIN organisations o ON o.id = s.org_id

@@ -55,7 +55,7 @@ func (s *Service) Authenticate(ctx context.Context, token string) (organisation.
 	location, err := organisation.LoadLocation(row.Timezone)
 	return organisation.Caller{
 		OrgID: claims.OrgID, MemberID: row.MemberID, AuthSessionID: claims.SessionID,
-		Name: row.Name, Role: row.Role, IsField: row.IsField, Location: location,
+		Name: row.Name, Role: row.Role, Permissions: row.Permissions, IsField: row.IsField, Location: location,
 	}, err
 }
 

@@ -21,6 +21,7 @@ type Caller struct {
 	AuthSessionID uuid.UUID
 	Name          string
 	Role          api.Role
+	Permissions   []api.Permission
 	IsField       bool
 	// Location is the organisation's timezone.
 	Location *time.Location
@@ -56,6 +57,20 @@ func RequireManager(ctx context.Context) (Caller, error) {
 	return caller, nil
 }
 
+// RequirePermission returns the caller, or a 403 unless they have permission.
+func RequirePermission(ctx context.Context, permission api.Permission) (Caller, error) {
+	caller := GetCaller(ctx)
+	if !caller.HasPermission(permission) {
+		return Caller{}, apperror.ErrForbidden
+	}
+	return caller, nil
+}
+
+// HasPermission reports whether the caller was granted permission or is an admin.
+func (c Caller) HasPermission(permission api.Permission) bool {
+	return c.IsAdmin() || slices.Contains(c.Permissions, permission)
+}
+
 // IsAdmin reports whether the caller has the admin role.
 func (c Caller) IsAdmin() bool {
 	return c.Role == api.RoleAdmin
@@ -75,9 +90,26 @@ func (c Caller) ScopeID() uuid.UUID {
 	return c.MemberID
 }
 
+// ScopeIDWith is ScopeID for records that permission opens across the organisation. Never use it for location.
+func (c Caller) ScopeIDWith(permission api.Permission) uuid.UUID {
+	if c.HasPermission(permission) {
+		return c.OrgID
+	}
+	return c.MemberID
+}
+
 // RequireInScope returns a 404 when memberID is not in the caller's organisation,
 // and a 403 when that member is outside the caller's scope.
 func RequireInScope(ctx context.Context, queries *db.Queries, caller Caller, memberID uuid.UUID) error {
+	return requireScopeID(ctx, queries, caller, caller.ScopeID(), memberID)
+}
+
+// RequireInScopeWith is RequireInScope for records that permission opens across the organisation.
+func RequireInScopeWith(ctx context.Context, queries *db.Queries, caller Caller, permission api.Permission, memberID uuid.UUID) error {
+	return requireScopeID(ctx, queries, caller, caller.ScopeIDWith(permission), memberID)
+}
+
+func requireScopeID(ctx context.Context, queries *db.Queries, caller Caller, scopeID, memberID uuid.UUID) error {
 	if memberID == caller.MemberID {
 		return nil
 	}
@@ -85,7 +117,7 @@ func RequireInScope(ctx context.Context, queries *db.Queries, caller Caller, mem
 	if err != nil {
 		return err
 	}
-	if !slices.Contains(member.ScopeIDs, caller.ScopeID()) {
+	if !slices.Contains(member.ScopeIDs, scopeID) {
 		return apperror.ErrForbidden
 	}
 	return nil

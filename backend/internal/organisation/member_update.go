@@ -83,7 +83,7 @@ func patchMember(ctx context.Context, tx *postgres.Tx, orgID, memberID uuid.UUID
 		}
 	}
 	after, err := tx.UpdateMember(ctx, db.UpdateMemberParams{
-		OrgID: orgID, ID: memberID, Role: optional.Get(patch.Role, before.Role),
+		OrgID: orgID, ID: memberID, Role: optional.Get(patch.Role, before.Role), Permissions: optional.Get(patch.Permissions, before.Permissions),
 		IsField: optional.Get(patch.IsField, before.IsField), Active: optional.Get(patch.Active, before.Active),
 	})
 	if postgres.IsViolation(err, "members_active_user_key") {

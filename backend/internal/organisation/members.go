@@ -46,11 +46,11 @@ func (s *Service) AddMember(ctx context.Context, tx *postgres.Tx, input NewMembe
 	return tx.CreateMember(ctx, params)
 }
 
-// ListMembers is open to every member; deactivated members are listed for admins only.
+// ListMembers is open to every member; deactivated members are listed for hr and admins only.
 func (s *Service) ListMembers(ctx context.Context, request api.ListMembersRequestObject) (api.ListMembersResponseObject, error) {
 	caller, params := GetCaller(ctx), request.Params
 	isActive := optional.Get(params.Active, true)
-	if !isActive && !caller.IsAdmin() {
+	if !isActive && !caller.HasPermission(api.PermissionHr) {
 		return nil, apperror.ErrForbidden
 	}
 	after, err := page.Parse(params.Cursor, params.Limit, "")
@@ -59,7 +59,7 @@ func (s *Service) ListMembers(ctx context.Context, request api.ListMembersReques
 	}
 	scopeID := caller.OrgID
 	if optional.Get(params.TeamOnly, false) {
-		scopeID = caller.ScopeID()
+		scopeID = caller.ScopeIDWith(api.PermissionHr)
 	}
 	rows, err := s.database.ListMembers(ctx, db.ListMembersParams{
 		OrgID: caller.OrgID, ScopeID: scopeID, Active: isActive, ManagersOnly: optional.Get(params.ManagersOnly, false),
@@ -91,7 +91,7 @@ func (s *Service) UpdateProfile(ctx context.Context, request api.UpdateProfileRe
 
 func toMember(row db.MemberProfile) api.Member {
 	return api.Member{
-		ID: row.ID, OrgID: row.OrgID, UserID: row.UserID, Name: row.Name, Email: row.Email, Role: row.Role,
+		ID: row.ID, OrgID: row.OrgID, UserID: row.UserID, Name: row.Name, Email: row.Email, Role: row.Role, Permissions: row.Permissions,
 		ManagerID: row.ManagerID, ManagerName: row.ManagerName, IsField: row.IsField, Active: row.Active,
 	}
 }

@@ -44,7 +44,7 @@ LIMIT @row_limit::integer;
 UPDATE members SET name = $3 WHERE org_id = $1 AND id = $2;
 
 -- name: UpdateMember :one
-UPDATE members SET role = $3, is_field = $4, active = $5
+UPDATE members SET role = $3, is_field = $4, active = $5, permissions = $6
 WHERE org_id = $1 AND id = $2
 RETURNING *;
 

@@ -1,56 +1,71 @@
 package server
 
 import (
+	"daymark/backend/internal/api"
 	"daymark/backend/internal/attendance"
 	"daymark/backend/internal/auth"
+	"daymark/backend/internal/expenses"
+	"daymark/backend/internal/files"
+	"daymark/backend/internal/leave"
+	"daymark/backend/internal/notifications"
 	"daymark/backend/internal/organisation"
 	"daymark/backend/internal/platform/jobs"
+	"daymark/backend/internal/platform/realtime"
 	"daymark/backend/internal/portal"
 	"daymark/backend/internal/scheduling"
+	"daymark/backend/internal/timesheets"
 	"daymark/backend/internal/tracking"
+	"daymark/backend/internal/workflow"
 )
 
 // The aliases give the embedded fields distinct names.
 type (
-	authService         = auth.Service
-	organisationService = organisation.Service
-	schedulingService   = scheduling.Service
-	attendanceService   = attendance.Service
-	trackingService     = tracking.Service
-	portalService       = portal.Service
+	organisationService  = organisation.Service
+	authService          = auth.Service
+	filesService         = files.Service
+	notificationsService = notifications.Service
+	workflowService      = workflow.Service
+	expensesService      = expenses.Service
+	schedulingService    = scheduling.Service
+	leaveService         = leave.Service
+	attendanceService    = attendance.Service
+	trackingService      = tracking.Service
+	timesheetsService    = timesheets.Service
+	portalService        = portal.Service
 )
 
 // services implements api.StrictServerInterface, so an operation without an implementation does not compile.
 type services struct {
 	*systemService
-	*authService
 	*organisationService
+	*authService
+	*filesService
+	*notificationsService
+	*workflowService
+	*expensesService
 	*schedulingService
+	*leaveService
 	*attendanceService
 	*trackingService
+	*timesheetsService
 	*portalService
+	unwired
+
+	options Options
+	queue   *jobs.Queue
+	hub     *realtime.Hub
 }
 
-// newServices constructs the domains, and then connects their hooks and schedules their jobs.
+type unwired struct{ api.StrictServerInterface }
+
+// newServices constructs the domains from the bottom up. Each wire_*.go file connects its hooks and schedules its jobs.
 func newServices(options Options, queue *jobs.Queue) *services {
-	database, now := options.Database, options.Now
-	s := &services{systemService: &systemService{options: options}}
-	s.organisationService = organisation.NewService(database, now)
-	s.authService = auth.NewService(database, now, queue, s.organisationService, auth.Options{
-		JWTSecret: []byte(options.Config.JWTSecret), BcryptCost: options.BcryptCost, SendMail: options.SendMail,
-	})
-	s.schedulingService = scheduling.NewService(database, now)
-	s.trackingService = tracking.NewService(database, now)
-	s.attendanceService = attendance.NewService(database, now, s.ApplyClockEvent)
-	s.portalService = portal.NewService(database, now)
-
-	hooks := &s.organisationService.Hooks
-	hooks.OnCreate = append(hooks.OnCreate, attendance.CreatePresetRule, scheduling.CreatePresetTemplate)
-	hooks.OnUpdate = append(hooks.OnUpdate, scheduling.CheckTimezoneAgainstShifts, attendance.CheckTimezoneAgainstRecords)
-	hooks.OnMemberUpdate = append(hooks.OnMemberUpdate, s.RevokeDeactivatedMember, s.ReleaseUpcomingShifts, s.StopIneligibleMember)
-	hooks.OnSiteArchive = append(hooks.OnSiteArchive, s.CheckSiteUnscheduled, attendance.CheckGeofenceKeepsSite)
-
-	queue.Schedule("end_overdue_track_sessions", "*/5 * * * *", s.EndOverdueSessions)
-	queue.Schedule("delete_expired_track_points", "17 * * * *", s.DeleteExpiredPoints)
+	s := &services{systemService: &systemService{options: options}, options: options, queue: queue}
+	s.wireFoundation()
+	s.wireWorkflow()
+	s.wireScheduling()
+	s.wireLeave()
+	s.wireAttendance()
+	s.portalService = portal.NewService(options.Database, options.Now)
 	return s
 }
