@@ -1,3 +1,7 @@
 package server
 
-func (s *services) wireWorkflow() {}
+import "daymark/backend/internal/workflow"
+
+func (s *services) wireWorkflow() {
+	s.workflowService = workflow.NewService()
+}
