@@ -1,0 +1,14 @@
+import type { ScreenDefinition } from '../support/screenDefinition';
+
+export const screens: ScreenDefinition[] = [
+  { name: 'settings', login: 'field', route: 'Settings', text: 'Location sharing' },
+  {
+    name: 'sign-out',
+    login: 'field',
+    route: 'Settings',
+    steps: (page) => page.getByRole('button', { name: 'Sign out' }).click(),
+    text: 'Sign out?',
+  },
+  { name: 'profile', login: 'field', route: 'Profile', text: 'Reports to' },
+  { name: 'change-password', login: 'field', route: 'ChangePassword', text: 'Save password' },
+];

@@ -1,0 +1,110 @@
+import path from 'node:path';
+
+import { expect, type Browser, type Page } from '@playwright/test';
+
+import { startScratchServer, type DevServer } from '../../../scripts/devServer';
+import type { Login, ScreenDefinition } from './screenDefinition';
+
+/** A Wednesday, in the demo organisation's timezone. */
+const DEMO_TIME = '2027-01-13T11:20:00Z';
+const DEMO_PASSWORD = 'daymark-demo';
+const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
+const EXPORT_PATH_PATTERN = /^\/($|_expo\/|assets\/|favicon\.ico)/;
+const IDLE_FRAME_COUNT = 4;
+
+export const COLOR_SCHEMES = ['light', 'dark'] as const;
+
+/** Starts a server that holds the demo organisation, with its clock stopped at DEMO_TIME. */
+export function startDemoServer(): Promise<DevServer> {
+  return startScratchServer(['-demo', '-now', DEMO_TIME]);
+}
+
+/** Loads the web export in a phone-sized page at the origin of `server`. */
+export async function openApp(browser: Browser, server: DevServer): Promise<Page> {
+  const context = await browser.newContext({
+    viewport: { width: 390, height: 844 },
+    deviceScaleFactor: 2,
+    hasTouch: true,
+    locale: 'en-GB',
+    timezoneId: 'Europe/London',
+    reducedMotion: 'reduce',
+  });
+  await context.route(
+    ({ pathname }) => EXPORT_PATH_PATTERN.test(pathname),
+    (route) => {
+      const { pathname } = new URL(route.request().url());
+      const filePath = pathname === '/' ? 'index.html' : decodeURIComponent(pathname);
+      return route.fulfill({ path: path.join(process.env.WEB_EXPORT_DIRECTORY ?? '', filePath) });
+    },
+  );
+  const page = await context.newPage();
+  const session = await context.newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
+  await page.clock.setSystemTime(DEMO_TIME);
+  await page.goto(server.url);
+  await page.evaluate(() => daymarkDev.setPanelVisible(false));
+  await waitForRoute(page, 'SignIn');
+  return page;
+}
+
+function waitForRoute(page: Page, name: string) {
+  return page.waitForFunction(
+    (name) => daymarkDev.navigationRef.current?.getCurrentRoute()?.name === name,
+    name,
+  );
+}
+
+async function signIn(page: Page, login: Login) {
+  const credentials = { email: `${login}@northwind.test`, password: DEMO_PASSWORD };
+  await page.evaluate(async (body) => {
+    const { api, sessionStore } = daymarkDev.runtime;
+    await sessionStore.getState().signIn(await api.post('/auth/login', { body }));
+  }, credentials);
+  await waitForRoute(page, 'Portal');
+}
+
+/** Resolves once no query is loading and the document has stopped changing. */
+async function waitUntilIdle(page: Page) {
+  await page.evaluate(async (requiredFrameCount) => {
+    let idleFrameCount = 0;
+    const observer = new MutationObserver(() => (idleFrameCount = 0));
+    observer.observe(document.body, { subtree: true, childList: true, attributes: true });
+    while (idleFrameCount < requiredFrameCount) {
+      await new Promise(requestAnimationFrame);
+      idleFrameCount = daymarkDev.runtime.queryClient.isFetching() ? 0 : idleFrameCount + 1;
+    }
+    observer.disconnect();
+  }, IDLE_FRAME_COUNT);
+}
+
+/** Signs out, which unmounts every screen, sheet and dialog and clears the query cache. */
+export async function resetApp(page: Page) {
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  const isSignedOut = await page.evaluate(() => !daymarkDev.runtime.sessionStore.getState().member);
+  if (isSignedOut) await signIn(page, 'employee');
+  await page.evaluate(() => daymarkDev.runtime.sessionStore.getState().signOut());
+  await waitForRoute(page, 'SignIn');
+}
+
+/** Brings the app from the Sign in screen to the state that `screen` defines. */
+export async function showScreen(page: Page, screen: ScreenDefinition) {
+  await page.clock.setSystemTime(DEMO_TIME);
+  await screen.arrange?.(page);
+  if (screen.login) await signIn(page, screen.login);
+  if (screen.route) {
+    const payload = { name: screen.route, params: screen.params };
+    await page.evaluate(
+      (payload) => daymarkDev.navigationRef.dispatch({ type: 'NAVIGATE', payload }),
+      payload,
+    );
+  }
+  await screen.steps?.(page);
+  await expect(page.getByText(screen.text).filter({ visible: true }).first()).toBeVisible();
+  await waitUntilIdle(page);
+}
+
+/** Switches the system's colour scheme and waits for the app to follow. */
+export async function setColorScheme(page: Page, colorScheme: (typeof COLOR_SCHEMES)[number]) {
+  await page.emulateMedia({ colorScheme });
+  await waitUntilIdle(page);
+}
