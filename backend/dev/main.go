@@ -3,6 +3,7 @@ package main
 
 import (
 	"context"
+	"errors"
 	"flag"
 	"fmt"
 	"log/slog"
@@ -10,25 +11,47 @@ import (
 	"os"
 	"os/signal"
 	"syscall"
+	"time"
 
+	"github.com/jackc/pgx/v5/pgconn"
 	"golang.org/x/crypto/bcrypt"
 
+	"daymark/backend/dev/demo"
 	"daymark/backend/dev/devdb"
+	"daymark/backend/dev/standin"
 	"daymark/backend/internal/platform/config"
+	"daymark/backend/internal/platform/postgres"
 	"daymark/backend/internal/server"
 )
 
 var (
 	address   = flag.String("addr", "127.0.0.1:8080", "address to listen on")
 	isScratch = flag.Bool("scratch", false, "use a new database and drop it on exit")
+	hasDemo   = flag.Bool("demo", false, "create the demo organisation or extend its history, and print the test logins")
+	fixedNow  time.Time
 )
 
 func main() {
+	flag.TextVar(&fixedNow, "now", time.Time{}, "stop the clock at this RFC 3339 `instant`")
 	flag.Parse()
 	if err := runServer(); err != nil {
-		fmt.Fprintln(os.Stderr, err)
+		fmt.Fprintln(os.Stderr, describeError(err))
 		os.Exit(1)
 	}
+}
+
+// describeError shortens a connection error, which has a line for each address that was tried.
+func describeError(err error) string {
+	connectErr, ok := errors.AsType[*pgconn.ConnectError](err)
+	if !ok {
+		return err.Error()
+	}
+	problem := "is unreachable"
+	if pgErr, ok := errors.AsType[*pgconn.PgError](err); ok {
+		problem = fmt.Sprintf("refused the connection (%s)", pgErr.Message)
+	}
+	return fmt.Sprintf("PostgreSQL at %s:%d %s. Start it, or set DATABASE_URL to postgres://user:password@host:port/database.",
+		connectErr.Config.Host, connectErr.Config.Port, problem)
 }
 
 func runServer() error {
@@ -63,11 +86,30 @@ func runServer() error {
 	if err != nil {
 		return err
 	}
+	if err := prepareData(ctx, replica, options.Database, &standIns.clock); err != nil {
+		return err
+	}
 	replica.Handler = newDevRouter(replica.Handler, standIns)
 	listener, err := net.Listen("tcp", *address)
 	if err != nil {
 		return err
 	}
 	fmt.Printf("Daymark API: http://%s\n", listener.Addr())
+	if *hasDemo {
+		demo.PrintLogins(os.Stdout)
+	}
 	return replica.Serve(ctx, listener)
+}
+
+// prepareData applies the -now and -demo flags.
+func prepareData(ctx context.Context, replica *server.Server, database *postgres.Database, clock *standin.Clock) error {
+	if fixedNow.IsZero() {
+		defer clock.Reset()
+	} else {
+		clock.Set(fixedNow)
+	}
+	if !*hasDemo {
+		return nil
+	}
+	return demo.Seed(ctx, replica.Handler, database.Pool, clock)
 }
