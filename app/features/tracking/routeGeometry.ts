@@ -4,7 +4,8 @@ import type { Route, RoutePoint } from '../../api/schema';
 import { applyOffset, getOffset, type Coordinates } from '../../utils/geo';
 
 export const MAX_ROUTE_VERTICES = 500;
-const GAP_THRESHOLD_MS = 15 * 60_000;
+/** Also the age at which a point stops counting as the current position. */
+export const GAP_THRESHOLD_MS = 15 * 60_000;
 
 /** More than 15 minutes without a point, inside one track session. */
 export interface RouteGap {

@@ -1,4 +1,3 @@
-import type { LocationAccess } from '../../services/location';
 import { parseStoredValue, type KeyValueStorage } from '../../store/queueStorage';
 import { getDeviceTime, type KnownClockRecord } from './latestRecord';
 import { isUsableAccuracy, type SamplingState } from './sampling';
@@ -27,16 +26,6 @@ export function createTrackSession(clockIn: KnownClockRecord): TrackSessionState
     lastPoint: hasFix ? { lat, lng, timestamp: startedAt } : null,
     lastUploadAt: startedAt,
   };
-}
-
-/** The task starts without any of these, and then delivers nothing usable. */
-export function hasTrackingAccess(access: LocationAccess): boolean {
-  return (
-    access.isServiceEnabled &&
-    access.foreground === 'granted' &&
-    access.background === 'granted' &&
-    access.isPrecise
-  );
 }
 
 const getStorageKey = (memberId: string) => `daymark.track-session.v1.${memberId}`;

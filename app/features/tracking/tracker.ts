@@ -10,10 +10,10 @@ import type { KeyValueStorage } from '../../store/queueStorage';
 import type { SessionStore } from '../../store/sessionStore';
 import { getLatestRecord } from './latestRecord';
 import { selectTrackPoints } from './sampling';
+import { getSetupStep } from './setupSteps';
 import {
   createTrackSession,
   createTrackSessionStorage,
-  hasTrackingAccess,
   type TrackSessionState,
 } from './trackSession';
 
@@ -47,11 +47,10 @@ export function createTracker(dependencies: TrackerDependencies) {
   let hasStartedTask = false;
 
   async function canTrack(): Promise<boolean> {
+    if (!sessionStore.getState().member?.is_field) return false;
     if (!preferencesStore.persist.hasHydrated()) await preferencesStore.persist.rehydrate();
-    const { isLocationSharingEnabled, hasAcknowledgedBatteryWarning } = preferencesStore.getState();
-    const isField = sessionStore.getState().member?.is_field ?? false;
-    if (!isField || !isLocationSharingEnabled || !hasAcknowledgedBatteryWarning) return false;
-    return hasTrackingAccess(await location.getAccess());
+    const access = await location.getAccess();
+    return getSetupStep(preferencesStore.getState(), access) === undefined;
   }
 
   async function stopTask() {

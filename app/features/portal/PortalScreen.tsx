@@ -1,0 +1,87 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+
+import { ListCard, ListRow, QueryState, Screen, Skeleton, Text } from '../../components';
+import { useMember, useRuntime } from '../../hooks';
+import { countWaitingItems } from '../../store/offlineQueue';
+import { formatCount } from '../../utils/format';
+import { TrackingOffNotice } from '../tracking/components/TrackingOffNotice';
+import { HeroCard } from './components/HeroCard';
+import { OffDutyCard } from './components/OffDutyCard';
+import { OnDutyCard } from './components/OnDutyCard';
+import { PortalHeader } from './components/PortalHeader';
+import { RefusedRecords } from './components/RefusedRecords';
+import { SetupChecklist } from './components/SetupChecklist';
+import { ShortcutGrid } from './components/ShortcutGrid';
+import { TeamSummaryCard } from './components/TeamSummaryCard';
+import { useDutyState, useMemberQueue, usePortal } from './queries';
+
+/** The Portal stays mounted under other screens, and refetches on return once it is this old. */
+const REFOCUS_STALE_MS = 60_000;
+
+/** The home screen: the shift, what needs attention, and the shortcuts. */
+export function PortalScreen() {
+  const { duty: dutyService } = useRuntime();
+  const member = useMember();
+  const query = usePortal();
+  const { data: portal, dataUpdatedAt, refetch } = query;
+  const duty = useDutyState(portal);
+  const waitingCount = countWaitingItems(useMemberQueue());
+
+  useFocusEffect(
+    useCallback(() => {
+      const isStale = dataUpdatedAt > 0 && Date.now() - dataUpdatedAt > REFOCUS_STALE_MS;
+      if (isStale) void refetch({ cancelRefetch: false });
+    }, [dataUpdatedAt, refetch]),
+  );
+
+  function renderShiftCard() {
+    if (duty.status === 'on_duty') {
+      return (
+        <OnDutyCard clockIn={duty.clockIn} shift={duty.shift} distanceM={portal?.distance_m ?? 0} />
+      );
+    }
+    if (portal) return <OffDutyCard duty={duty} portal={portal} />;
+    if (!query.error) return <Skeleton className="h-48 rounded-hero" />;
+    return (
+      <HeroCard gradient="brand" caption="Your shift could not be loaded" clockTypes={['in']}>
+        <Text variant="heading" color="white">
+          You can still clock in
+        </Text>
+      </HeroCard>
+    );
+  }
+
+  return (
+    <Screen
+      header={<PortalHeader />}
+      offlineDetail={
+        waitingCount > 0
+          ? `${formatCount(waitingCount, 'item')} will upload when you reconnect`
+          : undefined
+      }
+      onRefresh={() => Promise.all([dutyService.synchronise(), refetch()])}
+    >
+      <RefusedRecords />
+      {renderShiftCard()}
+      {duty.status === 'on_duty' && member.is_field && <TrackingOffNotice />}
+      <QueryState query={query} skeleton={<Skeleton className="h-28 rounded-card" />}>
+        {({ setup, team }) => (
+          <>
+            {setup && <SetupChecklist setup={setup} />}
+            {team && <TeamSummaryCard team={team} />}
+            <ShortcutGrid />
+            <ListCard>
+              <ListRow
+                icon="checkmark-done-outline"
+                tone="green"
+                title="Nothing pending"
+                subtitle="Anything that needs your answer shows here"
+              />
+            </ListCard>
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

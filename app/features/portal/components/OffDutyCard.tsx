@@ -1,0 +1,99 @@
+import { View } from 'react-native';
+
+import type { Portal, Shift } from '../../../api/schema';
+import { Icon, Text, type IconName } from '../../../components';
+import { useFormat } from '../../../hooks';
+import { useTimeValue } from '../../../hooks/useTimeValue';
+import { formatDate, type ZonedFormat } from '../../../utils/dates';
+import { formatAge, formatDuration } from '../../../utils/format';
+import type { DutyState } from '../dutyState';
+import { HeroCard, HeroPill } from './HeroCard';
+
+interface OffDutyCardProps {
+  duty: DutyState & { status: 'off_duty' };
+  portal: Portal;
+}
+
+interface CardText {
+  caption: string;
+  headline: string;
+  detail?: string;
+  icon?: IconName;
+}
+
+function describeShiftStart({ starts_at, ends_at }: Shift, now: number): string {
+  const minutesLeft = Math.ceil((Date.parse(starts_at) - now) / 60_000);
+  if (minutesLeft > 0) return `Starts in ${formatDuration(minutesLeft)}`;
+  return now < Date.parse(ends_at) ? `Started ${formatAge(starts_at, now)}` : 'Ended';
+}
+
+function ShiftStartPill({ shift }: { shift: Shift }) {
+  return <HeroPill label={useTimeValue((now) => describeShiftStart(shift, now))} />;
+}
+
+function getCardText(
+  { duty: { shift, clockOut }, portal }: OffDutyCardProps,
+  format: ZonedFormat,
+): CardText {
+  const today = format.getToday();
+  const shiftTimes = shift && format.formatTimeRange(shift.starts_at, shift.ends_at);
+  if (clockOut) {
+    // The server's total does not include a record that is still queued.
+    const workedMin = portal.last_record?.id === clockOut.id ? portal.today.worked_min : 0;
+    return {
+      caption: `Clocked out at ${format.formatTime(clockOut.at)}`,
+      headline: workedMin > 0 ? formatDuration(workedMin) : 'Off duty',
+      detail: [workedMin > 0 && 'Worked today', shift && `${shift.name} ${shiftTimes}`]
+        .filter(Boolean)
+        .join(' · '),
+    };
+  }
+  if (shiftTimes) {
+    return {
+      caption: shift.date === today ? 'Today’s shift' : 'Your shift',
+      headline: shiftTimes,
+      detail: shift.site_name ?? shift.name,
+      icon: shift.site_name ? 'location-outline' : 'calendar-outline',
+    };
+  }
+  const nextShift = portal.shifts.find(({ date }) => date > today);
+  return {
+    caption: 'Today',
+    headline: 'No shift today',
+    detail: nextShift
+      ? `Next shift ${formatDate(nextShift.date)}, ${format.formatTime(nextShift.starts_at)}`
+      : 'You can still clock in.',
+  };
+}
+
+export function OffDutyCard(props: OffDutyCardProps) {
+  const { shift, clockOut, overdueClockIn } = props.duty;
+  const format = useFormat();
+  const { caption, headline, detail, icon } = getCardText(props, format);
+
+  return (
+    <HeroCard
+      gradient="brand"
+      caption={caption}
+      pill={shift && !clockOut && <ShiftStartPill shift={shift} />}
+      clockTypes={overdueClockIn ? ['in', 'out'] : ['in']}
+    >
+      <Text variant="hero" color="white" isTabular>
+        {headline}
+      </Text>
+      {detail ? (
+        <View className="flex-row items-center gap-1">
+          {icon && <Icon name={icon} size={16} color="white" />}
+          <Text variant="label" weight="regular" color="white" className="flex-1">
+            {detail}
+          </Text>
+        </View>
+      ) : null}
+      {overdueClockIn && (
+        <Text variant="label" color="white" className="mt-2">
+          You have not clocked out since {format.formatDateTime(overdueClockIn.at)}.
+        </Text>
+      )}
+    </HeroCard>
+  );
+}

@@ -1,0 +1,37 @@
+import { View } from 'react-native';
+
+import { Avatar, Text } from '../../../components';
+import { useFormat, useMember, useOrganisation } from '../../../hooks';
+import { useTimeValue } from '../../../hooks/useTimeValue';
+import { formatDate } from '../../../utils/dates';
+
+const TICK_MS = 60_000;
+
+function getGreeting(hour: number): string {
+  if (hour >= 4 && hour < 12) return 'Good morning';
+  return hour >= 12 && hour < 18 ? 'Good afternoon' : 'Good evening';
+}
+
+export function PortalHeader() {
+  const { name } = useMember();
+  const organisation = useOrganisation();
+  const format = useFormat();
+  const { greeting, today } = useTimeValue(
+    (now) => ({ greeting: getGreeting(format.getHour(now)), today: format.toDate(now) }),
+    TICK_MS,
+  );
+
+  return (
+    <View className="flex-row items-center gap-3">
+      <Avatar name={name} size={44} />
+      <View className="flex-1">
+        <Text variant="title" weight="bold" role="heading" numberOfLines={1}>
+          {greeting}, {name.trim().split(/\s+/)[0]}
+        </Text>
+        <Text variant="secondary" numberOfLines={1}>
+          {formatDate(today, 'long')} · {organisation.name}
+        </Text>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { clsx } from 'clsx';
+import { Pressable, View } from 'react-native';
+
+import type { TeamSummary } from '../../../api/schema';
+import { Icon, Text } from '../../../components';
+import { ATTENDANCE_STATUSES, PRESENCES, TINT_CLASSES } from '../../../theme';
+import { formatCount, formatNumber } from '../../../utils/format';
+
+/** Today's counts for a manager. It opens the team's attendance. */
+export function TeamSummaryCard({ team }: { team: TeamSummary }) {
+  const navigation = useNavigation();
+  const totals = [
+    { ...PRESENCES.in, count: team.in_count },
+    { ...ATTENDANCE_STATUSES.late, count: team.late_count },
+    { ...PRESENCES.absent, count: team.absent_count },
+  ];
+
+  return (
+    <Pressable
+      role="button"
+      onPress={() => navigation.navigate('TeamAttendance')}
+      className="gap-3 rounded-card bg-surface p-4 active:opacity-70"
+    >
+      <View className="flex-row items-center gap-1">
+        <Text variant="section" className="flex-1">
+          Your team today
+        </Text>
+        <Text variant="secondary">{formatCount(team.member_count, 'member')}</Text>
+        <Icon name="chevron-forward" size={18} color="muted" />
+      </View>
+      <View className="flex-row gap-2">
+        {totals.map(({ label, tone, count }) => (
+          <View
+            key={label}
+            className={clsx('flex-1 rounded-control px-3 py-2', TINT_CLASSES[tone])}
+          >
+            <Text variant="heading" color={tone} isTabular>
+              {formatNumber(count)}
+            </Text>
+            <Text variant="secondary" weight="medium" color={tone}>
+              {label}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </Pressable>
+  );
+}

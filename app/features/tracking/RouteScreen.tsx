@@ -1,0 +1,112 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+
+import type { Route } from '../../api/schema';
+import {
+  Badge,
+  IconButton,
+  isAccessDenied,
+  QueryState,
+  Text,
+  useBottomInset,
+} from '../../components';
+import { MapScreen, MapSheet } from '../../components/map/MapScreen';
+import { useStableBounds } from '../../components/map/useStableBounds';
+import { useFormat, useMember, useServices } from '../../hooks';
+import { useTimeValue } from '../../hooks/useTimeValue';
+import type { ScreenProps } from '../../navigation/types';
+import { TRACKING_STATUSES } from '../../theme';
+import { addDaysToDate, formatDate } from '../../utils/dates';
+import { hasActivity, RouteDetails } from './components/RouteDetails';
+import { useRouteQuery } from './queries';
+import { GAP_THRESHOLD_MS } from './routeGeometry';
+import { getRouteShapes } from './routeShapes';
+
+function isRouteLive(route: Route | undefined, now: number): boolean {
+  const lastPoint = route?.tracking_status === 'active' ? route.points.at(-1) : undefined;
+  return lastPoint !== undefined && now - Date.parse(lastPoint.at) <= GAP_THRESHOLD_MS;
+}
+
+/** One day's route, of the signed-in member or of a member of their team. */
+export function RouteScreen({ route: { params } }: ScreenProps<'Route'>) {
+  const { DateTimePicker } = useServices();
+  const ownId = useMember().id;
+  const today = useFormat().getToday();
+  const bottomInset = useBottomInset();
+  const [date, setDate] = useState(params?.date ?? today);
+  const [isPickingDate, setIsPickingDate] = useState(false);
+
+  const memberId = params?.memberId ?? ownId;
+  const query = useRouteQuery(memberId, date);
+  const route = isAccessDenied(query.error) ? undefined : query.data;
+  const isLive = useTimeValue((now) => isRouteLive(route, now));
+  const shapes = useMemo(() => route && getRouteShapes(route, isLive), [route, isLive]);
+  // Cached data is fitted at once, and the first fresh answer once more.
+  const bounds = useStableBounds(shapes?.bounds ?? null, `${date} ${query.isFetchedAfterMount}`);
+
+  const dateSwitcher = (
+    <>
+      <IconButton
+        icon="chevron-back"
+        label="Previous day"
+        variant="plain"
+        onPress={() => setDate(addDaysToDate(date, -1))}
+      />
+      <Text weight="semibold" numberOfLines={1} aria-live="polite" className="shrink">
+        {date === today ? `Today, ${formatDate(date, 'short')}` : formatDate(date)}
+      </Text>
+      <IconButton
+        icon="chevron-forward"
+        label="Next day"
+        variant="plain"
+        isDisabled={date >= today}
+        onPress={() => setDate(addDaysToDate(date, 1))}
+      />
+    </>
+  );
+
+  return (
+    <MapScreen
+      map={{ ...shapes, bounds, accessibilityLabel: 'Map of the route' }}
+      title={dateSwitcher}
+      action={
+        <IconButton
+          icon="calendar-outline"
+          label="Choose a date"
+          variant="floating"
+          onPress={() => setIsPickingDate(true)}
+        />
+      }
+    >
+      <MapSheet>
+        <BottomSheetScrollView>
+          <View className="gap-3 px-4" style={{ paddingBottom: bottomInset + 16 }}>
+            <View className="flex-row items-center gap-3">
+              <Text variant="title" role="heading" numberOfLines={2} className="flex-1">
+                {memberId === ownId ? 'My Route' : (params?.memberName ?? 'Route')}
+              </Text>
+              {route && hasActivity(route) && (
+                <Badge {...TRACKING_STATUSES[route.tracking_status]} />
+              )}
+            </View>
+            <QueryState query={query}>{(data) => <RouteDetails route={data} />}</QueryState>
+          </View>
+        </BottomSheetScrollView>
+      </MapSheet>
+      {isPickingDate && (
+        <DateTimePicker
+          mode="date"
+          title="Route date"
+          value={date}
+          maximumDate={today}
+          onConfirm={(pickedDate) => {
+            setIsPickingDate(false);
+            setDate(pickedDate);
+          }}
+          onCancel={() => setIsPickingDate(false)}
+        />
+      )}
+    </MapScreen>
+  );
+}

@@ -1,0 +1,106 @@
+import { View } from 'react-native';
+
+import type { ClockRecord, Route } from '../../../api/schema';
+import { EmptyState, Notice, Text, Timeline, type TimelineItem } from '../../../components';
+import { useFormat } from '../../../hooks';
+import type { ZonedFormat } from '../../../utils/dates';
+import { formatDistance, formatDuration } from '../../../utils/format';
+import { splitRoute, type RouteGap } from '../routeGeometry';
+import { formatGapDuration } from '../routeShapes';
+
+type RouteEvent = TimelineItem & { at: string };
+
+function toRecordEvent(record: ClockRecord, format: ZonedFormat): RouteEvent {
+  const isClockIn = record.type === 'in';
+  return {
+    id: record.id,
+    at: record.at,
+    icon: isClockIn ? 'log-in-outline' : 'log-out-outline',
+    tone: isClockIn ? 'green' : 'red',
+    title: isClockIn ? 'Clocked in' : 'Clocked out',
+    subtitle: [format.formatTime(record.at), record.in_fence && record.site_name]
+      .filter(Boolean)
+      .join(' · '),
+    detail: record.note ? <Text variant="secondary">“{record.note}”</Text> : undefined,
+  };
+}
+
+function toGapEvent(gap: RouteGap, format: ZonedFormat): RouteEvent {
+  return {
+    id: `gap ${gap.from.at}`,
+    at: gap.from.at,
+    icon: 'cloud-offline-outline',
+    tone: 'amber',
+    title: 'Nothing recorded',
+    subtitle: `${format.formatTimeRange(gap.from.at, gap.to.at)} · ${formatGapDuration(gap)}`,
+  };
+}
+
+function getRouteEvents(route: Route, format: ZonedFormat): RouteEvent[] {
+  const events = [
+    ...route.records.map((record) => toRecordEvent(record, format)),
+    ...splitRoute(route).gaps.map((gap) => toGapEvent(gap, format)),
+  ];
+  const lastPoint = route.points.at(-1);
+  if (lastPoint && route.tracking_status === 'active') {
+    const { at } = lastPoint;
+    events.push({
+      id: 'latest',
+      at,
+      icon: 'navigate-outline',
+      tone: 'blue',
+      title: 'Latest position',
+      subtitle: format.formatTime(at),
+    });
+  }
+  return events.sort((first, second) => Date.parse(first.at) - Date.parse(second.at));
+}
+
+function Total({ label, value }: { label: string; value: string }) {
+  return (
+    <View accessible className="flex-1 items-center">
+      <Text variant="title" weight="bold" isTabular className="text-center">
+        {value}
+      </Text>
+      <Text variant="secondary">{label}</Text>
+    </View>
+  );
+}
+
+export function hasActivity({ records, sessions }: Route): boolean {
+  return records.length > 0 || sessions.length > 0;
+}
+
+/** The totals and the timeline of one day's route. */
+export function RouteDetails({ route }: { route: Route }) {
+  const format = useFormat();
+  if (!hasActivity(route)) {
+    return (
+      <EmptyState
+        icon="navigate-outline"
+        tone="violet"
+        title="No route on this day"
+        message="A route is recorded from clock-in to clock-out. Choose another date to see one."
+      />
+    );
+  }
+
+  const hasSessions = route.sessions.length > 0;
+  return (
+    <>
+      {hasSessions && (
+        <View className="flex-row rounded-control bg-raised px-2 py-3">
+          <Total label="Distance" value={formatDistance(route.distance_m)} />
+          <Total label="Duration" value={formatDuration(route.duration_s / 60)} />
+        </View>
+      )}
+      {!hasSessions && (
+        <Notice
+          tone="grey"
+          message="No route was recorded. The map shows only the clock-in and clock-out positions."
+        />
+      )}
+      <Timeline items={getRouteEvents(route, format)} />
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { useAllPagesQuery, useApi, useMember, useRuntime } from '../../hooks';
+
+const REFRESH_INTERVAL_MS = 60_000;
+
+/** The route of one work date. It refreshes while the member is being tracked. */
+export function useRouteQuery(memberId: string, date: string) {
+  const { api, duty } = useRuntime();
+  const isOwn = memberId === useMember().id;
+  return useQuery({
+    queryKey: ['route', memberId, date],
+    queryFn: async () => {
+      // The member's latest points may still be queued on this phone.
+      if (isOwn) await duty.synchronise();
+      return api.get('/route', { query: { member_id: memberId, date } });
+    },
+    refetchInterval: ({ state }) => state.data?.tracking_status === 'active' && REFRESH_INTERVAL_MS,
+  });
+}
+
+export function useTeamLocations() {
+  const api = useApi();
+  return useAllPagesQuery(
+    ['team-locations'],
+    (page) => api.get('/team/locations', { query: page }),
+    {
+      refetchInterval: REFRESH_INTERVAL_MS,
+    },
+  );
+}

@@ -1,0 +1,49 @@
+import type { LocationStatus, TeamLocation } from '../../api/schema';
+import type { MarkerTone } from '../../services/map';
+import type { ZonedFormat } from '../../utils/dates';
+import { formatAge } from '../../utils/format';
+import { GAP_THRESHOLD_MS } from './routeGeometry';
+
+export type TeamFilter = 'all' | 'on_duty' | 'no_signal' | 'off_duty';
+
+export const TEAM_FILTERS: { value: TeamFilter; label: string }[] = [
+  { value: 'all', label: 'All' },
+  { value: 'on_duty', label: 'On duty' },
+  { value: 'no_signal', label: 'No signal' },
+  { value: 'off_duty', label: 'Off' },
+];
+
+function hasCurrentPoint({ point }: TeamLocation, now: number): boolean {
+  return point !== null && now - Date.parse(point.at) <= GAP_THRESHOLD_MS;
+}
+
+/** The server's status, corrected for the time that the response has spent in the cache. */
+export function getLocationStatus(member: TeamLocation, now: number): LocationStatus {
+  const isStale = member.status === 'on_duty' && member.is_field && !hasCurrentPoint(member, now);
+  return isStale ? 'no_signal' : member.status;
+}
+
+/** `on_duty` covers everyone who is clocked in, tracked or not. */
+export function matchesFilter(member: TeamLocation, filter: TeamFilter, now: number): boolean {
+  if (filter === 'all') return true;
+  const status = getLocationStatus(member, now);
+  return filter === 'on_duty' ? status !== 'off_duty' : status === filter;
+}
+
+/** Only a current position is green. */
+export function getMarkerTone(member: TeamLocation, now: number): MarkerTone {
+  const status = getLocationStatus(member, now);
+  if (status === 'no_signal') return 'amber';
+  return status === 'on_duty' && hasCurrentPoint(member, now) ? 'green' : 'grey';
+}
+
+/** The age of the member's point or, without one, the time of their clock-in. */
+export function describeLocation(member: TeamLocation, now: number, format: ZonedFormat): string {
+  if (member.point) {
+    const prefix = getMarkerTone(member, now) === 'green' ? 'Updated' : 'Last seen';
+    return `${prefix} ${formatAge(member.point.at, now)}`;
+  }
+  return member.clocked_in_at
+    ? `Clocked in at ${format.formatTime(member.clocked_in_at)}`
+    : 'Not clocked in';
+}
