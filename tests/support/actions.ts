@@ -3,7 +3,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 /** Presses the last button named `name`, which is the dialog's when one covers a namesake. */
 export async function pressButton(name: string | RegExp) {
   const button = (await screen.findAllByRole('button', { name })).at(-1);
-  if (button) await act(async () => fireEvent.press(button));
+  // The handler's promise is not awaited, because it can depend on a later press.
+  if (button) await act(async () => void fireEvent.press(button));
 }
 
 /** Replaces the text of the input labelled `label`. */

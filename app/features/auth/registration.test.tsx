@@ -1,0 +1,117 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import {
+  enterText,
+  fillForm,
+  getCurrentScreenName,
+  pressButton,
+  renderScreen,
+} from '../../../tests/support';
+import { authScreens } from './routes';
+
+const ACCOUNT = {
+  'Full name': 'Ana Ortiz',
+  'Work email': 'ana@acme.test',
+  Password: 'correct horse',
+};
+
+describe('Create an organisation', () => {
+  const renderCreate = () =>
+    renderScreen(authScreens, 'CreateOrganisation', { shouldSignIn: false });
+
+  test('takes the timezone and the currency from the phone', async () => {
+    const { server } = await renderCreate();
+
+    await fillForm({ 'Organisation name': 'Acme Test', ...ACCOUNT });
+    await pressButton('Create organisation');
+
+    expect(await screen.findByText('Signed in')).toBeOnTheScreen();
+    expect(server.database.organisation).toMatchObject({
+      name: 'Acme Test',
+      timezone: 'Europe/London',
+      currency: 'GBP',
+    });
+  });
+
+  test('finds a timezone by one of its cities', async () => {
+    await renderCreate();
+
+    await pressButton(/^Timezone/);
+    await enterText('Search', 'mumbai');
+    await pressButton(/Kolkata/);
+
+    expect(screen.getByRole('button', { name: 'Timezone, Kolkata, India' })).toBeOnTheScreen();
+  });
+
+  test('shows a 422 under its nested field until that field changes', async () => {
+    const { server } = await renderCreate();
+    const fields = { 'organisation.name': 'Use another name.' };
+    server.fail('post', '/auth/register', 422, { code: 'invalid', message: 'Invalid.', fields });
+
+    await fillForm({ 'Organisation name': 'Acme', ...ACCOUNT });
+    await pressButton('Create organisation');
+    await enterText('Full name', 'Ana');
+    expect(await screen.findByText('Use another name.')).toBeOnTheScreen();
+
+    await enterText('Organisation name', 'Acme Two');
+    expect(screen.queryByText('Use another name.')).not.toBeOnTheScreen();
+  });
+
+  test('keeps the input when the user declines to discard it', async () => {
+    await renderCreate();
+    await enterText('Organisation name', 'Acme');
+
+    await pressButton('Back');
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Organisation name')).toHaveDisplayValue('Acme');
+  });
+
+  test('leaves once the user discards the input', async () => {
+    await renderCreate();
+    await enterText('Organisation name', 'Acme');
+
+    await pressButton('Back');
+    await pressButton('Discard');
+
+    await waitFor(() => expect(getCurrentScreenName()).toBe('Tabs'));
+  });
+});
+
+describe('Join', () => {
+  const renderJoin = () =>
+    renderScreen(authScreens, 'Join', { shouldSignIn: false, params: { code: 'K7QM4XPD' } });
+
+  test('joins with the code of an invite link', async () => {
+    const { server } = await renderJoin();
+
+    await fillForm(ACCOUNT);
+    await pressButton('Join');
+
+    expect(await screen.findByText('Signed in')).toBeOnTheScreen();
+    expect(server.getRequests('post', '/invites/accept')[0]?.body.code).toBe('K7QM4XPD');
+  });
+
+  test('shows why a code is refused', async () => {
+    const { server } = await renderJoin();
+    const fields = { code: 'This code has been used.' };
+    server.fail('post', '/invites/accept', 422, { code: 'invalid', message: 'Invalid.', fields });
+
+    await fillForm(ACCOUNT);
+    await pressButton('Join');
+
+    expect(await screen.findByText('This code has been used.')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['1234567', 'Use at least 8 characters'],
+    ['é'.repeat(37), 'Use a shorter password'],
+  ])('refuses the password %s', async (password, expectedMessage) => {
+    await renderJoin();
+
+    await fillForm({ ...ACCOUNT, Password: password });
+    await pressButton('Join');
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,112 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import type { Member } from '../../api/schema';
+import {
+  createMemoryServer,
+  enterText,
+  fillForm,
+  getCurrentScreenName,
+  pressButton,
+  renderTab,
+} from '../../../tests/support';
+import { settingsScreens } from './routes';
+import { SettingsScreen } from './SettingsScreen';
+
+const PASSWORDS = { 'Current password': 'old password', 'New password': 'new password' };
+
+const renderSettings = (member?: Partial<Member>) =>
+  renderTab(SettingsScreen, settingsScreens, { server: createMemoryServer(member) });
+
+test('shows the saved name after leaving the profile', async () => {
+  await renderSettings();
+
+  await pressButton(/Profile/);
+  await enterText('Full name', 'Ana Ruiz');
+  await pressButton('Save');
+
+  await waitFor(() => expect(getCurrentScreenName()).toBe('Tabs'));
+  expect(await screen.findByText('Ana Ruiz')).toBeOnTheScreen();
+});
+
+test('changes the password', async () => {
+  const { server } = await renderSettings();
+
+  await pressButton(/Change password/);
+  await fillForm(PASSWORDS);
+  await pressButton('Save password');
+
+  expect(await screen.findByText('Password changed')).toBeOnTheScreen();
+  expect(server.getRequests('put', '/auth/password')).toMatchObject([
+    { body: { current_password: 'old password', new_password: 'new password' } },
+  ]);
+});
+
+test('keeps the input after a timeout, and saves on the retry', async () => {
+  const { server } = await renderSettings();
+  const restoreRoute = server.timeOut('put', '/auth/password');
+  await pressButton(/Change password/);
+  await fillForm(PASSWORDS);
+  await pressButton('Save password');
+  expect(await screen.findByText(/This is taking too long/)).toBeOnTheScreen();
+
+  restoreRoute();
+  await pressButton('Save password');
+
+  expect(await screen.findByText('Password changed')).toBeOnTheScreen();
+});
+
+test('disables saving while offline and says why', async () => {
+  const { services } = await renderSettings();
+  await pressButton(/Profile/);
+
+  await act(async () => services.network.setOnline(false));
+
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  expect(screen.getByText(/Reconnect to continue/)).toBeOnTheScreen();
+});
+
+test('turns location sharing off for a field member', async () => {
+  const { runtime } = await renderSettings({ is_field: true });
+
+  await act(async () => fireEvent(screen.getByLabelText('Location sharing'), 'valueChange', false));
+
+  expect(runtime.preferencesStore.getState().isLocationSharingEnabled).toBe(false);
+});
+
+test('offers no location sharing to a member who is not field staff', async () => {
+  await renderSettings();
+
+  expect(screen.queryByText('Location sharing')).not.toBeOnTheScreen();
+});
+
+test('applies the chosen theme', async () => {
+  await renderSettings();
+
+  await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'Dark' })));
+
+  expect(screen.getByText('Settings')).toHaveStyle({ color: '#F9FAFB' });
+});
+
+test('revokes the token at sign-out', async () => {
+  const { server } = await renderSettings();
+
+  await pressButton('Sign out');
+  await pressButton('Sign out');
+
+  expect(await screen.findByText('Signed out')).toBeOnTheScreen();
+  expect(server.getRequests('post', '/auth/logout')).toHaveLength(1);
+});
+
+test('warns about unsent records, and signs out while offline', async () => {
+  const { runtime, services } = await renderSettings();
+  await act(async () => {
+    services.network.setOnline(false);
+    await runtime.duty.submitClockRecord({ type: 'in', fix: null, note: '' });
+  });
+
+  await pressButton('Sign out');
+  expect(screen.getByText(/1 unsent record\./)).toBeOnTheScreen();
+  await pressButton('Sign out');
+
+  expect(await screen.findByText('Signed out')).toBeOnTheScreen();
+});

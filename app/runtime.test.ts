@@ -1,0 +1,169 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
+
+import { buildMember, HttpError } from '../dev/memory-server';
+import { startRuntime } from '../tests/support/runtime';
+
+type Launch = Awaited<ReturnType<typeof startRuntime>>;
+
+function restartRuntime(launch: Launch) {
+  launch.runtime.dispose();
+  return startRuntime({ ...launch, shouldSignIn: false });
+}
+
+/** Fetches /me into the cache and waits for the throttled write. */
+async function cacheMe({ runtime }: Launch) {
+  await runtime.queryClient.prefetchQuery({
+    queryKey: ['me'],
+    queryFn: () => runtime.api.get('/me'),
+  });
+  await jest.advanceTimersByTimeAsync(2_000);
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+describe('session', () => {
+  test('survives a restart', async () => {
+    const { runtime } = await restartRuntime(await startRuntime());
+
+    expect(runtime.sessionStore.getState()).toMatchObject({
+      token: 'test-token',
+      member: { name: 'Ana Ortiz' },
+    });
+  });
+
+  test('ends at a 401', async () => {
+    const launch = await startRuntime();
+    launch.server.fail('get', '/me', 401);
+
+    await expect(launch.runtime.api.get('/me')).rejects.toMatchObject({ kind: 'unauthorised' });
+
+    expect(launch.runtime.sessionStore.getState().member).toBeNull();
+    expect(await launch.services.secureStorage.getItem('daymark.token')).toBeNull();
+  });
+
+  test('survives a late 401 for an earlier token', async () => {
+    const { runtime, server } = await startRuntime();
+    server.handle('get', '/me', async () => {
+      await runtime.sessionStore.getState().signIn({ ...server.database, token: 'second-token' });
+      throw new HttpError(401);
+    });
+
+    await expect(runtime.api.get('/me')).rejects.toMatchObject({ status: 401 });
+
+    expect(runtime.sessionStore.getState().token).toBe('second-token');
+  });
+
+  test('survives a locked keychain, and sends nothing until the token is readable', async () => {
+    const launch = await startRuntime();
+    const readToken = jest
+      .spyOn(launch.services.secureStorage, 'getItem')
+      .mockRejectedValue(new Error('locked'));
+    const { runtime, server } = await restartRuntime(launch);
+
+    await expect(runtime.api.get('/me')).rejects.toMatchObject({ kind: 'offline' });
+    expect(server.getRequests('get', '/me')).toEqual([]);
+
+    readToken.mockRestore();
+    await runtime.api.get('/me');
+    expect(runtime.sessionStore.getState().token).toBe('test-token');
+  });
+
+  test('deletes a token that outlived a reinstall', async () => {
+    const launch = await startRuntime();
+    await AsyncStorage.removeItem('daymark.identity');
+
+    const { services } = await restartRuntime(launch);
+
+    expect(await services.secureStorage.getItem('daymark.token')).toBeNull();
+  });
+
+  test('ignores the details of another member', async () => {
+    const { runtime, server } = await startRuntime();
+
+    await runtime.sessionStore
+      .getState()
+      .updateIdentity({ ...server.database, member: buildMember() });
+
+    expect(runtime.sessionStore.getState().member?.id).toBe(server.database.member.id);
+  });
+});
+
+describe('query cache', () => {
+  test('survives a failed refetch and a restart', async () => {
+    const launch = await startRuntime();
+    await cacheMe(launch);
+    launch.services.network.setOnline(false);
+    await cacheMe(launch);
+
+    const { runtime } = await restartRuntime(launch);
+
+    expect(runtime.queryClient.getQueryData(['me'])).toMatchObject({
+      member: { name: 'Ana Ortiz' },
+    });
+  });
+
+  test('drops data that the server has since denied', async () => {
+    const launch = await startRuntime();
+    await cacheMe(launch);
+    launch.server.fail('get', '/me', 403);
+    await cacheMe(launch);
+
+    const { runtime } = await restartRuntime(launch);
+
+    expect(runtime.queryClient.getQueryData(['me'])).toBeUndefined();
+  });
+
+  test('stores the other queries when one is too large', async () => {
+    const launch = await startRuntime();
+    launch.runtime.queryClient.setQueryData(['large'], 'x'.repeat(600_000));
+    await cacheMe(launch);
+
+    const { runtime } = await restartRuntime(launch);
+
+    expect(runtime.queryClient.getQueriesData({}).map(([key]) => key)).toEqual([['me']]);
+  });
+
+  test('is cleared at sign-out', async () => {
+    const launch = await startRuntime();
+    await cacheMe(launch);
+
+    await launch.runtime.sessionStore.getState().signOut();
+    await jest.advanceTimersByTimeAsync(2_000);
+
+    expect(launch.runtime.queryClient.getQueryData(['me'])).toBeUndefined();
+    expect(await AsyncStorage.getItem('daymark.cache')).toBeNull();
+  });
+});
+
+describe('API client', () => {
+  test.each([
+    [undefined, 15_000],
+    [10_000, 10_000],
+  ])(
+    'with timeoutMs %s gives the transport a timeout of %i',
+    async (timeoutMs, expectedTimeout) => {
+      const launch = await startRuntime();
+      const adapter = jest.spyOn(launch.services, 'httpAdapter');
+      const { runtime } = await restartRuntime(launch);
+
+      await runtime.api.get('/me', { timeoutMs });
+
+      expect(adapter.mock.lastCall?.[0].timeout).toBe(expectedTimeout);
+    },
+  );
+
+  test('is offline while the server is unreachable, and recovers by itself', async () => {
+    const { runtime, server } = await startRuntime();
+    const restoreRoute = server.fail('get', '/healthz', 502);
+
+    await expect(runtime.api.get('/healthz')).rejects.toMatchObject({ kind: 'offline' });
+    await jest.advanceTimersByTimeAsync(20_000);
+    expect(onlineManager.isOnline()).toBe(false);
+
+    restoreRoute();
+    await jest.advanceTimersByTimeAsync(5_000);
+    expect(onlineManager.isOnline()).toBe(true);
+  });
+});
