@@ -51,6 +51,11 @@ export function insertRow<Row extends { id: string }>(rows: Row[], row: Row): Ro
   return findRow(rows, row.id);
 }
 
+/** Removes the row with `id`. Answers 404 when there is none. */
+export function deleteRow<Row extends { id: string }>(rows: Row[], id: string): void {
+  rows.splice(rows.indexOf(findRow(rows, id)), 1);
+}
+
 /** Today's date in the organisation's timezone. */
 export function getToday({ organisation }: Database): string {
   return createZonedFormat(organisation.timezone).getToday();

@@ -1,5 +1,18 @@
 import type { Screens } from '../../navigation/types';
+import { restrictToAdmins } from '../organisation/restrictToAdmins';
+import { AttendanceRuleScreen } from './AttendanceRuleScreen';
+import { AttendanceScreen } from './AttendanceScreen';
+import { TeamAttendanceScreen } from './TeamAttendanceScreen';
 
-export type AttendanceParams = Record<never, never>;
+export type AttendanceParams = {
+  /** `month` is `YYYY-MM`. */
+  Attendance: { memberId?: string; memberName?: string; month?: string } | undefined;
+  TeamAttendance: undefined;
+  AttendanceRule: undefined;
+};
 
-export const attendanceScreens: Screens<AttendanceParams> = {};
+export const attendanceScreens: Screens<AttendanceParams> = {
+  Attendance: AttendanceScreen,
+  TeamAttendance: TeamAttendanceScreen,
+  AttendanceRule: restrictToAdmins(AttendanceRuleScreen),
+};

@@ -1,5 +1,5 @@
 import { createId } from '../../../app/utils/createId';
-import { insertRow, type Database } from '../database';
+import { deleteRow, insertRow, type Database } from '../database';
 import { buildInvite, buildPage } from '../fixtures';
 import type { Router } from '../router';
 
@@ -24,4 +24,5 @@ export function addAuthHandlers({ handle }: Router, database: Database) {
   handle('post', '/auth/password-reset/confirm', createSession);
   handle('get', '/invites', () => buildPage(database.invites));
   handle('post', '/invites', ({ body }) => insertRow(database.invites, buildInvite(body)));
+  handle('delete', '/invites/{id}', ({ path }) => deleteRow(database.invites, path.id));
 }

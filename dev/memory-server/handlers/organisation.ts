@@ -1,5 +1,5 @@
 import { matchesSearch } from '../../../app/utils/text';
-import { findRow, insertRow, type Database } from '../database';
+import { deleteRow, findRow, insertRow, type Database } from '../database';
 import { buildPage, buildSite } from '../fixtures';
 import type { Router } from '../router';
 
@@ -27,4 +27,5 @@ export function addOrganisationHandlers({ handle }: Router, database: Database) 
   handle('put', '/sites/{id}', ({ path, body }) =>
     Object.assign(findRow(database.sites, path.id), body, path),
   );
+  handle('delete', '/sites/{id}', ({ path }) => deleteRow(database.sites, path.id));
 }

@@ -1,0 +1,88 @@
+import type { AttendanceDay, AttendanceFlag, Shift } from '../../api/schema';
+import type { ZonedFormat } from '../../utils/dates';
+import { formatDuration } from '../../utils/format';
+
+/** Each flag as a short label and as a sentence. */
+export const FLAG_TEXTS: Record<AttendanceFlag, { label: string; explanation: string }> = {
+  missing_clock_out: {
+    label: 'No clock-out',
+    explanation: 'A clock-in has no clock-out, so that time isn’t counted.',
+  },
+  missing_clock_in: {
+    label: 'No clock-in',
+    explanation: 'A clock-out has no clock-in, so that time isn’t counted.',
+  },
+  outside_site: { label: 'Outside site', explanation: 'Recorded outside the site.' },
+  no_location: { label: 'No location', explanation: 'Recorded without a location.' },
+  mock_location: {
+    label: 'Simulated location',
+    explanation: 'The phone reported a simulated location.',
+  },
+  clock_skew: {
+    label: 'Time corrected',
+    explanation: 'The phone’s clock was wrong, so the time was corrected.',
+  },
+  uploaded_late: { label: 'Sent later', explanation: 'Saved on the phone and sent later.' },
+};
+
+/** "08:56 – 18:04", from the first clock-in to the last clock-out. */
+export function describeHours({ records }: AttendanceDay, format: ZonedFormat): string {
+  const firstIn = records.find(({ type }) => type === 'in');
+  const lastRecord = records.at(-1);
+  if (!lastRecord) return 'No clock-in';
+  if (!firstIn) return `Out at ${format.formatTime(lastRecord.at)}`;
+  if (lastRecord.type === 'in') return `In at ${format.formatTime(firstIn.at)}`;
+  return format.formatTimeRange(firstIn.at, lastRecord.at);
+}
+
+/** The line under a day's hours: what was irregular, or else the time worked or the shift. */
+export function summariseDay(day: AttendanceDay, format: ZonedFormat): string {
+  const irregularities = [
+    day.late_min > 0 && `${formatDuration(day.late_min)} late`,
+    day.early_min > 0 && `Left ${formatDuration(day.early_min)} early`,
+    ...day.flags.map((flag) => FLAG_TEXTS[flag].label),
+  ].filter(Boolean);
+  if (irregularities.length > 0) return irregularities.join(' · ');
+  if (day.records.at(-1)?.type === 'in') return 'Clocked in';
+  if (day.records.length > 0) return formatDuration(day.worked_min);
+  if (!day.shift) return 'No shift';
+  return `${day.shift.name} · ${format.formatTimeRange(day.shift.starts_at, day.shift.ends_at)}`;
+}
+
+/** "Grace: 5 min at the start, 5 min at the end". */
+export function describeGrace(shift: Shift): string {
+  return `Grace: ${formatDuration(shift.late_grace_min)} at the start, ${formatDuration(shift.early_grace_min)} at the end`;
+}
+
+function describeDeviation(minutes: number, relation: string, graceMin: number): string {
+  const grace = graceMin > 0 ? `, beyond the ${formatDuration(graceMin)} grace` : '';
+  return `${formatDuration(minutes)} ${relation}${grace}.`;
+}
+
+/** Why the server gave the day its status. */
+export function explainStatus({
+  status,
+  shift,
+  records,
+  late_min,
+  early_min,
+}: AttendanceDay): string {
+  if (status === 'leave') return 'Approved leave covers this day.';
+  if (!shift) {
+    return records.length > 0
+      ? 'No shift was scheduled, so nothing counts as late or early.'
+      : 'No shift was scheduled and nothing was recorded.';
+  }
+  if (status === null) return 'There is no clock-in yet, and the shift hasn’t ended.';
+  if (status === 'absent') return 'The shift ended without a clock-in.';
+  const deviations = [
+    late_min > 0 &&
+      `Clocked in ${describeDeviation(late_min, 'after the start', shift.late_grace_min)}`,
+    early_min > 0 &&
+      `Clocked out ${describeDeviation(early_min, 'before the end', shift.early_grace_min)}`,
+  ].filter(Boolean);
+  if (deviations.length > 0) return deviations.join(' ');
+  return records.at(-1)?.type === 'out'
+    ? 'Clocked in on time and didn’t leave early.'
+    : 'Clocked in on time.';
+}

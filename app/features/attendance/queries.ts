@@ -1,0 +1,30 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { useAllPagesQuery, useApi } from '../../hooks';
+
+const TEAM_REFETCH_INTERVAL_MS = 60_000;
+
+/** The organisation's attendance rule. */
+export function useAttendanceRule() {
+  const api = useApi();
+  return useQuery({ queryKey: ['attendance-rule'], queryFn: () => api.get('/attendance/rule') });
+}
+
+/** Every date of a `YYYY-MM` month for one member. */
+export function useAttendanceMonth(memberId: string, month: string) {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['attendance', memberId, month],
+    queryFn: () => api.get('/attendance', { query: { month, member_id: memberId } }),
+  });
+}
+
+/** The whole team on `date`, since the filters show counts. */
+export function useTeamAttendance(date: string) {
+  const api = useApi();
+  return useAllPagesQuery(
+    ['team-attendance', date],
+    (page) => api.get('/team/attendance', { query: { date, ...page } }),
+    { refetchInterval: TEAM_REFETCH_INTERVAL_MS },
+  );
+}

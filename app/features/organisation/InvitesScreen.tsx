@@ -1,0 +1,93 @@
+import { useState } from 'react';
+
+import type { Invite } from '../../api/schema';
+import { Button, ListRow, PagedList, Screen, Sheet, Text } from '../../components';
+import { useApi, useApiAction, useFormat, useIsOffline } from '../../hooks';
+import type { ScreenProps } from '../../navigation/types';
+import { formatDate } from '../../utils/dates';
+import { InviteCode } from './components/InviteCode';
+import { describeMember } from './describeMember';
+import { useInvites } from './queries';
+
+function InviteDetails({ invite, onRevoked }: { invite: Invite; onRevoked: () => void }) {
+  const api = useApi();
+  const isOffline = useIsOffline();
+  const revoke = useApiAction({
+    request: () => api.delete('/invites/{id}', { path: { id: invite.id } }),
+    confirmation: {
+      title: 'Revoke this invite?',
+      message: `Nobody will be able to join with ${invite.code}.`,
+      confirmLabel: 'Revoke',
+      isDestructive: true,
+    },
+    successMessage: 'Invite revoked',
+    onSuccess: onRevoked,
+  });
+
+  return (
+    <>
+      <Text color="muted">
+        {[describeMember(invite), invite.email].filter(Boolean).join(' · ')}
+      </Text>
+      <InviteCode invite={invite} />
+      <Button
+        label="Revoke invite"
+        variant="danger"
+        isLoading={revoke.isPending}
+        isDisabled={isOffline}
+        onPress={() => revoke.run()}
+      />
+    </>
+  );
+}
+
+/** The invites that can still be used. A row opens its code. */
+export function InvitesScreen({ navigation }: ScreenProps<'Invites'>) {
+  const { toDate } = useFormat();
+  const invites = useInvites();
+  const [selectedInvite, setSelectedInvite] = useState<Invite>();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const closeSheet = () => setIsSheetOpen(false);
+
+  function handleSelect(invite: Invite) {
+    setSelectedInvite(invite);
+    setIsSheetOpen(true);
+  }
+
+  return (
+    <Screen
+      title="Invites"
+      isScrollable={false}
+      footer={
+        <Button
+          label="Invite someone"
+          icon="add"
+          onPress={() => navigation.navigate('InviteForm')}
+        />
+      }
+    >
+      <PagedList
+        query={invites}
+        getKey={(invite) => invite.id}
+        renderItem={(invite) => (
+          <ListRow
+            title={invite.email ?? invite.code}
+            subtitle={`${describeMember(invite)} · until ${formatDate(toDate(invite.expires_at), 'short')}`}
+            icon={invite.email ? 'mail-outline' : 'ticket-outline'}
+            tone="violet"
+            onPress={() => handleSelect(invite)}
+          />
+        )}
+        empty={{
+          icon: 'person-add-outline',
+          tone: 'violet',
+          title: 'No open invites',
+          message: 'Create a code for each person who should join.',
+        }}
+      />
+      <Sheet title="Invite" isOpen={isSheetOpen} onClose={closeSheet}>
+        {selectedInvite && <InviteDetails invite={selectedInvite} onRevoked={closeSheet} />}
+      </Sheet>
+    </Screen>
+  );
+}

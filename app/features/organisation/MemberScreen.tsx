@@ -1,0 +1,94 @@
+import { View } from 'react-native';
+
+import type { Member } from '../../api/schema';
+import {
+  Avatar,
+  Badge,
+  Card,
+  Notice,
+  Screen,
+  SectionHeader,
+  SubmitButton,
+  Text,
+} from '../../components';
+import { useApi, useApiForm, useOrganisation, useRuntime } from '../../hooks';
+import type { ScreenProps } from '../../navigation/types';
+import { ROLES } from '../../theme';
+import { AccessFields, type AccessValues } from './components/AccessFields';
+import { MemberAccount } from './components/MemberAccount';
+import { MemberLinks } from './components/MemberLinks';
+import { QueryScreen } from './components/QueryScreen';
+import { useMemberProfile } from './queries';
+
+function ProfileCard({ member }: { member: Member }) {
+  return (
+    <Card className="flex-row items-center gap-3">
+      <Avatar name={member.name} size={56} />
+      <View className="flex-1">
+        <Text variant="title">{member.name}</Text>
+        <Text variant="secondary" selectable>
+          {member.email}
+        </Text>
+      </View>
+      {member.active ? <Badge {...ROLES[member.role]} /> : <Badge label="Deactivated" tone="red" />}
+    </Card>
+  );
+}
+
+function MemberForm({ member }: { member: Member }) {
+  const api = useApi();
+  const { sessionStore } = useRuntime();
+  const organisation = useOrganisation();
+  const { role, manager_id, is_field } = member;
+  const form = useApiForm<AccessValues, Member>({
+    initialValues: { role, manager_id, is_field },
+    submit: (body) => api.patch('/members/{id}', { path: { id: member.id }, body }),
+    successMessage: 'Member saved',
+    // An admin can edit themselves. The store ignores any other member.
+    onSuccess: (savedMember) =>
+      sessionStore.getState().updateIdentity({ member: savedMember, organisation }),
+  });
+
+  return (
+    <Screen
+      title="Member"
+      footer={form.isDirty && <SubmitButton form={form} label="Save changes" />}
+    >
+      <ProfileCard member={member} />
+      {member.active && (
+        <AccessFields
+          member={member}
+          role={form.bindField('role')}
+          manager={form.bindField('manager_id')}
+          isField={form.bindField('is_field')}
+        />
+      )}
+      {role !== 'employee' && form.values.role === 'employee' && (
+        <Notice
+          tone="amber"
+          message={`Anyone who reports to ${member.name} will move up to their manager.`}
+        />
+      )}
+      <SectionHeader title="Records" />
+      <MemberLinks member={member} />
+      <SectionHeader title="Account" />
+      <MemberAccount member={member} />
+    </Screen>
+  );
+}
+
+/** One member's access, records and account. */
+export function MemberScreen({ route }: ScreenProps<'Member'>) {
+  const profile = useMemberProfile(route.params.memberId);
+  return (
+    <QueryScreen title="Member" query={profile}>
+      {(member) => (
+        // The key resets the form when a refetch replaces the cached values.
+        <MemberForm
+          key={[member.role, member.manager_id, member.is_field].join()}
+          member={member}
+        />
+      )}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,104 @@
+import { useNavigation } from '@react-navigation/native';
+import { object } from 'yup';
+
+import type { Site } from '../../api/schema';
+import { Button, Screen, StepperField, SubmitButton, TextField } from '../../components';
+import { useApi, useApiAction, useApiForm, useIsOffline } from '../../hooks';
+import type { ScreenProps } from '../../navigation/types';
+import { createNameSchema } from '../../utils/validation';
+import { PositionField } from './components/PositionField';
+import { ListItemScreen } from './components/QueryScreen';
+import { useSites } from './queries';
+
+const RADIUS_M = { min: 50, max: 1000, step: 50 };
+const DEFAULT_RADIUS_M = 150;
+
+const SCHEMA = object({
+  name: createNameSchema('Enter a name for the site'),
+  position: object().required('Tap the map or use your position to place the pin'),
+});
+
+function SiteForm({ site, sites }: { site?: Site; sites: Site[] }) {
+  const api = useApi();
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+  const archive = useApiAction({
+    request: (id: string) => api.delete('/sites/{id}', { path: { id } }),
+    confirmation: {
+      title: 'Archive this site?',
+      message: 'It will no longer count as a place to clock in. Past records keep its name.',
+      confirmLabel: 'Archive',
+      isDestructive: true,
+    },
+    successMessage: 'Site archived',
+    onSuccess: () => navigation.goBack(),
+  });
+  const form = useApiForm({
+    initialValues: {
+      name: site?.name ?? '',
+      position: site ? { lat: site.lat, lng: site.lng } : null,
+      radius_m: site?.radius_m ?? DEFAULT_RADIUS_M,
+    },
+    schema: SCHEMA,
+    submit: ({ position, ...values }, id) => {
+      if (!position) throw new Error('position is null after validation');
+      const body = { ...values, ...position };
+      return site
+        ? api.put('/sites/{id}', { path: { id: site.id }, body })
+        : api.post('/sites', { body: { ...body, id } });
+    },
+    successMessage: 'Site saved',
+    onSuccess: () => navigation.goBack(),
+    shouldConfirmLeave: !archive.isPending,
+  });
+
+  return (
+    <Screen
+      title={site ? 'Edit site' : 'New site'}
+      footer={<SubmitButton form={form} label="Save site" />}
+    >
+      <TextField
+        {...form.bindField('name')}
+        label="Name"
+        placeholder="Head office"
+        autoCapitalize="words"
+        returnKeyType="done"
+        submitBehavior="blurAndSubmit"
+      />
+      <PositionField
+        {...form.bindField('position')}
+        radiusM={form.values.radius_m}
+        landmarks={sites}
+      />
+      <StepperField
+        {...form.bindField('radius_m')}
+        {...RADIUS_M}
+        label="Radius"
+        unit="m"
+        hint="A clock-in inside the circle counts as on site."
+      />
+      {site && (
+        <Button
+          label="Archive site"
+          variant="danger"
+          isLoading={archive.isPending}
+          isDisabled={isOffline}
+          onPress={() => archive.run(site.id)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+/** Edits the site with `siteId`, or creates one. */
+export function SiteFormScreen({ route }: ScreenProps<'SiteForm'>) {
+  const query = useSites();
+  const sites = query.data ?? [];
+  const siteId = route.params?.siteId;
+  if (!siteId) return <SiteForm sites={sites} />;
+  return (
+    <ListItemScreen title="Edit site" query={query} id={siteId}>
+      {(site) => <SiteForm site={site} sites={sites} />}
+    </ListItemScreen>
+  );
+}

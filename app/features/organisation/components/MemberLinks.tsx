@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+
+import type { Member } from '../../../api/schema';
+import { ListCard, ListRow } from '../../../components';
+
+/** Links to a member's attendance, route and shifts. */
+export function MemberLinks({ member }: { member: Member }) {
+  const navigation = useNavigation();
+  const params = { memberId: member.id, memberName: member.name };
+  return (
+    <ListCard>
+      <ListRow
+        title="Attendance"
+        icon="checkmark-done-outline"
+        tone="green"
+        onPress={() => navigation.navigate('Attendance', params)}
+      />
+      <ListRow
+        title="Route"
+        icon="map-outline"
+        tone="violet"
+        onPress={() => navigation.navigate('Route', params)}
+      />
+      {member.active && (
+        <ListRow
+          title="Shifts"
+          icon="calendar-outline"
+          onPress={() => navigation.navigate('Shifts', { memberId: member.id })}
+        />
+      )}
+    </ListCard>
+  );
+}

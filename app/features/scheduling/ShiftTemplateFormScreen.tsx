@@ -1,0 +1,128 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { object } from 'yup';
+
+import type { ShiftTemplate } from '../../api/schema';
+import {
+  Button,
+  Notice,
+  Screen,
+  SelectField,
+  SubmitButton,
+  Text,
+  TextField,
+  TimeField,
+} from '../../components';
+import { useApi, useApiAction, useApiForm, useIsOffline } from '../../hooks';
+import type { ScreenProps } from '../../navigation/types';
+import { formatDuration } from '../../utils/format';
+import { createNameSchema } from '../../utils/validation';
+import { ListItemScreen } from '../organisation/components/QueryScreen';
+import { useSites } from '../organisation/queries';
+import { useShiftTemplates } from './queries';
+import { getDurationMinutes, isOvernight } from './shiftHours';
+
+const SCHEMA = object({ name: createNameSchema('Enter a name for the shift') });
+
+function TemplateForm({ template }: { template?: ShiftTemplate }) {
+  const api = useApi();
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+  const sites = useSites();
+  const archive = useApiAction({
+    request: (id: string) => api.delete('/shift-templates/{id}', { path: { id } }),
+    confirmation: {
+      title: 'Archive this template?',
+      message: 'It can no longer be assigned. Shifts that already use it stay as they are.',
+      confirmLabel: 'Archive',
+      isDestructive: true,
+    },
+    successMessage: 'Template archived',
+    onSuccess: () => navigation.goBack(),
+  });
+  const form = useApiForm({
+    initialValues: {
+      name: template?.name ?? '',
+      start: template?.start ?? '09:00',
+      end: template?.end ?? '17:00',
+      site_id: template?.site_id ?? null,
+    },
+    schema: SCHEMA,
+    submit: (body, id) =>
+      template
+        ? api.patch('/shift-templates/{id}', { path: { id: template.id }, body })
+        : api.post('/shift-templates', { body: { ...body, id } }),
+    successMessage: 'Template saved',
+    onSuccess: () => navigation.goBack(),
+    shouldConfirmLeave: !archive.isPending,
+  });
+  const duration = formatDuration(getDurationMinutes(form.values));
+  const siteOptions = (sites.data ?? []).map(({ id, name }) => ({ value: id, label: name }));
+
+  return (
+    <Screen
+      title={template ? 'Edit template' : 'New template'}
+      footer={<SubmitButton form={form} label="Save template" />}
+    >
+      <TextField
+        {...form.bindField('name')}
+        label="Name"
+        placeholder="Morning"
+        autoCapitalize="words"
+        returnKeyType="done"
+        submitBehavior="blurAndSubmit"
+      />
+      <View className="flex-row gap-3">
+        <View className="flex-1">
+          <TimeField {...form.bindField('start')} label="Starts" />
+        </View>
+        <View className="flex-1">
+          <TimeField {...form.bindField('end')} label="Ends" />
+        </View>
+      </View>
+      {isOvernight(form.values) ? (
+        <Notice
+          tone="violet"
+          icon="moon-outline"
+          message={`Lasts ${duration} and ends the next day. It counts for the day it starts.`}
+        />
+      ) : (
+        <Notice icon="time-outline" message={`Lasts ${duration}.`} />
+      )}
+      <SelectField
+        {...form.bindField('site_id')}
+        label="Site"
+        hint="Clock-ins for this shift are checked against it."
+        valueLabel={template?.site_name ?? undefined}
+        options={[{ value: null, label: 'Any site' }, ...siteOptions]}
+        query={sites}
+      />
+      {template && (
+        <>
+          <Text variant="secondary" className="mb-2">
+            Changes apply to shifts that haven’t started yet.
+          </Text>
+          <Button
+            label="Archive template"
+            variant="danger"
+            isLoading={archive.isPending}
+            isDisabled={isOffline}
+            onPress={() => archive.run(template.id)}
+          />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+/** Edits the shift template with `templateId`, or creates one. */
+export function ShiftTemplateFormScreen({ route }: ScreenProps<'ShiftTemplateForm'>) {
+  const templates = useShiftTemplates();
+  const templateId = route.params?.templateId;
+  if (!templateId) return <TemplateForm />;
+  return (
+    <ListItemScreen title="Edit template" query={templates} id={templateId}>
+      {(template) => <TemplateForm template={template} />}
+    </ListItemScreen>
+  );
+}

@@ -1,0 +1,33 @@
+import type { Shift, ShiftTemplate } from '../../api/schema';
+import { formatTimeOfDay, type ZonedFormat } from '../../utils/dates';
+
+type Hours = Pick<ShiftTemplate, 'start' | 'end'>;
+
+const MINUTES_PER_DAY = 24 * 60;
+
+function toMinutes(time: string): number {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+}
+
+/** Whether the shift ends on the day after it starts. */
+export function isOvernight({ start, end }: Hours): boolean {
+  return end <= start;
+}
+
+/** The length of a shift on a day with no daylight-saving change. */
+export function getDurationMinutes(hours: Hours): number {
+  return toMinutes(hours.end) - toMinutes(hours.start) + (isOvernight(hours) ? MINUTES_PER_DAY : 0);
+}
+
+/** "22:00 – 06:00 next day · Harbour Depot". */
+export function describeTemplate(template: ShiftTemplate): string {
+  const range = `${formatTimeOfDay(template.start)} – ${formatTimeOfDay(template.end)}`;
+  return `${range}${isOvernight(template) ? ' next day' : ''} · ${template.site_name ?? 'Any site'}`;
+}
+
+/** "09:00 – 18:00 · Riverside Office", in the organisation's timezone. */
+export function describeShift(shift: Shift, format: ZonedFormat): string {
+  const range = format.formatTimeRange(shift.starts_at, shift.ends_at);
+  const endsNextDay = format.toDate(shift.ends_at) !== shift.date;
+  return [endsNextDay ? `${range} next day` : range, shift.site_name].filter(Boolean).join(' · ');
+}
