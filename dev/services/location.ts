@@ -29,13 +29,15 @@ export interface FakeLocation extends LocationService {
   isTracking(): boolean;
 }
 
+export const DEFAULT_POSITION: Coordinates = { lat: 51.5072, lng: -0.1276 };
+
 function toFix(position: FakePosition): LocationFix {
   return { timestamp: Date.now(), accuracyM: 9, speed: null, isMock: false, ...position };
 }
 
 /** A phone at `initialPosition` that has not been asked for any permission. */
 export function createFakeLocation(
-  initialPosition: FakePosition | null = { lat: 51.5072, lng: -0.1276 },
+  initialPosition: FakePosition | null = DEFAULT_POSITION,
 ): FakeLocation {
   let position = initialPosition;
   let access: LocationAccess = {

@@ -133,9 +133,11 @@ export function createDuty({
     () => appStateSubscription.remove(),
     onlineManager.subscribe((isOnline) => void (isOnline && uploader.flushQueue())),
     preferencesStore.subscribe(() => void tracker.reconcile()),
-    sessionStore.subscribe(({ token }, previous) => {
+    sessionStore.subscribe(({ token, member, isHydrated }, previous) => {
+      const hasTokenChanged = token !== previous.token || isHydrated !== previous.isHydrated;
+      if (!hasTokenChanged && member?.is_field === previous.member?.is_field) return;
       // A headless launch also loads the token, and `handleFixes` limits its uploads.
-      const shouldUpload = token !== previous.token && AppState.currentState !== 'background';
+      const shouldUpload = hasTokenChanged && AppState.currentState !== 'background';
       void (shouldUpload ? synchronise() : tracker.reconcile());
     }),
   ];
