@@ -64,8 +64,12 @@ WHERE r.org_id = @org_id AND r.member_id = ANY (@member_ids::uuid[]) AND r.at BE
 SELECT EXISTS (SELECT FROM clock_records WHERE org_id = @org_id);
 
 -- name: ListTeamMembers :many
-SELECT id, name FROM members
-WHERE org_id = @org_id AND scope_ids @> ARRAY[@scope_id::uuid] AND active AND id <> @caller_id
-  AND (name, id) > (@after_name::text, @after_id::uuid)
+-- MATERIALIZED keeps the planner on the scope index; it would otherwise filter the whole organisation in name order.
+WITH team AS MATERIALIZED (
+    SELECT m.id, m.name FROM members m
+    WHERE m.org_id = @org_id AND m.scope_ids @> ARRAY[@scope_id::uuid] AND m.active AND m.id <> @caller_id
+)
+SELECT id, name FROM team
+WHERE (name, id) > (@after_name::text, @after_id::uuid)
 ORDER BY name, id
 LIMIT sqlc.narg(row_limit)::integer;

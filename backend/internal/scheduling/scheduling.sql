@@ -41,6 +41,13 @@ FOR SHARE;
 -- name: LockSchedulableMember :one
 SELECT active, scope_ids FROM members WHERE org_id = @org_id AND id = @id FOR SHARE;
 
+-- name: ListOrganisationShifts :many
+-- ListTeamShifts would sort the whole range for each page of an admin; this reads one page from the date index.
+SELECT * FROM shift_details
+WHERE org_id = @org_id AND date BETWEEN @from_date AND @to_date AND (date, member_id) > (@after_date::date, @after_member_id::uuid)
+ORDER BY date, member_id
+LIMIT @row_limit::integer;
+
 -- name: ListTeamShifts :many
 SELECT s.* FROM shift_details s
 JOIN members m ON m.org_id = s.org_id AND m.id = s.member_id

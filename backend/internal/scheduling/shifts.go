@@ -36,9 +36,15 @@ func (s *Service) ListShifts(ctx context.Context, request api.ListShiftsRequestO
 		return nil, err
 	}
 	var rows []db.ShiftDetail
-	if params.MemberID != nil || !caller.IsManager() {
-		rows, err = s.listMemberShiftsAfter(ctx, caller, optional.Get(params.MemberID, caller.MemberID), dates, after.Key)
-	} else {
+	switch {
+	case params.MemberID != nil:
+		rows, err = s.listMemberShiftsAfter(ctx, caller, *params.MemberID, dates, after.Key)
+	case caller.IsAdmin():
+		rows, err = s.database.ListOrganisationShifts(ctx, db.ListOrganisationShiftsParams{
+			OrgID: caller.OrgID, FromDate: dates.From, ToDate: dates.To,
+			AfterDate: after.Key, AfterMemberID: after.ID, RowLimit: after.RowLimit(),
+		})
+	default:
 		rows, err = s.database.ListTeamShifts(ctx, db.ListTeamShiftsParams{
 			OrgID: caller.OrgID, ScopeID: caller.ScopeID(), FromDate: dates.From, ToDate: dates.To,
 			AfterDate: after.Key, AfterMemberID: after.ID, RowLimit: after.RowLimit(),

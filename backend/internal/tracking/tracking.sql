@@ -84,6 +84,11 @@ WHERE (s.org_id, s.id) IN (SELECT org_id, id FROM session) AND s.ended_at < @cut
 
 -- name: ListTeamLocations :many
 -- sqlc types a lateral column as not null, so each has a default and a boolean that says whether it is set.
+-- MATERIALIZED keeps the planner on the scope index; it would otherwise filter the whole organisation in name order.
+WITH team AS MATERIALIZED (
+    SELECT t.id, t.name, t.is_field FROM members t
+    WHERE t.org_id = @org_id AND t.scope_ids @> ARRAY[@scope_id::uuid] AND t.active AND t.id <> @caller_id
+)
 SELECT m.id, m.name, m.is_field,
        coalesce(record.type = 'in', false)::boolean AS is_clocked_in,
        coalesce(record.at, 'epoch')::timestamptz AS clocked_at,
@@ -95,9 +100,8 @@ SELECT m.id, m.name, m.is_field,
        coalesce(point.lng, 0)::float8 AS lng,
        coalesce(point.accuracy_m, 0)::float8 AS accuracy_m
 FROM (
-    SELECT t.id, t.name, t.is_field FROM members t
-    WHERE t.org_id = @org_id AND t.scope_ids @> ARRAY[@scope_id::uuid] AND t.active AND t.id <> @caller_id
-      AND (t.name, t.id) > (@after_name::text, @after_id::uuid)
+    SELECT t.id, t.name, t.is_field FROM team t
+    WHERE (t.name, t.id) > (@after_name::text, @after_id::uuid)
     ORDER BY t.name, t.id
     LIMIT @row_limit::integer
 ) m
