@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { getIn, useFormik, type FormikValues } from 'formik';
+import { useFormik, type FormikValues } from 'formik';
 import { useRef, useState } from 'react';
 import type { Schema } from 'yup';
 
@@ -58,6 +58,8 @@ export function useApiForm<Values extends FormikValues, Result>(
   // Formik would erase these at its next validation, which any blur starts.
   const [serverErrors, setServerErrors] = useState<Record<string, string | undefined>>({});
   const [error, setError] = useState<string>();
+  // A 422 for any other path has no input to show it.
+  const [boundPaths] = useState(() => new Set<string>());
   const phase = useRef<'editing' | 'submitting' | 'saved'>('editing');
   const mutation = useMutation({ mutationFn: (values: Values) => options.submit(values, id) });
 
@@ -75,7 +77,7 @@ export function useApiForm<Values extends FormikValues, Result>(
       } catch (cause) {
         const { fields, message } = toApiError(cause);
         const paths = Object.keys(fields);
-        const unboundPath = paths.find((path) => getIn(values, path) === undefined);
+        const unboundPath = paths.find((path) => !boundPaths.has(path));
         setServerErrors(fields);
         if (paths.length === 0) setError(message);
         else if (unboundPath) setError(fields[unboundPath]);
@@ -107,6 +109,7 @@ export function useApiForm<Values extends FormikValues, Result>(
   function bindField<Path extends FieldPath<Values>>(
     path: Path,
   ): FieldProps<FieldValue<Values, Path>> {
+    boundPaths.add(path);
     const { value, touched, error: validationError } = formik.getFieldMeta(path);
     return {
       value,
