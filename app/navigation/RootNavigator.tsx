@@ -1,9 +1,15 @@
 import { attendanceScreens } from '../features/attendance/routes';
 import { authScreens } from '../features/auth/routes';
+import { centresScreens } from '../features/centres/routes';
+import { expensesScreens } from '../features/expenses/routes';
+import { leaveScreens } from '../features/leave/routes';
+import { notificationsScreens } from '../features/notifications/routes';
 import { organisationScreens } from '../features/organisation/routes';
 import { schedulingScreens } from '../features/scheduling/routes';
 import { settingsScreens } from '../features/settings/routes';
+import { timesheetsScreens } from '../features/timesheets/routes';
 import { trackingScreens } from '../features/tracking/routes';
+import { workflowScreens } from '../features/workflow/routes';
 import { NavigationRoot, useSessionMemberId } from './NavigationRoot';
 import { renderStackScreens } from './Stack';
 import { Tabs } from './Tabs';
@@ -13,10 +19,16 @@ const SIGNED_OUT_SCREENS = renderStackScreens(authScreens);
 const SIGNED_IN_SCREENS = renderStackScreens({
   Tabs,
   ...attendanceScreens,
+  ...centresScreens,
+  ...expensesScreens,
+  ...leaveScreens,
+  ...notificationsScreens,
   ...organisationScreens,
   ...schedulingScreens,
   ...settingsScreens,
+  ...timesheetsScreens,
   ...trackingScreens,
+  ...workflowScreens,
 });
 
 /** Composes the screens of every feature. The first of each set is its initial screen. */

@@ -4,10 +4,16 @@ import type { ComponentType } from 'react';
 
 import type { AttendanceParams } from '../features/attendance/routes';
 import type { AuthParams } from '../features/auth/routes';
+import type { CentresParams } from '../features/centres/routes';
+import type { ExpensesParams } from '../features/expenses/routes';
+import type { LeaveParams } from '../features/leave/routes';
+import type { NotificationsParams } from '../features/notifications/routes';
 import type { OrganisationParams } from '../features/organisation/routes';
 import type { SchedulingParams } from '../features/scheduling/routes';
 import type { SettingsParams } from '../features/settings/routes';
+import type { TimesheetsParams } from '../features/timesheets/routes';
 import type { TrackingParams } from '../features/tracking/routes';
+import type { WorkflowParams } from '../features/workflow/routes';
 
 export type TabParams = {
   Portal: undefined;
@@ -16,10 +22,16 @@ export type TabParams = {
 
 export type RootParams = { Tabs: NavigatorScreenParams<TabParams> | undefined } & AuthParams &
   AttendanceParams &
+  CentresParams &
+  ExpensesParams &
+  LeaveParams &
+  NotificationsParams &
   OrganisationParams &
   SchedulingParams &
   SettingsParams &
-  TrackingParams;
+  TimesheetsParams &
+  TrackingParams &
+  WorkflowParams;
 
 export type ScreenName = keyof RootParams;
 

@@ -1,0 +1,5 @@
+import type { Screens } from '../../navigation/types';
+
+export type ExpensesParams = Record<never, never>;
+
+export const expensesScreens: Screens<ExpensesParams> = {};

@@ -1,0 +1,5 @@
+import type { Screens } from '../../navigation/types';
+
+export type TimesheetsParams = Record<never, never>;
+
+export const timesheetsScreens: Screens<TimesheetsParams> = {};

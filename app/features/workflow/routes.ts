@@ -1,0 +1,5 @@
+import type { Screens } from '../../navigation/types';
+
+export type WorkflowParams = Record<never, never>;
+
+export const workflowScreens: Screens<WorkflowParams> = {};
