@@ -15,6 +15,8 @@ CREATE TABLE shift_templates (
     site_id    uuid,
     archived   boolean NOT NULL DEFAULT false,
     created_by uuid NOT NULL,
+    -- One count for each weekday, Monday first.
+    required_headcount integer[] NOT NULL DEFAULT '{0,0,0,0,0,0,0}' CHECK (cardinality(required_headcount) = 7),
     PRIMARY KEY (org_id, id),
     FOREIGN KEY (org_id, site_id) REFERENCES sites,
     FOREIGN KEY (org_id, created_by) REFERENCES members

@@ -16,11 +16,12 @@ WHERE t.org_id = @org_id AND t.id = @id;
 SELECT * FROM shift_templates WHERE org_id = @org_id AND id = @id AND NOT archived FOR NO KEY UPDATE;
 
 -- name: InsertShiftTemplate :exec
-INSERT INTO shift_templates (org_id, id, name, start_min, end_min, site_id, created_by)
-VALUES (@org_id, @id, @name, @start_min, @end_min, @site_id, @created_by);
+INSERT INTO shift_templates (org_id, id, name, start_min, end_min, site_id, required_headcount, created_by)
+VALUES (@org_id, @id, @name, @start_min, @end_min, @site_id, @required_headcount, @created_by);
 
 -- name: UpdateShiftTemplate :one
-UPDATE shift_templates SET name = @name, start_min = @start_min, end_min = @end_min, site_id = @site_id
+UPDATE shift_templates
+SET name = @name, start_min = @start_min, end_min = @end_min, site_id = @site_id, required_headcount = @required_headcount
 WHERE org_id = @org_id AND id = @id
 RETURNING *;
 

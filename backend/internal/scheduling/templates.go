@@ -103,6 +103,7 @@ func insertTemplate(ctx context.Context, tx *postgres.Tx, caller organisation.Ca
 	return tx.InsertShiftTemplate(ctx, db.InsertShiftTemplateParams{
 		OrgID: caller.OrgID, ID: id, CreatedBy: caller.MemberID,
 		Name: strings.TrimSpace(input.Name), StartMin: startMin, EndMin: endMin, SiteID: input.SiteID,
+		RequiredHeadcount: optional.Get(input.RequiredHeadcount, make([]int, 7)),
 	})
 }
 
@@ -123,6 +124,7 @@ func patchTemplate(ctx context.Context, tx *postgres.Tx, orgID, id uuid.UUID, pa
 	return tx.UpdateShiftTemplate(ctx, db.UpdateShiftTemplateParams{
 		OrgID: orgID, ID: id,
 		Name: strings.TrimSpace(optional.Get(patch.Name, before.Name)), StartMin: startMin, EndMin: endMin, SiteID: siteID,
+		RequiredHeadcount: optional.Get(patch.RequiredHeadcount, before.RequiredHeadcount),
 	})
 }
 
@@ -157,6 +159,6 @@ func lockSite(ctx context.Context, tx *postgres.Tx, orgID uuid.UUID, siteID *uui
 func toShiftTemplate(row db.ShiftTemplate, siteName *string) api.ShiftTemplate {
 	return api.ShiftTemplate{
 		ID: row.ID, Name: row.Name, Start: formatTimeOfDay(row.StartMin), End: formatTimeOfDay(row.EndMin),
-		SiteID: row.SiteID, SiteName: siteName,
+		SiteID: row.SiteID, SiteName: siteName, RequiredHeadcount: row.RequiredHeadcount,
 	}
 }

@@ -19,7 +19,7 @@ func TestNewOrganisationHasTheDayTemplate(t *testing.T) {
 	items := listTemplates(apitest.New(t).Register(), "").Items
 
 	require.Len(t, items, 1)
-	require.Equal(t, api.ShiftTemplate{ID: items[0].ID, Name: "Day", Start: "09:00", End: "18:00"}, items[0])
+	require.Equal(t, api.ShiftTemplate{ID: items[0].ID, Name: "Day", Start: "09:00", End: "18:00", RequiredHeadcount: make([]int, 7)}, items[0])
 }
 
 func TestTemplatesArePagedByStartTime(t *testing.T) {
