@@ -82,6 +82,7 @@ func runServer() error {
 		options.Database = database
 	}
 
+	standIns.install(&options, *isScratch)
 	replica, err := server.New(options)
 	if err != nil {
 		return err

@@ -3,6 +3,9 @@ package main
 import (
 	"encoding/json"
 	"net/http"
+	"net/url"
+	"os"
+	"path/filepath"
 	"time"
 
 	"github.com/go-chi/chi/v5"
@@ -10,11 +13,32 @@ import (
 
 	"daymark/backend/dev/standin"
 	"daymark/backend/internal/platform/mail"
+	"daymark/backend/internal/platform/push"
+	"daymark/backend/internal/server"
 )
 
 type standIns struct {
-	clock standin.Clock
-	mail  standin.Recorder[mail.Message]
+	clock  standin.Clock
+	mail   standin.Recorder[mail.Message]
+	pushes standin.Recorder[push.Message]
+}
+
+// install passes in the push recorder and an upload directory, and lets the browser preview open the WebSocket.
+func (s *standIns) install(options *server.Options, isScratch bool) {
+	options.SendPush = s.pushes.Send
+	options.CheckSocketOrigin = isLocalOrigin
+	options.Config.UploadDir = "uploads"
+	if isScratch {
+		options.Config.UploadDir = filepath.Join(os.TempDir(), "daymark-scratch-uploads")
+	}
+}
+
+func isLocalOrigin(r *http.Request) bool {
+	origin, err := url.Parse(r.Header.Get("Origin"))
+	if err != nil {
+		return false
+	}
+	return origin.Host == "" || origin.Host == r.Host || origin.Hostname() == "localhost" || origin.Hostname() == "127.0.0.1"
 }
 
 // newDevRouter serves the API beside the routes that control the stand-ins, and lets the browser preview call both.
@@ -37,6 +61,9 @@ func newDevRouter(apiHandler http.Handler, standIns *standIns) http.Handler {
 	router.Delete("/dev/clock", func(http.ResponseWriter, *http.Request) { standIns.clock.Reset() })
 	router.Get("/dev/mail", func(w http.ResponseWriter, _ *http.Request) {
 		_ = json.NewEncoder(w).Encode(standIns.mail.ListMessages())
+	})
+	router.Get("/dev/pushes", func(w http.ResponseWriter, _ *http.Request) {
+		_ = json.NewEncoder(w).Encode(standIns.pushes.ListMessages())
 	})
 	router.Mount("/", apiHandler)
 	return router

@@ -17,6 +17,7 @@ import (
 	"daymark/backend/internal/platform/config"
 	"daymark/backend/internal/platform/mail"
 	"daymark/backend/internal/platform/postgres"
+	"daymark/backend/internal/platform/push"
 	"daymark/backend/internal/server"
 )
 
@@ -43,6 +44,11 @@ func runServer(logger *slog.Logger) error {
 	options := server.Options{Config: settings, Logger: logger, Now: time.Now, BcryptCost: bcrypt.DefaultCost}
 	if settings.SMTPURL != "" {
 		if options.SendMail, err = mail.NewSMTPSender(settings.SMTPURL, settings.MailFrom); err != nil {
+			return err
+		}
+	}
+	if settings.PushGatewayURL != "" {
+		if options.SendPush, err = push.NewGorushSender(settings.PushGatewayURL, settings.PushIOSTopic); err != nil {
 			return err
 		}
 	}

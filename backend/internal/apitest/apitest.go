@@ -19,6 +19,7 @@ import (
 	"daymark/backend/internal/platform/config"
 	"daymark/backend/internal/platform/mail"
 	"daymark/backend/internal/platform/postgres"
+	"daymark/backend/internal/platform/push"
 	"daymark/backend/internal/server"
 )
 
@@ -47,6 +48,12 @@ type Env struct {
 	Database *postgres.Database
 	Clock    *standin.Clock
 	Mail     *standin.Recorder[mail.Message]
+	// Pushes fills only after StartJobs.
+	Pushes    *standin.Recorder[push.Message]
+	UploadDir string
+
+	options   server.Options
+	socketURL string
 }
 
 // Option changes the server's options before it is constructed.
@@ -68,23 +75,40 @@ func NewIsolated(t *testing.T, options ...Option) *Env {
 }
 
 func newEnv(t *testing.T, database *postgres.Database, options []Option) *Env {
-	env := &Env{T: t, Database: database, Clock: &standin.Clock{}, Mail: &standin.Recorder[mail.Message]{}}
+	env := &Env{
+		T: t, Database: database, Clock: &standin.Clock{}, UploadDir: t.TempDir(),
+		Mail: &standin.Recorder[mail.Message]{}, Pushes: &standin.Recorder[push.Message]{},
+	}
 	env.Clock.Set(StartTime)
-	serverOptions := server.Options{
-		Config:     config.Config{JWTSecret: strings.Repeat("s", 32), AuthRateLimitPerMin: 10_000},
+	env.options = server.Options{
+		Config:     config.Config{JWTSecret: strings.Repeat("s", 32), AuthRateLimitPerMin: 10_000, UploadDir: env.UploadDir},
 		Database:   database,
 		Logger:     slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelError})),
 		Now:        env.Clock.Now,
 		BcryptCost: bcrypt.MinCost,
 		SendMail:   env.Mail.Send,
+		SendPush:   env.Pushes.Send,
 	}
 	for _, option := range options {
-		option(&serverOptions)
+		option(&env.options)
 	}
 	var err error
-	env.Server, err = server.New(serverOptions)
+	env.Server, err = server.New(env.options)
 	require.NoError(t, err)
 	return env
+}
+
+// NewReplica returns a second server with the same database, upload directory and stand-ins.
+// Live updates run on both.
+func (e *Env) NewReplica() *Env {
+	replica := *e
+	replica.socketURL = ""
+	var err error
+	replica.Server, err = server.New(e.options)
+	require.NoError(e.T, err)
+	e.startLiveUpdates()
+	replica.startLiveUpdates()
+	return &replica
 }
 
 // StartJobs runs the job workers until the test ends.

@@ -27,6 +27,11 @@ func (e *Env) NewAnonymousClient() *Client {
 	return &Client{Env: e}
 }
 
+// On returns a client with the same token that calls replica.
+func (c *Client) On(replica *Env) *Client {
+	return &Client{Member: c.Member, Env: replica, Token: c.Token}
+}
+
 // Get sends a GET request.
 func (c *Client) Get(path string) *Response { return c.Send(http.MethodGet, path, nil) }
 

@@ -32,7 +32,7 @@ func (s *Service) ChangePassword(ctx context.Context, request api.ChangePassword
 		if err := tx.SetPasswordHash(ctx, user.ID, passwordHash); err != nil {
 			return err
 		}
-		return revokeCredentials(ctx, tx, caller.OrgID, caller.MemberID, caller.AuthSessionID)
+		return s.revokeCredentials(ctx, tx, caller.OrgID, caller.MemberID, caller.AuthSessionID)
 	})
 	return api.ChangePassword204Response{}, err
 }

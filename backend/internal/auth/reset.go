@@ -84,7 +84,7 @@ func (s *Service) ResetPassword(ctx context.Context, request api.ResetPasswordRe
 		if err := tx.SetPasswordHash(ctx, member.UserID, passwordHash); err != nil {
 			return api.AuthSession{}, err
 		}
-		if err := revokeCredentials(ctx, tx, member.OrgID, member.ID, uuid.Nil); err != nil {
+		if err := s.revokeCredentials(ctx, tx, member.OrgID, member.ID, uuid.Nil); err != nil {
 			return api.AuthSession{}, err
 		}
 		return s.startSession(ctx, tx, member)

@@ -9,6 +9,7 @@ import (
 	"daymark/backend/internal/platform/jobs"
 	"daymark/backend/internal/platform/mail"
 	"daymark/backend/internal/platform/postgres"
+	"daymark/backend/internal/platform/realtime"
 )
 
 // Options are the service's settings.
@@ -24,13 +25,14 @@ type Service struct {
 	database      *postgres.Database
 	now           func() time.Time
 	queue         *jobs.Queue
+	hub           *realtime.Hub
 	organisations *organisation.Service
 	options       Options
 }
 
 // NewService returns the service and registers its jobs.
-func NewService(database *postgres.Database, now func() time.Time, queue *jobs.Queue, organisations *organisation.Service, options Options) *Service {
-	service := &Service{database: database, now: now, queue: queue, organisations: organisations, options: options}
+func NewService(database *postgres.Database, now func() time.Time, queue *jobs.Queue, hub *realtime.Hub, organisations *organisation.Service, options Options) *Service {
+	service := &Service{database: database, now: now, queue: queue, hub: hub, organisations: organisations, options: options}
 	if options.SendMail != nil {
 		jobs.Handle(queue, service.sendInviteMail)
 		jobs.Handle(queue, service.sendResetMail)

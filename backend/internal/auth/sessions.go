@@ -85,7 +85,10 @@ func (s *Service) Login(ctx context.Context, request api.LoginRequestObject) (ap
 // Logout is open to every member.
 func (s *Service) Logout(ctx context.Context, _ api.LogoutRequestObject) (api.LogoutResponseObject, error) {
 	caller := organisation.GetCaller(ctx)
-	return api.Logout204Response{}, s.database.DeleteAuthSession(ctx, caller.OrgID, caller.AuthSessionID)
+	return api.Logout204Response{}, s.database.RunInTx(ctx, func(tx *postgres.Tx) error {
+		s.hub.Reauthenticate(tx, caller.OrgID, caller.MemberID)
+		return tx.DeleteAuthSession(ctx, caller.OrgID, caller.AuthSessionID)
+	})
 }
 
 // RevokeDeactivatedMember deletes the sessions and reset code of a deactivated member,
@@ -100,11 +103,12 @@ func (s *Service) RevokeDeactivatedMember(ctx context.Context, tx *postgres.Tx, 
 	if !change.IsDeactivation() {
 		return nil
 	}
-	return revokeCredentials(ctx, tx, member.OrgID, member.ID, uuid.Nil)
+	return s.revokeCredentials(ctx, tx, member.OrgID, member.ID, uuid.Nil)
 }
 
 // revokeCredentials deletes the member's reset code, and every session but keptSessionID.
-func revokeCredentials(ctx context.Context, tx *postgres.Tx, orgID, memberID, keptSessionID uuid.UUID) error {
+func (s *Service) revokeCredentials(ctx context.Context, tx *postgres.Tx, orgID, memberID, keptSessionID uuid.UUID) error {
+	s.hub.Reauthenticate(tx, orgID, memberID)
 	if err := tx.DeleteResetCode(ctx, orgID, memberID); err != nil {
 		return err
 	}

@@ -35,6 +35,10 @@ func (e errorWriter) write(w http.ResponseWriter, r *http.Request, err error) {
 	if refusal.Status >= http.StatusInternalServerError {
 		e.logger.Error("request failed", "request_id", middleware.GetReqID(r.Context()), "error", err)
 	}
+	if w.Header().Get("Content-Disposition") != "" {
+		// A download has begun. Only a broken connection tells the client that it is incomplete.
+		panic(http.ErrAbortHandler)
+	}
 	w.Header().Set("Content-Type", "application/json")
 	w.WriteHeader(refusal.Status)
 	_ = json.NewEncoder(w).Encode(api.ErrorBody{Code: refusal.Code, Message: refusal.Message, Fields: refusal.Fields})

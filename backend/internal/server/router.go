@@ -4,7 +4,6 @@ import (
 	"context"
 	"net/http"
 	"net/netip"
-	"time"
 
 	"github.com/go-chi/chi/v5"
 	"github.com/go-chi/chi/v5/middleware"
@@ -16,14 +15,9 @@ import (
 	"daymark/backend/internal/platform/validation"
 )
 
-const (
-	maxJSONBodyBytes = 1 << 20
-	requestTimeout   = 20 * time.Second
-)
-
 func newRouter(services *services, options Options) (http.Handler, error) {
 	errorWriter := errorWriter{logger: options.Logger}
-	authenticate, err := newAuthenticator(services.authService, errorWriter)
+	policies, err := loadRoutePolicies()
 	if err != nil {
 		return nil, err
 	}
@@ -34,12 +28,15 @@ func newRouter(services *services, options Options) (http.Handler, error) {
 	router.NotFound(errorWriter.newHandler(apperror.ErrNotFound))
 	router.MethodNotAllowed(errorWriter.newHandler(errMethodNotAllowed))
 
+	router.Get("/live", services.hub.NewHandler(newSocketAuthenticator(services.authService), options.CheckSocketOrigin))
+
+	authenticate := newAuthenticator(services.authService, policies, errorWriter)
 	// The last middleware of this list runs first.
 	operations := api.NewStrictHandlerWithOptions(services,
 		[]api.StrictMiddlewareFunc{validateRequest, newAuthRateLimiter(options.Config.AuthRateLimitPerMin)},
 		api.StrictHTTPServerOptions{RequestErrorHandlerFunc: errorWriter.writeDecodeError, ResponseErrorHandlerFunc: errorWriter.write})
 	api.HandlerWithOptions(operations, api.ChiServerOptions{
-		BaseRouter:       router.With(middleware.Timeout(requestTimeout), middleware.RequestSize(maxJSONBodyBytes), compressResponse, authenticate),
+		BaseRouter:       router.With(policies.applyLimits, compressResponse, authenticate),
 		ErrorHandlerFunc: errorWriter.writeDecodeError,
 	})
 	return router, nil

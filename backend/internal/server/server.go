@@ -15,6 +15,8 @@ import (
 	"daymark/backend/internal/platform/jobs"
 	"daymark/backend/internal/platform/mail"
 	"daymark/backend/internal/platform/postgres"
+	"daymark/backend/internal/platform/push"
+	"daymark/backend/internal/platform/realtime"
 )
 
 const shutdownTimeout = 25 * time.Second
@@ -28,12 +30,17 @@ type Options struct {
 	BcryptCost int
 	// SendMail is nil when the deployment has no mail server.
 	SendMail mail.Sender
+	// SendPush is nil when the deployment has no push gateway.
+	SendPush push.Sender
+	// CheckSocketOrigin decides which origins may open the WebSocket. With nil, only the server's own may.
+	CheckSocketOrigin func(*http.Request) bool
 }
 
-// Server is one replica: the HTTP API and the job workers.
+// Server is one replica: the HTTP API, the job workers and the live updates.
 type Server struct {
 	Handler http.Handler
 	Jobs    *jobs.Queue
+	Hub     *realtime.Hub
 }
 
 // New constructs a server on a migrated database.
@@ -42,15 +49,20 @@ func New(options Options) (*Server, error) {
 	if err != nil {
 		return nil, err
 	}
-	handler, err := newRouter(newServices(options, queue), options)
+	services := newServices(options, queue)
+	handler, err := newRouter(services, options)
 	if err != nil {
 		return nil, err
 	}
-	return &Server{Handler: handler, Jobs: queue}, nil
+	return &Server{Handler: handler, Jobs: queue, Hub: services.hub}, nil
 }
 
 // Serve runs the server until ctx is cancelled, and then finishes the requests in flight.
 func (s *Server) Serve(ctx context.Context, listener net.Listener) error {
+	if err := s.Hub.Start(ctx); err != nil {
+		return fmt.Errorf("start live updates: %w", err)
+	}
+	defer s.Hub.Stop() // The requests in flight still publish events.
 	if err := s.Jobs.Start(context.WithoutCancel(ctx)); err != nil {
 		return fmt.Errorf("start job queue: %w", err)
 	}
@@ -58,6 +70,7 @@ func (s *Server) Serve(ctx context.Context, listener net.Listener) error {
 		Handler:           s.Handler,
 		ReadHeaderTimeout: 10 * time.Second,
 		ReadTimeout:       2 * time.Minute,
+		WriteTimeout:      transferTimeout + time.Minute,
 		IdleTimeout:       2 * time.Minute,
 		MaxHeaderBytes:    32 << 10,
 	}

@@ -17,6 +17,9 @@ type Config struct {
 	HTTPAddr            string         `env:"HTTP_ADDR" envDefault:"127.0.0.1:8080"`
 	SMTPURL             string         `env:"SMTP_URL"`
 	MailFrom            string         `env:"MAIL_FROM"`
+	UploadDir           string         `env:"UPLOAD_DIR" envDefault:"./uploads"`
+	PushGatewayURL      string         `env:"PUSH_GATEWAY_URL"`
+	PushIOSTopic        string         `env:"PUSH_IOS_TOPIC" envDefault:"app.daymark"`
 	TrustedProxies      []netip.Prefix `env:"TRUSTED_PROXIES"`
 	AuthRateLimitPerMin int            `env:"AUTH_RATE_LIMIT_PER_MIN" envDefault:"60"`
 }

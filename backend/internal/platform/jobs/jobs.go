@@ -15,9 +15,13 @@ import (
 	"daymark/backend/internal/platform/postgres"
 )
 
+// PushQueue names the queue of push jobs. It has its own workers, so a gateway that hangs delays no other job.
+const PushQueue = "push"
+
 const (
-	workerCount = 8
-	jobTimeout  = 5 * time.Minute
+	workerCount     = 8
+	pushWorkerCount = 16
+	jobTimeout      = 5 * time.Minute
 )
 
 // Queue stores and runs jobs. A failed job is retried with exponential back-off, so every job must be idempotent.
@@ -37,9 +41,12 @@ func (scheduledArgs) Kind() string { return "scheduled" }
 func NewQueue(database *postgres.Database, logger *slog.Logger) (*Queue, error) {
 	workers := river.NewWorkers()
 	client, err := river.NewClient(riverpgxv5.New(database.Pool), &river.Config{
-		Logger:               logger,
-		Workers:              workers,
-		Queues:               map[string]river.QueueConfig{river.QueueDefault: {MaxWorkers: workerCount}},
+		Logger:  logger,
+		Workers: workers,
+		Queues: map[string]river.QueueConfig{
+			river.QueueDefault: {MaxWorkers: workerCount},
+			PushQueue:          {MaxWorkers: pushWorkerCount},
+		},
 		JobTimeout:           jobTimeout,
 		RescueStuckJobsAfter: jobTimeout + time.Minute,
 	})
@@ -61,6 +68,19 @@ func Handle[Args river.JobArgs](queue *Queue, handler func(context.Context, Args
 // Enqueue inserts a job that runs if and when tx commits.
 func (q *Queue) Enqueue(ctx context.Context, tx *postgres.Tx, args river.JobArgs) error {
 	_, err := q.client.InsertTx(ctx, tx.Conn, args, nil)
+	return err
+}
+
+// EnqueueMany is Enqueue for several jobs in one statement.
+func (q *Queue) EnqueueMany(ctx context.Context, tx *postgres.Tx, argsList []river.JobArgs) error {
+	if len(argsList) == 0 {
+		return nil
+	}
+	params := make([]river.InsertManyParams, len(argsList))
+	for index, args := range argsList {
+		params[index].Args = args
+	}
+	_, err := q.client.InsertManyTx(ctx, tx.Conn, params)
 	return err
 }
 
