@@ -43,7 +43,16 @@ func (s *Service) AddMember(ctx context.Context, tx *postgres.Tx, input NewMembe
 			params.ManagerID, params.ScopeIDs = &manager.ID, append(manager.ScopeIDs, params.ID)
 		}
 	}
-	return tx.CreateMember(ctx, params)
+	member, err := tx.CreateMember(ctx, params)
+	if err != nil {
+		return db.Member{}, err
+	}
+	for _, hook := range s.Hooks.OnMemberAdd {
+		if err := hook(ctx, tx, member); err != nil {
+			return db.Member{}, err
+		}
+	}
+	return member, nil
 }
 
 // ListMembers is open to every member; deactivated members are listed for hr and admins only.

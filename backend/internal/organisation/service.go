@@ -26,6 +26,8 @@ type Hooks struct {
 	OnCreate []func(ctx context.Context, tx *postgres.Tx, caller Caller) error
 	// OnUpdate runs after a change of the organisation's name, timezone or currency.
 	OnUpdate []func(ctx context.Context, tx *postgres.Tx, before, after db.Organisation) error
+	// OnMemberAdd runs after a member has joined, the first admin included.
+	OnMemberAdd []func(ctx context.Context, tx *postgres.Tx, member db.Member) error
 	// OnMemberUpdate runs after an admin has changed a member.
 	OnMemberUpdate []func(ctx context.Context, tx *postgres.Tx, change MemberChange) error
 	// OnSiteArchive runs after a site has been archived.
