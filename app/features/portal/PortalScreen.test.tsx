@@ -1,0 +1,142 @@
+import { act, screen } from '@testing-library/react-native';
+
+import {
+  buildAttendanceDay,
+  buildClockRecord,
+  buildShift,
+  createMemoryServer,
+  getCurrentScreenName,
+  pressButton,
+  renderTab,
+} from '../../../tests/support';
+import type { Member, Portal } from '../../api/schema';
+import { trackingScreens } from '../tracking/routes';
+import * as onDutyCard from './components/OnDutyCard';
+import { PortalScreen } from './PortalScreen';
+
+beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-01-21T08:48:00Z') }));
+
+async function renderPortal(changes: Partial<Portal> = {}, memberChanges?: Partial<Member>) {
+  const server = createMemoryServer(memberChanges);
+  const { member, organisation, rule } = server.database;
+  server.handle('get', '/portal', () => ({
+    member,
+    organisation,
+    rule,
+    sites: [],
+    shifts: [],
+    today: buildAttendanceDay(),
+    distance_m: 0,
+    ...changes,
+  }));
+  const context = await renderTab(PortalScreen, trackingScreens, { server });
+  await screen.findByText('Nothing pending');
+  return context;
+}
+
+async function renderWithQueuedClockIn() {
+  const context = await renderPortal();
+  await act(async () => {
+    context.services.network.setOnline(false);
+    await context.runtime.duty.submitClockRecord({ type: 'in', fix: null, note: '' });
+  });
+  return context;
+}
+
+test('opens with one request and shows the empty states', async () => {
+  const { server } = await renderPortal();
+  expect(screen.getByText('No shift today')).toBeOnTheScreen();
+  expect(server.getRequests('get', '/portal')).toHaveLength(1);
+});
+
+test('shows the shift, its site and the time until it starts', async () => {
+  await renderPortal({ shifts: [buildShift({ site_name: 'Riverside Office' })] });
+  for (const text of ['09:00 – 18:00', 'Riverside Office', 'Starts in 12 min']) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+});
+
+test('the clock button opens the Clock screen', async () => {
+  await renderPortal();
+  await pressButton('Clock in');
+  expect(getCurrentScreenName()).toBe('Clock');
+});
+
+test('the on-duty timer ticks without rendering its card', async () => {
+  const renderCard = jest.spyOn(onDutyCard, 'OnDutyCard');
+  await renderPortal({ last_record: buildClockRecord({ at: '2027-01-21T05:06:00Z' }) });
+  expect(screen.getByText('3 h 42 min')).toBeOnTheScreen();
+  await act(() => jest.advanceTimersByTimeAsync(1_000));
+  const renderCount = renderCard.mock.calls.length;
+
+  await act(() => jest.advanceTimersByTimeAsync(120_000));
+  expect(screen.getByText('3 h 44 min')).toBeOnTheScreen();
+  expect(renderCount).toBeGreaterThan(0);
+  expect(renderCard).toHaveBeenCalledTimes(renderCount);
+});
+
+test('a clock-in of 20 hours ago offers both buttons', async () => {
+  await renderPortal({ last_record: buildClockRecord({ at: '2027-01-20T12:48:00Z' }) });
+  expect(screen.getAllByRole('button', { name: /^Clock (in|out)$/ })).toHaveLength(2);
+});
+
+test('after a clock-out it shows the time worked', async () => {
+  const clockOut = buildClockRecord({ type: 'out', at: '2027-01-21T08:30:00Z' });
+  await renderPortal({ last_record: clockOut, today: buildAttendanceDay({ worked_min: 488 }) });
+  expect(screen.getByText('8 h 08 min')).toBeOnTheScreen();
+});
+
+test('a queued clock-in shows as on duty, with the waiting count', async () => {
+  await renderWithQueuedClockIn();
+  expect(screen.getByText('On duty since 08:48')).toBeOnTheScreen();
+  expect(screen.getByText('Offline · 1 item will upload when you reconnect')).toBeOnTheScreen();
+});
+
+test('a queued record that the server refuses shows until it is dismissed', async () => {
+  const { server, services } = await renderWithQueuedClockIn();
+  server.fail('post', '/clock', 422, { code: 'outside_site', message: 'Outside site' });
+  await act(async () => services.network.setOnline(true));
+  expect(
+    await screen.findByText(/clock-in of 21 Jan, 08:48 was not accepted: Outside site/),
+  ).toBeOnTheScreen();
+
+  await pressButton('Dismiss');
+  expect(screen.queryByText(/not accepted/)).toBeNull();
+});
+
+test('an untracked field member on duty can turn tracking on', async () => {
+  const { runtime } = await renderPortal({}, { is_field: true });
+  await act(() => runtime.duty.submitClockRecord({ type: 'in', fix: null, note: '' }));
+  await pressButton('Turn on tracking');
+  await pressButton('I understand, continue');
+  await pressButton('Continue');
+  expect(await screen.findByText('Sharing route')).toBeOnTheScreen();
+});
+
+test('the member can clock in when the Portal fails to load', async () => {
+  const server = createMemoryServer();
+  server.timeOut('get', '/portal');
+  await renderTab(PortalScreen, trackingScreens, { server });
+  expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Clock in' })).toBeOnTheScreen();
+});
+
+test('a new admin sees the set-up progress', async () => {
+  await renderPortal(
+    { setup: { has_site: true, has_team: false, has_shift: false } },
+    { role: 'admin' },
+  );
+  expect(screen.getByText('2 of 4')).toBeOnTheScreen();
+});
+
+test('an employee has no team or admin shortcut', async () => {
+  await renderPortal();
+  expect(screen.queryByRole('button', { name: /Team|Admin/ })).toBeNull();
+});
+
+test('a role change in the response updates the shortcuts', async () => {
+  const { server, runtime } = await renderPortal();
+  server.database.member.role = 'manager';
+  await act(() => runtime.queryClient.refetchQueries());
+  expect(await screen.findByRole('button', { name: 'Team Map' })).toBeOnTheScreen();
+});

@@ -1,0 +1,52 @@
+import { buildClockRecord, buildShift } from '../../../dev/memory-server/fixtures';
+import type { ClockRecord } from '../../api/schema';
+import { EMPTY_QUEUE } from '../../store/offlineQueue';
+import { getDutyState } from './dutyState';
+
+const SHIFT = buildShift();
+const CLOCK_IN = buildClockRecord({ at: '2027-01-21T09:00:00Z' });
+const CLOCK_OUT = buildClockRecord({ type: 'out', at: '2027-01-21T18:10:00Z' });
+
+function getStateAt(time: string, serverRecord?: ClockRecord, queue = EMPTY_QUEUE) {
+  const portal = { shifts: [SHIFT], last_record: serverRecord };
+  const getDate = (instant: number) => new Date(instant).toISOString().slice(0, 10);
+  return getDutyState({ portal, queue, now: Date.parse(time), getDate });
+}
+
+test('an open clock-in is on duty for 16 hours, with its own shift', () => {
+  expect(getStateAt('2027-01-22T00:59:00Z', CLOCK_IN)).toEqual({
+    status: 'on_duty',
+    shift: SHIFT,
+    clockIn: CLOCK_IN,
+  });
+});
+
+test('from 16 hours the clock-in is overdue', () => {
+  expect(getStateAt('2027-01-22T08:55:00Z', CLOCK_IN)).toEqual({
+    status: 'off_duty',
+    overdueClockIn: CLOCK_IN,
+  });
+});
+
+test('from 24 hours the clock-in can no longer be closed', () => {
+  expect(getStateAt('2027-01-22T09:00:00Z', CLOCK_IN)).toEqual({ status: 'off_duty' });
+});
+
+test('a queued record overrides the server record', () => {
+  const queue = {
+    ...EMPTY_QUEUE,
+    entries: [{ kind: 'clock' as const, sequence: 1, record: CLOCK_OUT }],
+  };
+  expect(getStateAt('2027-01-21T18:15:00Z', CLOCK_IN, queue)).toMatchObject({
+    clockOut: CLOCK_OUT,
+  });
+});
+
+test('an uploaded record overrides an older cached response', () => {
+  const queue = { ...EMPTY_QUEUE, lastAcceptedRecord: CLOCK_OUT };
+  expect(getStateAt('2027-01-21T18:15:00Z', CLOCK_IN, queue).status).toBe('off_duty');
+});
+
+test('a clock-out of an earlier day is not shown', () => {
+  expect(getStateAt('2027-01-22T08:00:00Z', CLOCK_OUT)).toEqual({ status: 'off_duty' });
+});
