@@ -17,3 +17,9 @@ export async function enterText(label: string, text: string) {
 export async function fillForm(textByLabel: Record<string, string>) {
   for (const [label, text] of Object.entries(textByLabel)) await enterText(label, text);
 }
+
+/** Selects the chip or segment named `name`. */
+export async function pressRadio(name: string | RegExp) {
+  const radio = await screen.findByRole('radio', { name });
+  await act(async () => fireEvent.press(radio));
+}

@@ -1,0 +1,69 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import {
+  buildInvite,
+  createMemoryServer,
+  enterText,
+  pressButton,
+  pressRadio,
+  renderScreen,
+} from '../../../tests/support';
+import { organisationScreens } from './routes';
+
+const renderInviteForm = (server = createMemoryServer({ role: 'admin' })) =>
+  renderScreen(organisationScreens, 'InviteForm', { server });
+
+test('creates an invite without the empty optional fields', async () => {
+  const { server } = await renderInviteForm();
+
+  await pressRadio('Manager');
+  await pressButton('Create invite');
+
+  expect(await screen.findByText('K7QM4XPD')).toBeOnTheScreen();
+  expect(server.getRequests('post', '/invites')[0]?.body).toEqual({
+    id: expect.any(String),
+    role: 'manager',
+    is_field: false,
+  });
+});
+
+test('shares the code with its link', async () => {
+  const { services } = await renderInviteForm();
+
+  await pressButton('Create invite');
+  await pressButton('Share code');
+
+  expect(services.sharedMessages).toEqual([expect.stringContaining('daymark://join/K7QM4XPD')]);
+});
+
+test('refuses an invalid email', async () => {
+  const { server } = await renderInviteForm();
+
+  await enterText('Email (optional)', 'ben.acme.test');
+  await pressButton('Create invite');
+
+  expect(await screen.findByText('Enter a valid email address')).toBeOnTheScreen();
+  expect(server.getRequests('post', '/invites')).toEqual([]);
+});
+
+test('has no email field when the server cannot send mail', async () => {
+  const server = createMemoryServer({ role: 'admin' });
+  server.handle('get', '/server-info', () => ({ email_enabled: false }));
+  const { runtime } = await renderInviteForm(server);
+
+  await waitFor(() => expect(runtime.queryClient.getQueryData(['server-info'])).toBeDefined());
+
+  expect(screen.queryByLabelText('Email (optional)')).toBeNull();
+});
+
+test('removes a revoked invite from the list', async () => {
+  const server = createMemoryServer({ role: 'admin' });
+  server.database.invites.push(buildInvite());
+  await renderScreen(organisationScreens, 'Invites', { server });
+
+  await pressButton(/K7QM4XPD/);
+  await pressButton('Revoke invite');
+  await pressButton('Revoke');
+
+  expect(await screen.findByText('No open invites')).toBeOnTheScreen();
+});
