@@ -125,6 +125,15 @@ describe('query cache', () => {
     expect(runtime.queryClient.getQueriesData({}).map(([key]) => key)).toEqual([['me']]);
   });
 
+  test('is cleared at sign-in, in case a restore finished after the sign-out', async () => {
+    const { runtime, server } = await startRuntime({ shouldSignIn: false });
+    runtime.queryClient.setQueryData(['me'], 'data of the previous member');
+
+    await runtime.sessionStore.getState().signIn({ ...server.database, token: 'second-token' });
+
+    expect(runtime.queryClient.getQueryData(['me'])).toBeUndefined();
+  });
+
   test('is cleared at sign-out', async () => {
     const launch = await startRuntime();
     await cacheMe(launch);

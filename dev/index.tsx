@@ -1,6 +1,7 @@
 import '../global.css';
 import './browser.css';
 
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { registerRootComponent } from 'expo';
 import { TextInput } from 'react-native';
 import { create } from 'zustand';
@@ -33,7 +34,10 @@ function DevApp() {
   const { isVisible } = usePanel();
   return (
     <App runtime={runtime}>
-      {isVisible && <DevPanel location={services.location} network={services.network} />}
+      {/* The panel is outside the navigator, which hosts the app's sheets. */}
+      <BottomSheetModalProvider>
+        {isVisible && <DevPanel location={services.location} network={services.network} />}
+      </BottomSheetModalProvider>
     </App>
   );
 }

@@ -69,3 +69,8 @@ export function toApiError(error: unknown): ApiError {
   const kind = KIND_BY_STATUS[status] ?? (status >= 400 && status < 500 ? 'refused' : 'server');
   return new ApiError(kind, status, isErrorBody(data) ? data : undefined);
 }
+
+/** Whether the server has denied access, in which case cached data must not be shown. */
+export function isAccessDenied(error: ApiError | null): boolean {
+  return error?.kind === 'forbidden' || error?.kind === 'not_found';
+}

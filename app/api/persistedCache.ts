@@ -8,6 +8,7 @@ import {
 } from '@tanstack/react-query-persist-client';
 
 import type { SessionStore } from '../store/sessionStore';
+import { isAccessDenied } from './ApiError';
 
 /** Increment when a cached response changes shape. */
 const CACHE_VERSION = 1;
@@ -45,12 +46,15 @@ export function persistCache(queryClient: QueryClient, sessionStore: SessionStor
     dehydrateOptions: {
       // The default omits a query whose last refetch failed, which is every query while offline.
       shouldDehydrateQuery: ({ state }) =>
-        state.data !== undefined && state.error?.status !== 403 && state.error?.status !== 404,
+        state.data !== undefined &&
+        Date.now() - state.dataUpdatedAt < MAX_AGE_MS &&
+        !isAccessDenied(state.error),
       shouldDehydrateMutation: () => false,
     },
   });
   const unsubscribeSession = sessionStore.subscribe((state, previous) => {
-    if (!previous.member || previous.member.id === state.member?.id) return;
+    const isInitialLoad = !previous.isHydrated && !previous.member;
+    if (isInitialLoad || previous.member?.id === state.member?.id) return;
     queryClient.clear();
     void persister.removeClient();
   });

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { ApiError, ApiErrorKind } from '../api/ApiError';
+import { isAccessDenied, type ApiError, type ApiErrorKind } from '../api/ApiError';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { Notice } from './Notice';
 import { ListSkeleton } from './Skeleton';
+
+export { isAccessDenied };
 
 /** The part of a React Query result that `QueryState` reads. */
 export interface QueryResult<Data> {
@@ -51,11 +53,6 @@ export function NotAvailable() {
       message="You don’t have access to this, or it no longer exists."
     />
   );
-}
-
-/** Whether the server has denied access, in which case cached data must not be shown. */
-export function isAccessDenied(error: ApiError | null): boolean {
-  return error?.kind === 'forbidden' || error?.kind === 'not_found';
 }
 
 /** Renders `children` with the query's data, or else its loading or failure state. */

@@ -11,7 +11,7 @@ interface SectionHeaderProps {
 /** A heading above a card. */
 export function SectionHeader({ title, action }: SectionHeaderProps) {
   return (
-    <View className="mt-2 flex-row items-center pl-1">
+    <View className="mt-2 flex-row items-center">
       <Text variant="section" role="heading" className="flex-1">
         {title}
       </Text>

@@ -12,6 +12,12 @@ export function SubmitButton({ form, label }: { form: Submittable; label: string
   return (
     <View className="gap-2">
       {form.error ? <Notice tone="red" message={form.error} /> : null}
+      {/* The field itself can be scrolled out of view. */}
+      {form.hasFieldErrors && (
+        <Text variant="secondary" color="red" className="text-center">
+          Check the marked fields above.
+        </Text>
+      )}
       <Button
         label={label}
         onPress={form.submit}

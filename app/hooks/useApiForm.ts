@@ -43,6 +43,8 @@ export interface Submittable {
   isSubmitting: boolean;
   /** A failure that belongs to no single field. */
   error?: string;
+  /** True after a submit, while any field shows an error. */
+  hasFieldErrors?: boolean;
 }
 
 /**
@@ -124,5 +126,8 @@ export function useApiForm<Values extends FormikValues, Result>(
   }
 
   const { values, dirty: isDirty, isSubmitting } = formik;
-  return { values, isDirty, isSubmitting, error, bindField, submit };
+  const hasFieldErrors =
+    formik.submitCount > 0 &&
+    (!formik.isValid || [...boundPaths].some((path) => serverErrors[path]));
+  return { values, isDirty, isSubmitting, error, hasFieldErrors, bindField, submit };
 }

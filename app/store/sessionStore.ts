@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand';
+import { shallow } from 'zustand/shallow';
 
 import type { AuthSession, Me, Member, Organisation } from '../api/schema';
 import type { SecureStorage } from '../services/secureStorage';
@@ -84,7 +85,9 @@ export function createSessionStore(
 
     updateIdentity: ({ member, organisation }) =>
       accessStorage(async () => {
-        if (get().member?.id !== member.id) return;
+        const current = get();
+        if (current.member?.id !== member.id) return;
+        if (shallow(current.member, member) && shallow(current.organisation, organisation)) return;
         set({ member, organisation });
         await writeIdentity({ member, organisation });
       }),

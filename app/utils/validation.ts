@@ -37,5 +37,5 @@ export const newPasswordSchema = string()
   .test(
     'max',
     'Use a shorter password',
-    (password) => new TextEncoder().encode(password).length <= MAX_PASSWORD_BYTES,
+    (password = '') => new TextEncoder().encode(password).length <= MAX_PASSWORD_BYTES,
   );

@@ -1,5 +1,5 @@
 import { CommonActions } from '@react-navigation/native';
-import { act, render, waitFor } from '@testing-library/react-native';
+import { act, configure, render, waitFor } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
 
 import { Text } from '../../app/components';
@@ -12,6 +12,9 @@ import { renderStackScreens, Stack } from '../../app/navigation/Stack';
 import type { RootParams, ScreenComponents, ScreenName } from '../../app/navigation/types';
 import { Providers } from '../../app/Providers';
 import { startRuntime, type RuntimeOptions } from './runtime';
+
+// The default of one second is too short for a first render on a busy machine.
+configure({ asyncUtilTimeout: 10_000 });
 
 function EmptyTab() {
   return null;

@@ -63,12 +63,14 @@ function OptionRow<Value>({
 }
 
 function SearchableOptions<Value>(props: OptionListProps<Value>) {
-  const { options, query, onSearch } = props;
+  const { options, value, query, onSearch } = props;
   const [search, setSearch] = useState('');
   const sheetScrollable = useBottomSheetScrollableCreator();
   const matches = options.filter(({ label, description, keywords }) =>
     matchesSearch([label, description, keywords].join(' '), search),
   );
+  // The selected option comes first, so that it is in view when the sheet opens.
+  matches.sort((first, second) => Number(second.value === value) - Number(first.value === value));
 
   return (
     <PagedList

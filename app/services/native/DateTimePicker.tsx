@@ -27,7 +27,7 @@ export function DateTimePicker({
 }: DateTimePickerProps) {
   const { scheme } = useTheme();
   const [selection, setSelection] = useState(() => parse(value, PATTERNS[mode], REFERENCE_DATE));
-  // Android reopens its dialog when a prop changes identity, so the props are fixed at mount.
+  // Android reopens its dialog when a callback changes identity, so the props are fixed at mount.
   const [pickerProps] = useState(() => ({
     mode,
     minimumDate: parseDate(minimumDate),
