@@ -43,9 +43,10 @@ function renderSymbol(marker: MarkerAppearance) {
     case 'position':
       return <Disc size={22} color={primary} />;
     case 'start':
-      return <Disc size={22} color={FILLS.green} />;
+      // Larger than the end marker, which covers it on a round trip.
+      return <Disc size={30} color={FILLS.green} />;
     case 'end':
-      return <Disc size={22} color={FILLS.red} />;
+      return <Disc size={18} color={FILLS.red} />;
     case 'avatar':
       return <Disc size={40} color={FILLS[marker.tone]} text={marker.initials} />;
     case 'numbered':
@@ -80,6 +81,8 @@ export function MapLabel({ text }: { text: string }) {
         borderRadius: 14,
         paddingHorizontal: 12,
         paddingVertical: 6,
+        borderWidth: 1,
+        borderColor: FILLS.grey,
         backgroundColor: foreground,
       }}
     >

@@ -76,7 +76,7 @@ export function PortalScreen() {
                 icon="checkmark-done-outline"
                 tone="green"
                 title="Nothing pending"
-                subtitle="Anything that needs your answer shows here"
+                subtitle="You are all caught up"
               />
             </ListCard>
           </>

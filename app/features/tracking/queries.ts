@@ -1,8 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { useAllPagesQuery, useApi, useMember, useRuntime } from '../../hooks';
+import { resolveWithin } from '../../utils/resolveWithin';
 
 const REFRESH_INTERVAL_MS = 60_000;
+const UPLOAD_WAIT_MS = 2_000;
 
 /** The route of one work date. It refreshes while the member is being tracked. */
 export function useRouteQuery(memberId: string, date: string) {
@@ -12,7 +14,7 @@ export function useRouteQuery(memberId: string, date: string) {
     queryKey: ['route', memberId, date],
     queryFn: async () => {
       // The member's latest points may still be queued on this phone.
-      if (isOwn) await duty.synchronise();
+      if (isOwn) await resolveWithin(duty.synchronise(), UPLOAD_WAIT_MS);
       return api.get('/route', { query: { member_id: memberId, date } });
     },
     refetchInterval: ({ state }) => state.data?.tracking_status === 'active' && REFRESH_INTERVAL_MS,

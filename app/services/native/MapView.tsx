@@ -59,7 +59,7 @@ function PlatformMap(props: MapViewProps & { scheme: 'light' | 'dark' }) {
       return;
     const corners = [toLatLng({ lat: south, lng: west }), toLatLng({ lat: north, lng: east })];
     map.current?.fitToCoordinates(corners, {
-      edgePadding: { top, right, bottom, left },
+      edgePadding: { top: 0, right, bottom: 0, left },
       animated: false,
     });
   }, [isReady, width, fitKey, south, west, north, east, top, right, bottom, left]);
@@ -75,6 +75,8 @@ function PlatformMap(props: MapViewProps & { scheme: 'light' | 'dark' }) {
       style={styles.map}
       accessibilityLabel={props.accessibilityLabel}
       userInterfaceStyle={props.scheme}
+      // Unlike `edgePadding`, this keeps the provider's attribution above a sheet.
+      mapPadding={isReady ? { top, right: 0, bottom, left: 0 } : undefined}
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}

@@ -43,13 +43,7 @@ const REQUIRED_GEOFENCE = {
 
 export const screens: ScreenDefinition[] = [
   { name: 'portal-manager', login: 'manager', text: 'Your team today' },
-  {
-    name: 'portal-before-shift',
-    login: 'employee',
-    arrange: showBeforeClockIn,
-    text: 'Clock in',
-    isIsolated: true,
-  },
+  { name: 'portal-before-shift', login: 'employee', text: /^Starts in/ },
   {
     name: 'portal-new-organisation',
     login: 'admin',
@@ -128,5 +122,6 @@ export const screens: ScreenDefinition[] = [
     params: { date: '2026-06-01' },
     text: 'No route on this day',
   },
+  { name: 'route-today', login: 'field', route: 'Route', text: 'Latest position' },
   { name: 'team-map', login: 'manager', route: 'TeamMap', text: /^On duty \d/ },
 ];

@@ -15,7 +15,7 @@ import { checkGeofence, getGeofenceSites, isGeofenceRequired } from './geofence'
 import { usePosition } from './usePosition';
 
 const INITIAL_PANEL_HEIGHT = 300;
-const MIN_MAP_MARGIN_M = 120;
+const MAP_MARGIN_M = 70;
 
 /** Clocks in or out at the member's position. It works offline, from the Portal's cached data. */
 export function ClockScreen({ route: { params } }: ScreenProps<'Clock'>) {
@@ -36,7 +36,7 @@ export function ClockScreen({ route: { params } }: ScreenProps<'Clock'>) {
 
   const site = geofence?.site ?? sites[0];
   const bounds = useStableBounds(
-    getBounds([site ?? [], fix ?? []].flat(), Math.max(site?.radius_m ?? 0, MIN_MAP_MARGIN_M)),
+    getBounds([site ?? [], fix ?? []].flat(), (site?.radius_m ?? 0) + MAP_MARGIN_M),
     [fitKey, site?.id, fix !== undefined, geofence?.isInside].join(),
   );
   const circles = site

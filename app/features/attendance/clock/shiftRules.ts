@@ -31,3 +31,8 @@ export function getPunctuality(type: ClockType, shift: Shift, time: number): Pun
     ? { status, minutes: Math.ceil(deviationMs / MINUTE_MS) }
     : { status: 'normal', minutes: 0 };
 }
+
+/** "Late shift" for a template named "Late", which alone would read as a status. */
+export function formatShiftName({ name }: Shift): string {
+  return /shift/i.test(name) ? name : `${name} shift`;
+}

@@ -6,6 +6,7 @@ import { useFormat } from '../../../hooks';
 import { useTimeValue } from '../../../hooks/useTimeValue';
 import { formatDate, type ZonedFormat } from '../../../utils/dates';
 import { formatAge, formatDuration } from '../../../utils/format';
+import { formatShiftName } from '../../attendance/clock/shiftRules';
 import type { DutyState } from '../dutyState';
 import { HeroCard, HeroPill } from './HeroCard';
 
@@ -43,16 +44,14 @@ function getCardText(
     return {
       caption: `Clocked out at ${format.formatTime(clockOut.at)}`,
       headline: workedMin > 0 ? formatDuration(workedMin) : 'Off duty',
-      detail: [workedMin > 0 && 'Worked today', shift && `${shift.name} ${shiftTimes}`]
-        .filter(Boolean)
-        .join(' · '),
+      detail: [workedMin > 0 && 'Worked today', shiftTimes].filter(Boolean).join(' · '),
     };
   }
   if (shiftTimes) {
     return {
       caption: shift.date === today ? 'Today’s shift' : 'Your shift',
       headline: shiftTimes,
-      detail: shift.site_name ?? shift.name,
+      detail: shift.site_name ?? formatShiftName(shift),
       icon: shift.site_name ? 'location-outline' : 'calendar-outline',
     };
   }

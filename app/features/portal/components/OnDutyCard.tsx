@@ -21,7 +21,11 @@ function DutyTimer({ startedAt }: { startedAt: number }) {
 function ShiftProgress({ shift }: { shift: Shift }) {
   const [start, end] = [Date.parse(shift.starts_at), Date.parse(shift.ends_at)];
   const percent = useTimeValue((now) => Math.floor((100 * (now - start)) / (end - start)));
-  return <ProgressBar progress={percent / 100} label="Shift progress" isInverted />;
+  return (
+    <View className="py-1">
+      <ProgressBar progress={percent / 100} label="Shift progress" isInverted />
+    </View>
+  );
 }
 
 interface OnDutyCardProps {

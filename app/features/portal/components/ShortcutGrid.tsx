@@ -13,7 +13,8 @@ export function ShortcutGrid() {
   const navigation = useNavigation();
   const shortcuts = getShortcuts(useMember());
   const { width, fontScale } = useWindowDimensions();
-  const columnCount = Math.min(shortcuts.length, width / fontScale >= FOUR_COLUMN_WIDTH ? 4 : 3);
+  const rowCount = Math.ceil(shortcuts.length / (width / fontScale >= FOUR_COLUMN_WIDTH ? 4 : 3));
+  const columnCount = Math.ceil(shortcuts.length / rowCount);
 
   return (
     <Card className="flex-row flex-wrap gap-y-4 px-2">

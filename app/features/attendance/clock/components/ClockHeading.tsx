@@ -6,7 +6,7 @@ import { useFormat } from '../../../../hooks';
 import { useTimeValue } from '../../../../hooks/useTimeValue';
 import { ATTENDANCE_STATUSES } from '../../../../theme';
 import { formatDuration } from '../../../../utils/format';
-import { getPunctuality } from '../shiftRules';
+import { formatShiftName, getPunctuality } from '../shiftRules';
 
 function PunctualityBadge({ type, shift }: { type: ClockType; shift: Shift }) {
   const { status, minutes } = useTimeValue((now) => getPunctuality(type, shift, now));
@@ -35,7 +35,7 @@ export function ClockHeading({ type, shift, isReturningFromBreak }: ClockHeading
       </View>
       <Text variant="secondary">
         {shift
-          ? `${shift.name} · ${format.formatTimeRange(shift.starts_at, shift.ends_at)}`
+          ? `${formatShiftName(shift)} · ${format.formatTimeRange(shift.starts_at, shift.ends_at)}`
           : 'No shift scheduled'}
       </Text>
     </View>
