@@ -3,7 +3,8 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
-import { IconCircle } from './IconCircle';
+import { FILLS } from '../theme';
+import { Icon } from './Icon';
 import { Text } from './Text';
 
 /** Clears the tab bar and a pinned footer. */
@@ -35,12 +36,11 @@ function ToastBody({ message, isError }: { message?: string; isError?: boolean }
   return (
     <View className="w-full px-4">
       <View className="flex-row items-center gap-3 rounded-control bg-foreground px-4 py-3">
-        <View className="rounded-full bg-surface">
-          <IconCircle
-            icon={isError ? 'alert' : 'checkmark'}
-            tone={isError ? 'red' : 'green'}
-            size={24}
-          />
+        <View
+          className="rounded-full p-1"
+          style={{ backgroundColor: isError ? FILLS.red : FILLS.green }}
+        >
+          <Icon name={isError ? 'alert' : 'checkmark'} size={14} color="white" />
         </View>
         <Text weight="medium" color="surface" className="flex-1">
           {message}

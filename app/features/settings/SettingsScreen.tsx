@@ -35,7 +35,7 @@ export function SettingsScreen() {
   return (
     <Screen title="Settings" hasLargeTitle>
       <Card className="flex-row items-center gap-3">
-        <Avatar name={member.name} size={56} />
+        <Avatar name={member.name} size={64} />
         <View className="flex-1">
           <Text variant="title" numberOfLines={2}>
             {member.name}
@@ -43,8 +43,10 @@ export function SettingsScreen() {
           <Text variant="secondary" numberOfLines={2}>
             {organisation.name}
           </Text>
+          <View className="mt-1.5 flex-row">
+            <Badge {...ROLES[member.role]} />
+          </View>
         </View>
-        <Badge {...ROLES[member.role]} />
       </Card>
       <ListCard>
         <ListRow
