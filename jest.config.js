@@ -15,13 +15,17 @@ const createProject = (displayName, platform, testMatch) => ({
   ],
 });
 
-const acceptanceTests = ['<rootDir>/tests/acceptance/**/*.test.{ts,tsx}'];
+const createAcceptanceProject = (platform) => ({
+  ...createProject(`acceptance-${platform}`, platform, ['<rootDir>/tests/acceptance/*.test.ts']),
+  globalSetup: '<rootDir>/tests/acceptance/support/globalSetup.ts',
+  globalTeardown: '<rootDir>/tests/acceptance/support/globalTeardown.ts',
+});
 
 module.exports = {
   testTimeout: 60_000,
   projects: [
     createProject('app', 'ios', ['<rootDir>/{app,dev}/**/*.test.{ts,tsx}']),
-    createProject('acceptance-ios', 'ios', acceptanceTests),
-    createProject('acceptance-android', 'android', acceptanceTests),
+    createAcceptanceProject('ios'),
+    createAcceptanceProject('android'),
   ],
 };

@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
 import { COLOR_SCHEMES, setColorScheme, showScreen } from './support/appPage';
@@ -36,7 +36,9 @@ function listOverflowingElements(page: Page) {
       (/auto|scroll/.test(getComputedStyle(element).overflowX) ||
         isInScroller(element.parentElement));
 
-    return [...document.querySelectorAll('div[dir="auto"], input, textarea, [role="button"]')]
+    return Array.from(
+      document.querySelectorAll('div[dir="auto"], input, textarea, [role="button"]'),
+    )
       .filter((element) => !element.closest('[aria-hidden="true"], [inert], [data-testid="map"]'))
       .filter((element) => {
         const { left, right } = element.getBoundingClientRect();

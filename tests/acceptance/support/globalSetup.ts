@@ -1,0 +1,1 @@
+export { buildDevServer as default } from '../../../scripts/devServer';

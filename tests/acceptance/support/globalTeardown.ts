@@ -1,0 +1,1 @@
+export { removeDevServer as default } from '../../../scripts/devServer';
