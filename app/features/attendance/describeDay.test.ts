@@ -21,6 +21,7 @@ test.each<[string, Partial<AttendanceDay>]>([
   ['8 h 53 min', { records: [clockIn, clockOut], worked_min: 533 }],
   ['7 min late · Left 40 min early', { late_min: 7, early_min: 40 }],
   ['No clock-out', { records: [clockIn], flags: ['missing_clock_out'] }],
+  ['On duty', { records: [clockIn] }],
   ['No shift', {}],
 ])('summariseDay gives "%s"', (expected, day) => {
   expect(summariseDay(buildAttendanceDay(day), format)).toBe(expected);

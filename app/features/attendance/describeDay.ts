@@ -25,6 +25,11 @@ export const FLAG_TEXTS: Record<AttendanceFlag, { label: string; explanation: st
   uploaded_late: { label: 'Sent later', explanation: 'Saved on the phone and sent later.' },
 };
 
+/** Whether the day ends with a clock-in that is still running. */
+export function isOnDuty({ records, flags }: AttendanceDay): boolean {
+  return records.at(-1)?.type === 'in' && !flags.includes('missing_clock_out');
+}
+
 /** "08:56 – 18:04", from the first clock-in to the last clock-out. */
 export function describeHours({ records }: AttendanceDay, format: ZonedFormat): string {
   const firstIn = records.find(({ type }) => type === 'in');
@@ -43,10 +48,10 @@ export function summariseDay(day: AttendanceDay, format: ZonedFormat): string {
     ...day.flags.map((flag) => FLAG_TEXTS[flag].label),
   ].filter(Boolean);
   if (irregularities.length > 0) return irregularities.join(' · ');
-  if (day.records.at(-1)?.type === 'in') return 'Clocked in';
+  if (isOnDuty(day)) return 'On duty';
   if (day.records.length > 0) return formatDuration(day.worked_min);
   if (!day.shift) return 'No shift';
-  return `${day.shift.name} · ${format.formatTimeRange(day.shift.starts_at, day.shift.ends_at)}`;
+  return `Shift ${format.formatTimeRange(day.shift.starts_at, day.shift.ends_at)}`;
 }
 
 /** "Grace: 5 min at the start, 5 min at the end". */

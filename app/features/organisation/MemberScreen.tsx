@@ -29,8 +29,14 @@ function ProfileCard({ member }: { member: Member }) {
         <Text variant="secondary" selectable>
           {member.email}
         </Text>
+        <View className="mt-1.5 flex-row">
+          {member.active ? (
+            <Badge {...ROLES[member.role]} />
+          ) : (
+            <Badge label="Deactivated" tone="red" />
+          )}
+        </View>
       </View>
-      {member.active ? <Badge {...ROLES[member.role]} /> : <Badge label="Deactivated" tone="red" />}
     </Card>
   );
 }

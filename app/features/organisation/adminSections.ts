@@ -26,7 +26,7 @@ export const ADMIN_SECTIONS: { title: string; rows: AdminRow[] }[] = [
       {
         screen: 'Invites',
         title: 'Invites',
-        subtitle: 'Codes for people who haven’t joined yet',
+        subtitle: 'Codes for new people',
         icon: 'person-add-outline',
         tone: 'violet',
       },

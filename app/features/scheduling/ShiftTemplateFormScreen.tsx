@@ -64,6 +64,7 @@ function TemplateForm({ template }: { template?: ShiftTemplate }) {
       title={template ? 'Edit template' : 'New template'}
       footer={<SubmitButton form={form} label="Save template" />}
     >
+      {template && <Text color="muted">Changes apply to shifts that haven’t started.</Text>}
       <TextField
         {...form.bindField('name')}
         label="Name"
@@ -98,18 +99,13 @@ function TemplateForm({ template }: { template?: ShiftTemplate }) {
         query={sites}
       />
       {template && (
-        <>
-          <Text variant="secondary" className="mb-2">
-            Changes apply to shifts that haven’t started yet.
-          </Text>
-          <Button
-            label="Archive template"
-            variant="danger"
-            isLoading={archive.isPending}
-            isDisabled={isOffline}
-            onPress={() => archive.run(template.id)}
-          />
-        </>
+        <Button
+          label="Archive template"
+          variant="danger"
+          isLoading={archive.isPending}
+          isDisabled={isOffline}
+          onPress={() => archive.run(template.id)}
+        />
       )}
     </Screen>
   );

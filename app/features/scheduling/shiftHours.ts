@@ -19,10 +19,10 @@ export function getDurationMinutes(hours: Hours): number {
   return toMinutes(hours.end) - toMinutes(hours.start) + (isOvernight(hours) ? MINUTES_PER_DAY : 0);
 }
 
-/** "22:00 – 06:00 next day · Harbour Depot". */
+/** "22:00 – 06:00 next day", with the site on a second line. */
 export function describeTemplate(template: ShiftTemplate): string {
   const range = `${formatTimeOfDay(template.start)} – ${formatTimeOfDay(template.end)}`;
-  return `${range}${isOvernight(template) ? ' next day' : ''} · ${template.site_name ?? 'Any site'}`;
+  return `${range}${isOvernight(template) ? ' next day' : ''}\n${template.site_name ?? 'Any site'}`;
 }
 
 /** "09:00 – 18:00 · Riverside Office", in the organisation's timezone. */

@@ -1,9 +1,29 @@
 import type { Page } from '@playwright/test';
 
+import type { Invite } from '../../../app/api/schema';
 import type { ScreenDefinition } from '../support/screenDefinition';
 
 async function clickButtons(page: Page, ...names: (string | RegExp)[]) {
   for (const name of names) await page.getByRole('button', { name }).last().click();
+}
+
+const INVITE: Invite = {
+  id: '00000000-0000-4000-8000-000000000002',
+  code: 'K7QM4XPD',
+  role: 'employee',
+  email: null,
+  is_field: true,
+  manager_id: null,
+  expires_at: '2027-01-20T11:20:00Z',
+};
+
+/** Answers /invites without the server, which the screens share. */
+function interceptInvites(page: Page) {
+  return page.route('**/invites', (route) =>
+    route.fulfill({
+      json: route.request().method() === 'POST' ? INVITE : { items: [INVITE], next_cursor: null },
+    }),
+  );
 }
 
 const ADMIN = { login: 'admin' } as const;
@@ -34,14 +54,22 @@ export const screens: ScreenDefinition[] = [
     text: 'Marcus Reid',
   },
   { ...ADMIN, name: 'invites', route: 'Invites', text: 'Invite someone' },
+  {
+    ...ADMIN,
+    name: 'invite',
+    route: 'Invites',
+    arrange: interceptInvites,
+    steps: (page) => clickButtons(page, /K7QM4XPD/),
+    text: 'Revoke invite',
+  },
   { ...ADMIN, name: 'invite-form', route: 'InviteForm', text: 'Create invite' },
   {
     ...ADMIN,
     name: 'invite-code',
+    arrange: interceptInvites,
     route: 'InviteForm',
     steps: (page) => clickButtons(page, 'Create invite'),
     text: 'Invite ready',
-    isIsolated: true,
   },
   { ...ADMIN, name: 'sites', route: 'Sites', text: 'Bermondsey Depot' },
   { ...ADMIN, name: 'site-new', route: 'SiteForm', text: 'Tap the map to place the pin.' },

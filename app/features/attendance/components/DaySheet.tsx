@@ -16,7 +16,7 @@ import { ATTENDANCE_STATUSES } from '../../../theme';
 import { formatDate, type ZonedFormat } from '../../../utils/dates';
 import { formatDuration } from '../../../utils/format';
 import { describeShift } from '../../scheduling/shiftHours';
-import { describeGrace, explainStatus, FLAG_TEXTS } from '../describeDay';
+import { describeGrace, explainStatus, FLAG_TEXTS, isOnDuty } from '../describeDay';
 
 interface DaySheetProps extends PropsWithChildren {
   day: AttendanceDay;
@@ -55,17 +55,19 @@ function toTimelineItem(record: ClockRecord, date: string, format: ZonedFormat):
 }
 
 function DayFigures({ day }: { day: AttendanceDay }) {
+  // The server counts finished pairs only, so 0 min would misstate a running first pair.
+  const isFirstPairOpen = isOnDuty(day) && day.worked_min === 0;
   const figures = [
-    { label: 'Worked', minutes: day.worked_min },
-    { label: 'Late', minutes: day.late_min },
-    { label: 'Left early', minutes: day.early_min },
+    { label: 'Worked', value: isFirstPairOpen ? 'Ongoing' : formatDuration(day.worked_min) },
+    { label: 'Late', value: formatDuration(day.late_min) },
+    { label: 'Left early', value: formatDuration(day.early_min) },
   ];
   return (
     <View className="flex-row rounded-control bg-raised px-1 py-3">
-      {figures.map(({ label, minutes }) => (
+      {figures.map(({ label, value }) => (
         <View key={label} accessible className="flex-1 items-center">
           <Text variant="section" weight="bold" isTabular className="text-center">
-            {formatDuration(minutes)}
+            {value}
           </Text>
           <Text variant="secondary">{label}</Text>
         </View>

@@ -71,7 +71,7 @@ function DayCell({ date }: { date?: DateData }) {
     >
       <View
         className={clsx(
-          'h-10 w-10 items-center justify-center rounded-full border-2',
+          'h-[38px] w-[38px] items-center justify-center rounded-full border-2',
           style ? TINT_CLASSES[style.tone] : 'bg-transparent',
           dateString === today ? 'border-primary' : 'border-transparent',
         )}

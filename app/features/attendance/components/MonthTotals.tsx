@@ -19,8 +19,8 @@ export function MonthTotals({ days }: { days: AttendanceDay[] }) {
   const workedMin = workedDays.reduce((sum, day) => sum + day.worked_min, 0);
 
   return (
-    <View className="gap-2 pb-2 pt-3">
-      <View className="flex-row flex-wrap justify-center gap-1.5">
+    <View className="gap-2 px-1 pb-2 pt-3">
+      <View className="flex-row flex-wrap justify-center gap-1">
         {totals.map(({ status, dayCount }) => {
           const { label, tone } = ATTENDANCE_STATUSES[status];
           return (
