@@ -1,3 +1,7 @@
+-- The approvers of role steps, and the admins that a step falls to.
+CREATE INDEX members_role_idx ON members (org_id, role) WHERE active;
+CREATE INDEX members_permission_idx ON members (org_id) WHERE active AND permissions <> '{}';
+
 CREATE TABLE approval_flows (
     org_id     uuid NOT NULL,
     id         uuid NOT NULL,
@@ -35,6 +39,7 @@ CREATE TABLE requests (
     fields        jsonb NOT NULL,
     steps         jsonb NOT NULL,
     data          jsonb NOT NULL,
+    labels        jsonb NOT NULL DEFAULT '{}', -- the names of the ids in data, as the submitter saw them
     state         text NOT NULL CHECK (state IN ('draft', 'pending', 'approved', 'rejected', 'returned', 'withdrawn', 'cancelled')),
     step          integer NOT NULL,
     revision      integer NOT NULL,
@@ -42,14 +47,26 @@ CREATE TABLE requests (
     day_count     double precision,
     start_date    date,
     end_date      date,
-    waiting_since timestamptz,
+    waiting_since timestamptz, -- null unless pending
+    remind_at     timestamptz, -- null once the current approvers have been reminded
     submitted_at  timestamptz,
     updated_at    timestamptz NOT NULL,
+    paid_on       date,
+    claim_status  text GENERATED ALWAYS AS (
+        CASE
+            WHEN kind <> 'expense' THEN NULL
+            WHEN paid_on IS NOT NULL THEN 'paid'
+            WHEN state = 'approved' THEN 'to_pay'
+            WHEN state IN ('draft', 'pending', 'returned') THEN state
+            ELSE 'closed'
+        END) STORED,
     PRIMARY KEY (org_id, id),
     FOREIGN KEY (org_id, member_id) REFERENCES members,
     FOREIGN KEY (org_id, template_id) REFERENCES form_templates
 );
 CREATE INDEX requests_member_idx ON requests (org_id, member_id, updated_at, id);
+CREATE INDEX requests_pending_idx ON requests (org_id, waiting_since, id) WHERE state = 'pending';
+CREATE INDEX requests_reminder_idx ON requests (remind_at) WHERE remind_at IS NOT NULL;
 
 -- Past and current approvers. Both may see the request.
 CREATE TABLE request_approvers (
@@ -57,15 +74,19 @@ CREATE TABLE request_approvers (
     request_id uuid NOT NULL,
     member_id  uuid NOT NULL,
     is_current boolean NOT NULL,
+    acted_at   timestamptz, -- the member's latest decision on the request
     PRIMARY KEY (org_id, request_id, member_id),
     FOREIGN KEY (org_id, request_id) REFERENCES requests,
     FOREIGN KEY (org_id, member_id) REFERENCES members
 );
+CREATE INDEX request_approvers_current_idx ON request_approvers (org_id, member_id) WHERE is_current;
+CREATE INDEX request_approvers_acted_idx ON request_approvers (org_id, member_id, acted_at, request_id) WHERE acted_at IS NOT NULL;
 
 CREATE TABLE request_events (
     org_id     uuid NOT NULL,
     request_id uuid NOT NULL,
     id         uuid NOT NULL,
+    sequence   bigserial NOT NULL, -- orders the events of one instant
     actor_id   uuid NOT NULL,
     type       text NOT NULL,
     revision   integer NOT NULL,
@@ -76,3 +97,22 @@ CREATE TABLE request_events (
     FOREIGN KEY (org_id, request_id) REFERENCES requests,
     FOREIGN KEY (org_id, actor_id) REFERENCES members
 );
+
+-- A request as lists show it.
+CREATE VIEW request_summaries AS
+SELECT r.org_id, r.id, r.member_id, m.name AS member_name, r.template_id, r.template_name, r.kind, r.title, r.state, r.step,
+       jsonb_array_length(r.steps)::integer AS step_count, r.revision, r.total_minor, r.day_count, r.start_date, r.end_date,
+       r.waiting_since, r.submitted_at, r.updated_at, r.paid_on, r.claim_status,
+       ARRAY(
+           SELECT approver.name
+           FROM request_approvers a
+           JOIN members approver ON approver.org_id = a.org_id AND approver.id = a.member_id
+           WHERE r.state = 'pending' AND a.org_id = r.org_id AND a.request_id = r.id AND a.is_current
+           ORDER BY approver.name
+           LIMIT 3
+       )::text[] AS approver_names
+FROM requests r
+JOIN members m ON m.org_id = r.org_id AND m.id = r.member_id;
+
+CREATE FUNCTION contains_text(content text, search text) RETURNS boolean LANGUAGE sql STABLE
+AS $$ SELECT search = '' OR strpos(lower(unaccent(content)), lower(unaccent(search))) > 0 $$;

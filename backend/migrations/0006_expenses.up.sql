@@ -27,15 +27,20 @@ CREATE TABLE expense_items (
 );
 CREATE INDEX expense_items_member_idx ON expense_items (org_id, member_id, date);
 
--- The key lets a claim be paid only once.
+-- The key lets a claim be paid only once. The date is requests.paid_on.
 CREATE TABLE claim_payments (
     org_id     uuid NOT NULL,
     request_id uuid NOT NULL,
     payment_id uuid NOT NULL,
-    paid_on    date NOT NULL,
     reference  text NOT NULL,
     created_by uuid NOT NULL,
     PRIMARY KEY (org_id, request_id),
     FOREIGN KEY (org_id, request_id) REFERENCES requests,
     FOREIGN KEY (org_id, created_by) REFERENCES members
 );
+CREATE INDEX claim_payments_payment_idx ON claim_payments (org_id, payment_id);
+
+CREATE INDEX requests_claim_idx ON requests (org_id, updated_at, id) WHERE claim_status IS NOT NULL;
+CREATE INDEX requests_claim_member_idx ON requests (org_id, member_id, updated_at, id) WHERE claim_status IS NOT NULL;
+CREATE INDEX requests_claim_status_idx ON requests (org_id, claim_status, updated_at, id) WHERE claim_status IS NOT NULL;
+CREATE INDEX requests_paid_idx ON requests (org_id, paid_on) WHERE paid_on IS NOT NULL;

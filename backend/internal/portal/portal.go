@@ -22,7 +22,7 @@ func (s *Service) GetPortal(ctx context.Context, _ api.GetPortalRequestObject) (
 	caller, now := organisation.GetCaller(ctx), s.now()
 	var portal api.Portal
 	for _, addPart := range []func(context.Context, *api.Portal, organisation.Caller, time.Time) error{
-		s.addOrganisation, s.addShifts, s.addToday, s.addTeam, s.addSetup,
+		s.addOrganisation, s.addShifts, s.addToday, s.addTeam, s.addSetup, s.addCounts,
 	} {
 		if err := addPart(ctx, &portal, caller, now); err != nil {
 			return nil, err
@@ -78,5 +78,11 @@ func (s *Service) addSetup(ctx context.Context, portal *api.Portal, caller organ
 	}
 	row, err := s.database.GetSetupProgress(ctx, caller.OrgID, caller.MemberID)
 	portal.Setup = &api.SetupProgress{HasSite: row.HasSite, HasTeam: row.HasTeam, HasShift: row.HasShift}
+	return err
+}
+
+func (s *Service) addCounts(ctx context.Context, portal *api.Portal, caller organisation.Caller, _ time.Time) error {
+	row, err := s.database.GetPortalCounts(ctx, caller.OrgID, caller.MemberID)
+	portal.PendingApprovalCount, portal.UnreadNotificationCount = row.PendingApprovalCount, row.UnreadNotificationCount
 	return err
 }

@@ -6,3 +6,7 @@ SELECT EXISTS (SELECT FROM sites s WHERE s.org_id = @org_id AND NOT s.archived) 
 
 -- name: ListPortalSites :many
 SELECT * FROM sites WHERE org_id = @org_id AND NOT archived ORDER BY name, id;
+
+-- name: GetPortalCounts :one
+SELECT (SELECT count(*) FROM request_approvers a WHERE a.org_id = @org_id AND a.member_id = @member_id AND a.is_current)::integer AS pending_approval_count,
+       (SELECT count(*) FROM notifications n WHERE n.org_id = @org_id AND n.member_id = @member_id AND NOT n.is_read)::integer AS unread_notification_count;

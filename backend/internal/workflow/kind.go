@@ -45,6 +45,13 @@ type Kind struct {
 // request is already in its new state. An error cancels the whole change.
 type Hook func(ctx context.Context, tx *postgres.Tx, actor organisation.Caller, request Request) error
 
+func (hook Hook) run(ctx context.Context, tx *postgres.Tx, actor organisation.Caller, request Request) error {
+	if hook == nil {
+		return nil
+	}
+	return hook(ctx, tx, actor, request)
+}
+
 // Preset is a form that uses the preset flow.
 type Preset struct {
 	Name   string
@@ -69,8 +76,8 @@ type Evaluation struct {
 	Dates      *calendar.Range
 	// LeadingApproverID must approve before the steps of the flow. The kind has checked that this member is active.
 	LeadingApproverID *uuid.UUID
-	// FileIDs are attached to the request, beside the values of its photo fields.
-	FileIDs []uuid.UUID
+	// FileIDsByPath maps field paths to the files that are attached to the request, beside those of its photo fields.
+	FileIDsByPath map[string]uuid.UUID
 
 	// AddPreview adds the kind's context. It runs only for a preview.
 	AddPreview func(ctx context.Context, preview *api.RequestPreview) error

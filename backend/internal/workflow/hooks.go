@@ -1,0 +1,99 @@
+package workflow
+
+import (
+	"context"
+	"encoding/json"
+	"slices"
+	"time"
+
+	"github.com/google/uuid"
+
+	"daymark/backend/internal/db"
+	"daymark/backend/internal/organisation"
+	"daymark/backend/internal/platform/apperror"
+	"daymark/backend/internal/platform/postgres"
+)
+
+var errCurrencyFixed = apperror.NewInvalidField("currency", "The currency can’t change once amounts have been recorded.")
+
+// CheckCurrencyAgainstAmounts refuses a change of currency once a request or a flow holds an amount.
+func CheckCurrencyAgainstAmounts(ctx context.Context, tx *postgres.Tx, before, after db.Organisation) error {
+	if before.Currency == after.Currency {
+		return nil
+	}
+	// The lock waits for the submissions in progress.
+	if err := tx.LockApprovers(ctx, after.ID); err != nil {
+		return err
+	}
+	hasAmounts, err := tx.HasStoredAmounts(ctx, after.ID)
+	if err == nil && hasAmounts {
+		return errCurrencyFixed
+	}
+	return err
+}
+
+// ReassignAfterMemberUpdate moves each pending request to the members who are now its approvers.
+// A deactivated member's own requests stay pending, because they may still be owed money or time.
+func (s *Service) ReassignAfterMemberUpdate(ctx context.Context, tx *postgres.Tx, change organisation.MemberChange) error {
+	before, after := change.Before, change.After
+	if before.Active == after.Active && before.Role == after.Role && slices.Equal(before.Permissions, after.Permissions) &&
+		slices.Equal(before.ScopeIDs, after.ScopeIDs) {
+		return nil
+	}
+	return s.reassignPendingRequests(ctx, tx, after.OrgID)
+}
+
+// ReassignAfterMemberAdd gives a new member the pending steps of their role, and ends a sole admin's self-approval.
+func (s *Service) ReassignAfterMemberAdd(ctx context.Context, tx *postgres.Tx, member db.Member) error {
+	return s.reassignPendingRequests(ctx, tx, member.OrgID)
+}
+
+func (s *Service) reassignPendingRequests(ctx context.Context, tx *postgres.Tx, orgID uuid.UUID) error {
+	if err := tx.LockApprovers(ctx, orgID); err != nil {
+		return err
+	}
+	requestIDs, err := listMisassignedRequests(ctx, tx.Queries, orgID)
+	if err != nil {
+		return err
+	}
+	for _, requestID := range requestIDs {
+		stored, err := s.loadRecord(ctx, tx.Queries, orgID, requestID)
+		if err != nil {
+			return err
+		}
+		if err := s.assignCurrentStep(ctx, tx, stored); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+// listMisassignedRequests returns the pending requests whose stored approvers differ from those that their step has now.
+func listMisassignedRequests(ctx context.Context, queries *db.Queries, orgID uuid.UUID) ([]uuid.UUID, error) {
+	rows, err := queries.ListPendingAssignments(ctx, orgID)
+	if err != nil || len(rows) == 0 {
+		return nil, err
+	}
+	routes := make([]route, len(rows))
+	for index, row := range rows {
+		routes[index] = route{submitterID: row.MemberID, managerID: row.ManagerID}
+		if err := json.Unmarshal(row.Steps, &routes[index].steps); err != nil {
+			return nil, err
+		}
+	}
+	candidates, err := loadCandidates(ctx, queries, orgID, routes...)
+	var requestIDs []uuid.UUID
+	for index, row := range rows {
+		assigned := routes[index].assignStep(row.Step, candidates)
+		if assigned.fallback != routes[index].steps[row.Step].Fallback ||
+			!slices.Equal(listDistinct(assigned.listIDs()), listDistinct(row.CurrentApproverIds)) {
+			requestIDs = append(requestIDs, row.ID)
+		}
+	}
+	return requestIDs, err
+}
+
+// MarkPaid records the payment date of approved claims, which the expenses domain has locked.
+func MarkPaid(ctx context.Context, tx *postgres.Tx, orgID uuid.UUID, requestIDs []uuid.UUID, paidOn, now time.Time) error {
+	return tx.MarkRequestsPaid(ctx, db.MarkRequestsPaidParams{OrgID: orgID, RequestIds: requestIDs, PaidOn: paidOn, UpdatedAt: now})
+}
