@@ -1,0 +1,99 @@
+package expenses
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+	"github.com/oapi-codegen/runtime/types"
+
+	"daymark/backend/internal/api"
+	"daymark/backend/internal/db"
+	"daymark/backend/internal/organisation"
+	"daymark/backend/internal/platform/optional"
+	"daymark/backend/internal/platform/page"
+	"daymark/backend/internal/platform/postgres"
+	"daymark/backend/internal/workflow"
+)
+
+const titleKey = "title"
+
+// NewClaimKind returns the request kind `expense`.
+func (s *Service) NewClaimKind() workflow.Kind {
+	return workflow.Kind{
+		Name:             api.RequestKindExpense,
+		Presets:          []workflow.Preset{{Name: "Expense claim"}},
+		BuiltInKeys:      []string{titleKey},
+		ViewerPermission: api.PermissionFinance,
+		Evaluate:         evaluateClaim,
+		OnApprove: func(ctx context.Context, tx *postgres.Tx, _ organisation.Caller, claim workflow.Request) error {
+			return s.publishToFinance(ctx, tx, claim.OrgID)
+		},
+		AddDetail: addClaimDetail,
+	}
+}
+
+func evaluateClaim(ctx context.Context, queries *db.Queries, content workflow.Content) (workflow.Evaluation, error) {
+	submitter := content.Submitter
+	categories, err := queries.ListActiveExpenseCategories(ctx, submitter.OrgID)
+	if err != nil {
+		return workflow.Evaluation{}, err
+	}
+	org, err := queries.GetOrganisation(ctx, submitter.OrgID)
+	if err != nil {
+		return workflow.Evaluation{}, err
+	}
+	items := claimRules{categories: categories, currencyCode: org.Currency}.checkItems(content.Items, content.Data.Errors)
+	storeItems := func(ctx context.Context, tx *postgres.Tx, _ organisation.Caller, claim workflow.Request) error {
+		return replaceItems(ctx, tx, claim, items)
+	}
+	return workflow.Evaluation{
+		Title:         optional.Get(content.Data.GetText(titleKey, workflow.MaxNameLength), ""),
+		TotalMinor:    new(sumItems(items)),
+		FileIDsByPath: listReceipts(items),
+		OnSaveDraft:   storeItems,
+		OnSubmit:      storeItems,
+		AddPreview: func(ctx context.Context, preview *api.RequestPreview) (err error) {
+			preview.DuplicateItemIndexes, err = findDuplicateIndexes(ctx, queries, submitter.OrgID, submitter.MemberID, content.RequestID, items)
+			return err
+		},
+	}, nil
+}
+
+func listReceipts(items []api.ExpenseItem) map[string]uuid.UUID {
+	fileIDsByPath := map[string]uuid.UUID{}
+	for index, item := range items {
+		if item.ReceiptFileID != nil {
+			fileIDsByPath[formatItemPath(index, "receipt_file_id")] = *item.ReceiptFileID
+		}
+	}
+	return fileIDsByPath
+}
+
+func addClaimDetail(ctx context.Context, queries *db.Queries, caller organisation.Caller, claim workflow.Request, detail *api.RequestDetail) error {
+	rows, err := queries.ListExpenseItems(ctx, claim.OrgID, claim.ID)
+	if err != nil {
+		return err
+	}
+	detail.Items = page.Map(rows, toItem)
+	duplicateIndexes, err := findDuplicateIndexes(ctx, queries, claim.OrgID, claim.MemberID, claim.ID, detail.Items)
+	for _, index := range duplicateIndexes {
+		detail.Items[index].IsDuplicate = true
+	}
+	if err != nil || claim.State != api.RequestStateApproved {
+		return err
+	}
+	payment, err := queries.GetClaimPayment(ctx, claim.OrgID, claim.ID)
+	if err == nil {
+		detail.Payment = &api.Payment{PaidOn: types.Date{Time: *payment.PaidOn}, Reference: payment.Reference, PaidByName: payment.PaidByName}
+	} else if caller.HasPermission(api.PermissionFinance) {
+		detail.AllowedOperations = append(detail.AllowedOperations, api.RequestOperationPay)
+	}
+	return postgres.ReplaceNoRows(err, nil)
+}
+
+// publishToFinance keeps the To pay list current for those who can open it, and tells otherMemberIDs too.
+func (s *Service) publishToFinance(ctx context.Context, tx *postgres.Tx, orgID uuid.UUID, otherMemberIDs ...uuid.UUID) error {
+	memberIDs, err := tx.ListFinanceMemberIDs(ctx, orgID)
+	s.hub.Publish(tx, orgID, append(memberIDs, otherMemberIDs...), api.LiveEvent{Topic: api.LiveTopicRequests})
+	return err
+}
