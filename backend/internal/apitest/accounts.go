@@ -6,6 +6,7 @@ import (
 	"github.com/google/uuid"
 
 	"daymark/backend/internal/api"
+	"daymark/backend/internal/organisation"
 )
 
 // Password is the password of every member that this package creates.
@@ -52,6 +53,13 @@ func (c *Client) AddMember(name string, inviteFields JSON) *Client {
 // PatchMember changes member as this client.
 func (c *Client) PatchMember(member *Client, patch JSON) *Response {
 	return c.Patch("/members/"+member.ID.String(), patch)
+}
+
+// GetCaller returns the client's member as a caller, for a test that calls a service directly.
+func (c *Client) GetCaller() organisation.Caller {
+	c.Env.T.Helper()
+	me := Decode[api.Me](c.Get("/me"))
+	return organisation.Caller{OrgID: me.Organisation.ID, MemberID: c.ID, Name: me.Member.Name, Role: me.Member.Role, Permissions: me.Member.Permissions}
 }
 
 // Login signs the member in once more and returns a client with the new token.

@@ -12,6 +12,7 @@ import (
 	"daymark/backend/internal/api"
 	"daymark/backend/internal/platform/apperror"
 	"daymark/backend/internal/platform/page"
+	"daymark/backend/internal/platform/realtime"
 	"daymark/backend/internal/platform/validation"
 )
 
@@ -28,7 +29,9 @@ func newRouter(services *services, options Options) (http.Handler, error) {
 	router.NotFound(errorWriter.newHandler(apperror.ErrNotFound))
 	router.MethodNotAllowed(errorWriter.newHandler(errMethodNotAllowed))
 
-	router.Get("/live", services.hub.NewHandler(newSocketAuthenticator(services.authService), options.CheckSocketOrigin))
+	router.Get("/live", services.hub.NewHandler(realtime.HandlerOptions{
+		Authenticate: newSocketAuthenticator(services.authService), CheckOrigin: options.CheckSocketOrigin, WriteError: errorWriter.write,
+	}))
 
 	authenticate := newAuthenticator(services.authService, policies, errorWriter)
 	// The last middleware of this list runs first.

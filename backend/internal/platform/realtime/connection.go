@@ -40,15 +40,29 @@ type Identity struct{ OrgID, MemberID uuid.UUID }
 // Authenticator returns the member of token, or apperror.ErrUnauthenticated.
 type Authenticator func(ctx context.Context, token string) (Identity, error)
 
-// NewHandler returns the WebSocket endpoint. With a nil checkOrigin it refuses other origins.
-func (h *Hub) NewHandler(authenticate Authenticator, checkOrigin func(*http.Request) bool) http.HandlerFunc {
-	upgrader := websocket.Upgrader{ReadBufferSize: socketBufferBytes, WriteBufferSize: socketBufferBytes, CheckOrigin: checkOrigin}
+// HandlerOptions configure the WebSocket endpoint.
+type HandlerOptions struct {
+	Authenticate Authenticator
+	// CheckOrigin may be nil, which refuses other origins.
+	CheckOrigin func(*http.Request) bool
+	// WriteError answers a request that cannot be upgraded.
+	WriteError func(http.ResponseWriter, *http.Request, error)
+}
+
+// NewHandler returns the WebSocket endpoint.
+func (h *Hub) NewHandler(options HandlerOptions) http.HandlerFunc {
+	upgrader := websocket.Upgrader{
+		ReadBufferSize: socketBufferBytes, WriteBufferSize: socketBufferBytes, CheckOrigin: options.CheckOrigin,
+		Error: func(w http.ResponseWriter, r *http.Request, status int, _ error) {
+			options.WriteError(w, r, apperror.New(status, "upgrade_refused", "Live updates couldn’t be started."))
+		},
+	}
 	return func(w http.ResponseWriter, r *http.Request) {
 		socket, err := upgrader.Upgrade(w, r, nil)
 		if err != nil {
 			return // Upgrade has written the response.
 		}
-		client := &connection{socket: socket, registry: h.registry, timeouts: h.timeouts, authenticator: authenticate}
+		client := &connection{socket: socket, registry: h.registry, timeouts: h.timeouts, authenticator: options.Authenticate}
 		// Returning from the handler frees the request and the HTTP server's buffers.
 		if !h.registry.startConnection(func() { client.close(client.serve()) }) {
 			client.close(errShuttingDown)
