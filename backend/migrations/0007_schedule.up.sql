@@ -40,3 +40,12 @@ CREATE TABLE shift_reminders (
     PRIMARY KEY (org_id, member_id, clock_type, due_at),
     FOREIGN KEY (org_id, member_id) REFERENCES members
 );
+
+-- The shifts of a swap request as they were at its latest submission, which is what the colleague agreed to.
+CREATE TABLE shift_swaps (
+    org_id     uuid NOT NULL,
+    request_id uuid NOT NULL,
+    context    jsonb NOT NULL,
+    PRIMARY KEY (org_id, request_id),
+    FOREIGN KEY (org_id, request_id) REFERENCES requests ON DELETE CASCADE
+);

@@ -24,6 +24,11 @@ func CreatePresetTemplate(ctx context.Context, tx *postgres.Tx, caller organisat
 	return insertTemplate(ctx, tx, caller, uuid.New(), api.ShiftTemplateInput{Name: "Day", Start: "09:00", End: "18:00"})
 }
 
+// CreatePresetScheduleSettings gives a new organisation its minimum rest.
+func CreatePresetScheduleSettings(ctx context.Context, tx *postgres.Tx, caller organisation.Caller) error {
+	return tx.SaveScheduleSettings(ctx, caller.OrgID, presetMinRestHours)
+}
+
 // CheckTimezoneAgainstShifts refuses a change of timezone once a shift exists.
 func CheckTimezoneAgainstShifts(ctx context.Context, tx *postgres.Tx, before, after db.Organisation) error {
 	if before.Timezone == after.Timezone {
@@ -41,6 +46,11 @@ func (s *Service) ReleaseUpcomingShifts(ctx context.Context, tx *postgres.Tx, ch
 	if !change.IsDeactivation() {
 		return nil
 	}
+	// The lock waits for a running auto-fill, so that its shifts are released too.
+	if err := tx.LockScheduleShared(ctx, change.After.OrgID); err != nil {
+		return err
+	}
+	s.publishChange(tx, change.After.OrgID)
 	return tx.DeleteUpcomingShifts(ctx, change.After.OrgID, change.After.ID, s.now())
 }
 

@@ -74,15 +74,15 @@ VALUES (@org_id, @id, @member_id, @date, @template_id, @name, @starts_at, @ends_
 -- name: ReassignShift :exec
 UPDATE shifts
 SET template_id = @template_id, name = @name, starts_at = @starts_at, ends_at = @ends_at, site_id = @site_id,
-    late_grace_min = @late_grace_min, early_grace_min = @early_grace_min
+    late_grace_min = @late_grace_min, early_grace_min = @early_grace_min, batch_id = NULL
 WHERE org_id = @org_id AND id = @id;
 
 -- name: DeleteShift :exec
 DELETE FROM shifts WHERE org_id = @org_id AND id = @id;
 
--- name: ListUpcomingShiftDates :many
+-- name: ListUpcomingTemplateShifts :many
 -- The condition on date is there for the index.
-SELECT DISTINCT date FROM shifts
+SELECT member_id, date FROM shifts
 WHERE org_id = @org_id AND template_id = @template_id AND date >= @today AND starts_at > @now;
 
 -- name: UpdateUpcomingShifts :exec

@@ -64,7 +64,7 @@ func (s *Service) CreateShift(ctx context.Context, request api.CreateShiftReques
 		return nil, err
 	}
 	id := optional.GetID(request.Body.ID)
-	insertErr := s.database.RunInTx(ctx, func(tx *postgres.Tx) error { return insertShift(ctx, tx, caller, id, *request.Body) })
+	insertErr := s.database.RunInTx(ctx, func(tx *postgres.Tx) error { return s.insertShift(ctx, tx, caller, id, *request.Body) })
 
 	// A stored row outranks insertErr, because a repeated request must succeed.
 	row, err := s.database.GetShift(ctx, caller.OrgID, id)
@@ -79,27 +79,22 @@ func (s *Service) CreateShift(ctx context.Context, request api.CreateShiftReques
 
 // UpdateShift has the permissions of CreateShift.
 func (s *Service) UpdateShift(ctx context.Context, request api.UpdateShiftRequestObject) (api.UpdateShiftResponseObject, error) {
-	shift, err := s.getEditableShift(ctx, request.ID)
-	if err != nil {
-		return nil, err
-	}
-	err = s.database.RunInTx(ctx, func(tx *postgres.Tx) error {
-		return s.reassignShift(ctx, tx, shift, request.Body.TemplateID, organisation.GetCaller(ctx).Location)
+	caller := organisation.GetCaller(ctx)
+	err := s.editShift(ctx, request.ID, func(tx *postgres.Tx, shift db.ShiftDetail) error {
+		return s.reassignShift(ctx, tx, shift, request.Body.TemplateID, caller.Location)
 	})
 	if err != nil {
 		return nil, err
 	}
-	row, err := s.database.GetShift(ctx, shift.OrgID, shift.ID)
+	row, err := s.database.GetShift(ctx, caller.OrgID, request.ID)
 	return api.UpdateShift200JSONResponse(toShift(row)), err
 }
 
 // DeleteShift has the permissions of CreateShift.
 func (s *Service) DeleteShift(ctx context.Context, request api.DeleteShiftRequestObject) (api.DeleteShiftResponseObject, error) {
-	shift, err := s.getEditableShift(ctx, request.ID)
-	if err != nil {
-		return nil, err
-	}
-	return api.DeleteShift204Response{}, s.database.DeleteShift(ctx, shift.OrgID, shift.ID)
+	return api.DeleteShift204Response{}, s.editShift(ctx, request.ID, func(tx *postgres.Tx, shift db.ShiftDetail) error {
+		return tx.DeleteShift(ctx, shift.OrgID, shift.ID)
+	})
 }
 
 // LoadShifts returns the shifts of memberIDs on dates, by member and then by date. It checks no permission.
@@ -123,19 +118,31 @@ func (s *Service) listMemberShiftsAfter(
 	return slices.DeleteFunc(rows, func(row db.ShiftDetail) bool { return !row.Date.After(afterDate) }), err
 }
 
-func (s *Service) getEditableShift(ctx context.Context, id uuid.UUID) (db.ShiftDetail, error) {
+// editShift runs edit in a transaction if the caller may schedule the shift's member.
+func (s *Service) editShift(ctx context.Context, id uuid.UUID, edit func(*postgres.Tx, db.ShiftDetail) error) error {
 	caller, err := organisation.RequireManager(ctx)
 	if err != nil {
-		return db.ShiftDetail{}, err
+		return err
 	}
-	shift, err := s.database.GetShift(ctx, caller.OrgID, id)
-	if err != nil {
-		return db.ShiftDetail{}, err
-	}
-	return shift, organisation.RequireInScope(ctx, s.database.Queries, caller, shift.MemberID)
+	return s.database.RunInTx(ctx, func(tx *postgres.Tx) error {
+		if err := tx.LockScheduleShared(ctx, caller.OrgID); err != nil {
+			return err
+		}
+		shift, err := tx.GetShift(ctx, caller.OrgID, id)
+		if err != nil {
+			return err
+		}
+		if err := organisation.RequireInScope(ctx, tx.Queries, caller, shift.MemberID); err != nil {
+			return err
+		}
+		if err := s.recordChanges(ctx, tx, caller, cell{shift.MemberID, shift.Date}); err != nil {
+			return err
+		}
+		return edit(tx, shift)
+	})
 }
 
-func insertShift(ctx context.Context, tx *postgres.Tx, caller organisation.Caller, id uuid.UUID, input api.ShiftInput) error {
+func (s *Service) insertShift(ctx context.Context, tx *postgres.Tx, caller organisation.Caller, id uuid.UUID, input api.ShiftInput) error {
 	// The lock makes a concurrent deactivation wait, so that it releases this shift too.
 	member, err := tx.LockSchedulableMember(ctx, caller.OrgID, input.MemberID)
 	switch {
@@ -146,8 +153,14 @@ func insertShift(ctx context.Context, tx *postgres.Tx, caller organisation.Calle
 	case !member.Active:
 		return errInactiveMember
 	}
+	if err := tx.LockScheduleShared(ctx, caller.OrgID); err != nil {
+		return err
+	}
 	source, err := lockShiftSource(ctx, tx, caller.OrgID, input.TemplateID)
 	if err != nil {
+		return err
+	}
+	if err := s.recordChanges(ctx, tx, caller, cell{input.MemberID, input.Date.Time}); err != nil {
 		return err
 	}
 	template := source.ShiftTemplate

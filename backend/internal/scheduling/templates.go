@@ -4,7 +4,9 @@ import (
 	"cmp"
 	"context"
 	"errors"
+	"slices"
 	"strings"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -16,6 +18,7 @@ import (
 	"daymark/backend/internal/platform/optional"
 	"daymark/backend/internal/platform/page"
 	"daymark/backend/internal/platform/postgres"
+	"daymark/backend/internal/scheduling/planner"
 )
 
 var errInvalidSite = apperror.NewInvalidField("site_id", "Choose one of your sites.")
@@ -68,6 +71,9 @@ func (s *Service) UpdateShiftTemplate(ctx context.Context, request api.UpdateShi
 		return nil, err
 	}
 	err = s.database.RunInTx(ctx, func(tx *postgres.Tx) error {
+		if _, err := tx.LockSchedule(ctx, caller.OrgID); err != nil {
+			return err
+		}
 		template, err := patchTemplate(ctx, tx, caller.OrgID, request.ID, *request.Body)
 		if err != nil {
 			return err
@@ -103,7 +109,7 @@ func insertTemplate(ctx context.Context, tx *postgres.Tx, caller organisation.Ca
 	return tx.InsertShiftTemplate(ctx, db.InsertShiftTemplateParams{
 		OrgID: caller.OrgID, ID: id, CreatedBy: caller.MemberID,
 		Name: strings.TrimSpace(input.Name), StartMin: startMin, EndMin: endMin, SiteID: input.SiteID,
-		RequiredHeadcount: optional.Get(input.RequiredHeadcount, make([]int, 7)),
+		RequiredHeadcount: optional.Get(input.RequiredHeadcount, make([]int, planner.DayCount)),
 	})
 }
 
@@ -131,12 +137,19 @@ func patchTemplate(ctx context.Context, tx *postgres.Tx, orgID, id uuid.UUID, pa
 // updateUpcomingShifts copies template to its shifts that have not started.
 func (s *Service) updateUpcomingShifts(ctx context.Context, tx *postgres.Tx, caller organisation.Caller, template db.ShiftTemplate) error {
 	now := s.now()
-	dates, err := tx.ListUpcomingShiftDates(ctx, db.ListUpcomingShiftDatesParams{
+	shifts, err := tx.ListUpcomingTemplateShifts(ctx, db.ListUpcomingTemplateShiftsParams{
 		OrgID: caller.OrgID, TemplateID: template.ID, Today: calendar.GetDate(now, caller.Location), Now: now,
 	})
 	if err != nil {
 		return err
 	}
+	cells := page.Map(shifts, func(row db.ListUpcomingTemplateShiftsRow) cell { return cell{row.MemberID, row.Date} })
+	if err := s.recordChanges(ctx, tx, caller, cells...); err != nil {
+		return err
+	}
+	dates := page.Map(cells, func(changed cell) time.Time { return changed.date })
+	slices.SortFunc(dates, time.Time.Compare)
+	dates = slices.CompactFunc(dates, time.Time.Equal)
 	params := db.UpdateUpcomingShiftsParams{
 		OrgID: caller.OrgID, TemplateID: template.ID, Name: template.Name, SiteID: template.SiteID, Dates: dates, Now: now,
 	}

@@ -1,0 +1,127 @@
+package scheduling
+
+import (
+	"context"
+	"slices"
+
+	"github.com/google/uuid"
+
+	"daymark/backend/internal/api"
+	"daymark/backend/internal/db"
+	"daymark/backend/internal/platform/apperror"
+	"daymark/backend/internal/platform/calendar"
+	"daymark/backend/internal/platform/optional"
+	"daymark/backend/internal/platform/postgres"
+	"daymark/backend/internal/scheduling/planner"
+)
+
+// maxWeeklyPositions bounds the response, which lists each open position.
+const maxWeeklyPositions = 70_000
+
+var (
+	errNoTemplates      = apperror.NewInvalidField("template_ids", "Add a shift template first.")
+	errRemovedTemplate  = apperror.NewInvalidField("template_ids", "One of those shift templates has been removed. Choose again.")
+	errTooManyPositions = apperror.NewInvalidField("template_ids", "Auto-fill handles up to 70,000 positions at a time. Choose fewer shifts.")
+)
+
+var unfilledReasons = map[planner.Reason]struct {
+	code    api.UnfilledReason
+	message string
+}{
+	planner.ReasonWeeklyLimit:      {api.UnfilledReasonWeeklyLimitReached, "Weekly limit reached"},
+	planner.ReasonShortRest:        {api.UnfilledReasonShortRest, "Too little rest between shifts"},
+	planner.ReasonOnLeave:          {api.UnfilledReasonOnLeave, "People are on leave"},
+	planner.ReasonAlreadyScheduled: {api.UnfilledReasonAlreadyScheduled, "Everyone already has a shift that day"},
+	planner.ReasonNoMembers:        {api.UnfilledReasonNoMembers, "Nobody to schedule"},
+}
+
+// slotKey identifies one template on one day of a week.
+type slotKey struct {
+	day        int
+	templateID uuid.UUID
+}
+
+// AutofillSchedule is for managers, for their team and themselves, and for admins.
+func (s *Service) AutofillSchedule(ctx context.Context, request api.AutofillScheduleRequestObject) (api.AutofillScheduleResponseObject, error) {
+	body := request.Body
+	input := batchInput{id: optional.GetID(body.ID), weekStart: body.WeekStart, memberIDs: body.MemberIds, isDryRun: optional.Get(body.DryRun, false)}
+	batch, err := s.runBatch(ctx, input, func(tx *postgres.Tx, d *draft) error {
+		if err := d.chooseTemplates(body.TemplateIds); err != nil {
+			return err
+		}
+		counts, err := tx.CountStaffedShifts(ctx, db.CountStaffedShiftsParams{OrgID: d.caller.OrgID, FromDate: d.week.From, ToDate: d.week.To})
+		if err != nil {
+			return err
+		}
+		return d.autofill(counts)
+	})
+	return api.AutofillSchedule200JSONResponse(batch), err
+}
+
+// chooseTemplates narrows the draft's templates to chosenIDs, unless it is nil.
+func (d *draft) chooseTemplates(chosenIDs *[]uuid.UUID) error {
+	if chosenIDs != nil {
+		d.templates = slices.DeleteFunc(d.templates, func(row db.ListActiveShiftTemplatesRow) bool {
+			return !slices.Contains(*chosenIDs, row.ShiftTemplate.ID)
+		})
+		if len(d.templates) < len(*chosenIDs) {
+			return errRemovedTemplate
+		}
+	}
+	if len(d.templates) == 0 {
+		return errNoTemplates
+	}
+	return nil
+}
+
+// autofill fills to headcount if any of the draft's templates has one, and by round-robin otherwise.
+func (d *draft) autofill(counts []db.CountStaffedShiftsRow) error {
+	slots, slotShifts := d.buildSlots(counts)
+	week := planner.Week{Members: d.plannerMembers, Slots: slots, MinRest: d.minRest}
+	positionCount := 0
+	for _, slot := range slots {
+		positionCount += slot.RequiredCount
+	}
+
+	var assignments []planner.Assignment
+	var shortages []planner.Shortage
+	switch {
+	case positionCount > maxWeeklyPositions:
+		return errTooManyPositions
+	case positionCount > 0:
+		assignments, shortages = planner.FillHeadcount(week)
+	default:
+		assignments = planner.FillRoundRobin(week)
+	}
+
+	for _, assignment := range assignments {
+		d.addShift(assignment.MemberIndex, slotShifts[assignment.SlotIndex])
+	}
+	for _, shortage := range shortages {
+		reason := unfilledReasons[shortage.Reason]
+		for range shortage.OpenCount {
+			d.addUnfilledPosition(slotShifts[shortage.SlotIndex], reason.code, reason.message)
+		}
+	}
+	return nil
+}
+
+// buildSlots returns the week's slots and, at the same indexes, the shift that each one gives.
+func (d *draft) buildSlots(counts []db.CountStaffedShiftsRow) (slots []planner.Slot, slotShifts []api.Shift) {
+	staffedCounts := map[slotKey]int{}
+	for _, count := range counts {
+		day, _ := d.week.FindIndex(count.Date)
+		staffedCounts[slotKey{day, count.TemplateID}] = count.StaffedCount
+	}
+	for day := range planner.DayCount {
+		for _, template := range d.templates {
+			shift := buildShift(template, calendar.AddDays(d.week.From, day), d.caller.Location)
+			slotShifts = append(slotShifts, shift)
+			slots = append(slots, planner.Slot{
+				Shift:         toPlannerShift(shift, d.week, d.caller.Location),
+				RequiredCount: template.ShiftTemplate.RequiredHeadcount[day], StaffedCount: staffedCounts[slotKey{day, shift.TemplateID}],
+			})
+		}
+	}
+	return slots, slotShifts
+}

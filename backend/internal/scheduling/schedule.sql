@@ -1,0 +1,105 @@
+-- name: GetMinRestHours :one
+SELECT min_rest_hours FROM schedule_settings WHERE org_id = @org_id;
+
+-- name: SaveScheduleSettings :exec
+INSERT INTO schedule_settings (org_id, min_rest_hours) VALUES (@org_id, @min_rest_hours)
+ON CONFLICT (org_id) DO UPDATE SET min_rest_hours = excluded.min_rest_hours;
+
+-- name: LockSchedule :one
+-- Stops every other change to the organisation's shifts. Take it after any member's lock and before any template's.
+SELECT org_id FROM schedule_settings WHERE org_id = @org_id FOR NO KEY UPDATE;
+
+-- name: LockScheduleShared :exec
+-- For the edit of one shift, which checks no limit and so need only wait for the holder of LockSchedule.
+SELECT FROM schedule_settings WHERE org_id = @org_id FOR SHARE;
+
+-- name: ListActiveShiftTemplates :many
+SELECT sqlc.embed(t), site.name AS site_name
+FROM shift_templates t
+LEFT JOIN sites site ON site.org_id = t.org_id AND site.id = t.site_id
+WHERE t.org_id = @org_id AND NOT t.archived
+ORDER BY t.start_min, t.id;
+
+-- name: LockShiftGrace :one
+SELECT late_grace_min, early_grace_min FROM attendance_rules WHERE org_id = @org_id FOR SHARE;
+
+-- name: ListScheduleMembers :many
+-- Returns every match, because coverage counts them all. The page starts at the first that follows the cursor.
+SELECT m.id, m.name, (m.scope_ids @> ARRAY[@caller_scope_id::uuid])::boolean AS is_in_caller_scope,
+       ((m.name, m.id) > (@after_name::text, @after_id::uuid))::boolean AS is_after_cursor
+FROM members m
+WHERE m.org_id = @org_id AND m.active
+  AND (m.scope_ids @> ARRAY[@scope_id::uuid] OR (@includes_unmanaged::boolean AND m.manager_id IS NULL))
+  AND (sqlc.narg(manager_id)::uuid IS NULL OR sqlc.narg(manager_id)::uuid = ANY (m.scope_ids))
+  AND (sqlc.narg(member_id)::uuid IS NULL OR m.id = sqlc.narg(member_id)::uuid)
+  AND (@search::text = '' OR strpos(lower(unaccent(m.name)), lower(unaccent(@search::text))) > 0)
+  AND (sqlc.narg(site_id)::uuid IS NULL OR m.id IN (
+      SELECT s.member_id FROM shifts s
+      WHERE s.org_id = @org_id AND s.date BETWEEN @from_date AND @to_date AND s.site_id = sqlc.narg(site_id)::uuid))
+ORDER BY m.name, m.id;
+
+-- name: ListSchedulableMembers :many
+SELECT id, name FROM members
+WHERE org_id = @org_id AND active AND scope_ids @> ARRAY[@scope_id::uuid]
+ORDER BY name, id;
+
+-- name: ListApprovedLeaveDates :many
+SELECT DISTINCT member_id, date FROM leave_half_days
+WHERE org_id = @org_id AND member_id = ANY (@member_ids::uuid[]) AND date BETWEEN @from_date AND @to_date AND is_approved
+ORDER BY member_id, date;
+
+-- name: ListScheduleHolidays :many
+SELECT date, name FROM holidays WHERE org_id = @org_id AND date BETWEEN @from_date AND @to_date;
+
+-- name: CountStaffedShifts :many
+-- A shift on approved leave needs cover, so it staffs nothing. selected_count is the part that member_ids work.
+SELECT s.date, s.template_id, count(*)::integer AS staffed_count, count(selected.id)::integer AS selected_count
+FROM shifts s
+LEFT JOIN (SELECT unnest(@member_ids::uuid[]) AS id) selected ON selected.id = s.member_id
+WHERE s.org_id = @org_id AND s.date BETWEEN @from_date AND @to_date
+  AND (sqlc.narg(site_id)::uuid IS NULL OR s.site_id = sqlc.narg(site_id)::uuid)
+  AND NOT EXISTS (SELECT FROM leave_half_days l
+                  WHERE l.org_id = s.org_id AND l.member_id = s.member_id AND l.date = s.date AND l.is_approved)
+GROUP BY s.date, s.template_id;
+
+-- name: GetScheduleBatch :one
+SELECT * FROM schedule_batches WHERE org_id = @org_id AND id = @id;
+
+-- name: InsertScheduleBatch :exec
+INSERT INTO schedule_batches (org_id, id, week_start, shift_count, unfilled_positions, created_by)
+VALUES (@org_id, @id, @week_start, @shift_count, @unfilled_positions, @created_by);
+
+-- name: InsertBatchShifts :exec
+INSERT INTO shifts (org_id, id, member_id, date, template_id, name, starts_at, ends_at, site_id,
+                    late_grace_min, early_grace_min, created_by, batch_id)
+SELECT t.org_id, planned.id, planned.member_id, planned.date, t.id, t.name, planned.starts_at, planned.ends_at, t.site_id,
+       @late_grace_min, @early_grace_min, @created_by, @batch_id::uuid
+FROM (SELECT unnest(@shift_ids::uuid[]) AS id, unnest(@member_ids::uuid[]) AS member_id, unnest(@dates::date[]) AS date,
+             unnest(@template_ids::uuid[]) AS template_id, unnest(@start_instants::timestamptz[]) AS starts_at,
+             unnest(@end_instants::timestamptz[]) AS ends_at) planned
+JOIN shift_templates t ON t.org_id = @org_id AND t.id = planned.template_id;
+
+-- name: ListBatchShifts :many
+-- A clock record belongs to a shift from 4 hours before its start to 4 hours after its end.
+SELECT sqlc.embed(d), m.name AS member_name, (m.scope_ids @> ARRAY[@scope_id::uuid])::boolean AS is_in_scope,
+       EXISTS (SELECT FROM clock_records r
+               WHERE r.org_id = s.org_id AND r.member_id = s.member_id
+                 AND r.at BETWEEN s.starts_at - interval '4 hours' AND s.ends_at + interval '4 hours') AS has_clock_record
+FROM shifts s
+JOIN shift_details d ON d.org_id = s.org_id AND d.id = s.id
+JOIN members m ON m.org_id = s.org_id AND m.id = s.member_id
+WHERE s.org_id = @org_id AND s.date BETWEEN @from_date AND @to_date AND s.batch_id = @batch_id::uuid
+ORDER BY m.name, m.id, s.date;
+
+-- name: DeleteShifts :exec
+DELETE FROM shifts WHERE org_id = @org_id AND id = ANY (@shift_ids::uuid[]);
+
+-- name: MarkScheduleBatchUndone :exec
+UPDATE schedule_batches SET undo_removed_count = @removed_count::integer WHERE org_id = @org_id AND id = @id;
+
+-- name: SaveShiftSwap :exec
+INSERT INTO shift_swaps (org_id, request_id, context) VALUES (@org_id, @request_id, @context)
+ON CONFLICT (org_id, request_id) DO UPDATE SET context = excluded.context;
+
+-- name: GetShiftSwap :one
+SELECT context FROM shift_swaps WHERE org_id = @org_id AND request_id = @request_id;
