@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { ComponentType } from 'react';
 
+import type { RequestView } from '../api/schema';
 import type { AttendanceParams } from '../features/attendance/routes';
 import type { AuthParams } from '../features/auth/routes';
 import type { CentresParams } from '../features/centres/routes';
@@ -17,6 +18,7 @@ import type { WorkflowParams } from '../features/workflow/routes';
 
 export type TabParams = {
   Portal: undefined;
+  Requests: { view?: Exclude<RequestView, 'all_pending'> } | undefined;
   Settings: undefined;
 };
 

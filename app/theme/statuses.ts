@@ -1,9 +1,14 @@
 import type {
   AttendanceStatus,
+  ChainStepState,
+  ClaimStatus,
   LocationStatus,
   Presence,
+  RequestState,
   Role,
+  ShiftWarning,
   TrackingStatus,
+  UnfilledReason,
 } from '../api/schema';
 import type { Tone } from './tokens';
 
@@ -28,6 +33,7 @@ export const PRESENCES: Record<Presence, StatusStyle> = {
   missing: { label: 'Not in yet', tone: 'red' },
   absent: { label: 'Absent', tone: 'red' },
   off: { label: 'Off', tone: 'grey' },
+  leave: { label: 'On leave', tone: 'violet' },
 };
 
 export const LOCATION_STATUSES: Record<LocationStatus, StatusStyle> = {
@@ -47,4 +53,46 @@ export const ROLES: Record<Role, StatusStyle> = {
   employee: { label: 'Employee', tone: 'grey' },
   manager: { label: 'Manager', tone: 'blue' },
   admin: { label: 'Admin', tone: 'violet' },
+};
+
+export const REQUEST_STATES: Record<RequestState, StatusStyle> = {
+  draft: { label: 'Draft', tone: 'grey' },
+  pending: { label: 'Pending', tone: 'amber' },
+  approved: { label: 'Approved', tone: 'green' },
+  rejected: { label: 'Rejected', tone: 'red' },
+  returned: { label: 'Returned', tone: 'orange' },
+  withdrawn: { label: 'Withdrawn', tone: 'grey' },
+  cancelled: { label: 'Cancelled', tone: 'grey' },
+};
+
+export const CHAIN_STEP_STATES: Record<ChainStepState, StatusStyle> = {
+  approved: { label: 'Approved', tone: 'green' },
+  rejected: { label: 'Rejected', tone: 'red' },
+  returned: { label: 'Returned', tone: 'orange' },
+  current: { label: 'Waiting', tone: 'amber' },
+  waiting: { label: 'Next', tone: 'grey' },
+  skipped: { label: 'Skipped', tone: 'grey' },
+};
+
+export const CLAIM_STATUSES: Record<ClaimStatus, StatusStyle> = {
+  draft: { label: 'Draft', tone: 'grey' },
+  pending: { label: 'Pending', tone: 'amber' },
+  returned: { label: 'Returned', tone: 'orange' },
+  to_pay: { label: 'To pay', tone: 'blue' },
+  paid: { label: 'Paid', tone: 'green' },
+  closed: { label: 'Closed', tone: 'grey' },
+};
+
+export const SHIFT_WARNINGS: Record<ShiftWarning, StatusStyle> = {
+  on_leave: { label: 'On leave', tone: 'violet' },
+  short_rest: { label: 'Short rest', tone: 'amber' },
+  seventh_shift: { label: 'Seventh shift', tone: 'amber' },
+};
+
+export const UNFILLED_REASONS: Record<UnfilledReason, StatusStyle> = {
+  weekly_limit_reached: { label: 'Weekly limit reached', tone: 'amber' },
+  on_leave: { label: 'On leave', tone: 'violet' },
+  short_rest: { label: 'Too little rest', tone: 'amber' },
+  already_scheduled: { label: 'Already scheduled', tone: 'grey' },
+  no_members: { label: 'Nobody available', tone: 'grey' },
 };

@@ -1,5 +1,8 @@
-import type { Screens } from '../../navigation/types';
+export type CentresParams = {
+  ModelCentre: undefined;
+  FormBuilder: { templateId?: string } | undefined;
+  ProcessCentre: undefined;
+  FlowEditor: { flowId?: string } | undefined;
+};
 
-export type CentresParams = Record<never, never>;
-
-export const centresScreens: Screens<CentresParams> = {};
+export const centresScreens = {};
