@@ -28,6 +28,7 @@ export * from './OfflineBanner';
 export * from './PagedList';
 export * from './PeriodStepper';
 export * from './ProgressBar';
+export * from './QueryScreen';
 export * from './QueryState';
 export * from './Screen';
 export * from './ScreenHeader';

@@ -5,6 +5,7 @@ import type { AttendanceRule } from '../../api/schema';
 import {
   ListCard,
   Notice,
+  QueryScreen,
   Screen,
   SectionHeader,
   SubmitButton,
@@ -14,7 +15,6 @@ import {
   type TextFieldProps,
 } from '../../components';
 import { useApi, useApiForm } from '../../hooks';
-import { QueryScreen } from '../organisation/components/QueryScreen';
 import { useSites } from '../organisation/queries';
 import { useAttendanceRule } from './queries';
 

@@ -6,10 +6,12 @@ import {
   Avatar,
   Badge,
   Button,
+  DateLabel,
   EmptyState,
   isAccessDenied,
   ListCard,
   ListRow,
+  PeriodStepper,
   QueryState,
   Screen,
   Text,
@@ -18,8 +20,6 @@ import { useFormat, useMember } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { ATTENDANCE_STATUSES } from '../../theme';
 import { addMonthsToMonth, formatDate } from '../../utils/dates';
-import { DateLabel } from '../scheduling/components/DateLabel';
-import { PeriodStepper } from '../scheduling/components/PeriodStepper';
 import { DaySheet } from './components/DaySheet';
 import { MonthCalendar } from './components/MonthCalendar';
 import { MonthTotals } from './components/MonthTotals';

@@ -11,15 +11,14 @@ import {
   isAccessDenied,
   ListRow,
   PagedList,
+  PeriodStepper,
   Screen,
   type EmptyStateProps,
 } from '../../components';
-import { useFormat } from '../../hooks';
+import { useFormat, useNameSearch } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { ATTENDANCE_STATUSES, PRESENCES, type StatusStyle } from '../../theme';
 import { addDaysToDate, formatDate } from '../../utils/dates';
-import { useNameSearch } from '../organisation/useNameSearch';
-import { PeriodStepper } from '../scheduling/components/PeriodStepper';
 import { DaySheet } from './components/DaySheet';
 import { describeHours, summariseDay } from './describeDay';
 import { useTeamAttendance } from './queries';

@@ -6,6 +6,7 @@ import {
   Badge,
   Card,
   Notice,
+  QueryScreen,
   Screen,
   SectionHeader,
   SubmitButton,
@@ -17,7 +18,6 @@ import { ROLES } from '../../theme';
 import { AccessFields, type AccessValues } from './components/AccessFields';
 import { MemberAccount } from './components/MemberAccount';
 import { MemberLinks } from './components/MemberLinks';
-import { QueryScreen } from './components/QueryScreen';
 import { useMemberProfile } from './queries';
 
 function ProfileCard({ member }: { member: Member }) {

@@ -2,12 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { object } from 'yup';
 
 import type { Site } from '../../api/schema';
-import { Button, Screen, StepperField, SubmitButton, TextField } from '../../components';
+import {
+  Button,
+  ListItemScreen,
+  Screen,
+  StepperField,
+  SubmitButton,
+  TextField,
+} from '../../components';
 import { useApi, useApiAction, useApiForm, useIsOffline } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { createNameSchema } from '../../utils/validation';
 import { PositionField } from './components/PositionField';
-import { ListItemScreen } from './components/QueryScreen';
 import { useSites } from './queries';
 
 const RADIUS_M = { min: 50, max: 1000, step: 50 };

@@ -1,8 +1,8 @@
 import { Button, ListRow, PagedList, Screen } from '../../components';
+import { useNameSearch } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { formatDistance } from '../../utils/format';
 import { useSites } from './queries';
-import { useNameSearch } from './useNameSearch';
 
 /** The places where members clock in. */
 export function SitesScreen({ navigation }: ScreenProps<'Sites'>) {

@@ -5,6 +5,7 @@ import { object } from 'yup';
 import type { ShiftTemplate } from '../../api/schema';
 import {
   Button,
+  ListItemScreen,
   Notice,
   Screen,
   SelectField,
@@ -17,7 +18,6 @@ import { useApi, useApiAction, useApiForm, useIsOffline } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { formatDuration } from '../../utils/format';
 import { createNameSchema } from '../../utils/validation';
-import { ListItemScreen } from '../organisation/components/QueryScreen';
 import { useSites } from '../organisation/queries';
 import { useShiftTemplates } from './queries';
 import { getDurationMinutes, isOvernight } from './shiftHours';

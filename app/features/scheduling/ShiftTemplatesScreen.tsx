@@ -1,6 +1,6 @@
 import { Button, PagedList, Screen } from '../../components';
+import { useNameSearch } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
-import { useNameSearch } from '../organisation/useNameSearch';
 import { TemplateRow } from './components/TemplateRow';
 import { useShiftTemplates } from './queries';
 

@@ -1,7 +1,17 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Icon, ListCard, ListRow, ListSkeleton, QueryState, Screen, Text } from '../../components';
+import {
+  DateLabel,
+  Icon,
+  ListCard,
+  ListRow,
+  ListSkeleton,
+  PeriodStepper,
+  QueryState,
+  Screen,
+  Text,
+} from '../../components';
 import { useFormat, useMember } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { addDaysToDate, formatDate, getWeekStart } from '../../utils/dates';
@@ -9,8 +19,6 @@ import { formatCount } from '../../utils/format';
 import { MemberField } from '../organisation/components/MemberField';
 import { useMemberProfile } from '../organisation/queries';
 import { AssignShiftSheet, type ShiftSlot } from './components/AssignShiftSheet';
-import { DateLabel } from './components/DateLabel';
-import { PeriodStepper } from './components/PeriodStepper';
 import { useWeekShifts } from './queries';
 import { describeShift } from './shiftHours';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import type { ListQuery } from '../../components';
-import { matchesSearch } from '../../utils/text';
+import type { ListQuery } from '../components/PagedList';
+import { matchesSearch } from '../utils/text';
 
 const MAX_ROWS_WITHOUT_SEARCH = 8;
 

@@ -1,12 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
-import {
-  isAccessDenied,
-  NotAvailable,
-  QueryState,
-  Screen,
-  type QueryResult,
-} from '../../../components';
+import { isAccessDenied, NotAvailable, QueryState, type QueryResult } from './QueryState';
+import { Screen } from './Screen';
 
 interface QueryScreenProps<Data> {
   /** The title while there is no data. */

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
-import { IconButton, Text } from '../../../components';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
 
 interface PeriodStepperProps {
   label: string;

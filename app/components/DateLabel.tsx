@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { Text } from '../../../components';
-import { formatDate } from '../../../utils/dates';
+import { Text } from './Text';
+import { formatDate } from '../utils/dates';
 
 /** A weekday above its day of the month, at the start of a row. */
 export function DateLabel({ date, isToday }: { date: string; isToday: boolean }) {
