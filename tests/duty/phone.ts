@@ -31,6 +31,7 @@ export function createAuthSession(name: string): AuthSession {
       manager_name: null,
       is_field: true,
       active: true,
+      permissions: [],
     },
     organisation: {
       id: 'acme',
