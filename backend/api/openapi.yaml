@@ -533,7 +533,7 @@ paths:
     get:
       tags: [attendance]
       operationId: getAttendanceMonth
-      summary: Every date of a month, for the member, their manager chain and admins.
+      summary: Every date of a month, for the member, their manager chain and admins, and without coordinates for hr.
       parameters:
         - name: month
           in: query
@@ -550,7 +550,7 @@ paths:
     get:
       tags: [attendance]
       operationId: listTeamAttendance
-      summary: One date for each active member of the caller's team, by name. Managers and admins.
+      summary: One date for each active member of the caller's team, by name. Managers and admins; hr gets everyone.
       parameters:
         - { $ref: '#/components/parameters/Date' }
         - { $ref: '#/components/parameters/Cursor' }

@@ -23,7 +23,7 @@ func (s *Service) GetRoute(ctx context.Context, request api.GetRouteRequestObjec
 		return nil, err
 	}
 	date := optional.Get(request.Params.Date, api.Date{Time: calendar.GetDate(now, caller.Location)}).Time
-	timeline, err := attendance.LoadTimeline(ctx, queries, caller, memberID, calendar.NewDayRange(date), now)
+	timeline, err := attendance.LoadClockTimeline(ctx, queries, caller, memberID, calendar.NewDayRange(date), now)
 	if err != nil {
 		return nil, err
 	}
@@ -33,7 +33,8 @@ func (s *Service) GetRoute(ctx context.Context, request api.GetRouteRequestObjec
 
 // LoadRoute returns the route of a day of timeline. It checks no permission.
 func LoadRoute(ctx context.Context, queries *db.Queries, orgID uuid.UUID, timeline attendance.Timeline, day api.AttendanceDay) (api.Route, error) {
-	sessions, err := loadSessions(ctx, queries, orgID, day.Records)
+	// A clock-in that a correction has replaced keeps its session.
+	sessions, err := loadSessions(ctx, queries, orgID, slices.Concat(day.Records, optional.Get(day.ReplacedRecords, nil)))
 	if err != nil {
 		return api.Route{}, err
 	}

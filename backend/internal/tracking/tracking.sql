@@ -107,7 +107,7 @@ FROM (
 ) m
 LEFT JOIN LATERAL (
     SELECT r.id, r.type, r.at FROM clock_records r
-    WHERE r.org_id = @org_id AND r.member_id = m.id AND r.at >= @clocked_since
+    WHERE r.org_id = @org_id AND r.member_id = m.id AND r.at >= @clocked_since AND r.replaced_work_date IS NULL
     ORDER BY r.at DESC, r.type LIMIT 1
 ) record ON true
 LEFT JOIN LATERAL (
