@@ -70,7 +70,7 @@ export function DevPanel({ location, network }: DevPanelProps) {
 
   return (
     <>
-      <View className="absolute -right-2 top-1/3 opacity-80">
+      <View className="absolute right-0 top-1/3 opacity-80">
         <IconButton
           icon="construct-outline"
           label="Open the dev panel"

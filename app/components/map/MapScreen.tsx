@@ -67,9 +67,11 @@ export function MapScreen({ map, title, action, coveredHeight, children }: MapSc
 /** The sheet of a `MapScreen`. It can be dragged to three heights and never closes. */
 export function MapSheet({ ref, children }: PropsWithChildren<{ ref?: Ref<BottomSheet> }>) {
   const { top } = useSafeAreaInsets();
+  const sheetStyle = useSheetStyle();
   return (
     <BottomSheet
-      {...useSheetStyle()}
+      {...sheetStyle}
+      backgroundStyle={[sheetStyle.backgroundStyle, FLOATING_SHADOW]}
       ref={ref}
       index={1}
       snapPoints={SHEET_SNAP_POINTS}

@@ -69,6 +69,12 @@ test.each([
   expect(screen.queryAllByLabelText('Current position')).toHaveLength(expectedCount);
 });
 
+test('an active route whose last point is old shows "No signal"', async () => {
+  jest.setSystemTime(Date.parse('2027-01-21T10:30:00Z'));
+  await renderRoute(ACTIVE_ROUTE);
+  expect(await screen.findByText('No signal')).toBeOnTheScreen();
+});
+
 test('an untracked day shows "Tracking off" and the clock-in position', async () => {
   await renderRoute(buildRoute({ records: ACTIVE_ROUTE.records }));
   expect(await screen.findByText('Tracking off')).toBeOnTheScreen();

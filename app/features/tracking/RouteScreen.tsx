@@ -16,7 +16,7 @@ import { useStableBounds } from '../../components/map/useStableBounds';
 import { useFormat, useMember, useServices } from '../../hooks';
 import { useTimeValue } from '../../hooks/useTimeValue';
 import type { ScreenProps } from '../../navigation/types';
-import { TRACKING_STATUSES } from '../../theme';
+import { LOCATION_STATUSES, TRACKING_STATUSES, type StatusStyle } from '../../theme';
 import { addDaysToDate, formatDate } from '../../utils/dates';
 import { hasActivity, RouteDetails } from './components/RouteDetails';
 import { useRouteQuery } from './queries';
@@ -26,6 +26,11 @@ import { getRouteShapes } from './routeShapes';
 function isRouteLive(route: Route | undefined, now: number): boolean {
   const lastPoint = route?.tracking_status === 'active' ? route.points.at(-1) : undefined;
   return lastPoint !== undefined && now - Date.parse(lastPoint.at) <= GAP_THRESHOLD_MS;
+}
+
+function getRouteStatus({ tracking_status, points }: Route, isLive: boolean): StatusStyle {
+  const isStale = tracking_status === 'active' && points.length > 0 && !isLive;
+  return isStale ? LOCATION_STATUSES.no_signal : TRACKING_STATUSES[tracking_status];
 }
 
 /** One day's route, of the signed-in member or of a member of their team. */
@@ -53,7 +58,7 @@ export function RouteScreen({ route: { params } }: ScreenProps<'Route'>) {
         variant="plain"
         onPress={() => setDate(addDaysToDate(date, -1))}
       />
-      <Text weight="semibold" numberOfLines={1} aria-live="polite" className="shrink">
+      <Text weight="semibold" numberOfLines={1} aria-live="polite" className="-mx-2.5 shrink">
         {date === today ? `Today, ${formatDate(date, 'short')}` : formatDate(date)}
       </Text>
       <IconButton
@@ -86,9 +91,7 @@ export function RouteScreen({ route: { params } }: ScreenProps<'Route'>) {
               <Text variant="title" role="heading" numberOfLines={2} className="flex-1">
                 {memberId === ownId ? 'My Route' : (params?.memberName ?? 'Route')}
               </Text>
-              {route && hasActivity(route) && (
-                <Badge {...TRACKING_STATUSES[route.tracking_status]} />
-              )}
+              {route && hasActivity(route) && <Badge {...getRouteStatus(route, isLive)} />}
             </View>
             <QueryState query={query}>{(data) => <RouteDetails route={data} />}</QueryState>
           </View>

@@ -42,7 +42,7 @@ const REQUIRED_GEOFENCE = {
 };
 
 export const screens: ScreenDefinition[] = [
-  { name: 'portal-manager', login: 'manager', text: 'Your team today' },
+  { name: 'portal-manager', login: 'manager', route: 'Portal', text: 'Your team today' },
   { name: 'portal-before-shift', login: 'employee', text: /^Starts in/ },
   {
     name: 'portal-new-organisation',
@@ -92,8 +92,8 @@ export const screens: ScreenDefinition[] = [
   {
     name: 'clock-battery-warning',
     login: 'field',
-    arrange: showBeforeClockIn,
-    steps: openClock,
+    route: 'Clock',
+    params: { type: 'in' },
     text: 'Before you share your route',
     isIsolated: true,
   },
