@@ -1,13 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { navigationRef } from '../../app/navigation/NavigationRoot';
-import { pressButton } from '../support';
 import { addMember, createEmail, registerAdmin } from './support/organisation';
 import {
   createOrganisation,
   installAndSignIn,
   installApp,
   joinWithCode,
+  openTab,
   terminateApp,
   waitForPortal,
 } from './support/phone';
@@ -19,7 +19,7 @@ test('check 1: creating an organisation shows an empty Portal to its admin', asy
 
   expect(await screen.findByText('No shift today')).toBeOnTheScreen();
   expect(screen.getByText('Nothing pending')).toBeOnTheScreen();
-  await pressButton('Settings');
+  await openTab('Settings');
   expect(await screen.findByText('Acme Test')).toBeOnTheScreen();
   expect(screen.getByText('Admin')).toBeOnTheScreen();
 });
@@ -31,7 +31,7 @@ test('check 2: an invite code admits one employee, and fails when it is reused',
   const phone = await installApp();
   await joinWithCode(code, createEmail());
   await waitForPortal();
-  await pressButton('Settings');
+  await openTab('Settings');
   expect(await screen.findByText('Employee')).toBeOnTheScreen();
 
   await terminateApp(phone);

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import type { TabParams } from '../../../app/navigation/types';
 import type { MapViewProps } from '../../../app/services/map';
 import type { DevServices } from '../../../dev/services';
 import { MapView } from '../../../dev/services/MapView';
@@ -32,6 +33,12 @@ export async function terminateApp({ runtime }: Pick<Phone, 'runtime'>) {
 /** Resolves when the Portal is on top and has its data. */
 export async function waitForPortal() {
   await screen.findByRole('button', { name: 'Attendance' });
+}
+
+/** Selects a bottom tab. Its role is `button` on iOS and `tab` on Android. */
+export async function openTab(name: keyof TabParams) {
+  const tab = await screen.findByRole(/^(button|tab)$/, { name });
+  await act(async () => fireEvent.press(tab));
 }
 
 /** Installs the app and signs in through the form. */
