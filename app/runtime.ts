@@ -29,7 +29,11 @@ export function createRuntime(services: Services) {
   const duty = createDuty({ services, api, sessionStore, preferencesStore, queryClient });
 
   sessionStore.subscribe(({ member }, previous) => {
-    if (member?.id !== previous.member?.id) crashReports.setMemberId(member?.id ?? null);
+    if (member?.id === previous.member?.id) return;
+    crashReports.setMemberId(member?.id ?? null);
+    if (previous.member) {
+      Promise.all([services.photos.clearCache(), services.share.clearCache()]).catch(reportError);
+    }
   });
 
   const ready = Promise.all([

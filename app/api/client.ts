@@ -1,16 +1,21 @@
-import { create as createAxios, type AxiosAdapter } from 'axios';
+import { create as createAxios, type AxiosAdapter, type AxiosRequestConfig } from 'axios';
 
 import type { SessionStore } from '../store/sessionStore';
 import { ApiError, toApiError } from './ApiError';
-import type { Method, PathWith, RequestInput, ResponseBody } from './types';
+import { decodeErrorBody, toDownloadedFile, type DownloadedFile } from './download';
+import type { StoredFile } from './schema';
+import type { DownloadPath, Method, PathWith, RequestInput, ResponseBody } from './types';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
+const TRANSFER_TIMEOUT_MS = 120_000;
 
 interface RequestOptions {
   path?: Record<string, string>;
   query?: object;
   body?: unknown;
   timeoutMs?: number;
+  /** Authenticates with this token instead of the session's. */
+  token?: string;
 }
 
 type RequestArguments<Input> = object extends Input
@@ -23,7 +28,15 @@ type ApiMethod<M extends Method> = <P extends PathWith<M>>(
 ) => Promise<ResponseBody<M, P>>;
 
 /** The typed client: `api.patch('/members/{id}', { path, body })`. Rejects with `ApiError`. */
-export type Api = { [M in Method]: ApiMethod<M> };
+export type Api = { [M in Method]: ApiMethod<M> } & {
+  /** Gets a route that answers with a file. */
+  download<P extends DownloadPath>(
+    url: P,
+    options: RequestOptions & RequestInput<'get', P>,
+  ): Promise<DownloadedFile>;
+  /** Posts `form` to /files. `onProgress` receives a fraction from 0 to 1. */
+  upload(form: FormData, onProgress?: (progress: number) => void): Promise<StoredFile>;
+};
 
 interface ApiDependencies {
   baseUrl: string;
@@ -38,7 +51,8 @@ function expandPath(template: string, parameters: Record<string, string> = {}): 
 
 /** Creates the app's one HTTP client. */
 export function createApi({ baseUrl, adapter, sessionStore, onUnreachable }: ApiDependencies): Api {
-  const http = createAxios({ baseURL: baseUrl, adapter });
+  // `indexes: null` writes an array as `kinds=a&kinds=b`.
+  const http = createAxios({ baseURL: baseUrl, adapter, paramsSerializer: { indexes: null } });
 
   async function readToken(): Promise<string | null> {
     // Once hydrated, the token is read synchronously, so it is that of the member who made the call.
@@ -49,18 +63,23 @@ export function createApi({ baseUrl, adapter, sessionStore, onUnreachable }: Api
     return token;
   }
 
-  async function sendRequest<Body>(method: Method, url: string, options: RequestOptions = {}) {
-    const token = await readToken();
+  async function sendRequest<Body>(
+    method: Method,
+    url: string,
+    options: RequestOptions = {},
+    config?: AxiosRequestConfig,
+  ) {
+    const token = options.token ?? (await readToken());
     try {
-      const response = await http.request<Body>({
+      return await http.request<Body>({
         method,
         url: expandPath(url, options.path),
         params: options.query,
         data: options.body,
         timeout: options.timeoutMs ?? DEFAULT_TIMEOUT_MS,
         headers: token ? { Authorization: `Bearer ${token}` } : {},
+        ...config,
       });
-      return response.data;
     } catch (cause) {
       const error = toApiError(cause);
       const session = sessionStore.getState();
@@ -71,11 +90,28 @@ export function createApi({ baseUrl, adapter, sessionStore, onUnreachable }: Api
     }
   }
 
+  async function fetchJson<Body>(...request: Parameters<typeof sendRequest>) {
+    return (await sendRequest<Body>(...request)).data;
+  }
+
   return {
-    get: (url, ...[options]) => sendRequest('get', url, options),
-    post: (url, ...[options]) => sendRequest('post', url, options),
-    put: (url, ...[options]) => sendRequest('put', url, options),
-    patch: (url, ...[options]) => sendRequest('patch', url, options),
-    delete: (url, ...[options]) => sendRequest('delete', url, options),
+    get: (url, ...[options]) => fetchJson('get', url, options),
+    post: (url, ...[options]) => fetchJson('post', url, options),
+    put: (url, ...[options]) => fetchJson('put', url, options),
+    patch: (url, ...[options]) => fetchJson('patch', url, options),
+    delete: (url, ...[options]) => fetchJson('delete', url, options),
+    download: (url, options) =>
+      sendRequest<ArrayBuffer>('get', url, options, {
+        timeout: TRANSFER_TIMEOUT_MS,
+        responseType: 'arraybuffer',
+        transformResponse: decodeErrorBody,
+      }).then(toDownloadedFile),
+    upload: (form, onProgress) =>
+      fetchJson(
+        'post',
+        '/files',
+        { body: form, timeoutMs: TRANSFER_TIMEOUT_MS },
+        { onUploadProgress: onProgress && (({ progress = 0 }) => onProgress(progress)) },
+      ),
   };
 }

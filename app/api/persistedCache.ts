@@ -11,7 +11,7 @@ import type { SessionStore } from '../store/sessionStore';
 import { isAccessDenied } from './ApiError';
 
 /** Increment when a cached response changes shape. */
-const CACHE_VERSION = 1;
+const CACHE_VERSION = 2;
 const MAX_AGE_MS = 14 * 24 * 60 * 60 * 1000;
 /** At most 1.5 MB of UTF-8. Android cannot read a stored value above 2 MB. */
 const MAX_CACHE_LENGTH = 500_000;

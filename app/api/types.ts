@@ -7,6 +7,13 @@ export type PathWith<M extends Method> = {
   [P in keyof paths]: paths[P][M] extends { responses: object } ? P : never;
 }[keyof paths];
 
+/** The paths whose GET answers with a file. */
+export type DownloadPath = {
+  [P in keyof paths]: paths[P]['get'] extends { responses: { 200: { content: { '*/*': string } } } }
+    ? P
+    : never;
+}[keyof paths];
+
 type Json<Body> = { content: { 'application/json': Body } };
 
 /** The `path`, `query` and `body` of an operation, each required where the contract requires it. */

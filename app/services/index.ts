@@ -6,6 +6,7 @@ import type { DateTimePickerProps } from './dateTimePicker';
 import type { LocationService } from './location';
 import type { MapViewProps } from './map';
 import type { NetworkService } from './network';
+import type { PhotoService } from './photos';
 import type { SecureStorage } from './secureStorage';
 import type { ShareService } from './share';
 
@@ -18,6 +19,7 @@ export interface Services {
   network: NetworkService;
   crashReports: CrashReportService;
   share: ShareService;
+  photos: PhotoService;
   location: LocationService;
   MapView: ComponentType<MapViewProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;

@@ -40,6 +40,7 @@ export const buildMember = defineBuilder<Member>(() => ({
   manager_name: null,
   is_field: false,
   active: true,
+  permissions: [],
 }));
 
 export const buildInvite = defineBuilder<Invite>(() => ({
@@ -72,6 +73,7 @@ export const buildShiftTemplate = defineBuilder<ShiftTemplate>(() => ({
   name: 'Day',
   start: '09:00',
   end: '18:00',
+  required_headcount: [0, 0, 0, 0, 0, 0, 0],
   site_id: null,
   site_name: null,
 }));

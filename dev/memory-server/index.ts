@@ -2,6 +2,7 @@ import type { Member } from '../../app/api/schema';
 import { createDatabase } from './database';
 import { addAttendanceHandlers } from './handlers/attendance';
 import { addAuthHandlers } from './handlers/auth';
+import { addFileHandlers } from './handlers/files';
 import { addOrganisationHandlers } from './handlers/organisation';
 import { addPortalHandlers } from './handlers/portal';
 import { addSchedulingHandlers } from './handlers/scheduling';
@@ -15,6 +16,7 @@ export { HttpError } from './router';
 const DOMAINS = [
   addAttendanceHandlers,
   addAuthHandlers,
+  addFileHandlers,
   addOrganisationHandlers,
   addPortalHandlers,
   addSchedulingHandlers,

@@ -1,7 +1,13 @@
 import { AxiosError, type AxiosAdapter, type InternalAxiosRequestConfig } from 'axios';
 
 import type { ErrorBody } from '../../app/api/schema';
-import type { Method, PathWith, RequestInput, ResponseBody } from '../../app/api/types';
+import type {
+  DownloadPath,
+  Method,
+  PathWith,
+  RequestInput,
+  ResponseBody,
+} from '../../app/api/types';
 
 type Handler<M extends Method, P extends PathWith<M>> = (
   request: RequestInput<M, P>,
@@ -12,6 +18,13 @@ interface Route {
   template: string;
   /** Takes the request as JSON, so that only what HTTP can carry reaches a handler. */
   handle: (requestJson: string, config: InternalAxiosRequestConfig) => unknown;
+}
+
+class CsvResponse {
+  constructor(
+    readonly name: string,
+    readonly text: string,
+  ) {}
 }
 
 /** A handler throws this to answer with an error status. */
@@ -47,7 +60,7 @@ export function createRouter() {
     for (const { method, template, handle } of routes) {
       const path = method === config.method && matchPath(template, config.url ?? '');
       if (!path) continue;
-      const body: unknown = config.data && JSON.parse(config.data);
+      const body: unknown = typeof config.data === 'string' ? JSON.parse(config.data) : undefined;
       const json = JSON.stringify({ path, query: config.params ?? {}, body });
       requests.push({ method, template, json });
       return handle(json, config);
@@ -58,7 +71,14 @@ export function createRouter() {
   const adapter: AxiosAdapter = async (config) => {
     const response = { statusText: '', headers: {}, config };
     try {
-      return { ...response, status: 200, data: JSON.stringify(await dispatchRequest(config)) };
+      const result = await dispatchRequest(config);
+      if (!(result instanceof CsvResponse))
+        return { ...response, status: 200, data: JSON.stringify(result) };
+      const headers = {
+        'content-type': 'text/csv',
+        'content-disposition': `attachment; filename=${result.name}`,
+      };
+      return { ...response, status: 200, headers, data: new TextEncoder().encode(result.text) };
     } catch (error) {
       if (!(error instanceof HttpError)) throw error;
       const { status, body } = error;
@@ -95,6 +115,10 @@ export function createRouter() {
         template,
         handle: (_, config) => Promise.reject(createTimeoutError(config)),
       }),
+
+    /** Answers a download with a CSV file. */
+    serveFile: (template: DownloadPath, name: string, text: string) =>
+      addRoute({ method: 'get', template, handle: () => new CsvResponse(name, text) }),
 
     /** The requests that a route has received, oldest first. */
     getRequests: <M extends Method, P extends PathWith<M>>(

@@ -1,11 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getAdapter, type AxiosAdapter } from 'axios';
 
+import type { DownloadedFile } from '../../app/api/download';
 import type { Services } from '../../app/services';
 import { DateTimePicker } from './DateTimePicker';
 import { createFakeLocation } from './location';
 import { MapView } from './MapView';
 import { createFakeNetwork } from './network';
+import { createFakePhotos } from './photos';
 
 const SECURE_KEY_PREFIX = 'fake-keychain.';
 
@@ -17,6 +19,7 @@ export function createDevServices(
   const network = createFakeNetwork();
   const recordedErrors: Error[] = [];
   const sharedMessages: string[] = [];
+  const sharedFiles: DownloadedFile[] = [];
 
   const services = {
     apiUrl,
@@ -28,13 +31,18 @@ export function createDevServices(
     },
     network,
     crashReports: { recordError: (error) => void recordedErrors.push(error), setMemberId() {} },
-    share: { shareText: async (message) => void sharedMessages.push(message) },
+    share: {
+      shareText: async (message) => void sharedMessages.push(message),
+      shareFile: async (file) => void sharedFiles.push(file),
+      clearCache: async () => void sharedFiles.splice(0),
+    },
+    photos: createFakePhotos(),
     location: createFakeLocation(),
     MapView,
     DateTimePicker,
   } satisfies Services;
 
-  return { ...services, recordedErrors, sharedMessages };
+  return { ...services, recordedErrors, sharedMessages, sharedFiles };
 }
 
 export type DevServices = ReturnType<typeof createDevServices>;

@@ -27,6 +27,8 @@ async function renderPortal(changes: Partial<Portal> = {}, memberChanges?: Parti
     shifts: [],
     today: buildAttendanceDay(),
     distance_m: 0,
+    pending_approval_count: 0,
+    unread_notification_count: 0,
     ...changes,
   }));
   const context = await renderTab(PortalScreen, trackingScreens, { server });

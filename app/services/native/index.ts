@@ -1,7 +1,6 @@
 import { getAdapter } from 'axios';
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import * as SecureStore from 'expo-secure-store';
-import { Share } from 'react-native';
 
 import type { Services } from '..';
 import type { NetworkService } from '../network';
@@ -10,6 +9,8 @@ import { createCrashReports } from './crashReports';
 import { DateTimePicker } from './DateTimePicker';
 import { nativeLocation } from './location';
 import { MapView } from './MapView';
+import { nativePhotos } from './photos';
+import { nativeShare } from './share';
 
 // The default accessibility denies reads while the phone is locked, which is when tracking runs.
 const KEYCHAIN_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
@@ -41,7 +42,8 @@ export function createNativeServices(): Services {
     secureStorage,
     network,
     crashReports: createCrashReports(),
-    share: { shareText: async (message) => void (await Share.share({ message })) },
+    share: nativeShare,
+    photos: nativePhotos,
     location: nativeLocation,
     MapView,
     DateTimePicker,

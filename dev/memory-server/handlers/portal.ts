@@ -17,6 +17,8 @@ export function addPortalHandlers({ handle }: Router, database: Database) {
       today: buildAttendanceDay({ date, shift, records: clockRecords }),
       last_record: clockRecords.at(-1),
       distance_m: 0,
+      pending_approval_count: 0,
+      unread_notification_count: 0,
     };
   });
 }

@@ -1,0 +1,6 @@
+export * from './PhotoField';
+export * from './PhotoThumbnail';
+export * from './PhotoViewer';
+export * from './StoredImage';
+export * from './useFileExport';
+export * from './usePhotoUpload';

@@ -1,0 +1,24 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
+
+import type { ShareService } from '../share';
+
+const getExportDirectory = () => new Directory(Paths.cache, 'exports');
+
+export const nativeShare: ShareService = {
+  async shareText(message) {
+    await Share.share({ message });
+  },
+  // The file outlives the call, because on Android the receiving app reads it later.
+  async shareFile({ name, contentType, bytes }) {
+    const file = new File(getExportDirectory(), name);
+    file.create({ intermediates: true, overwrite: true });
+    file.write(bytes);
+    await shareAsync(file.uri, { mimeType: contentType, dialogTitle: name });
+  },
+  async clearCache() {
+    const directory = getExportDirectory();
+    if (directory.exists) directory.delete();
+  },
+};

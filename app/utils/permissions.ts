@@ -1,0 +1,6 @@
+import type { Member, Permission } from '../api/schema';
+
+/** Whether `member` was granted `permission`. An admin has every permission. */
+export function hasPermission(member: Member, permission: Permission): boolean {
+  return member.role === 'admin' || member.permissions.includes(permission);
+}
