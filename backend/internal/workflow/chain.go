@@ -133,7 +133,11 @@ func loadCandidates(ctx context.Context, queries *db.Queries, orgID uuid.UUID, r
 			}
 		}
 	}
-	return queries.ListApproverCandidates(ctx, orgID, memberIDs, roleRefs)
+	if len(roleRefs) > 1 {
+		return queries.ListApproverCandidates(ctx, orgID, memberIDs, roleRefs)
+	}
+	rows, err := queries.ListMemberCandidates(ctx, orgID, memberIDs)
+	return page.Map(rows, func(row db.ListMemberCandidatesRow) candidate { return candidate(row) }), err
 }
 
 // startStep assigns the step at index, and records its fallback in r.steps.

@@ -22,6 +22,16 @@ SELECT pg_advisory_xact_lock_shared(uuid_hash_extended(submitter.org_id, 0)) FRO
 -- name: LockApprovers :exec
 SELECT pg_advisory_xact_lock(uuid_hash_extended(@org_id::uuid, 0));
 
+-- name: ListMemberCandidates :many
+-- ListApproverCandidates for steps that name no role. The subquery hides the array's length from the planner,
+-- which then keeps one plan; planning this query costs several times more than running it.
+SELECT m.id, m.name, m.role, m.permissions FROM members m
+WHERE m.org_id = @org_id AND m.active AND m.id = ANY ((SELECT @member_ids::uuid[])::uuid[])
+UNION
+SELECT m.id, m.name, m.role, m.permissions FROM members m
+WHERE m.org_id = @org_id AND m.active AND m.role = 'admin'
+ORDER BY name, id;
+
 -- name: ListApproverCandidates :many
 SELECT m.id, m.name, m.role, m.permissions FROM members m
 WHERE m.org_id = @org_id AND m.active AND m.id = ANY (@member_ids::uuid[])
