@@ -40,11 +40,16 @@ func (d duty) getRecordID(clockType api.ClockType) uuid.UUID {
 func planAttendance(s *seeder) {
 	for _, date := range s.listDates(0) {
 		for _, member := range s.members {
-			if !s.hasShift(member, date) {
+			key := memberDate{member, formatDate(date)}
+			if !s.hasShift(member, date) || s.absences[key] {
 				continue
 			}
 			random := newRandom("attendance", member.name, date.Format(time.DateOnly))
-			duty, isPresent := drawDuty(random, member, date, s.getScenario(member, date))
+			scenario := s.getScenario(member, date)
+			if s.corrected[key] {
+				scenario = scenarioMissingClockOut
+			}
+			duty, isPresent := drawDuty(random, member, date, scenario)
 			if !isPresent {
 				continue
 			}
@@ -71,7 +76,7 @@ func drawDuty(random random, member *member, date time.Time, scenario scenario) 
 		result.clockInAt, result.clockInNote = startsAt.Add(random.drawMinutes(8, 35)), drawItem(random, lateNotes)
 	case drawException(earlyRate):
 		result.clockOutAt, result.clockOutNote = endsAt.Add(-random.drawMinutes(20, 75)), drawItem(random, earlyNotes)
-	case drawException(missingClockOutRate):
+	case drawException(missingClockOutRate) || scenario == scenarioMissingClockOut:
 		result.isClockOutMissing = !member.isField
 	}
 	return result, true

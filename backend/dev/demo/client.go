@@ -46,8 +46,12 @@ func (c *client) send(method, path string, body object, result any) error {
 	if err != nil {
 		return err
 	}
+	return c.sendContent(method, path, "application/json", content, result)
+}
+
+func (c *client) sendContent(method, path, contentType string, content []byte, result any) error {
 	request := httptest.NewRequestWithContext(c.ctx, method, path, bytes.NewReader(content))
-	request.Header.Set("Content-Type", "application/json")
+	request.Header.Set("Content-Type", contentType)
 	request.Header.Set("Authorization", "Bearer "+c.token)
 	recorder := httptest.NewRecorder()
 	c.handler.ServeHTTP(recorder, request)

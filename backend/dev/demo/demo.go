@@ -25,7 +25,11 @@ const (
 )
 
 // planners add their domain's events to the timeline. A planner may use what an earlier one stored in the seeder.
-var planners = []func(*seeder){planSites, planTemplates, planShifts, planAttendance, planRoutes}
+var planners = []func(*seeder){
+	planSites, planTemplates, planShifts, planPermissions, planSpendingFlow, planHolidays,
+	planLeave, planClaims, planGeneralRequests, planSwaps, planCorrections, planOvertime, planTimesheetLock,
+	planAttendance, planRoutes,
+}
 
 // seeder is the state that the planners share. Its dates are midnights in the organisation's timezone.
 type seeder struct {
@@ -36,6 +40,14 @@ type seeder struct {
 	admin         *member
 	members       []*member
 	duties        []duty
+	// absences are the dates of approved leave. corrected are the dates whose missing clock-out a request corrects.
+	absences, corrected map[memberDate]bool
+}
+
+// memberDate is a member's date as YYYY-MM-DD.
+type memberDate struct {
+	member *member
+	date   string
 }
 
 // Seed creates the demo organisation with history up to clock's time, or extends the history of an existing one.
@@ -47,7 +59,7 @@ func Seed(ctx context.Context, handler http.Handler, pool *pgxpool.Pool, clock *
 	}
 	now := clock.Now().In(location)
 	defer clock.Set(now)
-	s := &seeder{now: now, today: getMidnight(now)}
+	s := &seeder{now: now, today: getMidnight(now), absences: map[memberDate]bool{}, corrected: map[memberDate]bool{}}
 	s.createMembers(ctx, handler)
 
 	saved, isResumed, err := loadProgress(ctx, pool)
@@ -100,6 +112,24 @@ func (s *seeder) listDates(futureDayCount int) []time.Time {
 		dates = append(dates, date)
 	}
 	return dates
+}
+
+// getDate returns the date dayOffset days after the first run. Requests use it, so that a later run adds no second copy.
+func (s *seeder) getDate(dayOffset int) time.Time {
+	return s.firstDate.AddDate(0, 0, historyDayCount+dayOffset)
+}
+
+// getTime returns hour on getDate(dayOffset).
+func (s *seeder) getTime(dayOffset, hour int) time.Time {
+	return getTimeOn(s.getDate(dayOffset), hour)
+}
+
+func formatDate(date time.Time) string {
+	return date.Format(time.DateOnly)
+}
+
+func getWeekStart(date time.Time) time.Time {
+	return date.AddDate(0, 0, -(int(date.Weekday())+6)%7)
 }
 
 func getMidnight(instant time.Time) time.Time {

@@ -72,6 +72,16 @@ func (s *seeder) registerMembers() error {
 	return nil
 }
 
+func planPermissions(s *seeder) {
+	for _, member := range s.members {
+		if member.permission != "" {
+			s.addEvent(s.firstDate.Add(-12*time.Hour), s.admin, func() error {
+				return s.admin.send(http.MethodPatch, "/members/"+member.id.String(), object{"permissions": []api.Permission{member.permission}}, nil)
+			})
+		}
+	}
+}
+
 // signInMembers leaves a member signed out when they were deactivated or changed their password.
 func (s *seeder) signInMembers() error {
 	for _, member := range s.members {

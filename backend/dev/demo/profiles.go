@@ -18,6 +18,7 @@ const (
 	scenarioNotClockedIn
 	scenarioNoSignal
 	scenarioTrackingOff
+	scenarioMissingClockOut
 )
 
 // profile describes one demo member.
@@ -25,6 +26,7 @@ type profile struct {
 	name        string
 	login       string // the local part of a test login's email
 	role        api.Role
+	permission  api.Permission
 	managerName string
 	isField     bool
 	template    *template
@@ -40,6 +42,9 @@ const (
 	depotManagerName  = "Chloe Nguyen"
 	nightManagerName  = "Tunde Adeyemi"
 	fieldEngineerName = "Ben Kovac"
+	employeeName      = "Sofia Marino"
+	hrName            = "Zoë Whitfield"
+	financeName       = "Harjit Singh"
 )
 
 // profiles lists each manager before their reports.
@@ -49,7 +54,7 @@ var profiles = []profile{
 
 	{name: fieldManagerName, login: "manager", role: api.RoleManager, managerName: directorName, template: dayTemplate, firstDayOff: time.Saturday, scenario: scenarioOnTime},
 	{name: fieldEngineerName, login: "field", managerName: fieldManagerName, isField: true, template: dayTemplate, firstDayOff: time.Saturday, scenario: scenarioOnTime},
-	{name: "Sofia Marino", login: "employee", managerName: fieldManagerName, template: lateTemplate, firstDayOff: time.Saturday, scenario: scenarioNotClockedIn},
+	{name: employeeName, login: "employee", managerName: fieldManagerName, template: lateTemplate, firstDayOff: time.Saturday, scenario: scenarioNotClockedIn},
 	{name: "Aisha Rahman", managerName: fieldManagerName, isField: true, template: morningTemplate, firstDayOff: time.Saturday},
 	{name: "Callum Fraser", managerName: fieldManagerName, isField: true, template: dayTemplate, firstDayOff: time.Sunday, scenario: scenarioNoSignal},
 	{name: "Dmitri Volkov", managerName: fieldManagerName, isField: true, template: dayTemplate, firstDayOff: time.Friday, scenario: scenarioTrackingOff},
@@ -62,10 +67,10 @@ var profiles = []profile{
 	{name: depotManagerName, role: api.RoleManager, managerName: directorName, template: morningTemplate, firstDayOff: time.Saturday},
 	{name: "Amara Diallo", managerName: depotManagerName, template: morningTemplate, firstDayOff: time.Monday},
 	{name: "Ewa Kowalska", managerName: depotManagerName, template: morningTemplate, firstDayOff: time.Thursday},
-	{name: "Harjit Singh", managerName: depotManagerName, template: dayTemplate, firstDayOff: time.Tuesday},
+	{name: financeName, login: "finance", permission: api.PermissionFinance, managerName: depotManagerName, template: dayTemplate, firstDayOff: time.Tuesday},
 	{name: "Mei Lin", managerName: depotManagerName, template: lateTemplate, firstDayOff: time.Thursday},
 	{name: "Oliver Bennett", managerName: depotManagerName, template: lateTemplate, firstDayOff: time.Sunday},
-	{name: "Zoë Whitfield", managerName: depotManagerName, template: dayTemplate, firstDayOff: time.Saturday},
+	{name: hrName, login: "hr", permission: api.PermissionHr, managerName: depotManagerName, template: dayTemplate, firstDayOff: time.Saturday},
 
 	{name: nightManagerName, role: api.RoleManager, managerName: directorName, template: nightTemplate, firstDayOff: time.Saturday},
 	{name: "Fatima Haddad", managerName: nightManagerName, template: nightTemplate, firstDayOff: time.Monday},
@@ -82,4 +87,12 @@ func (p profile) getEmail() string {
 
 func (p profile) isDayOff(date time.Time) bool {
 	return date.Weekday() == p.firstDayOff || date.Weekday() == (p.firstDayOff+1)%7
+}
+
+// findWorkday returns date, or the nearest of the profile's working days in the direction of dayStep.
+func (p profile) findWorkday(date time.Time, dayStep int) time.Time {
+	for p.isDayOff(date) {
+		date = date.AddDate(0, 0, dayStep)
+	}
+	return date
 }
