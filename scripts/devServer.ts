@@ -8,6 +8,7 @@ import { promisify } from 'node:util';
 const BACKEND_DIRECTORY = path.join(__dirname, '../backend');
 
 export interface DevServer {
+  /** The API's address or, with `-template`, the name of the database. */
   url: string;
   exitCode: Promise<number | null>;
   /** Resolves when the process has exited. */
@@ -52,7 +53,7 @@ export function startDevServer(
   return new Promise((resolve, reject) => {
     createInterface({ input: child.stdout }).on('line', (line) => {
       onOutputLine?.(line);
-      const url = /^Daymark API: (\S+)/.exec(line)?.[1];
+      const url = /^Daymark (?:API|template): (\S+)/.exec(line)?.[1];
       if (!url) return;
       child.stderr.pipe(process.stderr);
       resolve({ url, exitCode, stop });

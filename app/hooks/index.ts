@@ -6,3 +6,4 @@ export * from './useNameSearch';
 export * from './usePagedQuery';
 export * from './useRefresh';
 export * from './useRuntime';
+export * from './useTimeValue';

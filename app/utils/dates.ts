@@ -43,7 +43,9 @@ function getFormatter(style: DateStyle | 'time', timeZone: string): Intl.DateTim
 }
 
 function getTimeOptions(): Intl.DateTimeFormatOptions {
-  return getCalendars()[0].uses24hourClock
+  const { uses24hourClock } = getCalendars()[0];
+  if (uses24hourClock === null) return { hour: 'numeric', minute: '2-digit' };
+  return uses24hourClock
     ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
     : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };
 }

@@ -25,10 +25,12 @@ import (
 )
 
 var (
-	address   = flag.String("addr", "127.0.0.1:8080", "address to listen on")
-	isScratch = flag.Bool("scratch", false, "use a new database and drop it on exit")
-	hasDemo   = flag.Bool("demo", false, "create the demo organisation or extend its history, and print the test logins")
-	fixedNow  time.Time
+	address      = flag.String("addr", "127.0.0.1:8080", "address to listen on")
+	isScratch    = flag.Bool("scratch", false, "use a new database and drop it on exit")
+	hasDemo      = flag.Bool("demo", false, "create the demo organisation or extend its history, and print the test logins")
+	isTemplate   = flag.Bool("template", false, "with -scratch, keep the database for -copy instead of serving it")
+	templateName = flag.String("copy", devdb.EmptyTemplate, "with -scratch, start from the template `database`")
+	fixedNow     time.Time
 )
 
 func main() {
@@ -54,7 +56,7 @@ func describeError(err error) string {
 		connectErr.Config.Host, connectErr.Config.Port, problem)
 }
 
-func runServer() error {
+func runServer() (err error) {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
 
@@ -67,11 +69,12 @@ func runServer() error {
 		SendMail:   standIns.mail.Send,
 	}
 	if *isScratch {
-		scratch, err := devdb.OpenScratch(ctx)
+		var scratch *devdb.Scratch
+		scratch, err = devdb.CopyScratch(ctx, *templateName)
 		if err != nil {
 			return err
 		}
-		defer scratch.Drop()
+		defer func() { err = errors.Join(err, scratch.Drop()) }()
 		options.Database = scratch.Database
 	} else {
 		database, err := devdb.Open(ctx, devdb.GetURL())
@@ -89,6 +92,12 @@ func runServer() error {
 	}
 	if err := prepareData(ctx, replica, options.Database, &standIns.clock); err != nil {
 		return err
+	}
+	if *isTemplate {
+		options.Database.Close()
+		fmt.Printf("Daymark template: %s\n", options.Database.Pool.Config().ConnConfig.Database)
+		<-ctx.Done()
+		return nil
 	}
 	replica.Handler = newDevRouter(replica.Handler, standIns)
 	listener, err := net.Listen("tcp", *address)

@@ -18,6 +18,12 @@ import (
 	"daymark/backend/internal/platform/postgres"
 )
 
+// EmptyTemplate is PostgreSQL's default template database.
+const EmptyTemplate = "template1"
+
+// Parallel tests open many scratch databases, and PostgreSQL allows 100 connections by default.
+const scratchMaxConnections = "6"
+
 // GetURL returns DATABASE_URL, or the address of daymark_dev on localhost.
 func GetURL() string {
 	return cmp.Or(os.Getenv("DATABASE_URL"), "postgres://localhost/daymark_dev")
@@ -44,14 +50,27 @@ type Scratch struct {
 	URL string
 }
 
-// OpenScratch creates a scratch database.
+// OpenScratch creates an empty scratch database.
 func OpenScratch(ctx context.Context) (*Scratch, error) {
+	return CopyScratch(ctx, EmptyTemplate)
+}
+
+// CopyScratch creates a scratch database from the database templateName, which must have no connections.
+func CopyScratch(ctx context.Context, templateName string) (*Scratch, error) {
 	address, err := url.Parse(GetURL())
 	if err != nil {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
 	address.Path = "/daymark_scratch_" + strings.ToLower(rand.Text())
-	database, err := Open(ctx, address.String())
+	statementFormat := "CREATE DATABASE %s TEMPLATE " + pgx.Identifier{templateName}.Sanitize()
+	if err := executeOnServer(ctx, address.String(), statementFormat); err != nil {
+		return nil, err
+	}
+	query := address.Query()
+	query.Set("pool_max_conns", scratchMaxConnections)
+	pooledAddress := *address
+	pooledAddress.RawQuery = query.Encode()
+	database, err := Open(ctx, pooledAddress.String())
 	return &Scratch{Database: database, URL: address.String()}, err
 }
 

@@ -14,9 +14,16 @@ const IDLE_FRAME_COUNT = 4;
 
 export const COLOR_SCHEMES = ['light', 'dark'] as const;
 
-/** Starts a server that holds the demo organisation, with its clock stopped at DEMO_TIME. */
+/** Seeds the demo organisation once, for `startDemoServer` in every worker. Stopping drops it. */
+export async function createDemoTemplate(): Promise<DevServer> {
+  const template = await startScratchServer(['-template', '-demo', '-now', DEMO_TIME]);
+  process.env.DEMO_TEMPLATE_DATABASE = template.url;
+  return template;
+}
+
+/** Starts a server on a copy of the demo organisation, with its clock stopped at DEMO_TIME. */
 export function startDemoServer(): Promise<DevServer> {
-  return startScratchServer(['-demo', '-now', DEMO_TIME]);
+  return startScratchServer(['-copy', process.env.DEMO_TEMPLATE_DATABASE ?? '', '-now', DEMO_TIME]);
 }
 
 /** Loads the web export in a phone-sized page at the origin of `server`. */

@@ -4,19 +4,26 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 
 import { buildDevServer, removeDevServer } from '../../../scripts/devServer';
+import { createDemoTemplate } from './appPage';
 
-const DEV_DIRECTORY = path.join(__dirname, '../../../dev');
+const OUTPUT_DIRECTORY = path.join(__dirname, '../../../dev/dist-web', String(process.pid));
 
-/** Builds the server, and exports the app's dev entry unless WEB_EXPORT_DIRECTORY names an export. */
-export default async function setUpBrowserTests() {
-  await buildDevServer();
-  if (process.env.WEB_EXPORT_DIRECTORY) return removeDevServer;
-
-  const outputDirectory = path.join(DEV_DIRECTORY, 'dist-web', String(process.pid));
-  process.env.WEB_EXPORT_DIRECTORY = outputDirectory;
-  await promisify(execFile)('npm', ['run', 'export:web', '--', '--output-dir', outputDirectory], {
+/** Exports the app's dev entry, unless WEB_EXPORT_DIRECTORY names an export. */
+async function exportApp() {
+  if (process.env.WEB_EXPORT_DIRECTORY) return;
+  process.env.WEB_EXPORT_DIRECTORY = OUTPUT_DIRECTORY;
+  await promisify(execFile)('npm', ['run', 'export:web', '--', '--output-dir', OUTPUT_DIRECTORY], {
     // With no address set, the dev entry calls the page's origin.
     env: { ...process.env, EXPO_PUBLIC_API_URL: '' },
   });
-  return () => Promise.all([removeDevServer(), rm(outputDirectory, { recursive: true })]);
+}
+
+/** Prepares the app, the server and the demo data, and returns the teardown. */
+export default async function setUpBrowserTests() {
+  await Promise.all([exportApp(), buildDevServer()]);
+  const template = await createDemoTemplate();
+  return async () => {
+    await template.stop();
+    await Promise.all([removeDevServer(), rm(OUTPUT_DIRECTORY, { recursive: true, force: true })]);
+  };
 }
