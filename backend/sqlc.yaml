@@ -44,3 +44,11 @@ sql:
           - { column: approval_flows.steps, go_type: { import: daymark/backend/internal/api, type: FlowStep, slice: true } }
           - { column: '*.fields', go_type: { import: daymark/backend/internal/api, type: FormField, slice: true } }
           - { column: notifications.link, go_type: { import: daymark/backend/internal/api, type: Link, pointer: true } }
+          - { column: projects.state, go_type: daymark/backend/internal/api.ProjectState }
+          - { column: tasks.state, go_type: daymark/backend/internal/api.TaskState }
+          - { column: opportunities.stage, go_type: daymark/backend/internal/api.OpportunityStage }
+          - { column: activities.type, go_type: daymark/backend/internal/api.ActivityType }
+          - { column: resources.type, go_type: daymark/backend/internal/api.ResourceType }
+          - { column: audit_entries.category, go_type: daymark/backend/internal/api.AuditCategory }
+          - { column: mileage_settings.unit, go_type: daymark/backend/internal/api.DistanceUnit }
+          - { column: customers.contacts, go_type: { import: daymark/backend/internal/api, type: Contact, slice: true } }

@@ -19,6 +19,14 @@ tags:
   - name: leave
   - name: expenses
   - name: timesheets
+  - name: chat
+  - name: projects
+  - name: sales
+  - name: hr
+  - name: office
+  - name: reports
+  - name: audit
+  - name: account
   - name: portal
   - name: system
 
@@ -176,6 +184,18 @@ paths:
           description: Signed in.
           content: { application/json: { schema: { $ref: '#/components/schemas/AuthSession' } } }
         default: { $ref: '#/components/responses/Error' }
+  /members/{id}/invite:
+    post:
+      tags: [auth]
+      operationId: renewMemberInvite
+      summary: 'Issues a new code for an imported member who has not joined. For hr and admins; only an admin invites a manager, an admin or a member with a permission.'
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      responses:
+        '201':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Invite' } } }
+        default: { $ref: '#/components/responses/Error' }
 
   # organisation
   /me:
@@ -228,6 +248,9 @@ paths:
           in: query
           description: Only managers and admins.
           schema: { type: boolean }
+        - { name: department_id, in: query, schema: { type: string, format: uuid } }
+        - { name: manager_id, in: query, description: Only this member's direct reports., schema: { type: string, format: uuid } }
+        - { name: top_level_only, in: query, description: Only members without a manager., schema: { type: boolean } }
         - name: active
           in: query
           description: Defaults to true. Only hr and admins may pass false.
@@ -253,7 +276,9 @@ paths:
     patch:
       tags: [organisation]
       operationId: updateMember
-      summary: Admin only. The reports of a member who is deactivated or made an employee move to that member's manager.
+      summary: |
+        Admin only, except that hr may change the profile fields and the field flag. The reports of a member who is
+        deactivated or made an employee move to that member's manager.
       requestBody:
         required: true
         content: { application/json: { schema: { $ref: '#/components/schemas/MemberPatch' } } }
@@ -305,6 +330,55 @@ paths:
       summary: Admin only. 409 while a template or an unfinished shift uses the site, or it is the last site of a required geofence.
       responses:
         '204': { description: Archived. }
+        default: { $ref: '#/components/responses/Error' }
+  /departments:
+    get:
+      tags: [organisation]
+      operationId: listDepartments
+      summary: Departments by name.
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: One page.
+          content: { application/json: { schema: { $ref: '#/components/schemas/DepartmentPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      tags: [organisation]
+      operationId: createDepartment
+      summary: For hr and admins.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/DepartmentInput' } } }
+      responses:
+        '201':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Department' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /departments/{id}:
+    put:
+      tags: [organisation]
+      operationId: updateDepartment
+      summary: For hr and admins.
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/DepartmentInput' } } }
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Department' } } }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      tags: [organisation]
+      operationId: archiveDepartment
+      summary: For hr and admins. Its members are left without a department.
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      responses:
+        '204': { description: Done. }
         default: { $ref: '#/components/responses/Error' }
 
   # scheduling
@@ -550,7 +624,9 @@ paths:
     get:
       tags: [attendance]
       operationId: listTeamAttendance
-      summary: One date for each active member of the caller's team, by name. Managers and admins; hr gets everyone.
+      summary: |
+        One date for each active member of the caller's team, by name. Managers and admins; hr gets everyone.
+        Without `date`, each member's current work date, so a night shift stays current after midnight.
       parameters:
         - { $ref: '#/components/parameters/Date' }
         - { $ref: '#/components/parameters/Cursor' }
@@ -608,6 +684,19 @@ paths:
         '200':
           description: One page.
           content: { application/json: { schema: { $ref: '#/components/schemas/TeamLocationPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /route-views:
+    get:
+      tags: [tracking]
+      operationId: listRouteViews
+      summary: 'Who else viewed the caller''s routes, newest first.'
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: One page.
+          content: { application/json: { schema: { $ref: '#/components/schemas/RouteViewPage' } } }
         default: { $ref: '#/components/responses/Error' }
 
   # files
@@ -1253,6 +1342,40 @@ paths:
       responses:
         '200': { $ref: '#/components/responses/Download' }
         default: { $ref: '#/components/responses/Error' }
+  /mileage/settings:
+    get:
+      tags: [expenses]
+      operationId: getMileageSettings
+      summary: 'The organisation''s rate and unit.'
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/MileageSettings' } } }
+        default: { $ref: '#/components/responses/Error' }
+    put:
+      tags: [expenses]
+      operationId: updateMileageSettings
+      summary: For finance and admins.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/MileageSettings' } } }
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/MileageSettings' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /mileage/quote:
+    get:
+      tags: [expenses]
+      operationId: getMileageQuote
+      summary: 'A claim line for each of the caller''s finished, unclaimed track sessions of a work date.'
+      parameters:
+        - { $ref: '#/components/parameters/Date' }
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/MileageQuote' } } }
+        default: { $ref: '#/components/responses/Error' }
 
   # timesheets
   /timesheets:
@@ -1369,6 +1492,998 @@ paths:
           content: { application/json: { schema: { $ref: '#/components/schemas/TimesheetLock' } } }
         default: { $ref: '#/components/responses/Error' }
 
+  # chat
+  /threads:
+    get:
+      tags: [chat]
+      operationId: listThreads
+      summary: 'The caller''s threads, latest activity first.'
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+        - { $ref: '#/components/parameters/Search' }
+      responses:
+        '200':
+          description: One page.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ThreadPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      tags: [chat]
+      operationId: createThread
+      summary: 'The caller is a member. One other member and no title gives the pair''s only direct thread.'
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ThreadInput' } } }
+      responses:
+        '201':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Thread' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /threads/{id}:
+    get:
+      tags: [chat]
+      operationId: getThread
+      summary: 'One thread, with `members`. Every thread operation is 404 outside the thread, for admins too.'
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Thread' } } }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      tags: [chat]
+      operationId: renameThread
+      summary: For any member of a group.
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ThreadPatch' } } }
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Thread' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /threads/{id}/members:
+    post:
+      tags: [chat]
+      operationId: addThreadMembers
+      summary: For any member of a group.
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ThreadMembersInput' } } }
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Thread' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /threads/{id}/members/{member_id}:
+    delete:
+      tags: [chat]
+      operationId: removeThreadMember
+      summary: Anyone may leave a group; its owner may remove others.
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+        - { name: member_id, in: path, required: true, schema: { type: string, format: uuid } }
+      responses:
+        '204': { description: Done. }
+        default: { $ref: '#/components/responses/Error' }
+  /threads/{id}/mute:
+    put:
+      tags: [chat]
+      operationId: muteThread
+      summary: A muted thread sends a push only for a mention.
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/MuteInput' } } }
+      responses:
+        '204': { description: Done. }
+        default: { $ref: '#/components/responses/Error' }
+  /threads/{id}/read:
+    put:
+      tags: [chat]
+      operationId: markThreadRead
+      summary: 'Moves the caller''s read position forward, never back.'
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ThreadReadInput' } } }
+      responses:
+        '204': { description: Done. }
+        default: { $ref: '#/components/responses/Error' }
+  /threads/{id}/messages:
+    get:
+      tags: [chat]
+      operationId: listMessages
+      summary: Newest first.
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: One page.
+          content: { application/json: { schema: { $ref: '#/components/schemas/MessagePage' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      tags: [chat]
+      operationId: sendMessage
+      summary: 'A message has a body, an image or a card.'
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/MessageInput' } } }
+      responses:
+        '201':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Message' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /threads/{id}/changes:
+    get:
+      tags: [chat]
+      operationId: listMessageChanges
+      summary: 'Up to 200 messages that were sent or deleted after a version, lowest version first.'
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+        - { name: after_version, in: query, required: true, schema: { type: integer }, x-oapi-codegen-extra-tags: { validate: min=0 } }
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/MessageChanges' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /threads/{id}/messages/{message_id}:
+    delete:
+      tags: [chat]
+      operationId: deleteMessage
+      summary: For its sender. The content is erased and a marker stays.
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+        - { name: message_id, in: path, required: true, schema: { type: string, format: uuid } }
+      responses:
+        '204': { description: Done. }
+        default: { $ref: '#/components/responses/Error' }
+
+  # projects
+  /projects:
+    get:
+      tags: [projects]
+      operationId: listProjects
+      summary: 'Projects by name. A project is visible to its owner, its members, their manager chains and admins.'
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+        - { $ref: '#/components/parameters/Search' }
+        - { name: state, in: query, description: 'Defaults to `active`.', schema: { $ref: '#/components/schemas/ProjectState' }, x-oapi-codegen-extra-tags: { validate: 'omitnil,enum' } }
+      responses:
+        '200':
+          description: One page.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ProjectPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      tags: [projects]
+      operationId: createProject
+      summary: 'Open to every member, who becomes its owner.'
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ProjectInput' } } }
+      responses:
+        '201':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Project' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /projects/{id}:
+    get:
+      tags: [projects]
+      operationId: getProject
+      summary: 'One project, with `members`.'
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Project' } } }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      tags: [projects]
+      operationId: updateProject
+      summary: 'For its owner, the owner''s manager chain and admins.'
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ProjectPatch' } } }
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Project' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /projects/{id}/costs:
+    get:
+      tags: [projects]
+      operationId: listProjectCosts
+      summary: 'The project''s approved claims, newest first.'
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: One page.
+          content: { application/json: { schema: { $ref: '#/components/schemas/CostPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /tasks:
+    get:
+      tags: [projects]
+      operationId: listTasks
+      summary: 'Tasks by due date, undated last; done tasks latest first.'
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+        - { $ref: '#/components/parameters/Search' }
+        - { name: project_id, in: query, description: 'Without it, the tasks that are assigned to the caller.', schema: { type: string, format: uuid } }
+        - { name: states, in: query, description: 'Defaults to `todo` and `doing`.', schema: { type: array, items: { $ref: '#/components/schemas/TaskState' } }, x-oapi-codegen-extra-tags: { validate: 'omitnil,dive,enum' } }
+      responses:
+        '200':
+          description: One page.
+          content: { application/json: { schema: { $ref: '#/components/schemas/TaskPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      tags: [projects]
+      operationId: createTask
+      summary: For anyone who sees the project. Its assignee becomes a member of the project.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/TaskInput' } } }
+      responses:
+        '201':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Task' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /tasks/{id}:
+    get:
+      tags: [projects]
+      operationId: getTask
+      summary: 'For those who see its project, and its author and assignee.'
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Task' } } }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      tags: [projects]
+      operationId: updateTask
+      summary: For anyone who sees the task. 409 in an archived project.
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/TaskPatch' } } }
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Task' } } }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      tags: [projects]
+      operationId: deleteTask
+      summary: 'For its author, and those who may change its project.'
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      responses:
+        '204': { description: Done. }
+        default: { $ref: '#/components/responses/Error' }
+  /tasks/{id}/comments:
+    get:
+      tags: [projects]
+      operationId: listTaskComments
+      summary: Newest first.
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: One page.
+          content: { application/json: { schema: { $ref: '#/components/schemas/TaskCommentPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      tags: [projects]
+      operationId: commentOnTask
+      summary: For anyone who sees the task.
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/TaskCommentInput' } } }
+      responses:
+        '201':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/TaskComment' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  # sales
+  /customers:
+    get:
+      tags: [sales]
+      operationId: listCustomers
+      summary: 'Customers by name. A customer is visible to its owner, the members it is shared with, their manager chains and admins.'
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+        - { $ref: '#/components/parameters/Search' }
+        - { name: mine_only, in: query, schema: { type: boolean } }
+      responses:
+        '200':
+          description: One page.
+          content: { application/json: { schema: { $ref: '#/components/schemas/CustomerPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      tags: [sales]
+      operationId: createCustomer
+      summary: Open to every member.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/CustomerInput' } } }
+      responses:
+        '201':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Customer' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /customers/{id}:
+    get:
+      tags: [sales]
+      operationId: getCustomer
+      summary: 'One customer, with `contacts` and `members`.'
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Customer' } } }
+        default: { $ref: '#/components/responses/Error' }
+    put:
+      tags: [sales]
+      operationId: updateCustomer
+      summary: 'For anyone who sees it. Changing the owner or members is for the owner, their manager chain and admins.'
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/CustomerInput' } } }
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Customer' } } }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      tags: [sales]
+      operationId: archiveCustomer
+      summary: 'For its owner, their manager chain and admins.'
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      responses:
+        '204': { description: Done. }
+        default: { $ref: '#/components/responses/Error' }
+  /customers/{id}/position:
+    put:
+      tags: [sales]
+      operationId: setCustomerPosition
+      summary: For anyone who sees it. A stop that is saved this way becomes a visit.
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/CustomerPosition' } } }
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Customer' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /customers/{id}/costs:
+    get:
+      tags: [sales]
+      operationId: listCustomerCosts
+      summary: 'The customer''s approved claims, newest first.'
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: One page.
+          content: { application/json: { schema: { $ref: '#/components/schemas/CostPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /customers/{id}/activities:
+    get:
+      tags: [sales]
+      operationId: listActivities
+      summary: 'Newest first. A visit is listed only for those who may see its member''s route.'
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+        - { name: opportunity_id, in: query, schema: { type: string, format: uuid } }
+      responses:
+        '200':
+          description: One page.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ActivityPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      tags: [sales]
+      operationId: createActivity
+      summary: Logs a call or a note. For anyone who sees the customer.
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ActivityInput' } } }
+      responses:
+        '201':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Activity' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /visits/{id}/note:
+    put:
+      tags: [sales]
+      operationId: setVisitNote
+      summary: For the member who made the visit.
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/VisitNoteInput' } } }
+      responses:
+        '204': { description: Done. }
+        default: { $ref: '#/components/responses/Error' }
+  /opportunities:
+    get:
+      tags: [sales]
+      operationId: listOpportunities
+      summary: Latest change first. An opportunity is visible to its owner and those who see its customer.
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+        - { $ref: '#/components/parameters/Search' }
+        - { name: stages, in: query, schema: { type: array, items: { $ref: '#/components/schemas/OpportunityStage' } }, x-oapi-codegen-extra-tags: { validate: 'omitnil,dive,enum' } }
+        - { name: customer_id, in: query, schema: { type: string, format: uuid } }
+        - { name: mine_only, in: query, schema: { type: boolean } }
+      responses:
+        '200':
+          description: One page.
+          content: { application/json: { schema: { $ref: '#/components/schemas/OpportunityPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      tags: [sales]
+      operationId: createOpportunity
+      summary: For anyone who sees the customer.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/OpportunityInput' } } }
+      responses:
+        '201':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Opportunity' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /opportunities/{id}:
+    get:
+      tags: [sales]
+      operationId: getOpportunity
+      summary: One opportunity.
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Opportunity' } } }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      tags: [sales]
+      operationId: updateOpportunity
+      summary: 'For anyone who sees it. A stage change is logged; `lost` needs a reason.'
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/OpportunityPatch' } } }
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Opportunity' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /opportunities/{id}/project:
+    post:
+      tags: [sales]
+      operationId: createOpportunityProject
+      summary: 'Creates the project and chat thread of a won opportunity, once.'
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      responses:
+        '201':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Project' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /pipeline:
+    get:
+      tags: [sales]
+      operationId: getPipeline
+      summary: Totals by stage of the opportunities that the caller sees.
+      parameters:
+        - { name: mine_only, in: query, schema: { type: boolean } }
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Pipeline' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  # hr
+  /member-imports:
+    post:
+      tags: [hr]
+      operationId: importMembers
+      summary: 'Imports a CSV or XLSX file of at most 5 MiB and 10,000 rows, all or nothing. Rows match members by email. For hr and admins.'
+      parameters:
+        - { name: dry_run, in: query, schema: { type: boolean } }
+      requestBody:
+        required: true
+        content: { multipart/form-data: { schema: { $ref: '#/components/schemas/MemberImportUpload' } } }
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/MemberImport' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /member-exports:
+    get:
+      tags: [hr]
+      operationId: exportMembers
+      summary: 'The active members in the import''s format. For hr and admins.'
+      parameters:
+        - { name: format, in: query, required: true, schema: { $ref: '#/components/schemas/ExportFormat' }, x-oapi-codegen-extra-tags: { validate: enum } }
+        - { name: template_only, in: query, schema: { type: boolean } }
+      responses:
+        '200': { $ref: '#/components/responses/Download' }
+        default: { $ref: '#/components/responses/Error' }
+  /members/{id}/holdings:
+    get:
+      tags: [hr]
+      operationId: getHoldings
+      summary: What offboarding would hand over or release. Admin only.
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Holdings' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /members/{id}/offboard:
+    post:
+      tags: [hr]
+      operationId: offboardMember
+      summary: 'Hands the member''s holdings to a successor and deactivates them, in one transaction. Admin only.'
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/OffboardInput' } } }
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Member' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  # office
+  /announcements:
+    get:
+      tags: [office]
+      operationId: listAnnouncements
+      summary: 'Pinned first, then newest. A member sees those addressed to them; authors, hr and admins see the rest too.'
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: One page.
+          content: { application/json: { schema: { $ref: '#/components/schemas/AnnouncementPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      tags: [office]
+      operationId: createAnnouncement
+      summary: 'For hr and admins, and for a manager addressing their own team.'
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/AnnouncementInput' } } }
+      responses:
+        '201':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Announcement' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /announcements/{id}:
+    get:
+      tags: [office]
+      operationId: getAnnouncement
+      summary: One announcement.
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Announcement' } } }
+        default: { $ref: '#/components/responses/Error' }
+    put:
+      tags: [office]
+      operationId: updateAnnouncement
+      summary: 'For its author, hr and admins.'
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/AnnouncementInput' } } }
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Announcement' } } }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      tags: [office]
+      operationId: deleteAnnouncement
+      summary: 'For its author, hr and admins.'
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      responses:
+        '204': { description: Done. }
+        default: { $ref: '#/components/responses/Error' }
+  /announcements/{id}/acknowledge:
+    post:
+      tags: [office]
+      operationId: acknowledgeAnnouncement
+      summary: Records that the caller has read it.
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Announcement' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /announcements/{id}/unread-members:
+    get:
+      tags: [office]
+      operationId: listUnreadMembers
+      summary: 'The audience that has not acknowledged it, by name. For its author, hr and admins.'
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: One page.
+          content: { application/json: { schema: { $ref: '#/components/schemas/MemberRefPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /resources:
+    get:
+      tags: [office]
+      operationId: listResources
+      summary: 'Rooms and vehicles that are not archived, by name.'
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: One page.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ResourcePage' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      tags: [office]
+      operationId: createResource
+      summary: Admin only.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ResourceInput' } } }
+      responses:
+        '201':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Resource' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /resources/{id}:
+    put:
+      tags: [office]
+      operationId: updateResource
+      summary: Admin only.
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ResourceInput' } } }
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Resource' } } }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      tags: [office]
+      operationId: archiveResource
+      summary: Admin only. Future bookings are cancelled and their holders notified.
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      responses:
+        '204': { description: Done. }
+        default: { $ref: '#/components/responses/Error' }
+  /bookings:
+    get:
+      tags: [office]
+      operationId: listBookings
+      summary: 'The bookings that overlap a date, by start.'
+      parameters:
+        - { $ref: '#/components/parameters/Date' }
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: One page.
+          content: { application/json: { schema: { $ref: '#/components/schemas/BookingPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      tags: [office]
+      operationId: createBooking
+      summary: 'Open to every member. 409 `slot_taken` on an overlap.'
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/BookingInput' } } }
+      responses:
+        '201':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Booking' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /bookings/{id}:
+    delete:
+      tags: [office]
+      operationId: cancelBooking
+      summary: For its holder and admins.
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      responses:
+        '204': { description: Done. }
+        default: { $ref: '#/components/responses/Error' }
+  /assets:
+    get:
+      tags: [office]
+      operationId: listAssets
+      summary: Assets by name. hr and admins see all; others see those that they hold.
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+        - { $ref: '#/components/parameters/Search' }
+        - { name: holder_id, in: query, schema: { type: string, format: uuid } }
+        - { name: is_issued, in: query, schema: { type: boolean } }
+      responses:
+        '200':
+          description: One page.
+          content: { application/json: { schema: { $ref: '#/components/schemas/AssetPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      tags: [office]
+      operationId: createAsset
+      summary: For hr and admins.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/AssetInput' } } }
+      responses:
+        '201':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Asset' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /assets/{id}:
+    get:
+      tags: [office]
+      operationId: getAsset
+      summary: 'One asset, with `history`. For its holder, hr and admins.'
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Asset' } } }
+        default: { $ref: '#/components/responses/Error' }
+    put:
+      tags: [office]
+      operationId: updateAsset
+      summary: For hr and admins.
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/AssetInput' } } }
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Asset' } } }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      tags: [office]
+      operationId: archiveAsset
+      summary: For hr and admins. 409 while it is issued.
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      responses:
+        '204': { description: Done. }
+        default: { $ref: '#/components/responses/Error' }
+  /assets/{id}/issue:
+    post:
+      tags: [office]
+      operationId: issueAsset
+      summary: For hr and admins. 409 while someone else holds it.
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/AssetIssueInput' } } }
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Asset' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /assets/{id}/return:
+    post:
+      tags: [office]
+      operationId: returnAsset
+      summary: For hr and admins.
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/CommentInput' } } }
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Asset' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /documents:
+    get:
+      tags: [office]
+      operationId: listDocuments
+      summary: Policy documents by title. Open to every member.
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+        - { $ref: '#/components/parameters/Search' }
+      responses:
+        '200':
+          description: One page.
+          content: { application/json: { schema: { $ref: '#/components/schemas/DocumentPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      tags: [office]
+      operationId: createDocument
+      summary: For hr and admins.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/DocumentInput' } } }
+      responses:
+        '201':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Document' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /documents/{id}:
+    put:
+      tags: [office]
+      operationId: updateDocument
+      summary: For hr and admins.
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/DocumentInput' } } }
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Document' } } }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      tags: [office]
+      operationId: deleteDocument
+      summary: For hr and admins.
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      responses:
+        '204': { description: Done. }
+        default: { $ref: '#/components/responses/Error' }
+
+  # reports
+  /reports:
+    get:
+      tags: [reports]
+      operationId: getReport
+      summary: 'A manager gets their team; hr everyone''s attendance and leave; finance everyone''s expenses; an admin all.'
+      parameters:
+        - { $ref: '#/components/parameters/From' }
+        - { $ref: '#/components/parameters/To' }
+        - { name: type, in: query, required: true, schema: { $ref: '#/components/schemas/ReportType' }, x-oapi-codegen-extra-tags: { validate: enum } }
+        - { name: manager_id, in: query, description: Only this manager and their team., schema: { type: string, format: uuid } }
+        - { name: for_export, in: query, description: Returns every row and records an export in the audit log., schema: { type: boolean } }
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Report' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /reports/export:
+    get:
+      tags: [reports]
+      operationId: exportReport
+      summary: 'The report''s rows as XLSX. Scope is that of getReport.'
+      parameters:
+        - { $ref: '#/components/parameters/From' }
+        - { $ref: '#/components/parameters/To' }
+        - { name: type, in: query, required: true, schema: { $ref: '#/components/schemas/ReportType' }, x-oapi-codegen-extra-tags: { validate: enum } }
+        - { name: manager_id, in: query, schema: { type: string, format: uuid } }
+      responses:
+        '200': { $ref: '#/components/responses/Download' }
+        default: { $ref: '#/components/responses/Error' }
+
+  # audit
+  /audit-entries:
+    get:
+      tags: [audit]
+      operationId: listAuditEntries
+      summary: Newest first. Admin only.
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+        - { name: category, in: query, schema: { $ref: '#/components/schemas/AuditCategory' }, x-oapi-codegen-extra-tags: { validate: 'omitnil,enum' } }
+      responses:
+        '200':
+          description: One page.
+          content: { application/json: { schema: { $ref: '#/components/schemas/AuditEntryPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  # account
+  /subscription:
+    get:
+      tags: [account]
+      operationId: getSubscription
+      summary: Admin only.
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Subscription' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /organisation/export:
+    get:
+      tags: [account]
+      operationId: exportOrganisation
+      summary: 'A ZIP file of every record and upload, without passwords, tokens or chat threads that the caller is outside of. Admin only.'
+      responses:
+        '200': { $ref: '#/components/responses/Download' }
+        default: { $ref: '#/components/responses/Error' }
+  /organisation/delete:
+    post:
+      tags: [account]
+      operationId: deleteOrganisation
+      summary: Deletes the organisation with all of its records and uploads. Admin only.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/DeleteOrganisationInput' } } }
+      responses:
+        '204': { description: Done. }
+        default: { $ref: '#/components/responses/Error' }
+  /me/delete:
+    post:
+      tags: [account]
+      operationId: deleteAccount
+      summary: 'Deletes the caller''s login, profile and locations. Payroll records stay under a neutral name. 422 for the last admin.'
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/DeleteAccountInput' } } }
+      responses:
+        '204': { description: Done. }
+        default: { $ref: '#/components/responses/Error' }
+
   # portal
   /portal:
     get:
@@ -1379,6 +2494,28 @@ paths:
         '200':
           description: The portal.
           content: { application/json: { schema: { $ref: '#/components/schemas/Portal' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /attention:
+    get:
+      tags: [portal]
+      operationId: getAttention
+      summary: 'What needs the caller, up to 20 of each kind.'
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Attention' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /search:
+    get:
+      tags: [portal]
+      operationId: search
+      summary: 'Up to 10 matches of each kind that the caller may open, without regard to case or accents.'
+      parameters:
+        - { name: q, in: query, required: true, schema: { type: string }, x-oapi-codegen-extra-tags: { validate: 'notblank,max=200' } }
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/SearchResults' } } }
         default: { $ref: '#/components/responses/Error' }
 
 components:
@@ -1478,6 +2615,17 @@ components:
       x-go-type: nullable.Nullable[openapi_types.UUID]
       x-go-type-import: { path: github.com/oapi-codegen/nullable }
       x-go-type-skip-optional-pointer: true
+    ClearableDate:
+      type: string
+      format: date
+      nullable: true
+      description: In a patch, null clears the value and an absent field keeps it.
+      x-go-type: nullable.Nullable[openapi_types.Date]
+      x-go-type-import: { path: github.com/oapi-codegen/nullable }
+      x-go-type-skip-optional-pointer: true
+    PhoneText:
+      type: string
+      x-oapi-codegen-extra-tags: { validate: 'omitnil,max=40' }
     Position:
       type: object
       required: [at, lat, lng, accuracy_m]
@@ -1564,6 +2712,7 @@ components:
         is_field: { type: boolean }
         manager_id: { type: string, format: uuid, nullable: true }
         expires_at: { type: string, format: date-time }
+        member_name: { type: string, description: Present when the invite is bound to an imported member. }
     InvitePage:
       type: object
       required: [items, next_cursor]
@@ -1623,11 +2772,11 @@ components:
         organisation: { $ref: '#/components/schemas/Organisation' }
     Member:
       type: object
-      required: [id, org_id, user_id, name, email, role, manager_id, manager_name, is_field, active, permissions]
+      required: [id, org_id, user_id, name, email, role, manager_id, manager_name, is_field, active, permissions, title, phone, employee_number, department_id, department_name, photo_file_id, hire_date, report_count]
       properties:
         id: { type: string, format: uuid }
         org_id: { type: string, format: uuid }
-        user_id: { type: string, format: uuid }
+        user_id: { type: string, format: uuid, nullable: true, description: Null until an imported member joins. }
         name: { type: string }
         email: { type: string }
         role: { $ref: '#/components/schemas/Role' }
@@ -1636,6 +2785,14 @@ components:
         is_field: { type: boolean }
         active: { type: boolean }
         permissions: { type: array, items: { $ref: '#/components/schemas/Permission' } }
+        title: { type: string }
+        phone: { type: string }
+        employee_number: { type: string }
+        department_id: { type: string, format: uuid, nullable: true }
+        department_name: { type: string, nullable: true }
+        photo_file_id: { type: string, format: uuid, nullable: true }
+        hire_date: { type: string, format: date, nullable: true }
+        report_count: { type: integer }
     MemberPage:
       type: object
       required: [items, next_cursor]
@@ -1646,6 +2803,13 @@ components:
       type: object
       properties:
         name: { $ref: '#/components/schemas/NameText' }
+        phone: { $ref: '#/components/schemas/PhoneText' }
+        photo_file_id: { $ref: '#/components/schemas/ClearableID' }
+        shortcut_keys:
+          type: array
+          items: { type: string }
+          description: 'The caller''s Portal shortcuts. Empty restores the defaults.'
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,max=11,unique,dive,required,max=64' }
     MemberPatch:
       type: object
       properties:
@@ -1657,6 +2821,12 @@ components:
           type: array
           items: { $ref: '#/components/schemas/Permission' }
           x-oapi-codegen-extra-tags: { validate: 'omitnil,unique,dive,enum' }
+        name: { $ref: '#/components/schemas/NameText' }
+        title: { type: string, x-oapi-codegen-extra-tags: { validate: 'omitnil,max=200' } }
+        phone: { $ref: '#/components/schemas/PhoneText' }
+        employee_number: { type: string, x-oapi-codegen-extra-tags: { validate: 'omitnil,max=64' } }
+        department_id: { $ref: '#/components/schemas/ClearableID' }
+        hire_date: { $ref: '#/components/schemas/ClearableDate' }
     SiteInput:
       type: object
       required: [name, lat, lng, radius_m]
@@ -1685,6 +2855,25 @@ components:
       type: string
       enum: [hr, finance]
       x-oapi-codegen-extra-tags: { validate: 'omitnil,enum' }
+    DepartmentInput:
+      type: object
+      required: [name]
+      properties:
+        id: { type: string, format: uuid }
+        name: { $ref: '#/components/schemas/NameText' }
+    Department:
+      type: object
+      required: [id, name, member_count]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        member_count: { type: integer }
+    DepartmentPage:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Department' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
 
     # scheduling
     ShiftTemplateInput:
@@ -2060,7 +3249,7 @@ components:
       enum: [active, ended, 'off']
     Route:
       type: object
-      required: [date, tracking_status, points, distance_m, duration_s, sessions, records]
+      required: [date, tracking_status, points, distance_m, duration_s, sessions, records, visits, can_claim_mileage]
       properties:
         date: { type: string, format: date }
         tracking_status: { $ref: '#/components/schemas/TrackingStatus' }
@@ -2069,6 +3258,8 @@ components:
         duration_s: { type: integer }
         sessions: { type: array, items: { $ref: '#/components/schemas/TrackSession' } }
         records: { type: array, items: { $ref: '#/components/schemas/ClockRecord' } }
+        visits: { type: array, items: { $ref: '#/components/schemas/Visit' } }
+        can_claim_mileage: { type: boolean, description: 'The caller''s own route has a finished, unclaimed session, and mileage is on.' }
     LocationStatus:
       type: string
       description: |
@@ -2085,11 +3276,45 @@ components:
         status: { $ref: '#/components/schemas/LocationStatus' }
         clocked_in_at: { type: string, format: date-time }
         point: { nullable: true, allOf: [{ $ref: '#/components/schemas/Position' }] }
+        visit: { allOf: [{ $ref: '#/components/schemas/Visit' }], description: The visit that the latest point belongs to. }
     TeamLocationPage:
       type: object
       required: [items, next_cursor]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/TeamLocation' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    VisitType:
+      type: string
+      enum: [site, customer, stop]
+      x-oapi-codegen-extra-tags: { validate: 'omitnil,enum' }
+    Visit:
+      type: object
+      description: '`customer_id` and `name` of a customer are present only when the caller may open it. The position is absent after 90 days.'
+      required: [id, type, arrived_at, departed_at, duration_s]
+      properties:
+        id: { type: string, format: uuid }
+        type: { $ref: '#/components/schemas/VisitType' }
+        name: { type: string }
+        site_id: { type: string, format: uuid }
+        customer_id: { type: string, format: uuid }
+        lat: { type: number }
+        lng: { type: number }
+        arrived_at: { type: string, format: date-time }
+        departed_at: { type: string, format: date-time }
+        duration_s: { type: integer }
+        note: { type: string }
+    RouteView:
+      type: object
+      required: [viewer, route_date, at]
+      properties:
+        viewer: { $ref: '#/components/schemas/MemberRef' }
+        route_date: { type: string, format: date }
+        at: { type: string, format: date-time }
+    RouteViewPage:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/RouteView' } }
         next_cursor: { $ref: '#/components/schemas/NextCursor' }
 
     # files
@@ -2114,11 +3339,11 @@ components:
     # notifications
     NotificationKind:
       type: string
-      enum: [approval, request_update, schedule, reminder]
+      enum: [approval, request_update, schedule, reminder, chat, task, sales, announcement]
       x-oapi-codegen-extra-tags: { validate: 'omitnil,enum' }
     LinkType:
       type: string
-      enum: [request, schedule, clock]
+      enum: [request, schedule, clock, thread, task, project, customer, opportunity, announcement, bookings, assets]
       x-oapi-codegen-extra-tags: { validate: 'omitnil,enum' }
     Link:
       type: object
@@ -2173,7 +3398,7 @@ components:
         platform: { $ref: '#/components/schemas/DevicePlatform' }
     LiveTopic:
       type: string
-      enum: [ready, requests, notifications, schedule]
+      enum: [ready, requests, notifications, schedule, chat, tasks, sales]
       x-oapi-codegen-extra-tags: { validate: 'omitnil,enum' }
     LiveEvent:
       type: object
@@ -2271,7 +3496,7 @@ components:
     FieldType:
       type: string
       description: 'In `data`, text, multiline, choice, date and time are strings; number is a number; money is integer minor units; multiple_choice is an array of strings; yes_no is a boolean; the other types are ids.'
-      enum: [text, multiline, number, money, date, time, choice, multiple_choice, yes_no, photo, member]
+      enum: [text, multiline, number, money, date, time, choice, multiple_choice, yes_no, photo, member, customer, project]
       x-oapi-codegen-extra-tags: { validate: 'omitnil,enum' }
     FormField:
       type: object
@@ -2288,8 +3513,8 @@ components:
           x-oapi-codegen-extra-tags: { validate: 'omitnil,max=50,unique,dive,notblank,max=200' }
     RequestKind:
       type: string
-      description: 'Built-in keys of `data`. leave: leave_type_id?, start_date, end_date, half_day_period? (am, pm). expense: title?. correction: date (the work date), clock_in_at? and clock_out_at? (instants, at least one), replaced_record_ids?, reason. overtime: date, minutes, reason?. swap: shift_id, colleague_id, colleague_shift_id?.'
-      enum: [leave, expense, general, correction, overtime, swap]
+      description: 'Built-in keys of `data`. leave: leave_type_id?, start_date, end_date, half_day_period? (am, pm). expense: title?, project_id?, customer_id?. correction: date (the work date), clock_in_at? and clock_out_at? (instants, at least one), replaced_record_ids?, reason. overtime: date, minutes, reason?. swap: shift_id, colleague_id, colleague_shift_id?.'
+      enum: [leave, expense, general, correction, overtime, swap, service]
       x-oapi-codegen-extra-tags: { validate: 'omitnil,enum' }
     FormTemplateInput:
       type: object
@@ -2304,6 +3529,10 @@ components:
           items: { $ref: '#/components/schemas/FormField' }
           description: Custom fields only.
           x-oapi-codegen-extra-tags: { validate: 'max=50,unique=Key,dive' }
+        fulfiller_id:
+          type: string
+          format: uuid
+          description: 'Who gets the task of an approved `service` request. Without one, its final approver does.'
     FormTemplate:
       type: object
       required: [id, name, kind, flow_id, flow_name, fields, archived]
@@ -2315,6 +3544,7 @@ components:
         flow_name: { type: string }
         fields: { type: array, items: { $ref: '#/components/schemas/FormField' } }
         archived: { type: boolean }
+        fulfiller: { $ref: '#/components/schemas/MemberRef' }
     FormTemplatePage:
       type: object
       required: [items, next_cursor]
@@ -2442,6 +3672,7 @@ components:
           allOf: [{ $ref: '#/components/schemas/AttendanceDay' }]
           description: 'The work date of a correction or overtime request, without coordinates.'
         swap: { $ref: '#/components/schemas/SwapContext' }
+        task: { allOf: [{ $ref: '#/components/schemas/TaskSummary' }], description: The task of an approved service request. }
     RequestPreview:
       type: object
       required: [chain, total_minor, duplicate_item_indexes, fields]
@@ -2453,6 +3684,14 @@ components:
         swap: { $ref: '#/components/schemas/SwapContext' }
         duplicate_item_indexes: { type: array, items: { type: integer } }
         fields: { type: object, additionalProperties: { type: string }, description: The field errors that submitting would get. }
+    TaskSummary:
+      type: object
+      description: '`id` is present only when the caller may open the task.'
+      required: [state]
+      properties:
+        id: { type: string, format: uuid }
+        state: { $ref: '#/components/schemas/TaskState' }
+        assignee_name: { type: string }
 
     # leave
     LeaveTypeInput:
@@ -2627,6 +3866,7 @@ components:
         date: { type: string, format: date }
         note: { type: string }
         receipt_file_id: { type: string, format: uuid }
+        mileage: { $ref: '#/components/schemas/MileageInput' }
     ExpenseItem:
       type: object
       required: [category, amount_minor, date, is_duplicate]
@@ -2639,6 +3879,7 @@ components:
         is_duplicate:
           type: boolean
           description: 'Another open or approved claim of the member has a line with this date, category and amount.'
+        mileage: { $ref: '#/components/schemas/Mileage' }
     ClaimStatus:
       type: string
       description: '`closed` is rejected or withdrawn.'
@@ -2674,6 +3915,66 @@ components:
         paid_on: { type: string, format: date }
         reference: { type: string }
         paid_by_name: { type: string }
+    DistanceUnit:
+      type: string
+      enum: [km, mi]
+      x-oapi-codegen-extra-tags: { validate: 'omitnil,enum' }
+    MileageSettings:
+      type: object
+      required: [unit, rate_minor]
+      properties:
+        unit: { $ref: '#/components/schemas/DistanceUnit' }
+        rate_minor:
+          type: number
+          x-go-type: '*float64'
+          description: 'Minor units for each unit of distance, with up to 2 decimals. Zero turns mileage off.'
+          x-oapi-codegen-extra-tags: { validate: 'required,min=0,max=100000' }
+    MileageInput:
+      type: object
+      description: 'The server computes the line''s amount from `distance_m`, rounding half up. A session is claimed once.'
+      required: [session_id, distance_m]
+      properties:
+        session_id: { type: string, format: uuid }
+        distance_m: { type: number }
+        reason: { type: string, description: 'Required when `distance_m` exceeds the recorded distance.' }
+    Mileage:
+      type: object
+      required: [session_id, distance_m, recorded_distance_m, unit, rate_minor, can_view_route]
+      properties:
+        session_id: { type: string, format: uuid }
+        distance_m: { type: number }
+        recorded_distance_m: { type: number }
+        unit: { $ref: '#/components/schemas/DistanceUnit' }
+        rate_minor: { type: number }
+        reason: { type: string }
+        can_view_route: { type: boolean }
+    MileageQuote:
+      type: object
+      required: [items, customers]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/ExpenseItem' } }
+        customers:
+          type: array
+          items: { $ref: '#/components/schemas/CustomerRef' }
+          description: The visited customers that the caller may open.
+    Cost:
+      type: object
+      description: Only the date and amount are present when the caller may not open the claim.
+      required: [date, total_minor, is_paid]
+      properties:
+        date: { type: string, format: date }
+        total_minor: { type: integer }
+        is_paid: { type: boolean }
+        request_id: { type: string, format: uuid }
+        title: { type: string }
+        member_name: { type: string }
+    CostPage:
+      type: object
+      required: [items, next_cursor, total_minor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Cost' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+        total_minor: { type: integer, description: The sum over every page. }
 
     # timesheets
     LeaveTotal:
@@ -2792,6 +4093,734 @@ components:
         items: { type: array, items: { $ref: '#/components/schemas/TimesheetLock' } }
         next_cursor: { $ref: '#/components/schemas/NextCursor' }
 
+    # chat
+    ThreadInput:
+      type: object
+      required: [member_ids]
+      properties:
+        id: { type: string, format: uuid }
+        member_ids: { type: array, items: { type: string, format: uuid }, x-oapi-codegen-extra-tags: { validate: 'required,max=500' } }
+        title: { $ref: '#/components/schemas/NameText' }
+    ThreadPatch:
+      type: object
+      required: [title]
+      properties:
+        title: { $ref: '#/components/schemas/NameText' }
+    ThreadMembersInput:
+      type: object
+      required: [member_ids]
+      properties:
+        member_ids: { type: array, items: { type: string, format: uuid }, x-oapi-codegen-extra-tags: { validate: 'min=1,max=500' } }
+    MuteInput:
+      type: object
+      required: [is_muted]
+      properties:
+        is_muted: { $ref: '#/components/schemas/RequiredBoolean' }
+    ThreadReadInput:
+      type: object
+      required: [sequence]
+      properties:
+        sequence: { type: integer, x-oapi-codegen-extra-tags: { validate: min=0 } }
+    ThreadMember:
+      type: object
+      required: [id, name, active, read_sequence]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        active: { type: boolean }
+        read_sequence: { type: integer }
+    Thread:
+      type: object
+      required: [id, title, is_direct, name, member_ids, owner_id, is_muted, unread_count, has_unread_mention, version, updated_at]
+      properties:
+        id: { type: string, format: uuid }
+        title: { type: string, nullable: true }
+        is_direct: { type: boolean }
+        name: { type: string, description: 'The title, or the names of the other members.' }
+        member_ids: { type: array, items: { type: string, format: uuid } }
+        owner_id: { type: string, format: uuid }
+        project_id: { type: string, format: uuid }
+        is_muted: { type: boolean }
+        unread_count: { type: integer }
+        has_unread_mention: { type: boolean }
+        version: { type: integer, description: Increases with every message that is sent or deleted. }
+        last_message: { $ref: '#/components/schemas/Message' }
+        updated_at: { type: string, format: date-time }
+        members: { type: array, items: { $ref: '#/components/schemas/ThreadMember' }, description: Absent in lists. }
+    ThreadPage:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Thread' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    CardType:
+      type: string
+      enum: [request, task, opportunity]
+      x-oapi-codegen-extra-tags: { validate: 'omitnil,enum' }
+    CardInput:
+      type: object
+      required: [type, id]
+      properties:
+        type: { $ref: '#/components/schemas/CardType' }
+        id: { $ref: '#/components/schemas/RequiredID' }
+    Card:
+      type: object
+      description: 'A record''s current state. Only `type` and `is_available` are present when the reader may not open it.'
+      required: [type, is_available]
+      properties:
+        type: { $ref: '#/components/schemas/CardType' }
+        is_available: { type: boolean }
+        id: { type: string, format: uuid }
+        title: { type: string }
+        subtitle: { type: string }
+        amount_minor: { type: integer }
+        request_state: { $ref: '#/components/schemas/RequestState' }
+        task_state: { $ref: '#/components/schemas/TaskState' }
+        stage: { $ref: '#/components/schemas/OpportunityStage' }
+    MessageInput:
+      type: object
+      properties:
+        id: { type: string, format: uuid }
+        body: { $ref: '#/components/schemas/NoteText' }
+        image_file_id: { type: string, format: uuid }
+        reply_to_id: { type: string, format: uuid }
+        mention_ids: { type: array, items: { type: string, format: uuid }, x-oapi-codegen-extra-tags: { validate: 'omitnil,max=50' } }
+        card: { $ref: '#/components/schemas/CardInput' }
+    MessageQuote:
+      type: object
+      required: [id, sender_name, body, has_image, is_deleted]
+      properties:
+        id: { type: string, format: uuid }
+        sender_name: { type: string }
+        body: { type: string }
+        has_image: { type: boolean }
+        is_deleted: { type: boolean }
+    Message:
+      type: object
+      required: [id, thread_id, sequence, version, sender_id, sender_name, body, at, is_deleted, mention_ids]
+      properties:
+        id: { type: string, format: uuid }
+        thread_id: { type: string, format: uuid }
+        sequence: { type: integer }
+        version: { type: integer }
+        sender_id: { type: string, format: uuid }
+        sender_name: { type: string }
+        body: { type: string }
+        at: { type: string, format: date-time }
+        is_deleted: { type: boolean }
+        image: { $ref: '#/components/schemas/StoredFile' }
+        reply_to: { $ref: '#/components/schemas/MessageQuote' }
+        mention_ids: { type: array, items: { type: string, format: uuid } }
+        card: { $ref: '#/components/schemas/Card' }
+    MessagePage:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Message' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    MessageChanges:
+      type: object
+      required: [items, has_more]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Message' } }
+        has_more: { type: boolean }
+
+    # projects
+    ProjectState:
+      type: string
+      enum: [active, archived]
+      x-oapi-codegen-extra-tags: { validate: 'omitnil,enum' }
+    ProjectInput:
+      type: object
+      required: [name]
+      properties:
+        id: { type: string, format: uuid }
+        name: { $ref: '#/components/schemas/NameText' }
+        description: { $ref: '#/components/schemas/NoteText' }
+        member_ids: { type: array, items: { type: string, format: uuid }, x-oapi-codegen-extra-tags: { validate: 'omitnil,max=500' } }
+    ProjectPatch:
+      type: object
+      properties:
+        name: { $ref: '#/components/schemas/NameText' }
+        description: { $ref: '#/components/schemas/NoteText' }
+        owner_id: { type: string, format: uuid }
+        member_ids: { type: array, items: { type: string, format: uuid }, x-oapi-codegen-extra-tags: { validate: 'omitnil,max=500' } }
+        state: { $ref: '#/components/schemas/ProjectState' }
+    Project:
+      type: object
+      description: '`opportunity_id` and `thread_id` are present only when the caller may open them.'
+      required: [id, name, description, state, owner_id, owner_name, todo_count, doing_count, done_count, overdue_count, can_edit]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        description: { type: string }
+        state: { $ref: '#/components/schemas/ProjectState' }
+        owner_id: { type: string, format: uuid }
+        owner_name: { type: string }
+        todo_count: { type: integer }
+        doing_count: { type: integer }
+        done_count: { type: integer }
+        overdue_count: { type: integer }
+        can_edit: { type: boolean }
+        members: { type: array, items: { $ref: '#/components/schemas/MemberRef' } }
+        opportunity_id: { type: string, format: uuid }
+        thread_id: { type: string, format: uuid }
+    ProjectPage:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Project' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    TaskState:
+      type: string
+      enum: [todo, doing, done]
+      x-oapi-codegen-extra-tags: { validate: 'omitnil,enum' }
+    TaskInput:
+      type: object
+      required: [title]
+      properties:
+        id: { type: string, format: uuid }
+        project_id: { type: string, format: uuid }
+        title: { $ref: '#/components/schemas/NameText' }
+        description: { $ref: '#/components/schemas/NoteText' }
+        assignee_id: { type: string, format: uuid }
+        due: { type: string, format: date, x-oapi-codegen-extra-tags: { validate: 'omitnil,calendar_date' } }
+        state: { $ref: '#/components/schemas/TaskState' }
+        thread_id: { type: string, format: uuid, description: The thread of the message that the task was made from. }
+    TaskPatch:
+      type: object
+      properties:
+        title: { $ref: '#/components/schemas/NameText' }
+        description: { $ref: '#/components/schemas/NoteText' }
+        assignee_id: { $ref: '#/components/schemas/ClearableID' }
+        due: { $ref: '#/components/schemas/ClearableDate' }
+        state: { $ref: '#/components/schemas/TaskState' }
+    Task:
+      type: object
+      description: '`thread_id` and `request_id` name its origin, and are present only when the caller may open them.'
+      required: [id, project_id, project_name, title, description, assignee_id, assignee_name, due, state, comment_count, can_delete]
+      properties:
+        id: { type: string, format: uuid }
+        project_id: { type: string, format: uuid, nullable: true }
+        project_name: { type: string, nullable: true }
+        title: { type: string }
+        description: { type: string }
+        assignee_id: { type: string, format: uuid, nullable: true }
+        assignee_name: { type: string, nullable: true }
+        due: { type: string, format: date, nullable: true }
+        state: { $ref: '#/components/schemas/TaskState' }
+        comment_count: { type: integer }
+        can_delete: { type: boolean }
+        thread_id: { type: string, format: uuid }
+        request_id: { type: string, format: uuid }
+    TaskPage:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Task' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    TaskCommentInput:
+      type: object
+      required: [body]
+      properties:
+        id: { type: string, format: uuid }
+        body: { type: string, x-oapi-codegen-extra-tags: { validate: 'notblank,max=4000' } }
+    TaskComment:
+      type: object
+      required: [id, author, body, at]
+      properties:
+        id: { type: string, format: uuid }
+        author: { $ref: '#/components/schemas/MemberRef' }
+        body: { type: string }
+        at: { type: string, format: date-time }
+    TaskCommentPage:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/TaskComment' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+
+    # sales
+    CustomerRef:
+      type: object
+      required: [id, name]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+    Contact:
+      type: object
+      required: [name]
+      properties:
+        name: { $ref: '#/components/schemas/NameText' }
+        title: { type: string, x-oapi-codegen-extra-tags: { validate: 'omitnil,max=200' } }
+        phone: { $ref: '#/components/schemas/PhoneText' }
+        email: { $ref: '#/components/schemas/EmailText' }
+    CustomerPosition:
+      type: object
+      required: [lat, lng, radius_m]
+      properties:
+        lat: { type: number, x-go-type: '*float64', x-oapi-codegen-extra-tags: { validate: 'required,min=-90,max=90' } }
+        lng: { type: number, x-go-type: '*float64', x-oapi-codegen-extra-tags: { validate: 'required,min=-180,max=180' } }
+        radius_m: { type: integer, x-oapi-codegen-extra-tags: { validate: 'min=50,max=1000' } }
+    CustomerInput:
+      type: object
+      required: [name]
+      properties:
+        id: { type: string, format: uuid }
+        name: { $ref: '#/components/schemas/NameText' }
+        address: { type: string, x-oapi-codegen-extra-tags: { validate: 'omitnil,max=200' } }
+        owner_id: { type: string, format: uuid, description: 'Defaults to the caller, or keeps the stored owner.' }
+        member_ids:
+          type: array
+          items: { type: string, format: uuid }
+          description: The members it is shared with.
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,max=100' }
+        contacts:
+          type: array
+          items: { $ref: '#/components/schemas/Contact' }
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,max=50,dive' }
+        position: { $ref: '#/components/schemas/CustomerPosition' }
+    Customer:
+      type: object
+      required: [id, name, address, owner_id, owner_name, can_manage]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        address: { type: string }
+        owner_id: { type: string, format: uuid }
+        owner_name: { type: string }
+        position: { $ref: '#/components/schemas/CustomerPosition' }
+        can_manage: { type: boolean }
+        contacts: { type: array, items: { $ref: '#/components/schemas/Contact' } }
+        members: { type: array, items: { $ref: '#/components/schemas/MemberRef' } }
+    CustomerPage:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Customer' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    OpportunityStage:
+      type: string
+      enum: [lead, qualified, proposal, won, lost]
+      x-oapi-codegen-extra-tags: { validate: 'omitnil,enum' }
+    OpportunityInput:
+      type: object
+      required: [customer_id, title, amount_minor]
+      properties:
+        id: { type: string, format: uuid }
+        customer_id: { $ref: '#/components/schemas/RequiredID' }
+        title: { $ref: '#/components/schemas/NameText' }
+        stage: { $ref: '#/components/schemas/OpportunityStage' }
+        amount_minor: { type: integer, x-oapi-codegen-extra-tags: { validate: 'min=0,max=1000000000000' } }
+        owner_id: { type: string, format: uuid }
+        expected_close_date: { type: string, format: date, x-oapi-codegen-extra-tags: { validate: 'omitnil,calendar_date' } }
+        follow_up_date: { type: string, format: date, x-oapi-codegen-extra-tags: { validate: 'omitnil,calendar_date' } }
+        lost_reason: { $ref: '#/components/schemas/NoteText' }
+    OpportunityPatch:
+      type: object
+      properties:
+        title: { $ref: '#/components/schemas/NameText' }
+        stage: { $ref: '#/components/schemas/OpportunityStage' }
+        amount_minor: { type: integer, x-oapi-codegen-extra-tags: { validate: 'omitnil,min=0,max=1000000000000' } }
+        owner_id: { type: string, format: uuid }
+        expected_close_date: { $ref: '#/components/schemas/ClearableDate' }
+        follow_up_date: { $ref: '#/components/schemas/ClearableDate' }
+        lost_reason: { $ref: '#/components/schemas/NoteText' }
+    Opportunity:
+      type: object
+      required: [id, customer_id, customer_name, title, stage, amount_minor, owner_id, owner_name, expected_close_date, follow_up_date, lost_reason, has_project, updated_at]
+      properties:
+        id: { type: string, format: uuid }
+        customer_id: { type: string, format: uuid }
+        customer_name: { type: string }
+        title: { type: string }
+        stage: { $ref: '#/components/schemas/OpportunityStage' }
+        amount_minor: { type: integer }
+        owner_id: { type: string, format: uuid }
+        owner_name: { type: string }
+        expected_close_date: { type: string, format: date, nullable: true }
+        follow_up_date: { type: string, format: date, nullable: true }
+        lost_reason: { type: string, nullable: true }
+        has_project: { type: boolean }
+        updated_at: { type: string, format: date-time }
+        project_id: { type: string, format: uuid, description: Present when the caller may open the project. }
+    OpportunityPage:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Opportunity' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    StageTotal:
+      type: object
+      required: [stage, opportunity_count, total_minor]
+      properties:
+        stage: { $ref: '#/components/schemas/OpportunityStage' }
+        opportunity_count: { type: integer }
+        total_minor: { type: integer }
+    Pipeline:
+      type: object
+      required: [stages]
+      properties:
+        stages: { type: array, items: { $ref: '#/components/schemas/StageTotal' } }
+    ActivityType:
+      type: string
+      enum: [call, note, visit, stage_change]
+      x-oapi-codegen-extra-tags: { validate: 'omitnil,enum' }
+    ActivityInput:
+      type: object
+      required: [type, body]
+      properties:
+        id: { type: string, format: uuid }
+        type: { $ref: '#/components/schemas/ActivityType', x-oapi-codegen-extra-tags: { validate: oneof=call note } }
+        body: { type: string, x-oapi-codegen-extra-tags: { validate: 'notblank,max=4000' } }
+        opportunity_id: { type: string, format: uuid }
+    VisitNoteInput:
+      type: object
+      required: [note]
+      properties:
+        note: { $ref: '#/components/schemas/NoteText' }
+    Activity:
+      type: object
+      description: 'The id of a `visit` activity is the visit''s.'
+      required: [id, type, member, body, at]
+      properties:
+        id: { type: string, format: uuid }
+        type: { $ref: '#/components/schemas/ActivityType' }
+        member: { $ref: '#/components/schemas/MemberRef' }
+        body: { type: string }
+        at: { type: string, format: date-time }
+        opportunity_id: { type: string, format: uuid }
+        opportunity_title: { type: string }
+        stage: { $ref: '#/components/schemas/OpportunityStage' }
+        duration_s: { type: integer }
+        work_date: { type: string, format: date }
+    ActivityPage:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Activity' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+
+    # hr
+    MemberImportUpload:
+      type: object
+      required: [file]
+      properties:
+        file: { type: string, format: binary }
+    ImportAction:
+      type: string
+      enum: [create, update, unchanged]
+      x-oapi-codegen-extra-tags: { validate: 'omitnil,enum' }
+    ImportRow:
+      type: object
+      required: [row_number, name, email, action, changed_columns]
+      properties:
+        row_number: { type: integer }
+        name: { type: string }
+        email: { type: string }
+        action: { $ref: '#/components/schemas/ImportAction' }
+        changed_columns: { type: array, items: { type: string } }
+    ImportProblem:
+      type: object
+      description: Row numbers are those that a spreadsheet shows.
+      required: [message]
+      properties:
+        row_number: { type: integer }
+        column: { type: string }
+        message: { type: string }
+    MemberImport:
+      type: object
+      description: 'Nothing is applied when there is a problem. `rows` and `problems` hold the first 200 of each.'
+      required: [is_applied, created_count, updated_count, unchanged_count, problem_count, rows, problems, ignored_columns]
+      properties:
+        is_applied: { type: boolean }
+        created_count: { type: integer }
+        updated_count: { type: integer }
+        unchanged_count: { type: integer }
+        problem_count: { type: integer }
+        rows: { type: array, items: { $ref: '#/components/schemas/ImportRow' } }
+        problems: { type: array, items: { $ref: '#/components/schemas/ImportProblem' } }
+        ignored_columns: { type: array, items: { type: string } }
+    Holdings:
+      type: object
+      required: [report_count, approval_count, task_count, project_count, customer_count, opportunity_count, asset_count, shift_count, booking_count]
+      properties:
+        report_count: { type: integer }
+        approval_count: { type: integer }
+        task_count: { type: integer }
+        project_count: { type: integer }
+        customer_count: { type: integer }
+        opportunity_count: { type: integer }
+        asset_count: { type: integer }
+        shift_count: { type: integer }
+        booking_count: { type: integer }
+    OffboardInput:
+      type: object
+      required: [successor_id]
+      properties:
+        successor_id: { $ref: '#/components/schemas/RequiredID' }
+
+    # office
+    MemberRefPage:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/MemberRef' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    AnnouncementInput:
+      type: object
+      description: 'The audience is one department, one manager''s team, or everyone when both are absent.'
+      required: [title, body]
+      properties:
+        id: { type: string, format: uuid }
+        title: { $ref: '#/components/schemas/NameText' }
+        body: { type: string, x-oapi-codegen-extra-tags: { validate: 'notblank,max=4000' } }
+        is_pinned: { type: boolean }
+        department_id: { type: string, format: uuid }
+        manager_id: { type: string, format: uuid }
+    Announcement:
+      type: object
+      description: The counts are present for those who may edit it.
+      required: [id, title, body, at, author, is_pinned, is_acknowledged, can_edit]
+      properties:
+        id: { type: string, format: uuid }
+        title: { type: string }
+        body: { type: string }
+        at: { type: string, format: date-time }
+        author: { $ref: '#/components/schemas/MemberRef' }
+        is_pinned: { type: boolean }
+        department_id: { type: string, format: uuid }
+        manager_id: { type: string, format: uuid }
+        audience_name: { type: string }
+        is_acknowledged: { type: boolean }
+        can_edit: { type: boolean }
+        audience_count: { type: integer }
+        acknowledged_count: { type: integer }
+    AnnouncementPage:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Announcement' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    ResourceType:
+      type: string
+      enum: [room, vehicle]
+      x-oapi-codegen-extra-tags: { validate: 'omitnil,enum' }
+    ResourceInput:
+      type: object
+      required: [name, type]
+      properties:
+        id: { type: string, format: uuid }
+        name: { $ref: '#/components/schemas/NameText' }
+        type: { $ref: '#/components/schemas/ResourceType' }
+        description: { type: string, x-oapi-codegen-extra-tags: { validate: 'omitnil,max=200' } }
+    Resource:
+      type: object
+      required: [id, name, type, description]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        type: { $ref: '#/components/schemas/ResourceType' }
+        description: { type: string }
+    ResourcePage:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Resource' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    BookingInput:
+      type: object
+      required: [resource_id, title, starts_at, ends_at]
+      properties:
+        id: { type: string, format: uuid }
+        resource_id: { $ref: '#/components/schemas/RequiredID' }
+        title: { $ref: '#/components/schemas/NameText' }
+        starts_at: { type: string, format: date-time, x-oapi-codegen-extra-tags: { validate: required } }
+        ends_at: { type: string, format: date-time, x-oapi-codegen-extra-tags: { validate: required } }
+    Booking:
+      type: object
+      required: [id, resource_id, title, member, starts_at, ends_at, can_cancel]
+      properties:
+        id: { type: string, format: uuid }
+        resource_id: { type: string, format: uuid }
+        title: { type: string }
+        member: { $ref: '#/components/schemas/MemberRef' }
+        starts_at: { type: string, format: date-time }
+        ends_at: { type: string, format: date-time }
+        can_cancel: { type: boolean }
+    BookingPage:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Booking' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    AssetInput:
+      type: object
+      required: [name]
+      properties:
+        id: { type: string, format: uuid }
+        name: { $ref: '#/components/schemas/NameText' }
+        tag: { type: string, x-oapi-codegen-extra-tags: { validate: 'omitnil,max=64' } }
+        note: { $ref: '#/components/schemas/NoteText' }
+    AssetIssueInput:
+      type: object
+      required: [member_id]
+      properties:
+        member_id: { $ref: '#/components/schemas/RequiredID' }
+    AssetLoan:
+      type: object
+      required: [member, issued_at]
+      properties:
+        member: { $ref: '#/components/schemas/MemberRef' }
+        issued_at: { type: string, format: date-time }
+        returned_at: { type: string, format: date-time }
+        return_note: { type: string }
+    Asset:
+      type: object
+      required: [id, name, tag, note]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        tag: { type: string }
+        note: { type: string }
+        holder: { $ref: '#/components/schemas/MemberRef' }
+        issued_at: { type: string, format: date-time }
+        history: { type: array, items: { $ref: '#/components/schemas/AssetLoan' }, description: The latest 50 loans. }
+    AssetPage:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Asset' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    DocumentInput:
+      type: object
+      required: [title, file_id]
+      properties:
+        id: { type: string, format: uuid }
+        title: { $ref: '#/components/schemas/NameText' }
+        file_id: { $ref: '#/components/schemas/RequiredID' }
+    Document:
+      type: object
+      required: [id, title, file, updated_at]
+      properties:
+        id: { type: string, format: uuid }
+        title: { type: string }
+        file: { $ref: '#/components/schemas/StoredFile' }
+        updated_at: { type: string, format: date-time }
+    DocumentPage:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Document' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+
+    # reports
+    ReportType:
+      type: string
+      enum: [attendance, leave, expenses, field, tasks, pipeline]
+      x-oapi-codegen-extra-tags: { validate: 'omitnil,enum' }
+    ReportUnit:
+      type: string
+      description: Money is in minor units.
+      enum: [count, minutes, days, money, metres, percent]
+      x-oapi-codegen-extra-tags: { validate: 'omitnil,enum' }
+    ReportMetric:
+      type: object
+      required: [label, value, unit]
+      properties:
+        label: { type: string }
+        value: { type: number }
+        unit: { $ref: '#/components/schemas/ReportUnit' }
+    ReportPoint:
+      type: object
+      description: A trend has dates and a breakdown has labels.
+      required: [value]
+      properties:
+        date: { type: string, format: date }
+        label: { type: string }
+        value: { type: number }
+    ChartType:
+      type: string
+      enum: [trend, breakdown]
+      x-oapi-codegen-extra-tags: { validate: 'omitnil,enum' }
+    ReportChart:
+      type: object
+      required: [title, type, unit, points]
+      properties:
+        title: { type: string }
+        type: { $ref: '#/components/schemas/ChartType' }
+        unit: { $ref: '#/components/schemas/ReportUnit' }
+        points: { type: array, items: { $ref: '#/components/schemas/ReportPoint' } }
+    ReportColumn:
+      type: object
+      required: [label, unit]
+      properties:
+        label: { type: string }
+        unit: { $ref: '#/components/schemas/ReportUnit' }
+    ReportRow:
+      type: object
+      required: [member_id, name, values]
+      properties:
+        member_id: { type: string, format: uuid }
+        name: { type: string }
+        values: { type: array, items: { type: number } }
+    Report:
+      type: object
+      required: [metrics, charts, columns, row_count, rows]
+      properties:
+        metrics: { type: array, items: { $ref: '#/components/schemas/ReportMetric' } }
+        charts: { type: array, items: { $ref: '#/components/schemas/ReportChart' } }
+        columns: { type: array, items: { $ref: '#/components/schemas/ReportColumn' } }
+        row_count: { type: integer }
+        rows:
+          type: array
+          items: { $ref: '#/components/schemas/ReportRow' }
+          description: 'The first 200 by the first column, descending.'
+
+    # audit
+    AuditCategory:
+      type: string
+      enum: [access, rules, flows, balances, locks, payments, exports]
+      x-oapi-codegen-extra-tags: { validate: 'omitnil,enum' }
+    AuditEntry:
+      type: object
+      required: [id, category, actor_name, summary, at]
+      properties:
+        id: { type: string, format: uuid }
+        category: { $ref: '#/components/schemas/AuditCategory' }
+        actor_name: { type: string }
+        summary: { type: string }
+        at: { type: string, format: date-time }
+    AuditEntryPage:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/AuditEntry' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+
+    # account
+    Subscription:
+      type: object
+      description: 'Without a plan there is no limit. After `paid_through`, writes other than clocking and uploads get 403 `subscription_expired`.'
+      required: [plan, seat_limit, paid_through, used_seat_count, is_expired]
+      properties:
+        plan: { type: string, nullable: true }
+        seat_limit: { type: integer, nullable: true }
+        paid_through: { type: string, format: date, nullable: true }
+        used_seat_count: { type: integer }
+        is_expired: { type: boolean }
+    DeleteOrganisationInput:
+      type: object
+      required: [password, name]
+      properties:
+        password: { $ref: '#/components/schemas/RequiredText' }
+        name: { allOf: [{ $ref: '#/components/schemas/RequiredText' }], description: 'The organisation''s name, as a confirmation.' }
+    DeleteAccountInput:
+      type: object
+      required: [password]
+      properties:
+        password: { $ref: '#/components/schemas/RequiredText' }
+
     # portal
     SetupProgress:
       type: object
@@ -2811,7 +4840,7 @@ components:
         leave_count: { type: integer }
     Portal:
       type: object
-      required: [member, organisation, rule, sites, shifts, today, distance_m, pending_approval_count, unread_notification_count]
+      required: [member, organisation, rule, sites, shifts, today, distance_m, pending_approval_count, unread_notification_count, unread_chat_count, tasks, announcements, shortcut_keys, is_read_only]
       properties:
         member: { $ref: '#/components/schemas/Member' }
         organisation: { $ref: '#/components/schemas/Organisation' }
@@ -2832,3 +4861,35 @@ components:
         team: { description: Managers and admins with a team., allOf: [{ $ref: '#/components/schemas/TeamSummary' }] }
         pending_approval_count: { type: integer }
         unread_notification_count: { type: integer }
+        unread_chat_count: { type: integer, description: Unread messages outside muted threads. }
+        tasks: { type: array, items: { $ref: '#/components/schemas/Task' }, description: 'The caller''s 3 most urgent open tasks.' }
+        announcements: { type: array, items: { $ref: '#/components/schemas/Announcement' }, description: The first 3 for the caller. }
+        shortcut_keys: { type: array, items: { type: string } }
+        is_read_only: { type: boolean }
+    Attention:
+      type: object
+      required: [approvals, tasks, mentions, follow_ups, visits]
+      properties:
+        approvals: { type: array, items: { $ref: '#/components/schemas/Request' } }
+        tasks: { type: array, items: { $ref: '#/components/schemas/Task' } }
+        mentions: { type: array, items: { $ref: '#/components/schemas/MessageMatch' } }
+        follow_ups: { type: array, items: { $ref: '#/components/schemas/Opportunity' } }
+        visits:
+          type: array
+          items: { $ref: '#/components/schemas/Visit' }
+          description: 'The caller''s recent customer visits that have no note.'
+    MessageMatch:
+      type: object
+      required: [message, thread_name]
+      properties:
+        message: { $ref: '#/components/schemas/Message' }
+        thread_name: { type: string }
+    SearchResults:
+      type: object
+      required: [members, requests, tasks, customers, messages]
+      properties:
+        members: { type: array, items: { $ref: '#/components/schemas/Member' } }
+        requests: { type: array, items: { $ref: '#/components/schemas/Request' } }
+        tasks: { type: array, items: { $ref: '#/components/schemas/Task' } }
+        customers: { type: array, items: { $ref: '#/components/schemas/Customer' } }
+        messages: { type: array, items: { $ref: '#/components/schemas/MessageMatch' } }

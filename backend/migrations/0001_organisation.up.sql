@@ -15,6 +15,14 @@ CREATE TABLE users (
     password_hash text NOT NULL
 );
 
+CREATE TABLE departments (
+    org_id   uuid NOT NULL REFERENCES organisations,
+    id       uuid NOT NULL,
+    name     text NOT NULL,
+    archived boolean NOT NULL DEFAULT false,
+    PRIMARY KEY (org_id, id)
+);
+
 CREATE TABLE members (
     org_id      uuid NOT NULL REFERENCES organisations,
     id          uuid NOT NULL,

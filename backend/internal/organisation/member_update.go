@@ -23,6 +23,8 @@ var (
 // MemberChange is a member's row before and after an update.
 type MemberChange struct {
 	Before, After db.Member
+	// SuccessorID takes over what a deactivated member holds.
+	SuccessorID uuid.UUID
 }
 
 // IsDeactivation reports whether the update deactivated the member.
@@ -41,6 +43,7 @@ func (s *Service) UpdateMember(ctx context.Context, request api.UpdateMemberRequ
 		if err != nil {
 			return err
 		}
+		change.SuccessorID = optional.Get(change.After.ManagerID, caller.MemberID)
 		for _, hook := range s.Hooks.OnMemberUpdate {
 			if err := hook(ctx, tx, change); err != nil {
 				return err

@@ -100,7 +100,7 @@ func (s *Service) UpdateProfile(ctx context.Context, request api.UpdateProfileRe
 
 func toMember(row db.MemberProfile) api.Member {
 	return api.Member{
-		ID: row.ID, OrgID: row.OrgID, UserID: row.UserID, Name: row.Name, Email: row.Email, Role: row.Role, Permissions: row.Permissions,
+		ID: row.ID, OrgID: row.OrgID, UserID: &row.UserID, Name: row.Name, Email: row.Email, Role: row.Role, Permissions: row.Permissions,
 		ManagerID: row.ManagerID, ManagerName: row.ManagerName, IsField: row.IsField, Active: row.Active,
 	}
 }

@@ -1,17 +1,25 @@
 package server
 
 import (
+	"daymark/backend/internal/account"
 	"daymark/backend/internal/api"
 	"daymark/backend/internal/attendance"
+	"daymark/backend/internal/audit"
 	"daymark/backend/internal/auth"
+	"daymark/backend/internal/chat"
 	"daymark/backend/internal/expenses"
 	"daymark/backend/internal/files"
+	"daymark/backend/internal/hr"
 	"daymark/backend/internal/leave"
 	"daymark/backend/internal/notifications"
+	"daymark/backend/internal/office"
 	"daymark/backend/internal/organisation"
 	"daymark/backend/internal/platform/jobs"
 	"daymark/backend/internal/platform/realtime"
 	"daymark/backend/internal/portal"
+	"daymark/backend/internal/projects"
+	"daymark/backend/internal/reports"
+	"daymark/backend/internal/sales"
 	"daymark/backend/internal/scheduling"
 	"daymark/backend/internal/timesheets"
 	"daymark/backend/internal/tracking"
@@ -31,6 +39,14 @@ type (
 	attendanceService    = attendance.Service
 	trackingService      = tracking.Service
 	timesheetsService    = timesheets.Service
+	chatService          = chat.Service
+	projectsService      = projects.Service
+	salesService         = sales.Service
+	hrService            = hr.Service
+	officeService        = office.Service
+	reportsService       = reports.Service
+	auditService         = audit.Service
+	accountService       = account.Service
 	portalService        = portal.Service
 )
 
@@ -48,6 +64,14 @@ type services struct {
 	*attendanceService
 	*trackingService
 	*timesheetsService
+	*chatService
+	*projectsService
+	*salesService
+	*hrService
+	*officeService
+	*reportsService
+	*auditService
+	*accountService
 	*portalService
 	unwired
 
@@ -66,6 +90,10 @@ func newServices(options Options, queue *jobs.Queue) *services {
 	s.wireScheduling()
 	s.wireLeave()
 	s.wireAttendance()
-	s.portalService = portal.NewService(options.Database, options.Now)
+	s.wireCollaboration()
+	s.wireSales()
+	s.wireOffice()
+	s.wirePeople()
+	s.wirePortal()
 	return s
 }

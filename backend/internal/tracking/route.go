@@ -39,7 +39,7 @@ func LoadRoute(ctx context.Context, queries *db.Queries, orgID uuid.UUID, timeli
 		return api.Route{}, err
 	}
 	route := api.Route{
-		Date: day.Date, Records: slices.Clone(day.Records), Points: []api.RoutePoint{}, Sessions: []api.TrackSession{},
+		Date: day.Date, Records: slices.Clone(day.Records), Points: []api.RoutePoint{}, Sessions: []api.TrackSession{}, Visits: []api.Visit{},
 		TrackingStatus: computeTrackingStatus(sessions, timeline, day),
 	}
 	for _, session := range sessions {

@@ -1,0 +1,7 @@
+package server
+
+import "daymark/backend/internal/portal"
+
+func (s *services) wirePortal() {
+	s.portalService = portal.NewService(s.options.Database, s.options.Now)
+}

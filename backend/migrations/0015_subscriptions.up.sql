@@ -1,0 +1,7 @@
+-- An organisation without a row has no limit.
+CREATE TABLE subscriptions (
+    org_id       uuid PRIMARY KEY REFERENCES organisations,
+    plan         text NOT NULL,
+    seat_limit   integer,
+    paid_through date
+);
