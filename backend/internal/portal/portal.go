@@ -20,7 +20,7 @@ const upcomingShiftDays = 7
 // GetPortal is open to every member. Each part reads a fixed range of dates, so its cost does not grow with history.
 func (s *Service) GetPortal(ctx context.Context, _ api.GetPortalRequestObject) (api.GetPortalResponseObject, error) {
 	caller, now := organisation.GetCaller(ctx), s.now()
-	var portal api.Portal
+	portal := api.Portal{Tasks: []api.Task{}, Announcements: []api.Announcement{}, ShortcutKeys: []string{}}
 	for _, addPart := range []func(context.Context, *api.Portal, organisation.Caller, time.Time) error{
 		s.addOrganisation, s.addShifts, s.addToday, s.addTeam, s.addSetup, s.addCounts,
 	} {
