@@ -8,8 +8,22 @@ CREATE TABLE leave_types (
     is_default          boolean NOT NULL,
     archived            boolean NOT NULL DEFAULT false,
     created_by          uuid NOT NULL,
+    created_at          timestamptz NOT NULL DEFAULT now(),
     PRIMARY KEY (org_id, id),
     FOREIGN KEY (org_id, created_by) REFERENCES members
+);
+CREATE UNIQUE INDEX leave_types_name_key ON leave_types (org_id, lower(name)) WHERE NOT archived;
+CREATE UNIQUE INDEX leave_types_default_key ON leave_types (org_id) WHERE is_default;
+
+-- The values that a type had before an edit. They apply up to last_year, so an edit leaves past years unchanged.
+CREATE TABLE past_leave_policies (
+    org_id              uuid NOT NULL,
+    leave_type_id       uuid NOT NULL,
+    last_year           integer NOT NULL,
+    allowance_days      double precision,
+    carry_over_cap_days double precision NOT NULL,
+    PRIMARY KEY (org_id, leave_type_id, last_year),
+    FOREIGN KEY (org_id, leave_type_id) REFERENCES leave_types
 );
 
 CREATE TABLE working_days (
@@ -46,19 +60,53 @@ CREATE TABLE leave_half_days (
 
 -- The ledger of leave balances. Rows are only ever added.
 CREATE TABLE leave_entries (
-    org_id        uuid NOT NULL,
-    member_id     uuid NOT NULL,
-    id            uuid NOT NULL,
-    leave_type_id uuid NOT NULL,
-    year          integer NOT NULL,
-    type          text NOT NULL CHECK (type IN ('reserve', 'release', 'adjustment')),
-    days          double precision NOT NULL,
-    request_id    uuid,
-    note          text,
-    created_by    uuid NOT NULL,
-    at            timestamptz NOT NULL,
+    org_id          uuid NOT NULL,
+    member_id       uuid NOT NULL,
+    id              uuid NOT NULL,
+    leave_type_id   uuid NOT NULL,
+    year            integer NOT NULL,
+    type            text NOT NULL CHECK (type IN ('reserve', 'release', 'adjustment')),
+    days            double precision NOT NULL,
+    request_id      uuid,
+    start_date      date, -- the request's dates at the time, which a resubmission may change
+    end_date        date,
+    note            text,
+    created_by      uuid NOT NULL,
+    at              timestamptz NOT NULL,
+    sequence_number bigint NOT NULL GENERATED ALWAYS AS IDENTITY, -- orders entries of the same instant
     PRIMARY KEY (org_id, member_id, id),
     FOREIGN KEY (org_id, member_id) REFERENCES members,
     FOREIGN KEY (org_id, leave_type_id) REFERENCES leave_types,
     FOREIGN KEY (org_id, request_id) REFERENCES requests
 );
+CREATE UNIQUE INDEX leave_entries_adjustment_key ON leave_entries (org_id, id) WHERE type = 'adjustment';
+CREATE INDEX leave_entries_adjustment_idx ON leave_entries (org_id, member_id) WHERE type = 'adjustment';
+
+-- Everything that one member's balances of one type are derived from.
+CREATE VIEW leave_accounts AS
+SELECT t.org_id, m.id AS member_id, t.id AS leave_type_id, t.name, t.allowance_days, t.carry_over_cap_days, t.is_default, t.archived,
+       greatest(t.created_at, m.created_at)::timestamptz AS opened_at,
+       json_build_object(
+           'past_policies', (SELECT json_agg(p ORDER BY p.last_year) FROM past_leave_policies p
+                             WHERE p.org_id = t.org_id AND p.leave_type_id = t.id),
+           'totals', (SELECT json_agg(total) FROM (
+               SELECT date_part('year', h.date)::integer AS year, count(*) FILTER (WHERE h.is_approved) * 0.5 AS taken_days,
+                      count(*) FILTER (WHERE NOT h.is_approved) * 0.5 AS pending_days, 0 AS adjusted_days
+               FROM leave_half_days h
+               WHERE h.org_id = m.org_id AND h.member_id = m.id AND h.leave_type_id = t.id AND h.is_charged
+               GROUP BY 1
+               UNION ALL
+               SELECT e.year, 0, 0, e.days FROM leave_entries e
+               WHERE e.org_id = m.org_id AND e.member_id = m.id AND e.leave_type_id = t.id AND e.type = 'adjustment') total)
+       )::json AS history
+FROM leave_types t
+JOIN members m ON m.org_id = t.org_id;
+
+CREATE VIEW absences AS
+SELECT r.org_id, r.id AS request_id, r.member_id, m.name AS member_name, m.manager_id, m.scope_ids,
+       r.start_date::date AS start_date, r.end_date::date AS end_date, r.title AS leave_type_name,
+       coalesce(r.data ->> 'half_day_period', '')::text AS half_day_period, (r.state = 'pending')::boolean AS is_pending
+FROM requests r
+JOIN members m ON m.org_id = r.org_id AND m.id = r.member_id
+WHERE r.kind = 'leave' AND r.state IN ('pending', 'approved') AND m.active;
+CREATE INDEX requests_absence_idx ON requests (org_id, end_date) WHERE kind = 'leave' AND state IN ('pending', 'approved');

@@ -33,10 +33,12 @@ SELECT rule.require_geofence, rule.exempt_field_members,
            'previous', (SELECT to_json(record) FROM (
                SELECT r.id, r.type, r.at FROM clock_records r
                WHERE r.org_id = @org_id AND r.member_id = @member_id AND r.at <= @at AND (r.at < @at OR r.type >= @type)
+                 AND r.replaced_work_date IS NULL
                ORDER BY r.at DESC, r.type LIMIT 1) record),
            'following', (SELECT json_agg(record) FROM (
                SELECT r.id, r.type, r.at FROM clock_records r
                WHERE r.org_id = @org_id AND r.member_id = @member_id AND r.at >= @at AND (r.at > @at OR r.type < @type)
+                 AND r.replaced_work_date IS NULL
                ORDER BY r.at, r.type DESC LIMIT 2) record)
        )::json AS surroundings
 FROM attendance_rules rule
@@ -55,10 +57,33 @@ LEFT JOIN sites site ON site.org_id = r.org_id AND site.id = r.site_id
 WHERE r.org_id = @org_id AND r.id = @id;
 
 -- name: ListClockRecords :many
-SELECT sqlc.embed(r), site.name AS site_name
+SELECT sqlc.embed(r), site.name AS site_name,
+       (CASE WHEN r.approved_by IS NULL THEN ''
+             ELSE (SELECT m.name FROM members m WHERE m.org_id = r.org_id AND m.id = r.approved_by) END)::text AS approver_name
 FROM clock_records r
 LEFT JOIN sites site ON site.org_id = r.org_id AND site.id = r.site_id
 WHERE r.org_id = @org_id AND r.member_id = ANY (@member_ids::uuid[]) AND r.at BETWEEN @from_instant AND @to_instant;
+
+-- name: GetDayAnnotations :one
+-- Holidays, approved leave and approved overtime, in one round trip.
+SELECT json_build_object(
+    'holidays', (SELECT json_agg(holiday) FROM (
+        SELECT h.date, h.name FROM holidays h WHERE h.org_id = @org_id AND h.date BETWEEN @from_date AND @to_date) holiday),
+    'leave', (SELECT json_agg(leave) FROM (
+        SELECT h.member_id, h.date, h.request_id, h.leave_type_id,
+               (SELECT t.name FROM leave_types t WHERE t.org_id = @org_id AND t.id = h.leave_type_id) AS leave_type_name,
+               CASE WHEN count(*) = 1 THEN min(h.period) END AS half_day_period,
+               count(*) FILTER (WHERE h.is_charged) * 0.5 AS day_count
+        FROM leave_half_days h
+        WHERE h.org_id = @org_id AND h.member_id = ANY (@member_ids::uuid[]) AND h.date BETWEEN @from_date AND @to_date
+          AND h.is_approved
+        GROUP BY h.member_id, h.date, h.request_id, h.leave_type_id
+        ORDER BY min(h.period)) leave),
+    'overtime', (SELECT json_agg(overtime) FROM (
+        SELECT o.member_id, o.date, o.minutes FROM overtime_days o
+        WHERE o.org_id = @org_id AND o.member_id = ANY (@member_ids::uuid[]) AND o.date BETWEEN @from_date AND @to_date
+          AND o.is_approved) overtime)
+)::json AS annotations;
 
 -- name: HasClockRecords :one
 SELECT EXISTS (SELECT FROM clock_records WHERE org_id = @org_id);
@@ -66,10 +91,36 @@ SELECT EXISTS (SELECT FROM clock_records WHERE org_id = @org_id);
 -- name: ListTeamMembers :many
 -- MATERIALIZED keeps the planner on the scope index; it would otherwise filter the whole organisation in name order.
 WITH team AS MATERIALIZED (
-    SELECT m.id, m.name FROM members m
+    SELECT m.id, m.name, m.scope_ids FROM members m
     WHERE m.org_id = @org_id AND m.scope_ids @> ARRAY[@scope_id::uuid] AND m.active AND m.id <> @caller_id
 )
-SELECT id, name FROM team
+SELECT id, name, (scope_ids @> ARRAY[@location_scope_id::uuid])::boolean AS is_location_visible FROM team
 WHERE (name, id) > (@after_name::text, @after_id::uuid)
 ORDER BY name, id
 LIMIT sqlc.narg(row_limit)::integer;
+
+-- name: GetLastClockSequenceNumber :one
+SELECT coalesce(max(sequence_number), 0)::integer FROM clock_records WHERE org_id = @org_id AND member_id = @member_id;
+
+-- name: InsertCorrectedRecord :execrows
+-- Inserts nothing when a concurrent record has taken sequence_number.
+INSERT INTO clock_records (org_id, id, member_id, sequence_number, type, at, device_at, received_at,
+                           is_mock, outside_site, correction_id, approved_by)
+VALUES (@org_id, @id, @member_id, @sequence_number, @type, @at, @at, @approved_at, false, false, @correction_id, @approved_by)
+ON CONFLICT (org_id, member_id, sequence_number) DO NOTHING;
+
+-- name: ReplaceClockRecords :exec
+UPDATE clock_records SET replaced_work_date = @work_date::date WHERE org_id = @org_id AND id = ANY (@ids::uuid[]);
+
+-- name: HasOvertimeDay :one
+SELECT EXISTS (SELECT FROM overtime_days WHERE org_id = @org_id AND member_id = @member_id AND date = @date);
+
+-- name: InsertOvertimeDay :exec
+INSERT INTO overtime_days (org_id, member_id, date, request_id, minutes, is_approved)
+VALUES (@org_id, @member_id, @date, @request_id, @minutes, false);
+
+-- name: ApproveOvertimeDay :exec
+UPDATE overtime_days SET is_approved = true WHERE org_id = @org_id AND member_id = @member_id AND request_id = @request_id;
+
+-- name: DeleteOvertimeDay :exec
+DELETE FROM overtime_days WHERE org_id = @org_id AND member_id = @member_id AND request_id = @request_id;

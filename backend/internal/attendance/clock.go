@@ -103,7 +103,12 @@ func checkRecordTime(row db.ClockRecord) error {
 
 // storeEvent saves the round trips of a transaction when the hook has nothing to do.
 func (s *Service) storeEvent(ctx context.Context, event ClockEvent) error {
-	params := db.InsertClockRecordParams(event.Record)
+	row := event.Record
+	params := db.InsertClockRecordParams{
+		OrgID: row.OrgID, ID: row.ID, MemberID: row.MemberID, SequenceNumber: row.SequenceNumber, Type: row.Type,
+		At: row.At, DeviceAt: row.DeviceAt, ReceivedAt: row.ReceivedAt, Lat: row.Lat, Lng: row.Lng, AccuracyM: row.AccuracyM,
+		IsMock: row.IsMock, SiteID: row.SiteID, OutsideSite: row.OutsideSite, Note: row.Note,
+	}
 	if event.OpenClockInID == nil && !event.StartsTracking {
 		return s.database.InsertClockRecord(ctx, params)
 	}

@@ -14,8 +14,11 @@ type Timeline struct {
 	Now      time.Time
 	// Shifts are in date order.
 	Shifts []api.Shift
-	// Records are in the order of compareRecords.
+	// Records are in the order of compareRecords, without the replaced ones.
 	Records []api.ClockRecord
+
+	replacedRecords []replacedRecord
+	annotations     annotations
 }
 
 // ComputeDays returns one day for each date of dates. It is the only source of day status and worked time.
@@ -33,6 +36,7 @@ func (t Timeline) ComputeDays(dates calendar.Range) []api.AttendanceDay {
 			days[index].Shift = &t.Shifts[shiftIndex]
 		}
 	}
+	t.annotateDays(days, dates)
 
 	workedDurations := make([]time.Duration, len(days))
 	for remaining := t.Records; len(remaining) > 0; {
@@ -53,6 +57,7 @@ func (t Timeline) ComputeDays(dates calendar.Range) []api.AttendanceDay {
 		day.WorkedMin = int(workedDurations[index] / time.Minute)
 		day.LateMin, day.EarlyMin = countLateMinutes(day), countEarlyMinutes(day)
 		day.Status = computeStatus(day, t.Now)
+		addLeaveFlags(day)
 	}
 	return days
 }
@@ -81,6 +86,17 @@ func (t Timeline) FindLastRecord() *api.ClockRecord {
 		return nil
 	}
 	return last
+}
+
+// removeCoordinates prepares the timeline for a caller who may not see the member's location.
+func (t Timeline) removeCoordinates() {
+	remove := func(record *api.ClockRecord) { record.Lat, record.Lng, record.AccuracyM = nil, nil, nil }
+	for index := range t.Records {
+		remove(&t.Records[index])
+	}
+	for index := range t.replacedRecords {
+		remove(&t.replacedRecords[index].ClockRecord)
+	}
 }
 
 // isOnDuty reports whether record is a recent clock-in that no record follows.

@@ -2,19 +2,23 @@ package attendance
 
 import (
 	"context"
+	"errors"
 	"time"
 
 	"daymark/backend/internal/api"
 	"daymark/backend/internal/organisation"
+	"daymark/backend/internal/platform/apperror"
 	"daymark/backend/internal/platform/calendar"
 	"daymark/backend/internal/platform/optional"
 )
 
-// GetAttendanceMonth is for the member, their manager chain and admins.
+// GetAttendanceMonth is for the member, their manager chain and admins, and without coordinates for hr.
 func (s *Service) GetAttendanceMonth(ctx context.Context, request api.GetAttendanceMonthRequestObject) (api.GetAttendanceMonthResponseObject, error) {
 	caller := organisation.GetCaller(ctx)
 	memberID := optional.Get(request.Params.MemberID, caller.MemberID)
-	if err := organisation.RequireInScope(ctx, s.database.Queries, caller, memberID); err != nil {
+	err := organisation.RequireInScope(ctx, s.database.Queries, caller, memberID)
+	isHROnly := errors.Is(err, apperror.ErrForbidden) && caller.HasPermission(api.PermissionHr)
+	if err != nil && !isHROnly {
 		return nil, err
 	}
 	firstDate, err := time.Parse("2006-01", request.Params.Month)
@@ -25,6 +29,9 @@ func (s *Service) GetAttendanceMonth(ctx context.Context, request api.GetAttenda
 	timeline, err := LoadTimeline(ctx, s.database.Queries, caller, memberID, dates, s.now())
 	if err != nil {
 		return nil, err
+	}
+	if isHROnly {
+		timeline.removeCoordinates()
 	}
 	return api.GetAttendanceMonth200JSONResponse{Days: timeline.ComputeDays(dates)}, nil
 }

@@ -23,6 +23,17 @@ func computeClockOffset(sentAt *time.Time, now time.Time) time.Duration {
 	return now.Sub(*sentAt).Truncate(time.Microsecond)
 }
 
+// toListedRecord also converts a record that a correction added, which has no fix and no upload to flag.
+func toListedRecord(listed db.ListClockRecordsRow) api.ClockRecord {
+	row := listed.ClockRecord
+	record := toClockRecord(row, listed.SiteName)
+	if row.CorrectionID != nil {
+		record.Flags = []api.AttendanceFlag{api.AttendanceFlagCorrected}
+		record.Correction = &api.Correction{RequestID: *row.CorrectionID, ApproverName: listed.ApproverName, ApprovedAt: row.ReceivedAt}
+	}
+	return record
+}
+
 func toClockRecord(row db.ClockRecord, siteName *string) api.ClockRecord {
 	record := api.ClockRecord{
 		ID: row.ID, MemberID: row.MemberID, Type: row.Type, At: row.At,

@@ -1,4 +1,5 @@
-// Package attendance owns clock records and the attendance rule, and derives each day's status from them.
+// Package attendance owns clock records and the attendance rule, derives each day's status,
+// and implements the `correction` and `overtime` request kinds.
 package attendance
 
 import (
@@ -18,7 +19,8 @@ type Service struct {
 	clockHook ClockHook
 }
 
-// ClockHook runs in the transaction of a record that starts tracking or follows an open clock-in.
+// ClockHook runs in the transaction of a record that starts tracking or follows an open clock-in,
+// and in that of an approved correction.
 type ClockHook func(ctx context.Context, tx *postgres.Tx, event ClockEvent) error
 
 // ClockEvent describes a new record. Records arrive in any order.

@@ -8,9 +8,12 @@ import (
 
 // computeStatus returns the first status that applies to day, or nil when there is nothing to judge.
 func computeStatus(day *api.AttendanceDay, now time.Time) *api.AttendanceStatus {
-	isUnattended := day.Shift != nil && findFirstClockIn(day) == nil
+	shift := findDueShift(day)
+	isUnattended := shift != nil && findFirstClockIn(day) == nil
 	switch {
-	case day.Shift == nil && len(day.Records) == 0, isUnattended && now.Before(day.Shift.EndsAt):
+	case isFullDayLeave(day):
+		return new(api.AttendanceStatusLeave)
+	case shift == nil && len(day.Records) == 0, isUnattended && now.Before(shift.EndsAt):
 		return nil
 	case isUnattended:
 		return new(api.AttendanceStatusAbsent)
@@ -25,16 +28,19 @@ func computeStatus(day *api.AttendanceDay, now time.Time) *api.AttendanceStatus 
 
 // ComputePresence returns where the member stands now in a day of this timeline.
 func (t Timeline) ComputePresence(day api.AttendanceDay) api.Presence {
+	shift := findDueShift(&day)
 	switch {
 	case len(day.Records) > 0 && t.isOnDuty(day.Records[len(day.Records)-1]):
 		return api.PresenceIn
+	case isFullDayLeave(&day):
+		return api.PresenceLeave
 	case day.Status != nil && *day.Status == api.AttendanceStatusAbsent:
 		return api.PresenceAbsent
 	case len(day.Records) > 0:
 		return api.PresenceOut
-	case day.Shift == nil:
+	case shift == nil:
 		return api.PresenceOff
-	case countMinutesPastGrace(t.Now.Sub(day.Shift.StartsAt), day.Shift.LateGraceMin) > 0:
+	case countMinutesPastGrace(t.Now.Sub(shift.StartsAt), shift.LateGraceMin) > 0:
 		return api.PresenceMissing
 	default:
 		return api.PresenceExpected
@@ -42,23 +48,29 @@ func (t Timeline) ComputePresence(day api.AttendanceDay) api.Presence {
 }
 
 func countLateMinutes(day *api.AttendanceDay) int {
-	clockIn := findFirstClockIn(day)
-	if day.Shift == nil || clockIn == nil {
+	shift, clockIn := findDueShift(day), findFirstClockIn(day)
+	if shift == nil || clockIn == nil {
 		return 0
 	}
-	return countMinutesPastGrace(clockIn.At.Sub(day.Shift.StartsAt), day.Shift.LateGraceMin)
+	return countMinutesPastGrace(limitToShift(clockIn.At.Sub(shift.StartsAt), shift), shift.LateGraceMin)
 }
 
 // countEarlyMinutes ignores a clock-out that a clock-in follows, because that was a break.
 func countEarlyMinutes(day *api.AttendanceDay) int {
-	if day.Shift == nil || len(day.Records) == 0 {
+	shift := findDueShift(day)
+	if shift == nil || len(day.Records) == 0 {
 		return 0
 	}
 	last := day.Records[len(day.Records)-1]
 	if last.Type != api.ClockTypeOut {
 		return 0
 	}
-	return countMinutesPastGrace(day.Shift.EndsAt.Sub(last.At), day.Shift.EarlyGraceMin)
+	return countMinutesPastGrace(limitToShift(shift.EndsAt.Sub(last.At), shift), shift.EarlyGraceMin)
+}
+
+// limitToShift keeps a record outside shift from missing more minutes than shift has.
+func limitToShift(deviation time.Duration, shift *api.Shift) time.Duration {
+	return min(deviation, shift.EndsAt.Sub(shift.StartsAt))
 }
 
 // countMinutesPastGrace returns 0 while deviation is within graceMin, and otherwise all of its whole minutes, at least 1.

@@ -9,22 +9,23 @@ import (
 	"daymark/backend/internal/api"
 	"daymark/backend/internal/db"
 	"daymark/backend/internal/organisation"
+	"daymark/backend/internal/platform/apperror"
 	"daymark/backend/internal/platform/calendar"
 	"daymark/backend/internal/platform/page"
 )
 
-// ListTeamAttendance is for managers and admins.
+// ListTeamAttendance is for managers and admins. hr gets everyone, with coordinates only for their own team.
 func (s *Service) ListTeamAttendance(ctx context.Context, request api.ListTeamAttendanceRequestObject) (api.ListTeamAttendanceResponseObject, error) {
-	caller, err := organisation.RequireManager(ctx)
-	if err != nil {
-		return nil, err
+	caller := organisation.GetCaller(ctx)
+	if !caller.IsManager() && !caller.HasPermission(api.PermissionHr) {
+		return nil, apperror.ErrForbidden
 	}
 	after, err := page.Parse(request.Params.Cursor, request.Params.Limit, "")
 	if err != nil {
 		return nil, err
 	}
 	members, err := s.database.ListTeamMembers(ctx, db.ListTeamMembersParams{
-		OrgID: caller.OrgID, ScopeID: caller.ScopeID(), CallerID: caller.MemberID,
+		OrgID: caller.OrgID, ScopeID: caller.ScopeIDWith(api.PermissionHr), LocationScopeID: caller.ScopeID(), CallerID: caller.MemberID,
 		AfterName: after.Key, AfterID: after.ID, RowLimit: new(after.RowLimit()),
 	})
 	if err != nil {
@@ -55,6 +56,9 @@ func SummariseTeam(ctx context.Context, queries *db.Queries, caller organisation
 		if item.Presence == api.PresenceMissing || item.Presence == api.PresenceAbsent {
 			summary.AbsentCount++
 		}
+		if item.Presence == api.PresenceLeave {
+			summary.LeaveCount++
+		}
 		if item.Day.LateMin > 0 {
 			summary.LateCount++
 		}
@@ -73,12 +77,15 @@ func loadTeamAttendance(
 		computeDay = func(timeline Timeline) api.AttendanceDay { return timeline.ComputeDay(date.Time) }
 	}
 	memberIDs := page.Map(members, func(member db.ListTeamMembersRow) uuid.UUID { return member.ID })
-	timelines, err := loadTimelines(ctx, queries, caller, memberIDs, dates, now)
+	timelines, err := LoadTimelines(ctx, queries, caller, memberIDs, dates, now)
 	if err != nil {
 		return nil, err
 	}
 	return page.Map(members, func(member db.ListTeamMembersRow) api.TeamAttendance {
 		timeline := *timelines[member.ID]
+		if !member.IsLocationVisible {
+			timeline.removeCoordinates()
+		}
 		day := computeDay(timeline)
 		return api.TeamAttendance{MemberID: member.ID, Name: member.Name, Presence: timeline.ComputePresence(day), Day: day}
 	}), nil

@@ -34,7 +34,16 @@ func newLoadWindow(dates calendar.Range, location *time.Location) loadWindow {
 
 // LoadTimeline returns a timeline that determines the days of one member on dates. It checks no permission.
 func LoadTimeline(ctx context.Context, queries *db.Queries, caller organisation.Caller, memberID uuid.UUID, dates calendar.Range, now time.Time) (Timeline, error) {
-	timelines, err := loadTimelines(ctx, queries, caller, []uuid.UUID{memberID}, dates, now)
+	timelines, err := LoadTimelines(ctx, queries, caller, []uuid.UUID{memberID}, dates, now)
+	if err != nil {
+		return Timeline{}, err
+	}
+	return *timelines[memberID], nil
+}
+
+// LoadClockTimeline is LoadTimeline without leave, holidays and overtime. It saves a round trip for a caller that reads only records.
+func LoadClockTimeline(ctx context.Context, queries *db.Queries, caller organisation.Caller, memberID uuid.UUID, dates calendar.Range, now time.Time) (Timeline, error) {
+	timelines, err := loadClockTimelines(ctx, queries, caller, []uuid.UUID{memberID}, dates, now)
 	if err != nil {
 		return Timeline{}, err
 	}
@@ -50,7 +59,33 @@ func GetCurrentDates(now time.Time, location *time.Location) calendar.Range {
 	}
 }
 
-func loadTimelines(
+// LoadTimelines is LoadTimeline for several members, in the same three round trips.
+func LoadTimelines(
+	ctx context.Context, queries *db.Queries, caller organisation.Caller, memberIDs []uuid.UUID, dates calendar.Range, now time.Time,
+) (map[uuid.UUID]*Timeline, error) {
+	timelines, err := loadClockTimelines(ctx, queries, caller, memberIDs, dates, now)
+	if err != nil {
+		return nil, err
+	}
+	stored, err := loadAnnotations(ctx, queries, caller.OrgID, memberIDs, dates)
+	if err != nil {
+		return nil, err
+	}
+	for _, timeline := range timelines {
+		timeline.annotations.Holidays = stored.Holidays
+	}
+	for _, leave := range stored.Leave {
+		own := &timelines[leave.MemberID].annotations
+		own.Leave = append(own.Leave, leave)
+	}
+	for _, overtime := range stored.Overtime {
+		own := &timelines[overtime.MemberID].annotations
+		own.Overtime = append(own.Overtime, overtime)
+	}
+	return timelines, nil
+}
+
+func loadClockTimelines(
 	ctx context.Context, queries *db.Queries, caller organisation.Caller, memberIDs []uuid.UUID, dates calendar.Range, now time.Time,
 ) (map[uuid.UUID]*Timeline, error) {
 	window := newLoadWindow(dates, caller.Location)
@@ -75,10 +110,15 @@ func loadTimelines(
 	}
 	for _, row := range rows {
 		timeline := timelines[row.ClockRecord.MemberID]
-		timeline.Records = append(timeline.Records, toClockRecord(row.ClockRecord, row.SiteName))
+		if workDate := row.ClockRecord.ReplacedWorkDate; workDate != nil {
+			timeline.replacedRecords = append(timeline.replacedRecords, replacedRecord{ClockRecord: toListedRecord(row), workDate: *workDate})
+		} else {
+			timeline.Records = append(timeline.Records, toListedRecord(row))
+		}
 	}
 	for _, timeline := range timelines {
 		slices.SortFunc(timeline.Records, compareRecords)
+		slices.SortFunc(timeline.replacedRecords, func(a, b replacedRecord) int { return compareRecords(a.ClockRecord, b.ClockRecord) })
 	}
 	return timelines, nil
 }

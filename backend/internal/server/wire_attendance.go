@@ -2,6 +2,7 @@ package server
 
 import (
 	"daymark/backend/internal/attendance"
+	"daymark/backend/internal/timesheets"
 	"daymark/backend/internal/tracking"
 )
 
@@ -9,6 +10,9 @@ func (s *services) wireAttendance() {
 	database, now := s.options.Database, s.options.Now
 	s.trackingService = tracking.NewService(database, now)
 	s.attendanceService = attendance.NewService(database, now, s.ApplyClockEvent)
+	s.timesheetsService = timesheets.NewService(database, now)
+	s.RegisterKind(s.NewCorrectionKind())
+	s.RegisterKind(s.NewOvertimeKind())
 
 	hooks := &s.organisationService.Hooks
 	hooks.OnCreate = append(hooks.OnCreate, attendance.CreatePresetRule)

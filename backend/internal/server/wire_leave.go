@@ -1,3 +1,11 @@
 package server
 
-func (s *services) wireLeave() {}
+import "daymark/backend/internal/leave"
+
+func (s *services) wireLeave() {
+	s.leaveService = leave.NewService(s.options.Database, s.options.Now)
+	s.RegisterKind(s.NewLeaveKind())
+
+	hooks := &s.organisationService.Hooks
+	hooks.OnCreate = append(hooks.OnCreate, s.CreateLeavePresets)
+}

@@ -1,0 +1,68 @@
+package attendance
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"daymark/backend/internal/api"
+	"daymark/backend/internal/db"
+	"daymark/backend/internal/organisation"
+	"daymark/backend/internal/platform/calendar"
+	"daymark/backend/internal/platform/postgres"
+	"daymark/backend/internal/workflow"
+)
+
+const maxOvertimeMin = 24 * 60
+
+// NewOvertimeKind returns the `overtime` request kind. A work date has at most one pending or approved request.
+func (s *Service) NewOvertimeKind() workflow.Kind {
+	return workflow.Kind{
+		Name:         api.RequestKindOvertime,
+		Presets:      []workflow.Preset{{Name: "Overtime", Fields: []api.FormField{}}},
+		IsPresetOnly: true,
+		BuiltInKeys:  []string{dateKey, minutesKey, reasonKey},
+		Evaluate:     evaluateOvertime,
+		OnRelease:    releaseOvertime,
+		OnApprove:    approveOvertime,
+		CanCancel:    canCancelOvertime,
+		OnCancel:     releaseOvertime,
+		AddDetail:    s.addDayDetail,
+	}
+}
+
+func evaluateOvertime(ctx context.Context, queries *db.Queries, content workflow.Content) (workflow.Evaluation, error) {
+	submitter, values := content.Submitter, content.Data
+	values.Require(dateKey, minutesKey)
+	values.GetText(reasonKey, workflow.MaxNoteLength)
+	date, minutes := values.GetDate(dateKey), values.GetInteger(minutesKey, 1, maxOvertimeMin)
+	if date == nil || minutes == nil {
+		return workflow.Evaluation{}, nil
+	}
+	isRequested, err := queries.HasOvertimeDay(ctx, submitter.OrgID, submitter.MemberID, *date)
+	if isRequested {
+		values.AddError(dateKey, "You already have overtime on that date. Withdraw or cancel it to change it.")
+	}
+	return workflow.Evaluation{
+		Title: fmt.Sprintf("Overtime, %d h %02d min", *minutes/60, *minutes%60),
+		Dates: new(calendar.NewDayRange(*date)),
+		OnSubmit: func(ctx context.Context, tx *postgres.Tx, _ organisation.Caller, request workflow.Request) error {
+			return tx.InsertOvertimeDay(ctx, db.InsertOvertimeDayParams{
+				OrgID: request.OrgID, MemberID: request.MemberID, RequestID: request.ID, Date: *date, Minutes: *minutes,
+			})
+		},
+	}, err
+}
+
+func approveOvertime(ctx context.Context, tx *postgres.Tx, _ organisation.Caller, request workflow.Request) error {
+	return tx.ApproveOvertimeDay(ctx, request.OrgID, request.MemberID, request.ID)
+}
+
+func releaseOvertime(ctx context.Context, tx *postgres.Tx, _ organisation.Caller, request workflow.Request) error {
+	return tx.DeleteOvertimeDay(ctx, request.OrgID, request.MemberID, request.ID)
+}
+
+// canCancelOvertime allows the member, who only gives up their own minutes, and admins.
+func canCancelOvertime(caller organisation.Caller, request workflow.Request, _ time.Time) bool {
+	return caller.MemberID == request.MemberID || caller.IsAdmin()
+}

@@ -1,0 +1,95 @@
+package leave
+
+import (
+	"context"
+	"slices"
+	"strings"
+	"time"
+
+	"github.com/google/uuid"
+
+	"daymark/backend/internal/api"
+	"daymark/backend/internal/db"
+	"daymark/backend/internal/organisation"
+	"daymark/backend/internal/platform/apperror"
+	"daymark/backend/internal/platform/calendar"
+	"daymark/backend/internal/platform/optional"
+	"daymark/backend/internal/platform/page"
+	"daymark/backend/internal/platform/postgres"
+	"daymark/backend/internal/workflow"
+)
+
+var (
+	errDuplicateHoliday   = apperror.NewInvalidField("date", "That date is already a holiday.")
+	errInvalidHolidayDate = apperror.NewInvalidField("date", "Enter a valid date.")
+)
+
+// GetWorkingDays is open to every member.
+func (s *Service) GetWorkingDays(ctx context.Context, _ api.GetWorkingDaysRequestObject) (api.GetWorkingDaysResponseObject, error) {
+	weekdays, err := s.database.GetWorkingWeekdays(ctx, organisation.GetCaller(ctx).OrgID)
+	return api.GetWorkingDays200JSONResponse{Weekdays: weekdays}, err
+}
+
+// UpdateWorkingDays is for hr and admins.
+func (s *Service) UpdateWorkingDays(ctx context.Context, request api.UpdateWorkingDaysRequestObject) (api.UpdateWorkingDaysResponseObject, error) {
+	caller, err := organisation.RequirePermission(ctx, api.PermissionHr)
+	if err != nil {
+		return nil, err
+	}
+	weekdays := slices.Sorted(slices.Values(request.Body.Weekdays))
+	return api.UpdateWorkingDays200JSONResponse{Weekdays: weekdays}, s.database.SetWorkingWeekdays(ctx, caller.OrgID, weekdays)
+}
+
+// ListHolidays is open to every member.
+func (s *Service) ListHolidays(ctx context.Context, request api.ListHolidaysRequestObject) (api.ListHolidaysResponseObject, error) {
+	params := request.Params
+	dates, err := calendar.NewRange(params.From.Time, params.To.Time)
+	if err != nil {
+		return nil, err
+	}
+	after, err := page.Parse(params.Cursor, params.Limit, time.Time{})
+	if err != nil {
+		return nil, err
+	}
+	rows, err := s.database.ListHolidays(ctx, db.ListHolidaysParams{
+		OrgID: organisation.GetCaller(ctx).OrgID, FromDate: dates.From, ToDate: dates.To, AfterDate: after.Key, RowLimit: after.RowLimit(),
+	})
+	if err != nil {
+		return nil, err
+	}
+	rows, nextCursor := page.Cut(rows, after, func(row db.Holiday) (time.Time, uuid.UUID) { return row.Date, row.ID })
+	return api.ListHolidays200JSONResponse{Items: page.Map(rows, toHoliday), NextCursor: nextCursor}, nil
+}
+
+// CreateHoliday is for hr and admins.
+func (s *Service) CreateHoliday(ctx context.Context, request api.CreateHolidayRequestObject) (api.CreateHolidayResponseObject, error) {
+	caller, err := organisation.RequirePermission(ctx, api.PermissionHr)
+	if err != nil {
+		return nil, err
+	}
+	input := request.Body
+	if !workflow.IsSupportedDate(input.Date.Time) {
+		return nil, errInvalidHolidayDate
+	}
+	row, err := s.database.CreateHoliday(ctx, db.CreateHolidayParams{
+		OrgID: caller.OrgID, ID: optional.GetID(input.ID), Date: input.Date.Time, Name: strings.TrimSpace(input.Name), CreatedBy: caller.MemberID,
+	})
+	if postgres.IsViolation(err, "holidays_date_key") {
+		return nil, errDuplicateHoliday
+	}
+	return api.CreateHoliday201JSONResponse(toHoliday(row)), postgres.ReplaceNoRows(err, apperror.ErrIDConflict)
+}
+
+// DeleteHoliday is for hr and admins.
+func (s *Service) DeleteHoliday(ctx context.Context, request api.DeleteHolidayRequestObject) (api.DeleteHolidayResponseObject, error) {
+	caller, err := organisation.RequirePermission(ctx, api.PermissionHr)
+	if err != nil {
+		return nil, err
+	}
+	_, err = s.database.DeleteHoliday(ctx, caller.OrgID, request.ID)
+	return api.DeleteHoliday204Response{}, err
+}
+
+func toHoliday(row db.Holiday) api.Holiday {
+	return api.Holiday{ID: row.ID, Date: api.Date{Time: row.Date}, Name: row.Name}
+}

@@ -1,0 +1,97 @@
+package leave
+
+import (
+	"context"
+	"time"
+
+	"daymark/backend/internal/api"
+	"daymark/backend/internal/db"
+	"daymark/backend/internal/organisation"
+	"daymark/backend/internal/platform/calendar"
+	"daymark/backend/internal/platform/optional"
+	"daymark/backend/internal/platform/postgres"
+	"daymark/backend/internal/workflow"
+)
+
+// NewLeaveKind returns the `leave` request kind.
+func (s *Service) NewLeaveKind() workflow.Kind {
+	return workflow.Kind{
+		Name: api.RequestKindLeave,
+		Presets: []workflow.Preset{
+			{Name: "Leave", Fields: []api.FormField{{Key: "reason", Label: "Reason", Type: api.FieldTypeMultiline}}},
+		},
+		BuiltInKeys:      []string{leaveTypeKey, startDateKey, endDateKey, periodKey},
+		ViewerPermission: api.PermissionHr,
+		Evaluate:         s.evaluate,
+		OnRelease:        s.release,
+		OnApprove:        approve,
+		CanCancel:        canCancel,
+		OnCancel:         s.release,
+		AddDetail:        s.addDetail,
+	}
+}
+
+// evaluate reads once. The engine's lock on the member keeps the result true until OnSubmit has written.
+func (s *Service) evaluate(ctx context.Context, queries *db.Queries, content workflow.Content) (workflow.Evaluation, error) {
+	submitter, values := content.Submitter, content.Data
+	input := readForm(values)
+	dates := optional.Get(input.dates, calendar.NewDayRange(calendar.GetDate(s.now(), submitter.Location)))
+	stored, err := queries.GetLeaveSubmissionContext(ctx, db.GetLeaveSubmissionContextParams{
+		OrgID: submitter.OrgID, MemberID: submitter.MemberID, LeaveTypeID: input.leaveTypeID,
+		FromDate: dates.From, ToDate: dates.To, Periods: input.periods,
+	})
+	if postgres.IsNoRows(err) {
+		values.AddError(leaveTypeKey, unknownTypeMessage)
+		return workflow.Evaluation{Dates: input.dates}, nil
+	}
+	if err != nil {
+		return workflow.Evaluation{}, err
+	}
+	account, err := decodeAccount(stored.LeaveAccount, submitter.Location)
+	if err != nil {
+		return workflow.Evaluation{}, err
+	}
+	values.SetText(leaveTypeKey, account.leaveType.ID.String())
+	evaluation := workflow.Evaluation{Title: account.leaveType.Name, Dates: input.dates}
+	evaluation.AddPreview = func(ctx context.Context, preview *api.RequestPreview) (err error) {
+		preview.Leave, err = s.loadContext(ctx, queries, submitter, submitter.MemberID, account, input.dates)
+		return err
+	}
+	if input.dates == nil {
+		return evaluation, nil
+	}
+
+	pattern := workPattern{weekdays: stored.Weekdays, holidayDates: stored.HolidayDates, shiftDates: stored.ShiftDates}
+	chargedDates, daysPerDate := pattern.listChargedDates(dates), halfDay*float64(len(input.periods))
+	if stored.HasOverlap {
+		values.AddError(startDateKey, "You already have leave on these dates.")
+	} else if message := account.describeOverdraft(totalByYear(chargedDates, daysPerDate)); message != "" {
+		values.AddError(endDateKey, message)
+	}
+	evaluation.DayCount = new(daysPerDate * float64(len(chargedDates)))
+	evaluation.OnSubmit = func(ctx context.Context, tx *postgres.Tx, _ organisation.Caller, request workflow.Request) error {
+		return tx.ReserveLeave(ctx, db.ReserveLeaveParams{
+			OrgID: request.OrgID, MemberID: request.MemberID, RequestID: request.ID, LeaveTypeID: account.leaveType.ID,
+			FromDate: dates.From, ToDate: dates.To, Periods: input.periods, ChargedDates: chargedDates, At: s.now(),
+		})
+	}
+	return evaluation, nil
+}
+
+func approve(ctx context.Context, tx *postgres.Tx, _ organisation.Caller, request workflow.Request) error {
+	return tx.ApproveLeave(ctx, request.OrgID, request.MemberID, request.ID)
+}
+
+// release returns exactly the days that were reserved, whatever has happened to shifts and holidays since.
+func (s *Service) release(ctx context.Context, tx *postgres.Tx, actor organisation.Caller, request workflow.Request) error {
+	return tx.ReleaseLeave(ctx, db.ReleaseLeaveParams{
+		OrgID: request.OrgID, MemberID: request.MemberID, RequestID: request.ID,
+		FromDate: request.Dates.From, ToDate: request.Dates.To, ActorID: actor.MemberID, At: s.now(),
+	})
+}
+
+// canCancel allows the member before the first date, and hr and admins at any time.
+func canCancel(caller organisation.Caller, request workflow.Request, now time.Time) bool {
+	isUpcoming := calendar.GetDate(now, caller.Location).Before(request.Dates.From)
+	return caller.HasPermission(api.PermissionHr) || caller.MemberID == request.MemberID && isUpcoming
+}
