@@ -19,16 +19,27 @@ sql:
           parent_scope_ids: ParentScopeIDs
         overrides:
           - { db_type: uuid, go_type: github.com/google/uuid.UUID }
-          - { db_type: uuid, nullable: true, go_type: { import: github.com/google/uuid, type: UUID, pointer: true } }
+          - {
+              db_type: uuid,
+              nullable: true,
+              go_type: { import: github.com/google/uuid, type: UUID, pointer: true },
+            }
           - { db_type: timestamptz, go_type: time.Time }
-          - { db_type: timestamptz, nullable: true, go_type: { import: time, type: Time, pointer: true } }
+          - {
+              db_type: timestamptz,
+              nullable: true,
+              go_type: { import: time, type: Time, pointer: true },
+            }
           - { db_type: date, go_type: time.Time }
           - { db_type: date, nullable: true, go_type: { import: time, type: Time, pointer: true } }
           - { db_type: pg_catalog.int4, go_type: int }
           - { db_type: pg_catalog.int4, nullable: true, go_type: { type: int, pointer: true } }
           - { db_type: pg_catalog.int8, go_type: int }
           - { db_type: pg_catalog.int8, nullable: true, go_type: { type: int, pointer: true } }
-          - { column: '*.permissions', go_type: { import: daymark/backend/internal/api, type: Permission, slice: true } }
+          - {
+              column: '*.permissions',
+              go_type: { import: daymark/backend/internal/api, type: Permission, slice: true },
+            }
           - { column: '*.role', go_type: daymark/backend/internal/api.Role }
           - { column: clock_records.type, go_type: daymark/backend/internal/api.ClockType }
           - { column: track_sessions.clock_offset_us, go_type: int64 }
@@ -40,7 +51,20 @@ sql:
           - { column: request_events.type, go_type: daymark/backend/internal/api.RequestEventType }
           - { column: leave_half_days.period, go_type: daymark/backend/internal/api.HalfDayPeriod }
           - { column: leave_entries.type, go_type: daymark/backend/internal/api.LeaveEntryType }
-          - { column: notification_settings.muted_kinds, go_type: { import: daymark/backend/internal/api, type: NotificationKind, slice: true } }
-          - { column: approval_flows.steps, go_type: { import: daymark/backend/internal/api, type: FlowStep, slice: true } }
-          - { column: '*.fields', go_type: { import: daymark/backend/internal/api, type: FormField, slice: true } }
-          - { column: notifications.link, go_type: { import: daymark/backend/internal/api, type: Link, pointer: true } }
+          - {
+              column: notification_settings.muted_kinds,
+              go_type:
+                { import: daymark/backend/internal/api, type: NotificationKind, slice: true },
+            }
+          - {
+              column: approval_flows.steps,
+              go_type: { import: daymark/backend/internal/api, type: FlowStep, slice: true },
+            }
+          - {
+              column: '*.fields',
+              go_type: { import: daymark/backend/internal/api, type: FormField, slice: true },
+            }
+          - {
+              column: notifications.link,
+              go_type: { import: daymark/backend/internal/api, type: Link, pointer: true },
+            }
