@@ -1,4 +1,15 @@
 CREATE EXTENSION IF NOT EXISTS unaccent;
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+
+-- Folds case and accents. unaccent itself is not immutable, so an index cannot use it.
+CREATE FUNCTION search_text(value text) RETURNS text
+LANGUAGE sql IMMUTABLE PARALLEL SAFE STRICT
+RETURN lower(unaccent('unaccent'::regdictionary, value));
+
+-- The LIKE pattern for search_text values that contain term. Wildcards in term match only themselves.
+CREATE FUNCTION search_pattern(term text) RETURNS text
+LANGUAGE sql IMMUTABLE PARALLEL SAFE STRICT
+RETURN '%' || replace(replace(replace(search_text(term), '\', '\\'), '%', '\%'), '_', '\_') || '%';
 
 CREATE TABLE organisations (
     id                uuid PRIMARY KEY,

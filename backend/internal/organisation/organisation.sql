@@ -35,7 +35,7 @@ WHERE org_id = @org_id
   AND active = @active
   AND scope_ids @> ARRAY[@scope_id::uuid]
   AND (NOT @managers_only::boolean OR role <> 'employee')
-  AND (@search::text = '' OR strpos(lower(unaccent(name || ' ' || email)), lower(unaccent(@search::text))) > 0)
+  AND (@search::text = '' OR search_text(name || ' ' || email) LIKE search_pattern(@search::text))
   AND (name, id) > (@after_name::text, @after_id::uuid)
 ORDER BY name, id
 LIMIT @row_limit::integer;
