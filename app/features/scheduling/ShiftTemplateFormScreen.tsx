@@ -19,8 +19,10 @@ import type { ScreenProps } from '../../navigation/types';
 import { formatDuration } from '../../utils/format';
 import { createNameSchema } from '../../utils/validation';
 import { useSites } from '../organisation/queries';
+import { HeadcountField } from './components/HeadcountField';
 import { useShiftTemplates } from './queries';
 import { getDurationMinutes, isOvernight } from './shiftHours';
+import { DAYS_PER_WEEK } from './week';
 
 const SCHEMA = object({ name: createNameSchema('Enter a name for the shift') });
 
@@ -46,6 +48,7 @@ function TemplateForm({ template }: { template?: ShiftTemplate }) {
       start: template?.start ?? '09:00',
       end: template?.end ?? '17:00',
       site_id: template?.site_id ?? null,
+      required_headcount: template?.required_headcount ?? Array<number>(DAYS_PER_WEEK).fill(0),
     },
     schema: SCHEMA,
     submit: (body, id) =>
@@ -98,6 +101,7 @@ function TemplateForm({ template }: { template?: ShiftTemplate }) {
         options={[{ value: null, label: 'Any site' }, ...siteOptions]}
         query={sites}
       />
+      <HeadcountField {...form.bindField('required_headcount')} />
       {template && (
         <Button
           label="Archive template"

@@ -1,4 +1,4 @@
-import { Button, PagedList, Screen } from '../../components';
+import { Button, IconButton, PagedList, Screen } from '../../components';
 import { useNameSearch } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { TemplateRow } from './components/TemplateRow';
@@ -12,6 +12,13 @@ export function ShiftTemplatesScreen({ navigation }: ScreenProps<'ShiftTemplates
     <Screen
       title="Shift templates"
       isScrollable={false}
+      action={
+        <IconButton
+          icon="bed-outline"
+          label="Minimum rest"
+          onPress={() => navigation.navigate('ScheduleSettings')}
+        />
+      }
       footer={
         <Button
           label="Add a template"

@@ -1,5 +1,5 @@
 import type { Shift, ShiftTemplate } from '../../api/schema';
-import { formatTimeOfDay, type ZonedFormat } from '../../utils/dates';
+import { formatDate, formatTimeOfDay, type ZonedFormat } from '../../utils/dates';
 
 type Hours = Pick<ShiftTemplate, 'start' | 'end'>;
 
@@ -30,4 +30,21 @@ export function describeShift(shift: Shift, format: ZonedFormat): string {
   const range = format.formatTimeRange(shift.starts_at, shift.ends_at);
   const endsNextDay = format.toDate(shift.ends_at) !== shift.date;
   return [endsNextDay ? `${range} next day` : range, shift.site_name].filter(Boolean).join(' · ');
+}
+
+/** "Thu 21 Jan · Day" */
+export function getShiftTitle(shift: Shift): string {
+  return `${formatDate(shift.date)} · ${shift.name}`;
+}
+
+/** Whether `shift` has not started yet. */
+export function isUpcoming(shift: Shift): boolean {
+  return Date.parse(shift.starts_at) > Date.now();
+}
+
+/** The icon and tone of a template's row. */
+export function getTemplateIcon(hours: Hours) {
+  return isOvernight(hours)
+    ? ({ icon: 'moon-outline', tone: 'violet' } as const)
+    : ({ icon: 'sunny-outline', tone: 'amber' } as const);
 }

@@ -1,6 +1,6 @@
 import type { ShiftTemplate } from '../../../api/schema';
 import { ListRow, type ListRowProps } from '../../../components';
-import { describeTemplate, isOvernight } from '../shiftHours';
+import { describeTemplate, getTemplateIcon } from '../shiftHours';
 
 interface TemplateRowProps extends Pick<ListRowProps, 'trailing' | 'onPress'> {
   template: ShiftTemplate;
@@ -13,8 +13,7 @@ export function TemplateRow({ template, ...row }: TemplateRowProps) {
       {...row}
       title={template.name}
       subtitle={describeTemplate(template)}
-      icon={isOvernight(template) ? 'moon-outline' : 'sunny-outline'}
-      tone={isOvernight(template) ? 'violet' : 'amber'}
+      {...getTemplateIcon(template)}
     />
   );
 }
