@@ -6,7 +6,7 @@ import { Text } from './Text';
 interface PeriodStepperProps {
   label: string;
   /** Names the buttons: "Previous week", "Next week". */
-  unit: 'day' | 'week' | 'month';
+  unit: 'day' | 'week' | 'month' | 'year';
   onStep: (offset: -1 | 1) => void;
   isLast?: boolean;
 }
