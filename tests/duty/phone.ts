@@ -6,6 +6,7 @@ import { createRuntime } from '../../app/runtime';
 import type { Services } from '../../app/services';
 import { countWaitingItems, EMPTY_QUEUE } from '../../app/store/offlineQueue';
 import { applyOffset } from '../../app/utils/geo';
+import { createDevServices } from '../../dev/services';
 import { createFakeLocation } from '../../dev/services/location';
 import { createStubServer } from './stubServer';
 
@@ -71,7 +72,7 @@ export async function createPhone() {
   AppState.currentState = 'active';
 
   const services: Services = {
-    apiUrl: '',
+    ...createDevServices(''),
     httpAdapter: server.adapter,
     location,
     secureStorage: {
@@ -81,9 +82,6 @@ export async function createPhone() {
     },
     network: { isOnline: async () => true, subscribe: () => () => {} },
     crashReports: { recordError: jest.fn(), setMemberId: jest.fn() },
-    share: { shareText: jest.fn() },
-    MapView: () => null,
-    DateTimePicker: () => null,
   };
 
   function launchRuntime() {
