@@ -8,6 +8,7 @@ import { resolveTimezone } from './timezones';
 export type Instant = string | number | Date;
 
 const ISO_DATE = 'yyyy-MM-dd';
+const DAY_MS = 24 * 60 * 60 * 1000;
 
 const DATE_STYLES = {
   /** 21 Jan */
@@ -80,10 +81,24 @@ export function createZonedFormat(timezone: string) {
   const timeZone = resolveTimezone(timezone);
   const toDate = (instant: Instant) => formatInTimeZone(instant, timeZone, ISO_DATE);
   const formatTime = (instant: Instant) => getFormatter('time', timeZone).format(new Date(instant));
+  const toTimeOfDay = (instant: Instant) => formatInTimeZone(instant, timeZone, 'HH:mm');
+  const getOffsetMs = (at: number) => Date.parse(`${toDate(at)}T${toTimeOfDay(at)}Z`) - at;
+
+  function toInstant(date: string, time: string): string {
+    const wallClock = Date.parse(`${date}T${time}Z`);
+    const withOldOffset = wallClock - getOffsetMs(wallClock - DAY_MS);
+    const withNewOffset = wallClock - getOffsetMs(wallClock + DAY_MS);
+    const match = [withOldOffset, withNewOffset].find((at) => toTimeOfDay(at) === time);
+    return new Date(match ?? withOldOffset).toISOString();
+  }
 
   return {
     /** The calendar date of `instant`. */
     toDate,
+    /** The `HH:MM` time of day of `instant`. */
+    toTimeOfDay,
+    /** As on the server, a skipped `time` moves forward and a repeated one takes its first occurrence. */
+    toInstant,
     getToday: () => toDate(Date.now()),
     /** The hour of `instant`, from 0 to 23. */
     getHour: (instant: Instant) => Number(formatInTimeZone(instant, timeZone, 'H')),
