@@ -1,5 +1,27 @@
 import type { Screens } from '../../navigation/types';
+import { restrictToPermission } from '../organisation/restrictScreen';
+import { ClaimExportScreen } from './ClaimExportScreen';
+import { ClaimPaymentScreen } from './ClaimPaymentScreen';
+import { ExpenseCategoriesScreen } from './ExpenseCategoriesScreen';
+import { ExpenseCategoryFormScreen } from './ExpenseCategoryFormScreen';
+import { ExpensesScreen } from './ExpensesScreen';
+import type { PaymentStatus } from './paymentStatuses';
+import { ToPayScreen } from './ToPayScreen';
 
-export type ExpensesParams = Record<never, never>;
+export type ExpensesParams = {
+  Expenses: undefined;
+  ToPay: undefined;
+  ClaimPayment: { requestIds: string[]; totalMinor: number };
+  ClaimExport: { status: PaymentStatus };
+  ExpenseCategories: undefined;
+  ExpenseCategoryForm: { categoryId?: string } | undefined;
+};
 
-export const expensesScreens: Screens<ExpensesParams> = {};
+export const expensesScreens: Screens<ExpensesParams> = {
+  Expenses: ExpensesScreen,
+  ToPay: restrictToPermission('finance', ToPayScreen),
+  ClaimPayment: restrictToPermission('finance', ClaimPaymentScreen),
+  ClaimExport: restrictToPermission('finance', ClaimExportScreen),
+  ExpenseCategories: restrictToPermission('finance', ExpenseCategoriesScreen),
+  ExpenseCategoryForm: restrictToPermission('finance', ExpenseCategoryFormScreen),
+};

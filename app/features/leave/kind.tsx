@@ -1,4 +1,23 @@
-import type { KindDefinition } from '../workflow/kindDefinition';
+import { formatDateRange, formatDayCount } from '../../utils/dateRange';
+import { getText, type KindDefinition } from '../workflow/kindDefinition';
+import { LeaveDetailRows, LeaveDetailSection } from './components/LeaveDetail';
+import { LeaveFields } from './components/LeaveFields';
 
 /** A request for time off. */
-export const leaveKind: KindDefinition = { label: 'Leave', icon: 'sunny-outline', tone: 'violet' };
+export const leaveKind: KindDefinition = {
+  label: 'Leave',
+  icon: 'sunny-outline',
+  tone: 'violet',
+  submitLabel: 'Request leave',
+  summarise: ({ title, day_count, start_date, end_date }) => ({
+    title: day_count === undefined ? title : `${title} · ${formatDayCount(day_count)}`,
+    subtitle: start_date && end_date && formatDateRange(start_date, end_date),
+  }),
+  validate: ({ data }) => ({
+    start_date: getText(data, 'start_date') ? undefined : 'Choose your first day off',
+    end_date: getText(data, 'end_date') ? undefined : 'Choose your last day off',
+  }),
+  Fields: LeaveFields,
+  DetailRows: LeaveDetailRows,
+  DetailSection: LeaveDetailSection,
+};

@@ -1,0 +1,58 @@
+import { useState } from 'react';
+
+import type { ExportFormat } from '../../api/schema';
+import { Button, DateField, Field, Screen, SegmentedControl, Text } from '../../components';
+import { useApi, useFormat, useIsOffline } from '../../hooks';
+import type { ScreenProps } from '../../navigation/types';
+import { useFileExport } from '../files';
+import { PAYMENT_STATUS_OPTIONS } from './paymentStatuses';
+
+const FORMATS: { value: ExportFormat; label: string }[] = [
+  { value: 'xlsx', label: 'Excel' },
+  { value: 'csv', label: 'CSV' },
+];
+
+/** Shares a spreadsheet of the claims to pay, or of those paid in a period. */
+export function ClaimExportScreen({ route }: ScreenProps<'ClaimExport'>) {
+  const api = useApi();
+  const isOffline = useIsOffline();
+  const today = useFormat().getToday();
+  const [status, setStatus] = useState(route.params.status);
+  const [format, setFormat] = useState<ExportFormat>('xlsx');
+  const [from, setFrom] = useState(`${today.slice(0, 7)}-01`);
+  const [to, setTo] = useState(today);
+  const exportFile = useFileExport(() =>
+    api.download('/claims/export', {
+      query: { format, status, ...(status === 'paid' && { from, to }) },
+    }),
+  );
+
+  return (
+    <Screen
+      title="Export claims"
+      footer={
+        <Button
+          label="Export"
+          icon="share-outline"
+          isLoading={exportFile.isPending}
+          isDisabled={isOffline}
+          onPress={() => exportFile.run()}
+        />
+      }
+    >
+      <Text color="muted">The file has one row for each item of a claim.</Text>
+      <Field label="Claims">
+        <SegmentedControl options={PAYMENT_STATUS_OPTIONS} value={status} onChange={setStatus} />
+      </Field>
+      {status === 'paid' && (
+        <>
+          <DateField label="Paid from" value={from} maximumDate={to} onChange={setFrom} />
+          <DateField label="Paid until" value={to} minimumDate={from} onChange={setTo} />
+        </>
+      )}
+      <Field label="Format">
+        <SegmentedControl options={FORMATS} value={format} onChange={setFormat} />
+      </Field>
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+import { memo } from 'react';
+import { Pressable, View } from 'react-native';
+
+import type { ExpenseItemInput } from '../../../api/schema';
+import { FieldMessage, Icon, IconCircle, Text } from '../../../components';
+import { useMoney } from '../../../hooks/useMoney';
+import { formatDate } from '../../../utils/dates';
+import { PhotoThumbnail } from '../../files';
+import { getCategoryIcon } from '../categoryIcons';
+
+interface ItemRowProps {
+  item: ExpenseItemInput;
+  index: number;
+  isDuplicate: boolean;
+  error?: string;
+  /** Omit for a read-only row. */
+  onEdit?: (index: number) => void;
+}
+
+/** One item of a claim. It is memoised, so typing in another item does not render it. */
+export const ItemRow = memo(function ItemRow({
+  item,
+  index,
+  isDuplicate,
+  error,
+  onEdit,
+}: ItemRowProps) {
+  const money = useMoney();
+  const { category, amount_minor, date, note, receipt_file_id } = item;
+  const receiptLabel = receipt_file_id ? 'receipt attached' : 'no receipt';
+
+  const content = (
+    <>
+      <View className="flex-1">
+        <Text weight="semibold" numberOfLines={2}>
+          {category || 'No category'}
+        </Text>
+        <Text variant="secondary">
+          {date ? `${formatDate(date, 'short')} · ${receiptLabel}` : receiptLabel}
+        </Text>
+        {note ? (
+          <Text variant="secondary" numberOfLines={onEdit ? 1 : undefined}>
+            {note}
+          </Text>
+        ) : null}
+        {isDuplicate && (
+          <Text variant="secondary" weight="medium" color="amber">
+            Same date, category and amount as on another claim
+          </Text>
+        )}
+        <FieldMessage error={error} />
+      </View>
+      {amount_minor > 0 && (
+        <Text weight="semibold" isTabular>
+          {money.format(amount_minor)}
+        </Text>
+      )}
+    </>
+  );
+
+  return (
+    <View className="flex-row items-center gap-3">
+      {receipt_file_id ? (
+        <PhotoThumbnail fileId={receipt_file_id} label={`receipt ${index + 1}`} />
+      ) : (
+        <IconCircle icon={getCategoryIcon(category)} tone={error ? 'red' : 'blue'} size={44} />
+      )}
+      {onEdit ? (
+        <Pressable
+          role="button"
+          accessibilityHint="Edits this item"
+          onPress={() => onEdit(index)}
+          className="flex-1 flex-row items-center gap-2 py-3 active:opacity-60"
+        >
+          {content}
+          <Icon name="chevron-down" size={18} color="muted" />
+        </Pressable>
+      ) : (
+        <View className="flex-1 flex-row items-center gap-2 py-3">{content}</View>
+      )}
+    </View>
+  );
+});

@@ -1,0 +1,37 @@
+import { useQuery } from '@tanstack/react-query';
+
+import type { ClaimStatus } from '../../api/schema';
+import { useAllPagesQuery, useApi, usePagedQuery } from '../../hooks';
+
+interface ClaimFilter {
+  /** Every member's claims, which requires the finance permission. */
+  everyone?: boolean;
+  status?: ClaimStatus;
+  q?: string;
+}
+
+/** The claims that match `filter`, newest first. */
+export function useClaims(filter: ClaimFilter) {
+  const api = useApi();
+  return usePagedQuery(['requests', 'claims', filter], (page) =>
+    api.get('/claims', { query: { ...filter, ...page } }),
+  );
+}
+
+/** The open claims by status, and the claims paid this year. */
+export function useClaimTotals(everyone: boolean) {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['requests', 'claim-totals', everyone],
+    queryFn: () => api.get('/claims/totals', { query: { everyone } }),
+    select: ({ totals }) => totals,
+  });
+}
+
+/** Every category that is not archived. */
+export function useExpenseCategories() {
+  const api = useApi();
+  return useAllPagesQuery(['expense-categories'], (page) =>
+    api.get('/expense-categories', { query: page }),
+  );
+}

@@ -1,0 +1,94 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Badge, Card, Notice, PagedList, PeriodStepper, SectionHeader } from '../../../components';
+import { MonthGrid, type DayMark } from '../../../components/MonthGrid';
+import { useFormat } from '../../../hooks';
+import { addDaysToDate, addMonthsToMonth, formatDate } from '../../../utils/dates';
+import { useAbsences, useHolidays } from '../queries';
+import { AbsenceRow, getAbsenceKey } from './AbsenceRow';
+
+const MARKS = {
+  away: { label: 'Away', tone: 'violet', icon: 'person' },
+  pending: { label: 'Pending', tone: 'amber', icon: 'time' },
+  holiday: { label: 'Holiday', tone: 'green', icon: 'flag' },
+} satisfies Record<string, DayMark>;
+
+/** A month of absences and holidays, above who is away in that month or on a selected date. */
+export function TeamCalendar() {
+  const today = useFormat().getToday();
+  const [month, setMonth] = useState(today.slice(0, 7));
+  const [selectedDate, setSelectedDate] = useState<string>();
+  const range = { from: `${month}-01`, to: addDaysToDate(`${addMonthsToMonth(month, 1)}-01`, -1) };
+  const absences = useAbsences(range);
+  const holidays = useHolidays(range);
+
+  const listAbsences = (date: string) =>
+    absences.data?.filter(({ start_date, end_date }) => start_date <= date && date <= end_date);
+  const listedHolidays = holidays.data?.filter(({ date }) => date === (selectedDate ?? date));
+
+  function getMark(date: string) {
+    if (holidays.data?.some((holiday) => holiday.date === date)) return MARKS.holiday;
+    const dayAbsences = listAbsences(date) ?? [];
+    if (dayAbsences.length === 0) return undefined;
+    return dayAbsences.every((absence) => absence.is_pending) ? MARKS.pending : MARKS.away;
+  }
+
+  function handleStep(offset: number) {
+    setMonth(addMonthsToMonth(month, offset));
+    setSelectedDate(undefined);
+  }
+
+  return (
+    <PagedList
+      query={{
+        data: holidays.data && (selectedDate ? listAbsences(selectedDate) : absences.data),
+        error: absences.error ?? holidays.error,
+        refetch: () => Promise.all([absences.refetch(), holidays.refetch()]),
+      }}
+      getKey={getAbsenceKey}
+      renderItem={(absence) => <AbsenceRow absence={absence} canOpen />}
+      empty={{
+        icon: 'people-outline',
+        tone: 'violet',
+        title: 'Nobody is away',
+        message: 'Your team’s leave shows here.',
+      }}
+      header={
+        <>
+          <Card className="px-2 pt-1">
+            <PeriodStepper label={formatDate(month, 'month')} unit="month" onStep={handleStep} />
+            <MonthGrid
+              month={month}
+              today={today}
+              selectedDate={selectedDate}
+              getMark={getMark}
+              onSelect={setSelectedDate}
+            />
+            <View className="flex-row flex-wrap justify-center gap-1 pt-2">
+              {Object.values(MARKS).map((mark) => (
+                <Badge key={mark.label} {...mark} />
+              ))}
+            </View>
+          </Card>
+          <SectionHeader
+            title={selectedDate ? formatDate(selectedDate, 'long') : 'Away this month'}
+            action={
+              selectedDate
+                ? { label: 'Whole month', onPress: () => setSelectedDate(undefined) }
+                : undefined
+            }
+          />
+          {listedHolidays?.map(({ id, date, name }) => (
+            <Notice
+              key={id}
+              tone="green"
+              icon="flag-outline"
+              message={`${name} · ${formatDate(date)}`}
+            />
+          ))}
+        </>
+      }
+    />
+  );
+}

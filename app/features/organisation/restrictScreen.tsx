@@ -1,0 +1,29 @@
+import type { ComponentType } from 'react';
+
+import type { Member, Permission } from '../../api/schema';
+import { NotAvailable, Screen } from '../../components';
+import { useMember } from '../../hooks';
+import { hasPermission } from '../../utils/permissions';
+
+/** Shows "Not available" in place of `Content` as soon as `isAllowed` is false for the member. */
+export function restrictScreen<Props extends object>(
+  isAllowed: (member: Member) => boolean,
+  Content: ComponentType<Props>,
+) {
+  return function RestrictedScreen(props: Props) {
+    if (isAllowed(useMember())) return <Content {...props} />;
+    return (
+      <Screen>
+        <NotAvailable />
+      </Screen>
+    );
+  };
+}
+
+/** Restricts `Content` to admins and to members with `permission`. */
+export function restrictToPermission<Props extends object>(
+  permission: Permission,
+  Content: ComponentType<Props>,
+) {
+  return restrictScreen((member) => hasPermission(member, permission), Content);
+}

@@ -1,0 +1,62 @@
+import type { Page } from '@playwright/test';
+
+import type { ScreenDefinition } from '../support/screenDefinition';
+
+const clickButton = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name }).first().click();
+
+export const screens: ScreenDefinition[] = [
+  { name: 'leave', login: 'field', route: 'Leave', text: /days left/ },
+  {
+    name: 'leave-calendar',
+    login: 'manager',
+    route: 'Leave',
+    steps: (page) => page.getByRole('radio', { name: 'Team calendar' }).click(),
+    text: 'Aisha Rahman',
+  },
+  {
+    name: 'leave-form',
+    login: 'field',
+    route: 'RequestForm',
+    params: { kind: 'leave', initialData: { start_date: '2027-02-22', end_date: '2027-02-22' } },
+    text: 'Balance after',
+    isIsolated: true,
+  },
+  {
+    name: 'leave-detail',
+    login: 'field',
+    route: 'Leave',
+    steps: (page) => clickButton(page, /Annual · 3 days.*Pending/),
+    text: 'Balance after',
+  },
+  {
+    name: 'leave-balance',
+    login: 'field',
+    route: 'Leave',
+    steps: (page) => clickButton(page, /days left/),
+    text: 'Given back',
+  },
+  {
+    name: 'leave-adjustment',
+    login: 'admin',
+    route: 'Leave',
+    steps: async (page) => {
+      await clickButton(page, 'Members’ balances');
+      await page.getByText('Aisha Rahman').click();
+      await clickButton(page, /days left/);
+      await clickButton(page, 'Adjust balance');
+    },
+    text: 'Whole or half days',
+  },
+  { name: 'leave-settings', login: 'admin', route: 'LeaveSettings', text: /days a year/ },
+  {
+    name: 'leave-type-form',
+    login: 'admin',
+    route: 'LeaveSettings',
+    steps: (page) => clickButton(page, /Annual/),
+    text: 'Days that can carry over',
+  },
+  { name: 'working-days', login: 'admin', route: 'WorkingDays', text: 'These days count as leave' },
+  { name: 'holidays', login: 'admin', route: 'Holidays', text: 'Boxing Day' },
+  { name: 'holiday-form', login: 'admin', route: 'HolidayForm', text: 'New holiday' },
+];
