@@ -1,0 +1,104 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import {
+  ChipRow,
+  IconButton,
+  isAccessDenied,
+  NotAvailable,
+  Notice,
+  Screen,
+} from '../../components';
+import { useFormat, useMember } from '../../hooks';
+import type { ScreenProps } from '../../navigation/types';
+import { hasPermission } from '../../utils/permissions';
+import { AdjustmentList } from './components/AdjustmentList';
+import { ExceptionList } from './components/ExceptionList';
+import { ExportButton } from './components/ExportButton';
+import { LockButton } from './components/LockButton';
+import { MemberList } from './components/MemberList';
+import { PeriodPicker } from './components/PeriodPicker';
+import { describeLock } from './describeLock';
+import { formatPeriod, getRelativeMonthPeriod, hasOverlap } from './period';
+import { useExceptions, useLocks } from './queries';
+
+const TITLE = 'Timesheets';
+
+type TimesheetView = 'members' | 'exceptions' | 'adjustments';
+
+/** Everyone's hours for a period, what to resolve first, and its lock and export. */
+export function TimesheetsScreen({ navigation }: ScreenProps<'Timesheets'>) {
+  const format = useFormat();
+  const today = format.getToday();
+  const isHr = hasPermission(useMember(), 'hr');
+  const [period, setPeriod] = useState(() => getRelativeMonthPeriod(today, -1));
+  const [view, setView] = useState<TimesheetView>('members');
+  const exceptions = useExceptions(period);
+  const allLocks = useLocks().data;
+  const locks = (allLocks ?? []).filter((lock) => !lock.unlocked_at && hasOverlap(lock, period));
+  const exceptionCount = exceptions.data?.length ?? 0;
+  const countLabel =
+    exceptionCount > 0 ? ` ${exceptionCount}${exceptions.hasNextPage ? '+' : ''}` : '';
+  const canChangeLock = isHr && allLocks && (locks.length > 0 || period.to < today);
+  const views = [
+    { value: 'members', label: 'People' },
+    { value: 'exceptions', label: `Exceptions${countLabel}` },
+    { value: 'adjustments', label: 'Adjustments' },
+  ] as const;
+
+  if (isAccessDenied(exceptions.error)) {
+    return (
+      <Screen title={TITLE}>
+        <NotAvailable />
+      </Screen>
+    );
+  }
+
+  const lockNotices =
+    locks.length > 0 &&
+    locks.map((lock) => (
+      <Notice
+        key={lock.id}
+        tone="green"
+        icon="lock-closed-outline"
+        message={`${formatPeriod(lock)} · ${describeLock(lock, format)}`}
+      />
+    ));
+  const exceptionNotice = exceptionCount > 0 && (
+    <Notice
+      tone="amber"
+      message="Some days have missing records or open requests."
+      action={{ label: 'Resolve these first', onPress: () => setView('exceptions') }}
+    />
+  );
+
+  return (
+    <Screen
+      title={TITLE}
+      isScrollable={false}
+      action={
+        <IconButton
+          icon="time-outline"
+          label="Lock history"
+          onPress={() => navigation.navigate('TimesheetLocks')}
+        />
+      }
+      footer={
+        <View className="flex-row gap-2">
+          {canChangeLock && (
+            <LockButton period={period} locks={locks} hasExceptions={exceptionCount > 0} />
+          )}
+          <ExportButton period={period} />
+        </View>
+      }
+    >
+      <View className="gap-2 px-4 pb-2">
+        <PeriodPicker period={period} onChange={setPeriod} />
+        <ChipRow options={views} value={view} onChange={setView} />
+      </View>
+      {view === 'members' && <MemberList period={period} header={lockNotices || exceptionNotice} />}
+      {view === 'exceptions' && <ExceptionList query={exceptions} header={lockNotices} />}
+      {view === 'adjustments' && <AdjustmentList period={period} header={lockNotices} />}
+    </Screen>
+  );
+}

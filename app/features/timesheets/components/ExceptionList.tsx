@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import type { ExceptionType, TimesheetException } from '../../../api/schema';
+import { ListRow, PagedList, type IconName, type ListQuery } from '../../../components';
+import type { StatusStyle } from '../../../theme';
+import { formatDate } from '../../../utils/dates';
+
+const EXCEPTION_STYLES: Record<ExceptionType, StatusStyle & { icon: IconName }> = {
+  missing_clock_out: { label: 'No clock-out', tone: 'amber', icon: 'log-out-outline' },
+  missing_clock_in: { label: 'No clock-in', tone: 'amber', icon: 'log-in-outline' },
+  absent: { label: 'Absent', tone: 'red', icon: 'close' },
+  worked_on_leave: { label: 'Worked during leave', tone: 'violet', icon: 'sunny-outline' },
+  pending_request: { label: 'Request awaiting approval', tone: 'blue', icon: 'hourglass-outline' },
+  mock_location: { label: 'Simulated location', tone: 'orange', icon: 'location-outline' },
+};
+
+interface ExceptionListProps {
+  query: ListQuery<TimesheetException>;
+  header: ReactNode;
+}
+
+/** What to resolve before payroll. Each row opens its request, or else its day. */
+export function ExceptionList({ query, header }: ExceptionListProps) {
+  const navigation = useNavigation();
+
+  function openException({ request_id, member_id, name, date }: TimesheetException) {
+    if (request_id) navigation.navigate('RequestDetail', { id: request_id });
+    else navigation.navigate('Attendance', { memberId: member_id, memberName: name, date });
+  }
+
+  return (
+    <PagedList
+      query={query}
+      header={header}
+      getKey={({ member_id, date, type, request_id }) =>
+        [member_id, date, type, request_id].join(' ')
+      }
+      renderItem={(exception) => {
+        const { label, icon, tone } = EXCEPTION_STYLES[exception.type];
+        return (
+          <ListRow
+            title={exception.name}
+            subtitle={`${formatDate(exception.date)} · ${label}`}
+            icon={icon}
+            tone={tone}
+            onPress={() => openException(exception)}
+          />
+        );
+      }}
+      empty={{
+        icon: 'checkmark-done-outline',
+        tone: 'green',
+        title: 'Nothing to resolve',
+        message: 'No missing records, absences or open requests in this period.',
+      }}
+    />
+  );
+}

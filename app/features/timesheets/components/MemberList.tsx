@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+
+import { Avatar, Badge, ListRow, PagedList } from '../../../components';
+import { describeDeviations, describeWorkedTime } from '../figures';
+import type { Period } from '../period';
+import { useTimesheets } from '../queries';
+
+/** Each member's totals for `period`. */
+export function MemberList({ period, header }: { period: Period; header: ReactNode }) {
+  const navigation = useNavigation();
+  const [search, setSearch] = useState('');
+  const query = useTimesheets(period, search);
+
+  return (
+    <PagedList
+      query={query}
+      header={header}
+      search={{ placeholder: 'Search by name', onSearch: setSearch }}
+      getKey={(timesheet) => timesheet.member_id}
+      renderItem={({ member_id, name, figures, exception_count }) => (
+        <ListRow
+          title={name}
+          subtitle={[describeWorkedTime(figures), describeDeviations(figures)]
+            .filter(Boolean)
+            .join('\n')}
+          leading={<Avatar name={name} />}
+          trailing={
+            exception_count > 0 ? (
+              <Badge label={`${exception_count} to check`} tone="amber" />
+            ) : undefined
+          }
+          onPress={() => navigation.navigate('Timesheet', { memberId: member_id, period })}
+        />
+      )}
+      empty={{ icon: 'people-outline', title: 'No timesheets', message: 'Choose another period.' }}
+    />
+  );
+}
