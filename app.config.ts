@@ -101,7 +101,10 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: light.primary }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: light.primary, defaultChannel: 'default' },
+    ],
     ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],
     '@react-native-community/datetimepicker',
     'expo-localization',

@@ -2,9 +2,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { fillForm, pressButton } from '../tests/support';
+import { createDevServices } from '../dev/services';
+import { createMemoryServer, fillForm, getCurrentScreenName, pressButton } from '../tests/support';
 import { renderApp } from '../tests/support/renderApp';
 import { createInviteLink } from './navigation/linking';
+import { navigationRef } from './navigation/NavigationRoot';
 
 test('opens the Portal after sign-in', async () => {
   await renderApp({ shouldSignIn: false });
@@ -46,4 +48,28 @@ test('opens Join with the code of an invite link', async () => {
   await renderApp({ shouldSignIn: false });
 
   expect(await screen.findByLabelText('Invite code')).toHaveDisplayValue('K7QM4XPD');
+});
+
+test('opens the record of the push that launched the app', async () => {
+  const server = createMemoryServer();
+  const services = createDevServices('http://memory.test', server.adapter, server.live.openSocket);
+  const link = { type: 'request', id: crypto.randomUUID() } as const;
+  services.push.tapNotification({ title: 'Leave rejected', body: '', link });
+
+  await renderApp({ server, services });
+
+  await waitFor(() =>
+    expect(navigationRef.getCurrentRoute()).toMatchObject({
+      name: 'RequestDetail',
+      params: { id: link.id },
+    }),
+  );
+});
+
+test('opens the Inbox for a tapped push that links to no record', async () => {
+  const { services } = await renderApp();
+
+  await act(async () => services.push.tapNotification({ title: 'Reminder', body: '' }));
+
+  await waitFor(() => expect(getCurrentScreenName()).toBe('Inbox'));
 });

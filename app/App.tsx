@@ -31,8 +31,10 @@ export function App({ runtime, children }: PropsWithChildren<{ runtime: Runtime 
   }, [runtime]);
 
   useEffect(() => {
-    if (isReady) SplashScreen.hide();
-  }, [isReady]);
+    if (!isReady) return;
+    SplashScreen.hide();
+    return runtime.startForegroundServices();
+  }, [isReady, runtime]);
 
   if (!isReady) return null;
   return (

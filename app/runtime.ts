@@ -1,7 +1,10 @@
 import { createApi } from './api/client';
 import { monitorConnectivity } from './api/connectivity';
+import { createLiveUpdates } from './api/liveUpdates';
 import { persistCache } from './api/persistedCache';
 import { createQueryClient } from './api/queryClient';
+import { createRevocationQueue } from './api/revocation';
+import { createPushService } from './features/notifications/pushService';
 import { createDuty } from './features/tracking/duty';
 import type { Services } from './services';
 import { createPreferencesStore } from './store/preferencesStore';
@@ -27,6 +30,9 @@ export function createRuntime(services: Services) {
     onUnreachable: connectivity.markOffline,
   });
   const duty = createDuty({ services, api, sessionStore, preferencesStore, queryClient });
+  const live = createLiveUpdates({ services, api, sessionStore, queryClient });
+  const push = createPushService({ device: services.push, api, sessionStore, live });
+  const revocations = createRevocationQueue(api, services.secureStorage, reportError);
 
   sessionStore.subscribe(({ member }, previous) => {
     if (member?.id === previous.member?.id) return;
@@ -50,8 +56,21 @@ export function createRuntime(services: Services) {
     preferencesStore,
     queryClient,
     duty,
+    live,
+    push,
     /** Resolves when the session, preferences and query cache have been read. Never rejects. */
     ready,
+    /** Starts what a headless launch does without, after `ready`. Returns a function that stops it. */
+    startForegroundServices() {
+      const stopFunctions = [live.start(), push.start(), revocations.start()];
+      return () => stopFunctions.forEach((stop) => stop());
+    },
+    /** Ends the session on this phone at once, and on the server as soon as it can be reached. */
+    async signOut() {
+      const { token } = sessionStore.getState();
+      if (token) await revocations.add(token);
+      await sessionStore.getState().signOut();
+    },
     /** Removes the runtime's timers and subscriptions. */
     dispose() {
       duty.dispose();

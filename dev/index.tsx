@@ -36,7 +36,9 @@ function DevApp() {
     <App runtime={runtime}>
       {/* The panel is outside the navigator, which hosts the app's sheets. */}
       <BottomSheetModalProvider>
-        {isVisible && <DevPanel location={services.location} network={services.network} />}
+        {isVisible && (
+          <DevPanel location={services.location} network={services.network} push={services.push} />
+        )}
       </BottomSheetModalProvider>
     </App>
   );

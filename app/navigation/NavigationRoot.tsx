@@ -1,10 +1,11 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { BottomSheetModalProvider, useBottomSheetModal } from '@gorhom/bottom-sheet';
 import {
+  CommonActions,
   createNavigationContainerRef,
   DefaultTheme,
   NavigationContainer,
 } from '@react-navigation/native';
-import { useState, type PropsWithChildren } from 'react';
+import { useEffect, useState, type PropsWithChildren } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
@@ -12,6 +13,7 @@ import { ConfirmProvider } from '../components';
 import { useRuntime } from '../hooks';
 import { useTheme } from '../theme';
 import { SIGNED_IN_LINKING, SIGNED_OUT_LINKING } from './linking';
+import { createLinkAction } from './notificationLinks';
 import { Stack } from './Stack';
 import type { RootParams } from './types';
 
@@ -23,12 +25,29 @@ export function useSessionMemberId() {
   return useStore(useRuntime().sessionStore, (state) => state.member?.id);
 }
 
+/** Opens the record of a tapped push, or else the Inbox. Mount it once the navigator is ready. */
+function PushTapHandler() {
+  const { tapStore } = useRuntime().push;
+  const message = useStore(tapStore, (state) => state.message);
+  const { dismissAll } = useBottomSheetModal();
+
+  useEffect(() => {
+    if (!message) return;
+    tapStore.setState({ message: null });
+    dismissAll();
+    navigationRef.dispatch(createLinkAction(message.data) ?? CommonActions.navigate('Inbox'));
+  }, [message, tapStore, dismissAll]);
+
+  return null;
+}
+
 /** The stack of `children`, which are its screens, with the hosts of sheets and dialogs. */
 export function NavigationRoot({ children }: PropsWithChildren) {
   const memberId = useSessionMemberId();
   const { scheme, colors } = useTheme();
   const isMotionReduced = useReducedMotion();
   const [isLaunchUrlHandled, setIsLaunchUrlHandled] = useState(false);
+  const [readyMemberId, setReadyMemberId] = useState<string>();
   const linking = memberId ? SIGNED_IN_LINKING : SIGNED_OUT_LINKING;
 
   return (
@@ -37,7 +56,10 @@ export function NavigationRoot({ children }: PropsWithChildren) {
       key={memberId}
       ref={navigationRef}
       linking={isLaunchUrlHandled ? { ...linking, getInitialURL: () => null } : linking}
-      onReady={() => setIsLaunchUrlHandled(true)}
+      onReady={() => {
+        setIsLaunchUrlHandled(true);
+        setReadyMemberId(memberId);
+      }}
       theme={{
         fonts: DefaultTheme.fonts,
         dark: scheme === 'dark',
@@ -62,6 +84,7 @@ export function NavigationRoot({ children }: PropsWithChildren) {
           >
             {children}
           </Stack.Navigator>
+          {memberId && memberId === readyMemberId && <PushTapHandler />}
         </BottomSheetModalProvider>
       </ConfirmProvider>
     </NavigationContainer>

@@ -2,6 +2,7 @@ import type {
   ClockRecord,
   Invite,
   Member,
+  Notification,
   RoutePoint,
   Shift,
   ShiftTemplate,
@@ -19,6 +20,7 @@ interface Tables {
   shifts: Shift[];
   clockRecords: ClockRecord[];
   trackPoints: RoutePoint[];
+  notifications: Notification[];
 }
 
 /** The records of one organisation. `member` is the caller of every request. */
@@ -32,6 +34,7 @@ export function createDatabase(memberOverrides?: Partial<Member>) {
     shifts: [],
     clockRecords: [],
     trackPoints: [],
+    notifications: [],
   };
   return { ...tables, member, organisation: buildOrganisation(), rule: buildRule() };
 }

@@ -4,6 +4,7 @@ import type {
   ClockRecord,
   Invite,
   Member,
+  Notification,
   Organisation,
   Route,
   Shift,
@@ -119,6 +120,15 @@ export const buildRoute = defineBuilder<Route>(() => ({
   duration_s: 0,
   sessions: [],
   records: [],
+}));
+
+export const buildNotification = defineBuilder<Notification>(() => ({
+  id: createId(),
+  kind: 'request_update',
+  title: 'Your request was approved',
+  body: 'Annual leave',
+  at: `${DATE}T08:30:00Z`,
+  is_read: false,
 }));
 
 /** The only page of a list. */

@@ -3,11 +3,13 @@ import { createDatabase } from './database';
 import { addAttendanceHandlers } from './handlers/attendance';
 import { addAuthHandlers } from './handlers/auth';
 import { addFileHandlers } from './handlers/files';
+import { addNotificationHandlers } from './handlers/notifications';
 import { addOrganisationHandlers } from './handlers/organisation';
 import { addPortalHandlers } from './handlers/portal';
 import { addSchedulingHandlers } from './handlers/scheduling';
 import { addSystemHandlers } from './handlers/system';
 import { addTrackingHandlers } from './handlers/tracking';
+import { createLiveEndpoint } from './live';
 import { createRouter } from './router';
 
 export * from './fixtures';
@@ -17,6 +19,7 @@ const DOMAINS = [
   addAttendanceHandlers,
   addAuthHandlers,
   addFileHandlers,
+  addNotificationHandlers,
   addOrganisationHandlers,
   addPortalHandlers,
   addSchedulingHandlers,
@@ -32,7 +35,7 @@ export function createMemoryServer(memberOverrides?: Partial<Member>) {
   const router = createRouter();
   const database = createDatabase(memberOverrides);
   DOMAINS.forEach((addHandlers) => addHandlers(router, database));
-  return { ...router, database };
+  return { ...router, database, live: createLiveEndpoint() };
 }
 
 export type MemoryServer = ReturnType<typeof createMemoryServer>;

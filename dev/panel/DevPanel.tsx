@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -16,6 +16,8 @@ import type { LocationAccess, PermissionStatus } from '../../app/services/locati
 import { applyOffset, type Coordinates } from '../../app/utils/geo';
 import { DEFAULT_POSITION, type FakeLocation } from '../services/location';
 import type { FakeNetwork } from '../services/network';
+import type { FakePush } from '../services/push';
+import { ReceivedPushes } from './ReceivedPushes';
 import { useRoutePlayback } from './useRoutePlayback';
 
 const PERMISSION_OPTIONS: { value: PermissionStatus; label: string }[] = [
@@ -24,18 +26,30 @@ const PERMISSION_OPTIONS: { value: PermissionStatus; label: string }[] = [
   { value: 'blocked', label: 'Denied' },
 ];
 
+const PUSH_POLL_INTERVAL_MS = 3_000;
+
 interface DevPanelProps {
   location: FakeLocation;
   network: FakeNetwork;
+  push: FakePush;
 }
 
-/** Controls the stand-ins: position, route playback, permissions and connectivity. */
-export function DevPanel({ location, network }: DevPanelProps) {
+/** Controls the stand-ins: position, route playback, permissions, connectivity and pushes. */
+export function DevPanel({ location, network, push }: DevPanelProps) {
   const { duty, queryClient } = useRuntime();
   const { isOnline } = useStore(network.store);
   const { isPlaying, togglePlayback } = useRoutePlayback(location);
   const [isOpen, setIsOpen] = useState(false);
   const [access, setAccess] = useState<LocationAccess>();
+
+  useEffect(() => {
+    if (!isOnline) return;
+    const timer = setInterval(
+      () => push.fetchNotifications().catch(() => undefined),
+      PUSH_POLL_INTERVAL_MS,
+    );
+    return () => clearInterval(timer);
+  }, [isOnline, push]);
 
   async function openPanel() {
     setAccess(await location.getAccess());
@@ -120,6 +134,13 @@ export function DevPanel({ location, network }: DevPanelProps) {
             </Field>
           </>
         )}
+        <ReceivedPushes
+          push={push}
+          onTap={(notification) => {
+            setIsOpen(false);
+            push.tapNotification(notification);
+          }}
+        />
       </Sheet>
     </>
   );

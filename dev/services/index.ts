@@ -3,18 +3,21 @@ import { getAdapter, type AxiosAdapter } from 'axios';
 
 import type { DownloadedFile } from '../../app/api/download';
 import type { Services } from '../../app/services';
+import { openWebSocket, type OpenSocket } from '../../app/services/socket';
 import { DateTimePicker } from './DateTimePicker';
 import { createFakeLocation } from './location';
 import { MapView } from './MapView';
 import { createFakeNetwork } from './network';
 import { createFakePhotos } from './photos';
+import { createFakePush } from './push';
 
 const SECURE_KEY_PREFIX = 'fake-keychain.';
 
-/** A stand-in for every service. Requests go to `apiUrl`, through `adapter` if one is given. */
+/** A stand-in for every service. Requests go to `apiUrl`, through the given transports if any. */
 export function createDevServices(
   apiUrl: string,
   adapter: AxiosAdapter = getAdapter(['xhr', 'http', 'fetch']),
+  openSocket: OpenSocket = openWebSocket,
 ) {
   const network = createFakeNetwork();
   const recordedErrors: Error[] = [];
@@ -24,6 +27,7 @@ export function createDevServices(
   const services = {
     apiUrl,
     httpAdapter: network.wrapAdapter(adapter),
+    openSocket,
     secureStorage: {
       getItem: (key) => AsyncStorage.getItem(SECURE_KEY_PREFIX + key),
       setItem: (key, value) => AsyncStorage.setItem(SECURE_KEY_PREFIX + key, value),
@@ -37,6 +41,7 @@ export function createDevServices(
       clearCache: async () => void sharedFiles.splice(0),
     },
     photos: createFakePhotos(),
+    push: createFakePush(apiUrl),
     location: createFakeLocation(),
     MapView,
     DateTimePicker,

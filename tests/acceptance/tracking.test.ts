@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { enterText, pressButton, startRuntime } from '../support';
-import { setAppState } from './support/appState';
+import { setAppState } from '../support/appState';
 import { addMember, createEmail, listClockRecords, registerAdmin } from './support/organisation';
 import {
   clockInWithTracking,

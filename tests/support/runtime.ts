@@ -21,7 +21,7 @@ afterEach(() => {
 /** Starts a runtime on stand-ins, with no component mounted. It is disposed of after the test. */
 export async function startRuntime({
   server = createMemoryServer(),
-  services = createDevServices('http://memory.test', server.adapter),
+  services = createDevServices('http://memory.test', server.adapter, server.live.openSocket),
   shouldSignIn = true,
 }: RuntimeOptions = {}) {
   const runtime = createRuntime(services);

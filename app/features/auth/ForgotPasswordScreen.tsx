@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { object } from 'yup';
 
 import {
@@ -14,16 +13,14 @@ import {
 import { useApi, useApiForm } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { emailSchema } from '../../utils/validation';
+import { useServerInfo } from '../organisation/queries';
 
 const schema = object({ email: emailSchema });
 
 /** Mails a reset code, or points to an admin when the server sends no mail. */
 export function ForgotPasswordScreen({ navigation, route }: ScreenProps<'ForgotPassword'>) {
   const api = useApi();
-  const serverInfo = useQuery({
-    queryKey: ['server-info'],
-    queryFn: () => api.get('/server-info'),
-  });
+  const serverInfo = useServerInfo();
   const form = useApiForm({
     initialValues: { email: route.params?.email ?? '' },
     schema,

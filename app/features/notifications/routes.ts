@@ -1,5 +1,13 @@
 import type { Screens } from '../../navigation/types';
+import { InboxScreen } from './InboxScreen';
+import { NotificationSettingsScreen } from './NotificationSettingsScreen';
 
-export type NotificationsParams = Record<never, never>;
+export type NotificationsParams = {
+  Inbox: undefined;
+  NotificationSettings: undefined;
+};
 
-export const notificationsScreens: Screens<NotificationsParams> = {};
+export const notificationsScreens: Screens<NotificationsParams> = {
+  Inbox: InboxScreen,
+  NotificationSettings: NotificationSettingsScreen,
+};

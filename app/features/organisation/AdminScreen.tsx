@@ -1,15 +1,18 @@
 import { CommonActions } from '@react-navigation/native';
 import { Fragment } from 'react';
 
-import { ListCard, ListRow, Screen, SectionHeader } from '../../components';
+import { ListCard, ListRow, NotAvailable, Screen, SectionHeader } from '../../components';
+import { useMember } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
-import { ADMIN_SECTIONS } from './adminSections';
+import { getAdminSections } from './adminSections';
 
-/** The hub of everything that an admin configures. */
+/** The hub of everything that an admin configures. HR and finance see their own rows. */
 export function AdminScreen({ navigation }: ScreenProps<'Admin'>) {
+  const sections = getAdminSections(useMember());
   return (
     <Screen title="Admin">
-      {ADMIN_SECTIONS.map(({ title, rows }) => (
+      {sections.length === 0 && <NotAvailable />}
+      {sections.map(({ title, rows }) => (
         <Fragment key={title}>
           <SectionHeader title={title} />
           <ListCard>

@@ -18,6 +18,7 @@ import { ROLES } from '../../theme';
 import { AccessFields, type AccessValues } from './components/AccessFields';
 import { MemberAccount } from './components/MemberAccount';
 import { MemberLinks } from './components/MemberLinks';
+import { PermissionsField } from './components/PermissionsField';
 import { useMemberProfile } from './queries';
 
 function ProfileCard({ member }: { member: Member }) {
@@ -45,9 +46,9 @@ function MemberForm({ member }: { member: Member }) {
   const api = useApi();
   const { sessionStore } = useRuntime();
   const organisation = useOrganisation();
-  const { role, manager_id, is_field } = member;
-  const form = useApiForm<AccessValues, Member>({
-    initialValues: { role, manager_id, is_field },
+  const { role, manager_id, is_field, permissions } = member;
+  const form = useApiForm<AccessValues & Pick<Member, 'permissions'>, Member>({
+    initialValues: { role, manager_id, is_field, permissions: [...permissions].sort() },
     submit: (body) => api.patch('/members/{id}', { path: { id: member.id }, body }),
     successMessage: 'Member saved',
     // An admin can edit themselves. The store ignores any other member.
@@ -68,6 +69,9 @@ function MemberForm({ member }: { member: Member }) {
           manager={form.bindField('manager_id')}
           isField={form.bindField('is_field')}
         />
+      )}
+      {member.active && form.values.role !== 'admin' && (
+        <PermissionsField {...form.bindField('permissions')} />
       )}
       {role !== 'employee' && form.values.role === 'employee' && (
         <Notice
@@ -91,7 +95,7 @@ export function MemberScreen({ route }: ScreenProps<'Member'>) {
       {(member) => (
         // The key resets the form when a refetch replaces the cached values.
         <MemberForm
-          key={[member.role, member.manager_id, member.is_field].join()}
+          key={[member.role, member.manager_id, member.is_field, member.permissions].join()}
           member={member}
         />
       )}

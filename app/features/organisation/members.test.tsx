@@ -38,6 +38,28 @@ test('opens a section from the Admin screen', async () => {
   expect(getCurrentScreenName()).toBe('Members');
 });
 
+test('the Admin screen shows a member with finance only their own rows', async () => {
+  await renderScreen(organisationScreens, 'Admin', {
+    server: createMemoryServer({ permissions: ['finance'] }),
+  });
+
+  expect(await screen.findByText('To pay')).toBeOnTheScreen();
+  expect(screen.queryByText(/^(Members|Leave settings|Model centre)$/)).not.toBeOnTheScreen();
+});
+
+test('grants a permission and keeps the other', async () => {
+  const { server } = await renderMember({ permissions: ['finance'] });
+
+  const hrSwitch = await screen.findByLabelText('HR');
+  await act(async () => fireEvent(hrSwitch, 'valueChange', true));
+  await pressButton('Save changes');
+
+  await screen.findByText('Member saved');
+  expect(server.getRequests('patch', '/members/{id}')).toMatchObject([
+    { body: { permissions: ['finance', 'hr'] } },
+  ]);
+});
+
 test('shows Not available to a manager and sends no request', async () => {
   const { server } = await renderScreen(organisationScreens, 'Members', {
     server: createMemoryServer({ role: 'manager' }),

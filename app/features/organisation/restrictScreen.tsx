@@ -1,9 +1,8 @@
 import type { ComponentType } from 'react';
 
-import type { Member, Permission } from '../../api/schema';
+import type { Member } from '../../api/schema';
 import { NotAvailable, Screen } from '../../components';
 import { useMember } from '../../hooks';
-import { hasPermission } from '../../utils/permissions';
 
 /** Shows "Not available" in place of `Content` as soon as `isAllowed` is false for the member. */
 export function restrictScreen<Props extends object>(
@@ -18,12 +17,4 @@ export function restrictScreen<Props extends object>(
       </Screen>
     );
   };
-}
-
-/** Restricts `Content` to admins and to members with `permission`. */
-export function restrictToPermission<Props extends object>(
-  permission: Permission,
-  Content: ComponentType<Props>,
-) {
-  return restrictScreen((member) => hasPermission(member, permission), Content);
 }

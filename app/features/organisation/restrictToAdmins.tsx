@@ -1,16 +1,8 @@
 import type { ComponentType } from 'react';
 
-import { NotAvailable, Screen } from '../../components';
-import { useMember } from '../../hooks';
+import { restrictScreen } from './restrictScreen';
 
-/** Shows "Not available" in place of `AdminScreen` as soon as the member is not an admin. */
-export function restrictToAdmins<Props extends object>(AdminScreen: ComponentType<Props>) {
-  return function RestrictedScreen(props: Props) {
-    if (useMember().role === 'admin') return <AdminScreen {...props} />;
-    return (
-      <Screen>
-        <NotAvailable />
-      </Screen>
-    );
-  };
+/** Shows `Content` to admins only. */
+export function restrictToAdmins<Props extends object>(Content: ComponentType<Props>) {
+  return restrictScreen(({ role }) => role === 'admin', Content);
 }

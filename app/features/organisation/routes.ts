@@ -21,7 +21,7 @@ export type OrganisationParams = {
 };
 
 export const organisationScreens: Screens<OrganisationParams> = {
-  Admin: restrictToAdmins(AdminScreen),
+  Admin: AdminScreen,
   Organisation: restrictToAdmins(OrganisationScreen),
   Members: restrictToAdmins(MembersScreen),
   Member: restrictToAdmins(MemberScreen),

@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import {
   buildAttendanceDay,
   buildClockRecord,
+  buildPage,
   buildShift,
   createMemoryServer,
   getCurrentScreenName,
@@ -12,6 +13,7 @@ import {
 import type { Member, Portal } from '../../api/schema';
 import { trackingScreens } from '../tracking/routes';
 import * as onDutyCard from './components/OnDutyCard';
+import { createCorrectionData } from './correctionData';
 import { PortalScreen } from './PortalScreen';
 
 beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-01-21T08:48:00Z') }));
@@ -32,7 +34,7 @@ async function renderPortal(changes: Partial<Portal> = {}, memberChanges?: Parti
     ...changes,
   }));
   const context = await renderTab(PortalScreen, trackingScreens, { server });
-  await screen.findByText('Nothing pending');
+  await screen.findByText('Attendance');
   return context;
 }
 
@@ -48,6 +50,7 @@ async function renderWithQueuedClockIn() {
 test('opens with one request and shows the empty states', async () => {
   const { server } = await renderPortal();
   expect(screen.getByText('No shift today')).toBeOnTheScreen();
+  expect(screen.getByText('Nothing pending')).toBeOnTheScreen();
   expect(server.getRequests('get', '/portal')).toHaveLength(1);
 });
 
@@ -133,7 +136,38 @@ test('a new admin sees the set-up progress', async () => {
 
 test('an employee has no team or admin shortcut', async () => {
   await renderPortal();
-  expect(screen.queryByRole('button', { name: /Team|Admin/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: /Team|Admin|Timesheets|To pay/ })).toBeNull();
+});
+
+test('shows the numbers of pending approvals and unread notifications', async () => {
+  await renderPortal({ pending_approval_count: 3, unread_notification_count: 5 });
+  expect(screen.getByRole('button', { name: '3 to approve' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Inbox, 5 unread' })).toBeOnTheScreen();
+  expect(screen.queryByText('Nothing pending')).toBeNull();
+});
+
+test('the team card names those on approved leave, without peers', async () => {
+  const team = { member_count: 4, in_count: 3, late_count: 0, absent_count: 0, leave_count: 1 };
+  const { server, runtime } = await renderPortal({ team }, { role: 'manager' });
+  const absence = { start_date: '2027-01-21', end_date: '2027-01-21', is_pending: false };
+  server.handle('get', '/leave/absences', () =>
+    buildPage([
+      { ...absence, member_id: 'ben', member_name: 'Ben', request_id: 'first' },
+      { ...absence, member_id: 'cy', member_name: 'Cy', request_id: 'second', is_pending: true },
+      { ...absence, member_id: 'peer', member_name: 'Peer' },
+    ]),
+  );
+  await act(() => runtime.queryClient.refetchQueries());
+  expect(await screen.findByText('On leave: Ben')).toBeOnTheScreen();
+});
+
+test('a correction for a clock-out after a night shift has the date of the shift', () => {
+  const shift = buildShift({ starts_at: '2027-01-21T22:00:00Z', ends_at: '2027-01-22T06:00:00Z' });
+  const at = '2027-01-22T06:10:00Z';
+  expect(createCorrectionData({ type: 'out', at }, [shift], '2027-01-22')).toEqual({
+    date: '2027-01-21',
+    clock_out_at: at,
+  });
 });
 
 test('a role change in the response updates the shortcuts', async () => {

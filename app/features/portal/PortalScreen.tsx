@@ -1,11 +1,13 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 
-import { ListCard, ListRow, QueryState, Screen, Skeleton, Text } from '../../components';
+import { QueryState, Screen, Skeleton, Text } from '../../components';
 import { useMember, useRuntime } from '../../hooks';
 import { countWaitingItems } from '../../store/offlineQueue';
 import { formatCount } from '../../utils/format';
+import { PushPermissionNotice } from '../notifications/components/PushPermissionNotice';
 import { TrackingOffNotice } from '../tracking/components/TrackingOffNotice';
+import { ApprovalsCard, NothingPendingCard } from './components/ApprovalsCard';
 import { HeroCard } from './components/HeroCard';
 import { OffDutyCard } from './components/OffDutyCard';
 import { OnDutyCard } from './components/OnDutyCard';
@@ -26,6 +28,7 @@ export function PortalScreen() {
   const query = usePortal();
   const { data: portal, dataUpdatedAt, refetch } = query;
   const duty = useDutyState(portal);
+  const unreadCount = portal?.unread_notification_count ?? 0;
   const waitingCount = countWaitingItems(useMemberQueue());
 
   useFocusEffect(
@@ -54,7 +57,7 @@ export function PortalScreen() {
 
   return (
     <Screen
-      header={<PortalHeader />}
+      header={<PortalHeader unreadCount={unreadCount} />}
       offlineDetail={
         waitingCount > 0
           ? `${formatCount(waitingCount, 'item')} will upload when you reconnect`
@@ -62,23 +65,19 @@ export function PortalScreen() {
       }
       onRefresh={() => Promise.all([dutyService.synchronise(), refetch()])}
     >
-      <RefusedRecords />
+      <RefusedRecords shifts={portal?.shifts ?? []} />
       {renderShiftCard()}
       {duty.status === 'on_duty' && member.is_field && <TrackingOffNotice />}
       <QueryState query={query} skeleton={<Skeleton className="h-28 rounded-card" />}>
-        {({ setup, team }) => (
+        {({ setup, team, pending_approval_count }) => (
           <>
+            {pending_approval_count > 0 && <ApprovalsCard pendingCount={pending_approval_count} />}
+            {/* The permission is offered once there is something that it would have announced. */}
+            {unreadCount > 0 && <PushPermissionNotice isHiddenWhenBlocked />}
             {setup && <SetupChecklist setup={setup} />}
             {team && <TeamSummaryCard team={team} />}
             <ShortcutGrid />
-            <ListCard>
-              <ListRow
-                icon="checkmark-done-outline"
-                tone="green"
-                title="Nothing pending"
-                subtitle="You are all caught up"
-              />
-            </ListCard>
+            {pending_approval_count === 0 && <NothingPendingCard />}
           </>
         )}
       </QueryState>

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
 import type { Portal } from '../../api/schema';
-import { useFormat, useMember, useRuntime } from '../../hooks';
+import { useAllPagesQuery, useApi, useFormat, useMember, useRuntime } from '../../hooks';
 import { useTimeValue } from '../../hooks/useTimeValue';
 import { EMPTY_QUEUE } from '../../store/offlineQueue';
 import { getDutyState } from './dutyState';
@@ -21,6 +21,22 @@ export function usePortal() {
       return portal;
     },
   });
+}
+
+/** The names of the team's members who are on approved leave today. Empty until they have loaded. */
+export function useNamesOnLeave(): string[] {
+  const api = useApi();
+  const { id } = useMember();
+  const today = useFormat().getToday();
+  const { data: absences = [] } = useAllPagesQuery(['requests', 'on-leave', today], (page) =>
+    api.get('/leave/absences', { query: { from: today, to: today, ...page } }),
+  );
+  // The list also holds the member's peers, whose rows have no `request_id`.
+  const approved = absences.filter(
+    (row) => row.request_id && !row.is_pending && row.member_id !== id,
+  );
+  // A member with two half days has two absences.
+  return [...new Map(approved.map((row) => [row.member_id, row.member_name])).values()];
 }
 
 /** The signed-in member's offline queue. */

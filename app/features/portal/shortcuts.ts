@@ -1,13 +1,25 @@
 import type { Member } from '../../api/schema';
 import type { IconName } from '../../components';
 import type { Tone } from '../../theme';
+import { hasPermission } from '../../utils/permissions';
+import { canOpenAdmin } from '../organisation/adminSections';
 
 export interface Shortcut {
   label: string;
   icon: IconName;
   tone: Tone;
   /** A screen that opens without parameters. */
-  screen: 'Shifts' | 'Attendance' | 'Route' | 'TeamMap' | 'TeamAttendance' | 'Admin';
+  screen:
+    | 'Schedule'
+    | 'Leave'
+    | 'Expenses'
+    | 'Timesheets'
+    | 'ToPay'
+    | 'Attendance'
+    | 'Route'
+    | 'TeamMap'
+    | 'TeamAttendance'
+    | 'Admin';
   /** Defaults to everyone. */
   isVisible?: (member: Member) => boolean;
 }
@@ -15,12 +27,14 @@ export interface Shortcut {
 const hasTeam = ({ role }: Member) => role !== 'employee';
 
 const SHORTCUTS: Shortcut[] = [
-  { label: 'Shifts', icon: 'calendar-outline', tone: 'blue', screen: 'Shifts' },
+  { label: 'Schedule', icon: 'calendar-outline', tone: 'blue', screen: 'Schedule' },
   { label: 'Attendance', icon: 'time-outline', tone: 'green', screen: 'Attendance' },
+  { label: 'Leave', icon: 'sunny-outline', tone: 'violet', screen: 'Leave' },
+  { label: 'Expenses', icon: 'receipt-outline', tone: 'amber', screen: 'Expenses' },
   {
     label: 'My Route',
     icon: 'navigate-outline',
-    tone: 'violet',
+    tone: 'blue',
     screen: 'Route',
     isVisible: ({ is_field }) => is_field,
   },
@@ -28,19 +42,34 @@ const SHORTCUTS: Shortcut[] = [
   {
     label: 'Team',
     icon: 'people-outline',
-    tone: 'amber',
+    tone: 'orange',
     screen: 'TeamAttendance',
     isVisible: hasTeam,
+  },
+  {
+    label: 'Timesheets',
+    icon: 'reader-outline',
+    tone: 'blue',
+    screen: 'Timesheets',
+    isVisible: (member) => hasTeam(member) || hasPermission(member, 'hr'),
+  },
+  {
+    label: 'To pay',
+    icon: 'wallet-outline',
+    tone: 'green',
+    screen: 'ToPay',
+    isVisible: (member) => hasPermission(member, 'finance'),
   },
   {
     label: 'Admin',
     icon: 'options-outline',
     tone: 'grey',
     screen: 'Admin',
-    isVisible: ({ role }) => role === 'admin',
+    isVisible: canOpenAdmin,
   },
 ];
 
+/** The shortcuts that `member` may open. */
 export function getShortcuts(member: Member): Shortcut[] {
   return SHORTCUTS.filter(({ isVisible }) => isVisible?.(member) ?? true);
 }

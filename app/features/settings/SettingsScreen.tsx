@@ -61,6 +61,12 @@ export function SettingsScreen() {
           title="Change password"
           onPress={() => navigation.navigate('ChangePassword')}
         />
+        <ListRow
+          icon="notifications-outline"
+          tone="amber"
+          title="Notifications"
+          onPress={() => navigation.navigate('NotificationSettings')}
+        />
       </ListCard>
 
       {member.is_field && (

@@ -5,11 +5,13 @@ import * as SecureStore from 'expo-secure-store';
 import type { Services } from '..';
 import type { NetworkService } from '../network';
 import type { SecureStorage } from '../secureStorage';
+import { openWebSocket } from '../socket';
 import { createCrashReports } from './crashReports';
 import { DateTimePicker } from './DateTimePicker';
 import { nativeLocation } from './location';
 import { MapView } from './MapView';
 import { nativePhotos } from './photos';
+import { createNativePush } from './push';
 import { nativeShare } from './share';
 
 // The default accessibility denies reads while the phone is locked, which is when tracking runs.
@@ -39,11 +41,13 @@ export function createNativeServices(): Services {
   return {
     apiUrl,
     httpAdapter: getAdapter('xhr'),
+    openSocket: openWebSocket,
     secureStorage,
     network,
     crashReports: createCrashReports(),
     share: nativeShare,
     photos: nativePhotos,
+    push: createNativePush(),
     location: nativeLocation,
     MapView,
     DateTimePicker,

@@ -2,12 +2,8 @@ import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { Linking } from 'react-native';
 
-import type {
-  LocationFix,
-  LocationService,
-  LocationTaskHandler,
-  PermissionStatus,
-} from '../location';
+import type { LocationFix, LocationService, LocationTaskHandler } from '../location';
+import { toPermissionStatus } from './permissionStatus';
 
 const TASK_NAME = 'daymark-route-tracking';
 
@@ -39,11 +35,6 @@ function toFix({ coords, timestamp, mocked }: Location.LocationObject): Location
   };
 }
 
-function toStatus({ granted, canAskAgain }: Location.PermissionResponse): PermissionStatus {
-  if (granted) return 'granted';
-  return canAskAgain ? 'requestable' : 'blocked';
-}
-
 export const nativeLocation: LocationService = {
   async getAccess() {
     const [isServiceEnabled, foreground, background] = await Promise.all([
@@ -53,8 +44,8 @@ export const nativeLocation: LocationService = {
     ]);
     return {
       isServiceEnabled,
-      foreground: toStatus(foreground),
-      background: toStatus(background),
+      foreground: toPermissionStatus(foreground),
+      background: toPermissionStatus(background),
       isPrecise:
         foreground.android?.accuracy !== 'coarse' && foreground.ios?.accuracy !== 'reduced',
     };

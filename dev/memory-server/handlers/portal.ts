@@ -18,7 +18,7 @@ export function addPortalHandlers({ handle }: Router, database: Database) {
       last_record: clockRecords.at(-1),
       distance_m: 0,
       pending_approval_count: 0,
-      unread_notification_count: 0,
+      unread_notification_count: database.notifications.filter(({ is_read }) => !is_read).length,
     };
   });
 }

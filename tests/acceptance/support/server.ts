@@ -11,6 +11,9 @@ import { startScratchServer, type DevServer } from '../../../scripts/devServer';
 /** A Monday on which London time equals UTC. Every test starts on it at 08:00. */
 export const TEST_DATE = '2027-01-11';
 
+// Node 20 has no WebSocket.
+Object.assign(globalThis, { WebSocket: jest.requireActual('ws') });
+
 configure({ asyncUtilTimeout: 10_000 });
 
 // When the clock is set back between tests, the cache persister of a disposed runtime waits for

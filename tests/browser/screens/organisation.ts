@@ -30,6 +30,13 @@ const ADMIN = { login: 'admin' } as const;
 
 export const screens: ScreenDefinition[] = [
   { ...ADMIN, name: 'admin', route: 'Admin', text: 'Attendance and shifts' },
+  {
+    ...ADMIN,
+    name: 'admin-last-rows',
+    route: 'Admin',
+    steps: (page) => page.getByText('Name, timezone and currency').scrollIntoViewIfNeeded(),
+    text: 'Expense categories',
+  },
   { ...ADMIN, name: 'organisation', route: 'Organisation', text: 'Save organisation' },
   { ...ADMIN, name: 'members', route: 'Members', text: 'Ben Kovac' },
   {

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Member } from '../../../api/schema';
 import { ListCard, ListRow } from '../../../components';
 
-/** Links to a member's attendance, route and shifts. */
+/** Links to a member's attendance, route, leave and shifts. */
 export function MemberLinks({ member }: { member: Member }) {
   const navigation = useNavigation();
   const params = { memberId: member.id, memberName: member.name };
@@ -21,11 +21,17 @@ export function MemberLinks({ member }: { member: Member }) {
         tone="violet"
         onPress={() => navigation.navigate('Route', params)}
       />
+      <ListRow
+        title="Leave"
+        icon="sunny-outline"
+        tone="amber"
+        onPress={() => navigation.navigate('Leave', params)}
+      />
       {member.active && (
         <ListRow
           title="Shifts"
           icon="calendar-outline"
-          onPress={() => navigation.navigate('Shifts', { memberId: member.id })}
+          onPress={() => navigation.navigate('Schedule', { memberId: member.id })}
         />
       )}
     </ListCard>

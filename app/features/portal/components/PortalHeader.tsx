@@ -4,6 +4,7 @@ import { Avatar, Text } from '../../../components';
 import { useFormat, useMember, useOrganisation } from '../../../hooks';
 import { useTimeValue } from '../../../hooks/useTimeValue';
 import { formatDate } from '../../../utils/dates';
+import { InboxButton } from '../../notifications/components/InboxButton';
 
 const TICK_MS = 60_000;
 
@@ -12,7 +13,8 @@ function getGreeting(hour: number): string {
   return hour >= 12 && hour < 18 ? 'Good afternoon' : 'Good evening';
 }
 
-export function PortalHeader() {
+/** The greeting, the date and the bell. */
+export function PortalHeader({ unreadCount }: { unreadCount: number }) {
   const { name } = useMember();
   const organisation = useOrganisation();
   const format = useFormat();
@@ -32,6 +34,7 @@ export function PortalHeader() {
           {formatDate(today, 'long')} · {organisation.name}
         </Text>
       </View>
+      <InboxButton unreadCount={unreadCount} />
     </View>
   );
 }

@@ -1,12 +1,18 @@
-import { Notice, showErrorToast } from '../../../components';
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+
+import type { Shift } from '../../../api/schema';
+import { Button, Card, Notice, showErrorToast } from '../../../components';
 import { useFormat, useMember, useRuntime } from '../../../hooks';
+import { createCorrectionData } from '../correctionData';
 import { useMemberQueue } from '../queries';
 
 /** The queued clock records that the server refused, each until the member dismisses it. */
-export function RefusedRecords() {
+export function RefusedRecords({ shifts }: { shifts: Shift[] }) {
+  const navigation = useNavigation();
   const { duty } = useRuntime();
   const member = useMember();
-  const { formatDateTime } = useFormat();
+  const { formatDateTime, toDate } = useFormat();
   const refusedEntries = useMemberQueue().entries.filter((entry) => entry.kind === 'refused');
 
   function dismissRecord(recordId: string) {
@@ -16,11 +22,24 @@ export function RefusedRecords() {
   }
 
   return refusedEntries.map(({ record, refusal }) => (
-    <Notice
-      key={record.id}
-      tone="red"
-      message={`Your clock-${record.type} of ${formatDateTime(record.at)} was not accepted: ${refusal.message}`}
-      action={{ label: 'Dismiss', onPress: () => dismissRecord(record.id) }}
-    />
+    <Card key={record.id} className="gap-3">
+      <Notice
+        tone="red"
+        message={`Your clock-${record.type} of ${formatDateTime(record.at)} was not accepted: ${refusal.message}`}
+      />
+      <View className="flex-row flex-wrap justify-end gap-x-4 gap-y-2">
+        <Button label="Dismiss" variant="text" isCompact onPress={() => dismissRecord(record.id)} />
+        <Button
+          label="Request a correction"
+          isCompact
+          onPress={() =>
+            navigation.navigate('RequestForm', {
+              kind: 'correction',
+              initialData: createCorrectionData(record, shifts, toDate(record.at)),
+            })
+          }
+        />
+      </View>
+    </Card>
   ));
 }

@@ -25,7 +25,7 @@ export function SetupChecklist({ setup }: { setup: SetupProgress }) {
     {
       title: 'Plan the first week',
       isDone: setup.has_shift,
-      onPress: () => navigation.navigate('Shifts'),
+      onPress: () => navigation.navigate('Schedule'),
     },
   ];
   const doneCount = steps.filter(({ isDone }) => isDone).length;

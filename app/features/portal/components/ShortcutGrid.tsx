@@ -8,7 +8,7 @@ import { getShortcuts } from '../shortcuts';
 /** Below this width in scaled points, four labels do not fit side by side. */
 const FOUR_COLUMN_WIDTH = 350;
 
-/** The modules that the member's role can open. */
+/** The modules that the member's role and permissions can open. */
 export function ShortcutGrid() {
   const navigation = useNavigation();
   const shortcuts = getShortcuts(useMember());

@@ -6,6 +6,7 @@ import type { TeamSummary } from '../../../api/schema';
 import { Icon, Text } from '../../../components';
 import { ATTENDANCE_STATUSES, PRESENCES, TINT_CLASSES } from '../../../theme';
 import { formatCount, formatNumber } from '../../../utils/format';
+import { OnLeaveRow } from './OnLeaveRow';
 
 /** Today's counts for a manager. It opens the team's attendance. */
 export function TeamSummaryCard({ team }: { team: TeamSummary }) {
@@ -44,6 +45,7 @@ export function TeamSummaryCard({ team }: { team: TeamSummary }) {
           </View>
         ))}
       </View>
+      {team.leave_count > 0 && <OnLeaveRow leaveCount={team.leave_count} />}
     </Pressable>
   );
 }

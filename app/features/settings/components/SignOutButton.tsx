@@ -5,8 +5,6 @@ import { useMember, useRuntime } from '../../../hooks';
 import { countWaitingItems, EMPTY_QUEUE } from '../../../store/offlineQueue';
 import { formatCount } from '../../../utils/format';
 
-const LOGOUT_TIMEOUT_MS = 3_000;
-
 function describeSignOut(waitingCount: number, isTracking: boolean): string {
   if (waitingCount > 0) {
     return `This phone has ${formatCount(waitingCount, 'unsent record')}. Nothing is deleted, but your manager sees nothing new until you sign in here again.`;
@@ -18,7 +16,7 @@ function describeSignOut(waitingCount: number, isTracking: boolean): string {
 
 /** Signs out after a confirmation that names what is still queued. It also works offline. */
 export function SignOutButton() {
-  const { api, duty, sessionStore } = useRuntime();
+  const { duty, signOut } = useRuntime();
   const member = useMember();
   const confirm = useConfirm();
   const [isSigningOut, setIsSigningOut] = useState(false);
@@ -36,9 +34,7 @@ export function SignOutButton() {
     )
       return;
     setIsSigningOut(true);
-    // If revocation fails, the token is still deleted here and expires on the server.
-    await api.post('/auth/logout', { timeoutMs: LOGOUT_TIMEOUT_MS }).catch(() => undefined);
-    await sessionStore.getState().signOut();
+    await signOut();
   }
 
   return (

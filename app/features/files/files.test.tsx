@@ -1,0 +1,108 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+import { useState } from 'react';
+
+import { pressButton, renderTab } from '../../../tests/support';
+import { Button } from '../../components';
+import { useApi } from '../../hooks';
+import { PhotoField, useFileExport } from '.';
+import { getUploadSize } from './photoSize';
+
+function FilesScreen() {
+  const api = useApi();
+  const [fileId, setFileId] = useState<string | null>(null);
+  const fileExport = useFileExport(() =>
+    api.download('/timesheets/export', {
+      query: { format: 'csv', from: '2027-01-01', to: '2027-01-31' },
+    }),
+  );
+  return (
+    <>
+      <PhotoField label="Receipt" value={fileId} onChange={setFileId} />
+      <Button label="Export" onPress={() => fileExport.run()} />
+    </>
+  );
+}
+
+const renderFiles = () => renderTab(FilesScreen, {});
+
+test.each([
+  { original: { width: 4_032, height: 3_024 }, expected: { width: 1_600, height: 1_200 } },
+  { original: { width: 3_024, height: 4_032 }, expected: { width: 1_200, height: 1_600 } },
+  { original: { width: 800, height: 600 }, expected: { width: 800, height: 600 } },
+  { original: { width: 9_000, height: 2 }, expected: { width: 1_600, height: 1 } },
+])('a photo of $original is uploaded at $expected', ({ original, expected }) => {
+  expect(getUploadSize(original)).toEqual(expected);
+});
+
+test('shows an uploaded photo with the token in a header and a cache key of the member', async () => {
+  const { server } = await renderFiles();
+
+  await pressButton('Camera');
+
+  await screen.findByText('Photo attached');
+  expect(screen.UNSAFE_getByType(Image).props.source).toEqual({
+    uri: expect.stringMatching(/\/files\/[\w-]+\?thumbnail=true$/),
+    headers: { Authorization: 'Bearer test-token' },
+    cacheKey: expect.stringContaining(server.database.member.id),
+  });
+});
+
+test('keeps the photo after a failed upload and retries it', async () => {
+  const { server } = await renderFiles();
+  const restoreRoute = server.timeOut('post', '/files');
+  await pressButton('Photos');
+  await screen.findByText(/taking too long/);
+
+  restoreRoute();
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Photo attached')).toBeOnTheScreen();
+});
+
+test('opens the photo full screen', async () => {
+  await renderFiles();
+  await pressButton('Photos');
+
+  await pressButton('View Receipt');
+
+  expect(screen.getByRole('button', { name: 'Close photo' })).toBeOnTheScreen();
+});
+
+test('removes the photo', async () => {
+  await renderFiles();
+  await pressButton('Photos');
+
+  await pressButton('Remove Receipt');
+
+  expect(screen.getByRole('button', { name: 'Camera' })).toBeOnTheScreen();
+});
+
+test('explains a refused camera permission', async () => {
+  const { services } = await renderFiles();
+  services.photos.setCameraAllowed(false);
+
+  await pressButton('Camera');
+
+  expect(await screen.findByRole('button', { name: 'Open phone settings' })).toBeOnTheScreen();
+});
+
+test('shares an export under the name that the server gives it', async () => {
+  const { server, services } = await renderFiles();
+  server.serveFile('/timesheets/export', 'january.csv', 'Name\n王芳');
+
+  await pressButton('Export');
+
+  await waitFor(() => expect(services.sharedFiles).toMatchObject([{ name: 'january.csv' }]));
+  expect(new TextDecoder().decode(services.sharedFiles[0]?.bytes)).toBe('Name\n王芳');
+});
+
+test('reports a refused export and shares nothing', async () => {
+  const { server, services } = await renderFiles();
+  server.fail('get', '/timesheets/export', 422, { code: 'invalid', message: 'Choose fewer days.' });
+
+  await pressButton('Export');
+
+  expect(await screen.findByText('Choose fewer days.')).toBeOnTheScreen();
+  expect(services.sharedFiles).toEqual([]);
+});

@@ -1,0 +1,43 @@
+import type { NotificationKind } from '../../api/schema';
+import type { IconName } from '../../components';
+import type { Tone } from '../../theme';
+
+interface KindStyle {
+  kind: NotificationKind;
+  label: string;
+  hint: string;
+  icon: IconName;
+  tone: Tone;
+}
+
+/** How each kind of notification is shown, in the order of its switch. */
+export const NOTIFICATION_KINDS: KindStyle[] = [
+  {
+    kind: 'approval',
+    label: 'Approvals',
+    hint: 'A request is waiting for you',
+    icon: 'checkmark-done-outline',
+    tone: 'amber',
+  },
+  {
+    kind: 'request_update',
+    label: 'Request updates',
+    hint: 'Decisions, comments and payments',
+    icon: 'document-text-outline',
+    tone: 'blue',
+  },
+  {
+    kind: 'schedule',
+    label: 'Schedule changes',
+    hint: 'Your shifts are added, moved or removed',
+    icon: 'calendar-outline',
+    tone: 'violet',
+  },
+  {
+    kind: 'reminder',
+    label: 'Reminders',
+    hint: 'A shift is starting, or a clock-out is overdue',
+    icon: 'alarm-outline',
+    tone: 'green',
+  },
+];

@@ -1,0 +1,34 @@
+import { StackActions } from '@react-navigation/native';
+import { object, string } from 'yup';
+
+import type { Link, LinkType } from '../api/schema';
+import type { RootParams, ScreenName } from './types';
+
+type Route = { [Name in ScreenName]: { name: Name; params?: RootParams[Name] } }[ScreenName];
+
+/** The screen that each type of link opens, from the Inbox and from a push. */
+const ROUTES_BY_LINK_TYPE: Record<LinkType, (link: Omit<Link, 'type'>) => Route | undefined> = {
+  request: ({ id }) => (id ? { name: 'RequestDetail', params: { id } } : undefined),
+  schedule: ({ date }) => ({ name: 'Schedule', params: { date } }),
+  clock: () => ({ name: 'Clock' }),
+};
+
+const linkSchema = object({
+  type: string().required(),
+  id: string(),
+  date: string().matches(/^\d{4}-\d{2}-\d{2}$/),
+})
+  .required()
+  .strict();
+
+function isLinkType(type: string): type is LinkType {
+  return Object.hasOwn(ROUTES_BY_LINK_TYPE, type);
+}
+
+/** The action that opens `link`, or undefined when it is malformed or of an unknown type. */
+export function createLinkAction(link: unknown) {
+  if (!linkSchema.isValidSync(link) || !isLinkType(link.type)) return undefined;
+  const route = ROUTES_BY_LINK_TYPE[link.type](link);
+  // `navigate` would reuse an open screen of the same name, with another record's typed input.
+  return route && StackActions.push(route.name, route.params);
+}
