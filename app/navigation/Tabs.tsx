@@ -5,6 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components';
 import { PortalScreen } from '../features/portal/PortalScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
+import { usePendingApprovalCount } from '../features/workflow/queries';
+import { RequestsScreen } from '../features/workflow/RequestsScreen';
 import { FONTS, useTheme } from '../theme';
 import type { TabParams } from './types';
 
@@ -17,10 +19,25 @@ interface TabDefinition {
 
 const TABS: TabDefinition[] = [
   { name: 'Portal', component: PortalScreen, icon: 'home-outline', activeIcon: 'home' },
+  {
+    name: 'Requests',
+    component: RequestsScreen,
+    icon: 'document-text-outline',
+    activeIcon: 'document-text',
+  },
   { name: 'Settings', component: SettingsScreen, icon: 'settings-outline', activeIcon: 'settings' },
 ];
 
 const TAB_BAR_HEIGHT = 58;
+const MAX_BADGE_COUNT = 99;
+
+function getBadgeOptions(name: string, count = 0) {
+  if (count === 0) return { tabBarAccessibilityLabel: name };
+  return {
+    tabBarAccessibilityLabel: `${name}, ${count} waiting`,
+    tabBarBadge: count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : count,
+  };
+}
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -28,6 +45,7 @@ const Tab = createBottomTabNavigator<TabParams>();
 export function Tabs() {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
+  const counts: Partial<Record<keyof TabParams, number>> = { Requests: usePendingApprovalCount() };
   return (
     <Tab.Navigator
       screenOptions={{
@@ -35,6 +53,7 @@ export function Tabs() {
         tabBarActiveTintColor: colors.blue,
         tabBarInactiveTintColor: colors.muted,
         tabBarLabelStyle: { fontFamily: FONTS.medium, fontSize: 12, lineHeight: 16 },
+        tabBarBadgeStyle: { fontFamily: FONTS.semibold, fontSize: 11 },
         tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
       }}
     >
@@ -44,7 +63,7 @@ export function Tabs() {
           name={name}
           component={component}
           options={{
-            tabBarAccessibilityLabel: name,
+            ...getBadgeOptions(name, counts[name]),
             tabBarIcon: ({ focused }) => (
               <Icon
                 name={focused ? activeIcon : icon}

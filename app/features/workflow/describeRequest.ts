@@ -42,3 +42,9 @@ export function describeRequest(request: Request, viewerId: string, context: Kin
   if (request.state === 'pending') return { title, subtitle: describeProgress(request) || summary };
   return { title, subtitle: summary };
 }
+
+/** "Waiting for 36 min" or "Waiting for 3 days". */
+export function describeWait({ waiting_since, updated_at }: Request): string {
+  const age = formatAge(waiting_since ?? updated_at, Date.now());
+  return age.endsWith(' ago') ? `Waiting for ${age.replace(' ago', '')}` : 'Waiting';
+}

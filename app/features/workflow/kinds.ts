@@ -23,6 +23,15 @@ export const KINDS: Record<RequestKind, KindDefinition> = {
   swap: swapKind,
 };
 
+/** What the forms of a kind are for. Other forms are described by their fields. */
+export const KIND_DESCRIPTIONS: Partial<Record<RequestKind, string>> = {
+  leave: 'Take time off',
+  expense: 'Get back what you spent',
+  correction: 'Fix a missing or wrong clock record',
+  overtime: 'Have extra hours counted',
+  swap: 'Offer a shift to a colleague',
+};
+
 /** The context that the functions of a `KindDefinition` take. */
 export function useKindContext(): KindContext {
   return { format: useFormat(), money: useMoney() };

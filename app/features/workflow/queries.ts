@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import type { operations } from '../../api/schema';
 import { useAllPagesQuery, useApi, usePagedQuery } from '../../hooks';
+import { usePortal } from '../portal/queries';
 
 export type RequestFilter = Omit<
   NonNullable<operations['listRequests']['parameters']['query']>,
@@ -40,4 +41,9 @@ export function useFormTemplate(id: string) {
     queryKey: ['form-template', id],
     queryFn: () => api.get('/form-templates/{id}', { path: { id } }),
   });
+}
+
+/** How many requests wait for the member's decision. */
+export function usePendingApprovalCount(): number {
+  return usePortal().data?.pending_approval_count ?? 0;
 }

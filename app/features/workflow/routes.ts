@@ -1,5 +1,9 @@
 import type { ExpenseItemInput, RequestKind } from '../../api/schema';
+import type { Screens } from '../../navigation/types';
 import type { RequestData } from './kindDefinition';
+import { NewRequestScreen } from './NewRequestScreen';
+import { RequestDetailScreen } from './RequestDetailScreen';
+import { RequestFormScreen } from './RequestFormScreen';
 
 export type WorkflowParams = {
   NewRequest: undefined;
@@ -14,4 +18,8 @@ export type WorkflowParams = {
   RequestDetail: { id: string };
 };
 
-export const workflowScreens = {};
+export const workflowScreens: Screens<WorkflowParams> = {
+  NewRequest: NewRequestScreen,
+  RequestForm: RequestFormScreen,
+  RequestDetail: RequestDetailScreen,
+};

@@ -1,0 +1,30 @@
+import { Button, Screen } from '../../components';
+import type { ScreenProps } from '../../navigation/types';
+import { formatCount } from '../../utils/format';
+import { TemplateList } from '../workflow/components/TemplateList';
+import { joinParts } from '../workflow/describeRequest';
+import { useFormTemplates } from '../workflow/queries';
+
+/** The organisation's request forms. */
+export function ModelCentreScreen({ navigation }: ScreenProps<'ModelCentre'>) {
+  return (
+    <Screen
+      title="Model centre"
+      isScrollable={false}
+      footer={
+        <Button label="New form" icon="add" onPress={() => navigation.navigate('FormBuilder')} />
+      }
+    >
+      <TemplateList
+        query={useFormTemplates()}
+        getSubtitle={({ kind, fields, flow_name }) =>
+          joinParts(
+            kind === 'general' ? formatCount(fields.length, 'field') : 'Built-in fields',
+            flow_name,
+          )
+        }
+        onSelect={({ id }) => navigation.navigate('FormBuilder', { templateId: id })}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import { MoneyField, TextField } from '../../../components';
+import { useMoney } from '../../../hooks/useMoney';
+import { parseThresholds, type Thresholds } from '../stepDrafts';
+
+interface ThresholdFieldsProps {
+  value: Thresholds;
+  onChange: (changes: Partial<Thresholds>) => void;
+  amountLabel: string;
+  daysLabel: string;
+  placeholder: string;
+  shouldShowErrors: boolean;
+}
+
+/** An optional amount and an optional number of days. */
+export function ThresholdFields({
+  value,
+  onChange,
+  amountLabel,
+  daysLabel,
+  placeholder,
+  shouldShowErrors,
+}: ThresholdFieldsProps) {
+  const { amount, dayCount } = parseThresholds(value, useMoney());
+  return (
+    <>
+      <MoneyField
+        label={amountLabel}
+        placeholder={placeholder}
+        value={value.amountText}
+        error={shouldShowErrors ? amount.error : undefined}
+        onChange={(amountText) => onChange({ amountText })}
+      />
+      <TextField
+        label={daysLabel}
+        placeholder={placeholder}
+        inputMode="decimal"
+        value={value.daysText}
+        error={shouldShowErrors ? dayCount.error : undefined}
+        onChange={(daysText) => onChange({ daysText })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,91 @@
+import { useState } from 'react';
+
+import type { Request } from '../../api/schema';
+import { Card, QueryScreen, QueryState, Screen, SectionHeader } from '../../components';
+import { useIsOffline } from '../../hooks';
+import type { ScreenProps } from '../../navigation/types';
+import { ChainTimeline } from './components/ChainTimeline';
+import { DecisionNotice } from './components/DecisionNotice';
+import { ReassignSheet } from './components/ReassignSheet';
+import { CommentComposer } from './detail/CommentComposer';
+import { CommentSheet, type CommentAction } from './detail/CommentSheet';
+import { DetailActions, hasActions } from './detail/DetailActions';
+import { History } from './detail/History';
+import { SummaryCard } from './detail/SummaryCard';
+import type { KindDetailProps } from './kindDefinition';
+import { KINDS } from './kinds';
+import { useRequest } from './queries';
+
+function SubmittedSections({ request, detail }: KindDetailProps) {
+  const isOffline = useIsOffline();
+  const [reassignedRequest, setReassignedRequest] = useState<Request>();
+  const [sentCommentCount, setSentCommentCount] = useState(0);
+  const { DetailSection } = KINDS[request.kind];
+  const canReassign = detail.allowed_operations.includes('reassign') && !isOffline;
+
+  return (
+    <>
+      <DecisionNotice request={request} />
+      {DetailSection && <DetailSection request={request} detail={detail} />}
+      <SectionHeader
+        title="Approval chain"
+        action={
+          canReassign
+            ? { label: 'Reassign', onPress: () => setReassignedRequest(request) }
+            : undefined
+        }
+      />
+      <Card>
+        <ChainTimeline chain={detail.chain} request={request} />
+      </Card>
+      <History events={detail.history} />
+      <CommentComposer
+        key={sentCommentCount}
+        requestId={request.id}
+        onSent={() => setSentCommentCount(sentCommentCount + 1)}
+      />
+      <ReassignSheet request={reassignedRequest} onClose={() => setReassignedRequest(undefined)} />
+    </>
+  );
+}
+
+/** One request: its fields, what an approver needs to decide, its chain and its history. */
+export function RequestDetailScreen({ route }: ScreenProps<'RequestDetail'>) {
+  const query = useRequest(route.params.id);
+  const [prompt, setPrompt] = useState<{
+    action: CommentAction;
+    request: Request;
+    isOpen: boolean;
+  }>();
+
+  function renderDetail(props: KindDetailProps) {
+    const { request } = props;
+    return (
+      <Screen
+        key={request.id}
+        title={request.kind === 'general' ? request.template_name : request.title}
+        onRefresh={query.refetch}
+        footer={
+          hasActions(props) && (
+            <DetailActions
+              {...props}
+              onAskComment={(action) => setPrompt({ action, request, isOpen: true })}
+            />
+          )
+        }
+      >
+        <QueryState query={query}>{() => <SummaryCard {...props} />}</QueryState>
+        {request.state !== 'draft' && <SubmittedSections {...props} />}
+        {prompt && (
+          <CommentSheet {...prompt} onClose={() => setPrompt({ ...prompt, isOpen: false })} />
+        )}
+      </Screen>
+    );
+  }
+
+  return (
+    <QueryScreen title="Request" query={query}>
+      {(request) => request.detail && renderDetail({ request, detail: request.detail })}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,114 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+
+import type { RequestOperation } from '../../../api/schema';
+import { Button, Text } from '../../../components';
+import { useApi, useIsOffline } from '../../../hooks';
+import type { KindDetailProps } from '../kindDefinition';
+import { KINDS } from '../kinds';
+import { useRequestAction } from '../useRequestAction';
+import type { CommentAction } from './CommentSheet';
+
+const FOOTER_OPERATIONS: RequestOperation[] = ['decide', 'withdraw', 'edit', 'cancel'];
+
+/** Whether `DetailActions` has any button to show. */
+export function hasActions({ request, detail }: KindDetailProps): boolean {
+  return (
+    detail.allowed_operations.some((operation) => FOOTER_OPERATIONS.includes(operation)) ||
+    Boolean(KINDS[request.kind].actions?.hasActions(detail))
+  );
+}
+
+interface DetailActionsProps extends KindDetailProps {
+  onAskComment: (action: CommentAction) => void;
+}
+
+/** The footer of Request Detail: the operations that the server allows this member. */
+export function DetailActions({ request, detail, onAskComment }: DetailActionsProps) {
+  const api = useApi();
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+  const { id, step, revision } = request;
+  const { actions } = KINDS[request.kind];
+  const isAllowed = (operation: RequestOperation) => detail.allowed_operations.includes(operation);
+
+  const approve = useRequestAction({
+    request: () =>
+      api.post('/requests/{id}/actions', {
+        path: { id },
+        body: { action: 'approve', step, revision },
+      }),
+    successMessage: 'Request approved',
+  });
+  const withdraw = useRequestAction({
+    request: () => api.post('/requests/{id}/withdraw', { path: { id } }),
+    confirmation: {
+      title: 'Withdraw this request?',
+      message: 'It will no longer wait for approval, and it can’t be reopened.',
+      confirmLabel: 'Withdraw',
+      cancelLabel: 'Keep request',
+      isDestructive: true,
+    },
+    successMessage: 'Request withdrawn',
+  });
+  const isDisabled = isOffline || approve.isPending || withdraw.isPending;
+
+  return (
+    <>
+      {isAllowed('decide') && (
+        <View className="flex-row flex-wrap gap-2">
+          <Button
+            label="Reject"
+            variant="danger"
+            className="grow"
+            isDisabled={isDisabled}
+            onPress={() => onAskComment('reject')}
+          />
+          <Button
+            label="Return"
+            variant="secondary"
+            className="grow"
+            isDisabled={isDisabled}
+            onPress={() => onAskComment('return')}
+          />
+          <Button
+            label="Approve"
+            className="grow-[4]"
+            isLoading={approve.isPending}
+            isDisabled={isOffline}
+            onPress={() => approve.run()}
+          />
+        </View>
+      )}
+      {isAllowed('edit') && (
+        <Button
+          label={request.state === 'draft' ? 'Edit draft' : 'Edit and resubmit'}
+          onPress={() => navigation.navigate('RequestForm', { requestId: id })}
+        />
+      )}
+      {isAllowed('withdraw') && (
+        <Button
+          label="Withdraw"
+          variant="secondary"
+          isLoading={withdraw.isPending}
+          isDisabled={isOffline}
+          onPress={() => withdraw.run()}
+        />
+      )}
+      {isAllowed('cancel') && (
+        <Button
+          label="Cancel leave"
+          variant="danger"
+          isDisabled={isDisabled}
+          onPress={() => onAskComment('cancel')}
+        />
+      )}
+      {actions?.hasActions(detail) && <actions.Buttons request={request} detail={detail} />}
+      {isOffline && (
+        <Text variant="secondary" className="text-center">
+          Reconnect to act on this request.
+        </Text>
+      )}
+    </>
+  );
+}

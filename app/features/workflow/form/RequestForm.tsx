@@ -1,0 +1,132 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import type { FormTemplate, Request } from '../../../api/schema';
+import { Button, Icon, Screen, SubmitButton, Text } from '../../../components';
+import { useApi, useApiAction, useIsOffline, useMember } from '../../../hooks';
+import { createId } from '../../../utils/createId';
+import { useIsUploading } from '../../files';
+import { DecisionNotice } from '../components/DecisionNotice';
+import { describeRoute } from '../describeChain';
+import type { RequestContent } from '../kindDefinition';
+import { KINDS } from '../kinds';
+import { usePreviewQuery } from '../usePreviewQuery';
+import { RequestFields } from './RequestFields';
+import { useContentForm } from './useContentForm';
+import { LeaveDialog, useLeaveGuard } from './useLeaveGuard';
+
+interface RequestFormProps {
+  template: FormTemplate;
+  initialContent: RequestContent;
+  /** The draft or returned request that is being edited. */
+  request?: Request;
+}
+
+/** The one form of every request kind. It submits, resubmits or saves a draft. */
+export function RequestForm({ template, initialContent, request }: RequestFormProps) {
+  const api = useApi();
+  const navigation = useNavigation();
+  const member = useMember();
+  const isOffline = useIsOffline();
+  const isUploading = useIsUploading();
+  // A draft, its submission and every retry share the id, so the request is stored once.
+  const [id] = useState(() => request?.id ?? createId());
+  const identity = { id, template_id: template.id };
+  const isReturned = request?.state === 'returned';
+  const { Footer, submitLabel = 'Submit' } = KINDS[template.kind];
+
+  const { form, bindings, wireContent } = useContentForm({
+    shape: template,
+    initialContent,
+    submit: (content) =>
+      isReturned
+        ? api.post('/requests/{id}/resubmit', { path: { id }, body: content })
+        : api.post('/requests', { body: { ...identity, ...content } }),
+    successMessage: isReturned ? 'Request resubmitted' : 'Request submitted',
+    onSuccess: () => closeForm({ shouldShowDetail: !isReturned }),
+  });
+  const input = { ...identity, ...wireContent };
+  const { data: preview } = usePreviewQuery(['requests', 'preview'], input, (body) =>
+    api.post('/request-previews', { body }),
+  );
+  const guard = useLeaveGuard(form.isDirty || isUploading);
+
+  function closeForm({ shouldShowDetail = false } = {}) {
+    guard.allowLeaving();
+    if (shouldShowDetail) navigation.dispatch(StackActions.replace('RequestDetail', { id }));
+    else navigation.goBack();
+  }
+
+  const saveDraft = useApiAction({
+    request: () => api.put('/requests/{id}/draft', { path: { id }, body: input }),
+    successMessage: 'Draft saved',
+    onSuccess: () => closeForm(),
+  });
+  const deleteDraft = useApiAction({
+    request: () => api.delete('/requests/{id}/draft', { path: { id } }),
+    confirmation: {
+      title: 'Delete this draft?',
+      message: 'What you entered will be lost.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    },
+    successMessage: 'Draft deleted',
+    onSuccess: () => closeForm(),
+  });
+  const canSaveDraft = !isReturned && !isOffline && !isUploading && !form.isSubmitting;
+
+  return (
+    <Screen
+      title={template.name}
+      footer={
+        <>
+          {Footer && <Footer {...bindings} preview={preview} />}
+          {isUploading ? (
+            <Button label="Uploading photo" isLoading onPress={form.submit} />
+          ) : (
+            <SubmitButton form={form} label={isReturned ? 'Resubmit' : submitLabel} />
+          )}
+        </>
+      }
+    >
+      {request && <DecisionNotice request={request} />}
+      <RequestFields
+        shape={template}
+        bindings={{ ...bindings, preview }}
+        labels={request?.detail?.labels}
+      />
+      {preview && (
+        <View className="flex-row gap-2 px-1">
+          <Icon name="git-commit-outline" size={18} color="muted" />
+          <Text variant="secondary" className="flex-1">
+            {describeRoute(preview.chain, member.id)}
+          </Text>
+        </View>
+      )}
+      {!isReturned && (
+        <View className="flex-row justify-center gap-3">
+          <Button
+            label="Save draft"
+            variant="secondary"
+            isCompact
+            isLoading={saveDraft.isPending}
+            isDisabled={!canSaveDraft}
+            onPress={() => saveDraft.run()}
+          />
+          {request && (
+            <Button
+              label="Delete draft"
+              variant="danger"
+              isCompact
+              isLoading={deleteDraft.isPending}
+              isDisabled={isOffline}
+              onPress={() => deleteDraft.run()}
+            />
+          )}
+        </View>
+      )}
+      <LeaveDialog guard={guard} onSaveDraft={canSaveDraft ? () => saveDraft.run() : undefined} />
+    </Screen>
+  );
+}

@@ -1,0 +1,100 @@
+import { Pressable, View } from 'react-native';
+
+import {
+  Field,
+  Icon,
+  ListCard,
+  SegmentedControl,
+  SelectField,
+  Text,
+  type FieldProps,
+  type LabelProps,
+} from '../../../components';
+import { MemberField } from '../../organisation/components/MemberField';
+
+/** What the input of every field type receives. */
+export interface FieldInputProps extends FieldProps<unknown>, LabelProps {
+  options: string[];
+  isRequired: boolean;
+  /** The names of stored ids. */
+  labels: Record<string, string>;
+}
+
+const NO_ANSWER = { value: '', label: 'No answer' };
+const YES_NO_OPTIONS = [
+  { value: 'true', label: 'Yes' },
+  { value: 'false', label: 'No' },
+];
+
+/** The props of a field whose value is text. */
+export function toTextProps({ value, onChange, onBlur, label, hint, error }: FieldInputProps) {
+  return { value: typeof value === 'string' ? value : '', onChange, onBlur, label, hint, error };
+}
+
+/** One of the field's options. */
+export function ChoiceInput(props: FieldInputProps) {
+  const options = props.options.map((option) => ({ value: option, label: option }));
+  return (
+    <SelectField
+      {...toTextProps(props)}
+      options={props.isRequired ? options : [...options, NO_ANSWER]}
+    />
+  );
+}
+
+/** Any of the field's options, as check boxes. */
+export function MultipleChoiceInput({ value, onChange, options, ...field }: FieldInputProps) {
+  const isChecked = (option: string) => Array.isArray(value) && value.includes(option);
+  const toggleOption = (toggled: string) =>
+    onChange(options.filter((option) => isChecked(option) !== (option === toggled)));
+
+  return (
+    <Field {...field}>
+      <ListCard>
+        {options.map((option) => (
+          <Pressable
+            key={option}
+            role="checkbox"
+            aria-checked={isChecked(option)}
+            onPress={() => toggleOption(option)}
+            className="min-h-12 flex-row items-center gap-3 py-2 active:opacity-60"
+          >
+            <Icon
+              name={isChecked(option) ? 'checkbox' : 'square-outline'}
+              size={22}
+              color={isChecked(option) ? 'blue' : 'muted'}
+            />
+            <View className="flex-1">
+              <Text>{option}</Text>
+            </View>
+          </Pressable>
+        ))}
+      </ListCard>
+    </Field>
+  );
+}
+
+/** Yes or no. It is not a switch, because an unanswered field is neither. */
+export function YesNoInput({ value, onChange, isRequired, ...field }: FieldInputProps) {
+  return (
+    <Field {...field}>
+      <SegmentedControl
+        options={isRequired ? YES_NO_OPTIONS : [...YES_NO_OPTIONS, NO_ANSWER]}
+        value={typeof value === 'boolean' ? String(value) : ''}
+        onChange={(answer) => onChange(answer === '' ? null : answer === 'true')}
+      />
+    </Field>
+  );
+}
+
+/** An active member. */
+export function MemberInput(props: FieldInputProps) {
+  const field = toTextProps(props);
+  return (
+    <MemberField
+      {...field}
+      valueLabel={props.labels[field.value]}
+      noneLabel={props.isRequired ? undefined : 'Nobody'}
+    />
+  );
+}

@@ -1,0 +1,139 @@
+import { isMatch } from 'date-fns';
+import type { ComponentType, ReactNode } from 'react';
+
+import type { FieldType } from '../../../api/schema';
+import { DateField, MoneyField, TextField, TimeField, type IconName } from '../../../components';
+import { formatDate, formatTimeOfDay } from '../../../utils/dates';
+import { parseDecimal } from '../../../utils/decimal';
+import { formatNumber } from '../../../utils/format';
+import { PhotoField, PhotoThumbnail } from '../../files';
+import type { KindContext } from '../kindDefinition';
+import {
+  ChoiceInput,
+  MemberInput,
+  MultipleChoiceInput,
+  toTextProps,
+  YesNoInput,
+  type FieldInputProps,
+} from './fieldInputs';
+
+/** The value that the server stores for typed text, or the field's error. */
+export interface ParsedText {
+  value?: unknown;
+  error?: string;
+}
+
+interface FieldTypeDefinition {
+  /** Names the type in the model centre. */
+  label: string;
+  icon: IconName;
+  hasOptions?: boolean;
+  Input: ComponentType<FieldInputProps>;
+  /** Checks and converts text that is not blank. Without it, the value is sent as it is. */
+  parse?: (text: string, context: KindContext) => ParsedText;
+  /** The text to edit, for a type that stores a number. */
+  toInputText?: (value: number, context: KindContext) => string;
+  /** The value in Request Detail. Defaults to its text. */
+  describe?: (value: unknown, context: KindContext, labels: Record<string, string>) => ReactNode;
+}
+
+export const MAX_TEXT_LENGTH = 200;
+export const MAX_NOTE_LENGTH = 4000;
+/** A JSON number holds any decimal of this many digits exactly. */
+const MAX_NUMBER_DIGITS = 15;
+
+function createTextParser(maxLength: number) {
+  return (text: string): ParsedText =>
+    [...text].length > maxLength
+      ? { error: `Use at most ${formatNumber(maxLength)} characters` }
+      : { value: text };
+}
+
+/** Converts a typed number, with either decimal separator. */
+export function parseNumber(text: string): { value?: number; error?: string } {
+  const decimal = parseDecimal(text) ?? { error: 'Enter a number' };
+  if (decimal.error !== undefined) return { error: decimal.error };
+  const { isNegative, whole, fraction } = decimal;
+  if (whole.length + fraction.length > MAX_NUMBER_DIGITS) return { error: 'Use fewer digits' };
+  return { value: Number(`${isNegative ? '-' : ''}${whole}.${fraction}`) };
+}
+
+/** How each type of custom field is entered, checked and shown. */
+export const FIELD_TYPES: Record<FieldType, FieldTypeDefinition> = {
+  text: {
+    label: 'Short text',
+    icon: 'text-outline',
+    Input: (props) => <TextField {...toTextProps(props)} />,
+    parse: createTextParser(MAX_TEXT_LENGTH),
+  },
+  multiline: {
+    label: 'Long text',
+    icon: 'reorder-four-outline',
+    Input: (props) => <TextField {...toTextProps(props)} multiline />,
+    parse: createTextParser(MAX_NOTE_LENGTH),
+  },
+  number: {
+    label: 'Number',
+    icon: 'calculator-outline',
+    // The decimal pad of iOS has no minus sign. Android ignores this type and shows its keyboard.
+    Input: (props) => <TextField {...toTextProps(props)} keyboardType="numbers-and-punctuation" />,
+    parse: parseNumber,
+    toInputText: String,
+    describe: (value) => formatNumber(Number(value), MAX_NUMBER_DIGITS),
+  },
+  money: {
+    label: 'Amount',
+    icon: 'cash-outline',
+    Input: (props) => <MoneyField {...toTextProps(props)} />,
+    parse: (text, { money }) => {
+      const { amountMinor, error } = money.parse(text);
+      return { value: amountMinor, error };
+    },
+    toInputText: (amountMinor, { money }) => money.toInputText(amountMinor),
+    describe: (value, { money }) => money.format(Number(value)),
+  },
+  date: {
+    label: 'Date',
+    icon: 'calendar-outline',
+    Input: (props) => <DateField {...toTextProps(props)} />,
+    parse: (text) => (isMatch(text, 'yyyy-MM-dd') ? { value: text } : { error: 'Choose a date' }),
+    describe: (value) => formatDate(String(value), 'full'),
+  },
+  time: {
+    label: 'Time',
+    icon: 'time-outline',
+    Input: (props) => <TimeField {...toTextProps(props)} />,
+    describe: (value) => formatTimeOfDay(String(value)),
+  },
+  choice: {
+    label: 'One choice',
+    icon: 'radio-button-on-outline',
+    hasOptions: true,
+    Input: ChoiceInput,
+  },
+  multiple_choice: {
+    label: 'Several choices',
+    icon: 'checkbox-outline',
+    hasOptions: true,
+    Input: MultipleChoiceInput,
+    describe: (value) => [value].flat().join(', '),
+  },
+  yes_no: {
+    label: 'Yes or no',
+    icon: 'toggle-outline',
+    Input: YesNoInput,
+    describe: (value) => (value ? 'Yes' : 'No'),
+  },
+  photo: {
+    label: 'Photo',
+    icon: 'camera-outline',
+    Input: (props) => <PhotoField {...toTextProps(props)} />,
+    describe: (value) => <PhotoThumbnail fileId={String(value)} label="Photo" size={72} />,
+  },
+  member: {
+    label: 'Person',
+    icon: 'person-outline',
+    Input: MemberInput,
+    describe: (value, _, labels) => labels[String(value)],
+  },
+};

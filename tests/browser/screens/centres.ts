@@ -1,0 +1,60 @@
+import type { Page } from '@playwright/test';
+
+import type { ScreenDefinition } from '../support/screenDefinition';
+
+const pressButton = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name }).last().click();
+
+export const screens: ScreenDefinition[] = [
+  { name: 'model-centre', login: 'admin', route: 'ModelCentre', text: 'Business trip' },
+  {
+    name: 'form-builder',
+    login: 'admin',
+    route: 'ModelCentre',
+    steps: async (page) => {
+      await pressButton(page, /Purchase.*fields/);
+      await pressButton(page, /Total cost/);
+    },
+    text: 'Remove field',
+  },
+  {
+    name: 'form-preview',
+    login: 'admin',
+    route: 'ModelCentre',
+    steps: async (page) => {
+      await pressButton(page, /Business trip.*fields/);
+      await page.getByRole('radio', { name: 'Preview' }).click();
+    },
+    text: 'This is what members see',
+  },
+  { name: 'process-centre', login: 'admin', route: 'ProcessCentre', text: 'Spending approval' },
+  {
+    name: 'pending-requests',
+    login: 'admin',
+    route: 'ProcessCentre',
+    steps: (page) => page.getByRole('radio', { name: 'Pending requests' }).click(),
+    text: /Cordless drain auger/,
+  },
+  {
+    name: 'flow-editor',
+    login: 'admin',
+    route: 'ProcessCentre',
+    steps: async (page) => {
+      await pressButton(page, /Spending approval/);
+      await pressButton(page, /2\. Finance/);
+    },
+    text: 'Remove step',
+  },
+  {
+    name: 'flow-preview',
+    login: 'admin',
+    route: 'ProcessCentre',
+    steps: async (page) => {
+      await pressButton(page, /Spending approval/);
+      await pressButton(page, /^Submitted by/);
+      await pressButton(page, /Dmitri Volkov/);
+      await page.getByText(/its condition is not met/).scrollIntoViewIfNeeded();
+    },
+    text: /its condition is not met/,
+  },
+];

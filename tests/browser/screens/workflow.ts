@@ -1,0 +1,55 @@
+import type { Page } from '@playwright/test';
+
+import type { ScreenDefinition } from '../support/screenDefinition';
+
+const pressButton = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name }).last().click();
+
+export const screens: ScreenDefinition[] = [
+  { name: 'requests', login: 'field', route: 'Requests', text: /Thermal imaging camera/ },
+  {
+    name: 'requests-to-approve',
+    login: 'manager',
+    route: 'Requests',
+    text: /Cordless drain auger/,
+  },
+  { name: 'new-request', login: 'field', route: 'NewRequest', text: 'Take time off' },
+  {
+    name: 'request-form',
+    login: 'field',
+    route: 'NewRequest',
+    steps: (page) => pressButton(page, /Purchase.*What to buy/),
+    text: /Goes to/,
+  },
+  {
+    name: 'request-draft',
+    login: 'field',
+    route: 'Requests',
+    steps: (page) => pressButton(page, /Birmingham/),
+    text: /Goes to/,
+  },
+  {
+    name: 'request-detail',
+    login: 'field',
+    route: 'Requests',
+    steps: (page) => pressButton(page, /Thermal imaging camera/),
+    text: 'Approval chain',
+  },
+  {
+    name: 'request-approval',
+    login: 'manager',
+    route: 'Requests',
+    steps: (page) => pressButton(page, /Cordless drain auger/),
+    text: 'Approval chain',
+  },
+  {
+    name: 'request-rejection',
+    login: 'manager',
+    route: 'Requests',
+    steps: async (page) => {
+      await pressButton(page, /Cordless drain auger/);
+      await pressButton(page, /^Reject$/);
+    },
+    text: 'Reject this request?',
+  },
+];
