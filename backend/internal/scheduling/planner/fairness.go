@@ -67,8 +67,7 @@ func (p *plan) balanceLoads() {
 // balancePair tries each subset of the days, and exchanges the one that lowers the two members' cost most.
 func (p *plan) balancePair(first, second *roster) (hasImproved bool) {
 	originalFirst, originalSecond := *first, *second
-	for dayMask := 1; dayMask < 1<<DayCount; dayMask++ {
-		transferred := p.sumLoad(&originalFirst, dayMask).subtract(p.sumLoad(&originalSecond, dayMask))
+	for dayMask, transferred := range p.listTransferredLoads(first, second) {
 		cost := originalFirst.load.subtract(transferred).computeCost() + originalSecond.load.add(transferred).computeCost()
 		if cost >= first.load.computeCost()+second.load.computeCost() {
 			continue
@@ -82,15 +81,22 @@ func (p *plan) balancePair(first, second *roster) (hasImproved bool) {
 	return hasImproved
 }
 
-// sumLoad returns the load of r's planned shifts on the days whose bits are set in dayMask.
-func (p *plan) sumLoad(r *roster, dayMask int) load {
-	var total load
-	for day, slotIndex := range r.slotIndexes {
-		if dayMask&(1<<day) != 0 && slotIndex != noSlot {
-			total = total.add(getLoad(p.Slots[slotIndex].Shift))
+// listTransferredLoads returns, for each set of days as a bit mask, the load that exchanging them moves from first to second.
+func (p *plan) listTransferredLoads(first, second *roster) (loads [1 << DayCount]load) {
+	for day := range DayCount {
+		dayLoad := p.getPlannedLoad(first, day).subtract(p.getPlannedLoad(second, day))
+		for earlierDayMask := range 1 << day {
+			loads[earlierDayMask|1<<day] = loads[earlierDayMask].add(dayLoad)
 		}
 	}
-	return total
+	return loads
+}
+
+func (p *plan) getPlannedLoad(r *roster, day int) load {
+	if r.slotIndexes[day] == noSlot {
+		return load{}
+	}
+	return getLoad(p.Slots[r.slotIndexes[day]].Shift)
 }
 
 // takeDays returns r with the planned shifts of source on the days in dayMask, and whether that breaks no rule.
