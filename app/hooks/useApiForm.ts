@@ -47,6 +47,12 @@ export interface Submittable {
   hasFieldErrors?: boolean;
 }
 
+/** `errors` without those of `path` and of the paths below it, such as `items.3.date`. */
+function omitErrors(errors: Record<string, string | undefined>, path: string) {
+  const entries = Object.entries(errors);
+  return Object.fromEntries(entries.filter(([key]) => !`${key}.`.startsWith(`${path}.`)));
+}
+
 /**
  * A Formik form that sends one request. Spread `form.bindField(path)` on each field, and pass the
  * form to `SubmitButton`. Input is kept after any failure.
@@ -117,7 +123,7 @@ export function useApiForm<Values extends FormikValues, Result>(
       value,
       error: serverErrors[path] ?? (touched ? validationError : undefined),
       onChange: (nextValue) => {
-        setServerErrors((errors) => ({ ...errors, [path]: undefined }));
+        setServerErrors((errors) => omitErrors(errors, path));
         void formik.setFieldValue(path, nextValue);
       },
       // An empty field is reported at submit, not when the focus passes through it.
@@ -129,5 +135,5 @@ export function useApiForm<Values extends FormikValues, Result>(
   const hasFieldErrors =
     formik.submitCount > 0 &&
     (!formik.isValid || [...boundPaths].some((path) => serverErrors[path]));
-  return { values, isDirty, isSubmitting, error, hasFieldErrors, bindField, submit };
+  return { values, isDirty, isSubmitting, error, hasFieldErrors, serverErrors, bindField, submit };
 }

@@ -2,7 +2,9 @@ import type { Member } from '../../app/api/schema';
 import { createDatabase } from './database';
 import { addAttendanceHandlers } from './handlers/attendance';
 import { addAuthHandlers } from './handlers/auth';
+import { addExpenseHandlers } from './handlers/expenses';
 import { addFileHandlers } from './handlers/files';
+import { addLeaveHandlers } from './handlers/leave';
 import { addNotificationHandlers } from './handlers/notifications';
 import { addOrganisationHandlers } from './handlers/organisation';
 import { addPortalHandlers } from './handlers/portal';
@@ -18,7 +20,9 @@ export { HttpError } from './router';
 const DOMAINS = [
   addAttendanceHandlers,
   addAuthHandlers,
+  addExpenseHandlers,
   addFileHandlers,
+  addLeaveHandlers,
   addNotificationHandlers,
   addOrganisationHandlers,
   addPortalHandlers,

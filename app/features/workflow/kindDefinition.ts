@@ -30,7 +30,10 @@ export interface KindFormProps {
   bindText: (key: string) => FieldProps<string>;
   /** Binds `data[key]` of any other type. */
   bindValue: (key: string) => FieldProps<unknown>;
-  bindItems: () => FieldProps<ExpenseItemInput[]>;
+  bindItems: () => FieldProps<ExpenseItemInput[]> & {
+    /** The last submission's errors by path, such as `items.3.amount_minor`. */
+    nestedErrors: Record<string, string | undefined>;
+  };
   /** Changes several keys of `data` at once. */
   updateData: (changes: RequestData) => void;
 }

@@ -55,7 +55,7 @@ export function useContentForm<Result>({
     bindText: (key) => ({ ...bindValue(key), value: getText(content.data, key) }),
     bindItems: () => {
       const field = form.bindField('items');
-      return { ...field, error: getError('items') ?? field.error };
+      return { ...field, error: getError('items') ?? field.error, nestedErrors: form.serverErrors };
     },
     updateData: (changes) =>
       Object.entries(changes).forEach(([key, value]) => bindValue(key).onChange(value)),
