@@ -14,6 +14,8 @@ interface ApiFormOptions<Values, Result> {
   /** Named and nested like the request body, so that a 422 finds its field. */
   initialValues: Values;
   schema?: Schema;
+  /** Rules that `schema` cannot express. Returns messages by field name. */
+  validate?: (values: Values) => Record<string, string>;
   /** `id` is the same on every retry, so a create is stored once. */
   submit: (values: Values, id: string) => Promise<Result>;
   successMessage?: string;
@@ -74,6 +76,7 @@ export function useApiForm<Values extends FormikValues, Result>(
   const formik = useFormik<Values>({
     initialValues: options.initialValues,
     validationSchema: options.schema,
+    validate: options.validate,
     onSubmit: async (values, { resetForm }) => {
       try {
         const result = await mutation.mutateAsync(values);

@@ -1,8 +1,11 @@
 import type {
+  ApprovalFlow,
   ClockRecord,
+  FormTemplate,
   Invite,
   Member,
   Notification,
+  Request,
   RoutePoint,
   Shift,
   ShiftTemplate,
@@ -16,6 +19,9 @@ interface Tables {
   members: Member[];
   invites: Invite[];
   sites: Site[];
+  formTemplates: FormTemplate[];
+  approvalFlows: ApprovalFlow[];
+  requests: Request[];
   shiftTemplates: ShiftTemplate[];
   shifts: Shift[];
   clockRecords: ClockRecord[];
@@ -30,6 +36,9 @@ export function createDatabase(memberOverrides?: Partial<Member>) {
     members: [member],
     invites: [],
     sites: [],
+    formTemplates: [],
+    approvalFlows: [],
+    requests: [],
     shiftTemplates: [],
     shifts: [],
     clockRecords: [],

@@ -17,7 +17,7 @@ const ORGANISATION_ID = '00000000-0000-4000-8000-000000000001';
 const DATE = '2027-01-21';
 
 /** Returns a builder, which applies its argument over `getDefaults()`. */
-function defineBuilder<Value>(getDefaults: () => Value) {
+export function defineBuilder<Value>(getDefaults: () => Value) {
   return (overrides: Partial<Value> = {}): Value => ({ ...getDefaults(), ...overrides });
 }
 

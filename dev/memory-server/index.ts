@@ -11,11 +11,13 @@ import { addPortalHandlers } from './handlers/portal';
 import { addSchedulingHandlers } from './handlers/scheduling';
 import { addSystemHandlers } from './handlers/system';
 import { addTrackingHandlers } from './handlers/tracking';
+import { addWorkflowHandlers } from './handlers/workflow';
 import { createLiveEndpoint } from './live';
 import { createRouter } from './router';
 
 export * from './fixtures';
 export { HttpError } from './router';
+export * from './workflowFixtures';
 
 const DOMAINS = [
   addAttendanceHandlers,
@@ -29,6 +31,7 @@ const DOMAINS = [
   addSchedulingHandlers,
   addSystemHandlers,
   addTrackingHandlers,
+  addWorkflowHandlers,
 ];
 
 /**
