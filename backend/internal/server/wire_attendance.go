@@ -14,7 +14,7 @@ func (s *services) wireAttendance() {
 	s.RegisterKind(s.NewCorrectionKind())
 	s.RegisterKind(s.NewOvertimeKind())
 
-	hooks := &s.organisationService.Hooks
+	hooks := &s.Hooks
 	hooks.OnCreate = append(hooks.OnCreate, attendance.CreatePresetRule)
 	hooks.OnUpdate = append(hooks.OnUpdate, attendance.CheckTimezoneAgainstRecords)
 	hooks.OnMemberUpdate = append(hooks.OnMemberUpdate, s.StopIneligibleMember)

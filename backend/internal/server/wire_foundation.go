@@ -18,6 +18,6 @@ func (s *services) wireFoundation() {
 	s.filesService = files.NewService(options.Database, options.Now, s.queue, options.Config.UploadDir)
 	s.notificationsService = notifications.NewService(options.Database, options.Now, s.queue, s.hub, options.SendPush)
 
-	hooks := &s.organisationService.Hooks
+	hooks := &s.Hooks
 	hooks.OnMemberUpdate = append(hooks.OnMemberUpdate, s.RevokeDeactivatedMember)
 }

@@ -6,6 +6,6 @@ func (s *services) wireLeave() {
 	s.leaveService = leave.NewService(s.options.Database, s.options.Now)
 	s.RegisterKind(s.NewLeaveKind())
 
-	hooks := &s.organisationService.Hooks
+	hooks := &s.Hooks
 	hooks.OnCreate = append(hooks.OnCreate, s.CreateLeavePresets)
 }

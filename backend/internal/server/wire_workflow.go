@@ -12,7 +12,7 @@ func (s *services) wireWorkflow() {
 	s.RegisterKind(s.NewClaimKind())
 	s.RegisterOwner(workflow.FileOwnerType, s.CanSeeRequest)
 
-	hooks := &s.organisationService.Hooks
+	hooks := &s.Hooks
 	hooks.OnCreate = append(hooks.OnCreate, s.CreatePresetForms, expenses.CreatePresetCategories)
 	hooks.OnUpdate = append(hooks.OnUpdate, workflow.CheckCurrencyAgainstAmounts)
 	hooks.OnMemberAdd = append(hooks.OnMemberAdd, s.ReassignAfterMemberAdd)
