@@ -1,5 +1,5 @@
 import type { Screens } from '../../navigation/types';
-import { restrictToPermission } from '../organisation/restrictScreen';
+import { restrictToPermission } from '../organisation/restrictToPermission';
 import { ClaimExportScreen } from './ClaimExportScreen';
 import { ClaimPaymentScreen } from './ClaimPaymentScreen';
 import { ExpenseCategoriesScreen } from './ExpenseCategoriesScreen';

@@ -1,5 +1,5 @@
 import type { Screens } from '../../navigation/types';
-import { restrictToPermission } from '../organisation/restrictScreen';
+import { restrictToPermission } from '../organisation/restrictToPermission';
 import { HolidayFormScreen } from './HolidayFormScreen';
 import { HolidaysScreen } from './HolidaysScreen';
 import { LeaveAdjustmentScreen } from './LeaveAdjustmentScreen';
