@@ -1,7 +1,6 @@
 package server
 
 import (
-	"daymark/backend/internal/api"
 	"daymark/backend/internal/attendance"
 	"daymark/backend/internal/auth"
 	"daymark/backend/internal/expenses"
@@ -49,14 +48,11 @@ type services struct {
 	*trackingService
 	*timesheetsService
 	*portalService
-	unwired
 
 	options Options
 	queue   *jobs.Queue
 	hub     *realtime.Hub
 }
-
-type unwired struct{ api.StrictServerInterface }
 
 // newServices constructs the domains from the bottom up. Each wire_*.go file connects its hooks and schedules its jobs.
 func newServices(options Options, queue *jobs.Queue) *services {

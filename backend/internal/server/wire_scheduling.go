@@ -6,7 +6,7 @@ func (s *services) wireScheduling() {
 	s.schedulingService = scheduling.NewService(s.options.Database, s.options.Now, s.hub, s.notificationsService)
 	s.RegisterKind(s.NewSwapKind())
 
-	hooks := &s.organisationService.Hooks
+	hooks := &s.Hooks
 	hooks.OnCreate = append(hooks.OnCreate, scheduling.CreatePresetTemplate, scheduling.CreatePresetScheduleSettings)
 	hooks.OnUpdate = append(hooks.OnUpdate, scheduling.CheckTimezoneAgainstShifts)
 	hooks.OnMemberUpdate = append(hooks.OnMemberUpdate, s.ReleaseUpcomingShifts)
