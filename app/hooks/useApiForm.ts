@@ -14,6 +14,8 @@ interface ApiFormOptions<Values, Result> {
   /** Named and nested like the request body, so that a 422 finds its field. */
   initialValues: Values;
   schema?: Schema;
+  /** Rules that `schema` cannot express. Returns messages by field name. */
+  validate?: (values: Values) => Record<string, string>;
   /** `id` is the same on every retry, so a create is stored once. */
   submit: (values: Values, id: string) => Promise<Result>;
   successMessage?: string;
@@ -47,6 +49,12 @@ export interface Submittable {
   hasFieldErrors?: boolean;
 }
 
+/** `errors` without those of `path` and of the paths below it, such as `items.3.date`. */
+function omitErrors(errors: Record<string, string | undefined>, path: string) {
+  const entries = Object.entries(errors);
+  return Object.fromEntries(entries.filter(([key]) => !`${key}.`.startsWith(`${path}.`)));
+}
+
 /**
  * A Formik form that sends one request. Spread `form.bindField(path)` on each field, and pass the
  * form to `SubmitButton`. Input is kept after any failure.
@@ -68,6 +76,7 @@ export function useApiForm<Values extends FormikValues, Result>(
   const formik = useFormik<Values>({
     initialValues: options.initialValues,
     validationSchema: options.schema,
+    validate: options.validate,
     onSubmit: async (values, { resetForm }) => {
       try {
         const result = await mutation.mutateAsync(values);
@@ -117,7 +126,7 @@ export function useApiForm<Values extends FormikValues, Result>(
       value,
       error: serverErrors[path] ?? (touched ? validationError : undefined),
       onChange: (nextValue) => {
-        setServerErrors((errors) => ({ ...errors, [path]: undefined }));
+        setServerErrors((errors) => omitErrors(errors, path));
         void formik.setFieldValue(path, nextValue);
       },
       // An empty field is reported at submit, not when the focus passes through it.
@@ -129,5 +138,5 @@ export function useApiForm<Values extends FormikValues, Result>(
   const hasFieldErrors =
     formik.submitCount > 0 &&
     (!formik.isValid || [...boundPaths].some((path) => serverErrors[path]));
-  return { values, isDirty, isSubmitting, error, hasFieldErrors, bindField, submit };
+  return { values, isDirty, isSubmitting, error, hasFieldErrors, serverErrors, bindField, submit };
 }

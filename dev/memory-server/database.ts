@@ -1,7 +1,11 @@
 import type {
+  ApprovalFlow,
   ClockRecord,
+  FormTemplate,
   Invite,
   Member,
+  Notification,
+  Request,
   RoutePoint,
   Shift,
   ShiftTemplate,
@@ -15,10 +19,14 @@ interface Tables {
   members: Member[];
   invites: Invite[];
   sites: Site[];
+  formTemplates: FormTemplate[];
+  approvalFlows: ApprovalFlow[];
+  requests: Request[];
   shiftTemplates: ShiftTemplate[];
   shifts: Shift[];
   clockRecords: ClockRecord[];
   trackPoints: RoutePoint[];
+  notifications: Notification[];
 }
 
 /** The records of one organisation. `member` is the caller of every request. */
@@ -28,10 +36,14 @@ export function createDatabase(memberOverrides?: Partial<Member>) {
     members: [member],
     invites: [],
     sites: [],
+    formTemplates: [],
+    approvalFlows: [],
+    requests: [],
     shiftTemplates: [],
     shifts: [],
     clockRecords: [],
     trackPoints: [],
+    notifications: [],
   };
   return { ...tables, member, organisation: buildOrganisation(), rule: buildRule() };
 }

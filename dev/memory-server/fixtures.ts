@@ -4,6 +4,7 @@ import type {
   ClockRecord,
   Invite,
   Member,
+  Notification,
   Organisation,
   Route,
   Shift,
@@ -16,7 +17,7 @@ const ORGANISATION_ID = '00000000-0000-4000-8000-000000000001';
 const DATE = '2027-01-21';
 
 /** Returns a builder, which applies its argument over `getDefaults()`. */
-function defineBuilder<Value>(getDefaults: () => Value) {
+export function defineBuilder<Value>(getDefaults: () => Value) {
   return (overrides: Partial<Value> = {}): Value => ({ ...getDefaults(), ...overrides });
 }
 
@@ -119,6 +120,15 @@ export const buildRoute = defineBuilder<Route>(() => ({
   duration_s: 0,
   sessions: [],
   records: [],
+}));
+
+export const buildNotification = defineBuilder<Notification>(() => ({
+  id: createId(),
+  kind: 'request_update',
+  title: 'Your request was approved',
+  body: 'Annual leave',
+  at: `${DATE}T08:30:00Z`,
+  is_read: false,
 }));
 
 /** The only page of a list. */

@@ -2,26 +2,36 @@ import type { Member } from '../../app/api/schema';
 import { createDatabase } from './database';
 import { addAttendanceHandlers } from './handlers/attendance';
 import { addAuthHandlers } from './handlers/auth';
+import { addExpenseHandlers } from './handlers/expenses';
 import { addFileHandlers } from './handlers/files';
+import { addLeaveHandlers } from './handlers/leave';
+import { addNotificationHandlers } from './handlers/notifications';
 import { addOrganisationHandlers } from './handlers/organisation';
 import { addPortalHandlers } from './handlers/portal';
 import { addSchedulingHandlers } from './handlers/scheduling';
 import { addSystemHandlers } from './handlers/system';
 import { addTrackingHandlers } from './handlers/tracking';
+import { addWorkflowHandlers } from './handlers/workflow';
+import { createLiveEndpoint } from './live';
 import { createRouter } from './router';
 
 export * from './fixtures';
 export { HttpError } from './router';
+export * from './workflowFixtures';
 
 const DOMAINS = [
   addAttendanceHandlers,
   addAuthHandlers,
+  addExpenseHandlers,
   addFileHandlers,
+  addLeaveHandlers,
+  addNotificationHandlers,
   addOrganisationHandlers,
   addPortalHandlers,
   addSchedulingHandlers,
   addSystemHandlers,
   addTrackingHandlers,
+  addWorkflowHandlers,
 ];
 
 /**
@@ -32,7 +42,7 @@ export function createMemoryServer(memberOverrides?: Partial<Member>) {
   const router = createRouter();
   const database = createDatabase(memberOverrides);
   DOMAINS.forEach((addHandlers) => addHandlers(router, database));
-  return { ...router, database };
+  return { ...router, database, live: createLiveEndpoint() };
 }
 
 export type MemoryServer = ReturnType<typeof createMemoryServer>;
