@@ -1,17 +1,20 @@
 CREATE TABLE projects (
-    org_id      uuid NOT NULL,
-    id          uuid NOT NULL,
-    name        text NOT NULL,
-    description text NOT NULL,
-    state       text NOT NULL CHECK (state IN ('active', 'archived')),
-    owner_id    uuid NOT NULL,
-    thread_id   uuid,
-    created_by  uuid NOT NULL,
+    org_id         uuid NOT NULL,
+    id             uuid NOT NULL,
+    name           text NOT NULL,
+    description    text NOT NULL,
+    state          text NOT NULL CHECK (state IN ('active', 'archived')),
+    owner_id       uuid NOT NULL,
+    thread_id      uuid,
+    opportunity_id uuid, -- the origin; opportunities.project_id holds the foreign key
+    created_by     uuid NOT NULL,
     PRIMARY KEY (org_id, id),
     FOREIGN KEY (org_id, owner_id) REFERENCES members,
     FOREIGN KEY (org_id, thread_id) REFERENCES threads,
     FOREIGN KEY (org_id, created_by) REFERENCES members
 );
+CREATE INDEX projects_name_idx ON projects (org_id, state, name, id);
+CREATE UNIQUE INDEX projects_thread_key ON projects (org_id, thread_id);
 
 -- The owner has a row too.
 CREATE TABLE project_members (
@@ -22,6 +25,19 @@ CREATE TABLE project_members (
     FOREIGN KEY (org_id, project_id) REFERENCES projects,
     FOREIGN KEY (org_id, member_id) REFERENCES members
 );
+CREATE INDEX project_members_member_idx ON project_members (org_id, member_id);
+
+-- A caller may see a project when one of its rows here contains the caller's scope id.
+CREATE VIEW project_scopes AS
+SELECT p.org_id, p.project_id, m.scope_ids
+FROM project_members p
+JOIN members m ON m.org_id = p.org_id AND m.id = p.member_id;
+
+CREATE VIEW project_details AS
+SELECT p.org_id, p.id, p.name, p.description, p.state, p.owner_id, m.name AS owner_name, m.scope_ids AS owner_scope_ids,
+       p.thread_id, p.opportunity_id, p.created_by
+FROM projects p
+JOIN members m ON m.org_id = p.org_id AND m.id = p.owner_id;
 
 CREATE TABLE tasks (
     org_id      uuid NOT NULL,
@@ -37,6 +53,10 @@ CREATE TABLE tasks (
     request_id  uuid,
     created_by  uuid NOT NULL,
     created_at  timestamptz NOT NULL,
+    is_reminded boolean NOT NULL DEFAULT false, -- whether this assignee has been reminded of this due date
+    -- Open tasks have negative keys by due date, or 0 without one. Done tasks have positive keys, latest first.
+    sort_key    bigint NOT NULL GENERATED ALWAYS AS (coalesce(
+        (extract(epoch FROM '9999-12-31 00:00+00'::timestamptz - done_at) * 1000)::bigint, due - '9999-12-31'::date, 0)) STORED,
     PRIMARY KEY (org_id, id),
     FOREIGN KEY (org_id, project_id) REFERENCES projects,
     FOREIGN KEY (org_id, assignee_id) REFERENCES members,
@@ -44,6 +64,11 @@ CREATE TABLE tasks (
     FOREIGN KEY (org_id, request_id) REFERENCES requests,
     FOREIGN KEY (org_id, created_by) REFERENCES members
 );
+CREATE INDEX tasks_assignee_idx ON tasks (org_id, assignee_id, sort_key, id);
+CREATE INDEX tasks_project_idx ON tasks (org_id, project_id, sort_key, id);
+CREATE INDEX tasks_reminder_idx ON tasks (due) WHERE NOT is_reminded AND state <> 'done';
+CREATE UNIQUE INDEX tasks_request_key ON tasks (org_id, request_id) WHERE request_id IS NOT NULL;
+CREATE INDEX tasks_search_idx ON tasks USING gin (search_text(title || ' ' || description) gin_trgm_ops);
 
 CREATE TABLE task_comments (
     org_id    uuid NOT NULL,
@@ -52,7 +77,20 @@ CREATE TABLE task_comments (
     author_id uuid NOT NULL,
     body      text NOT NULL,
     at        timestamptz NOT NULL,
+    sequence  bigserial NOT NULL, -- orders the comments of one instant
     PRIMARY KEY (org_id, id),
     FOREIGN KEY (org_id, task_id) REFERENCES tasks ON DELETE CASCADE,
     FOREIGN KEY (org_id, author_id) REFERENCES members
 );
+CREATE INDEX task_comments_task_idx ON task_comments (org_id, task_id, sequence);
+
+CREATE VIEW task_details AS
+SELECT t.org_id, t.id, t.project_id, p.name AS project_name, t.title, t.description, t.assignee_id, a.name AS assignee_name,
+       t.due, t.state, t.done_at, t.thread_id, t.request_id, t.created_by, t.sort_key,
+       coalesce(p.state = 'archived', false)::boolean AS is_archived,
+       coalesce(o.scope_ids, '{}')::uuid[] AS owner_scope_ids,
+       (SELECT count(*) FROM task_comments c WHERE c.org_id = t.org_id AND c.task_id = t.id)::integer AS comment_count
+FROM tasks t
+LEFT JOIN projects p ON p.org_id = t.org_id AND p.id = t.project_id
+LEFT JOIN members o ON o.org_id = p.org_id AND o.id = p.owner_id
+LEFT JOIN members a ON a.org_id = t.org_id AND a.id = t.assignee_id;

@@ -1,0 +1,111 @@
+package chat
+
+import (
+	"context"
+	"math"
+
+	"github.com/google/uuid"
+
+	"daymark/backend/internal/api"
+	"daymark/backend/internal/db"
+	"daymark/backend/internal/files"
+	"daymark/backend/internal/organisation"
+	"daymark/backend/internal/platform/optional"
+	"daymark/backend/internal/platform/page"
+)
+
+const maxChangeCount = 200
+
+// ListMessages is for the thread's members.
+func (s *Service) ListMessages(ctx context.Context, request api.ListMessagesRequestObject) (api.ListMessagesResponseObject, error) {
+	caller, queries := organisation.GetCaller(ctx), s.database.Queries
+	before, err := page.Parse(request.Params.Cursor, request.Params.Limit, math.MaxInt32)
+	if err != nil {
+		return nil, err
+	}
+	rows, err := queries.ListMessages(ctx, db.ListMessagesParams{
+		OrgID: caller.OrgID, ThreadID: request.ID, BeforeSequence: max(before.Key, 0), RowLimit: before.RowLimit(),
+	})
+	if err != nil {
+		return nil, err
+	}
+	rows, nextCursor := page.Cut(rows, before, func(row db.MessageDetail) (int, uuid.UUID) { return row.Sequence, row.ID })
+	messages, err := s.buildThreadMessages(ctx, caller, request.ID, rows)
+	return api.ListMessages200JSONResponse{Items: messages, NextCursor: nextCursor}, err
+}
+
+// ListMessageChanges is for the thread's members.
+func (s *Service) ListMessageChanges(ctx context.Context, request api.ListMessageChangesRequestObject) (api.ListMessageChangesResponseObject, error) {
+	caller := organisation.GetCaller(ctx)
+	rows, err := s.database.ListMessageChanges(ctx, db.ListMessageChangesParams{
+		OrgID: caller.OrgID, ThreadID: request.ID, AfterVersion: request.Params.AfterVersion, RowLimit: maxChangeCount + 1,
+	})
+	if err != nil {
+		return nil, err
+	}
+	messages, err := s.buildThreadMessages(ctx, caller, request.ID, rows[:min(len(rows), maxChangeCount)])
+	return api.ListMessageChanges200JSONResponse{Items: messages, HasMore: len(rows) > maxChangeCount}, err
+}
+
+// buildThreadMessages checks membership after rows were read, so a member never gets a message sent after their removal.
+func (s *Service) buildThreadMessages(ctx context.Context, caller organisation.Caller, threadID uuid.UUID, rows []db.MessageDetail) ([]api.Message, error) {
+	if err := requireThreadMember(ctx, s.database.Queries, caller, threadID); err != nil {
+		return nil, err
+	}
+	return s.buildMessages(ctx, s.database.Queries, caller, rows)
+}
+
+// buildMessages converts rows, with one query for each kind of content that they refer to.
+func (s *Service) buildMessages(ctx context.Context, queries *db.Queries, caller organisation.Caller, rows []db.MessageDetail) ([]api.Message, error) {
+	messages := page.Map(rows, toMessage)
+	if err := addImages(ctx, queries, caller.OrgID, rows, messages); err != nil {
+		return nil, err
+	}
+	if err := addQuotes(ctx, queries, caller.OrgID, rows, messages); err != nil {
+		return nil, err
+	}
+	return messages, s.addCards(ctx, queries, caller, rows, messages)
+}
+
+func addImages(ctx context.Context, queries *db.Queries, orgID uuid.UUID, rows []db.MessageDetail, messages []api.Message) error {
+	fileIDs := CollectIDs(rows, func(row db.MessageDetail) *uuid.UUID { return row.ImageFileID })
+	if len(fileIDs) == 0 {
+		return nil
+	}
+	images, err := files.ListByID(ctx, queries, orgID, fileIDs)
+	for _, image := range images {
+		for index, row := range rows {
+			if optional.Get(row.ImageFileID, uuid.Nil) == image.ID {
+				messages[index].Image = &image
+			}
+		}
+	}
+	return err
+}
+
+// addQuotes reads each quote from the quoted message, so deleting that message erases it.
+func addQuotes(ctx context.Context, queries *db.Queries, orgID uuid.UUID, rows []db.MessageDetail, messages []api.Message) error {
+	quotedIDs := CollectIDs(rows, func(row db.MessageDetail) *uuid.UUID { return row.ReplyToID })
+	if len(quotedIDs) == 0 {
+		return nil
+	}
+	quotedRows, err := queries.ListMessagesByID(ctx, orgID, quotedIDs)
+	for _, quoted := range quotedRows {
+		quote := api.MessageQuote{
+			ID: quoted.ID, SenderName: quoted.SenderName, Body: quoted.Body, HasImage: quoted.ImageFileID != nil, IsDeleted: quoted.IsDeleted,
+		}
+		for index, row := range rows {
+			if optional.Get(row.ReplyToID, uuid.Nil) == quoted.ID {
+				messages[index].ReplyTo = &quote
+			}
+		}
+	}
+	return err
+}
+
+func toMessage(row db.MessageDetail) api.Message {
+	return api.Message{
+		ID: row.ID, ThreadID: row.ThreadID, Sequence: row.Sequence, Version: row.Version, At: row.At,
+		SenderID: row.SenderID, SenderName: row.SenderName, Body: row.Body, MentionIds: row.MentionIds, IsDeleted: row.IsDeleted,
+	}
+}

@@ -1,0 +1,153 @@
+package projects
+
+import (
+	"context"
+	"math"
+	"slices"
+	"strings"
+
+	"github.com/google/uuid"
+	"github.com/oapi-codegen/runtime/types"
+
+	"daymark/backend/internal/api"
+	"daymark/backend/internal/chat"
+	"daymark/backend/internal/db"
+	"daymark/backend/internal/organisation"
+	"daymark/backend/internal/platform/calendar"
+	"daymark/backend/internal/platform/optional"
+	"daymark/backend/internal/platform/page"
+)
+
+// maxOpenSortKey separates the tasks.sort_key values of open tasks from the higher ones of done tasks.
+const maxOpenSortKey = 0
+
+var openStates = []api.TaskState{api.TaskStateTodo, api.TaskStateDoing}
+
+// ListTasks lists a project's tasks for those who may open it, or else the caller's own outside archived projects.
+func (s *Service) ListTasks(ctx context.Context, request api.ListTasksRequestObject) (api.ListTasksResponseObject, error) {
+	caller, params, queries := organisation.GetCaller(ctx), request.Params, s.database.Queries
+	query := buildTaskQuery(caller, optional.Get(params.States, openStates))
+	after, err := page.Parse(params.Cursor, params.Limit, query.AfterKey)
+	if err != nil {
+		return nil, err
+	}
+	query.Search, query.AfterKey, query.AfterID, query.RowLimit = strings.TrimSpace(optional.Get(params.Q, "")), after.Key, after.ID, after.RowLimit()
+	rows, err := queryTasks(ctx, queries, caller, params.ProjectID, query)
+	if err != nil {
+		return nil, err
+	}
+	rows, nextCursor := page.Cut(rows, after, func(row db.TaskDetail) (int, uuid.UUID) { return row.SortKey, row.ID })
+	tasks, err := s.buildTasks(ctx, queries, caller, rows)
+	return api.ListTasks200JSONResponse{Items: tasks, NextCursor: nextCursor}, err
+}
+
+// buildTaskQuery selects caller's tasks. Its key range keeps a list of open tasks from reading the done ones.
+func buildTaskQuery(caller organisation.Caller, states []api.TaskState) db.ListAssignedTasksParams {
+	query := db.ListAssignedTasksParams{
+		OrgID: caller.OrgID, ParentID: caller.MemberID, AfterKey: math.MinInt, MaxKey: maxOpenSortKey,
+		States: page.Map(states, func(state api.TaskState) string { return string(state) }),
+	}
+	if slices.Contains(states, api.TaskStateDone) {
+		query.MaxKey = math.MaxInt
+	}
+	return query
+}
+
+func queryTasks(ctx context.Context, queries *db.Queries, caller organisation.Caller, projectID *uuid.UUID, query db.ListAssignedTasksParams) ([]db.TaskDetail, error) {
+	if projectID == nil {
+		return queries.ListAssignedTasks(ctx, query)
+	}
+	if err := RequireProject(ctx, queries, caller, *projectID); err != nil {
+		return nil, err
+	}
+	query.ParentID = *projectID
+	return queries.ListProjectTasks(ctx, db.ListProjectTasksParams(query))
+}
+
+// GetTask is for its author, its assignee and those who may open its project.
+func (s *Service) GetTask(ctx context.Context, request api.GetTaskRequestObject) (api.GetTaskResponseObject, error) {
+	caller := organisation.GetCaller(ctx)
+	row, err := loadVisibleTask(ctx, s.database.Queries, caller, request.ID)
+	if err != nil {
+		return nil, err
+	}
+	task, err := s.buildTask(ctx, s.database.Queries, caller, row)
+	return api.GetTask200JSONResponse(task), err
+}
+
+// ListUrgentTasks returns caller's open tasks by due date, undated last.
+func (s *Service) ListUrgentTasks(ctx context.Context, queries *db.Queries, caller organisation.Caller, limit int) ([]api.Task, error) {
+	query := buildTaskQuery(caller, openStates)
+	query.RowLimit = limit
+	rows, err := queries.ListAssignedTasks(ctx, query)
+	if err != nil {
+		return nil, err
+	}
+	return s.buildTasks(ctx, queries, caller, rows)
+}
+
+// ListDueTasks returns caller's open tasks that are due today or overdue, oldest first.
+func (s *Service) ListDueTasks(ctx context.Context, queries *db.Queries, caller organisation.Caller, limit int) ([]api.Task, error) {
+	today := calendar.GetDate(s.now(), caller.Location)
+	tasks, err := s.ListUrgentTasks(ctx, queries, caller, limit)
+	return slices.DeleteFunc(tasks, func(task api.Task) bool { return task.Due == nil || task.Due.After(today) }), err
+}
+
+// SearchTasks returns the tasks that caller may open and whose title or description contains term, open ones first.
+func (s *Service) SearchTasks(ctx context.Context, queries *db.Queries, caller organisation.Caller, term string, limit int) ([]api.Task, error) {
+	rows, err := queries.SearchTasks(ctx, db.SearchTasksParams{
+		OrgID: caller.OrgID, MemberID: caller.MemberID, ScopeID: caller.ScopeID(), Search: term, RowLimit: limit,
+	})
+	if err != nil {
+		return nil, err
+	}
+	return s.buildTasks(ctx, queries, caller, rows)
+}
+
+// LoadTaskCards is the chat.CardLoader of tasks.
+func LoadTaskCards(ctx context.Context, queries *db.Queries, caller organisation.Caller, taskIDs []uuid.UUID) (map[uuid.UUID]api.Card, error) {
+	rows, err := queries.ListTasksByID(ctx, caller.OrgID, taskIDs)
+	if err != nil {
+		return nil, err
+	}
+	rows, err = filterVisibleTasks(ctx, queries, caller, rows)
+	cards := make(map[uuid.UUID]api.Card, len(rows))
+	for _, row := range rows {
+		subtitle := optional.Get(row.AssigneeName, "Unassigned")
+		if row.ProjectName != nil {
+			subtitle = *row.ProjectName + " · " + subtitle
+		}
+		cards[row.ID] = api.Card{Title: &row.Title, Subtitle: &subtitle, TaskState: new(api.TaskState(row.State))}
+	}
+	return cards, err
+}
+
+func (s *Service) buildTask(ctx context.Context, queries *db.Queries, caller organisation.Caller, row db.TaskDetail) (api.Task, error) {
+	tasks, err := s.buildTasks(ctx, queries, caller, []db.TaskDetail{row})
+	if err != nil {
+		return api.Task{}, err
+	}
+	return tasks[0], nil
+}
+
+// buildTasks converts rows, and keeps the origins that caller may open. It runs no query for tasks without an origin.
+func (s *Service) buildTasks(ctx context.Context, queries *db.Queries, caller organisation.Caller, rows []db.TaskDetail) ([]api.Task, error) {
+	threadIDs, err := chat.FilterJoinedThreads(ctx, queries, caller, chat.CollectIDs(rows, func(row db.TaskDetail) *uuid.UUID { return row.ThreadID }))
+	if err != nil {
+		return nil, err
+	}
+	requestIDs, err := s.filterOpenableRecords(ctx, queries, caller, api.CardTypeRequest,
+		chat.CollectIDs(rows, func(row db.TaskDetail) *uuid.UUID { return row.RequestID }))
+	return page.Map(rows, func(row db.TaskDetail) api.Task {
+		task := api.Task{
+			ID: row.ID, ProjectID: row.ProjectID, ProjectName: row.ProjectName, Title: row.Title, Description: row.Description,
+			AssigneeID: row.AssigneeID, AssigneeName: row.AssigneeName, State: api.TaskState(row.State),
+			CommentCount: row.CommentCount, CanDelete: canDeleteTask(caller, row) && !row.IsArchived,
+			ThreadID: keepListedID(row.ThreadID, threadIDs), RequestID: keepListedID(row.RequestID, requestIDs),
+		}
+		if row.Due != nil {
+			task.Due = &types.Date{Time: *row.Due}
+		}
+		return task
+	}), err
+}
