@@ -4,13 +4,9 @@ import { View } from 'react-native';
 import type { AttendanceDay } from '../../api/schema';
 import {
   Avatar,
-  Badge,
   Button,
-  DateLabel,
-  EmptyState,
+  IconButton,
   isAccessDenied,
-  ListCard,
-  ListRow,
   PeriodStepper,
   QueryState,
   Screen,
@@ -18,73 +14,70 @@ import {
 } from '../../components';
 import { useFormat, useMember } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
-import { ATTENDANCE_STATUSES } from '../../theme';
 import { addMonthsToMonth, formatDate } from '../../utils/dates';
+import { getMonthPeriod } from '../timesheets/period';
+import { DayList } from './components/DayList';
 import { DaySheet } from './components/DaySheet';
 import { MonthCalendar } from './components/MonthCalendar';
 import { MonthTotals } from './components/MonthTotals';
-import { describeHours, summariseDay } from './describeDay';
 import { useAttendanceMonth } from './queries';
-
-function DayList({ days, onSelect }: { days: AttendanceDay[]; onSelect: (date: string) => void }) {
-  const format = useFormat();
-  const today = format.getToday();
-  const listedDays = days.filter((day) => day.status || day.records.length > 0).reverse();
-  if (listedDays.length === 0) {
-    return (
-      <EmptyState
-        icon="calendar-outline"
-        title="Nothing recorded this month"
-        message="Days show here after a clock-in or a finished shift."
-      />
-    );
-  }
-  return (
-    <ListCard>
-      {listedDays.map((day) => (
-        <ListRow
-          key={day.date}
-          title={describeHours(day, format)}
-          subtitle={summariseDay(day, format)}
-          leading={<DateLabel date={day.date} isToday={day.date === today} />}
-          trailing={day.status && <Badge {...ATTENDANCE_STATUSES[day.status]} />}
-          onPress={() => onSelect(day.date)}
-        />
-      ))}
-    </ListCard>
-  );
-}
+import { getCorrectionData, getExtraMinutes, hasMissingRecord } from './requests/prefill';
+import { canViewRoute } from './routeAccess';
 
 /** A month of one member's attendance. It defaults to the caller and the current month. */
 export function AttendanceScreen({ navigation, route }: ScreenProps<'Attendance'>) {
   const caller = useMember();
   const today = useFormat().getToday();
-  const currentMonth = today.slice(0, 7);
-  const { memberId = caller.id, memberName } = route.params ?? {};
-  const [month, setMonth] = useState(route.params?.month ?? currentMonth);
-  const [selectedDate, setSelectedDate] = useState<string>();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { memberId = caller.id, memberName, date: initialDate } = route.params ?? {};
+  const [month, setMonth] = useState(route.params?.month ?? (initialDate ?? today).slice(0, 7));
+  const [selectedDate, setSelectedDate] = useState(initialDate);
+  const [isSheetOpen, setIsSheetOpen] = useState(initialDate !== undefined);
   const query = useAttendanceMonth(memberId, month);
-  const days = query.data?.days ?? [];
+  const isDenied = isAccessDenied(query.error);
+  const days = isDenied ? [] : (query.data?.days ?? []);
   const selectedDay = days.find((day) => day.date === selectedDate);
-  const canHaveRoute = memberId !== caller.id || caller.is_field;
+  const isOwn = memberId === caller.id;
 
   function handleSelect(date: string) {
     setSelectedDate(date);
     setIsSheetOpen(true);
   }
 
-  function handleViewRoute() {
+  function openRoute(date: string) {
     setIsSheetOpen(false);
-    navigation.navigate('Route', {
-      memberId: route.params?.memberId,
-      memberName,
-      date: selectedDate,
+    navigation.navigate('Route', { memberId: route.params?.memberId, memberName, date });
+  }
+
+  function openCorrection(day: AttendanceDay) {
+    setIsSheetOpen(false);
+    navigation.navigate('RequestForm', {
+      kind: 'correction',
+      initialData: getCorrectionData(day, Date.now()),
     });
   }
 
+  function openOvertime(day: AttendanceDay) {
+    setIsSheetOpen(false);
+    navigation.navigate('RequestForm', {
+      kind: 'overtime',
+      initialData: { date: day.date, minutes: getExtraMinutes(day) },
+    });
+  }
+
+  function openTimesheet() {
+    navigation.navigate('Timesheet', { memberId, period: getMonthPeriod(month) });
+  }
+
   return (
-    <Screen title="Attendance" onRefresh={query.refetch}>
+    <Screen
+      title="Attendance"
+      onRefresh={query.refetch}
+      action={
+        !isDenied && (
+          <IconButton icon="document-text-outline" label="Timesheet" onPress={openTimesheet} />
+        )
+      }
+    >
       {memberName ? (
         <View className="flex-row items-center justify-center gap-2">
           <Avatar name={memberName} size={28} />
@@ -93,19 +86,27 @@ export function AttendanceScreen({ navigation, route }: ScreenProps<'Attendance'
           </Text>
         </View>
       ) : null}
-      {!isAccessDenied(query.error) && (
+      {!isDenied && (
         <View className="rounded-card bg-surface px-1 pb-2 pt-1">
           <PeriodStepper
             unit="month"
             label={formatDate(month, 'month')}
-            isLast={month >= currentMonth}
+            isLast={month >= today.slice(0, 7)}
             onStep={(offset) => setMonth(addMonthsToMonth(month, offset))}
           />
           <MonthCalendar month={month} today={today} days={days} onSelect={handleSelect} />
           <MonthTotals days={days} />
         </View>
       )}
-      <QueryState query={query}>{() => <DayList days={days} onSelect={handleSelect} />}</QueryState>
+      <QueryState query={query}>
+        {() => (
+          <DayList
+            days={days}
+            onSelect={handleSelect}
+            onCorrect={isOwn ? openCorrection : undefined}
+          />
+        )}
+      </QueryState>
       {selectedDay && (
         <DaySheet
           day={selectedDay}
@@ -113,12 +114,28 @@ export function AttendanceScreen({ navigation, route }: ScreenProps<'Attendance'
           isOpen={isSheetOpen}
           onClose={() => setIsSheetOpen(false)}
         >
-          {canHaveRoute && selectedDay.records.length > 0 && (
+          {isOwn && selectedDay.date <= today && (
+            <Button
+              label="Request a correction"
+              icon="create-outline"
+              variant={hasMissingRecord(selectedDay) ? 'primary' : 'secondary'}
+              onPress={() => openCorrection(selectedDay)}
+            />
+          )}
+          {isOwn && !selectedDay.overtime_min && getExtraMinutes(selectedDay) > 0 && (
+            <Button
+              label="Request overtime"
+              icon="hourglass-outline"
+              variant="secondary"
+              onPress={() => openOvertime(selectedDay)}
+            />
+          )}
+          {canViewRoute(caller, memberId, selectedDay) && (
             <Button
               label="View route"
               icon="map-outline"
               variant="secondary"
-              onPress={handleViewRoute}
+              onPress={() => openRoute(selectedDay.date)}
             />
           )}
         </DaySheet>

@@ -15,13 +15,14 @@ import {
   Screen,
   type EmptyStateProps,
 } from '../../components';
-import { useFormat, useNameSearch } from '../../hooks';
+import { useFormat, useMember, useNameSearch } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { ATTENDANCE_STATUSES, PRESENCES, type StatusStyle } from '../../theme';
 import { addDaysToDate, formatDate } from '../../utils/dates';
 import { DaySheet } from './components/DaySheet';
 import { describeHours, summariseDay } from './describeDay';
 import { useTeamAttendance } from './queries';
+import { canViewRoute } from './routeAccess';
 import { TEAM_FILTERS } from './teamFilters';
 
 const NO_TEAM: EmptyStateProps = {
@@ -58,6 +59,7 @@ function TeamRow({ member, onPress }: { member: TeamAttendance; onPress: () => v
 
 /** Who in the caller's team is in, late, absent or expected on one day. */
 export function TeamAttendanceScreen({ navigation }: ScreenProps<'TeamAttendance'>) {
+  const caller = useMember();
   const today = useFormat().getToday();
   const [date, setDate] = useState(today);
   const [filterLabel, setFilterLabel] = useState('All');
@@ -94,11 +96,13 @@ export function TeamAttendanceScreen({ navigation }: ScreenProps<'TeamAttendance
       title="Team attendance"
       isScrollable={false}
       action={
-        <IconButton
-          icon="map-outline"
-          label="Team Map"
-          onPress={() => navigation.navigate('TeamMap')}
-        />
+        caller.role !== 'employee' && (
+          <IconButton
+            icon="map-outline"
+            label="Team Map"
+            onPress={() => navigation.navigate('TeamMap')}
+          />
+        )
       }
     >
       <View className="px-4 pb-2">
@@ -133,7 +137,7 @@ export function TeamAttendanceScreen({ navigation }: ScreenProps<'TeamAttendance
               className="flex-1"
               onPress={handleViewMonth}
             />
-            {selectedMember.day.records.length > 0 && (
+            {canViewRoute(caller, selectedMember.member_id, selectedMember.day) && (
               <Button
                 label="View route"
                 variant="secondary"

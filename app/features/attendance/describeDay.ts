@@ -1,4 +1,4 @@
-import type { AttendanceDay, AttendanceFlag, Shift } from '../../api/schema';
+import type { AttendanceDay, AttendanceFlag, DayLeave, Shift } from '../../api/schema';
 import type { ZonedFormat } from '../../utils/dates';
 import { formatDuration } from '../../utils/format';
 
@@ -23,7 +23,36 @@ export const FLAG_TEXTS: Record<AttendanceFlag, { label: string; explanation: st
     explanation: 'The phone’s clock was wrong, so the time was corrected.',
   },
   uploaded_late: { label: 'Sent later', explanation: 'Saved on the phone and sent later.' },
+  corrected: { label: 'Corrected', explanation: 'An approved correction changed this day.' },
+  half_day_leave: { label: 'Half day', explanation: 'Leave covers half of this day.' },
+  holiday: { label: 'Holiday', explanation: 'This day is a holiday.' },
+  worked_on_leave: {
+    label: 'Worked during leave',
+    explanation: 'Time was clocked during leave. It isn’t paid twice.',
+  },
 };
+
+/** These repeat what a day's leave, holiday and corrections say in more detail. */
+const INFORMATIVE_FLAGS: AttendanceFlag[] = ['corrected', 'half_day_leave', 'holiday'];
+
+const HALF_DAY_LABELS = { am: 'morning', pm: 'afternoon' };
+
+/** The flags that call for attention. */
+export function listWarningFlags(flags: AttendanceFlag[]): AttendanceFlag[] {
+  return flags.filter((flag) => !INFORMATIVE_FLAGS.includes(flag));
+}
+
+/** "Annual" or "Sick, afternoon". */
+export function describeLeave({ leave_type_name, half_day_period }: DayLeave): string {
+  return half_day_period
+    ? `${leave_type_name}, ${HALF_DAY_LABELS[half_day_period]}`
+    : leave_type_name;
+}
+
+/** "06:10", with its date when that is not the work date `date`. */
+export function formatRecordTime(at: string, date: string, format: ZonedFormat): string {
+  return format.toDate(at) === date ? format.formatTime(at) : format.formatDateTime(at);
+}
 
 /** Whether the day ends with a clock-in that is still running. */
 export function isOnDuty({ records, flags }: AttendanceDay): boolean {
@@ -31,10 +60,10 @@ export function isOnDuty({ records, flags }: AttendanceDay): boolean {
 }
 
 /** "08:56 – 18:04", from the first clock-in to the last clock-out. */
-export function describeHours({ records }: AttendanceDay, format: ZonedFormat): string {
+export function describeHours({ records, status }: AttendanceDay, format: ZonedFormat): string {
   const firstIn = records.find(({ type }) => type === 'in');
   const lastRecord = records.at(-1);
-  if (!lastRecord) return 'No clock-in';
+  if (!lastRecord) return status === 'leave' ? 'On leave' : 'No clock-in';
   if (!firstIn) return `Out at ${format.formatTime(lastRecord.at)}`;
   if (lastRecord.type === 'in') return `In at ${format.formatTime(firstIn.at)}`;
   return format.formatTimeRange(firstIn.at, lastRecord.at);
@@ -45,7 +74,11 @@ export function summariseDay(day: AttendanceDay, format: ZonedFormat): string {
   const irregularities = [
     day.late_min > 0 && `${formatDuration(day.late_min)} late`,
     day.early_min > 0 && `Left ${formatDuration(day.early_min)} early`,
-    ...day.flags.map((flag) => FLAG_TEXTS[flag].label),
+    day.holiday_name,
+    ...(day.leave ?? []).map(describeLeave),
+    day.overtime_min && `${formatDuration(day.overtime_min)} overtime`,
+    ...listWarningFlags(day.flags).map((flag) => FLAG_TEXTS[flag].label),
+    day.flags.includes('corrected') && FLAG_TEXTS.corrected.label,
   ].filter(Boolean);
   if (irregularities.length > 0) return irregularities.join(' · ');
   if (isOnDuty(day)) return 'On duty';

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { useAllPagesQuery, useApi } from '../../hooks';
+import { useAllPagesQuery, useApi, useMember } from '../../hooks';
 
 const TEAM_REFETCH_INTERVAL_MS = 60_000;
 
@@ -27,4 +27,10 @@ export function useTeamAttendance(date: string) {
     (page) => api.get('/team/attendance', { query: { date, ...page } }),
     { refetchInterval: TEAM_REFETCH_INTERVAL_MS },
   );
+}
+
+/** The caller's own day. */
+export function useOwnDay(date: string) {
+  const query = useAttendanceMonth(useMember().id, date.slice(0, 7));
+  return { ...query, data: query.data?.days.find((day) => day.date === date) };
 }

@@ -1,15 +1,67 @@
-import type { KindDefinition } from '../workflow/kindDefinition';
+import type { Request } from '../../api/schema';
+import { formatDate } from '../../utils/dates';
+import { getText, type KindDefinition } from '../workflow/kindDefinition';
+import { CorrectionFields, getReplacedIds } from './requests/CorrectionFields';
+import { MAX_OVERTIME_MIN, OvertimeFields, parseMinutes } from './requests/OvertimeFields';
+import {
+  CorrectionRows,
+  DaySection,
+  OvertimeRows,
+  OvertimeSection,
+} from './requests/RequestDetails';
+
+function summariseRequest({ title, start_date }: Request) {
+  return { title, subtitle: start_date && formatDate(start_date, 'long') };
+}
 
 /** A request to add or replace a clock record. */
 export const correctionKind: KindDefinition = {
   label: 'Clock correction',
   icon: 'time-outline',
   tone: 'green',
+  summarise: summariseRequest,
+  getInitialContent: ({ data, items }, { format }) => ({
+    items,
+    data: {
+      date: getText(data, 'date') || format.getToday(),
+      clock_in_at: getText(data, 'clock_in_at'),
+      clock_out_at: getText(data, 'clock_out_at'),
+      replaced_record_ids: getReplacedIds(data),
+      reason: getText(data, 'reason'),
+    },
+  }),
+  validate: ({ data }) => ({
+    clock_in_at:
+      data.clock_in_at || data.clock_out_at ? undefined : 'Choose a clock-in, a clock-out or both',
+    reason: getText(data, 'reason').trim() ? undefined : 'Say what happened',
+  }),
+  Fields: CorrectionFields,
+  DetailRows: CorrectionRows,
+  DetailSection: DaySection,
 };
 
-/** A request to count extra minutes. */
+/** A request to count extra minutes. The form holds `minutes` as text. */
 export const overtimeKind: KindDefinition = {
   label: 'Overtime',
   icon: 'hourglass-outline',
   tone: 'orange',
+  summarise: summariseRequest,
+  getInitialContent: ({ data, items }, { format }) => ({
+    items,
+    data: {
+      date: getText(data, 'date') || format.getToday(),
+      minutes: String(data.minutes ?? ''),
+      reason: getText(data, 'reason'),
+    },
+  }),
+  validate: ({ data }) => ({
+    minutes: parseMinutes(data) ? undefined : `Enter a whole number from 1 to ${MAX_OVERTIME_MIN}`,
+  }),
+  serialise: ({ data, items }) => ({
+    items,
+    data: { ...data, minutes: parseMinutes(data) ?? data.minutes },
+  }),
+  Fields: OvertimeFields,
+  DetailRows: OvertimeRows,
+  DetailSection: OvertimeSection,
 };

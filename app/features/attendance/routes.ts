@@ -5,8 +5,8 @@ import { AttendanceScreen } from './AttendanceScreen';
 import { TeamAttendanceScreen } from './TeamAttendanceScreen';
 
 export type AttendanceParams = {
-  /** `month` is `YYYY-MM`. */
-  Attendance: { memberId?: string; memberName?: string; month?: string } | undefined;
+  /** `month` is `YYYY-MM`. `date` opens that day. */
+  Attendance: { memberId?: string; memberName?: string; month?: string; date?: string } | undefined;
   TeamAttendance: undefined;
   AttendanceRule: undefined;
 };

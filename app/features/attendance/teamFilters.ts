@@ -13,5 +13,6 @@ export const TEAM_FILTERS: TeamFilter[] = [
   { label: 'Absent', matches: ({ presence }) => presence === 'missing' || presence === 'absent' },
   { label: 'Expected', matches: ({ presence }) => presence === 'expected' },
   { label: 'Clocked out', matches: ({ presence }) => presence === 'out' },
+  { label: 'On leave', matches: ({ presence }) => presence === 'leave' },
   { label: 'Off', matches: ({ presence }) => presence === 'off' },
 ];

@@ -80,12 +80,3 @@ export function useScheduleSettings() {
     queryFn: () => api.get('/schedule/settings'),
   });
 }
-
-/** One member's shifts in the week that starts on `weekStart`. */
-export function useWeekShifts(memberId: string, weekStart: string) {
-  const api = useApi();
-  const range = { member_id: memberId, from: weekStart, to: addDaysToDate(weekStart, 6) };
-  return useAllPagesQuery(['shifts', range], (page) =>
-    api.get('/shifts', { query: { ...range, ...page } }),
-  );
-}

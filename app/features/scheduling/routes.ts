@@ -6,7 +6,6 @@ import { SchedulePreviewScreen } from './batch/SchedulePreviewScreen';
 import type { AppliedBatch } from './batch/UndoNotice';
 import { ScheduleScreen } from './ScheduleScreen';
 import { ScheduleSettingsScreen } from './ScheduleSettingsScreen';
-import { ShiftsScreen } from './ShiftsScreen';
 import { ShiftTemplateFormScreen } from './ShiftTemplateFormScreen';
 import { ShiftTemplatesScreen } from './ShiftTemplatesScreen';
 import { UpcomingShiftsScreen } from './UpcomingShiftsScreen';
@@ -14,7 +13,6 @@ import { UpcomingShiftsScreen } from './UpcomingShiftsScreen';
 export type SchedulingParams = {
   /** Shows the week of `date`, with only the row of `memberId`. `appliedBatch` can be undone. */
   Schedule: { date?: string; memberId?: string; appliedBatch?: AppliedBatch } | undefined;
-  Shifts: { memberId?: string } | undefined;
   Autofill: { weekStart: string; memberId?: string };
   SchedulePreview: BatchRequest;
   UpcomingShifts: undefined;
@@ -25,7 +23,6 @@ export type SchedulingParams = {
 
 export const schedulingScreens: Screens<SchedulingParams> = {
   Schedule: ScheduleScreen,
-  Shifts: ShiftsScreen,
   Autofill: AutofillScreen,
   SchedulePreview: SchedulePreviewScreen,
   UpcomingShifts: UpcomingShiftsScreen,

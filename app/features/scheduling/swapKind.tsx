@@ -1,8 +1,23 @@
+import { formatDate } from '../../utils/dates';
 import type { KindDefinition } from '../workflow/kindDefinition';
+import { SwapRows, SwapSection } from './swap/SwapDetails';
+import { SwapFields } from './swap/SwapFields';
 
 /** An offer of a shift to a colleague. */
 export const swapKind: KindDefinition = {
   label: 'Shift swap',
   icon: 'swap-horizontal-outline',
   tone: 'blue',
+  submitLabel: 'Send offer',
+  summarise: ({ title, start_date }) => ({
+    title,
+    subtitle: start_date && formatDate(start_date, 'long'),
+  }),
+  validate: ({ data }) => ({
+    shift_id: data.shift_id ? undefined : 'Choose one of your shifts',
+    colleague_id: data.colleague_id ? undefined : 'Choose a colleague',
+  }),
+  Fields: SwapFields,
+  DetailRows: SwapRows,
+  DetailSection: SwapSection,
 };

@@ -20,6 +20,39 @@ export const screens: ScreenDefinition[] = [
     },
     text: 'December 2026',
   },
+  {
+    name: 'correction-form',
+    login: 'field',
+    route: 'Attendance',
+    params: { date: '2027-01-12' },
+    steps: (page) => page.getByRole('button', { name: 'Request a correction' }).last().click(),
+    text: 'Is a record wrong?',
+  },
+  {
+    name: 'overtime-form',
+    login: 'field',
+    route: 'RequestForm',
+    params: { kind: 'overtime', initialData: { date: '2027-01-12', minutes: 90 } },
+    text: 'The clock records show',
+  },
+  {
+    name: 'correction-detail',
+    login: 'employee',
+    route: 'Requests',
+    params: { view: 'mine' },
+    steps: (page) => page.getByRole('button', { name: /Clock correction/ }).click(),
+    text: 'That day’s records',
+  },
+  {
+    name: 'attendance-corrected-day',
+    login: 'admin',
+    route: 'Timesheets',
+    async steps(page) {
+      await page.getByRole('radio', { name: 'Adjustments' }).click();
+      await page.getByRole('button', { name: /Niamh O’Connor.*→/s }).click();
+    },
+    text: 'Correction approved by',
+  },
   { name: 'team-attendance', login: 'manager', route: 'TeamAttendance', text: 'Ben Kovac' },
   {
     name: 'team-attendance-day',

@@ -1,21 +1,92 @@
+import type { Page } from '@playwright/test';
+
 import type { ScreenDefinition } from '../support/screenDefinition';
 
+const EMPTY_WEEK = '2027-01-25';
+
+const pressButton = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name }).last().click();
+
 export const screens: ScreenDefinition[] = [
-  { name: 'shifts', login: 'field', route: 'Shifts', text: /shifts? this week/ },
-  { name: 'shifts-manager', login: 'manager', route: 'Shifts', text: /shifts? this week/ },
+  { name: 'schedule', login: 'manager', route: 'Schedule', text: 'Ben' },
+  { name: 'schedule-employee', login: 'field', route: 'Schedule', text: 'Ben' },
   {
-    name: 'assign-shift',
+    name: 'schedule-assign',
     login: 'manager',
-    route: 'Shifts',
-    steps: (page) => page.getByRole('button', { name: /^Thu/ }).click(),
+    route: 'Schedule',
+    steps: (page) => pressButton(page, /^Ben Kovac, Thursday/),
     text: 'Assigned',
   },
+  {
+    name: 'schedule-menu',
+    login: 'admin',
+    route: 'Schedule',
+    steps: (page) => pressButton(page, 'More'),
+    text: 'Copy last week',
+  },
+  {
+    name: 'autofill',
+    login: 'manager',
+    route: 'Autofill',
+    params: { weekStart: EMPTY_WEEK },
+    text: 'It keeps existing shifts',
+  },
+  {
+    name: 'autofill-preview',
+    login: 'manager',
+    route: 'SchedulePreview',
+    params: { source: 'autofill', weekStart: EMPTY_WEEK },
+    text: 'Ben',
+  },
+  {
+    name: 'autofill-open-positions',
+    login: 'manager',
+    route: 'SchedulePreview',
+    params: { source: 'autofill', weekStart: '2027-03-01' },
+    steps: (page) => page.getByRole('radio', { name: /open position/ }).click(),
+    text: /\d+ open$/,
+  },
+  {
+    name: 'autofill-applied',
+    login: 'manager',
+    route: 'Schedule',
+    params: { date: EMPTY_WEEK },
+    async steps(page) {
+      await pressButton(page, 'Auto-fill');
+      await pressButton(page, 'Preview');
+      await pressButton(page, 'Apply');
+    },
+    text: /shifts added/,
+    isIsolated: true,
+  },
+  { name: 'upcoming-shifts', login: 'field', route: 'UpcomingShifts', text: /14 Jan/ },
+  {
+    name: 'swap-form',
+    login: 'field',
+    route: 'UpcomingShifts',
+    async steps(page) {
+      await page.getByRole('button', { name: 'Swap' }).first().click();
+      await pressButton(page, /^Colleague/);
+      await pressButton(page, /Grace Okafor/);
+    },
+    text: 'In exchange for',
+    isIsolated: true,
+  },
+  {
+    name: 'swap-detail',
+    login: 'manager',
+    route: 'Requests',
+    params: { view: 'to_approve' },
+    steps: (page) => pressButton(page, /Shift swap with/),
+    text: 'In exchange',
+  },
+  { name: 'minimum-rest', login: 'admin', route: 'ScheduleSettings', text: 'Rest between shifts' },
   { name: 'shift-templates', login: 'admin', route: 'ShiftTemplates', text: 'Night' },
   {
     name: 'shift-template-form',
     login: 'admin',
     route: 'ShiftTemplates',
-    steps: (page) => page.getByRole('button', { name: /^Night/ }).click(),
+    steps: (page) => pressButton(page, /^Night/),
     text: 'ends the next day',
   },
 ];

@@ -1,5 +1,5 @@
 import type { AttendanceDay } from '../../../api/schema';
-import { MonthGrid } from '../../../components/MonthGrid';
+import { MonthGrid, type DayMark } from '../../../components/MonthGrid';
 import { ATTENDANCE_STATUSES } from '../../../theme';
 import { STATUS_ICONS } from '../statusIcons';
 
@@ -16,9 +16,11 @@ interface MonthCalendarProps {
 export function MonthCalendar({ days, ...grid }: MonthCalendarProps) {
   const findDay = (date: string) => days.find((day) => day.date === date);
 
-  function getMark(date: string) {
-    const status = findDay(date)?.status;
-    return status ? { ...ATTENDANCE_STATUSES[status], icon: STATUS_ICONS[status] } : undefined;
+  function getMark(date: string): DayMark | undefined {
+    const { status, leave = [], holiday_name } = findDay(date) ?? {};
+    if (status) return { ...ATTENDANCE_STATUSES[status], icon: STATUS_ICONS[status] };
+    if (leave.length > 0) return { label: 'Half day', tone: 'violet', icon: 'contrast-outline' };
+    return holiday_name ? { label: holiday_name, tone: 'blue', icon: 'star' } : undefined;
   }
 
   return <MonthGrid {...grid} getMark={getMark} isSelectable={(date) => Boolean(findDay(date))} />;

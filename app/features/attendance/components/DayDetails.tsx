@@ -1,0 +1,133 @@
+import { View } from 'react-native';
+
+import type { AttendanceDay, ClockRecord } from '../../../api/schema';
+import { ListRow, Notice, Text, Timeline, type TimelineItem } from '../../../components';
+import { useFormat } from '../../../hooks';
+import type { ZonedFormat } from '../../../utils/dates';
+import { formatDuration } from '../../../utils/format';
+import { describeShift } from '../../scheduling/shiftHours';
+import {
+  describeGrace,
+  describeLeave,
+  explainStatus,
+  FLAG_TEXTS,
+  formatRecordTime,
+  isOnDuty,
+  listWarningFlags,
+} from '../describeDay';
+
+function toTimelineItem(record: ClockRecord, date: string, format: ZonedFormat): TimelineItem {
+  const { correction, device_at } = record;
+  const isClockIn = record.type === 'in';
+  return {
+    id: record.id,
+    icon: isClockIn ? 'log-in-outline' : 'log-out-outline',
+    tone: isClockIn ? 'green' : 'blue',
+    title: isClockIn ? 'Clocked in' : 'Clocked out',
+    subtitle: [formatRecordTime(record.at, date, format), record.in_fence && record.site_name]
+      .filter(Boolean)
+      .join(' · '),
+    detail: (
+      <>
+        {record.note ? <Text variant="label" weight="regular">{`“${record.note}”`}</Text> : null}
+        {correction && (
+          <Text variant="secondary" color="blue">
+            {`Correction approved by ${correction.approver_name}, ${format.formatDateTime(correction.approved_at)}.`}
+          </Text>
+        )}
+        {listWarningFlags(record.flags).map((flag) => (
+          <Text key={flag} variant="secondary" color="amber">
+            {FLAG_TEXTS[flag].explanation}
+          </Text>
+        ))}
+        {device_at && (
+          <Text variant="secondary">{`The phone showed ${formatRecordTime(device_at, date, format)}.`}</Text>
+        )}
+      </>
+    ),
+  };
+}
+
+function listTimelineItems(
+  { date, records, replaced_records = [] }: AttendanceDay,
+  format: ZonedFormat,
+) {
+  return [...records, ...replaced_records]
+    .sort((first, second) => Date.parse(first.at) - Date.parse(second.at))
+    .map((record): TimelineItem => {
+      const item = toTimelineItem(record, date, format);
+      if (records.includes(record)) return item;
+      const subtitle = `${item.subtitle} · no longer counts`;
+      return { ...item, tone: 'grey', title: `Replaced clock-${record.type}`, subtitle };
+    });
+}
+
+function DayFigures({ day }: { day: AttendanceDay }) {
+  // The server counts finished pairs only, so 0 min would misstate a running first pair.
+  const isFirstPairOpen = isOnDuty(day) && day.worked_min === 0;
+  const figures = [
+    { label: 'Worked', value: isFirstPairOpen ? 'Ongoing' : formatDuration(day.worked_min) },
+    { label: 'Late', value: formatDuration(day.late_min) },
+    { label: 'Left early', value: formatDuration(day.early_min) },
+  ];
+  return (
+    <View className="flex-row rounded-control bg-raised px-1 py-3">
+      {figures.map(({ label, value }) => (
+        <View key={label} accessible className="flex-1 items-center">
+          <Text variant="section" weight="bold" isTabular className="text-center">
+            {value}
+          </Text>
+          <Text variant="secondary">{label}</Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** Explains a day: its status, leave, overtime, shift, grace, records and corrections. */
+export function DayDetails({ day }: { day: AttendanceDay }) {
+  const format = useFormat();
+  const { shift, records, leave = [], holiday_name, overtime_min } = day;
+  const dayFlags = listWarningFlags(day.flags).filter(
+    (flag) => !records.some(({ flags }) => flags.includes(flag)),
+  );
+  const timelineItems = listTimelineItems(day, format);
+
+  return (
+    <>
+      <Text>{explainStatus(day)}</Text>
+      {holiday_name ? <Notice icon="star-outline" message={`Holiday: ${holiday_name}`} /> : null}
+      {leave.map((dayLeave) => (
+        <Notice
+          key={dayLeave.request_id}
+          tone="violet"
+          icon="sunny-outline"
+          message={describeLeave(dayLeave)}
+        />
+      ))}
+      {overtime_min ? (
+        <Notice
+          tone="green"
+          icon="hourglass-outline"
+          message={`${formatDuration(overtime_min)} of approved overtime`}
+        />
+      ) : null}
+      {dayFlags.map((flag) => (
+        <Notice key={flag} tone="amber" message={FLAG_TEXTS[flag].explanation} />
+      ))}
+      {records.length > 0 && <DayFigures day={day} />}
+      {shift && (
+        <View
+          className={timelineItems.length > 0 ? 'border-y border-border' : 'border-t border-border'}
+        >
+          <ListRow
+            icon="calendar-outline"
+            title={shift.name}
+            subtitle={`${describeShift(shift, format)}\n${describeGrace(shift)}`}
+          />
+        </View>
+      )}
+      {timelineItems.length > 0 && <Timeline items={timelineItems} />}
+    </>
+  );
+}

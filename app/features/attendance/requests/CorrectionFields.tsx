@@ -1,0 +1,168 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import type { AttendanceDay, ClockRecord } from '../../../api/schema';
+import {
+  Button,
+  DateField,
+  Field,
+  ListCard,
+  ListSkeleton,
+  Notice,
+  QueryState,
+  SwitchField,
+  TextField,
+  TimeField,
+  type FieldProps,
+} from '../../../components';
+import { useFormat } from '../../../hooks';
+import { formatDate } from '../../../utils/dates';
+import { getText, type KindFormProps, type RequestData } from '../../workflow/kindDefinition';
+import { describeShift } from '../../scheduling/shiftHours';
+import { formatRecordTime } from '../describeDay';
+import { useOwnDay } from '../queries';
+import { getCorrectionData, resolveClockIn, resolveClockOut } from './prefill';
+
+/** The ids of the records that a correction replaces. */
+export function getReplacedIds({ replaced_record_ids: ids }: RequestData): string[] {
+  return Array.isArray(ids) ? ids.filter((id) => typeof id === 'string') : [];
+}
+
+/** `value` is an instant, and `onChange` receives an `HH:MM` time, or '' to add no record. */
+function RecordTimeField({
+  label,
+  value,
+  error,
+  onChange,
+}: FieldProps<string> & { label: string }) {
+  const format = useFormat();
+  return (
+    <View className="flex-1 items-stretch">
+      <TimeField
+        label={label}
+        value={value && format.toTimeOfDay(value)}
+        hint={value ? formatDate(format.toDate(value)) : 'No change'}
+        error={error}
+        onChange={onChange}
+      />
+      {value !== '' && (
+        <Button
+          label={`Remove ${label.toLowerCase()}`}
+          variant="text"
+          isCompact
+          className="-my-2 -ml-1 self-start"
+          onPress={() => onChange('')}
+        />
+      )}
+    </View>
+  );
+}
+
+function RecordFields({
+  day,
+  content,
+  bindText,
+  bindValue,
+  updateData,
+}: KindFormProps & { day: AttendanceDay }) {
+  const { date, shift, records } = day;
+  const format = useFormat();
+  const clockIn = bindText('clock_in_at');
+  const clockOut = bindText('clock_out_at');
+  const replacedField = bindValue('replaced_record_ids');
+  const replacedIds = getReplacedIds(content.data);
+  const [now] = useState(Date.now);
+  const suggestion = getCorrectionData(day, now);
+  const canSuggest =
+    !clockIn.value && !clockOut.value && (suggestion.clock_in_at || suggestion.clock_out_at);
+
+  function toClockOutInstant(time: string, clockInAt: string) {
+    const recordedClockIn = records.find(({ type }) => type === 'in');
+    const start =
+      clockInAt || (recordedClockIn?.at ?? shift?.starts_at ?? format.toInstant(date, '00:00'));
+    return time && resolveClockOut(time, start, format);
+  }
+
+  function handleClockInChange(time: string) {
+    const clock_in_at = time && resolveClockIn(time, date, shift, format);
+    const clockOutTime = clockOut.value && format.toTimeOfDay(clockOut.value);
+    // The date of the clock-out depends on the clock-in.
+    updateData({ clock_in_at, clock_out_at: toClockOutInstant(clockOutTime, clock_in_at) });
+  }
+
+  function toggleRecord({ id }: ClockRecord, isReplaced: boolean) {
+    replacedField.onChange(
+      isReplaced ? [...replacedIds, id] : replacedIds.filter((other) => other !== id),
+    );
+  }
+
+  return (
+    <>
+      <Notice
+        icon="calendar-outline"
+        message={
+          shift ? `${shift.name} · ${describeShift(shift, format)}` : 'No shift was scheduled.'
+        }
+        action={
+          canSuggest
+            ? { label: 'Use the shift’s times', onPress: () => updateData(suggestion) }
+            : undefined
+        }
+      />
+      <View className="flex-row gap-3">
+        <RecordTimeField {...clockIn} label="Clock-in" onChange={handleClockInChange} />
+        <RecordTimeField
+          {...clockOut}
+          label="Clock-out"
+          onChange={(time) => clockOut.onChange(toClockOutInstant(time, clockIn.value))}
+        />
+      </View>
+      {records.length > 0 && (
+        <Field
+          label="Is a record wrong?"
+          hint="A replaced record stays visible, but no longer counts."
+          error={replacedField.error}
+        >
+          <ListCard>
+            {records.map((record) => (
+              <SwitchField
+                key={record.id}
+                label={`Replace the ${formatRecordTime(record.at, date, format)} clock-${record.type}`}
+                value={replacedIds.includes(record.id)}
+                onChange={(isReplaced) => toggleRecord(record, isReplaced)}
+              />
+            ))}
+          </ListCard>
+        </Field>
+      )}
+    </>
+  );
+}
+
+/** The work date, the times to add, the records that they replace, and the reason. */
+export function CorrectionFields(props: KindFormProps) {
+  const { content, bindText, updateData } = props;
+  const today = useFormat().getToday();
+  const date = getText(content.data, 'date');
+  const query = useOwnDay(date);
+
+  function handleDateChange(nextDate: string) {
+    if (nextDate === date) return;
+    updateData({ date: nextDate, clock_in_at: '', clock_out_at: '', replaced_record_ids: [] });
+  }
+
+  return (
+    <>
+      <DateField
+        {...bindText('date')}
+        label="Working day"
+        maximumDate={today}
+        onChange={handleDateChange}
+      />
+      <QueryState query={query} skeleton={<ListSkeleton rowCount={2} />}>
+        {(day) => <RecordFields {...props} day={day} />}
+      </QueryState>
+      <TextField {...bindText('reason')} label="Reason" placeholder="What happened?" multiline />
+    </>
+  );
+}

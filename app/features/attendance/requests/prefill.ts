@@ -1,0 +1,97 @@
+import type { AttendanceDay, Shift } from '../../../api/schema';
+import { addDaysToDate, type ZonedFormat } from '../../../utils/dates';
+
+/** The built-in fields of a correction, apart from its reason. An empty time adds no record. */
+export type CorrectionData = {
+  date: string;
+  clock_in_at: string;
+  clock_out_at: string;
+  replaced_record_ids: string[];
+};
+
+const MINUTE_MS = 60_000;
+/** A clock-in this long before a shift's start belongs to that shift. */
+const EARLY_WINDOW_MS = 4 * 60 * MINUTE_MS;
+
+/** The part of the day's shift that a half day of leave does not excuse, in epoch milliseconds. */
+function getExpectedSpan({ shift, leave = [] }: AttendanceDay) {
+  if (!shift) return undefined;
+  const start = Date.parse(shift.starts_at);
+  const end = Date.parse(shift.ends_at);
+  const middle = (start + end) / 2;
+  const periods = leave.map(({ half_day_period }) => half_day_period);
+  return {
+    start: periods.includes('am') ? middle : start,
+    end: periods.includes('pm') ? middle : end,
+  };
+}
+
+/** Whether `day` is absent or has a record without its pair. */
+export function hasMissingRecord({ status, flags }: AttendanceDay): boolean {
+  return (
+    status === 'absent' || flags.includes('missing_clock_in') || flags.includes('missing_clock_out')
+  );
+}
+
+/**
+ * The likeliest correction of `day`, from its shift's times. It adds the missing records or, with
+ * none missing, replaces a late clock-in and an early clock-out. It proposes no time after `now`.
+ */
+export function getCorrectionData(day: AttendanceDay, now: number): CorrectionData {
+  const { date, records, flags } = day;
+  const data: CorrectionData = { date, clock_in_at: '', clock_out_at: '', replaced_record_ids: [] };
+  const span = getExpectedSpan(day);
+  if (!span) return data;
+
+  const toPastInstant = (at: number) => (at <= now ? new Date(at).toISOString() : '');
+  const start = toPastInstant(span.start);
+  const end = toPastInstant(span.end);
+  const first = records[0];
+  const last = records.at(-1);
+  if (!first || !last) return { ...data, clock_in_at: start, clock_out_at: end };
+
+  const isStartMissing = first.type === 'out' && span.start < Date.parse(first.at);
+  const isEndMissing =
+    flags.includes('missing_clock_out') && last.type === 'in' && span.end > Date.parse(last.at);
+  const isStartWrong = !hasMissingRecord(day) && day.late_min > 0;
+  const isEndWrong = !hasMissingRecord(day) && day.early_min > 0 && end !== '';
+  return {
+    date,
+    clock_in_at: isStartMissing || isStartWrong ? start : '',
+    clock_out_at: isEndMissing || isEndWrong ? end : '',
+    replaced_record_ids: [...(isStartWrong ? [first.id] : []), ...(isEndWrong ? [last.id] : [])],
+  };
+}
+
+/** The instant of a clock-in at `time` on the work date `date`. A night shift spans two dates. */
+export function resolveClockIn(
+  time: string,
+  date: string,
+  shift: Shift | undefined,
+  format: ZonedFormat,
+): string {
+  const isInShiftWindow = (at: string) =>
+    shift !== undefined &&
+    Date.parse(at) >= Date.parse(shift.starts_at) - EARLY_WINDOW_MS &&
+    Date.parse(at) <= Date.parse(shift.ends_at);
+  const candidates = [0, 1, -1].map((offset) =>
+    format.toInstant(addDaysToDate(date, offset), time),
+  );
+  return candidates.find(isInShiftWindow) ?? format.toInstant(date, time);
+}
+
+/** The first instant after `clockInAt` whose time of day is `time`. */
+export function resolveClockOut(time: string, clockInAt: string, format: ZonedFormat): string {
+  const date = format.toDate(clockInAt);
+  const sameDay = format.toInstant(date, time);
+  return Date.parse(sameDay) > Date.parse(clockInAt)
+    ? sameDay
+    : format.toInstant(addDaysToDate(date, 1), time);
+}
+
+/** The minutes that were worked beyond the day's shift: all of them on a day without one. */
+export function getExtraMinutes(day: AttendanceDay): number {
+  const span = getExpectedSpan(day);
+  const expectedMinutes = span ? Math.round((span.end - span.start) / MINUTE_MS) : 0;
+  return Math.max(0, day.worked_min - expectedMinutes);
+}

@@ -1,0 +1,126 @@
+import { useState } from 'react';
+
+import type { Shift } from '../../../api/schema';
+import { Avatar, SelectField, type FieldProps, type SelectOption } from '../../../components';
+import { useFormat, useMember } from '../../../hooks';
+import { addDaysToDate, getWeekStart, type ZonedFormat } from '../../../utils/dates';
+import type { KindFormProps } from '../../workflow/kindDefinition';
+import { useSchedule, useUpcomingShifts } from '../queries';
+import { describeShift, getShiftTitle, isUpcoming } from '../shiftHours';
+import { DAYS_PER_WEEK } from '../week';
+import { SwapWarnings } from './SwapDetails';
+
+/** `date` is the date of the offered shift. */
+type DatedFieldProps = FieldProps<string> & { date: string };
+
+function toShiftOptions(shifts: Shift[], format: ZonedFormat): SelectOption<string>[] {
+  return shifts.filter(isUpcoming).map((shift) => ({
+    value: shift.id,
+    label: getShiftTitle(shift),
+    description: describeShift(shift, format),
+  }));
+}
+
+function ColleagueField({ date, valueLabel, ...field }: DatedFieldProps & { valueLabel?: string }) {
+  const caller = useMember();
+  const [search, setSearch] = useState('');
+  const query = useSchedule({ week_start: getWeekStart(date), q: search || undefined });
+  const colleagues = query.data?.items.filter(({ member_id }) => member_id !== caller.id);
+  const options = (colleagues ?? []).map(({ member_id, name, shifts, leave_dates }) => {
+    const shift = shifts.find((candidate) => candidate.date === date);
+    const availability = shift ? `Works ${shift.name} that day` : 'Free that day';
+    return {
+      value: member_id,
+      label: name,
+      description: leave_dates.includes(date) ? 'On leave that day' : availability,
+      leading: <Avatar name={name} />,
+    };
+  });
+  return (
+    <SelectField
+      {...field}
+      label="Colleague"
+      hint="They accept first, then it goes for approval."
+      valueLabel={valueLabel}
+      options={options}
+      query={{ ...query, data: colleagues }}
+      onSearch={setSearch}
+    />
+  );
+}
+
+function ColleagueShiftField({
+  date,
+  colleagueId,
+  ...field
+}: DatedFieldProps & { colleagueId: string }) {
+  const format = useFormat();
+  const weekStart = getWeekStart(date);
+  const sameWeek = useSchedule({ week_start: weekStart, member_id: colleagueId });
+  const nextWeek = useSchedule({
+    week_start: addDaysToDate(weekStart, DAYS_PER_WEEK),
+    member_id: colleagueId,
+  });
+  const shifts = [sameWeek, nextWeek].flatMap(({ data }) => data?.items[0]?.shifts ?? []);
+  return (
+    <SelectField
+      {...field}
+      label="In exchange for"
+      options={[
+        { value: '', label: 'Nothing, they take my shift' },
+        ...toShiftOptions(shifts, format),
+      ]}
+      query={{ ...sameWeek, data: sameWeek.data?.items }}
+    />
+  );
+}
+
+/** The caller's shift, the colleague who takes it, and optionally one of theirs in exchange. */
+export function SwapFields({ bindText, updateData, preview }: KindFormProps) {
+  const format = useFormat();
+  const query = useUpcomingShifts();
+
+  // The server refuses a swap that breaks a rule, so its reason shows before submitting.
+  function bindChoice(key: string) {
+    const field = bindText(key);
+    return { ...field, error: field.error ?? (field.value ? preview?.fields[key] : undefined) };
+  }
+
+  const shiftField = bindChoice('shift_id');
+  const colleagueField = bindChoice('colleague_id');
+  const shift = query.data?.find(({ id }) => id === shiftField.value);
+  const isShiftGone = shiftField.value !== '' && query.data !== undefined && !shift;
+
+  return (
+    <>
+      <SelectField
+        {...shiftField}
+        label="Your shift"
+        hint={shift && describeShift(shift, format)}
+        error={isShiftGone ? 'That shift has passed or changed. Choose another.' : shiftField.error}
+        options={toShiftOptions(query.data ?? [], format)}
+        query={query}
+        onChange={(shift_id) => updateData({ shift_id, colleague_shift_id: '' })}
+      />
+      {shift && (
+        <ColleagueField
+          {...colleagueField}
+          date={shift.date}
+          valueLabel={preview?.swap?.colleague.name}
+          onChange={(colleague_id) => updateData({ colleague_id, colleague_shift_id: '' })}
+        />
+      )}
+      {shift && colleagueField.value !== '' && (
+        <ColleagueShiftField
+          {...bindChoice('colleague_shift_id')}
+          date={shift.date}
+          colleagueId={colleagueField.value}
+        />
+      )}
+      {/* Leave and short rest already show as field errors. */}
+      {preview?.swap?.warnings.includes('seventh_shift') && (
+        <SwapWarnings swap={{ ...preview.swap, warnings: ['seventh_shift'] }} />
+      )}
+    </>
+  );
+}
