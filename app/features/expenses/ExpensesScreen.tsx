@@ -4,7 +4,7 @@ import type { ClaimStatus } from '../../api/schema';
 import { Button, ChipRow, PagedList, Screen } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { CLAIM_STATUSES } from '../../theme';
-import { RequestRow } from '../workflow/components/RequestRow';
+import { ClaimRow } from './components/ClaimRow';
 import { ClaimTotals } from './components/ClaimTotals';
 import { useClaims, useClaimTotals } from './queries';
 
@@ -42,7 +42,7 @@ export function ExpensesScreen({ navigation }: ScreenProps<'Expenses'>) {
         query={{ ...claims, refetch: () => Promise.all([claims.refetch(), totals.refetch()]) }}
         search={{ placeholder: 'Search claims', onSearch: setSearch }}
         getKey={(claim) => claim.id}
-        renderItem={(claim) => <RequestRow request={claim} />}
+        renderItem={(claim) => <ClaimRow claim={claim} />}
         header={
           <>
             {!search && <ClaimTotals label="To be paid to you" totals={totals.data} />}

@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import type { Request } from '../../api/schema';
 import {
   Button,
   IconButton,
@@ -12,6 +13,7 @@ import {
 } from '../../components';
 import { useMember } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
+import { formatDateRange } from '../../utils/dateRange';
 import { hasPermission } from '../../utils/permissions';
 import { MemberSheet } from '../organisation/components/MemberSheet';
 import { RequestRow } from '../workflow/components/RequestRow';
@@ -29,6 +31,17 @@ function useRefetchLeave() {
   return () => queryClient.invalidateQueries({ queryKey: ['requests'] });
 }
 
+/** Always shows the dates, where `RequestRow` would show a pending request's approver. */
+function LeaveRow({ request }: { request: Request }) {
+  const { start_date, end_date } = request;
+  return (
+    <RequestRow
+      request={request}
+      subtitle={start_date && end_date && formatDateRange(start_date, end_date)}
+    />
+  );
+}
+
 function OwnLeave() {
   const member = useMember();
   const requests = useRequests({ view: 'mine', kinds: ['leave'] });
@@ -37,7 +50,7 @@ function OwnLeave() {
     <PagedList
       query={{ ...requests, refetch }}
       getKey={(request) => request.id}
-      renderItem={(request) => <RequestRow request={request} />}
+      renderItem={(request) => <LeaveRow request={request} />}
       empty={{
         icon: 'sunny-outline',
         tone: 'violet',

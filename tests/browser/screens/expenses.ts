@@ -22,6 +22,19 @@ export const screens: ScreenDefinition[] = [
     text: 'Same date, category and amount',
   },
   {
+    name: 'claim-duplicate',
+    login: 'field',
+    route: 'RequestForm',
+    params: { kind: 'expense', initialItems: ITEMS },
+    steps: async (page) => {
+      await page.getByRole('button', { name: /^Transport/ }).click();
+      await page.getByLabel('Amount').fill('8,40');
+      await page.getByRole('button', { name: 'Submit claim' }).click();
+    },
+    text: '1 item may have been claimed before.',
+    isIsolated: true,
+  },
+  {
     name: 'claim-paid',
     login: 'field',
     route: 'Expenses',
@@ -44,6 +57,20 @@ export const screens: ScreenDefinition[] = [
       await page.getByRole('button', { name: 'Mark as paid' }).click();
     },
     text: 'Record payment',
+  },
+  {
+    name: 'payments-paid',
+    login: 'admin',
+    route: 'ToPay',
+    steps: async (page) => {
+      await page.getByRole('checkbox', { name: /Office supplies/ }).click();
+      await page.getByRole('button', { name: 'Mark as paid' }).click();
+      await page.getByLabel('Reference').fill('BACS 20502');
+      await page.getByRole('button', { name: 'Record payment' }).click();
+      await page.getByRole('radio', { name: 'Paid' }).click();
+    },
+    text: 'Office supplies · paid 13 Jan',
+    isIsolated: true,
   },
   {
     name: 'claim-export',

@@ -20,7 +20,6 @@ export const screens: ScreenDefinition[] = [
     route: 'RequestForm',
     params: { kind: 'leave', initialData: { start_date: '2027-02-22', end_date: '2027-02-22' } },
     text: 'Balance after',
-    isIsolated: true,
   },
   {
     name: 'leave-detail',
@@ -28,6 +27,22 @@ export const screens: ScreenDefinition[] = [
     route: 'Leave',
     steps: (page) => clickButton(page, /Annual · 3 days.*Pending/),
     text: 'Balance after',
+  },
+  {
+    name: 'leave-overlap',
+    login: 'field',
+    route: 'RequestForm',
+    params: { kind: 'leave', initialData: { start_date: '2027-02-09', end_date: '2027-02-12' } },
+    text: 'You already have leave on these dates.',
+  },
+  {
+    name: 'leave-also-away',
+    login: 'field',
+    route: 'RequestForm',
+    params: { kind: 'leave', initialData: { start_date: '2027-01-14', end_date: '2027-01-15' } },
+    steps: (page) => clickButton(page, 'Request leave'),
+    text: /^Affects \d shifts?/,
+    isIsolated: true,
   },
   {
     name: 'leave-balance',

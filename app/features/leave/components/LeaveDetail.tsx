@@ -22,14 +22,13 @@ function describeShifts(shifts: Shift[]): string {
 
 /** The dates of a leave request and the balance of each year that it touches. */
 export function LeaveDetailRows({ request, detail }: KindDetailProps) {
-  const { title, start_date, end_date, day_count } = request;
+  const { start_date, end_date, day_count } = request;
   const period = detail.data.half_day_period;
   const balances = detail.leave?.balances ?? [];
   const balanceLabel = request.state === 'pending' ? 'Balance after' : 'Balance';
 
   return (
     <>
-      <DetailRow label="Type" value={title} />
       {start_date && end_date ? (
         <DetailRow label="Dates" value={formatDateRange(start_date, end_date)} />
       ) : null}
