@@ -36,7 +36,7 @@ export const NOTIFICATION_KINDS: KindStyle[] = [
   {
     kind: 'reminder',
     label: 'Reminders',
-    hint: 'A shift is starting, or a clock-out is overdue',
+    hint: 'Shift starts, overdue clock-outs and approvals left waiting',
     icon: 'alarm-outline',
     tone: 'green',
   },

@@ -11,6 +11,7 @@ import {
   renderTab,
 } from '../../../tests/support';
 import type { Member, Portal } from '../../api/schema';
+import { navigationRef } from '../../navigation/NavigationRoot';
 import { trackingScreens } from '../tracking/routes';
 import * as onDutyCard from './components/OnDutyCard';
 import { createCorrectionData } from './correctionData';
@@ -33,7 +34,8 @@ async function renderPortal(changes: Partial<Portal> = {}, memberChanges?: Parti
     unread_notification_count: 0,
     ...changes,
   }));
-  const context = await renderTab(PortalScreen, trackingScreens, { server });
+  const screens = { ...trackingScreens, RequestForm: () => null };
+  const context = await renderTab(PortalScreen, screens, { server });
   await screen.findByText('Attendance');
   return context;
 }
@@ -107,6 +109,19 @@ test('a queued record that the server refuses shows until it is dismissed', asyn
 
   await pressButton('Dismiss');
   expect(screen.queryByText(/not accepted/)).toBeNull();
+});
+
+test('a refused record opens a prefilled correction', async () => {
+  const { server, services } = await renderWithQueuedClockIn();
+  server.fail('post', '/clock', 422, { code: 'outside_site', message: 'Outside site' });
+  await act(async () => services.network.setOnline(true));
+
+  await pressButton('Request a correction');
+
+  expect(navigationRef.getCurrentRoute()?.params).toEqual({
+    kind: 'correction',
+    initialData: { date: '2027-01-21', clock_in_at: expect.stringContaining('2027-01-21T08:48') },
+  });
 });
 
 test('an untracked field member on duty can turn tracking on', async () => {

@@ -30,6 +30,17 @@ export async function terminateApp({ runtime }: Pick<Phone, 'runtime'>) {
   await act(async () => runtime.dispose());
 }
 
+/** Terminates the app so that another phone can be used. The result relaunches it on its storage. */
+export async function closeAndSaveApp(phone: Phone) {
+  await terminateApp(phone);
+  const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  return async () => {
+    await AsyncStorage.clear();
+    for (const [key, value] of entries) if (value !== null) await AsyncStorage.setItem(key, value);
+    return renderApp({ services: phone.services, shouldSignIn: false });
+  };
+}
+
 /** Resolves when the Portal is on top and has its data. */
 export async function waitForPortal() {
   await screen.findByRole('button', { name: 'Attendance' });

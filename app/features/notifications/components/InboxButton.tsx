@@ -18,7 +18,7 @@ export function InboxButton({ unreadCount }: { unreadCount: number }) {
       {unreadCount > 0 && (
         <View
           aria-hidden
-          className="pointer-events-none absolute -right-1 -top-1 min-w-5 items-center rounded-full bg-danger px-1.5 py-0.5"
+          className="pointer-events-none absolute -right-1.5 -top-1.5 min-w-5 items-center rounded-full bg-danger px-1.5 py-0.5"
         >
           <Text variant="badge" color="white" isTabular maxFontSizeMultiplier={1.3}>
             {unreadCount > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : unreadCount}

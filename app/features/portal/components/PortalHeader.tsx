@@ -31,7 +31,7 @@ export function PortalHeader({ unreadCount }: { unreadCount: number }) {
           {greeting}, {name.trim().split(/\s+/)[0]}
         </Text>
         <Text variant="secondary" numberOfLines={1}>
-          {formatDate(today, 'long')} · {organisation.name}
+          {formatDate(today)} · {organisation.name}
         </Text>
       </View>
       <InboxButton unreadCount={unreadCount} />
