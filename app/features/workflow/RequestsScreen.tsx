@@ -49,9 +49,10 @@ export function RequestsScreen() {
   const navigation = useNavigation();
   const { params } = useRoute<RouteProp<TabParams, 'Requests'>>();
   const pendingCount = usePendingApprovalCount();
-  // Fixed when the tab opens, so that a change of the count does not switch the list.
-  const [hasOpenedWithApprovals] = useState(pendingCount > 0);
-  const view = params?.view ?? (hasOpenedWithApprovals ? 'to_approve' : 'mine');
+  // Only the first known count chooses the list, so that a later change does not switch it.
+  const [initialCount, setInitialCount] = useState(pendingCount);
+  if (initialCount === undefined && pendingCount !== undefined) setInitialCount(pendingCount);
+  const view = params?.view ?? (initialCount ? 'to_approve' : 'mine');
   const [filter, setFilter] = useState('all');
   const [search, setSearch] = useState<string>();
   const isSearchOpen = search !== undefined;

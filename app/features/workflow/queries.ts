@@ -43,7 +43,7 @@ export function useFormTemplate(id: string) {
   });
 }
 
-/** How many requests wait for the member's decision. */
-export function usePendingApprovalCount(): number {
-  return usePortal().data?.pending_approval_count ?? 0;
+/** How many requests wait for the member's decision. Undefined until the Portal has loaded. */
+export function usePendingApprovalCount(): number | undefined {
+  return usePortal().data?.pending_approval_count;
 }

@@ -5,12 +5,26 @@ import type { ScreenDefinition } from '../support/screenDefinition';
 const pressButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name }).last().click();
 
+const selectView = (page: Page, name: RegExp) => page.getByRole('radio', { name }).click();
+
+async function openRequest(page: Page, view: RegExp, title: RegExp) {
+  await selectView(page, view);
+  await pressButton(page, title);
+}
+
 export const screens: ScreenDefinition[] = [
-  { name: 'requests', login: 'field', route: 'Requests', text: /Thermal imaging camera/ },
+  {
+    name: 'requests',
+    login: 'field',
+    route: 'Requests',
+    steps: (page) => selectView(page, /Mine/),
+    text: /Thermal imaging camera/,
+  },
   {
     name: 'requests-to-approve',
     login: 'manager',
     route: 'Requests',
+    steps: (page) => selectView(page, /To approve/),
     text: /Cordless drain auger/,
   },
   { name: 'new-request', login: 'field', route: 'NewRequest', text: 'Take time off' },
@@ -25,21 +39,21 @@ export const screens: ScreenDefinition[] = [
     name: 'request-draft',
     login: 'field',
     route: 'Requests',
-    steps: (page) => pressButton(page, /Birmingham/),
+    steps: (page) => openRequest(page, /Mine/, /Birmingham/),
     text: /Goes to/,
   },
   {
     name: 'request-detail',
     login: 'field',
     route: 'Requests',
-    steps: (page) => pressButton(page, /Thermal imaging camera/),
+    steps: (page) => openRequest(page, /Mine/, /Thermal imaging camera/),
     text: 'Approval chain',
   },
   {
     name: 'request-approval',
     login: 'manager',
     route: 'Requests',
-    steps: (page) => pressButton(page, /Cordless drain auger/),
+    steps: (page) => openRequest(page, /To approve/, /Cordless drain auger/),
     text: 'Approval chain',
   },
   {
@@ -47,7 +61,7 @@ export const screens: ScreenDefinition[] = [
     login: 'manager',
     route: 'Requests',
     steps: async (page) => {
-      await pressButton(page, /Cordless drain auger/);
+      await openRequest(page, /To approve/, /Cordless drain auger/);
       await pressButton(page, /^Reject$/);
     },
     text: 'Reject this request?',
