@@ -76,7 +76,7 @@ export function RequestDetailScreen({ route }: ScreenProps<'RequestDetail'>) {
       >
         <QueryState query={query}>{() => <SummaryCard {...props} />}</QueryState>
         {request.state !== 'draft' && <SubmittedSections {...props} />}
-        {prompt && (
+        {prompt?.request.id === request.id && (
           <CommentSheet {...prompt} onClose={() => setPrompt({ ...prompt, isOpen: false })} />
         )}
       </Screen>

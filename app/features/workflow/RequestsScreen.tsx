@@ -101,7 +101,10 @@ export function RequestsScreen() {
         query={query}
         search={isSearchOpen ? { placeholder: 'Search requests', onSearch: setSearch } : undefined}
         getKey={(request) => request.id}
-        renderItem={(request) => <RequestRow request={request} />}
+        // Every request to approve is pending, so its badge would only take room.
+        renderItem={(request) => (
+          <RequestRow request={request} {...(view === 'to_approve' && { trailing: undefined })} />
+        )}
         empty={{
           ...EMPTY_STATES[view],
           ...(kinds && { title: 'None of this kind' }),
