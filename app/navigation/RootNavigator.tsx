@@ -1,10 +1,16 @@
 import { attendanceScreens } from '../features/attendance/routes';
 import { authScreens } from '../features/auth/routes';
 import { centresScreens } from '../features/centres/routes';
+import { chatScreens } from '../features/chat/routes';
 import { expensesScreens } from '../features/expenses/routes';
 import { leaveScreens } from '../features/leave/routes';
 import { notificationsScreens } from '../features/notifications/routes';
+import { officeScreens } from '../features/office/routes';
 import { organisationScreens } from '../features/organisation/routes';
+import { peopleScreens } from '../features/people/routes';
+import { projectsScreens } from '../features/projects/routes';
+import { reportsScreens } from '../features/reports/routes';
+import { salesScreens } from '../features/sales/routes';
 import { schedulingScreens } from '../features/scheduling/routes';
 import { settingsScreens } from '../features/settings/routes';
 import { timesheetsScreens } from '../features/timesheets/routes';
@@ -20,10 +26,16 @@ const SIGNED_IN_SCREENS = renderStackScreens({
   Tabs,
   ...attendanceScreens,
   ...centresScreens,
+  ...chatScreens,
   ...expensesScreens,
   ...leaveScreens,
   ...notificationsScreens,
+  ...officeScreens,
   ...organisationScreens,
+  ...peopleScreens,
+  ...projectsScreens,
+  ...reportsScreens,
+  ...salesScreens,
   ...schedulingScreens,
   ...settingsScreens,
   ...timesheetsScreens,

@@ -6,10 +6,16 @@ import type { RequestView } from '../api/schema';
 import type { AttendanceParams } from '../features/attendance/routes';
 import type { AuthParams } from '../features/auth/routes';
 import type { CentresParams } from '../features/centres/routes';
+import type { ChatParams } from '../features/chat/routes';
 import type { ExpensesParams } from '../features/expenses/routes';
 import type { LeaveParams } from '../features/leave/routes';
 import type { NotificationsParams } from '../features/notifications/routes';
+import type { OfficeParams } from '../features/office/routes';
 import type { OrganisationParams } from '../features/organisation/routes';
+import type { PeopleParams } from '../features/people/routes';
+import type { ProjectsParams } from '../features/projects/routes';
+import type { ReportsParams } from '../features/reports/routes';
+import type { SalesParams } from '../features/sales/routes';
 import type { SchedulingParams } from '../features/scheduling/routes';
 import type { SettingsParams } from '../features/settings/routes';
 import type { TimesheetsParams } from '../features/timesheets/routes';
@@ -25,10 +31,16 @@ export type TabParams = {
 export type RootParams = { Tabs: NavigatorScreenParams<TabParams> | undefined } & AuthParams &
   AttendanceParams &
   CentresParams &
+  ChatParams &
   ExpensesParams &
   LeaveParams &
   NotificationsParams &
+  OfficeParams &
   OrganisationParams &
+  PeopleParams &
+  ProjectsParams &
+  ReportsParams &
+  SalesParams &
   SchedulingParams &
   SettingsParams &
   TimesheetsParams &

@@ -1,0 +1,5 @@
+import type { Screens } from '../../navigation/types';
+
+export type SalesParams = Record<never, never>;
+
+export const salesScreens: Screens<SalesParams> = {};
