@@ -31,13 +31,15 @@ CREATE TABLE departments (
     id       uuid NOT NULL,
     name     text NOT NULL,
     archived boolean NOT NULL DEFAULT false,
+    created_by uuid NOT NULL,
     PRIMARY KEY (org_id, id)
 );
+CREATE UNIQUE INDEX departments_name_key ON departments (org_id, lower(name)) WHERE NOT archived;
 
 CREATE TABLE members (
     org_id      uuid NOT NULL REFERENCES organisations,
     id          uuid NOT NULL,
-    user_id     uuid NOT NULL REFERENCES users,
+    user_id     uuid REFERENCES users, -- null before an imported member joins, and after account deletion
     name        text NOT NULL,
     role        text NOT NULL CHECK (role IN ('employee', 'manager', 'admin')),
     permissions text[] NOT NULL DEFAULT '{}' CHECK (permissions <@ ARRAY['hr', 'finance']),
@@ -48,21 +50,38 @@ CREATE TABLE members (
     is_field    boolean NOT NULL,
     active      boolean NOT NULL,
     created_at  timestamptz NOT NULL,
+
+    invited_email      text, -- set from the import until the member joins
+    title              text NOT NULL DEFAULT '',
+    phone              text NOT NULL DEFAULT '',
+    employee_number    text NOT NULL DEFAULT '',
+    department_id      uuid,
+    hire_date          date,
+    photo_file_id      uuid,
+    opening_leave_days double precision, -- the last imported value, which makes a repeated import a no-op
+    shortcut_keys      text[] NOT NULL DEFAULT '{}',
     PRIMARY KEY (org_id, id),
     FOREIGN KEY (org_id, manager_id) REFERENCES members,
+    FOREIGN KEY (org_id, department_id) REFERENCES departments,
     CONSTRAINT members_user_key UNIQUE (org_id, user_id)
 );
 CREATE UNIQUE INDEX members_active_user_key ON members (user_id) WHERE active;
+CREATE INDEX members_user_idx ON members (user_id);
+CREATE UNIQUE INDEX members_invited_email_key ON members (org_id, invited_email) WHERE invited_email IS NOT NULL;
+CREATE INDEX members_department_idx ON members (org_id, department_id);
 CREATE INDEX members_name_idx ON members (org_id, name, id);
 CREATE INDEX members_manager_idx ON members (org_id, manager_id);
 CREATE INDEX members_scope_idx ON members USING gin (scope_ids) WITH (fastupdate = off);
 
 CREATE VIEW member_profiles AS
-SELECT m.org_id, m.id, m.user_id, m.name, u.email, m.role, m.permissions, m.manager_id, manager.name AS manager_name,
-       m.scope_ids, m.is_field, m.active
+SELECT m.org_id, m.id, m.user_id, m.name, coalesce(u.email, m.invited_email, '')::text AS email, m.role, m.permissions,
+       m.manager_id, manager.name AS manager_name, m.scope_ids, m.is_field, m.active,
+       m.title, m.phone, m.employee_number, m.department_id, d.name AS department_name, m.hire_date, m.photo_file_id, m.shortcut_keys,
+       (SELECT count(*) FROM members r WHERE r.org_id = m.org_id AND r.manager_id = m.id AND r.active)::integer AS report_count
 FROM members m
-JOIN users u ON u.id = m.user_id
-LEFT JOIN members manager ON manager.org_id = m.org_id AND manager.id = m.manager_id;
+LEFT JOIN users u ON u.id = m.user_id
+LEFT JOIN members manager ON manager.org_id = m.org_id AND manager.id = m.manager_id
+LEFT JOIN departments d ON d.org_id = m.org_id AND d.id = m.department_id;
 
 CREATE TABLE sites (
     org_id     uuid NOT NULL REFERENCES organisations,
@@ -107,10 +126,13 @@ CREATE TABLE invites (
     manager_id uuid,
     expires_at timestamptz NOT NULL,
     used_by    uuid,
+    member_id  uuid, -- the imported member that the code joins as
     created_by uuid NOT NULL,
     PRIMARY KEY (org_id, id),
     FOREIGN KEY (org_id, manager_id) REFERENCES members,
+    FOREIGN KEY (org_id, member_id) REFERENCES members,
     FOREIGN KEY (org_id, used_by) REFERENCES members,
     FOREIGN KEY (org_id, created_by) REFERENCES members
 );
 CREATE INDEX invites_unused_idx ON invites (org_id, expires_at, id) WHERE used_by IS NULL;
+CREATE UNIQUE INDEX invites_member_key ON invites (org_id, member_id) WHERE member_id IS NOT NULL;

@@ -63,3 +63,5 @@ CREATE TABLE files (
     FOREIGN KEY (org_id, created_by) REFERENCES members
 );
 CREATE INDEX files_owner_idx ON files (org_id, owner_id);
+
+ALTER TABLE members ADD FOREIGN KEY (org_id, photo_file_id) REFERENCES files;

@@ -21,10 +21,11 @@ SELECT members.* FROM members JOIN users ON users.id = members.user_id
 WHERE users.email = $1 AND members.active;
 
 -- name: GetCaller :one
-SELECT s.member_id, s.expires_at, m.name, m.role, m.permissions, m.is_field, o.timezone
+SELECT s.member_id, s.expires_at, m.name, m.role, m.permissions, m.is_field, o.timezone, sub.paid_through
 FROM auth_sessions s
 JOIN members m ON m.org_id = s.org_id AND m.id = s.member_id
 JOIN organisations o ON o.id = s.org_id
+LEFT JOIN subscriptions sub ON sub.org_id = s.org_id
 WHERE s.org_id = @org_id AND s.id = @id AND s.expires_at > @now AND m.active;
 
 -- name: CreateAuthSession :exec
@@ -65,10 +66,11 @@ ON CONFLICT (org_id, id) DO UPDATE SET created_by = invites.created_by WHERE inv
 RETURNING *;
 
 -- name: ListUsableInvites :many
-SELECT * FROM invites
-WHERE org_id = @org_id AND used_by IS NULL AND expires_at > @now
-  AND (expires_at, id) < (@after_expires_at::timestamptz, @after_id::uuid)
-ORDER BY expires_at DESC, id DESC
+SELECT sqlc.embed(i), m.name AS member_name FROM invites i
+LEFT JOIN members m ON m.org_id = i.org_id AND m.id = i.member_id
+WHERE i.org_id = @org_id AND i.used_by IS NULL AND i.expires_at > @now
+  AND (i.expires_at, i.id) < (@after_expires_at::timestamptz, @after_id::uuid)
+ORDER BY i.expires_at DESC, i.id DESC
 LIMIT @row_limit::integer;
 
 -- name: GetUsableInviteByCode :one
@@ -89,3 +91,18 @@ DELETE FROM invites WHERE org_id = $1 AND id = $2 AND used_by IS NULL RETURNING 
 
 -- name: DeleteUnusedInvitesByCreator :exec
 DELETE FROM invites WHERE org_id = $1 AND created_by = $2 AND used_by IS NULL;
+
+-- name: DeleteMemberInvite :exec
+DELETE FROM invites WHERE org_id = @org_id AND member_id = @member_id::uuid AND used_by IS NULL;
+
+-- name: DeleteMemberInviteFromHR :execrows
+DELETE FROM invites i USING members creator
+WHERE i.org_id = @org_id AND i.member_id = @member_id::uuid AND i.used_by IS NULL
+  AND creator.org_id = i.org_id AND creator.id = i.created_by AND creator.role <> 'admin';
+
+-- name: CreateMemberInvites :many
+INSERT INTO invites (org_id, id, code, role, email, is_field, manager_id, member_id, expires_at, created_by)
+SELECT m.org_id, gen_random_uuid(), input.code, m.role, m.invited_email, m.is_field, m.manager_id, m.id, @expires_at, @created_by
+FROM (SELECT unnest(@member_ids::uuid[]) AS member_id, unnest(@codes::text[]) AS code) input
+JOIN members m ON m.org_id = @org_id AND m.id = input.member_id
+RETURNING *;

@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/riverqueue/river"
 
 	"daymark/backend/internal/api"
 	"daymark/backend/internal/db"
@@ -47,17 +48,41 @@ func (s *Service) CreateInvite(ctx context.Context, request api.CreateInviteRequ
 		params.Email = new(normaliseEmail(*input.Email))
 	}
 	invite, err := postgres.QueryInTx(ctx, s.database, func(tx *postgres.Tx) (db.Invite, error) {
-		invite, err := tx.CreateInvite(ctx, params)
-		if err != nil {
-			return invite, postgres.ReplaceNoRows(err, apperror.ErrIDConflict)
-		}
-		isNew := invite.Code == params.Code
-		if isNew && invite.Email != nil && s.options.SendMail != nil {
-			err = s.queue.Enqueue(ctx, tx, inviteMailArgs{OrgID: invite.OrgID, InviteID: invite.ID})
-		}
-		return invite, err
+		return s.storeInvite(ctx, tx, caller, params)
 	})
-	return api.CreateInvite201JSONResponse(toInvite(invite)), err
+	return api.CreateInvite201JSONResponse(toInvite(invite, nil)), err
+}
+
+func (s *Service) storeInvite(ctx context.Context, tx *postgres.Tx, caller organisation.Caller, params db.CreateInviteParams) (db.Invite, error) {
+	if _, err := tx.LockOrganisation(ctx, caller.OrgID); err != nil {
+		return db.Invite{}, err
+	}
+	invite, err := tx.CreateInvite(ctx, params)
+	if isRepeat := invite.Code != params.Code; err != nil || isRepeat {
+		return invite, postgres.ReplaceNoRows(err, apperror.ErrIDConflict)
+	}
+	if err := organisation.RequireSeats(ctx, tx, caller.OrgID, s.now()); err != nil {
+		return invite, err
+	}
+	if err := refuseImportedEmail(ctx, tx, caller.OrgID, optional.Get(invite.Email, ""), errInviteeImported); err != nil {
+		return invite, err
+	}
+	if invite.Role != api.RoleEmployee {
+		if err := s.recordAccess(ctx, tx, caller, "Created an invite with the role "+string(invite.Role)); err != nil {
+			return invite, err
+		}
+	}
+	return invite, s.enqueueInviteMail(ctx, tx, invite)
+}
+
+func (s *Service) enqueueInviteMail(ctx context.Context, tx *postgres.Tx, invites ...db.Invite) error {
+	var argsList []river.JobArgs
+	for _, invite := range invites {
+		if invite.Email != nil && s.options.SendMail != nil {
+			argsList = append(argsList, inviteMailArgs{OrgID: invite.OrgID, InviteID: invite.ID})
+		}
+	}
+	return s.queue.EnqueueMany(ctx, tx, argsList)
 }
 
 // ListInvites is for admins.
@@ -76,8 +101,9 @@ func (s *Service) ListInvites(ctx context.Context, request api.ListInvitesReques
 	if err != nil {
 		return nil, err
 	}
-	rows, nextCursor := page.Cut(rows, after, func(row db.Invite) (time.Time, uuid.UUID) { return row.ExpiresAt, row.ID })
-	return api.ListInvites200JSONResponse{Items: page.Map(rows, toInvite), NextCursor: nextCursor}, nil
+	rows, nextCursor := page.Cut(rows, after, func(row db.ListUsableInvitesRow) (time.Time, uuid.UUID) { return row.Invite.ExpiresAt, row.Invite.ID })
+	items := page.Map(rows, func(row db.ListUsableInvitesRow) api.Invite { return toInvite(row.Invite, row.MemberName) })
+	return api.ListInvites200JSONResponse{Items: items, NextCursor: nextCursor}, nil
 }
 
 // RevokeInvite is for admins.
@@ -103,9 +129,9 @@ func (s *Service) sendInviteMail(ctx context.Context, args inviteMailArgs) error
 	})
 }
 
-func toInvite(row db.Invite) api.Invite {
+func toInvite(row db.Invite, memberName *string) api.Invite {
 	return api.Invite{
 		ID: row.ID, Code: row.Code, Role: row.Role, Email: row.Email,
-		IsField: row.IsField, ManagerID: row.ManagerID, ExpiresAt: row.ExpiresAt,
+		IsField: row.IsField, ManagerID: row.ManagerID, ExpiresAt: row.ExpiresAt, MemberName: memberName,
 	}
 }

@@ -35,10 +35,7 @@ func (s *Service) AcceptInvite(ctx context.Context, request api.AcceptInviteRequ
 		return nil, postgres.ReplaceNoRows(err, errInvalidInvite)
 	}
 	session, err := s.createAccount(ctx, input.Email, input.Password, func(tx *postgres.Tx, userID uuid.UUID) (db.Member, error) {
-		member, err := s.organisations.AddMember(ctx, tx, organisation.NewMember{
-			OrgID: invite.OrgID, UserID: userID, Name: input.Name,
-			Role: invite.Role, IsField: invite.IsField, ManagerID: invite.ManagerID,
-		})
+		member, err := s.joinOrganisation(ctx, tx, invite, userID, *input)
 		if err != nil {
 			return db.Member{}, err
 		}
@@ -46,6 +43,28 @@ func (s *Service) AcceptInvite(ctx context.Context, request api.AcceptInviteRequ
 		return member, postgres.ReplaceNoRows(err, errInvalidInvite)
 	})
 	return api.AcceptInvite201JSONResponse(session), err
+}
+
+// joinOrganisation links the user to the imported member of a bound invite, who keeps the imported name, or adds a member.
+func (s *Service) joinOrganisation(ctx context.Context, tx *postgres.Tx, invite db.Invite, userID uuid.UUID, input api.AcceptInviteInput) (db.Member, error) {
+	email := normaliseEmail(input.Email)
+	if invite.MemberID != nil {
+		if email != *invite.Email {
+			return db.Member{}, errOtherEmail
+		}
+		member, err := s.organisations.LinkImportedMember(ctx, tx, invite.OrgID, *invite.MemberID, userID)
+		return member, postgres.ReplaceNoRows(err, errInvalidInvite)
+	}
+	member, err := s.organisations.AddMember(ctx, tx, organisation.NewMember{
+		OrgID: invite.OrgID, UserID: userID, Name: input.Name, Role: invite.Role, IsField: invite.IsField, ManagerID: invite.ManagerID,
+	})
+	if err != nil {
+		return db.Member{}, err
+	}
+	if err := refuseImportedEmail(ctx, tx, invite.OrgID, email, errJoinerImported); err != nil {
+		return db.Member{}, err
+	}
+	return member, organisation.RequireMemberSeats(ctx, tx, invite.OrgID, s.now())
 }
 
 // createAccount stores the user, the membership that addMember creates and a session, or none of them.

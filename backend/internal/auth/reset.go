@@ -23,6 +23,7 @@ var (
 	errMailDisabled     = apperror.NewInvalid("email_disabled", "Email isn’t set up here. Ask your admin for a reset code.")
 	errInvalidResetCode = apperror.NewInvalidField("code", "This code isn’t valid for that email. It may have expired.")
 	errInactiveMember   = apperror.NewConflict("member_inactive", "Reactivate this member first.")
+	errNotJoined        = apperror.NewConflict("member_not_joined", "This person hasn’t joined yet. Send them an invite instead.")
 )
 
 type resetMailArgs struct {
@@ -65,7 +66,15 @@ func (s *Service) CreateResetCode(ctx context.Context, request api.CreateResetCo
 	if !member.Active {
 		return nil, errInactiveMember
 	}
-	resetCode, err := s.issueResetCode(ctx, member.OrgID, member.ID)
+	if member.UserID == nil {
+		return nil, errNotJoined
+	}
+	resetCode, err := postgres.QueryInTx(ctx, s.database, func(tx *postgres.Tx) (api.ResetCode, error) {
+		if err := s.recordAccess(ctx, tx, caller, "Issued a password reset code for "+member.Name); err != nil {
+			return api.ResetCode{}, err
+		}
+		return s.issueResetCode(ctx, tx.Queries, member.OrgID, member.ID)
+	})
 	return api.CreateResetCode201JSONResponse(resetCode), err
 }
 
@@ -81,7 +90,7 @@ func (s *Service) ResetPassword(ctx context.Context, request api.ResetPasswordRe
 		if err != nil {
 			return api.AuthSession{}, postgres.ReplaceNoRows(err, errInvalidResetCode)
 		}
-		if err := tx.SetPasswordHash(ctx, member.UserID, passwordHash); err != nil {
+		if err := tx.SetPasswordHash(ctx, *member.UserID, passwordHash); err != nil {
 			return api.AuthSession{}, err
 		}
 		if err := s.revokeCredentials(ctx, tx, member.OrgID, member.ID, uuid.Nil); err != nil {
@@ -92,19 +101,19 @@ func (s *Service) ResetPassword(ctx context.Context, request api.ResetPasswordRe
 	return api.ResetPassword200JSONResponse(session), err
 }
 
-func (s *Service) issueResetCode(ctx context.Context, orgID, memberID uuid.UUID) (api.ResetCode, error) {
+func (s *Service) issueResetCode(ctx context.Context, queries *db.Queries, orgID, memberID uuid.UUID) (api.ResetCode, error) {
 	resetCode := api.ResetCode{Code: generateCode(), ExpiresAt: s.now().Add(resetCodeLifetime)}
-	return resetCode, s.database.SetResetCode(ctx, db.SetResetCodeParams{
+	return resetCode, queries.SetResetCode(ctx, db.SetResetCodeParams{
 		OrgID: orgID, MemberID: memberID, CodeHash: hashCode(resetCode.Code), ExpiresAt: resetCode.ExpiresAt,
 	})
 }
 
 func (s *Service) sendResetMail(ctx context.Context, args resetMailArgs) error {
 	member, err := s.database.GetMemberProfile(ctx, args.OrgID, args.MemberID)
-	if err != nil {
-		return err
+	if err != nil || !member.Active {
+		return postgres.ReplaceNoRows(err, nil) // The account or the organisation may have been deleted.
 	}
-	resetCode, err := s.issueResetCode(ctx, args.OrgID, args.MemberID)
+	resetCode, err := s.issueResetCode(ctx, s.database.Queries, args.OrgID, args.MemberID)
 	if err != nil {
 		return err
 	}

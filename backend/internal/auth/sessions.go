@@ -53,10 +53,14 @@ func (s *Service) Authenticate(ctx context.Context, token string) (organisation.
 		}
 	}
 	location, err := organisation.LoadLocation(row.Timezone)
+	if err != nil {
+		return organisation.Caller{}, err
+	}
 	return organisation.Caller{
 		OrgID: claims.OrgID, MemberID: row.MemberID, AuthSessionID: claims.SessionID,
 		Name: row.Name, Role: row.Role, Permissions: row.Permissions, IsField: row.IsField, Location: location,
-	}, err
+		IsReadOnly: organisation.IsExpired(row.PaidThrough, now, location),
+	}, nil
 }
 
 // Login is public.
@@ -91,14 +95,11 @@ func (s *Service) Logout(ctx context.Context, _ api.LogoutRequestObject) (api.Lo
 	})
 }
 
-// RevokeDeactivatedMember deletes the sessions and reset code of a deactivated member,
-// and the unused invites of a member who is no longer an active admin.
+// RevokeDeactivatedMember deletes the sessions and reset code of a deactivated member, and the invites that change outdates.
 func (s *Service) RevokeDeactivatedMember(ctx context.Context, tx *postgres.Tx, change organisation.MemberChange) error {
 	member := change.After
-	if !member.Active || member.Role != api.RoleAdmin {
-		if err := tx.DeleteUnusedInvitesByCreator(ctx, member.OrgID, member.ID); err != nil {
-			return err
-		}
+	if err := s.revokeOutdatedInvites(ctx, tx, change); err != nil {
+		return err
 	}
 	if !change.IsDeactivation() {
 		return nil

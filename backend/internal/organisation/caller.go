@@ -25,6 +25,8 @@ type Caller struct {
 	IsField       bool
 	// Location is the organisation's timezone.
 	Location *time.Location
+	// IsReadOnly is true after the last paid day of the organisation's subscription.
+	IsReadOnly bool
 }
 
 type callerKey struct{}

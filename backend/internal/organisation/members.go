@@ -30,7 +30,7 @@ func (s *Service) AddMember(ctx context.Context, tx *postgres.Tx, input NewMembe
 		return db.Member{}, err
 	}
 	params := db.CreateMemberParams{
-		OrgID: input.OrgID, ID: uuid.New(), UserID: input.UserID, Name: strings.TrimSpace(input.Name),
+		OrgID: input.OrgID, ID: uuid.New(), UserID: &input.UserID, Name: strings.TrimSpace(input.Name),
 		Role: input.Role, IsField: input.IsField, CreatedAt: s.now(),
 	}
 	params.ScopeIDs = []uuid.UUID{input.OrgID, params.ID}
@@ -39,7 +39,7 @@ func (s *Service) AddMember(ctx context.Context, tx *postgres.Tx, input NewMembe
 		if err != nil {
 			return db.Member{}, err
 		}
-		if canHaveReports(manager) {
+		if CanHaveReports(manager) {
 			params.ManagerID, params.ScopeIDs = &manager.ID, append(manager.ScopeIDs, params.ID)
 		}
 	}
@@ -47,12 +47,28 @@ func (s *Service) AddMember(ctx context.Context, tx *postgres.Tx, input NewMembe
 	if err != nil {
 		return db.Member{}, err
 	}
+	return member, s.runAddHooks(ctx, tx, member)
+}
+
+// LinkImportedMember gives userID the membership that an import created. It finds no row unless that member is waiting to join.
+func (s *Service) LinkImportedMember(ctx context.Context, tx *postgres.Tx, orgID, memberID, userID uuid.UUID) (db.Member, error) {
+	if _, err := tx.LockOrganisation(ctx, orgID); err != nil {
+		return db.Member{}, err
+	}
+	member, err := tx.LinkImportedMember(ctx, orgID, memberID, &userID)
+	if err != nil {
+		return db.Member{}, err
+	}
+	return member, s.runAddHooks(ctx, tx, member)
+}
+
+func (s *Service) runAddHooks(ctx context.Context, tx *postgres.Tx, member db.Member) error {
 	for _, hook := range s.Hooks.OnMemberAdd {
 		if err := hook(ctx, tx, member); err != nil {
-			return db.Member{}, err
+			return err
 		}
 	}
-	return member, nil
+	return nil
 }
 
 // ListMembers is open to every member; deactivated members are listed for hr and admins only.
@@ -73,6 +89,7 @@ func (s *Service) ListMembers(ctx context.Context, request api.ListMembersReques
 	rows, err := s.database.ListMembers(ctx, db.ListMembersParams{
 		OrgID: caller.OrgID, ScopeID: scopeID, Active: isActive, ManagersOnly: optional.Get(params.ManagersOnly, false),
 		Search: strings.TrimSpace(optional.Get(params.Q, "")), AfterName: after.Key, AfterID: after.ID, RowLimit: after.RowLimit(),
+		DepartmentID: params.DepartmentID, ManagerID: params.ManagerID, TopLevelOnly: optional.Get(params.TopLevelOnly, false),
 	})
 	if err != nil {
 		return nil, err
@@ -83,24 +100,56 @@ func (s *Service) ListMembers(ctx context.Context, request api.ListMembersReques
 
 // GetMember is open to every member.
 func (s *Service) GetMember(ctx context.Context, request api.GetMemberRequestObject) (api.GetMemberResponseObject, error) {
-	row, err := s.database.GetMemberProfile(ctx, GetCaller(ctx).OrgID, request.ID)
-	return api.GetMember200JSONResponse(toMember(row)), err
+	member, err := LoadMember(ctx, s.database.Queries, GetCaller(ctx).OrgID, request.ID)
+	return api.GetMember200JSONResponse(member), err
+}
+
+// LoadMember returns a member's profile.
+func LoadMember(ctx context.Context, queries *db.Queries, orgID, memberID uuid.UUID) (api.Member, error) {
+	row, err := queries.GetMemberProfile(ctx, orgID, memberID)
+	return toMember(row), err
 }
 
 // UpdateProfile is open to every member, for their own profile.
 func (s *Service) UpdateProfile(ctx context.Context, request api.UpdateProfileRequestObject) (api.UpdateProfileResponseObject, error) {
-	caller := GetCaller(ctx)
-	name := strings.TrimSpace(optional.Get(request.Body.Name, caller.Name))
-	if err := s.database.RenameMember(ctx, caller.OrgID, caller.MemberID, name); err != nil {
-		return nil, err
-	}
-	row, err := s.database.GetMemberProfile(ctx, caller.OrgID, caller.MemberID)
-	return api.UpdateProfile200JSONResponse(toMember(row)), err
+	caller, patch := GetCaller(ctx), request.Body
+	member, err := postgres.QueryInTx(ctx, s.database, func(tx *postgres.Tx) (api.Member, error) {
+		before, err := tx.LockMemberProfile(ctx, caller.OrgID, caller.MemberID)
+		if err != nil {
+			return api.Member{}, err
+		}
+		params := db.UpdateOwnProfileParams{
+			OrgID: caller.OrgID, ID: caller.MemberID, Name: applyText(patch.Name, before.Name), Phone: applyText(patch.Phone, before.Phone),
+			PhotoFileID: optional.Apply(patch.PhotoFileID, before.PhotoFileID), ShortcutKeys: optional.Get(patch.ShortcutKeys, before.ShortcutKeys),
+		}
+		if patch.PhotoFileID.IsSpecified() {
+			for _, hook := range s.Hooks.OnPhotoChange {
+				if err := hook(ctx, tx, caller, params.PhotoFileID); err != nil {
+					return api.Member{}, err
+				}
+			}
+		}
+		if err := tx.UpdateOwnProfile(ctx, params); err != nil {
+			return api.Member{}, err
+		}
+		return LoadMember(ctx, tx.Queries, caller.OrgID, caller.MemberID)
+	})
+	return api.UpdateProfile200JSONResponse(member), err
+}
+
+func applyText(field *string, stored string) string {
+	return strings.TrimSpace(optional.Get(field, stored))
 }
 
 func toMember(row db.MemberProfile) api.Member {
-	return api.Member{
-		ID: row.ID, OrgID: row.OrgID, UserID: &row.UserID, Name: row.Name, Email: row.Email, Role: row.Role, Permissions: row.Permissions,
+	member := api.Member{
+		ID: row.ID, OrgID: row.OrgID, UserID: row.UserID, Name: row.Name, Email: row.Email, Role: row.Role, Permissions: row.Permissions,
 		ManagerID: row.ManagerID, ManagerName: row.ManagerName, IsField: row.IsField, Active: row.Active,
+		Title: row.Title, Phone: row.Phone, EmployeeNumber: row.EmployeeNumber, PhotoFileID: row.PhotoFileID,
+		DepartmentID: row.DepartmentID, DepartmentName: row.DepartmentName, ReportCount: row.ReportCount,
 	}
+	if row.HireDate != nil {
+		member.HireDate = &api.Date{Time: *row.HireDate}
+	}
+	return member
 }

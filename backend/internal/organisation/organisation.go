@@ -42,8 +42,14 @@ func (s *Service) Create(ctx context.Context, tx *postgres.Tx, input api.Organis
 
 // LoadMe returns a member together with their organisation.
 func LoadMe(ctx context.Context, queries *db.Queries, orgID, memberID uuid.UUID) (api.Me, error) {
+	me, _, err := LoadMeWithShortcuts(ctx, queries, orgID, memberID)
+	return me, err
+}
+
+// LoadMeWithShortcuts is LoadMe with the keys of the member's Portal shortcuts, which are empty for the defaults.
+func LoadMeWithShortcuts(ctx context.Context, queries *db.Queries, orgID, memberID uuid.UUID) (api.Me, []string, error) {
 	row, err := queries.GetMe(ctx, orgID, memberID)
-	return api.Me{Member: toMember(row.MemberProfile), Organisation: toOrganisation(row.Organisation)}, err
+	return api.Me{Member: toMember(row.MemberProfile), Organisation: toOrganisation(row.Organisation)}, row.MemberProfile.ShortcutKeys, err
 }
 
 // GetMe is open to every member.

@@ -35,18 +35,34 @@ WHERE org_id = @org_id
   AND active = @active
   AND scope_ids @> ARRAY[@scope_id::uuid]
   AND (NOT @managers_only::boolean OR role <> 'employee')
-  AND (@search::text = '' OR search_text(name || ' ' || email) LIKE search_pattern(@search::text))
+  AND (@search::text = '' OR search_text(concat_ws(' ', name, email, title, department_name, employee_number)) LIKE search_pattern(@search::text))
+  AND (sqlc.narg(department_id)::uuid IS NULL OR department_id = sqlc.narg(department_id)::uuid)
+  AND (sqlc.narg(manager_id)::uuid IS NULL OR manager_id = sqlc.narg(manager_id)::uuid)
+  AND (NOT @top_level_only::boolean OR manager_id IS NULL)
   AND (name, id) > (@after_name::text, @after_id::uuid)
 ORDER BY name, id
 LIMIT @row_limit::integer;
 
--- name: RenameMember :exec
-UPDATE members SET name = $3 WHERE org_id = $1 AND id = $2;
+-- name: LockMemberProfile :one
+SELECT * FROM members WHERE org_id = $1 AND id = $2 FOR NO KEY UPDATE;
+
+-- name: UpdateOwnProfile :exec
+UPDATE members SET name = $3, phone = $4, photo_file_id = $5, shortcut_keys = $6 WHERE org_id = $1 AND id = $2;
 
 -- name: UpdateMember :one
-UPDATE members SET role = $3, is_field = $4, active = $5, permissions = $6
+UPDATE members
+SET role = $3, is_field = $4, active = $5, permissions = $6,
+    name = $7, title = $8, phone = $9, employee_number = $10, department_id = $11, hire_date = $12
 WHERE org_id = $1 AND id = $2
 RETURNING *;
+
+-- name: LinkImportedMember :one
+UPDATE members SET user_id = $3, invited_email = NULL
+WHERE org_id = $1 AND id = $2 AND active AND invited_email IS NOT NULL
+RETURNING *;
+
+-- name: HasImportedEmail :one
+SELECT EXISTS (SELECT FROM members WHERE org_id = @org_id AND invited_email = @email::text);
 
 -- name: MoveMember :exec
 -- Replaces the ids above the member in scope_ids, for the member and everyone below them.
@@ -56,14 +72,24 @@ SET manager_id = CASE WHEN id = @member_id::uuid THEN sqlc.narg(manager_id)::uui
 WHERE org_id = @org_id AND scope_ids @> ARRAY[@member_id::uuid];
 
 -- name: HandOverReports :exec
--- Removes the member from the manager chain of everyone below them.
+-- Puts everyone below the member under new_manager_id, whose scope_ids are parent_scope_ids.
 UPDATE members
-SET scope_ids = array_remove(scope_ids, @member_id::uuid),
+SET scope_ids = @parent_scope_ids::uuid[] || scope_ids[array_position(scope_ids, @member_id::uuid) + 1:],
     manager_id = CASE WHEN manager_id = @member_id::uuid THEN sqlc.narg(new_manager_id)::uuid ELSE manager_id END
 WHERE org_id = @org_id AND scope_ids @> ARRAY[@member_id::uuid] AND id <> @member_id::uuid;
 
--- name: HasActiveAdmin :one
-SELECT EXISTS (SELECT FROM members WHERE org_id = $1 AND active AND role = 'admin');
+-- name: GetSeniorAdminID :one
+-- An imported admin who has not joined does not count.
+SELECT id FROM members WHERE org_id = $1 AND active AND role = 'admin' AND user_id IS NOT NULL ORDER BY created_at, id LIMIT 1;
+
+-- name: GetSeatUsage :one
+SELECT s.plan, s.seat_limit, s.paid_through,
+       (SELECT count(*) FROM members m WHERE m.org_id = o.id AND m.active)::integer AS member_count,
+       (SELECT count(*) FROM invites i
+        WHERE i.org_id = o.id AND i.used_by IS NULL AND i.member_id IS NULL AND i.expires_at > @now)::integer AS invite_count
+FROM organisations o
+LEFT JOIN subscriptions s ON s.org_id = o.id
+WHERE o.id = @org_id;
 
 -- name: ListSites :many
 SELECT * FROM sites

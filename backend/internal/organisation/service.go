@@ -1,4 +1,4 @@
-// Package organisation owns organisations, their members and their sites. Every other domain builds on it.
+// Package organisation owns organisations, their members, departments and sites. Every other domain builds on it.
 package organisation
 
 import (
@@ -28,8 +28,10 @@ type Hooks struct {
 	OnUpdate []func(ctx context.Context, tx *postgres.Tx, before, after db.Organisation) error
 	// OnMemberAdd runs after a member has joined, the first admin included.
 	OnMemberAdd []func(ctx context.Context, tx *postgres.Tx, member db.Member) error
-	// OnMemberUpdate runs after an admin has changed a member.
+	// OnMemberUpdate runs after a member was edited, offboarded or deleted, or after an import changed their access.
 	OnMemberUpdate []func(ctx context.Context, tx *postgres.Tx, change MemberChange) error
+	// OnPhotoChange runs before the caller's photo is replaced. fileID is nil when the photo is removed.
+	OnPhotoChange []func(ctx context.Context, tx *postgres.Tx, caller Caller, fileID *uuid.UUID) error
 	// OnSiteArchive runs after a site has been archived.
 	OnSiteArchive []func(ctx context.Context, tx *postgres.Tx, orgID, siteID uuid.UUID) error
 }
