@@ -35,6 +35,8 @@ export async function openApp(browser: Browser, server: DevServer): Promise<Page
     locale: 'en-GB',
     timezoneId: 'Europe/London',
     reducedMotion: 'reduce',
+    // Chromium treats a routed page as public, and asks before it opens a WebSocket to loopback.
+    permissions: ['local-network-access'],
   });
   await context.route(
     ({ pathname }) => EXPORT_PATH_PATTERN.test(pathname),
