@@ -67,7 +67,7 @@ export function addWorkflowHandlers({ handle }: Router, database: Database) {
     Object.assign(findRow(approvalFlows, path.id), body),
   );
 
-  handle('get', '/requests', ({ query: { view = 'mine', kinds } = {} }) =>
+  handle('get', '/requests', ({ query }) =>
     buildPage(
       requests.filter(({ member_id, kind, state }) => {
         const isMine = member_id === database.member.id;
@@ -77,7 +77,7 @@ export function addWorkflowHandlers({ handle }: Router, database: Database) {
           done: !isMine && state !== 'pending',
           all_pending: state === 'pending',
         };
-        return isInView[view] && (kinds?.includes(kind) ?? true);
+        return isInView[query?.view ?? 'mine'] && (query?.kinds?.includes(kind) ?? true);
       }),
     ),
   );
