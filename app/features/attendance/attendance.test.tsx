@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   buildAttendanceDay,
   buildClockRecord,
+  buildFormTemplate,
   buildPage,
   buildShift,
   buildSite,
@@ -12,9 +13,10 @@ import {
   pressRadio,
   renderScreen,
 } from '../../../tests/support';
-import type { TeamAttendance } from '../../api/schema';
+import type { AttendanceDay, Member, TeamAttendance } from '../../api/schema';
 import { Text } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
+import { workflowScreens } from '../workflow/routes';
 import { attendanceScreens } from './routes';
 
 const ABSENT_DAY = buildAttendanceDay({
@@ -105,6 +107,79 @@ describe('Attendance', () => {
 
     expect(await screen.findByText('Not available')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Previous month' })).toBeNull();
+  });
+});
+
+describe('a day', () => {
+  const date = '2020-01-15';
+  const shift = buildShift({
+    date,
+    starts_at: `${date}T22:00:00Z`,
+    ends_at: '2020-01-16T06:00:00Z',
+  });
+  const clockIn = buildClockRecord({ at: shift.starts_at });
+
+  function renderDay(day: Partial<AttendanceDay>, caller?: Partial<Member>, memberId?: string) {
+    const server = createMemoryServer(caller);
+    server.database.formTemplates.push(
+      buildFormTemplate({ kind: 'correction', fields: [] }),
+      buildFormTemplate({ kind: 'overtime', fields: [] }),
+    );
+    server.handle('get', '/attendance', () => ({
+      days: [buildAttendanceDay({ date, shift, ...day })],
+    }));
+    return renderScreen({ ...attendanceScreens, ...workflowScreens }, 'Attendance', {
+      server,
+      params: { date, memberId },
+    });
+  }
+
+  test('submits a missing clock-out on the morning after a night shift', async () => {
+    const { server } = await renderDay({ records: [clockIn], flags: ['missing_clock_out'] });
+
+    await pressButton('Request a correction');
+    await pressButton('Clock-out, 06:00');
+    await enterText('Picker value', '06:10');
+    await pressButton('Done');
+    await enterText('Reason', 'Flat battery');
+    await pressButton('Submit');
+
+    expect(server.getRequests('post', '/requests')[0]?.body.data).toEqual({
+      date,
+      clock_out_at: '2020-01-16T06:10:00.000Z',
+      reason: 'Flat battery',
+    });
+  });
+
+  test('submits the time beyond the shift as overtime', async () => {
+    const { server } = await renderDay({ worked_min: 570 });
+
+    await pressButton('Request overtime');
+    await pressButton('Submit');
+
+    expect(server.getRequests('post', '/requests')[0]?.body.data).toEqual({ date, minutes: 90 });
+  });
+
+  test('shows who approved a correction, and the record that it replaced', async () => {
+    const correction = {
+      request_id: 'request',
+      approver_name: 'Dara Singh',
+      approved_at: shift.ends_at,
+    };
+    await renderDay({
+      records: [{ ...clockIn, correction }],
+      replaced_records: [buildClockRecord()],
+    });
+
+    expect(await screen.findByText(/Correction approved by Dara Singh/)).toBeOnTheScreen();
+    expect(screen.getByText('Replaced clock-in')).toBeOnTheScreen();
+  });
+
+  test('offers hr neither the route nor a request', async () => {
+    await renderDay({ records: [clockIn] }, { permissions: ['hr'] }, 'ben');
+
+    expect(await screen.findByText('Clocked in')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /View route|Request/ })).toBeNull();
   });
 });
 

@@ -23,7 +23,7 @@ export function UpcomingShiftsScreen({ navigation }: ScreenProps<'UpcomingShifts
         renderItem={(shift) => (
           <ListRow
             title={`${shift.name} · ${formatDate(shift.date, 'short')}`}
-            subtitle={describeShift(shift, format)}
+            subtitle={describeShift(shift, format, '\n')}
             leading={<DateLabel date={shift.date} isToday={shift.date === today} />}
             trailing={
               isUpcoming(shift) ? (

@@ -26,10 +26,12 @@ export function describeTemplate(template: ShiftTemplate): string {
 }
 
 /** "09:00 – 18:00 · Riverside Office", in the organisation's timezone. */
-export function describeShift(shift: Shift, format: ZonedFormat): string {
+export function describeShift(shift: Shift, format: ZonedFormat, separator = ' · '): string {
   const range = format.formatTimeRange(shift.starts_at, shift.ends_at);
   const endsNextDay = format.toDate(shift.ends_at) !== shift.date;
-  return [endsNextDay ? `${range} next day` : range, shift.site_name].filter(Boolean).join(' · ');
+  return [endsNextDay ? `${range} next day` : range, shift.site_name]
+    .filter(Boolean)
+    .join(separator);
 }
 
 /** "Thu 21 Jan · Day" */

@@ -15,6 +15,7 @@ import { useFormat, useMember } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { ATTENDANCE_STATUSES } from '../../theme';
 import { formatDate } from '../../utils/dates';
+import { formatDuration } from '../../utils/format';
 import { FLAG_TEXTS } from '../attendance/describeDay';
 import { FigureSummary } from './components/FigureSummary';
 import { PeriodPicker } from './components/PeriodPicker';
@@ -29,7 +30,9 @@ function describeDay({ date, figures, flags }: TimesheetDay, hasSeveralMonths: b
   return [
     hasSeveralMonths && formatDate(date, 'month'),
     describeDeviations(figures),
-    ...flags.map((flag) => FLAG_TEXTS[flag].label),
+    ...flags
+      .filter((flag) => flag !== 'holiday' || figures.holiday_min === 0)
+      .map((flag) => FLAG_TEXTS[flag].label),
   ]
     .filter(Boolean)
     .join(' · ');
@@ -77,7 +80,11 @@ export function TimesheetScreen({ navigation, route }: ScreenProps<'Timesheet'>)
         getKey={(day) => day.date}
         renderItem={(day) => (
           <ListRow
-            title={describeWorkedTime(day.figures)}
+            title={
+              day.date > today
+                ? `${formatDuration(day.figures.scheduled_min)} scheduled`
+                : describeWorkedTime(day.figures)
+            }
             subtitle={describeDay(day, hasSeveralMonths)}
             leading={<DateLabel date={day.date} isToday={day.date === today} />}
             trailing={

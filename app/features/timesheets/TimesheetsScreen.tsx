@@ -61,7 +61,11 @@ export function TimesheetsScreen({ navigation }: ScreenProps<'Timesheets'>) {
         key={lock.id}
         tone="green"
         icon="lock-closed-outline"
-        message={`${formatPeriod(lock)} · ${describeLock(lock, format)}`}
+        message={
+          lock.from <= period.from && lock.to >= period.to
+            ? describeLock(lock, format)
+            : `${formatPeriod(lock)}\n${describeLock(lock, format)}`
+        }
       />
     ));
   const exceptionNotice = exceptionCount > 0 && (

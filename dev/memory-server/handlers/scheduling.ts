@@ -1,8 +1,12 @@
+import { listWeekDates } from '../../../app/features/scheduling/week';
+import { matchesSearch } from '../../../app/utils/text';
 import { deleteRow, findRow, insertRow, type Database } from '../database';
 import { buildPage, buildShift, buildShiftTemplate } from '../fixtures';
 import type { Router } from '../router';
 
-/** Shift templates and shifts. A shift takes its template's times as UTC. */
+const PAGE_SIZE = 50;
+
+/** Shift templates, shifts and the grid. A shift takes its template's times as UTC. */
 export function addSchedulingHandlers({ handle }: Router, database: Database) {
   function getTemplateFields(template_id: string, date: string) {
     const { name, start, end } = findRow(database.shiftTemplates, template_id);
@@ -38,4 +42,36 @@ export function addSchedulingHandlers({ handle }: Router, database: Database) {
     return Object.assign(shift, getTemplateFields(body.template_id, shift.date));
   });
   handle('delete', '/shifts/{id}', ({ path }) => deleteRow(database.shifts, path.id));
+
+  handle(
+    'get',
+    '/schedule',
+    ({ query: { week_start, member_id, q = '', cursor, limit = PAGE_SIZE } }) => {
+      const dates = listWeekDates(week_start);
+      const shifts = database.shifts.filter(({ date }) => dates.includes(date));
+      const members = database.members.filter(
+        ({ id, name }) => id === (member_id ?? id) && matchesSearch(name, q),
+      );
+      const start = Number(cursor ?? 0);
+      return {
+        items: members.slice(start, start + limit).map(({ id, name }) => ({
+          member_id: id,
+          name,
+          can_edit: database.member.role !== 'employee',
+          shifts: shifts.filter((shift) => shift.member_id === id),
+          leave_dates: [],
+        })),
+        next_cursor: start + limit < members.length ? String(start + limit) : null,
+        templates: database.shiftTemplates,
+        coverage: dates.map((date) => ({
+          date,
+          assigned_count: shifts.filter((shift) => shift.date === date).length,
+          required_count: 0,
+        })),
+      };
+    },
+  );
+  handle('get', '/schedule/options', () => ({
+    options: database.shiftTemplates.map((template) => ({ template, warnings: [] })),
+  }));
 }

@@ -9,6 +9,14 @@ const pressButton = (page: Page, name: string | RegExp) =>
 
 export const screens: ScreenDefinition[] = [
   { name: 'schedule', login: 'manager', route: 'Schedule', text: 'Ben' },
+  {
+    name: 'schedule-narrow',
+    login: 'admin',
+    route: 'Schedule',
+    arrange: (page) => page.setViewportSize({ width: 320, height: 640 }),
+    text: 'Ben',
+    isIsolated: true,
+  },
   { name: 'schedule-employee', login: 'field', route: 'Schedule', text: 'Ben' },
   {
     name: 'schedule-assign',
@@ -69,7 +77,7 @@ export const screens: ScreenDefinition[] = [
       await pressButton(page, /^Colleague/);
       await pressButton(page, /Grace Okafor/);
     },
-    text: 'In exchange for',
+    text: 'already has a shift',
     isIsolated: true,
   },
   {

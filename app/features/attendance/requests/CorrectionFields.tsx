@@ -90,7 +90,10 @@ function RecordFields({
     updateData({ clock_in_at, clock_out_at: toClockOutInstant(clockOutTime, clock_in_at) });
   }
 
-  function toggleRecord({ id }: ClockRecord, isReplaced: boolean) {
+  function toggleRecord({ id, type, at }: ClockRecord, isReplaced: boolean) {
+    const timeField = type === 'in' ? clockIn : clockOut;
+    // The picker then opens on the time that is being corrected.
+    if (isReplaced && timeField.value === '') timeField.onChange(at);
     replacedField.onChange(
       isReplaced ? [...replacedIds, id] : replacedIds.filter((other) => other !== id),
     );

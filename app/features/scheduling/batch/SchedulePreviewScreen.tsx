@@ -61,7 +61,7 @@ function BatchSummary({ batch, source }: { batch: ScheduleBatch; source: BatchRe
   return (
     <>
       <Text variant="secondary" className="text-center">
-        {`${shiftCount} for ${memberCount}, outlined below`}
+        {`${shiftCount} for ${memberCount}, outlined in the week`}
       </Text>
       {pastCount > 0 && (
         <Notice

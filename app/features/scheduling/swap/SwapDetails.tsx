@@ -22,7 +22,8 @@ export function SwapWarnings({
 export function SwapRows({ detail: { swap } }: KindDetailProps) {
   const format = useFormat();
   if (!swap) return null;
-  const formatShift = (shift: Shift) => `${getShiftTitle(shift)}\n${describeShift(shift, format)}`;
+  const formatShift = (shift: Shift) =>
+    `${getShiftTitle(shift)}\n${describeShift(shift, format, '\n')}`;
   return (
     <>
       <DetailRow label="Gives" value={formatShift(swap.shift)} />

@@ -83,7 +83,10 @@ export function SwapFields({ bindText, updateData, preview }: KindFormProps) {
   // The server refuses a swap that breaks a rule, so its reason shows before submitting.
   function bindChoice(key: string) {
     const field = bindText(key);
-    return { ...field, error: field.error ?? (field.value ? preview?.fields[key] : undefined) };
+    return {
+      ...field,
+      error: field.error ?? (field.value ? preview?.fields[`data.${key}`] : undefined),
+    };
   }
 
   const shiftField = bindChoice('shift_id');

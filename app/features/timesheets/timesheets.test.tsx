@@ -1,0 +1,158 @@
+import { screen } from '@testing-library/react-native';
+
+import { findRow, getToday } from '../../../dev/memory-server/database';
+import {
+  buildPage,
+  createMemoryServer,
+  enterText,
+  pressButton,
+  pressRadio,
+  renderScreen,
+} from '../../../tests/support';
+import type { Member, TimesheetFigures, TimesheetLock } from '../../api/schema';
+import { attendanceScreens } from '../attendance/routes';
+import { getMonthPeriod, getRelativeMonthPeriod, validatePeriod } from './period';
+import { timesheetsScreens } from './routes';
+
+const FIGURES: TimesheetFigures = {
+  scheduled_min: 960,
+  worked_min: 480,
+  overtime_min: 0,
+  late_min: 0,
+  early_min: 0,
+  absent_day_count: 1,
+  holiday_min: 0,
+  worked_on_leave_min: 0,
+  leave: [],
+};
+
+/** Ben was absent on the first day of last month. */
+async function renderTimesheets(caller: Partial<Member> = { permissions: ['hr'] }) {
+  const server = createMemoryServer(caller);
+  const period = getRelativeMonthPeriod(getToday(server.database), -1);
+  const ben = { member_id: 'ben', name: 'Ben Kovac' };
+  const leave = [{ leave_type_id: 'sick', leave_type_name: 'Sick', day_count: 1 }];
+  const locks: TimesheetLock[] = [];
+  server.handle('get', '/timesheets', () =>
+    buildPage([{ ...ben, figures: FIGURES, exception_count: 1 }]),
+  );
+  server.handle('get', '/timesheets/exceptions', () =>
+    buildPage([{ ...ben, date: period.from, type: 'absent' }]),
+  );
+  server.handle('get', '/timesheets/adjustments', () =>
+    buildPage([
+      {
+        ...ben,
+        date: period.from,
+        locked: FIGURES,
+        current: { ...FIGURES, absent_day_count: 0, leave },
+      },
+    ]),
+  );
+  server.handle('get', '/timesheets/locks', () => buildPage(locks));
+  server.handle('post', '/timesheets/locks', ({ body }) => {
+    const lock = {
+      ...body,
+      id: 'lock',
+      locked_by_name: 'Ana Ortiz',
+      locked_at: new Date().toISOString(),
+    };
+    locks.push(lock);
+    return lock;
+  });
+  server.handle('post', '/timesheets/locks/{id}/unlock', ({ path, body }) =>
+    Object.assign(findRow(locks, path.id), {
+      unlocked_at: new Date().toISOString(),
+      unlock_reason: body.reason,
+    }),
+  );
+  const context = await renderScreen({ ...timesheetsScreens, ...attendanceScreens }, 'Timesheets', {
+    server,
+  });
+  await screen.findByText('Ben Kovac');
+  return { ...context, period };
+}
+
+test('opens on last month', async () => {
+  const { server, period } = await renderTimesheets();
+
+  expect(server.getRequests('get', '/timesheets')).toMatchObject([{ query: period }]);
+  expect(screen.getByText(/8 h of 16 h/)).toBeOnTheScreen();
+});
+
+test('opens the day of an exception', async () => {
+  await renderTimesheets();
+
+  await pressRadio('Exceptions 1');
+  await pressButton(/Ben Kovac/);
+
+  expect(await screen.findByText(/nothing was recorded/)).toBeOnTheScreen();
+});
+
+test('lists what an adjustment changed, a new leave type included', async () => {
+  await renderTimesheets();
+
+  await pressRadio('Adjustments');
+
+  expect(
+    await screen.findByText(/Absent: 1 day → 0 days\s+Sick: 0 days → 1 day/),
+  ).toBeOnTheScreen();
+});
+
+test('locks a period with exceptions after a warning', async () => {
+  await renderTimesheets();
+
+  await pressButton('Lock');
+  await pressButton('Lock anyway');
+
+  expect(await screen.findByText(/Locked by Ana Ortiz/)).toBeOnTheScreen();
+});
+
+test('unlocks only with a reason', async () => {
+  const { server } = await renderTimesheets();
+  await pressButton('Lock');
+  await pressButton('Lock anyway');
+  await pressButton('Unlock');
+
+  await pressButton('Unlock period');
+  await screen.findByText('Say why you are unlocking it');
+  await enterText('Reason', 'Late sick note');
+  await pressButton('Unlock period');
+
+  expect(server.getRequests('post', '/timesheets/locks/{id}/unlock')).toMatchObject([
+    { path: { id: 'lock' }, body: { reason: 'Late sick note' } },
+  ]);
+});
+
+test('offers a manager no lock', async () => {
+  await renderTimesheets({ role: 'manager' });
+
+  expect(screen.queryByRole('button', { name: 'Lock' })).toBeNull();
+});
+
+test('shares the chosen export', async () => {
+  const { server, services, period } = await renderTimesheets();
+  server.handle('get', '/timesheets/export', () => undefined);
+
+  await pressButton('Export');
+  await pressRadio('Per day');
+  await pressRadio('CSV');
+  await pressButton('Share file');
+
+  expect(server.getRequests('get', '/timesheets/export')).toMatchObject([
+    { query: { ...period, format: 'csv', per_day: true } },
+  ]);
+  expect(services.sharedFiles).toHaveLength(1);
+});
+
+test('a month ends on its last day in a leap year', () => {
+  expect(getMonthPeriod('2028-02')).toEqual({ from: '2028-02-01', to: '2028-02-29' });
+});
+
+test.each([
+  ['2026-12-31', 'Choose a date on or after the first day'],
+  ['2028-01-01', undefined],
+  ['2028-01-02', 'Choose at most a year'],
+])('validates a period from 1 January 2027 to %s', (to, expected) => {
+  expect(validatePeriod({ from: '2027-01-01', to })).toBe(expected);
+});
