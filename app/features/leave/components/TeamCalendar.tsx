@@ -1,7 +1,15 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Badge, Card, Notice, PagedList, PeriodStepper, SectionHeader } from '../../../components';
+import {
+  Badge,
+  Card,
+  ListCard,
+  ListRow,
+  PagedList,
+  PeriodStepper,
+  SectionHeader,
+} from '../../../components';
 import { MonthGrid, type DayMark } from '../../../components/MonthGrid';
 import { useFormat } from '../../../hooks';
 import { addDaysToDate, addMonthsToMonth, formatDate } from '../../../utils/dates';
@@ -25,7 +33,9 @@ export function TeamCalendar() {
 
   const listAbsences = (date: string) =>
     absences.data?.filter(({ start_date, end_date }) => start_date <= date && date <= end_date);
-  const listedHolidays = holidays.data?.filter(({ date }) => date === (selectedDate ?? date));
+  const listedHolidays = (holidays.data ?? []).filter(
+    ({ date }) => date === (selectedDate ?? date),
+  );
 
   function getMark(date: string) {
     if (holidays.data?.some((holiday) => holiday.date === date)) return MARKS.holiday;
@@ -79,14 +89,19 @@ export function TeamCalendar() {
                 : undefined
             }
           />
-          {listedHolidays?.map(({ id, date, name }) => (
-            <Notice
-              key={id}
-              tone="green"
-              icon="flag-outline"
-              message={`${name} · ${formatDate(date)}`}
-            />
-          ))}
+          {listedHolidays.length > 0 && (
+            <ListCard>
+              {listedHolidays.map(({ id, date, name }) => (
+                <ListRow
+                  key={id}
+                  icon="flag-outline"
+                  tone="green"
+                  title={name}
+                  subtitle={formatDate(date, 'long')}
+                />
+              ))}
+            </ListCard>
+          )}
         </>
       }
     />
