@@ -104,11 +104,9 @@ describe('from registration to the first route', () => {
 
   async function assignShift() {
     await pressButton('Plan the first week');
-    await pressButton(/^Member,/);
-    await pressButton(/Eve Employee/);
-    await pressButton('Mon');
+    await pressButton(/^Eve Employee, Monday/);
     await pressButton(/Deliveries/);
-    await screen.findByText('1 shift this week');
+    await screen.findByLabelText(/^Eve Employee, Monday.*Deliveries/);
   }
 
   test('a manager sees the route and status of a day worked without signal', async () => {
