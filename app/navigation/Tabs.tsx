@@ -3,6 +3,8 @@ import type { ComponentType } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '../components';
+import { ChatScreen } from '../features/chat/ChatScreen';
+import { useUnreadChatCount } from '../features/chat/queries';
 import { PortalScreen } from '../features/portal/PortalScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { usePendingApprovalCount } from '../features/workflow/queries';
@@ -25,6 +27,7 @@ const TABS: TabDefinition[] = [
     icon: 'document-text-outline',
     activeIcon: 'document-text',
   },
+  { name: 'Chat', component: ChatScreen, icon: 'chatbubbles-outline', activeIcon: 'chatbubbles' },
   { name: 'Settings', component: SettingsScreen, icon: 'settings-outline', activeIcon: 'settings' },
 ];
 
@@ -45,7 +48,10 @@ const Tab = createBottomTabNavigator<TabParams>();
 export function Tabs() {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
-  const counts: Partial<Record<keyof TabParams, number>> = { Requests: usePendingApprovalCount() };
+  const counts: Partial<Record<keyof TabParams, number>> = {
+    Requests: usePendingApprovalCount(),
+    Chat: useUnreadChatCount(),
+  };
   return (
     <Tab.Navigator
       screenOptions={{

@@ -25,6 +25,7 @@ import type { WorkflowParams } from '../features/workflow/routes';
 export type TabParams = {
   Portal: undefined;
   Requests: { view?: Exclude<RequestView, 'all_pending'> } | undefined;
+  Chat: undefined;
   Settings: undefined;
 };
 

@@ -3,10 +3,12 @@ import type {
   ChainStepState,
   ClaimStatus,
   LocationStatus,
+  OpportunityStage,
   Presence,
   RequestState,
   Role,
   ShiftWarning,
+  TaskState,
   TrackingStatus,
   UnfilledReason,
 } from '../api/schema';
@@ -95,4 +97,18 @@ export const UNFILLED_REASONS: Record<UnfilledReason, StatusStyle> = {
   short_rest: { label: 'Too little rest', tone: 'amber' },
   already_scheduled: { label: 'Already scheduled', tone: 'grey' },
   no_members: { label: 'Nobody available', tone: 'grey' },
+};
+
+export const TASK_STATES: Record<TaskState, StatusStyle> = {
+  todo: { label: 'To do', tone: 'grey' },
+  doing: { label: 'In progress', tone: 'blue' },
+  done: { label: 'Done', tone: 'green' },
+};
+
+export const OPPORTUNITY_STAGES: Record<OpportunityStage, StatusStyle> = {
+  lead: { label: 'Lead', tone: 'grey' },
+  qualified: { label: 'Qualified', tone: 'blue' },
+  proposal: { label: 'Proposal', tone: 'violet' },
+  won: { label: 'Won', tone: 'green' },
+  lost: { label: 'Lost', tone: 'red' },
 };

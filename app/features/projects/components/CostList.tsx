@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { Cost } from '../../../api/schema';
+import { Badge, Card, ListRow, PagedList, Text } from '../../../components';
+import { useMoney } from '../../../hooks/useMoney';
+import { CLAIM_STATUSES } from '../../../theme';
+import { formatDate } from '../../../utils/dates';
+import { TotalRow } from '../../expenses/components/TotalRow';
+import { useCosts, type CostOwner } from '../queries';
+
+function CostRow({ cost }: { cost: Cost }) {
+  const navigation = useNavigation();
+  const money = useMoney();
+  const { request_id: id } = cost;
+  return (
+    <ListRow
+      title={cost.title ?? 'Expense claim'}
+      subtitle={[cost.member_name, formatDate(cost.date, 'short')].filter(Boolean).join(' · ')}
+      icon="receipt-outline"
+      tone="amber"
+      trailing={
+        <View className="items-end gap-1">
+          <Text weight="semibold" isTabular>
+            {money.format(cost.total_minor)}
+          </Text>
+          <Badge {...CLAIM_STATUSES[cost.is_paid ? 'paid' : 'to_pay']} />
+        </View>
+      }
+      onPress={id ? () => navigation.navigate('RequestDetail', { id }) : undefined}
+    />
+  );
+}
+
+/** A `PagedList` of a project's or a customer's approved claims, below `header` and their total. */
+export function CostList({ header, ...owner }: CostOwner & { header?: ReactNode }) {
+  const query = useCosts(owner);
+  return (
+    <PagedList
+      query={{ ...query, data: query.data?.costs }}
+      header={
+        <>
+          {header}
+          {query.data && query.data.costs.length > 0 && (
+            <Card>
+              <TotalRow label="Approved expenses" totalMinor={query.data.totalMinor} />
+            </Card>
+          )}
+        </>
+      }
+      getKey={(cost) => cost.key}
+      renderItem={(cost) => <CostRow cost={cost} />}
+      empty={{
+        icon: 'receipt-outline',
+        tone: 'amber',
+        title: 'No costs yet',
+        message: `Claims for this ${owner.type} show here once they are approved.`,
+      }}
+    />
+  );
+}

@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { Pressable, View } from 'react-native';
+
+import type { Task } from '../../../api/schema';
+import { Badge, Icon, Text } from '../../../components';
+import { useFormat, useIsOffline } from '../../../hooks';
+import { formatCount } from '../../../utils/format';
+import { getDueStatus } from '../dueStatus';
+import { useTaskState } from '../useTaskState';
+
+interface TaskRowProps {
+  task: Task;
+  /** Names the assignee instead of the project, for a list within one project. */
+  isInProject?: boolean;
+  isReadOnly?: boolean;
+}
+
+/** A task with its done checkbox and due date. Its parent supplies the side padding. */
+export function TaskRow({ task, isInProject, isReadOnly }: TaskRowProps) {
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+  const [state, setState] = useTaskState(task);
+  const isDone = state === 'done';
+  const dueStatus = getDueStatus({ ...task, state }, useFormat().getToday());
+  const subtitle = [
+    isInProject ? (task.assignee_name ?? 'Unassigned') : task.project_name,
+    task.comment_count > 0 && formatCount(task.comment_count, 'comment'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
+  return (
+    <View className="flex-row items-center">
+      <Pressable
+        role="checkbox"
+        aria-checked={isDone}
+        aria-label={`Done: ${task.title}`}
+        disabled={isOffline || isReadOnly}
+        onPress={() => setState(isDone ? 'todo' : 'done')}
+        className="-ml-2.5 h-11 w-11 items-center justify-center active:opacity-60"
+      >
+        <Icon
+          name={isDone ? 'checkmark-circle' : 'ellipse-outline'}
+          size={24}
+          color={isDone ? 'green' : 'muted'}
+        />
+      </Pressable>
+      <Pressable
+        role="button"
+        onPress={() => navigation.navigate('Task', { id: task.id })}
+        className="min-h-14 flex-1 flex-row items-center gap-3 py-3 active:opacity-60"
+      >
+        <View className="flex-1">
+          <Text weight="semibold" color={isDone ? 'muted' : 'foreground'} numberOfLines={2}>
+            {task.title}
+          </Text>
+          {subtitle ? (
+            <Text variant="secondary" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {dueStatus && <Badge {...dueStatus} />}
+      </Pressable>
+    </View>
+  );
+}
