@@ -44,3 +44,32 @@ CREATE INDEX requests_claim_idx ON requests (org_id, updated_at, id) WHERE claim
 CREATE INDEX requests_claim_member_idx ON requests (org_id, member_id, updated_at, id) WHERE claim_status IS NOT NULL;
 CREATE INDEX requests_claim_status_idx ON requests (org_id, claim_status, updated_at, id) WHERE claim_status IS NOT NULL;
 CREATE INDEX requests_paid_idx ON requests (org_id, paid_on) WHERE paid_on IS NOT NULL;
+
+-- The distance and rate behind a line. session_id has no foreign key, because a draft may hold an invalid one.
+CREATE TABLE mileage_lines (
+    org_id              uuid NOT NULL,
+    request_id          uuid NOT NULL,
+    index               integer NOT NULL,
+    session_id          uuid NOT NULL,
+    distance_m          double precision NOT NULL,
+    recorded_distance_m double precision NOT NULL,
+    unit                text NOT NULL,
+    rate_minor          double precision NOT NULL,
+    reason              text,
+    is_claimed          boolean NOT NULL, -- the claim is pending or approved
+    PRIMARY KEY (org_id, request_id, index),
+    FOREIGN KEY (org_id, request_id, index) REFERENCES expense_items ON DELETE CASCADE
+);
+CREATE UNIQUE INDEX mileage_lines_session_key ON mileage_lines (org_id, session_id) WHERE is_claimed;
+
+-- The project and the customer that a claim is a cost of. name is as the claimant saw it.
+CREATE TABLE claim_targets (
+    org_id     uuid NOT NULL,
+    request_id uuid NOT NULL,
+    data_key   text NOT NULL CHECK (data_key IN ('project_id', 'customer_id')),
+    target_id  uuid NOT NULL,
+    name       text NOT NULL,
+    PRIMARY KEY (org_id, request_id, data_key),
+    FOREIGN KEY (org_id, request_id) REFERENCES requests ON DELETE CASCADE
+);
+CREATE INDEX claim_targets_target_idx ON claim_targets (org_id, target_id);

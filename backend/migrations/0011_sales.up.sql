@@ -11,19 +11,38 @@ CREATE TABLE customers (
     archived   boolean NOT NULL DEFAULT false,
     created_by uuid NOT NULL,
     PRIMARY KEY (org_id, id),
+    UNIQUE (org_id, archived, name, id),
     FOREIGN KEY (org_id, owner_id) REFERENCES members,
     FOREIGN KEY (org_id, created_by) REFERENCES members
 );
+CREATE INDEX customers_search_idx ON customers USING gin (search_text(name) gin_trgm_ops) WHERE NOT archived;
+CREATE INDEX customers_position_idx ON customers (org_id, lat, lng) WHERE lat IS NOT NULL AND NOT archived;
 
 -- The members that a customer is shared with. The owner has a row too.
+-- archived and name follow the customer through the foreign key, so that a member's list is one index range.
 CREATE TABLE customer_members (
     org_id      uuid NOT NULL,
     customer_id uuid NOT NULL,
     member_id   uuid NOT NULL,
+    archived    boolean NOT NULL,
+    name        text NOT NULL,
     PRIMARY KEY (org_id, customer_id, member_id),
-    FOREIGN KEY (org_id, customer_id) REFERENCES customers,
+    FOREIGN KEY (org_id, archived, name, customer_id) REFERENCES customers (org_id, archived, name, id) ON UPDATE CASCADE,
     FOREIGN KEY (org_id, member_id) REFERENCES members
 );
+CREATE INDEX customer_members_list_idx ON customer_members (org_id, member_id, archived, name, customer_id);
+
+-- A caller may open a customer when one of its rows here contains the caller's scope id.
+CREATE VIEW customer_viewers AS
+SELECT cm.org_id, cm.customer_id, m.scope_ids
+FROM customer_members cm
+JOIN members m ON m.org_id = cm.org_id AND m.id = cm.member_id;
+
+-- A customer as lists show it.
+CREATE VIEW customer_summaries AS
+SELECT c.org_id, c.id, c.name, c.address, c.lat, c.lng, c.radius_m, c.archived, c.owner_id, m.name AS owner_name, m.scope_ids
+FROM customers c
+JOIN members m ON m.org_id = c.org_id AND m.id = c.owner_id;
 
 CREATE TABLE opportunities (
     org_id              uuid NOT NULL,
@@ -35,6 +54,7 @@ CREATE TABLE opportunities (
     owner_id            uuid NOT NULL,
     expected_close_date date,
     follow_up_date      date,
+    is_reminded         boolean NOT NULL DEFAULT false, -- the owner has been reminded of follow_up_date
     lost_reason         text,
     closed_at           timestamptz,
     project_id          uuid,
@@ -46,6 +66,19 @@ CREATE TABLE opportunities (
     FOREIGN KEY (org_id, project_id) REFERENCES projects,
     FOREIGN KEY (org_id, created_by) REFERENCES members
 );
+CREATE INDEX opportunities_list_idx ON opportunities (org_id, updated_at, id);
+CREATE INDEX opportunities_customer_idx ON opportunities (org_id, customer_id);
+CREATE INDEX opportunities_owner_idx ON opportunities (org_id, owner_id, follow_up_date);
+CREATE INDEX opportunities_reminder_idx ON opportunities (follow_up_date) WHERE follow_up_date IS NOT NULL AND NOT is_reminded;
+CREATE UNIQUE INDEX opportunities_project_key ON opportunities (org_id, project_id) WHERE project_id IS NOT NULL;
+
+-- An opportunity as lists show it. scope_ids are its owner's.
+CREATE VIEW opportunity_summaries AS
+SELECT o.org_id, o.id, o.customer_id, c.name AS customer_name, c.archived, o.title, o.stage, o.amount_minor, o.owner_id,
+       m.name AS owner_name, m.scope_ids, o.expected_close_date, o.follow_up_date, o.lost_reason, o.project_id, o.updated_at
+FROM opportunities o
+JOIN customers c ON c.org_id = o.org_id AND c.id = o.customer_id
+JOIN members m ON m.org_id = o.org_id AND m.id = o.owner_id;
 
 -- Visits are listed with these activities, but stored in visits.
 CREATE TABLE activities (
@@ -63,3 +96,4 @@ CREATE TABLE activities (
     FOREIGN KEY (org_id, opportunity_id) REFERENCES opportunities,
     FOREIGN KEY (org_id, member_id) REFERENCES members
 );
+CREATE INDEX activities_customer_idx ON activities (org_id, customer_id, at, id);

@@ -4,6 +4,7 @@ import (
 	"context"
 	"fmt"
 	"iter"
+	"strings"
 	"time"
 
 	"github.com/oapi-codegen/runtime/types"
@@ -40,6 +41,10 @@ func (s *Service) ExportClaims(ctx context.Context, request api.ExportClaimsRequ
 	}
 	org, err := s.database.GetOrganisation(ctx, caller.OrgID)
 	if err != nil {
+		return nil, err
+	}
+	summary := fmt.Sprintf("Exported claims (%s)", strings.ReplaceAll(string(params.Status), "_", " "))
+	if err := s.recordAudit(ctx, s.database.Queries, caller, api.AuditCategoryExports, summary); err != nil {
 		return nil, err
 	}
 	lines := s.readLines(ctx, db.ListClaimLinesForExportParams{

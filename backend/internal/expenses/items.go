@@ -26,6 +26,7 @@ const maxLineAmountMinor = 10_000_000
 type claimRules struct {
 	categories   []db.ExpenseCategory
 	currencyCode string
+	mileage      mileageRules
 }
 
 // checkItems adds each problem to fieldErrors, and returns the lines as they are stored.
@@ -45,16 +46,19 @@ func (r claimRules) checkItem(input api.ExpenseItemInput, addError func(field, m
 		Category: strings.TrimSpace(input.Category), AmountMinor: input.AmountMinor, Date: input.Date,
 		Note: new(strings.TrimSpace(optional.Get(input.Note, ""))), ReceiptFileID: input.ReceiptFileID,
 	}
+	if input.Mileage != nil {
+		r.mileage.applyToItem(&item, *input.Mileage, addError)
+	}
 	categoryIndex := slices.IndexFunc(r.categories, func(category db.ExpenseCategory) bool { return strings.EqualFold(category.Name, item.Category) })
 	if categoryIndex < 0 {
 		addError("category", "Choose a category.")
 	} else {
 		item.Category = r.categories[categoryIndex].Name
-		if r.categories[categoryIndex].RequiresReceipt && item.ReceiptFileID == nil {
+		if r.categories[categoryIndex].RequiresReceipt && item.ReceiptFileID == nil && item.Mileage == nil {
 			addError("receipt_file_id", "Add a receipt for this category.")
 		}
 	}
-	if item.AmountMinor <= 0 {
+	if item.AmountMinor <= 0 && item.Mileage == nil {
 		addError("amount_minor", "Enter an amount above zero.")
 	}
 	if item.AmountMinor > maxLineAmountMinor {

@@ -22,9 +22,12 @@ func (s *Service) NewClaimKind() workflow.Kind {
 	return workflow.Kind{
 		Name:             api.RequestKindExpense,
 		Presets:          []workflow.Preset{{Name: "Expense claim"}},
-		BuiltInKeys:      []string{titleKey},
+		BuiltInKeys:      []string{titleKey, string(ProjectKey), string(CustomerKey)},
 		ViewerPermission: api.PermissionFinance,
-		Evaluate:         evaluateClaim,
+		Evaluate:         s.evaluateClaim,
+		OnRelease: func(ctx context.Context, tx *postgres.Tx, _ organisation.Caller, claim workflow.Request) error {
+			return tx.ReleaseMileageLines(ctx, claim.OrgID, claim.ID)
+		},
 		OnApprove: func(ctx context.Context, tx *postgres.Tx, _ organisation.Caller, claim workflow.Request) error {
 			return s.publishToFinance(ctx, tx, claim.OrgID)
 		},
@@ -32,7 +35,7 @@ func (s *Service) NewClaimKind() workflow.Kind {
 	}
 }
 
-func evaluateClaim(ctx context.Context, queries *db.Queries, content workflow.Content) (workflow.Evaluation, error) {
+func (s *Service) evaluateClaim(ctx context.Context, queries *db.Queries, content workflow.Content) (workflow.Evaluation, error) {
 	submitter := content.Submitter
 	categories, err := queries.ListActiveExpenseCategories(ctx, submitter.OrgID)
 	if err != nil {
@@ -42,9 +45,23 @@ func evaluateClaim(ctx context.Context, queries *db.Queries, content workflow.Co
 	if err != nil {
 		return workflow.Evaluation{}, err
 	}
-	items := claimRules{categories: categories, currencyCode: org.Currency}.checkItems(content.Items, content.Data.Errors)
+	mileage, err := loadMileageRules(ctx, queries, content)
+	if err != nil {
+		return workflow.Evaluation{}, err
+	}
+	targets, err := s.checkTargets(ctx, queries, content)
+	if err != nil {
+		return workflow.Evaluation{}, err
+	}
+	items := claimRules{categories: categories, currencyCode: org.Currency, mileage: mileage}.checkItems(content.Items, content.Data.Errors)
 	storeItems := func(ctx context.Context, tx *postgres.Tx, _ organisation.Caller, claim workflow.Request) error {
-		return replaceItems(ctx, tx, claim, items)
+		if err := replaceItems(ctx, tx, claim, items); err != nil {
+			return err
+		}
+		if err := createMileageLines(ctx, tx, claim, items); err != nil {
+			return err
+		}
+		return replaceTargets(ctx, tx, claim, targets)
 	}
 	return workflow.Evaluation{
 		Title:         optional.Get(content.Data.GetText(titleKey, workflow.MaxNameLength), ""),
@@ -75,6 +92,12 @@ func addClaimDetail(ctx context.Context, queries *db.Queries, caller organisatio
 		return err
 	}
 	detail.Items = page.Map(rows, toItem)
+	if err := addMileageDetail(ctx, queries, caller, claim, detail.Items); err != nil {
+		return err
+	}
+	if err := addTargetLabels(ctx, queries, claim, detail.Labels); err != nil {
+		return err
+	}
 	duplicateIndexes, err := findDuplicateIndexes(ctx, queries, claim.OrgID, claim.MemberID, claim.ID, detail.Items)
 	for _, index := range duplicateIndexes {
 		detail.Items[index].IsDuplicate = true

@@ -56,9 +56,20 @@ func (s *Service) PayClaims(ctx context.Context, request api.PayClaimsRequestObj
 		if err := workflow.MarkPaid(ctx, tx, caller.OrgID, input.RequestIds, input.PaidOn.Time, s.now()); err != nil {
 			return err
 		}
+		summary := fmt.Sprintf("Paid %s, reference %s", formatClaimCount(len(claims)), input.Reference)
+		if err := s.recordAudit(ctx, tx.Queries, caller, api.AuditCategoryPayments, summary); err != nil {
+			return err
+		}
 		return s.notifyClaimants(ctx, tx, caller.OrgID, claims, input)
 	})
 	return api.PayClaims204Response{}, err
+}
+
+func formatClaimCount(claimCount int) string {
+	if claimCount == 1 {
+		return "1 claim"
+	}
+	return fmt.Sprintf("%d claims", claimCount)
 }
 
 // checkRepeatedPayment accepts a stored payment id only from its creator, and only for the same claims.

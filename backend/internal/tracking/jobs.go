@@ -2,6 +2,7 @@ package tracking
 
 import (
 	"context"
+	"errors"
 
 	"daymark/backend/internal/platform/postgres"
 )
@@ -25,17 +26,39 @@ func (s *Service) EndOverdueSessions(ctx context.Context) error {
 	}
 }
 
-// DeleteExpiredPoints deletes the points that are older than 90 days. Sessions and their totals stay.
+// DeleteExpiredPoints deletes the points that are older than 90 days, and the positions of their visits.
+// Sessions, their totals and their visits stay.
 func (s *Service) DeleteExpiredPoints(ctx context.Context) error {
 	// Only the points of ended sessions are deleted, so each total is stored first.
 	if err := s.EndOverdueSessions(ctx); err != nil {
 		return err
 	}
 	cutoff := getRetentionCutoff(s.now())
+	if err := s.database.EraseExpiredVisitPositions(ctx, cutoff); err != nil {
+		return err
+	}
 	for {
 		emptiedCount, err := s.database.DeleteExpiredTrackPoints(ctx, cutoff, cutoff.Add(maxSessionDuration), jobBatchSize)
 		if err != nil || emptiedCount == 0 {
 			return err
 		}
 	}
+}
+
+// StoreRunningVisits brings the visits of running sessions up to date, for Team Map, customers and note prompts.
+func (s *Service) StoreRunningVisits(ctx context.Context) error {
+	sessions, err := s.database.ListRunningTrackSessions(ctx)
+	if err != nil {
+		return err
+	}
+	var failures []error
+	for _, session := range sessions {
+		points, err := loadPoints(ctx, s.database.Queries, session, getDeadline(session))
+		if err != nil {
+			return err
+		}
+		_, err = s.refreshVisits(ctx, session, points)
+		failures = append(failures, err)
+	}
+	return errors.Join(failures...)
 }

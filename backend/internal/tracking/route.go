@@ -27,39 +27,83 @@ func (s *Service) GetRoute(ctx context.Context, request api.GetRouteRequestObjec
 	if err != nil {
 		return nil, err
 	}
-	route, err := LoadRoute(ctx, queries, caller.OrgID, timeline, timeline.ComputeDay(date))
+	route, tracks, err := loadRouteWithTracks(ctx, queries, caller.OrgID, timeline, timeline.ComputeDay(date))
+	if err != nil {
+		return nil, err
+	}
+	if route.Visits, err = s.listRouteVisits(ctx, caller, tracks); err != nil {
+		return nil, err
+	}
+	if memberID == caller.MemberID {
+		route.CanClaimMileage, err = canClaimMileage(ctx, queries, caller.OrgID, tracks)
+	} else {
+		err = s.recordRouteView(ctx, caller, memberID, date)
+	}
 	return api.GetRoute200JSONResponse(route), err
 }
 
-// LoadRoute returns the route of a day of timeline. It checks no permission.
+// track is a session with its points.
+type track struct {
+	session db.TrackSession
+	points  []api.RoutePoint
+}
+
+func canClaimMileage(ctx context.Context, queries *db.Queries, orgID uuid.UUID, tracks []track) (bool, error) {
+	var endedIDs []uuid.UUID
+	for _, track := range tracks {
+		if track.session.EndedAt != nil {
+			endedIDs = append(endedIDs, track.session.ID)
+		}
+	}
+	if len(endedIDs) == 0 {
+		return false, nil
+	}
+	sessions, err := queries.ListClaimableSessions(ctx, orgID, endedIDs)
+	return len(sessions) > 0, err
+}
+
+// LoadRoute returns the route of a day of timeline, without visits. It checks no permission.
 func LoadRoute(ctx context.Context, queries *db.Queries, orgID uuid.UUID, timeline attendance.Timeline, day api.AttendanceDay) (api.Route, error) {
-	// A clock-in that a correction has replaced keeps its session.
-	sessions, err := loadSessions(ctx, queries, orgID, slices.Concat(day.Records, optional.Get(day.ReplacedRecords, nil)))
+	route, _, err := loadRouteWithTracks(ctx, queries, orgID, timeline, day)
+	return route, err
+}
+
+func loadRouteWithTracks(ctx context.Context, queries *db.Queries, orgID uuid.UUID, timeline attendance.Timeline, day api.AttendanceDay) (api.Route, []track, error) {
+	sessions, err := loadSessions(ctx, queries, orgID, day)
 	if err != nil {
-		return api.Route{}, err
+		return api.Route{}, nil, err
 	}
 	route := api.Route{
 		Date: day.Date, Records: slices.Clone(day.Records), Points: []api.RoutePoint{}, Sessions: []api.TrackSession{}, Visits: []api.Visit{},
 		TrackingStatus: computeTrackingStatus(sessions, timeline, day),
 	}
-	for _, session := range sessions {
+	tracks := make([]track, len(sessions))
+	for index, session := range sessions {
 		points, err := loadPoints(ctx, queries, session, getDeadline(session))
 		if err != nil {
-			return api.Route{}, err
+			return api.Route{}, nil, err
 		}
+		tracks[index] = track{session: session, points: points}
 		addSession(&route, session, points, timeline.Now)
 	}
 	removeExpiredPositions(&route, getRetentionCutoff(timeline.Now))
-	return route, nil
+	return route, tracks, nil
 }
 
-func loadSessions(ctx context.Context, queries *db.Queries, orgID uuid.UUID, records []api.ClockRecord) ([]db.TrackSession, error) {
+// ListSessionIDs returns the ids that the track sessions of day can have: those of its clock-ins.
+func ListSessionIDs(day api.AttendanceDay) []uuid.UUID {
 	var clockInIDs []uuid.UUID
-	for _, record := range records {
+	// A clock-in that a correction has replaced keeps its session.
+	for _, record := range slices.Concat(day.Records, optional.Get(day.ReplacedRecords, nil)) {
 		if record.Type == api.ClockTypeIn {
 			clockInIDs = append(clockInIDs, record.ID)
 		}
 	}
+	return clockInIDs
+}
+
+func loadSessions(ctx context.Context, queries *db.Queries, orgID uuid.UUID, day api.AttendanceDay) ([]db.TrackSession, error) {
+	clockInIDs := ListSessionIDs(day)
 	if len(clockInIDs) == 0 {
 		return nil, nil
 	}

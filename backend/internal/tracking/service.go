@@ -1,4 +1,4 @@
-// Package tracking owns the routes of field members: track sessions, their points and their retention.
+// Package tracking owns the routes of field members: track sessions, their points, their visits and their retention.
 package tracking
 
 import (

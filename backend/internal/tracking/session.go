@@ -119,12 +119,12 @@ func (s *Service) endSession(ctx context.Context, tx *postgres.Tx, session db.Tr
 	if err != nil {
 		return err
 	}
-	return s.storeDistance(ctx, tx, session, endedAt)
+	return s.storeSummary(ctx, tx, session, endedAt)
 }
 
-// storeDistance stores the distance of a locked session up to endedAt.
+// storeSummary stores the distance and the visits of a locked session up to endedAt.
 // A stored total is final once its first points have expired, because retention may have deleted them.
-func (s *Service) storeDistance(ctx context.Context, tx *postgres.Tx, session db.TrackSession, endedAt time.Time) error {
+func (s *Service) storeSummary(ctx context.Context, tx *postgres.Tx, session db.TrackSession, endedAt time.Time) error {
 	if session.EndedAt != nil && session.StartedAt.Before(getRetentionCutoff(s.now())) {
 		return nil
 	}
@@ -132,7 +132,11 @@ func (s *Service) storeDistance(ctx context.Context, tx *postgres.Tx, session db
 	if err != nil {
 		return err
 	}
-	return tx.SetTrackSessionDistance(ctx, measureRoute(points), session.OrgID, session.ID)
+	if err := tx.SetTrackSessionDistance(ctx, measureRoute(points), session.OrgID, session.ID); err != nil {
+		return err
+	}
+	session.EndedAt = &endedAt
+	return storeVisits(ctx, tx, session, points)
 }
 
 func (s *Service) insertClockFix(ctx context.Context, tx *postgres.Tx, session db.TrackSession, record db.ClockRecord) error {

@@ -2,6 +2,8 @@ package tracking
 
 import (
 	"context"
+	"maps"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -10,6 +12,7 @@ import (
 	"daymark/backend/internal/attendance"
 	"daymark/backend/internal/db"
 	"daymark/backend/internal/organisation"
+	"daymark/backend/internal/platform/geo"
 	"daymark/backend/internal/platform/page"
 )
 
@@ -37,7 +40,38 @@ func (s *Service) ListTeamLocations(ctx context.Context, request api.ListTeamLoc
 	}
 	rows, nextCursor := page.Cut(rows, after, func(row db.ListTeamLocationsRow) (string, uuid.UUID) { return row.Name, row.ID })
 	items := page.Map(rows, func(row db.ListTeamLocationsRow) api.TeamLocation { return toTeamLocation(row, now) })
-	return api.ListTeamLocations200JSONResponse{Items: items, NextCursor: nextCursor}, nil
+	err = s.addOngoingVisits(ctx, caller, items)
+	return api.ListTeamLocations200JSONResponse{Items: items, NextCursor: nextCursor}, err
+}
+
+// addOngoingVisits sets the visit of each location whose point belongs to one.
+func (s *Service) addOngoingVisits(ctx context.Context, caller organisation.Caller, locations []api.TeamLocation) error {
+	locationsByMember := make(map[uuid.UUID]*api.TeamLocation, len(locations))
+	for index := range locations {
+		if location := &locations[index]; location.Point != nil && location.ClockedInAt != nil {
+			locationsByMember[location.MemberID] = location
+		}
+	}
+	if len(locationsByMember) == 0 {
+		return nil
+	}
+	rows, err := s.database.ListOngoingVisits(ctx, caller.ScopeID(), caller.OrgID, slices.Collect(maps.Keys(locationsByMember)))
+	for _, row := range rows {
+		location, visit := locationsByMember[row.Visit.MemberID], toVisit(db.ListSessionVisitsRow(row), s.now())
+		if point := location.Point; isPartOfVisit(*point, visit) {
+			visit.DepartedAt, visit.DurationS = point.At, int(point.At.Sub(visit.ArrivedAt).Seconds())
+			location.Visit = &visit
+		}
+	}
+	return err
+}
+
+// isPartOfVisit also accepts a point that has arrived since visit was stored, if it is at the same position.
+func isPartOfVisit(point api.Position, visit api.Visit) bool {
+	if !point.At.After(visit.DepartedAt) {
+		return point.At.Equal(visit.DepartedAt)
+	}
+	return visit.Lat != nil && geo.MeasureDistance(geo.Point{Lat: point.Lat, Lng: point.Lng}, geo.Point{Lat: *visit.Lat, Lng: *visit.Lng}) <= stopRadiusM
 }
 
 // toTeamLocation leaves out the point of a member who has turned sharing off.

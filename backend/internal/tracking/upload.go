@@ -61,7 +61,7 @@ func (s *Service) SetTrackingEnabled(ctx context.Context, request api.SetTrackin
 	return api.SetTrackingEnabled204Response{}, err
 }
 
-// insertLateBatch adds points to a session that has ended, and updates its stored distance.
+// insertLateBatch adds points to a session that has ended, and updates its stored distance and visits.
 func (s *Service) insertLateBatch(ctx context.Context, tx *postgres.Tx, caller organisation.Caller, input api.TrackBatchInput) (api.TrackBatchResult, error) {
 	session, err := tx.LockTrackSession(ctx, caller.OrgID, input.SessionID)
 	if err != nil {
@@ -71,7 +71,7 @@ func (s *Service) insertLateBatch(ctx context.Context, tx *postgres.Tx, caller o
 	if err != nil || result.AcceptedCount == 0 {
 		return result, err
 	}
-	return result, s.storeDistance(ctx, tx, session, getDeadline(session))
+	return result, s.storeSummary(ctx, tx, session, getDeadline(session))
 }
 
 func insertBatch(ctx context.Context, queries *db.Queries, session db.TrackSession, points []api.TrackPointInput, now time.Time) (api.TrackBatchResult, error) {

@@ -1,0 +1,108 @@
+package sales_test
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
+
+	"daymark/backend/internal/api"
+	"daymark/backend/internal/apitest"
+)
+
+func postClaim(claimant *apitest.Client, data JSON, items any) *apitest.Response {
+	return claimant.Post("/requests", JSON{"template_id": claimant.FindForm(api.RequestKindExpense).ID, "data": data, "items": items})
+}
+
+func postMileage(claimant *apitest.Client, sessionID uuid.UUID, distanceM float64, reason string) *apitest.Response {
+	mileage := JSON{"session_id": sessionID, "distance_m": distanceM, "reason": reason}
+	return postClaim(claimant, JSON{}, []JSON{{"category": "Mileage", "amount_minor": 999_999, "date": "2027-03-01", "mileage": mileage}})
+}
+
+// startPaidTrip sets a rate of 45 minor units a mile, and gives Colleague the finance permission.
+func startPaidTrip(t *testing.T) (trip, api.Customer) {
+	trip, customer := startCustomerTrip(apitest.New(t))
+	trip.Admin.PatchMember(trip.Colleague, JSON{"permissions": []string{"finance"}}).RequireSuccess()
+	trip.Colleague.Put("/mileage/settings", JSON{"unit": "mi", "rate_minor": 45}).RequireSuccess()
+	return trip, customer
+}
+
+func TestVisitBecomesPaidMileageCostOfCustomer(t *testing.T) {
+	trip, customer := startPaidTrip(t)
+	worker, finance := trip.Worker, trip.Colleague
+	require.False(t, trip.getRoute(worker).CanClaimMileage)
+	trip.finish()
+
+	visit := listActivities(worker, customer)[0]
+	require.Equal(t, []any{api.ActivityTypeVisit, 3600, "2027-03-01"}, []any{visit.Type, *visit.DurationS, visit.WorkDate.String()})
+
+	require.True(t, trip.getRoute(worker).CanClaimMileage)
+	quote := apitest.Decode[api.MileageQuote](worker.Get("/mileage/quote?date=2027-03-01"))
+	claim := apitest.Decode[api.Request](postClaim(worker, JSON{"customer_id": quote.Customers[0].ID}, quote.Items))
+	require.Equal(t, []int{560, 560}, []int{quote.Items[0].AmountMinor, claim.TotalMinor})
+	require.False(t, trip.getRoute(worker).CanClaimMileage)
+
+	detail := trip.Manager.LoadRequest(claim).Detail
+	require.Equal(t, "Alder", detail.Labels[customer.ID.String()])
+	require.True(t, detail.Items[0].Mileage.CanViewRoute)
+	require.InDelta(t, trip.getRoute(trip.Manager).DistanceM, detail.Items[0].Mileage.RecordedDistanceM, 1)
+	require.Equal(t, trip.Manager.ID, apitest.Decode[api.RouteViewPage](worker.Get("/route-views")).Items[0].Viewer.ID)
+	trip.Manager.Approve(claim)
+
+	require.False(t, finance.LoadRequest(claim).Detail.Items[0].Mileage.CanViewRoute)
+	finance.Post("/claims/payments", JSON{"request_ids": []uuid.UUID{claim.ID}, "paid_on": "2027-03-01", "reference": "BACS 1"}).RequireSuccess()
+
+	costs := apitest.Decode[api.CostPage](worker.Get(getCustomerPath(customer) + "/costs"))
+	require.Equal(t, []any{560, true, claim.ID}, []any{costs.TotalMinor, costs.Items[0].IsPaid, *costs.Items[0].RequestID})
+}
+
+func TestSessionIsClaimedOnceUntilReleased(t *testing.T) {
+	trip, _ := startPaidTrip(t)
+	trip.finish()
+	submit := func() *apitest.Response { return postMileage(trip.Worker, trip.sessionID, 20_000, "") }
+	var claims []api.Request
+	for _, response := range apitest.SendConcurrently(submit, submit, submit) {
+		if response.Status == http.StatusCreated {
+			claims = append(claims, apitest.Decode[api.Request](response))
+		} else {
+			response.RequireFieldError("items.0.mileage.session_id")
+		}
+	}
+	require.Len(t, claims, 1)
+	trip.Worker.PostToRequest(claims[0], "withdraw", nil).RequireSuccess()
+	trip.Manager.Act(apitest.Decode[api.Request](submit()), api.ApprovalActionTypeReturn).RequireSuccess()
+	trip.Manager.Act(apitest.Decode[api.Request](submit()), api.ApprovalActionTypeReject).RequireSuccess()
+	submit().RequireSuccess()
+}
+
+func TestOnlyOwnFinishedSessionIsClaimable(t *testing.T) {
+	trip, _ := startPaidTrip(t)
+	postMileage(trip.Worker, trip.sessionID, 1000, "").RequireFieldError("items.0.mileage.session_id")
+	trip.finish()
+	postMileage(trip.Manager, trip.sessionID, 1000, "").RequireFieldError("items.0.mileage.session_id")
+}
+
+func TestLongerDistanceNeedsReasonAndRoundsHalfUp(t *testing.T) {
+	trip, _ := startPaidTrip(t)
+	trip.finish()
+	const distanceM = 12.5 * 1609.344
+	postMileage(trip.Worker, trip.sessionID, distanceM, " ").RequireFieldError("items.0.mileage.reason")
+	postMileage(trip.Worker, trip.sessionID, 1e300, "Detour").RequireFieldError("items.0.mileage.distance_m")
+	require.Equal(t, 563, apitest.Decode[api.Request](postMileage(trip.Worker, trip.sessionID, distanceM, "Detour")).TotalMinor)
+}
+
+func TestRateIsForFinanceAndHasAtMostTwoDecimals(t *testing.T) {
+	trip, _ := startPaidTrip(t)
+	trip.Manager.Put("/mileage/settings", JSON{"unit": "km", "rate_minor": 30}).RequireStatus(http.StatusForbidden)
+	trip.Admin.Put("/mileage/settings", JSON{"unit": "km", "rate_minor": 65.555}).RequireFieldError("rate_minor")
+	trip.Admin.Put("/mileage/settings", JSON{"unit": "km", "rate_minor": 65.55}).RequireSuccess()
+}
+
+func TestCostHidesClaimThatViewerCannotOpen(t *testing.T) {
+	trip, customer := startCustomerTrip(apitest.New(t))
+	items := []JSON{{"category": "Meals", "amount_minor": 1250, "date": "2027-03-01"}}
+	trip.Manager.Approve(apitest.Decode[api.Request](postClaim(trip.Worker, JSON{"customer_id": customer.ID}, items)))
+	costs := apitest.Decode[api.CostPage](trip.Colleague.Get(getCustomerPath(customer) + "/costs"))
+	require.Equal(t, []api.Cost{{Date: api.Date{Time: getTime(1, 0, 0)}, TotalMinor: 1250}}, costs.Items)
+}

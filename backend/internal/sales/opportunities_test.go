@@ -1,0 +1,94 @@
+package sales_test
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/stretchr/testify/require"
+
+	"daymark/backend/internal/api"
+	"daymark/backend/internal/apitest"
+)
+
+func TestLostNeedsReasonAndIsLogged(t *testing.T) {
+	worker := apitest.New(t).NewTeam().Worker
+	customer := addCustomer(worker, "Alder")
+	path := getOpportunityPath(addOpportunity(worker, customer, JSON{"follow_up_date": "2027-03-05"}))
+	worker.Patch(path, JSON{"stage": "lost", "lost_reason": " "}).RequireFieldError("lost_reason")
+
+	lost := apitest.Decode[api.Opportunity](worker.Patch(path, JSON{"stage": "lost", "lost_reason": "Price"}))
+	require.Nil(t, lost.FollowUpDate)
+	activities := listActivities(worker, customer)
+	require.Len(t, activities, 1)
+	require.Equal(t, []any{api.OpportunityStageLost, "Price"}, []any{*activities[0].Stage, activities[0].Body})
+}
+
+func TestPipelineAndListHoldOnlyVisibleOpportunities(t *testing.T) {
+	team := apitest.New(t).NewTeam()
+	addOpportunity(team.Worker, addCustomer(team.Worker, "Alder"))
+	addOpportunity(team.Manager, addCustomer(team.Manager, "Birch"), JSON{"amount_minor": 700})
+	hidden := addOpportunity(team.OtherManager, addCustomer(team.OtherManager, "Cedar"))
+
+	getLeads := func(query string) api.StageTotal {
+		return apitest.Decode[api.Pipeline](team.Manager.Get("/pipeline?" + query)).Stages[0]
+	}
+	require.Equal(t, api.StageTotal{Stage: api.OpportunityStageLead, OpportunityCount: 2, TotalMinor: 5700}, getLeads(""))
+	require.Equal(t, 700, getLeads("mine_only=true").TotalMinor)
+	require.Len(t, apitest.Decode[api.OpportunityPage](team.Manager.Get("/opportunities")).Items, 2)
+	require.Len(t, apitest.Decode[api.OpportunityPage](team.Manager.Get("/opportunities?stages=lead&q=birch")).Items, 1)
+	team.Manager.Patch(getOpportunityPath(hidden), JSON{"title": "Other"}).RequireStatus(http.StatusForbidden)
+}
+
+func TestActivityMustNameAnOpportunityOfItsCustomer(t *testing.T) {
+	worker := apitest.New(t).NewTeam().Worker
+	customer, other := addCustomer(worker, "Alder"), addCustomer(worker, "Birch")
+	body := JSON{"type": "call", "body": "Asked for a quote", "opportunity_id": addOpportunity(worker, customer).ID}
+	worker.Post(getCustomerPath(other)+"/activities", body).RequireFieldError("opportunity_id")
+	created := apitest.Decode[api.Activity](worker.Post(getCustomerPath(customer)+"/activities", body))
+	require.Equal(t, []api.Activity{created}, listActivities(worker, customer))
+}
+
+func TestFollowUpRemindsOnceFromNineLocalTime(t *testing.T) {
+	env := apitest.NewIsolated(t)
+	admin := env.RegisterIn("Asia/Dubai", "AED")
+	addOpportunity(admin, addCustomer(admin, "Alder"), JSON{"follow_up_date": "2027-03-02"})
+	for _, step := range []struct{ hour, expectedCount int }{{4, 0}, {5, 1}, {6, 1}} {
+		env.Clock.Set(getTime(2, step.hour, 0))
+		env.RunScheduledJob("remind_follow_ups")
+		require.Len(t, admin.ListNotifications(), step.expectedCount)
+	}
+}
+
+func TestCurrencyIsFixedOnceAnOpportunityExists(t *testing.T) {
+	admin := apitest.New(t).Register()
+	addOpportunity(admin, addCustomer(admin, "Alder"))
+	admin.Patch("/organisation", JSON{"currency": "EUR"}).RequireFieldError("currency")
+}
+
+func TestWonOpportunityCreatesOneLinkedProject(t *testing.T) {
+	worker := apitest.New(t).NewTeam().Worker
+	opportunity := addOpportunity(worker, addCustomer(worker, "Alder"))
+	path := getOpportunityPath(opportunity)
+	worker.Post(path+"/project", nil).RequireError(http.StatusConflict, "not_won")
+	worker.Patch(path, JSON{"stage": "won"}).RequireSuccess()
+
+	createProject := func() *apitest.Response { return worker.Post(path+"/project", nil) }
+	responses := apitest.SendConcurrently(createProject, createProject)
+	project := apitest.Decode[api.Project](responses[0])
+	require.Equal(t, project, apitest.Decode[api.Project](responses[1]))
+	require.Equal(t, &opportunity.ID, project.OpportunityID)
+	require.NotNil(t, project.ThreadID)
+	require.Equal(t, &project.ID, apitest.Decode[api.Opportunity](worker.Get(path)).ProjectID)
+}
+
+func TestApprovedClaimIsACostOfItsProject(t *testing.T) {
+	team := apitest.New(t).NewTeam()
+	project := apitest.Decode[api.Project](team.Worker.Post("/projects", JSON{"name": "Refit"}))
+	items, data := []JSON{{"category": "Meals", "amount_minor": 1250, "date": "2027-03-01"}}, JSON{"project_id": project.ID}
+	postClaim(team.Colleague, data, items).RequireFieldError("data.project_id")
+	team.Manager.Approve(apitest.Decode[api.Request](postClaim(team.Worker, data, items)))
+
+	path := "/projects/" + project.ID.String() + "/costs"
+	require.Equal(t, 1250, apitest.Decode[api.CostPage](team.Worker.Get(path)).TotalMinor)
+	team.Colleague.Get(path).RequireStatus(http.StatusForbidden)
+}
