@@ -15,14 +15,17 @@ import (
 	"daymark/backend/internal/tracking"
 )
 
-const upcomingShiftDays = 7
+const (
+	upcomingShiftDays = 7
+	urgentTaskCount   = 3
+)
 
-// GetPortal is open to every member. Each part reads a fixed range of dates, so its cost does not grow with history.
+// GetPortal is open to every member. Each part reads a fixed range of dates or open records, so its cost does not grow with history.
 func (s *Service) GetPortal(ctx context.Context, _ api.GetPortalRequestObject) (api.GetPortalResponseObject, error) {
 	caller, now := organisation.GetCaller(ctx), s.now()
-	portal := api.Portal{Tasks: []api.Task{}, Announcements: []api.Announcement{}, ShortcutKeys: []string{}}
+	portal := api.Portal{Announcements: []api.Announcement{}, ShortcutKeys: []string{}}
 	for _, addPart := range []func(context.Context, *api.Portal, organisation.Caller, time.Time) error{
-		s.addOrganisation, s.addShifts, s.addToday, s.addTeam, s.addSetup, s.addCounts,
+		s.addOrganisation, s.addShifts, s.addToday, s.addTeam, s.addSetup, s.addCounts, s.addTasks,
 	} {
 		if err := addPart(ctx, &portal, caller, now); err != nil {
 			return nil, err
@@ -84,5 +87,11 @@ func (s *Service) addSetup(ctx context.Context, portal *api.Portal, caller organ
 func (s *Service) addCounts(ctx context.Context, portal *api.Portal, caller organisation.Caller, _ time.Time) error {
 	row, err := s.database.GetPortalCounts(ctx, caller.OrgID, caller.MemberID)
 	portal.PendingApprovalCount, portal.UnreadNotificationCount = row.PendingApprovalCount, row.UnreadNotificationCount
+	portal.UnreadChatCount = row.UnreadChatCount
+	return err
+}
+
+func (s *Service) addTasks(ctx context.Context, portal *api.Portal, caller organisation.Caller, _ time.Time) (err error) {
+	portal.Tasks, err = s.domains.Projects.ListUrgentTasks(ctx, s.database.Queries, caller, urgentTaskCount)
 	return err
 }

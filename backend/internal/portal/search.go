@@ -1,0 +1,55 @@
+package portal
+
+import (
+	"context"
+	"strings"
+
+	"daymark/backend/internal/api"
+	"daymark/backend/internal/db"
+	"daymark/backend/internal/organisation"
+	"daymark/backend/internal/platform/postgres"
+	"daymark/backend/internal/sales"
+)
+
+const maxSearchMatches = 10
+
+// Search is open to every member. Each domain returns only what the caller may open.
+func (s *Service) Search(ctx context.Context, request api.SearchRequestObject) (api.SearchResponseObject, error) {
+	caller, term := organisation.GetCaller(ctx), strings.TrimSpace(request.Params.Q)
+	results, err := postgres.QueryInTx(ctx, s.database, func(tx *postgres.Tx) (api.SearchResults, error) {
+		if err := tx.ForceCustomPlans(ctx); err != nil {
+			return api.SearchResults{}, err
+		}
+		return s.searchRecords(ctx, tx.Queries, caller, term)
+	})
+	if err != nil {
+		return nil, err
+	}
+	results.Members, err = s.searchMembers(ctx, term)
+	return api.Search200JSONResponse(results), err
+}
+
+func (s *Service) searchRecords(ctx context.Context, queries *db.Queries, caller organisation.Caller, term string) (results api.SearchResults, err error) {
+	if results.Requests, err = s.domains.Workflow.SearchRequests(ctx, queries, caller, term, maxSearchMatches); err != nil {
+		return results, err
+	}
+	if results.Tasks, err = s.domains.Projects.SearchTasks(ctx, queries, caller, term, maxSearchMatches); err != nil {
+		return results, err
+	}
+	if results.Customers, err = sales.SearchCustomers(ctx, queries, caller, term, maxSearchMatches); err != nil {
+		return results, err
+	}
+	results.Messages, err = s.domains.Chat.SearchMessages(ctx, queries, caller, term, maxSearchMatches)
+	return results, err
+}
+
+// searchMembers goes through the directory's operation, so both show a caller the same members and fields.
+func (s *Service) searchMembers(ctx context.Context, term string) ([]api.Member, error) {
+	response, err := s.domains.Organisation.ListMembers(ctx, api.ListMembersRequestObject{
+		Params: api.ListMembersParams{Q: &term, Limit: new(maxSearchMatches)},
+	})
+	if err != nil {
+		return nil, err
+	}
+	return response.(api.ListMembers200JSONResponse).Items, nil
+}
