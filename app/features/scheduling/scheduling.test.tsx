@@ -13,7 +13,7 @@ import {
   pressRadio,
   renderScreen,
 } from '../../../tests/support';
-import type { Role, UnfilledPosition } from '../../api/schema';
+import type { Role, ShiftWarning, UnfilledPosition } from '../../api/schema';
 import { addDaysToDate, getWeekStart } from '../../utils/dates';
 import { workflowScreens } from '../workflow/routes';
 import { schedulingScreens } from './routes';
@@ -125,8 +125,9 @@ describe('Schedule', () => {
   test('asks before assigning a shift that has a warning', async () => {
     const context = createServer('manager');
     const { server, dayTemplate } = context;
+    const warnings: ShiftWarning[] = ['short_rest'];
     server.handle('get', '/schedule/options', () => ({
-      options: [{ template: dayTemplate, warnings: ['short_rest'] }],
+      options: [{ template: dayTemplate, warnings }],
     }));
     await renderSchedule(context);
 

@@ -69,7 +69,6 @@ export function TimesheetScreen({ navigation, route }: ScreenProps<'Timesheet'>)
               <FigureSummary timesheet={detail.timesheet} />
               {detail.days.some((day) => day.is_locked) && (
                 <Notice
-                  tone="green"
                   icon="lock-closed-outline"
                   message="Locked days show the figures that went to payroll. Later changes reach HR as adjustments."
                 />

@@ -59,7 +59,6 @@ export function TimesheetsScreen({ navigation }: ScreenProps<'Timesheets'>) {
     locks.map((lock) => (
       <Notice
         key={lock.id}
-        tone="green"
         icon="lock-closed-outline"
         message={
           lock.from <= period.from && lock.to >= period.to

@@ -44,7 +44,6 @@ export const screens: ScreenDefinition[] = [
     name: 'correction-detail',
     login: 'employee',
     route: 'Requests',
-    params: { view: 'mine' },
     steps: (page) => page.getByRole('button', { name: /Clock correction/ }).click(),
     text: 'That day’s records',
   },

@@ -84,8 +84,10 @@ export const screens: ScreenDefinition[] = [
     name: 'swap-detail',
     login: 'manager',
     route: 'Requests',
-    params: { view: 'to_approve' },
-    steps: (page) => pressButton(page, /Shift swap with/),
+    async steps(page) {
+      await page.getByRole('radio', { name: /To approve/ }).click();
+      await pressButton(page, /Shift swap with/);
+    },
     text: 'In exchange',
   },
   { name: 'minimum-rest', login: 'admin', route: 'ScheduleSettings', text: 'Rest between shifts' },

@@ -24,7 +24,6 @@ export function UndoNotice({ batch, onUndone }: { batch: AppliedBatch; onUndone:
   });
   return (
     <Notice
-      tone="green"
       icon="checkmark-circle-outline"
       message={`${formatCount(batch.shiftCount, 'shift')} added.`}
       action={{ label: 'Undo', onPress: () => void undo.run() }}
