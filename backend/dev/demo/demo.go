@@ -27,6 +27,7 @@ const (
 // planners add their domain's events to the timeline. A planner may use what an earlier one stored in the seeder.
 var planners = []func(*seeder){
 	planSites, planTemplates, planShifts, planPermissions, planSpendingFlow, planHolidays,
+	planProjects, planChat,
 	planLeave, planClaims, planGeneralRequests, planSwaps, planCorrections, planOvertime, planTimesheetLock,
 	planAttendance, planRoutes,
 }

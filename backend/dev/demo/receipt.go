@@ -41,9 +41,13 @@ func (c *client) uploadReceipt(expense expense, date time.Time) (file api.Stored
 	if err != nil {
 		return file, err
 	}
+	return c.uploadPhoto("receipt.jpg", picture)
+}
+
+func (c *client) uploadPhoto(fileName string, picture image.Image) (file api.StoredFile, err error) {
 	var content bytes.Buffer
 	form := multipart.NewWriter(&content)
-	part, err := form.CreateFormFile("file", "receipt.jpg")
+	part, err := form.CreateFormFile("file", fileName)
 	if err != nil {
 		return file, err
 	}
