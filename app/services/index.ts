@@ -3,10 +3,12 @@ import type { ComponentType } from 'react';
 
 import type { CrashReportService } from './crashReports';
 import type { DateTimePickerProps } from './dateTimePicker';
+import type { DocumentService } from './documents';
 import type { LocationService } from './location';
 import type { MapViewProps } from './map';
 import type { NetworkService } from './network';
 import type { PhotoService } from './photos';
+import type { PrintService } from './print';
 import type { PushDevice } from './push';
 import type { SecureStorage } from './secureStorage';
 import type { ShareService } from './share';
@@ -24,6 +26,8 @@ export interface Services {
   crashReports: CrashReportService;
   share: ShareService;
   photos: PhotoService;
+  documents: DocumentService;
+  print: PrintService;
   push: PushDevice;
   location: LocationService;
   MapView: ComponentType<MapViewProps>;

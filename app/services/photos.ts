@@ -1,4 +1,4 @@
-type FormFile = Blob | { uri: string; name: string; type: string };
+export type FormFile = Blob | { uri: string; name: string; type: string };
 
 declare global {
   // The DOM's type lacks the file descriptor that React Native's FormData accepts.

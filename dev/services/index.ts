@@ -5,6 +5,7 @@ import type { DownloadedFile } from '../../app/api/download';
 import type { Services } from '../../app/services';
 import { openWebSocket, type OpenSocket } from '../../app/services/socket';
 import { DateTimePicker } from './DateTimePicker';
+import { createFakeDocuments } from './documents';
 import { createFakeLocation } from './location';
 import { MapView } from './MapView';
 import { createFakeNetwork } from './network';
@@ -41,6 +42,9 @@ export function createDevServices(
       clearCache: async () => void sharedFiles.splice(0),
     },
     photos: createFakePhotos(),
+    documents: createFakeDocuments(),
+    // The bytes are the HTML itself, so that a test can read what was printed.
+    print: { renderPdf: async (html) => new TextEncoder().encode(html) },
     push: createFakePush(apiUrl),
     location: createFakeLocation(),
     MapView,

@@ -1,5 +1,5 @@
 import type { Screens } from '../../navigation/types';
 
-export type ReportsParams = Record<never, never>;
+export type ReportsParams = { Reports: undefined };
 
-export const reportsScreens: Screens<ReportsParams> = {};
+export const reportsScreens: Screens<Record<never, never>> = {};

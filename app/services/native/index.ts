@@ -8,9 +8,11 @@ import type { SecureStorage } from '../secureStorage';
 import { openWebSocket } from '../socket';
 import { createCrashReports } from './crashReports';
 import { DateTimePicker } from './DateTimePicker';
+import { nativeDocuments } from './documents';
 import { nativeLocation } from './location';
 import { MapView } from './MapView';
 import { nativePhotos } from './photos';
+import { nativePrint } from './print';
 import { createNativePush } from './push';
 import { nativeShare } from './share';
 
@@ -47,6 +49,8 @@ export function createNativeServices(): Services {
     crashReports: createCrashReports(),
     share: nativeShare,
     photos: nativePhotos,
+    documents: nativeDocuments,
+    print: nativePrint,
     push: createNativePush(),
     location: nativeLocation,
     MapView,
