@@ -8,6 +8,7 @@ import (
 
 	"daymark/backend/internal/api"
 	"daymark/backend/internal/attendance"
+	"daymark/backend/internal/office"
 	"daymark/backend/internal/organisation"
 	"daymark/backend/internal/platform/calendar"
 	"daymark/backend/internal/platform/page"
@@ -18,14 +19,15 @@ import (
 const (
 	upcomingShiftDays = 7
 	urgentTaskCount   = 3
+	announcementCount = 3
 )
 
 // GetPortal is open to every member. Each part reads a fixed range of dates or open records, so its cost does not grow with history.
 func (s *Service) GetPortal(ctx context.Context, _ api.GetPortalRequestObject) (api.GetPortalResponseObject, error) {
 	caller, now := organisation.GetCaller(ctx), s.now()
-	portal := api.Portal{Announcements: []api.Announcement{}, ShortcutKeys: []string{}}
+	portal := api.Portal{IsReadOnly: caller.IsReadOnly}
 	for _, addPart := range []func(context.Context, *api.Portal, organisation.Caller, time.Time) error{
-		s.addOrganisation, s.addShifts, s.addToday, s.addTeam, s.addSetup, s.addCounts, s.addTasks,
+		s.addOrganisation, s.addShifts, s.addToday, s.addTeam, s.addSetup, s.addCounts, s.addTasks, s.addAnnouncements,
 	} {
 		if err := addPart(ctx, &portal, caller, now); err != nil {
 			return nil, err
@@ -35,7 +37,7 @@ func (s *Service) GetPortal(ctx context.Context, _ api.GetPortalRequestObject) (
 }
 
 func (s *Service) addOrganisation(ctx context.Context, portal *api.Portal, caller organisation.Caller, _ time.Time) error {
-	me, err := organisation.LoadMe(ctx, s.database.Queries, caller.OrgID, caller.MemberID)
+	me, shortcutKeys, err := organisation.LoadMeWithShortcuts(ctx, s.database.Queries, caller.OrgID, caller.MemberID)
 	if err != nil {
 		return err
 	}
@@ -44,7 +46,7 @@ func (s *Service) addOrganisation(ctx context.Context, portal *api.Portal, calle
 		return err
 	}
 	sites, err := s.database.ListPortalSites(ctx, caller.OrgID)
-	portal.Member, portal.Organisation = me.Member, me.Organisation
+	portal.Member, portal.Organisation, portal.ShortcutKeys = me.Member, me.Organisation, shortcutKeys
 	portal.Rule, portal.Sites = attendance.ToRule(rule), page.Map(sites, organisation.ToSite)
 	return err
 }
@@ -93,5 +95,10 @@ func (s *Service) addCounts(ctx context.Context, portal *api.Portal, caller orga
 
 func (s *Service) addTasks(ctx context.Context, portal *api.Portal, caller organisation.Caller, _ time.Time) (err error) {
 	portal.Tasks, err = s.domains.Projects.ListUrgentTasks(ctx, s.database.Queries, caller, urgentTaskCount)
+	return err
+}
+
+func (s *Service) addAnnouncements(ctx context.Context, portal *api.Portal, caller organisation.Caller, _ time.Time) (err error) {
+	portal.Announcements, err = office.LoadFirstAnnouncements(ctx, s.database.Queries, caller, announcementCount)
 	return err
 }
