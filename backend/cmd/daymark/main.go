@@ -3,6 +3,7 @@ package main
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"log/slog"
 	"net"
@@ -21,14 +22,32 @@ import (
 	"daymark/backend/internal/server"
 )
 
+const usage = `usage: daymark serve
+       daymark org list
+       daymark org show ORG_ID
+       daymark org set ORG_ID [--plan NAME] [--seats COUNT|none] [--paid-through YYYY-MM-DD|none]
+       daymark org clear ORG_ID`
+
 func main() {
-	if len(os.Args) != 2 || os.Args[1] != "serve" {
-		fmt.Fprintln(os.Stderr, "usage: daymark serve")
+	var err error
+	switch args := os.Args[1:]; {
+	case len(args) == 1 && args[0] == "serve":
+		logger := slog.New(slog.NewJSONHandler(os.Stdout, nil))
+		if err := runServer(logger); err != nil {
+			logger.Error("server failed", "error", err)
+			os.Exit(1)
+		}
+	case len(args) > 1 && args[0] == "org":
+		err = runOrg(context.Background(), args[1:])
+	default:
+		err = errUsage
+	}
+	if errors.Is(err, errUsage) {
+		fmt.Fprintf(os.Stderr, "daymark: %v\n%s\n", err, usage)
 		os.Exit(2)
 	}
-	logger := slog.New(slog.NewJSONHandler(os.Stdout, nil))
-	if err := runServer(logger); err != nil {
-		logger.Error("server failed", "error", err)
+	if err != nil {
+		fmt.Fprintln(os.Stderr, "daymark:", err)
 		os.Exit(1)
 	}
 }

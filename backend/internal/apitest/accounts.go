@@ -2,10 +2,13 @@ package apitest
 
 import (
 	"maps"
+	"net/url"
 
 	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
 
 	"daymark/backend/internal/api"
+	"daymark/backend/internal/db"
 	"daymark/backend/internal/organisation"
 )
 
@@ -66,4 +69,19 @@ func (c *Client) GetCaller() organisation.Caller {
 func (c *Client) Login() *Client {
 	c.Env.T.Helper()
 	return c.Env.NewClient(c.Post("/auth/login", JSON{"email": c.Email, "password": Password}))
+}
+
+// FindMember returns the only active member whose profile matches search.
+func (c *Client) FindMember(search string) api.Member {
+	c.Env.T.Helper()
+	members := Decode[api.MemberPage](c.Get("/members?q=" + url.QueryEscape(search))).Items
+	require.Len(c.Env.T, members, 1, "members that match %q", search)
+	return members[0]
+}
+
+// SetSubscription stores a plan for the client's organisation, as the operator would. paidThrough is YYYY-MM-DD.
+func (c *Client) SetSubscription(seatLimit int, paidThrough string) {
+	require.NoError(c.Env.T, c.Env.Database.SetSubscription(c.Env.T.Context(), db.SetSubscriptionParams{
+		OrgID: c.OrgID, Plan: "Team", SeatLimit: &seatLimit, PaidThrough: new(ParseTime(paidThrough + "T00:00:00Z")),
+	}))
 }

@@ -111,6 +111,17 @@ func (e *Env) NewReplica() *Env {
 	return &replica
 }
 
+// NewRestored returns a server with the same settings and stand-ins, on another database and upload directory.
+func (e *Env) NewRestored(database *postgres.Database, uploadDirectory string) *Env {
+	restored := *e
+	restored.socketURL, restored.Database, restored.UploadDir = "", database, uploadDirectory
+	restored.options.Database, restored.options.Config.UploadDir = database, uploadDirectory
+	var err error
+	restored.Server, err = server.New(restored.options)
+	require.NoError(e.T, err)
+	return &restored
+}
+
 // StartJobs runs the job workers until the test ends.
 func (e *Env) StartJobs() {
 	require.NoError(e.T, e.Server.Jobs.Start(context.Background()))

@@ -7,6 +7,8 @@ import (
 	"mime/multipart"
 	"net/http"
 	"net/http/httptest"
+	"strconv"
+	"strings"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
@@ -19,6 +21,21 @@ const PDF = "%PDF-1.4\n%%EOF\n"
 
 // Upload sends content to POST /files.
 func (c *Client) Upload(id uuid.UUID, fileName string, content []byte) *Response {
+	return c.postFile("/files", id, fileName, content)
+}
+
+// ImportFile sends content to POST /member-imports.
+func (c *Client) ImportFile(content []byte, isDryRun bool) *Response {
+	return c.postFile("/member-imports?dry_run="+strconv.FormatBool(isDryRun), uuid.New(), "members", content)
+}
+
+// Import imports the lines of a CSV file, and returns the result whether or not it was applied.
+func (c *Client) Import(lines ...string) api.MemberImport {
+	c.Env.T.Helper()
+	return Decode[api.MemberImport](c.ImportFile([]byte(strings.Join(lines, "\n")), false))
+}
+
+func (c *Client) postFile(path string, id uuid.UUID, fileName string, content []byte) *Response {
 	var body bytes.Buffer
 	form := multipart.NewWriter(&body)
 	require.NoError(c.Env.T, form.WriteField("id", id.String()))
@@ -28,7 +45,7 @@ func (c *Client) Upload(id uuid.UUID, fileName string, content []byte) *Response
 	require.NoError(c.Env.T, err)
 	require.NoError(c.Env.T, form.Close())
 
-	request := httptest.NewRequest(http.MethodPost, "/files", &body)
+	request := httptest.NewRequest(http.MethodPost, path, &body)
 	request.Header.Set("Content-Type", form.FormDataContentType())
 	return c.SendRequest(request)
 }

@@ -3,6 +3,7 @@ package auth
 import (
 	"context"
 
+	"github.com/google/uuid"
 	"golang.org/x/crypto/bcrypt"
 
 	"daymark/backend/internal/api"
@@ -12,7 +13,10 @@ import (
 	"daymark/backend/internal/platform/validation"
 )
 
-var errWrongCurrentPassword = apperror.NewInvalidField("current_password", "That isn’t your current password.")
+var (
+	errWrongCurrentPassword = apperror.NewInvalidField("current_password", "That isn’t your current password.")
+	errWrongPassword        = apperror.NewInvalidField("password", "That isn’t your password.")
+)
 
 // ChangePassword is open to every member, for their own password.
 func (s *Service) ChangePassword(ctx context.Context, request api.ChangePasswordRequestObject) (api.ChangePasswordResponseObject, error) {
@@ -35,6 +39,15 @@ func (s *Service) ChangePassword(ctx context.Context, request api.ChangePassword
 		return s.revokeCredentials(ctx, tx, caller.OrgID, caller.MemberID, caller.AuthSessionID)
 	})
 	return api.ChangePassword204Response{}, err
+}
+
+// ConfirmPassword returns the caller's user id, or a 422 on password unless it is theirs.
+func (s *Service) ConfirmPassword(ctx context.Context, caller organisation.Caller, password string) (uuid.UUID, error) {
+	user, err := s.database.GetUserByMember(ctx, caller.OrgID, caller.MemberID)
+	if err == nil && !s.verifyPassword(user.PasswordHash, password) {
+		err = errWrongPassword
+	}
+	return user.ID, err
 }
 
 func (s *Service) hashPassword(password string) (string, error) {

@@ -26,3 +26,8 @@ DELETE FROM files
 WHERE (org_id, id) IN (SELECT f.org_id, f.id FROM files f WHERE f.owner_id IS NULL AND f.created_at < @cutoff
                        LIMIT @row_limit::integer FOR UPDATE SKIP LOCKED)
 RETURNING org_id, storage_id;
+
+-- name: DeletePersonalFiles :many
+DELETE FROM files
+WHERE org_id = @org_id AND created_by = @member_id AND (owner_id IS NULL OR owner_id = @member_id AND owner_type = 'member')
+RETURNING storage_id;

@@ -22,6 +22,7 @@ const (
 type Service struct {
 	database *postgres.Database
 	now      func() time.Time
+	queue    *jobs.Queue
 	storage  storage
 	// decodingPixels bounds the memory of the photos that are decoded at once.
 	decodingPixels    *semaphore.Weighted
@@ -31,9 +32,10 @@ type Service struct {
 // NewService returns the service and registers its jobs.
 func NewService(database *postgres.Database, now func() time.Time, queue *jobs.Queue, uploadDirectory string) *Service {
 	service := &Service{
-		database: database, now: now, storage: storage{directory: uploadDirectory},
+		database: database, now: now, queue: queue, storage: storage{directory: uploadDirectory},
 		decodingPixels: semaphore.NewWeighted(maxPhotoPixels), checksByOwnerType: map[string]AccessCheck{},
 	}
+	jobs.Handle(queue, service.removeContent)
 	queue.Schedule("delete_unowned_files", "@daily", service.deleteUnownedFiles)
 	return service
 }

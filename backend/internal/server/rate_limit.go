@@ -25,6 +25,8 @@ var countsSuccessByOperation = map[string]bool{
 	"Login":                false,
 	"AcceptInvite":         false,
 	"ResetPassword":        false,
+	"DeleteAccount":        false,
+	"DeleteOrganisation":   false,
 	"ChangePassword":       false,
 }
 

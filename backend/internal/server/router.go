@@ -16,7 +16,7 @@ import (
 	"daymark/backend/internal/platform/validation"
 )
 
-func newRouter(services *services, options Options) (http.Handler, error) {
+func newRouter(services *services, options Options, metrics *metrics) (http.Handler, error) {
 	errorWriter := errorWriter{logger: options.Logger}
 	policies, err := loadRoutePolicies()
 	if err != nil {
@@ -36,10 +36,10 @@ func newRouter(services *services, options Options) (http.Handler, error) {
 	authenticate := newAuthenticator(services.authService, policies, errorWriter)
 	// The last middleware of this list runs first.
 	operations := api.NewStrictHandlerWithOptions(services,
-		[]api.StrictMiddlewareFunc{validateRequest, newAuthRateLimiter(options.Config.AuthRateLimitPerMin)},
+		[]api.StrictMiddlewareFunc{validateRequest, policies.enforceReadOnly, newAuthRateLimiter(options.Config.AuthRateLimitPerMin)},
 		api.StrictHTTPServerOptions{RequestErrorHandlerFunc: errorWriter.writeDecodeError, ResponseErrorHandlerFunc: errorWriter.write})
 	api.HandlerWithOptions(operations, api.ChiServerOptions{
-		BaseRouter:       router.With(policies.applyLimits, compressResponse, authenticate),
+		BaseRouter:       router.With(metrics.observeRequest, policies.applyLimits, compressResponse, authenticate),
 		ErrorHandlerFunc: errorWriter.writeDecodeError,
 	})
 	return router, nil

@@ -19,7 +19,10 @@ import (
 	"daymark/backend/internal/platform/realtime"
 )
 
-const shutdownTimeout = 25 * time.Second
+const (
+	shutdownTimeout   = 25 * time.Second
+	readHeaderTimeout = 10 * time.Second
+)
 
 // Options are the dependencies that an entry point passes in.
 type Options struct {
@@ -41,6 +44,10 @@ type Server struct {
 	Handler http.Handler
 	Jobs    *jobs.Queue
 	Hub     *realtime.Hub
+	// Metrics serves GET /metrics. Serve exposes it on METRICS_ADDR only.
+	Metrics http.Handler
+
+	metricsAddress string
 }
 
 // New constructs a server on a migrated database.
@@ -50,15 +57,24 @@ func New(options Options) (*Server, error) {
 		return nil, err
 	}
 	services := newServices(options, queue)
-	handler, err := newRouter(services, options)
+	metrics := newMetrics(options.Database.Pool)
+	handler, err := newRouter(services, options, metrics)
 	if err != nil {
 		return nil, err
 	}
-	return &Server{Handler: handler, Jobs: queue, Hub: services.hub}, nil
+	return &Server{Handler: handler, Jobs: queue, Hub: services.hub, Metrics: metrics.handler, metricsAddress: options.Config.MetricsAddr}, nil
 }
 
 // Serve runs the server until ctx is cancelled, and then finishes the requests in flight.
 func (s *Server) Serve(ctx context.Context, listener net.Listener) error {
+	serveErrors := make(chan error, 2)
+	if s.metricsAddress != "" {
+		metricsServer, err := serveMetrics(s.metricsAddress, s.Metrics, serveErrors)
+		if err != nil {
+			return err
+		}
+		defer metricsServer.Close()
+	}
 	if err := s.Hub.Start(ctx); err != nil {
 		return fmt.Errorf("start live updates: %w", err)
 	}
@@ -68,13 +84,12 @@ func (s *Server) Serve(ctx context.Context, listener net.Listener) error {
 	}
 	httpServer := &http.Server{
 		Handler:           s.Handler,
-		ReadHeaderTimeout: 10 * time.Second,
+		ReadHeaderTimeout: readHeaderTimeout,
 		ReadTimeout:       2 * time.Minute,
 		WriteTimeout:      transferTimeout + time.Minute,
 		IdleTimeout:       2 * time.Minute,
 		MaxHeaderBytes:    32 << 10,
 	}
-	serveErrors := make(chan error, 1)
 	go func() { serveErrors <- httpServer.Serve(listener) }()
 
 	var serveErr error

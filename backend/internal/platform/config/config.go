@@ -15,6 +15,7 @@ type Config struct {
 	DatabaseURL         string         `env:"DATABASE_URL,notEmpty"`
 	JWTSecret           string         `env:"JWT_SECRET,notEmpty"`
 	HTTPAddr            string         `env:"HTTP_ADDR" envDefault:"127.0.0.1:8080"`
+	MetricsAddr         string         `env:"METRICS_ADDR"`
 	SMTPURL             string         `env:"SMTP_URL"`
 	MailFrom            string         `env:"MAIL_FROM"`
 	UploadDir           string         `env:"UPLOAD_DIR" envDefault:"./uploads"`

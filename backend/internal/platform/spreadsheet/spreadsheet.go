@@ -1,4 +1,4 @@
-// Package spreadsheet exports a table as CSV or XLSX.
+// Package spreadsheet reads and exports tables as CSV or XLSX.
 package spreadsheet
 
 import (

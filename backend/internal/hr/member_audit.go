@@ -1,0 +1,68 @@
+package hr
+
+import (
+	"context"
+	"fmt"
+	"reflect"
+	"slices"
+
+	"daymark/backend/internal/api"
+	"daymark/backend/internal/audit"
+	"daymark/backend/internal/db"
+	"daymark/backend/internal/organisation"
+	"daymark/backend/internal/platform/postgres"
+)
+
+// AuditMemberChange records each change of a member's role, permissions, manager, field flag and active flag.
+func (s *Service) AuditMemberChange(ctx context.Context, tx *postgres.Tx, change organisation.MemberChange) error {
+	summaries, err := describeMemberChange(ctx, tx.Queries, change)
+	if err != nil {
+		return err
+	}
+	for _, summary := range summaries {
+		err := audit.Record(ctx, tx.Queries, audit.Entry{
+			OrgID: change.After.OrgID, ActorID: change.ActorID, At: s.now(), Category: api.AuditCategoryAccess, Summary: summary,
+		})
+		if err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+func describeMemberChange(ctx context.Context, queries *db.Queries, change organisation.MemberChange) ([]string, error) {
+	before, after, name := change.Before, change.After, change.After.Name
+	var summaries []string
+	addIf := func(applies bool, format string, args ...any) {
+		if applies {
+			summaries = append(summaries, fmt.Sprintf(format, args...))
+		}
+	}
+	addIf(before.Role != after.Role, "Changed the role of %s from %s to %s", name, before.Role, after.Role)
+	for _, permission := range after.Permissions {
+		addIf(!slices.Contains(before.Permissions, permission), "Gave %s the %s permission", name, permission)
+	}
+	for _, permission := range before.Permissions {
+		addIf(!slices.Contains(after.Permissions, permission), "Removed the %s permission from %s", permission, name)
+	}
+	addIf(!before.IsField && after.IsField, "Added %s to field staff", name)
+	addIf(before.IsField && !after.IsField, "Removed %s from field staff", name)
+	addIf(!before.Active && after.Active, "Reactivated %s", name)
+	addIf(change.IsDeactivation() && !change.IsOffboarding, "Deactivated %s", name)
+	addIf(before.ManagerID != nil && after.ManagerID == nil, "Removed the manager of %s", name)
+	if after.ManagerID != nil && !reflect.DeepEqual(before.ManagerID, after.ManagerID) {
+		manager, err := queries.GetMember(ctx, after.OrgID, *after.ManagerID)
+		if err != nil {
+			return nil, err
+		}
+		summaries = append(summaries, fmt.Sprintf("Made %s the manager of %s", manager.Name, name))
+	}
+	if change.IsOffboarding {
+		successor, err := queries.GetMember(ctx, after.OrgID, change.SuccessorID)
+		if err != nil {
+			return nil, err
+		}
+		summaries = append(summaries, fmt.Sprintf("Offboarded %s and handed over to %s", name, successor.Name))
+	}
+	return summaries, nil
+}
