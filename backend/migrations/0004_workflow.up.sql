@@ -14,15 +14,17 @@ CREATE TABLE approval_flows (
 );
 
 CREATE TABLE form_templates (
-    org_id     uuid NOT NULL,
-    id         uuid NOT NULL,
-    name       text NOT NULL,
-    kind       text NOT NULL,
-    fields     jsonb NOT NULL,
-    flow_id    uuid NOT NULL,
-    archived   boolean NOT NULL DEFAULT false,
-    created_by uuid NOT NULL,
+    org_id       uuid NOT NULL,
+    id           uuid NOT NULL,
+    name         text NOT NULL,
+    kind         text NOT NULL,
+    fields       jsonb NOT NULL,
+    flow_id      uuid NOT NULL,
+    fulfiller_id uuid, -- gets the task of an approved service request
+    archived     boolean NOT NULL DEFAULT false,
+    created_by   uuid NOT NULL,
     PRIMARY KEY (org_id, id),
+    FOREIGN KEY (org_id, fulfiller_id) REFERENCES members,
     FOREIGN KEY (org_id, flow_id) REFERENCES approval_flows,
     FOREIGN KEY (org_id, created_by) REFERENCES members
 );

@@ -13,6 +13,7 @@ CREATE TABLE announcements (
     FOREIGN KEY (org_id, manager_id) REFERENCES members,
     FOREIGN KEY (org_id, created_by) REFERENCES members
 );
+CREATE INDEX announcements_order_idx ON announcements (org_id, is_pinned, at, id);
 
 CREATE TABLE acknowledgements (
     org_id          uuid NOT NULL,
@@ -23,6 +24,27 @@ CREATE TABLE acknowledgements (
     FOREIGN KEY (org_id, announcement_id) REFERENCES announcements ON DELETE CASCADE,
     FOREIGN KEY (org_id, member_id) REFERENCES members
 );
+
+-- The active members whom an announcement addresses, without its author.
+CREATE VIEW announcement_audiences AS
+SELECT a.org_id, a.id AS announcement_id, m.id AS member_id, m.name,
+       EXISTS (SELECT FROM acknowledgements k WHERE k.org_id = a.org_id AND k.announcement_id = a.id AND k.member_id = m.id) AS is_acknowledged
+FROM announcements a
+JOIN members m ON m.org_id = a.org_id
+WHERE m.active AND m.id <> a.created_by
+  AND (a.department_id IS NULL OR a.department_id = m.department_id) AND (a.manager_id IS NULL OR a.manager_id = ANY (m.scope_ids));
+
+-- An announcement as each member of the organisation would see it.
+CREATE VIEW announcement_details AS
+SELECT a.org_id, a.id, viewer.id AS viewer_id, a.title, a.body, a.is_pinned, a.department_id, a.manager_id, a.created_by, a.at,
+       (SELECT m.name FROM members m WHERE m.org_id = a.org_id AND m.id = a.created_by)::text AS author_name,
+       coalesce((SELECT d.name FROM departments d WHERE d.org_id = a.org_id AND d.id = a.department_id),
+                (SELECT m.name || '’s team' FROM members m WHERE m.org_id = a.org_id AND m.id = a.manager_id), '')::text AS audience_name,
+       EXISTS (SELECT FROM announcement_audiences u
+               WHERE u.org_id = a.org_id AND u.announcement_id = a.id AND u.member_id = viewer.id) AS is_addressed,
+       EXISTS (SELECT FROM acknowledgements k WHERE k.org_id = a.org_id AND k.announcement_id = a.id AND k.member_id = viewer.id) AS is_acknowledged
+FROM announcements a
+JOIN members viewer ON viewer.org_id = a.org_id;
 
 CREATE TABLE resources (
     org_id      uuid NOT NULL,
@@ -49,6 +71,7 @@ CREATE TABLE bookings (
     FOREIGN KEY (org_id, member_id) REFERENCES members,
     CONSTRAINT bookings_overlap_key EXCLUDE USING gist (org_id WITH =, resource_id WITH =, tstzrange(starts_at, ends_at) WITH &&)
 );
+CREATE INDEX bookings_end_idx ON bookings (org_id, ends_at);
 
 CREATE TABLE assets (
     org_id     uuid NOT NULL,
@@ -61,6 +84,7 @@ CREATE TABLE assets (
     PRIMARY KEY (org_id, id),
     FOREIGN KEY (org_id, created_by) REFERENCES members
 );
+CREATE UNIQUE INDEX assets_tag_key ON assets (org_id, lower(tag)) WHERE tag <> '' AND NOT archived;
 
 CREATE TABLE asset_loans (
     org_id      uuid NOT NULL,
@@ -75,6 +99,13 @@ CREATE TABLE asset_loans (
     FOREIGN KEY (org_id, member_id) REFERENCES members
 );
 CREATE UNIQUE INDEX asset_loans_open_key ON asset_loans (org_id, asset_id) WHERE returned_at IS NULL;
+
+CREATE VIEW asset_details AS
+SELECT a.org_id, a.id, a.name, a.tag, a.note, l.member_id AS holder_id, m.name AS holder_name, l.issued_at
+FROM assets a
+LEFT JOIN asset_loans l ON l.org_id = a.org_id AND l.asset_id = a.id AND l.returned_at IS NULL
+LEFT JOIN members m ON m.org_id = l.org_id AND m.id = l.member_id
+WHERE NOT a.archived;
 
 CREATE TABLE documents (
     org_id     uuid NOT NULL,

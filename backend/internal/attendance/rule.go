@@ -2,10 +2,12 @@ package attendance
 
 import (
 	"context"
+	"fmt"
 
 	"github.com/google/uuid"
 
 	"daymark/backend/internal/api"
+	"daymark/backend/internal/audit"
 	"daymark/backend/internal/db"
 	"daymark/backend/internal/organisation"
 	"daymark/backend/internal/platform/apperror"
@@ -44,6 +46,10 @@ func (s *Service) updateRule(ctx context.Context, tx *postgres.Tx, caller organi
 	if _, err := tx.LockOrganisation(ctx, caller.OrgID); err != nil {
 		return db.AttendanceRule{}, err
 	}
+	before, err := tx.GetAttendanceRule(ctx, caller.OrgID)
+	if err != nil {
+		return before, err
+	}
 	rule, err := tx.UpdateAttendanceRule(ctx, db.UpdateAttendanceRuleParams{
 		OrgID: caller.OrgID, LateGraceMin: *input.LateGraceMin, EarlyGraceMin: *input.EarlyGraceMin,
 		RequireGeofence: *input.RequireGeofence, ExemptFieldMembers: input.ExemptFieldMembers,
@@ -54,7 +60,21 @@ func (s *Service) updateRule(ctx context.Context, tx *postgres.Tx, caller organi
 	if err := checkGeofenceHasSite(ctx, tx, caller.OrgID, errGeofenceWithoutSite); err != nil {
 		return rule, err
 	}
+	if err := s.auditRule(ctx, tx, caller, before, rule); err != nil {
+		return rule, err
+	}
 	return rule, scheduling.ApplyGrace(ctx, tx, rule, s.now(), caller.Location)
+}
+
+func (s *Service) auditRule(ctx context.Context, tx *postgres.Tx, caller organisation.Caller, before, after db.AttendanceRule) error {
+	describeMinutes := func(minutes int) string { return fmt.Sprintf("%d min", minutes) }
+	return audit.RecordSettings(ctx, tx.Queries,
+		audit.NewEntry(caller, s.now(), api.AuditCategoryRules, "Changed the attendance rule"),
+		audit.NewSetting("late grace", before.LateGraceMin, after.LateGraceMin, describeMinutes),
+		audit.NewSetting("early grace", before.EarlyGraceMin, after.EarlyGraceMin, describeMinutes),
+		audit.NewSetting("required geofence", before.RequireGeofence, after.RequireGeofence, audit.DescribeSwitch),
+		audit.NewSetting("exemption for field staff", before.ExemptFieldMembers, after.ExemptFieldMembers, audit.DescribeSwitch),
+	)
 }
 
 // CreatePresetRule gives a new organisation its attendance rule.

@@ -8,6 +8,7 @@ import (
 
 	"daymark/backend/internal/api"
 	"daymark/backend/internal/db"
+	"daymark/backend/internal/organisation"
 )
 
 // Entry is one audited change.
@@ -20,9 +21,15 @@ type Entry struct {
 	Summary string
 }
 
+// NewEntry returns the entry of a change that actor made.
+func NewEntry(actor organisation.Caller, at time.Time, category api.AuditCategory, summary string) Entry {
+	return Entry{OrgID: actor.OrgID, ActorID: actor.MemberID, At: at, Category: category, Summary: summary}
+}
+
 // Record stores entry. Pass the queries of the transaction that makes the change.
 func Record(ctx context.Context, queries *db.Queries, entry Entry) error {
+	// Version 7 ids keep entries with the same instant in their order of creation.
 	return queries.CreateAuditEntry(ctx, db.CreateAuditEntryParams{
-		OrgID: entry.OrgID, At: entry.At, ID: uuid.New(), Category: entry.Category, ActorID: entry.ActorID, Summary: entry.Summary,
+		OrgID: entry.OrgID, At: entry.At, ID: uuid.Must(uuid.NewV7()), Category: entry.Category, ActorID: entry.ActorID, Summary: entry.Summary,
 	})
 }

@@ -114,10 +114,14 @@ func (s *Service) insertAdjustment(
 	if err := checkAdjustment(account, input); err != nil {
 		return db.LeaveEntry{}, err
 	}
-	return tx.InsertLeaveAdjustment(ctx, db.InsertLeaveAdjustmentParams{
+	entry, err := tx.InsertLeaveAdjustment(ctx, db.InsertLeaveAdjustmentParams{
 		OrgID: caller.OrgID, MemberID: input.MemberID, ID: id, LeaveTypeID: input.LeaveTypeID, Year: input.Year, Days: input.Days,
 		Note: new(strings.TrimSpace(input.Note)), CreatedBy: caller.MemberID, At: s.now(),
 	})
+	if err != nil {
+		return entry, err
+	}
+	return entry, s.auditAdjustment(ctx, tx, caller, account, entry)
 }
 
 func checkAdjustment(account account, input api.LeaveAdjustmentInput) error {

@@ -37,7 +37,20 @@ func (s *Service) UpdateWorkingDays(ctx context.Context, request api.UpdateWorki
 		return nil, err
 	}
 	weekdays := slices.Sorted(slices.Values(request.Body.Weekdays))
-	return api.UpdateWorkingDays200JSONResponse{Weekdays: weekdays}, s.database.SetWorkingWeekdays(ctx, caller.OrgID, weekdays)
+	err = s.database.RunInTx(ctx, func(tx *postgres.Tx) error {
+		if _, err := tx.LockOrganisation(ctx, caller.OrgID); err != nil {
+			return err
+		}
+		previousWeekdays, err := tx.GetWorkingWeekdays(ctx, caller.OrgID)
+		if err != nil {
+			return err
+		}
+		if err := tx.SetWorkingWeekdays(ctx, caller.OrgID, weekdays); err != nil {
+			return err
+		}
+		return s.auditWorkingDays(ctx, tx, caller, previousWeekdays, weekdays)
+	})
+	return api.UpdateWorkingDays200JSONResponse{Weekdays: weekdays}, err
 }
 
 // ListHolidays is open to every member.
@@ -71,8 +84,23 @@ func (s *Service) CreateHoliday(ctx context.Context, request api.CreateHolidayRe
 	if !workflow.IsSupportedDate(input.Date.Time) {
 		return nil, errInvalidHolidayDate
 	}
-	row, err := s.database.CreateHoliday(ctx, db.CreateHolidayParams{
-		OrgID: caller.OrgID, ID: optional.GetID(input.ID), Date: input.Date.Time, Name: strings.TrimSpace(input.Name), CreatedBy: caller.MemberID,
+	id := optional.GetID(input.ID)
+	row, err := postgres.QueryInTx(ctx, s.database, func(tx *postgres.Tx) (db.Holiday, error) {
+		// The lock makes concurrent calls with one id record one audit entry.
+		if _, err := tx.LockOrganisation(ctx, caller.OrgID); err != nil {
+			return db.Holiday{}, err
+		}
+		isRepeated, err := tx.HasHoliday(ctx, caller.OrgID, id)
+		if err != nil {
+			return db.Holiday{}, err
+		}
+		row, err := tx.CreateHoliday(ctx, db.CreateHolidayParams{
+			OrgID: caller.OrgID, ID: id, Date: input.Date.Time, Name: strings.TrimSpace(input.Name), CreatedBy: caller.MemberID,
+		})
+		if err != nil || isRepeated {
+			return row, err
+		}
+		return row, s.auditHoliday(ctx, tx, caller, "Added", row)
 	})
 	if postgres.IsViolation(err, "holidays_date_key") {
 		return nil, errDuplicateHoliday
@@ -86,7 +114,13 @@ func (s *Service) DeleteHoliday(ctx context.Context, request api.DeleteHolidayRe
 	if err != nil {
 		return nil, err
 	}
-	_, err = s.database.DeleteHoliday(ctx, caller.OrgID, request.ID)
+	err = s.database.RunInTx(ctx, func(tx *postgres.Tx) error {
+		row, err := tx.DeleteHoliday(ctx, caller.OrgID, request.ID)
+		if err != nil {
+			return err
+		}
+		return s.auditHoliday(ctx, tx, caller, "Removed", row)
+	})
 	return api.DeleteHoliday204Response{}, err
 }
 

@@ -26,7 +26,7 @@ func (s *Service) NewLeaveKind() workflow.Kind {
 		OnRelease:        s.release,
 		OnApprove:        approve,
 		CanCancel:        canCancel,
-		OnCancel:         s.release,
+		OnCancel:         s.cancel,
 		AddDetail:        s.addDetail,
 	}
 }
@@ -90,8 +90,19 @@ func (s *Service) release(ctx context.Context, tx *postgres.Tx, actor organisati
 	})
 }
 
+// cancel audits every cancellation that only hr or an admin could have made.
+func (s *Service) cancel(ctx context.Context, tx *postgres.Tx, actor organisation.Caller, request workflow.Request) error {
+	if err := s.release(ctx, tx, actor, request); err != nil || isOwnUpcomingLeave(actor, request, s.now()) {
+		return err
+	}
+	return s.auditCancellation(ctx, tx, actor, request)
+}
+
 // canCancel allows the member before the first date, and hr and admins at any time.
 func canCancel(caller organisation.Caller, request workflow.Request, now time.Time) bool {
-	isUpcoming := calendar.GetDate(now, caller.Location).Before(request.Dates.From)
-	return caller.HasPermission(api.PermissionHr) || caller.MemberID == request.MemberID && isUpcoming
+	return caller.HasPermission(api.PermissionHr) || isOwnUpcomingLeave(caller, request, now)
+}
+
+func isOwnUpcomingLeave(caller organisation.Caller, request workflow.Request, now time.Time) bool {
+	return caller.MemberID == request.MemberID && calendar.GetDate(now, caller.Location).Before(request.Dates.From)
 }

@@ -43,6 +43,9 @@ SELECT * FROM holidays WHERE org_id = @org_id AND date BETWEEN @from_date AND @t
 ORDER BY date
 LIMIT @row_limit::integer;
 
+-- name: HasHoliday :one
+SELECT EXISTS (SELECT FROM holidays WHERE org_id = @org_id AND id = @id);
+
 -- name: CreateHoliday :one
 -- A repeated id returns the stored row to its creator, and no row to anyone else.
 INSERT INTO holidays (org_id, id, date, name, created_by)
@@ -51,7 +54,7 @@ ON CONFLICT (org_id, id) DO UPDATE SET created_by = holidays.created_by WHERE ho
 RETURNING *;
 
 -- name: DeleteHoliday :one
-DELETE FROM holidays WHERE org_id = @org_id AND id = @id RETURNING id;
+DELETE FROM holidays WHERE org_id = @org_id AND id = @id RETURNING *;
 
 -- name: ListLeaveAccounts :many
 SELECT * FROM leave_accounts WHERE org_id = @org_id AND member_id = @member_id ORDER BY is_default DESC, name, leave_type_id;

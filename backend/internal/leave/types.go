@@ -56,11 +56,15 @@ func (s *Service) CreateLeaveType(ctx context.Context, request api.CreateLeaveTy
 		if err := prepareType(ctx, tx, caller.OrgID, input); err != nil {
 			return db.LeaveType{}, err
 		}
-		return tx.InsertLeaveType(ctx, db.InsertLeaveTypeParams{
+		created, err := tx.InsertLeaveType(ctx, db.InsertLeaveTypeParams{
 			OrgID: caller.OrgID, ID: id, Name: strings.TrimSpace(input.Name), IsDefault: optional.Get(input.IsDefault, false),
 			AllowanceDays: input.AllowanceDays, CarryOverCapDays: optional.Get(input.CarryOverCapDays, 0),
 			CreatedBy: caller.MemberID, CreatedAt: s.now(),
 		})
+		if err != nil {
+			return created, err
+		}
+		return created, s.auditType(ctx, tx, caller, "Added", created)
 	})
 	return api.CreateLeaveType201JSONResponse(toLeaveType(row)), err
 }
@@ -80,11 +84,15 @@ func (s *Service) UpdateLeaveType(ctx context.Context, request api.UpdateLeaveTy
 		if err := prepareType(ctx, tx, caller.OrgID, input); err != nil {
 			return db.LeaveType{}, err
 		}
-		return tx.UpdateLeaveType(ctx, db.UpdateLeaveTypeParams{
+		updated, err := tx.UpdateLeaveType(ctx, db.UpdateLeaveTypeParams{
 			OrgID: caller.OrgID, ID: request.ID, Name: strings.TrimSpace(input.Name), IsDefault: isDefault,
 			AllowanceDays: input.AllowanceDays, CarryOverCapDays: optional.Get(input.CarryOverCapDays, stored.CarryOverCapDays),
 			PreviousYear: s.getCurrentYear(caller) - 1,
 		})
+		if err != nil {
+			return updated, err
+		}
+		return updated, s.auditTypeUpdate(ctx, tx, caller, stored, updated)
 	})
 	return api.UpdateLeaveType200JSONResponse(toLeaveType(row)), err
 }
@@ -99,7 +107,10 @@ func (s *Service) ArchiveLeaveType(ctx context.Context, request api.ArchiveLeave
 		if stored.IsDefault {
 			return db.LeaveType{}, errArchiveDefault
 		}
-		return stored, tx.ArchiveLeaveType(ctx, caller.OrgID, request.ID)
+		if err := tx.ArchiveLeaveType(ctx, caller.OrgID, request.ID); err != nil || stored.Archived {
+			return stored, err
+		}
+		return stored, s.auditType(ctx, tx, caller, "Archived", stored)
 	})
 	return api.ArchiveLeaveType204Response{}, err
 }

@@ -38,10 +38,12 @@ func (s *Service) GetSchedule(ctx context.Context, request api.GetScheduleReques
 	if err != nil {
 		return nil, err
 	}
-	schedule := api.ScheduleWeek{Templates: page.Map(templates, toActiveTemplate)}
-	schedule.Coverage, err = s.loadCoverage(ctx, caller.OrgID, listGridMemberIDs(members), week, params.SiteID, schedule.Templates)
-	if err != nil {
-		return nil, err
+	schedule := api.ScheduleWeek{Templates: page.Map(templates, toActiveTemplate), Coverage: []api.DayCoverage{}}
+	if optional.Get(params.Cursor, "") == "" {
+		schedule.Coverage, err = s.loadCoverage(ctx, caller.OrgID, listGridMemberIDs(members), week, params.SiteID, schedule.Templates)
+		if err != nil {
+			return nil, err
+		}
 	}
 	members = slices.DeleteFunc(members, func(member gridMember) bool { return !member.IsAfterCursor })
 	members, schedule.NextCursor = page.Cut(members, after, func(member gridMember) (string, uuid.UUID) { return member.Name, member.ID })
@@ -102,7 +104,7 @@ func (s *Service) loadRows(ctx context.Context, caller organisation.Caller, memb
 func (s *Service) loadCoverage(
 	ctx context.Context, orgID uuid.UUID, memberIDs []uuid.UUID, week calendar.Range, siteID *uuid.UUID, templates []api.ShiftTemplate,
 ) ([]api.DayCoverage, error) {
-	counts, err := s.database.CountStaffedShifts(ctx, db.CountStaffedShiftsParams{
+	counts, err := s.countShifts(ctx, templates, db.CountStaffedShiftsParams{
 		OrgID: orgID, MemberIDs: memberIDs, FromDate: week.From, ToDate: week.To, SiteID: siteID,
 	})
 	if err != nil {
@@ -131,6 +133,17 @@ func (s *Service) loadCoverage(
 		coverage[day].HolidayName = &holiday.Name
 	}
 	return coverage, nil
+}
+
+// countShifts reads the shifts of members outside params.MemberIDs only when a headcount makes them matter.
+func (s *Service) countShifts(ctx context.Context, templates []api.ShiftTemplate, params db.CountStaffedShiftsParams) ([]db.CountStaffedShiftsRow, error) {
+	if slices.ContainsFunc(templates, func(template api.ShiftTemplate) bool { return slices.Max(template.RequiredHeadcount) > 0 }) {
+		return s.database.CountStaffedShifts(ctx, params)
+	}
+	rows, err := s.database.CountMemberShifts(ctx, db.CountMemberShiftsParams{
+		OrgID: params.OrgID, MemberIDs: params.MemberIDs, FromDate: params.FromDate, ToDate: params.ToDate, SiteID: params.SiteID,
+	})
+	return page.Map(rows, func(row db.CountMemberShiftsRow) db.CountStaffedShiftsRow { return db.CountStaffedShiftsRow(row) }), err
 }
 
 func listGridMemberIDs(members []gridMember) []uuid.UUID {

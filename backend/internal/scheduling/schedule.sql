@@ -62,6 +62,16 @@ WHERE s.org_id = @org_id AND s.date BETWEEN @from_date AND @to_date
                   WHERE l.org_id = s.org_id AND l.member_id = s.member_id AND l.date = s.date AND l.is_approved)
 GROUP BY s.date, s.template_id;
 
+-- name: CountMemberShifts :many
+-- CountStaffedShifts for the shifts of member_ids alone.
+SELECT s.date, s.template_id, count(*)::integer AS staffed_count, count(*)::integer AS selected_count
+FROM shifts s
+WHERE s.org_id = @org_id AND s.member_id = ANY (@member_ids::uuid[]) AND s.date BETWEEN @from_date AND @to_date
+  AND (sqlc.narg(site_id)::uuid IS NULL OR s.site_id = sqlc.narg(site_id)::uuid)
+  AND NOT EXISTS (SELECT FROM leave_half_days l
+                  WHERE l.org_id = s.org_id AND l.member_id = s.member_id AND l.date = s.date AND l.is_approved)
+GROUP BY s.date, s.template_id;
+
 -- name: GetScheduleBatch :one
 SELECT * FROM schedule_batches WHERE org_id = @org_id AND id = @id;
 

@@ -2,13 +2,16 @@ package scheduling
 
 import (
 	"context"
+	"fmt"
 	"time"
 
 	"github.com/google/uuid"
 
 	"daymark/backend/internal/api"
+	"daymark/backend/internal/audit"
 	"daymark/backend/internal/db"
 	"daymark/backend/internal/organisation"
+	"daymark/backend/internal/platform/postgres"
 )
 
 const presetMinRestHours = 11
@@ -25,7 +28,23 @@ func (s *Service) UpdateScheduleSettings(ctx context.Context, request api.Update
 	if err != nil {
 		return nil, err
 	}
-	err = s.database.SaveScheduleSettings(ctx, caller.OrgID, *request.Body.MinRestHours)
+	hours := *request.Body.MinRestHours
+	err = s.database.RunInTx(ctx, func(tx *postgres.Tx) error {
+		if _, err := tx.LockSchedule(ctx, caller.OrgID); err != nil {
+			return err
+		}
+		previousHours, err := tx.GetMinRestHours(ctx, caller.OrgID)
+		if err != nil {
+			return err
+		}
+		if err := tx.SaveScheduleSettings(ctx, caller.OrgID, hours); err != nil {
+			return err
+		}
+		return audit.RecordSettings(ctx, tx.Queries,
+			audit.NewEntry(caller, s.now(), api.AuditCategoryRules, "Changed the schedule settings"),
+			audit.NewSetting("minimum rest", previousHours, hours, func(hours int) string { return fmt.Sprintf("%d h", hours) }),
+		)
+	})
 	return api.UpdateScheduleSettings200JSONResponse(*request.Body), err
 }
 

@@ -8,6 +8,7 @@ import (
 	"strings"
 
 	"daymark/backend/internal/api"
+	"daymark/backend/internal/audit"
 	"daymark/backend/internal/db"
 	"daymark/backend/internal/platform/optional"
 	"daymark/backend/internal/platform/page"
@@ -32,6 +33,9 @@ func (s *Service) ExportTimesheets(ctx context.Context, request api.ExportTimesh
 	}
 	leaveTypes, err := s.database.ListTimesheetLeaveTypes(ctx, period.caller.OrgID)
 	if err != nil {
+		return nil, err
+	}
+	if err := period.recordAudit(ctx, api.AuditCategoryExports, "Exported timesheets for "+audit.DescribeDates(period.dates)); err != nil {
 		return nil, err
 	}
 	layout := exportLayout{leaveTypes: leaveTypes}

@@ -11,6 +11,7 @@ import (
 	"github.com/google/uuid"
 
 	"daymark/backend/internal/api"
+	"daymark/backend/internal/audit"
 	"daymark/backend/internal/db"
 	"daymark/backend/internal/organisation"
 	"daymark/backend/internal/platform/apperror"
@@ -107,7 +108,7 @@ func insertLock(ctx context.Context, id uuid.UUID, source period) error {
 			return err
 		}
 	}
-	return nil
+	return source.recordAudit(ctx, api.AuditCategoryLocks, "Locked "+audit.DescribeDates(source.dates))
 }
 
 func checkPeriodEnded(ctx context.Context, source period) error {
@@ -144,17 +145,24 @@ func (s *Service) UnlockTimesheets(ctx context.Context, request api.UnlockTimesh
 	if err != nil {
 		return nil, err
 	}
-	rowCount, err := s.database.ReleaseTimesheetLock(ctx, db.ReleaseTimesheetLockParams{
-		OrgID: caller.OrgID, ID: request.ID,
-		UnlockedBy: &caller.MemberID, UnlockedAt: new(s.now()), UnlockReason: new(strings.TrimSpace(request.Body.Reason)),
+	reason := strings.TrimSpace(request.Body.Reason)
+	row, err := postgres.QueryInTx(ctx, s.database, func(tx *postgres.Tx) (db.TimesheetLockDetail, error) {
+		rowCount, err := tx.ReleaseTimesheetLock(ctx, db.ReleaseTimesheetLockParams{
+			OrgID: caller.OrgID, ID: request.ID, UnlockedBy: &caller.MemberID, UnlockedAt: new(s.now()), UnlockReason: &reason,
+		})
+		if err != nil {
+			return db.TimesheetLockDetail{}, err
+		}
+		row, err := tx.GetTimesheetLock(ctx, caller.OrgID, request.ID)
+		if err != nil {
+			return row, err
+		}
+		if rowCount == 0 {
+			return row, errAlreadyUnlocked
+		}
+		source := period{queries: tx.Queries, caller: caller, dates: calendar.Range{From: row.FromDate, To: row.ToDate}, now: s.now()}
+		return row, source.recordAudit(ctx, api.AuditCategoryLocks, fmt.Sprintf("Unlocked %s. Reason: %s", audit.DescribeDates(source.dates), reason))
 	})
-	if err != nil {
-		return nil, err
-	}
-	row, err := s.database.GetTimesheetLock(ctx, caller.OrgID, request.ID)
-	if err == nil && rowCount == 0 {
-		return nil, errAlreadyUnlocked
-	}
 	return api.UnlockTimesheets200JSONResponse(toLock(row)), err
 }
 

@@ -12,6 +12,7 @@ import (
 
 	"daymark/backend/internal/api"
 	"daymark/backend/internal/attendance"
+	"daymark/backend/internal/audit"
 	"daymark/backend/internal/db"
 	"daymark/backend/internal/organisation"
 	"daymark/backend/internal/platform/calendar"
@@ -48,6 +49,10 @@ func loadPeriod(ctx context.Context, queries *db.Queries, caller organisation.Ca
 	return period{queries: queries, caller: caller, dates: dates, now: now, locks: locks}, err
 }
 
+func (p period) recordAudit(ctx context.Context, category api.AuditCategory, summary string) error {
+	return audit.Record(ctx, p.queries, audit.NewEntry(p.caller, p.now, category, summary))
+}
+
 func (p period) listLockIDs() []uuid.UUID {
 	return page.Map(p.locks, func(lock db.TimesheetLock) uuid.UUID { return lock.ID })
 }
@@ -63,11 +68,13 @@ type memberFilter struct {
 	// skipsFirst leaves out the member firstID.
 	skipsFirst bool
 	search     string
+	// managerID, if set, keeps only that manager and their team.
+	managerID *uuid.UUID
 }
 
 func (p period) listMembers(ctx context.Context, filter memberFilter, rowLimit int) ([]db.ListTimesheetMembersRow, error) {
 	params := db.ListTimesheetMembersParams{
-		OrgID: p.caller.OrgID, ScopeID: p.caller.ScopeIDWith(api.PermissionHr), Search: filter.search,
+		OrgID: p.caller.OrgID, ScopeID: p.caller.ScopeIDWith(api.PermissionHr), Search: filter.search, ManagerID: filter.managerID,
 		FirstName: filter.firstName, FirstID: filter.firstID, RowLimit: rowLimit,
 		FromDate: p.dates.From, ToDate: p.dates.To, LockIds: p.listLockIDs(),
 		FromInstant: calendar.ResolveLocalTime(p.dates.From, 0, p.caller.Location),

@@ -3,6 +3,7 @@
 SELECT m.id, m.name, m.email FROM member_profiles m
 WHERE m.org_id = @org_id AND m.scope_ids @> ARRAY[@scope_id::uuid]
   AND (m.name, m.id) >= (@first_name::text, @first_id::uuid) AND m.id <> @skipped_id
+  AND (sqlc.narg(manager_id)::uuid IS NULL OR sqlc.narg(manager_id)::uuid = ANY (m.scope_ids))
   AND contains_text(m.name, @search::text)
   AND (m.active OR (
       SELECT true FROM shifts s WHERE s.org_id = m.org_id AND s.member_id = m.id AND s.date BETWEEN @from_date AND @to_date

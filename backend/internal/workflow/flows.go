@@ -43,9 +43,10 @@ func (s *Service) ListApprovalFlows(ctx context.Context, request api.ListApprova
 // CreateApprovalFlow is for admins.
 func (s *Service) CreateApprovalFlow(ctx context.Context, request api.CreateApprovalFlowRequestObject) (api.CreateApprovalFlowResponseObject, error) {
 	input := request.Body
-	flow, err := s.saveFlow(ctx, input.Steps, func(caller organisation.Caller, steps []api.FlowStep) (db.ApprovalFlow, error) {
-		row, err := s.database.CreateApprovalFlow(ctx, db.CreateApprovalFlowParams{
-			OrgID: caller.OrgID, ID: optional.GetID(input.ID), CreatedBy: caller.MemberID, Name: strings.TrimSpace(input.Name), Steps: steps,
+	id := optional.GetID(input.ID)
+	flow, err := s.saveFlow(ctx, id, input.Steps, func(tx *postgres.Tx, caller organisation.Caller, steps []api.FlowStep) (db.ApprovalFlow, error) {
+		row, err := tx.CreateApprovalFlow(ctx, db.CreateApprovalFlowParams{
+			OrgID: caller.OrgID, ID: id, CreatedBy: caller.MemberID, Name: strings.TrimSpace(input.Name), Steps: steps,
 		})
 		return row, postgres.ReplaceNoRows(err, apperror.ErrIDConflict)
 	})
@@ -55,8 +56,8 @@ func (s *Service) CreateApprovalFlow(ctx context.Context, request api.CreateAppr
 // UpdateApprovalFlow is for admins.
 func (s *Service) UpdateApprovalFlow(ctx context.Context, request api.UpdateApprovalFlowRequestObject) (api.UpdateApprovalFlowResponseObject, error) {
 	input := request.Body
-	flow, err := s.saveFlow(ctx, input.Steps, func(caller organisation.Caller, steps []api.FlowStep) (db.ApprovalFlow, error) {
-		return s.database.UpdateApprovalFlow(ctx, db.UpdateApprovalFlowParams{
+	flow, err := s.saveFlow(ctx, request.ID, input.Steps, func(tx *postgres.Tx, caller organisation.Caller, steps []api.FlowStep) (db.ApprovalFlow, error) {
+		return tx.UpdateApprovalFlow(ctx, db.UpdateApprovalFlowParams{
 			OrgID: caller.OrgID, ID: request.ID, Name: strings.TrimSpace(input.Name), Steps: steps,
 		})
 	})
@@ -73,8 +74,10 @@ func (s *Service) ArchiveApprovalFlow(ctx context.Context, request api.ArchiveAp
 		if len(forms) > 0 {
 			return errFlowInUse
 		}
-		_, err = tx.ArchiveApprovalFlow(ctx, caller.OrgID, request.ID)
-		return err
+		return s.auditChange(ctx, tx, caller, flowAudit, request.ID, func() error {
+			_, err := tx.ArchiveApprovalFlow(ctx, caller.OrgID, request.ID)
+			return err
+		})
 	})
 	return api.ArchiveApprovalFlow204Response{}, err
 }
@@ -100,20 +103,24 @@ func (s *Service) PreviewApprovalFlow(ctx context.Context, request api.PreviewAp
 }
 
 // saveFlow requires an admin, checks inputSteps and passes them to write.
-func (s *Service) saveFlow(ctx context.Context, inputSteps []api.FlowStep, write func(organisation.Caller, []api.FlowStep) (db.ApprovalFlow, error)) (api.ApprovalFlow, error) {
-	caller, err := organisation.RequireAdmin(ctx)
+func (s *Service) saveFlow(
+	ctx context.Context, id uuid.UUID, inputSteps []api.FlowStep, write func(*postgres.Tx, organisation.Caller, []api.FlowStep) (db.ApprovalFlow, error),
+) (api.ApprovalFlow, error) {
+	var row db.ApprovalFlow
+	err := s.configureInTx(ctx, func(tx *postgres.Tx, caller organisation.Caller) error {
+		steps, err := checkSteps(ctx, tx.Queries, caller, inputSteps)
+		if err != nil {
+			return err
+		}
+		return s.auditChange(ctx, tx, caller, flowAudit, id, func() (err error) {
+			row, err = write(tx, caller, steps)
+			return err
+		})
+	})
 	if err != nil {
 		return api.ApprovalFlow{}, err
 	}
-	steps, err := checkSteps(ctx, s.database.Queries, caller, inputSteps)
-	if err != nil {
-		return api.ApprovalFlow{}, err
-	}
-	row, err := write(caller, steps)
-	if err != nil {
-		return api.ApprovalFlow{}, err
-	}
-	flows, err := s.describeFlows(ctx, caller.OrgID, row)
+	flows, err := s.describeFlows(ctx, row.OrgID, row)
 	if err != nil {
 		return api.ApprovalFlow{}, err
 	}

@@ -19,10 +19,11 @@ import (
 )
 
 var (
-	errInvalidFlow    = apperror.NewInvalidField("flow_id", "Choose an approval flow.")
-	errPresetOnly     = apperror.NewInvalidField("kind", "This kind of request has only its built-in form.")
-	errKindFixed      = apperror.NewInvalidField("kind", "A form’s kind can’t change. Create a new form instead.")
-	errLastFormOfKind = apperror.NewConflict("last_form", "This is the only form for this kind of request, so it can’t be archived.")
+	errInvalidFlow      = apperror.NewInvalidField("flow_id", "Choose an approval flow.")
+	errPresetOnly       = apperror.NewInvalidField("kind", "This kind of request has only its built-in form.")
+	errInvalidFulfiller = apperror.NewInvalidField("fulfiller_id", "Choose an active member.")
+	errKindFixed        = apperror.NewInvalidField("kind", "A form’s kind can’t change. Create a new form instead.")
+	errLastFormOfKind   = apperror.NewConflict("last_form", "This is the only form for this kind of request, so it can’t be archived.")
 
 	// A key is one segment of a field path, so it holds no dot or bracket.
 	fieldKeyPattern = regexp.MustCompile(`^[\pL\pN][\pL\pN_-]*$`)
@@ -40,7 +41,9 @@ func (s *Service) ListFormTemplates(ctx context.Context, request api.ListFormTem
 	if err != nil {
 		return nil, err
 	}
-	templates := page.Map(rows, func(row db.ListFormTemplatesRow) api.FormTemplate { return toTemplate(row.FormTemplate, row.FlowName) })
+	templates := page.Map(rows, func(row db.ListFormTemplatesRow) api.FormTemplate {
+		return toTemplate(row.FormTemplate, row.FlowName, row.FulfillerName)
+	})
 	templates, nextCursor := page.Cut(templates, after, func(template api.FormTemplate) (string, uuid.UUID) { return template.Name, template.ID })
 	return api.ListFormTemplates200JSONResponse{Items: templates, NextCursor: nextCursor}, nil
 }
@@ -58,15 +61,17 @@ func (s *Service) CreateFormTemplate(ctx context.Context, request api.CreateForm
 		if kind, isRegistered := s.kinds[input.Kind]; !isRegistered || kind.IsPresetOnly {
 			return errPresetOnly
 		}
-		fields, err := s.checkTemplate(ctx, tx, caller.OrgID, *input)
+		fields, err := s.checkTemplate(ctx, tx, caller, *input)
 		if err != nil {
 			return err
 		}
-		_, err = tx.CreateFormTemplate(ctx, db.CreateFormTemplateParams{
-			OrgID: caller.OrgID, ID: id, CreatedBy: caller.MemberID,
-			Name: strings.TrimSpace(input.Name), Kind: input.Kind, Fields: fields, FlowID: input.FlowID,
+		return s.auditChange(ctx, tx, caller, formAudit, id, func() error {
+			_, err := tx.CreateFormTemplate(ctx, db.CreateFormTemplateParams{
+				OrgID: caller.OrgID, ID: id, CreatedBy: caller.MemberID,
+				Name: strings.TrimSpace(input.Name), Kind: input.Kind, Fields: fields, FlowID: input.FlowID, FulfillerID: getFulfillerID(*input),
+			})
+			return postgres.ReplaceNoRows(err, apperror.ErrIDConflict)
 		})
-		return postgres.ReplaceNoRows(err, apperror.ErrIDConflict)
 	})
 	if err != nil {
 		return nil, err
@@ -86,14 +91,17 @@ func (s *Service) UpdateFormTemplate(ctx context.Context, request api.UpdateForm
 		if stored.FormTemplate.Kind != input.Kind {
 			return errKindFixed
 		}
-		fields, err := s.checkTemplate(ctx, tx, caller.OrgID, *input)
+		fields, err := s.checkTemplate(ctx, tx, caller, *input)
 		if err != nil {
 			return err
 		}
-		_, err = tx.UpdateFormTemplate(ctx, db.UpdateFormTemplateParams{
-			OrgID: caller.OrgID, ID: request.ID, Name: strings.TrimSpace(input.Name), Fields: fields, FlowID: input.FlowID,
+		return s.auditChange(ctx, tx, caller, formAudit, request.ID, func() error {
+			_, err := tx.UpdateFormTemplate(ctx, db.UpdateFormTemplateParams{
+				OrgID: caller.OrgID, ID: request.ID,
+				Name: strings.TrimSpace(input.Name), Fields: fields, FlowID: input.FlowID, FulfillerID: getFulfillerID(*input),
+			})
+			return err
 		})
-		return err
 	})
 	if err != nil {
 		return nil, err
@@ -105,8 +113,12 @@ func (s *Service) UpdateFormTemplate(ctx context.Context, request api.UpdateForm
 // ArchiveFormTemplate is for admins.
 func (s *Service) ArchiveFormTemplate(ctx context.Context, request api.ArchiveFormTemplateRequestObject) (api.ArchiveFormTemplateResponseObject, error) {
 	err := s.configureInTx(ctx, func(tx *postgres.Tx, caller organisation.Caller) error {
-		kind, err := tx.ArchiveFormTemplate(ctx, caller.OrgID, request.ID)
-		if err != nil || kind == api.RequestKindGeneral {
+		var kind api.RequestKind
+		err := s.auditChange(ctx, tx, caller, formAudit, request.ID, func() (err error) {
+			kind, err = tx.ArchiveFormTemplate(ctx, caller.OrgID, request.ID)
+			return err
+		})
+		if err != nil || kind == api.RequestKindGeneral || kind == api.RequestKindService {
 			return err
 		}
 		hasForm, err := tx.HasFormOfKind(ctx, caller.OrgID, kind)
@@ -133,9 +145,18 @@ func (s *Service) configureInTx(ctx context.Context, run func(*postgres.Tx, orga
 }
 
 // checkTemplate returns the fields as they are stored, or a 422.
-func (s *Service) checkTemplate(ctx context.Context, tx *postgres.Tx, orgID uuid.UUID, input api.FormTemplateInput) ([]api.FormField, error) {
-	if _, err := tx.GetApprovalFlow(ctx, orgID, input.FlowID); err != nil {
+func (s *Service) checkTemplate(ctx context.Context, tx *postgres.Tx, caller organisation.Caller, input api.FormTemplateInput) ([]api.FormField, error) {
+	if _, err := tx.GetApprovalFlow(ctx, caller.OrgID, input.FlowID); err != nil {
 		return nil, postgres.ReplaceNoRows(err, errInvalidFlow)
+	}
+	if fulfillerID := getFulfillerID(input); fulfillerID != nil {
+		activeNames, err := lookUpMembers(ctx, tx.Queries, caller, []uuid.UUID{*fulfillerID})
+		if err != nil {
+			return nil, err
+		}
+		if len(activeNames) == 0 {
+			return nil, errInvalidFulfiller
+		}
 	}
 	fields, fieldErrors := make([]api.FormField, len(input.Fields)), map[string]string{}
 	for index, field := range input.Fields {
@@ -160,13 +181,25 @@ func (s *Service) checkTemplate(ctx context.Context, tx *postgres.Tx, orgID uuid
 	return fields, nil
 }
 
-func (s *Service) loadTemplate(ctx context.Context, id uuid.UUID) (api.FormTemplate, error) {
-	row, err := s.database.GetFormTemplate(ctx, organisation.GetCaller(ctx).OrgID, id)
-	return toTemplate(row.FormTemplate, row.ApprovalFlow.Name), err
+// getFulfillerID ignores the fulfiller of a kind that makes no task.
+func getFulfillerID(input api.FormTemplateInput) *uuid.UUID {
+	if input.Kind != api.RequestKindService {
+		return nil
+	}
+	return input.FulfillerID
 }
 
-func toTemplate(row db.FormTemplate, flowName string) api.FormTemplate {
-	return api.FormTemplate{
+func (s *Service) loadTemplate(ctx context.Context, id uuid.UUID) (api.FormTemplate, error) {
+	row, err := s.database.GetFormTemplate(ctx, organisation.GetCaller(ctx).OrgID, id)
+	return toTemplate(row.FormTemplate, row.ApprovalFlow.Name, row.FulfillerName), err
+}
+
+func toTemplate(row db.FormTemplate, flowName string, fulfillerName *string) api.FormTemplate {
+	template := api.FormTemplate{
 		ID: row.ID, Name: row.Name, Kind: row.Kind, FlowID: row.FlowID, FlowName: flowName, Fields: row.Fields, Archived: row.Archived,
 	}
+	if row.FulfillerID != nil {
+		template.Fulfiller = &api.MemberRef{ID: *row.FulfillerID, Name: *fulfillerName}
+	}
+	return template
 }

@@ -40,7 +40,43 @@ func (s *Service) ReassignAfterMemberUpdate(ctx context.Context, tx *postgres.Tx
 		slices.Equal(before.ScopeIDs, after.ScopeIDs) {
 		return nil
 	}
+	if change.IsDeactivation() {
+		if err := s.handOverApprovals(ctx, tx, change); err != nil {
+			return err
+		}
+	}
 	return s.reassignPendingRequests(ctx, tx, after.OrgID)
+}
+
+// handOverApprovals gives an offboarded member's successor the forms that they fulfil and the steps that wait for them alone.
+// After a plain deactivation those forms have no fulfiller, and those steps fall to the admins.
+func (s *Service) handOverApprovals(ctx context.Context, tx *postgres.Tx, change organisation.MemberChange) error {
+	orgID, memberID, successorID := change.After.OrgID, change.After.ID, change.SuccessorID
+	if err := tx.LockApprovers(ctx, orgID); err != nil {
+		return err
+	}
+	if !change.IsOffboarding {
+		return tx.HandOverForms(ctx, nil, orgID, memberID)
+	}
+	requestIDs, err := tx.ListRequestsOfApprover(ctx, orgID, memberID)
+	if err != nil {
+		return err
+	}
+	for _, requestID := range requestIDs {
+		stored, err := s.loadRecord(ctx, tx.Queries, orgID, requestID)
+		if err != nil {
+			return err
+		}
+		current := &stored.route.steps[stored.Step]
+		if len(stored.currentApproverIDs) > 1 || current.IsLeading || stored.MemberID == successorID {
+			continue
+		}
+		current.AssigneeID = &successorID
+		if err := s.assignCurrentStep(ctx, tx, stored); err != nil {
+			return err
+		}
+	}
+	return tx.HandOverForms(ctx, &successorID, orgID, memberID)
 }
 
 // ReassignAfterMemberAdd gives a new member the pending steps of their role, and ends a sole admin's self-approval.

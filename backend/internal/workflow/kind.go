@@ -92,10 +92,14 @@ type Request struct {
 	OrgID    uuid.UUID
 	ID       uuid.UUID
 	MemberID uuid.UUID
-	State    api.RequestState
-	Title    string
-	Data     Values
-	Dates    *calendar.Range
+	// TemplateID is the form that the request was made on.
+	TemplateID uuid.UUID
+	// Fields are the custom fields that the request was made with.
+	Fields []api.FormField
+	State  api.RequestState
+	Title  string
+	Data   Values
+	Dates  *calendar.Range
 }
 
 // Lookup returns the names of those ids that submitter may choose in a field. It omits every other id.

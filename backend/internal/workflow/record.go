@@ -80,7 +80,10 @@ func (s *Service) changeRequest(ctx context.Context, requestID uuid.UUID, change
 }
 
 func (r *record) toKindRequest() Request {
-	request := Request{OrgID: r.OrgID, ID: r.ID, MemberID: r.MemberID, State: r.State, Title: r.Title, Data: NewValues(r.data)}
+	request := Request{
+		OrgID: r.OrgID, ID: r.ID, MemberID: r.MemberID, TemplateID: r.TemplateID, Fields: r.Fields,
+		State: r.State, Title: r.Title, Data: NewValues(r.data),
+	}
 	if r.StartDate != nil {
 		request.Dates = &calendar.Range{From: *r.StartDate, To: *r.EndDate}
 	}

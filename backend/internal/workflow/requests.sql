@@ -130,3 +130,6 @@ WHERE (r.org_id, r.id) = (
     SELECT due.org_id, due.id FROM requests due WHERE due.remind_at <= @now::timestamptz ORDER BY due.remind_at LIMIT 1 FOR NO KEY UPDATE SKIP LOCKED
 )
 RETURNING r.org_id, r.id;
+
+-- name: ListRequestsOfApprover :many
+SELECT request_id FROM request_approvers WHERE org_id = @org_id AND member_id = @member_id AND is_current;

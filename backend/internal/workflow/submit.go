@@ -151,8 +151,8 @@ func storeContent(ctx context.Context, tx *postgres.Tx, result evaluated, afterS
 		return db.RequestSummary{}, err
 	}
 	err = afterStore.run(ctx, tx, submitter, Request{
-		OrgID: params.OrgID, ID: params.ID, MemberID: params.MemberID, State: params.State,
-		Title: params.Title, Data: result.Data, Dates: result.Dates,
+		OrgID: params.OrgID, ID: params.ID, MemberID: params.MemberID, TemplateID: template.ID, Fields: template.Fields,
+		State: params.State, Title: params.Title, Data: result.Data, Dates: result.Dates,
 	})
 	return db.RequestSummary{
 		ID: params.ID, MemberID: params.MemberID, MemberName: submitter.Name, TemplateID: template.ID, TemplateName: template.Name,
