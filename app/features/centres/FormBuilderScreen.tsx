@@ -18,7 +18,8 @@ import {
 import { useApi, useApiAction, useApiForm, useIsOffline } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { createNameSchema } from '../../utils/validation';
-import { KINDS } from '../workflow/kinds';
+import { MemberField } from '../organisation/components/MemberField';
+import { isCustomKind, KINDS } from '../workflow/kinds';
 import { useFormTemplates } from '../workflow/queries';
 import { FieldList } from './components/FieldList';
 import { FormPreview } from './components/FormPreview';
@@ -27,7 +28,7 @@ import { useApprovalFlows } from './queries';
 import { describeSteps } from './stepDrafts';
 
 /** The other kinds have only their preset form. */
-const CREATABLE_KINDS: RequestKind[] = ['general', 'leave', 'expense'];
+const CREATABLE_KINDS: RequestKind[] = ['general', 'service', 'leave', 'expense'];
 
 const MODES = [
   { value: 'edit', label: 'Edit' },
@@ -60,15 +61,20 @@ function FormBuilder({ template, flows }: { template?: FormTemplate; flows: Appr
       name: template?.name ?? '',
       kind: template?.kind ?? 'general',
       flow_id: template?.flow_id ?? flows[0]?.id ?? '',
+      fulfiller_id: template?.fulfiller?.id ?? null,
       fields: template?.fields.map(toFieldDraft) ?? [],
     },
     schema: SCHEMA,
     validate: ({ kind, fields }): Record<string, string> => {
-      if (kind === 'general' && fields.length === 0) return { fields: 'Add at least one field' };
+      if (isCustomKind(kind) && fields.length === 0) return { fields: 'Add at least one field' };
       return fields.some(isFieldInvalid) ? { fields: 'Finish the marked fields' } : {};
     },
     submit: (values, id) => {
-      const body = { ...values, fields: values.fields.map(toFormField) };
+      const body = {
+        ...values,
+        fields: values.fields.map(toFormField),
+        fulfiller_id: (values.kind === 'service' && values.fulfiller_id) || undefined,
+      };
       return template
         ? api.put('/form-templates/{id}', { path: { id: template.id }, body })
         : api.post('/form-templates', { body: { ...body, id } });
@@ -112,8 +118,17 @@ function FormBuilder({ template, flows }: { template?: FormTemplate; flows: Appr
               description: describeSteps(steps),
             }))}
           />
+          {kind === 'service' && (
+            <MemberField
+              {...form.bindField('fulfiller_id')}
+              label="Done by"
+              hint="An approved request becomes a task for this person."
+              valueLabel={template?.fulfiller?.name}
+              noneLabel="The final approver"
+            />
+          )}
           <SectionHeader title="Fields" />
-          {kind !== 'general' && (
+          {!isCustomKind(kind) && (
             <Notice message="This kind of form starts with built-in fields, which Preview shows. Yours follow them." />
           )}
           <FieldList

@@ -19,7 +19,7 @@ export function ModelCentreScreen({ navigation }: ScreenProps<'ModelCentre'>) {
         query={useFormTemplates()}
         getSubtitle={({ kind, fields, flow_name }) =>
           joinParts(
-            kind === 'general' ? formatCount(fields.length, 'field') : 'Built-in fields',
+            isCustomKind(kind) ? formatCount(fields.length, 'field') : 'Built-in fields',
             flow_name,
           )
         }

@@ -35,3 +35,9 @@ export function useExpenseCategories() {
     api.get('/expense-categories', { query: page }),
   );
 }
+
+/** The organisation's mileage rate and unit of distance. */
+export function useMileageSettings() {
+  const api = useApi();
+  return useQuery({ queryKey: ['mileage-settings'], queryFn: () => api.get('/mileage/settings') });
+}

@@ -5,6 +5,7 @@ import { ClaimPaymentScreen } from './ClaimPaymentScreen';
 import { ExpenseCategoriesScreen } from './ExpenseCategoriesScreen';
 import { ExpenseCategoryFormScreen } from './ExpenseCategoryFormScreen';
 import { ExpensesScreen } from './ExpensesScreen';
+import { MileageSettingsScreen } from './MileageSettingsScreen';
 import type { PaymentStatus } from './paymentStatuses';
 import { ToPayScreen } from './ToPayScreen';
 
@@ -15,6 +16,7 @@ export type ExpensesParams = {
   ClaimExport: { status: PaymentStatus };
   ExpenseCategories: undefined;
   ExpenseCategoryForm: { categoryId?: string } | undefined;
+  MileageSettings: undefined;
 };
 
 export const expensesScreens: Screens<ExpensesParams> = {
@@ -24,4 +26,5 @@ export const expensesScreens: Screens<ExpensesParams> = {
   ClaimExport: restrictToPermission('finance', ClaimExportScreen),
   ExpenseCategories: restrictToPermission('finance', ExpenseCategoriesScreen),
   ExpenseCategoryForm: restrictToPermission('finance', ExpenseCategoryFormScreen),
+  MileageSettings: restrictToPermission('finance', MileageSettingsScreen),
 };

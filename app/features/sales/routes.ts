@@ -1,5 +1,26 @@
+import type { CustomerRef } from '../../api/schema';
 import type { Screens } from '../../navigation/types';
+import type { Coordinates } from '../../utils/geo';
+import { CustomerFormScreen } from './CustomerFormScreen';
+import { CustomerScreen } from './CustomerScreen';
+import { OpportunityFormScreen } from './OpportunityFormScreen';
+import { OpportunityScreen } from './OpportunityScreen';
+import { SalesScreen } from './SalesScreen';
 
-export type SalesParams = Record<never, never>;
+export type SalesParams = {
+  Sales: undefined;
+  Customer: { id: string };
+  /** Without `id`, creates a customer. `stopPosition` is that of a stop on the member's route. */
+  CustomerForm: { id?: string; stopPosition?: Coordinates } | undefined;
+  Opportunity: { id: string };
+  /** Without `id`, creates an opportunity, for `customer` if it is given. */
+  OpportunityForm: { id?: string; customer?: CustomerRef } | undefined;
+};
 
-export const salesScreens: Screens<SalesParams> = {};
+export const salesScreens: Screens<SalesParams> = {
+  Sales: SalesScreen,
+  Customer: CustomerScreen,
+  CustomerForm: CustomerFormScreen,
+  Opportunity: OpportunityScreen,
+  OpportunityForm: OpportunityFormScreen,
+};

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { useAllPagesQuery, useApi, useMember, useRuntime } from '../../hooks';
+import { useAllPagesQuery, useApi, useMember, usePagedQuery, useRuntime } from '../../hooks';
 import { resolveWithin } from '../../utils/resolveWithin';
 
 const REFRESH_INTERVAL_MS = 60_000;
@@ -30,4 +30,10 @@ export function useTeamLocations() {
       refetchInterval: REFRESH_INTERVAL_MS,
     },
   );
+}
+
+/** The views of the member's routes by others, newest first. */
+export function useRouteViews() {
+  const api = useApi();
+  return usePagedQuery(['route-views'], (page) => api.get('/route-views', { query: page }));
 }

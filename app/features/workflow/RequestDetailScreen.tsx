@@ -4,6 +4,7 @@ import type { Request } from '../../api/schema';
 import { Card, QueryScreen, QueryState, Screen, SectionHeader } from '../../components';
 import { useIsOffline } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
+import { ShareToChatButton } from '../chat/components/ShareToChatButton';
 import { ChainTimeline } from './components/ChainTimeline';
 import { DecisionNotice } from './components/DecisionNotice';
 import { ReassignSheet } from './components/ReassignSheet';
@@ -13,7 +14,7 @@ import { DetailActions, hasActions } from './detail/DetailActions';
 import { History } from './detail/History';
 import { SummaryCard } from './detail/SummaryCard';
 import type { KindDetailProps } from './kindDefinition';
-import { KINDS } from './kinds';
+import { isCustomKind, KINDS } from './kinds';
 import { useRequest } from './queries';
 
 function SubmittedSections({ request, detail }: KindDetailProps) {
@@ -63,7 +64,12 @@ export function RequestDetailScreen({ route }: ScreenProps<'RequestDetail'>) {
     return (
       <Screen
         key={request.id}
-        title={request.kind === 'general' ? request.template_name : request.title}
+        title={isCustomKind(request.kind) ? request.template_name : request.title}
+        action={
+          request.state !== 'draft' && (
+            <ShareToChatButton card={{ type: 'request', id: request.id }} />
+          )
+        }
         onRefresh={query.refetch}
         footer={
           hasActions(props) && (

@@ -21,7 +21,7 @@ const KIND_FILTERS: { value: string; label: string; kinds?: RequestKind[] }[] = 
   { value: 'leave', label: 'Leave', kinds: ['leave'] },
   { value: 'expenses', label: 'Expenses', kinds: ['expense'] },
   { value: 'time', label: 'Time', kinds: ['correction', 'overtime', 'swap'] },
-  { value: 'other', label: 'Other', kinds: ['general'] },
+  { value: 'other', label: 'Other', kinds: ['general', 'service'] },
 ];
 
 const EMPTY_STATES = {

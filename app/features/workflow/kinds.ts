@@ -6,6 +6,7 @@ import { expenseKind } from '../expenses/kind';
 import { leaveKind } from '../leave/kind';
 import { swapKind } from '../scheduling/swapKind';
 import type { KindContext, KindDefinition } from './kindDefinition';
+import { serviceKind } from './serviceKind';
 
 const generalKind: KindDefinition = {
   label: 'General',
@@ -18,6 +19,7 @@ export const KINDS: Record<RequestKind, KindDefinition> = {
   leave: leaveKind,
   expense: expenseKind,
   general: generalKind,
+  service: serviceKind,
   correction: correctionKind,
   overtime: overtimeKind,
   swap: swapKind,
@@ -31,6 +33,11 @@ export const KIND_DESCRIPTIONS: Partial<Record<RequestKind, string>> = {
   overtime: 'Have extra hours counted',
   swap: 'Offer a shift to a colleague',
 };
+
+/** Whether the forms of `kind` have no built-in fields. */
+export function isCustomKind(kind: RequestKind): boolean {
+  return kind === 'general' || kind === 'service';
+}
 
 /** The context that the functions of a `KindDefinition` take. */
 export function useKindContext(): KindContext {

@@ -11,6 +11,8 @@ import {
   type LabelProps,
 } from '../../../components';
 import { MemberField } from '../../organisation/components/MemberField';
+import { ProjectField } from '../../projects/components/ProjectField';
+import { CustomerField } from '../../sales/components/CustomerField';
 
 /** What the input of every field type receives. */
 export interface FieldInputProps extends FieldProps<unknown>, LabelProps {
@@ -84,6 +86,30 @@ export function YesNoInput({ value, onChange, isRequired, ...field }: FieldInput
         onChange={(answer) => onChange(answer === '' ? null : answer === 'true')}
       />
     </Field>
+  );
+}
+
+/** A customer that the member may open. */
+export function CustomerInput(props: FieldInputProps) {
+  const field = toTextProps(props);
+  return (
+    <CustomerField
+      {...field}
+      valueLabel={props.labels[field.value]}
+      noneLabel={props.isRequired ? undefined : 'No customer'}
+    />
+  );
+}
+
+/** A project that the member may open. */
+export function ProjectInput(props: FieldInputProps) {
+  const field = toTextProps(props);
+  return (
+    <ProjectField
+      {...field}
+      valueLabel={props.labels[field.value]}
+      noneLabel={props.isRequired ? undefined : 'No project'}
+    />
   );
 }
 

@@ -10,8 +10,10 @@ import { PhotoField, PhotoThumbnail } from '../../files';
 import type { KindContext } from '../kindDefinition';
 import {
   ChoiceInput,
+  CustomerInput,
   MemberInput,
   MultipleChoiceInput,
+  ProjectInput,
   toTextProps,
   YesNoInput,
   type FieldInputProps,
@@ -56,6 +58,10 @@ export function parseNumber(text: string): { value?: number; error?: string } {
   const { isNegative, whole, fraction } = decimal;
   if (whole.length + fraction.length > MAX_NUMBER_DIGITS) return { error: 'Use fewer digits' };
   return { value: Number(`${isNegative ? '-' : ''}${whole}.${fraction}`) };
+}
+
+function getLabel(id: unknown, _: KindContext, labels: Record<string, string>) {
+  return labels[String(id)] ?? 'Not available';
 }
 
 /** How each type of custom field is entered, checked and shown. */
@@ -134,6 +140,13 @@ export const FIELD_TYPES: Record<FieldType, FieldTypeDefinition> = {
     label: 'Person',
     icon: 'person-outline',
     Input: MemberInput,
-    describe: (value, _, labels) => labels[String(value)],
+    describe: getLabel,
   },
+  customer: {
+    label: 'Customer',
+    icon: 'business-outline',
+    Input: CustomerInput,
+    describe: getLabel,
+  },
+  project: { label: 'Project', icon: 'briefcase-outline', Input: ProjectInput, describe: getLabel },
 };

@@ -1,0 +1,84 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import {
+  Button,
+  IconButton,
+  QueryScreen,
+  Screen,
+  ScreenHeader,
+  SegmentedControl,
+} from '../../components';
+import { useApi, useApiAction, useIsOffline } from '../../hooks';
+import type { ScreenProps } from '../../navigation/types';
+import { CostList } from '../projects/components/CostList';
+import { ActivityButtons } from './components/ActivityButtons';
+import { ActivityList } from './components/ActivityList';
+import { CustomerOverview } from './components/CustomerOverview';
+import { useCustomer } from './queries';
+
+const VIEWS = [
+  { value: 'overview', label: 'Overview' },
+  { value: 'activity', label: 'Activity' },
+  { value: 'costs', label: 'Costs' },
+];
+
+/** One customer: its details, its activity log and its approved claims. */
+export function CustomerScreen({ navigation, route }: ScreenProps<'Customer'>) {
+  const { id } = route.params;
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const isOffline = useIsOffline();
+  const query = useCustomer(id);
+  const [view, setView] = useState('overview');
+  const archive = useApiAction({
+    request: () => api.delete('/customers/{id}', { path: { id } }),
+    confirmation: {
+      title: 'Archive this customer?',
+      message: 'It leaves your lists, and visits to it are no longer logged.',
+      confirmLabel: 'Archive',
+      isDestructive: true,
+    },
+    successMessage: 'Customer archived',
+    onSuccess: () => navigation.goBack(),
+  });
+  const editButton = (
+    <IconButton
+      icon="pencil-outline"
+      label="Edit customer"
+      onPress={() => navigation.navigate('CustomerForm', { id })}
+    />
+  );
+
+  return (
+    <QueryScreen title="Customer" query={query}>
+      {(customer) => (
+        <Screen
+          key={id}
+          header={
+            <>
+              <ScreenHeader title={customer.name} action={editButton} />
+              <SegmentedControl options={VIEWS} value={view} onChange={setView} />
+            </>
+          }
+          isScrollable={view === 'overview'}
+          onRefresh={() => queryClient.refetchQueries({ queryKey: ['sales'], type: 'active' })}
+          footer={<ActivityButtons customerId={id} onSaved={() => setView('activity')} />}
+        >
+          {view === 'overview' && <CustomerOverview customer={customer} />}
+          {view === 'overview' && customer.can_manage && (
+            <Button
+              label="Archive customer"
+              variant="danger"
+              isLoading={archive.isPending}
+              isDisabled={isOffline}
+              onPress={() => archive.run()}
+            />
+          )}
+          {view === 'activity' && <ActivityList customerId={id} />}
+          {view === 'costs' && <CostList type="customer" id={id} />}
+        </Screen>
+      )}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,66 @@
+import { Button, QueryScreen, Screen, SectionHeader } from '../../components';
+import { useApi, useApiAction, useIsOffline } from '../../hooks';
+import type { ScreenProps } from '../../navigation/types';
+import { ShareToChatButton } from '../chat/components/ShareToChatButton';
+import { ActivityButtons } from './components/ActivityButtons';
+import { ActivityList } from './components/ActivityList';
+import { OpportunitySummary } from './components/OpportunitySummary';
+import { useOpportunity } from './queries';
+
+/** One opportunity with its activity log. A won one offers to create its project. */
+export function OpportunityScreen({ navigation, route }: ScreenProps<'Opportunity'>) {
+  const { id } = route.params;
+  const api = useApi();
+  const isOffline = useIsOffline();
+  const query = useOpportunity(id);
+  const createProject = useApiAction({
+    request: () => api.post('/opportunities/{id}/project', { path: { id } }),
+    successMessage: 'Project and chat created',
+    onSuccess: (project) => navigation.navigate('Project', { id: project.id }),
+  });
+
+  return (
+    <QueryScreen title="Opportunity" query={query}>
+      {(opportunity) => (
+        <Screen
+          key={id}
+          title="Opportunity"
+          isScrollable={false}
+          action={<ShareToChatButton card={{ type: 'opportunity', id }} />}
+          footer={
+            <>
+              <ActivityButtons customerId={opportunity.customer_id} opportunityId={id} />
+              {opportunity.stage === 'won' && !opportunity.has_project && (
+                <Button
+                  label="Create project"
+                  icon="briefcase-outline"
+                  isLoading={createProject.isPending}
+                  isDisabled={isOffline}
+                  onPress={() => createProject.run()}
+                />
+              )}
+            </>
+          }
+        >
+          <ActivityList
+            customerId={opportunity.customer_id}
+            opportunityId={id}
+            onRefresh={query.refetch}
+            header={
+              <>
+                <OpportunitySummary opportunity={opportunity} />
+                <Button
+                  label="Edit opportunity"
+                  icon="pencil-outline"
+                  variant="secondary"
+                  onPress={() => navigation.navigate('OpportunityForm', { id })}
+                />
+                <SectionHeader title="Activity" />
+              </>
+            }
+          />
+        </Screen>
+      )}
+    </QueryScreen>
+  );
+}

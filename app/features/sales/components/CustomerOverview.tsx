@@ -1,0 +1,116 @@
+import { useNavigation } from '@react-navigation/native';
+
+import type { Customer, CustomerPosition } from '../../../api/schema';
+import {
+  Button,
+  Card,
+  DetailRow,
+  ListCard,
+  Notice,
+  QueryState,
+  SectionHeader,
+  Text,
+} from '../../../components';
+import { MapPreview } from '../../../components/map/MapPreview';
+import { useMoney } from '../../../hooks/useMoney';
+import { getBounds } from '../../../utils/geo';
+import { useOpportunities } from '../queries';
+import { ContactRow } from './ContactRow';
+import { OpportunityRow } from './OpportunityRow';
+
+function CustomerMap({ position }: { position: CustomerPosition }) {
+  return (
+    <MapPreview
+      accessibilityLabel="Map of the customer"
+      bounds={getBounds([position], position.radius_m)}
+      circles={[{ id: 'geofence', center: position, radiusM: position.radius_m }]}
+      markers={[{ id: 'pin', kind: 'pin', position, accessibilityLabel: 'Customer pin' }]}
+    />
+  );
+}
+
+function CustomerOpportunities({ customerId }: { customerId: string }) {
+  const money = useMoney();
+  const query = useOpportunities({ customer_id: customerId });
+  return (
+    <>
+      <QueryState query={query}>
+        {(opportunities) =>
+          opportunities.length === 0 ? (
+            <Card>
+              <Text color="muted">No opportunities with this customer yet.</Text>
+            </Card>
+          ) : (
+            <ListCard>
+              {opportunities.map((opportunity) => (
+                <OpportunityRow
+                  key={opportunity.id}
+                  opportunity={opportunity}
+                  leading={undefined}
+                  subtitle={`${money.format(opportunity.amount_minor)} · ${opportunity.owner_name}`}
+                />
+              ))}
+            </ListCard>
+          )
+        }
+      </QueryState>
+      {query.hasNextPage && (
+        <Button
+          label="Show more"
+          variant="text"
+          isLoading={query.isFetchingNextPage}
+          onPress={() => void query.fetchNextPage()}
+        />
+      )}
+    </>
+  );
+}
+
+/** A customer's position, people, contacts and opportunities. */
+export function CustomerOverview({ customer }: { customer: Customer }) {
+  const navigation = useNavigation();
+  const { id, name, address, position, owner_name, contacts = [], members = [] } = customer;
+  const openForm = () => navigation.navigate('CustomerForm', { id });
+
+  return (
+    <>
+      <Card className="gap-3">
+        {position && <CustomerMap position={position} />}
+        {address ? <DetailRow label="Address" value={address} /> : null}
+        <DetailRow label="Owner" value={owner_name} />
+        <DetailRow
+          label="Shared with"
+          value={members.map((member) => member.name).join(', ') || 'Nobody'}
+        />
+      </Card>
+      {!position && (
+        <Notice
+          tone="violet"
+          icon="location-outline"
+          message="Put this customer on the map and visits log themselves."
+          action={{ label: 'Set position', onPress: openForm }}
+        />
+      )}
+      <SectionHeader title="Contacts" action={{ label: 'Edit contacts', onPress: openForm }} />
+      {contacts.length === 0 ? (
+        <Card>
+          <Text color="muted">Add a contact to call or email them in one tap.</Text>
+        </Card>
+      ) : (
+        <ListCard>
+          {contacts.map((contact, index) => (
+            <ContactRow key={index} contact={contact} />
+          ))}
+        </ListCard>
+      )}
+      <SectionHeader
+        title="Opportunities"
+        action={{
+          label: 'New opportunity',
+          onPress: () => navigation.navigate('OpportunityForm', { customer: { id, name } }),
+        }}
+      />
+      <CustomerOpportunities customerId={id} />
+    </>
+  );
+}

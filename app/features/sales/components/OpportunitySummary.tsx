@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+
+import type { Opportunity } from '../../../api/schema';
+import { Avatar, Badge, Card, ListCard, ListRow, Notice, Text } from '../../../components';
+import { useFormat } from '../../../hooks';
+import { useMoney } from '../../../hooks/useMoney';
+import { OPPORTUNITY_STAGES } from '../../../theme';
+import { formatDate } from '../../../utils/dates';
+import { OPEN_STAGES } from '../stages';
+import { StageStepper } from './StageStepper';
+
+const describeDate = (date: string | null) => (date ? formatDate(date, 'full') : 'Not set');
+
+/** An opportunity's amount and stage, then its customer, project, owner and dates. */
+export function OpportunitySummary({ opportunity }: { opportunity: Opportunity }) {
+  const navigation = useNavigation();
+  const money = useMoney();
+  const today = useFormat().getToday();
+  const { id, stage, customer_id, customer_name, follow_up_date, project_id } = opportunity;
+  const isFollowUpDue = OPEN_STAGES.includes(stage) && follow_up_date && follow_up_date <= today;
+  const openForm = () => navigation.navigate('OpportunityForm', { id });
+
+  return (
+    <>
+      <Card className="gap-2">
+        <View className="flex-row items-start gap-3">
+          <Text variant="title" className="flex-1">
+            {opportunity.title}
+          </Text>
+          <Badge {...OPPORTUNITY_STAGES[stage]} />
+        </View>
+        <Text variant="largeTitle" isTabular>
+          {money.format(opportunity.amount_minor)}
+        </Text>
+        <StageStepper opportunity={opportunity} />
+      </Card>
+      {stage === 'lost' && <Notice tone="red" message={`Lost: ${opportunity.lost_reason}`} />}
+      <ListCard>
+        <ListRow
+          leading={<Avatar name={customer_name} />}
+          title={customer_name}
+          subtitle="Customer"
+          onPress={() => navigation.navigate('Customer', { id: customer_id })}
+        />
+        {project_id && (
+          <ListRow
+            icon="briefcase-outline"
+            tone="green"
+            title="Open project"
+            subtitle="Its tasks, chat and costs"
+            onPress={() => navigation.navigate('Project', { id: project_id })}
+          />
+        )}
+        <ListRow
+          icon="person-outline"
+          title={opportunity.owner_name}
+          subtitle="Owner"
+          onPress={openForm}
+        />
+        <ListRow
+          icon="calendar-outline"
+          title={describeDate(opportunity.expected_close_date)}
+          subtitle="Expected close"
+          onPress={openForm}
+        />
+        <ListRow
+          icon="alarm-outline"
+          tone="amber"
+          title={describeDate(follow_up_date)}
+          subtitle="Follow-up"
+          trailing={isFollowUpDue ? <Badge label="Due" tone="red" /> : undefined}
+          onPress={openForm}
+        />
+      </ListCard>
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import { useState } from 'react';
+
+import type { Visit } from '../../../api/schema';
+import { ListRow } from '../../../components';
+import { useFormat } from '../../../hooks';
+import { VisitNoteSheet } from './VisitNoteSheet';
+
+/** A list row that asks for a note on one of the member's own visits. */
+export function VisitNotePrompt({ visit }: { visit: Visit }) {
+  const { formatTimeRange } = useFormat();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <ListRow
+        icon="create-outline"
+        tone="violet"
+        title={`How did it go at ${visit.name ?? 'your visit'}?`}
+        subtitle={`${formatTimeRange(visit.arrived_at, visit.departed_at)} · Add a note`}
+        onPress={() => setIsOpen(true)}
+      />
+      <VisitNoteSheet visit={visit} isOpen={isOpen} onClose={() => setIsOpen(false)} />
+    </>
+  );
+}
