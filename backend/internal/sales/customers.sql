@@ -9,20 +9,22 @@ ORDER BY c.name, c.id
 LIMIT @row_limit::integer;
 
 -- name: ListMemberCustomers :many
-SELECT c.* FROM (
+-- The array keeps the planner on the primary key; a join would scan every customer.
+SELECT c.* FROM customer_summaries c
+WHERE c.org_id = @org_id AND c.id = ANY (ARRAY(
     SELECT cm.customer_id FROM customer_members cm
     WHERE cm.org_id = @org_id AND cm.member_id = @member_id AND cm.archived = false
       AND (cm.name, cm.customer_id) > (@after_name::text, @after_id::uuid)
     ORDER BY cm.name, cm.customer_id
     LIMIT @row_limit::integer
-) listed
-JOIN customer_summaries c ON c.org_id = @org_id AND c.id = listed.customer_id
+))
 ORDER BY c.name, c.id;
 
 -- name: ListTeamCustomers :many
 -- Reads at most one page for each member of the team, however many customers they have.
-SELECT c.* FROM (
-    SELECT DISTINCT own.name, own.customer_id
+SELECT c.* FROM customer_summaries c
+WHERE c.org_id = @org_id AND c.id = ANY (ARRAY(
+    SELECT DISTINCT ON (own.name, own.customer_id) own.customer_id
     FROM members m
     JOIN LATERAL (
         SELECT cm.name, cm.customer_id FROM customer_members cm
@@ -34,8 +36,7 @@ SELECT c.* FROM (
     WHERE m.org_id = @org_id AND m.scope_ids @> ARRAY[@scope_id::uuid]
     ORDER BY own.name, own.customer_id
     LIMIT @row_limit::integer
-) listed
-JOIN customer_summaries c ON c.org_id = @org_id AND c.id = listed.customer_id
+))
 ORDER BY c.name, c.id;
 
 -- name: SearchCustomers :many

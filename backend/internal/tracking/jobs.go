@@ -57,8 +57,11 @@ func (s *Service) StoreRunningVisits(ctx context.Context) error {
 		if err != nil {
 			return err
 		}
-		_, err = s.refreshVisits(ctx, session, points)
-		failures = append(failures, err)
+		detected, err := detectSessionVisits(ctx, s.database.Queries, session, points)
+		if err != nil {
+			return err
+		}
+		failures = append(failures, s.refreshVisits(ctx, session, detected))
 	}
 	return errors.Join(failures...)
 }

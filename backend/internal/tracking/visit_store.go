@@ -20,19 +20,14 @@ import (
 // maxGeofenceRadiusM is the largest radius of a site or a customer.
 const maxGeofenceRadiusM = 1000
 
-// refreshVisits detects the visits of a running session, and reports whether it has any.
-// It writes only when they differ from the stored ones, so every visit that a client sees has a lasting id.
-func (s *Service) refreshVisits(ctx context.Context, session db.TrackSession, points []api.RoutePoint) (bool, error) {
-	detected, err := detectSessionVisits(ctx, s.database.Queries, session, points)
-	if err != nil {
-		return false, err
-	}
+// refreshVisits stores the visits of a running session, if detected differs from the stored ones.
+func (s *Service) refreshVisits(ctx context.Context, session db.TrackSession, detected []db.Visit) error {
 	stored, err := s.database.ListStoredVisits(ctx, session.OrgID, session.ID)
 	if err != nil || slices.EqualFunc(mergeVisits(stored, detected, getDeadline(session)), stored, isSameVisit) {
-		return len(stored) > 0, err
+		return err
 	}
-	return true, s.database.RunInTx(ctx, func(tx *postgres.Tx) error {
-		// A clock-out may have ended the session and stored its visits since points were read.
+	return s.database.RunInTx(ctx, func(tx *postgres.Tx) error {
+		// A clock-out may have ended the session and stored its visits since the detection.
 		locked, err := tx.LockTrackSession(ctx, session.OrgID, session.ID)
 		if err != nil || locked.EndedAt != nil {
 			return err

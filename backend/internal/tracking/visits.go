@@ -49,12 +49,16 @@ func (s *Service) listRouteVisits(ctx context.Context, viewer organisation.Calle
 	var sessionIDs []uuid.UUID
 	for _, track := range tracks {
 		if track.session.EndedAt == nil {
-			hasVisits, err := s.refreshVisits(ctx, track.session, track.points)
+			detected, err := detectSessionVisits(ctx, s.database.Queries, track.session, track.points)
 			if err != nil {
 				return nil, err
 			}
-			if !hasVisits {
+			if len(detected) == 0 {
 				continue
+			}
+			// Storing them first gives every visit that a client sees a lasting id.
+			if err := s.refreshVisits(ctx, track.session, detected); err != nil {
+				return nil, err
 			}
 		}
 		sessionIDs = append(sessionIDs, track.session.ID)
