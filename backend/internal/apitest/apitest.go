@@ -46,8 +46,10 @@ type Env struct {
 	T        testing.TB
 	Server   *server.Server
 	Database *postgres.Database
-	Clock    *standin.Clock
-	Mail     *standin.Recorder[mail.Message]
+	// DatabaseURL is for PostgreSQL's command-line tools.
+	DatabaseURL string
+	Clock       *standin.Clock
+	Mail        *standin.Recorder[mail.Message]
 	// Pushes fills only after StartJobs.
 	Pushes    *standin.Recorder[push.Message]
 	UploadDir string
@@ -62,7 +64,7 @@ type Option func(*server.Options)
 // New returns a server on the package's shared database, and marks the test parallel.
 func New(t *testing.T, options ...Option) *Env {
 	t.Parallel()
-	return newEnv(t, sharedDatabase.Database, options)
+	return newEnv(t, sharedDatabase, options)
 }
 
 // NewIsolated is New with a database of its own. A test that runs jobs needs one, because jobs span organisations.
@@ -71,18 +73,18 @@ func NewIsolated(t *testing.T, options ...Option) *Env {
 	scratch, err := devdb.OpenScratch(t.Context())
 	require.NoError(t, err)
 	t.Cleanup(func() { require.NoError(t, scratch.Drop()) })
-	return newEnv(t, scratch.Database, options)
+	return newEnv(t, scratch, options)
 }
 
-func newEnv(t *testing.T, database *postgres.Database, options []Option) *Env {
+func newEnv(t *testing.T, scratch *devdb.Scratch, options []Option) *Env {
 	env := &Env{
-		T: t, Database: database, Clock: &standin.Clock{}, UploadDir: t.TempDir(),
+		T: t, Database: scratch.Database, DatabaseURL: scratch.URL, Clock: &standin.Clock{}, UploadDir: t.TempDir(),
 		Mail: &standin.Recorder[mail.Message]{}, Pushes: &standin.Recorder[push.Message]{},
 	}
 	env.Clock.Set(StartTime)
 	env.options = server.Options{
 		Config:     config.Config{JWTSecret: strings.Repeat("s", 32), AuthRateLimitPerMin: 10_000, UploadDir: env.UploadDir},
-		Database:   database,
+		Database:   scratch.Database,
 		Logger:     slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelError})),
 		Now:        env.Clock.Now,
 		BcryptCost: bcrypt.MinCost,
