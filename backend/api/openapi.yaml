@@ -2972,7 +2972,7 @@ components:
           description: Dates with approved leave. A shift on one of them needs cover.
     DayCoverage:
       type: object
-      description: 'Counts cover every member that the filters match, without those on leave.'
+      description: 'Counts cover every member that the filters match, without those on leave. Only the first page has them.'
       required: [date, assigned_count, required_count]
       properties:
         date: { type: string, format: date }

@@ -29,7 +29,7 @@ var planners = []func(*seeder){
 	planSites, planTemplates, planShifts, planPermissions, planSpendingFlow, planHolidays,
 	planProjects, planChat,
 	planLeave, planClaims, planGeneralRequests, planSwaps, planCorrections, planOvertime, planTimesheetLock,
-	planAttendance, planRoutes,
+	planOffice, planAttendance, planRoutes,
 }
 
 // seeder is the state that the planners share. Its dates are midnights in the organisation's timezone.

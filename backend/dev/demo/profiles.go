@@ -54,13 +54,13 @@ var profiles = []profile{
 
 	{name: fieldManagerName, login: "manager", role: api.RoleManager, managerName: directorName, template: dayTemplate, firstDayOff: time.Saturday, scenario: scenarioOnTime},
 	{name: fieldEngineerName, login: "field", managerName: fieldManagerName, isField: true, template: dayTemplate, firstDayOff: time.Saturday, scenario: scenarioOnTime},
-	{name: employeeName, login: "employee", managerName: fieldManagerName, template: lateTemplate, firstDayOff: time.Saturday, scenario: scenarioNotClockedIn},
+	{name: employeeName, login: "employee", managerName: fieldManagerName, template: eveningTemplate, firstDayOff: time.Saturday, scenario: scenarioNotClockedIn},
 	{name: "Aisha Rahman", managerName: fieldManagerName, isField: true, template: morningTemplate, firstDayOff: time.Saturday},
 	{name: "Callum Fraser", managerName: fieldManagerName, isField: true, template: dayTemplate, firstDayOff: time.Sunday, scenario: scenarioNoSignal},
 	{name: "Dmitri Volkov", managerName: fieldManagerName, isField: true, template: dayTemplate, firstDayOff: time.Friday, scenario: scenarioTrackingOff},
 	{name: "Grace Okafor", managerName: fieldManagerName, isField: true, template: dayTemplate, firstDayOff: time.Saturday, scenario: scenarioLate},
 	{name: "Hana Sato", managerName: fieldManagerName, isField: true, template: morningTemplate, firstDayOff: time.Wednesday},
-	{name: "Luis Ferreira", managerName: fieldManagerName, isField: true, template: lateTemplate, firstDayOff: time.Tuesday},
+	{name: "Luis Ferreira", managerName: fieldManagerName, isField: true, template: eveningTemplate, firstDayOff: time.Tuesday},
 	{name: "Niamh O’Connor", managerName: fieldManagerName, template: dayTemplate, firstDayOff: time.Saturday, scenario: scenarioNotClockedIn},
 	{name: "Yusuf Demir", managerName: fieldManagerName, isField: true, template: nightTemplate, firstDayOff: time.Thursday},
 
@@ -68,8 +68,8 @@ var profiles = []profile{
 	{name: "Amara Diallo", managerName: depotManagerName, template: morningTemplate, firstDayOff: time.Monday},
 	{name: "Ewa Kowalska", managerName: depotManagerName, template: morningTemplate, firstDayOff: time.Thursday},
 	{name: financeName, login: "finance", permission: api.PermissionFinance, managerName: depotManagerName, template: dayTemplate, firstDayOff: time.Tuesday},
-	{name: "Mei Lin", managerName: depotManagerName, template: lateTemplate, firstDayOff: time.Thursday},
-	{name: "Oliver Bennett", managerName: depotManagerName, template: lateTemplate, firstDayOff: time.Sunday},
+	{name: "Mei Lin", managerName: depotManagerName, template: eveningTemplate, firstDayOff: time.Thursday},
+	{name: "Oliver Bennett", managerName: depotManagerName, template: eveningTemplate, firstDayOff: time.Sunday},
 	{name: hrName, login: "hr", permission: api.PermissionHr, managerName: depotManagerName, template: dayTemplate, firstDayOff: time.Saturday},
 
 	{name: nightManagerName, role: api.RoleManager, managerName: directorName, template: nightTemplate, firstDayOff: time.Saturday},

@@ -2,14 +2,11 @@ package demo
 
 import (
 	"bytes"
-	"errors"
 	"fmt"
 	"image"
 	"image/color"
 	"image/draw"
 	"image/jpeg"
-	"mime/multipart"
-	"net/http"
 	"strings"
 	"time"
 
@@ -46,16 +43,10 @@ func (c *client) uploadReceipt(expense expense, date time.Time) (file api.Stored
 
 func (c *client) uploadPhoto(fileName string, picture image.Image) (file api.StoredFile, err error) {
 	var content bytes.Buffer
-	form := multipart.NewWriter(&content)
-	part, err := form.CreateFormFile("file", fileName)
-	if err != nil {
+	if err := jpeg.Encode(&content, picture, nil); err != nil {
 		return file, err
 	}
-	if err := errors.Join(jpeg.Encode(part, picture, nil), form.Close()); err != nil {
-		return file, err
-	}
-	err = c.sendContent(http.MethodPost, "/files", form.FormDataContentType(), content.Bytes(), &file)
-	return file, err
+	return c.uploadFile(fileName, content.Bytes())
 }
 
 func listReceiptLines(expense expense, date time.Time) []string {

@@ -24,7 +24,7 @@ type template struct {
 var (
 	morningTemplate = &template{"Morning", 6, 14, depot}
 	dayTemplate     = &template{"Day", 9, 17, headOffice}
-	lateTemplate    = &template{"Late", 12, 20, headOffice}
+	eveningTemplate = &template{"Evening", 12, 20, headOffice}
 	nightTemplate   = &template{"Night", 20, 6, nightHub}
 )
 
@@ -44,7 +44,7 @@ func (t *template) getPeriod(date time.Time) (startsAt, endsAt time.Time) {
 func planTemplates(s *seeder) {
 	createdAt := s.firstDate.Add(-11 * time.Hour)
 	s.addEvent(createdAt, s.admin, s.archivePresetTemplates)
-	for _, template := range []*template{morningTemplate, dayTemplate, lateTemplate, nightTemplate} {
+	for _, template := range []*template{morningTemplate, dayTemplate, eveningTemplate, nightTemplate} {
 		s.addEvent(createdAt, s.admin, func() error {
 			return s.admin.post("/shift-templates", object{
 				"id": template.getID(), "name": template.name, "site_id": template.site.getID(),
