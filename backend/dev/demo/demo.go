@@ -14,6 +14,7 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"daymark/backend/dev/standin"
+	"daymark/backend/internal/db"
 )
 
 const (
@@ -26,6 +27,7 @@ const (
 
 // planners add their domain's events to the timeline. A planner may use what an earlier one stored in the seeder.
 var planners = []func(*seeder){
+	planPeople,
 	planSites, planTemplates, planShifts, planPermissions, planSpendingFlow, planHolidays,
 	planProjects, planChat,
 	planLeave, planClaims, planGeneralRequests, planSwaps, planCorrections, planOvertime, planTimesheetLock,
@@ -73,6 +75,9 @@ func Seed(ctx context.Context, handler http.Handler, pool *pgxpool.Pool, clock *
 		clock.Set(saved.seededUntil)
 		if err := s.registerMembers(); err != nil {
 			return fmt.Errorf("create demo members: %w", err)
+		}
+		if err := s.setPlan(db.New(pool)); err != nil {
+			return fmt.Errorf("set demo plan: %w", err)
 		}
 		if err := saveProgress(ctx, pool, saved); err != nil {
 			return err
