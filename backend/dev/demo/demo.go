@@ -32,6 +32,7 @@ var planners = []func(*seeder){
 	planProjects, planChat,
 	planLeave, planClaims, planGeneralRequests, planSwaps, planCorrections, planOvertime, planTimesheetLock,
 	planOffice, planAttendance, planRoutes,
+	planCustomers, planOpportunities, planVisitNotes, planMileage,
 }
 
 // seeder is the state that the planners share. Its dates are midnights in the organisation's timezone.
