@@ -11,6 +11,7 @@ import (
 	"unicode/utf8"
 
 	"github.com/go-playground/validator/v10"
+	"golang.org/x/text/width"
 
 	"daymark/backend/internal/api"
 	"daymark/backend/internal/organisation"
@@ -27,7 +28,7 @@ const (
 
 var (
 	emailValidator = validator.New()
-	daysPattern    = regexp.MustCompile(`^\+?(\d*[.,]?\d+)( ?days?)?$`)
+	daysPattern    = regexp.MustCompile(`^\+?(\d*[.,]?\d+(?:e[+-]?\d+)?)( ?days?)?$`)
 	// emptyMarkers are what people type for no value, outside free text.
 	emptyMarkers = map[string]bool{"-": true, "–": true, "—": true, "n/a": true, "na": true, "none": true, "null": true}
 	flagsByText  = map[string]bool{
@@ -58,7 +59,7 @@ type rowParser struct {
 
 // parseRows returns the rows that have a valid, distinct email.
 func parseRows(sheet spreadsheet.Sheet, columns layout, problems *problemList) []importRow {
-	dateValues := page.Map(sheet.Rows, func(row spreadsheet.Row) string { return columns.getCell(row, columnHireDate) })
+	dateValues := page.Map(sheet.Rows, func(row spreadsheet.Row) string { return width.Fold.String(columns.getCell(row, columnHireDate)) })
 	parser := rowParser{layout: columns, dates: spreadsheet.NewDateParser(dateValues, sheet.Uses1904), problems: problems}
 	var rows []importRow
 	rowNumbersByEmail := map[string]int{}
@@ -103,6 +104,11 @@ func (p rowParser) getValue(target column) string {
 	return ""
 }
 
+// getCode is getValue for a cell that is not free text. It folds the full-width characters of East Asian keyboards.
+func (p rowParser) getCode(target column) string {
+	return width.Fold.String(p.getValue(target))
+}
+
 func (p rowParser) checkLength(target column, value string, maxLength int) string {
 	if utf8.RuneCountInString(value) > maxLength {
 		p.problems.add(p.row.Number, target, "Use at most %d characters.", maxLength)
@@ -124,7 +130,7 @@ func (p rowParser) parseEmail() string {
 }
 
 func (p rowParser) parseRole() api.Role {
-	value := p.getValue(columnRole)
+	value := p.getCode(columnRole)
 	role := api.Role(strings.ToLower(value))
 	switch {
 	case role == "administrator":
@@ -137,7 +143,7 @@ func (p rowParser) parseRole() api.Role {
 }
 
 func (p rowParser) parseFlag() *bool {
-	value := p.getValue(columnIsField)
+	value := p.getCode(columnIsField)
 	if flag, ok := flagsByText[strings.ToLower(value)]; ok {
 		return &flag
 	}
@@ -148,7 +154,7 @@ func (p rowParser) parseFlag() *bool {
 }
 
 func (p rowParser) parseHireDate() *time.Time {
-	value := p.getValue(columnHireDate)
+	value := p.getCode(columnHireDate)
 	if value == "" {
 		return nil
 	}
@@ -167,7 +173,7 @@ func (p rowParser) parseHireDate() *time.Time {
 
 // parseOpeningDays reads a comma as a decimal separator, since no balance reaches a thousand.
 func (p rowParser) parseOpeningDays() *float64 {
-	value := p.getValue(columnOpeningBalance)
+	value := p.getCode(columnOpeningBalance)
 	if value == "" {
 		return nil
 	}
