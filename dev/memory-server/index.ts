@@ -8,6 +8,7 @@ import { addLeaveHandlers } from './handlers/leave';
 import { addNotificationHandlers } from './handlers/notifications';
 import { addOrganisationHandlers } from './handlers/organisation';
 import { addPortalHandlers } from './handlers/portal';
+import { addSalesHandlers } from './handlers/sales';
 import { addSchedulingHandlers } from './handlers/scheduling';
 import { addSystemHandlers } from './handlers/system';
 import { addTrackingHandlers } from './handlers/tracking';
@@ -28,6 +29,7 @@ const DOMAINS = [
   addNotificationHandlers,
   addOrganisationHandlers,
   addPortalHandlers,
+  addSalesHandlers,
   addSchedulingHandlers,
   addSystemHandlers,
   addTrackingHandlers,
