@@ -1,4 +1,7 @@
 import type { Screens } from '../../navigation/types';
+import { NewGroupScreen } from './NewGroupScreen';
+import { ThreadDetailsScreen } from './ThreadDetailsScreen';
+import { ThreadScreen } from './ThreadScreen';
 
 export type ChatParams = {
   Thread: { id: string };
@@ -6,4 +9,8 @@ export type ChatParams = {
   NewGroup: undefined;
 };
 
-export const chatScreens: Screens<ChatParams> = {};
+export const chatScreens: Screens<ChatParams> = {
+  Thread: ThreadScreen,
+  ThreadDetails: ThreadDetailsScreen,
+  NewGroup: NewGroupScreen,
+};

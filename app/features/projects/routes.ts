@@ -1,4 +1,11 @@
 import type { Screens } from '../../navigation/types';
+import { MyTasksScreen } from './MyTasksScreen';
+import { ProjectCostsScreen } from './ProjectCostsScreen';
+import { ProjectFormScreen } from './ProjectFormScreen';
+import { ProjectScreen } from './ProjectScreen';
+import { ProjectsScreen } from './ProjectsScreen';
+import { TaskFormScreen } from './TaskFormScreen';
+import { TaskScreen } from './TaskScreen';
 
 export type ProjectsParams = {
   Projects: undefined;
@@ -20,4 +27,12 @@ export type ProjectsParams = {
     | undefined;
 };
 
-export const projectsScreens: Screens<ProjectsParams> = {};
+export const projectsScreens: Screens<ProjectsParams> = {
+  Projects: ProjectsScreen,
+  Project: ProjectScreen,
+  ProjectForm: ProjectFormScreen,
+  ProjectCosts: ProjectCostsScreen,
+  MyTasks: MyTasksScreen,
+  Task: TaskScreen,
+  TaskForm: TaskFormScreen,
+};

@@ -7,6 +7,7 @@ import type { Thread } from '../../../api/schema';
 import { Avatar, Icon, Text } from '../../../components';
 import { useFormat, useMember } from '../../../hooks';
 import { describeLastMessage, formatActivityTime } from '../describeMessage';
+import { useOutboxEntries } from '../useOutbox';
 
 const MAX_UNREAD_COUNT = 99;
 
@@ -25,17 +26,12 @@ function UnreadBadge({ count, isMuted }: { count: number; isMuted: boolean }) {
   );
 }
 
-/** A thread with its latest message and unread count. `hasUnsent` flags a message to retry. */
-export const ThreadRow = memo(function ThreadRow({
-  thread,
-  hasUnsent,
-}: {
-  thread: Thread;
-  hasUnsent?: boolean;
-}) {
+/** A thread with its unread count, and its latest message or a failure to send one. */
+export const ThreadRow = memo(function ThreadRow({ thread }: { thread: Thread }) {
   const navigation = useNavigation();
   const member = useMember();
   const time = formatActivityTime(thread.updated_at, useFormat());
+  const hasUnsent = useOutboxEntries(thread.id).some(({ status }) => status === 'failed');
   const preview = hasUnsent ? 'Message not sent' : describeLastMessage(thread, member.id);
   const isUnread = thread.unread_count > 0;
   const previewColor = isUnread ? 'foreground' : 'muted';

@@ -1,0 +1,55 @@
+import { View } from 'react-native';
+
+import type { Card, CardType } from '../../../api/schema';
+import { Badge, IconCircle, Text, type IconName } from '../../../components';
+import { useMoney } from '../../../hooks/useMoney';
+import {
+  OPPORTUNITY_STAGES,
+  REQUEST_STATES,
+  TASK_STATES,
+  type StatusStyle,
+  type Tone,
+} from '../../../theme';
+import { CARD_LABELS } from '../describeMessage';
+
+const CARD_ICONS: Record<CardType, { icon: IconName; tone: Tone }> = {
+  request: { icon: 'document-text-outline', tone: 'blue' },
+  task: { icon: 'checkbox-outline', tone: 'violet' },
+  opportunity: { icon: 'trending-up-outline', tone: 'green' },
+};
+
+/** The current status of a card's record. An unavailable card has none. */
+export function getCardStatus({ request_state, task_state, stage }: Card): StatusStyle | undefined {
+  if (request_state) return REQUEST_STATES[request_state];
+  if (task_state) return TASK_STATES[task_state];
+  return stage && OPPORTUNITY_STAGES[stage];
+}
+
+/** A shared record with its current status, or a lock for a member who may not open it. */
+export function LiveCard({ card }: { card: Card }) {
+  const money = useMoney();
+  const status = getCardStatus(card);
+  const subtitle = [
+    card.subtitle || CARD_LABELS[card.type],
+    card.amount_minor && money.format(card.amount_minor),
+  ];
+
+  return (
+    <View className="flex-row items-center gap-2.5 py-1">
+      {card.is_available ? (
+        <IconCircle {...CARD_ICONS[card.type]} size={36} />
+      ) : (
+        <IconCircle icon="lock-closed-outline" tone="grey" size={36} />
+      )}
+      <View className="shrink">
+        <Text weight="semibold" numberOfLines={2}>
+          {card.is_available ? card.title : 'Not available'}
+        </Text>
+        <Text variant="secondary" numberOfLines={2}>
+          {subtitle.filter(Boolean).join(' · ')}
+        </Text>
+      </View>
+      {status && <Badge {...status} />}
+    </View>
+  );
+}

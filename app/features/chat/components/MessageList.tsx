@@ -1,0 +1,117 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState } from 'react';
+import { View, type NativeScrollEvent } from 'react-native';
+
+import type { Thread } from '../../../api/schema';
+import { Button, IconButton } from '../../../components';
+import { useStableCallback } from '../../../hooks/useStableCallback';
+import { PhotoViewer } from '../../files';
+import { listActions, useMessageActions, type MessageCommand } from '../messageActions';
+import type { MessageItem } from '../messageItems';
+import { MessageMenu } from './MessageMenu';
+import { MessageRow } from './MessageRow';
+
+interface MessageListProps {
+  thread: Thread;
+  items: MessageItem[];
+  hasOlder: boolean;
+  isLoadingOlder: boolean;
+  onLoadOlder: () => void;
+}
+
+const SCROLL_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
+
+function isFarFromEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
+  return contentSize.height - contentOffset.y > 2 * layoutMeasurement.height;
+}
+
+/** A thread's rows. It starts at the latest, follows new ones, and pages upward in position. */
+export function MessageList({
+  thread,
+  items,
+  hasOlder,
+  isLoadingOlder,
+  onLoadOlder,
+}: MessageListProps) {
+  const list = useRef<FlashListRef<MessageItem>>(null);
+  const [menu, setMenu] = useState<{ item: MessageItem; isOpen: boolean }>();
+  const [viewedFileId, setViewedFileId] = useState<string>();
+  const [isScrolledUp, setIsScrolledUp] = useState(false);
+  const { runAction, openCard } = useMessageActions(thread.id);
+  const closeMenu = () => setMenu(menu && { ...menu, isOpen: false });
+
+  const handleCommand = useStableCallback((command: MessageCommand, item: MessageItem) => {
+    const { image, card } = item.message;
+    if (command === 'showMenu') {
+      if (listActions(item).length > 0) setMenu({ item, isOpen: true });
+    } else if (command !== 'open') runAction(command, item);
+    else if (image) setViewedFileId(image.id);
+    else if (card) openCard(card);
+  });
+
+  const lastItem = items.at(-1);
+  const sendingId = lastItem?.entry?.status === 'sending' ? lastItem.message.id : undefined;
+  useEffect(() => {
+    if (sendingId) list.current?.scrollToEnd();
+  }, [sendingId]);
+
+  return (
+    <View className="flex-1">
+      <FlashList
+        ref={list}
+        data={items}
+        keyExtractor={({ message }) => message.id}
+        renderItem={({ item }) => <MessageRow {...item} onCommand={handleCommand} />}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        onStartReached={onLoadOlder}
+        onStartReachedThreshold={1}
+        onScroll={({ nativeEvent }) => setIsScrolledUp(isFarFromEnd(nativeEvent))}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        ListHeaderComponent={
+          // The height is constant, because FlashList anchors the rows and not the header.
+          <View className="h-12 items-center justify-center">
+            {hasOlder && (
+              <Button
+                label="Earlier messages"
+                variant="text"
+                isCompact
+                isLoading={isLoadingOlder}
+                onPress={onLoadOlder}
+              />
+            )}
+          </View>
+        }
+        ListFooterComponent={<View className="h-3" />}
+      />
+      {isScrolledUp && (
+        <View className="absolute bottom-3 right-4">
+          <IconButton
+            icon="chevron-down"
+            label="Go to the latest message"
+            variant="floating"
+            onPress={() => list.current?.scrollToEnd()}
+          />
+        </View>
+      )}
+      {menu && (
+        <MessageMenu
+          {...menu}
+          thread={thread}
+          onClose={closeMenu}
+          onAction={(action) => {
+            closeMenu();
+            runAction(action, menu.item);
+          }}
+        />
+      )}
+      {viewedFileId && (
+        <PhotoViewer
+          fileId={viewedFileId}
+          label="Photo"
+          onClose={() => setViewedFileId(undefined)}
+        />
+      )}
+    </View>
+  );
+}

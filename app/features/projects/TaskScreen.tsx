@@ -1,0 +1,96 @@
+import { View } from 'react-native';
+
+import type { TaskComment } from '../../api/schema';
+import {
+  Avatar,
+  BackButton,
+  IconButton,
+  PagedList,
+  QueryScreen,
+  Screen,
+  SectionHeader,
+  Text,
+} from '../../components';
+import { CommentInput } from '../../components/CommentInput';
+import { useApi, useFormat } from '../../hooks';
+import type { ScreenProps } from '../../navigation/types';
+import { ShareToChatButton } from '../chat/components/ShareToChatButton';
+import { TaskSummary } from './components/TaskSummary';
+import { useTask, useTaskComments } from './queries';
+
+function CommentRow({ comment: { author, at, body } }: { comment: TaskComment }) {
+  const { formatDateTime } = useFormat();
+  return (
+    <View className="flex-row gap-3 py-3">
+      <Avatar name={author.name} size={32} />
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row flex-wrap items-baseline gap-x-2">
+          <Text variant="label" weight="semibold" className="shrink">
+            {author.name}
+          </Text>
+          <Text variant="secondary">{formatDateTime(at)}</Text>
+        </View>
+        <Text selectable>{body}</Text>
+      </View>
+    </View>
+  );
+}
+
+/** One task, with its comments, newest first. */
+export function TaskScreen({ route, navigation }: ScreenProps<'Task'>) {
+  const { id } = route.params;
+  const api = useApi();
+  const query = useTask(id);
+  const comments = useTaskComments(id);
+  const refetchAll = () => Promise.all([query.refetch(), comments.refetch()]);
+  const postComment = (body: string, commentId: string) =>
+    api.post('/tasks/{id}/comments', { path: { id }, body: { id: commentId, body } });
+
+  const header = (
+    <View className="flex-row items-center gap-2">
+      {/* As wide as the two actions, which centres the title. */}
+      <View className="w-24">
+        <BackButton />
+      </View>
+      <Text variant="title" role="heading" className="flex-1 text-center">
+        Task
+      </Text>
+      <ShareToChatButton card={{ type: 'task', id }} />
+      <IconButton
+        icon="create-outline"
+        label="Edit task"
+        onPress={() => navigation.navigate('TaskForm', { id })}
+      />
+    </View>
+  );
+
+  return (
+    <QueryScreen title="Task" query={query}>
+      {(task) => (
+        <Screen
+          key={id}
+          header={header}
+          isScrollable={false}
+          footer={<CommentInput submit={postComment} />}
+        >
+          <PagedList
+            query={{ ...comments, refetch: refetchAll }}
+            header={
+              <>
+                <TaskSummary task={task} />
+                <SectionHeader title="Comments" />
+              </>
+            }
+            getKey={(comment) => comment.id}
+            renderItem={(comment) => <CommentRow comment={comment} />}
+            empty={{
+              icon: 'chatbubble-outline',
+              title: 'No comments yet',
+              message: 'Ask a question or leave an update.',
+            }}
+          />
+        </Screen>
+      )}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { Pressable, View } from 'react-native';
+
+import type { Project } from '../../../api/schema';
+import { Avatar, Card, IconCircle, Text, type IconName } from '../../../components';
+import { useMoney } from '../../../hooks/useMoney';
+import type { Tone } from '../../../theme';
+import { formatCount } from '../../../utils/format';
+import { ProjectProgress } from './ProjectProgress';
+
+interface LinkTileProps {
+  label: string;
+  icon: IconName;
+  tone: Tone;
+  onPress: () => void;
+}
+
+function LinkTile({ label, icon, tone, onPress }: LinkTileProps) {
+  return (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      className="min-h-11 grow flex-row items-center gap-2 rounded-card bg-surface p-3 active:opacity-60"
+    >
+      <IconCircle icon={icon} tone={tone} size={32} />
+      <Text variant="label" weight="semibold" isTabular className="shrink">
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+/** A project's description, owner and progress, and links to its costs, thread and opportunity. */
+export function ProjectSummary({ project, costMinor }: { project: Project; costMinor?: number }) {
+  const navigation = useNavigation();
+  const money = useMoney();
+  const { id, thread_id: threadId, opportunity_id: opportunityId } = project;
+  const otherCount = project.members?.filter((member) => member.id !== project.owner_id).length;
+
+  return (
+    <>
+      <Card className="gap-3">
+        <View className="gap-1">
+          <Text variant="heading">{project.name}</Text>
+          {project.description ? (
+            <Text color="muted" selectable>
+              {project.description}
+            </Text>
+          ) : null}
+        </View>
+        <View className="flex-row items-center gap-2">
+          <Avatar name={project.owner_name} size={28} />
+          <Text variant="label" className="flex-1">
+            {project.owner_name + (otherCount ? ` and ${formatCount(otherCount, 'other')}` : '')}
+          </Text>
+        </View>
+        <ProjectProgress project={project} />
+      </Card>
+      <View className="flex-row flex-wrap gap-3">
+        <LinkTile
+          label={costMinor === undefined ? 'Costs' : `Costs ${money.format(costMinor)}`}
+          icon="receipt-outline"
+          tone="amber"
+          onPress={() => navigation.navigate('ProjectCosts', { id })}
+        />
+        {threadId && (
+          <LinkTile
+            label="Chat"
+            icon="chatbubbles-outline"
+            tone="blue"
+            onPress={() => navigation.navigate('Thread', { id: threadId })}
+          />
+        )}
+        {opportunityId && (
+          <LinkTile
+            label="Opportunity"
+            icon="trending-up-outline"
+            tone="green"
+            onPress={() => navigation.navigate('Opportunity', { id: opportunityId })}
+          />
+        )}
+      </View>
+    </>
+  );
+}
