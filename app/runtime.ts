@@ -4,6 +4,7 @@ import { createLiveUpdates } from './api/liveUpdates';
 import { persistCache } from './api/persistedCache';
 import { createQueryClient } from './api/queryClient';
 import { createRevocationQueue } from './api/revocation';
+import { createOutbox } from './features/chat/outbox';
 import { createPushService } from './features/notifications/pushService';
 import { createDuty } from './features/tracking/duty';
 import type { Services } from './services';
@@ -32,6 +33,7 @@ export function createRuntime(services: Services) {
   const duty = createDuty({ services, api, sessionStore, preferencesStore, queryClient });
   const live = createLiveUpdates({ services, api, sessionStore, queryClient });
   const push = createPushService({ device: services.push, api, sessionStore, live });
+  const outbox = createOutbox({ api, sessionStore, queryClient });
   const revocations = createRevocationQueue(api, services.secureStorage, reportError);
 
   sessionStore.subscribe(({ member }, previous) => {
@@ -58,6 +60,7 @@ export function createRuntime(services: Services) {
     duty,
     live,
     push,
+    outbox,
     /** Resolves when the session, preferences and query cache have been read. Never rejects. */
     ready,
     /** Starts what a headless launch does without, after `ready`. Returns a function that stops it. */

@@ -8,3 +8,8 @@ textarea {
 div:has(> input[role='switch']) > div:nth-child(2) {
   background-color: white !important;
 }
+
+/* A multiline input grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}
