@@ -3,6 +3,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { formatCount } from '../../utils/format';
 import { TemplateList } from '../workflow/components/TemplateList';
 import { joinParts } from '../workflow/describeRequest';
+import { isCustomKind } from '../workflow/kinds';
 import { useFormTemplates } from '../workflow/queries';
 
 /** The organisation's request forms. */

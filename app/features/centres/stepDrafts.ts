@@ -3,7 +3,7 @@ import { createId } from '../../utils/createId';
 import { formatDayCount } from '../../utils/dateRange';
 import type { Money } from '../../utils/money';
 import { getStepRole } from '../workflow/describeChain';
-import { parseNumber } from '../workflow/form/fieldTypes';
+import { parseNumber } from '../workflow/form/parseNumber';
 
 export const MAX_STEP_COUNT = 10;
 const MAX_AMOUNT_MINOR = 500_000_000;

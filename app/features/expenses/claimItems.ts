@@ -1,15 +1,25 @@
-import type { ExpenseItemInput } from '../../api/schema';
+import type { ExpenseItemInput, MileageInput } from '../../api/schema';
 import type { Money } from '../../utils/money';
+import { exceedsRecordedDistance } from './mileage';
 
 export const MAX_ITEM_COUNT = 50;
 const MAX_AMOUNT_MINOR = 10_000_000;
 /** Stands for typed text that is not an amount, so that its item is neither blank nor valid. */
 export const INVALID_AMOUNT_MINOR = -1;
 
-const ITEM_KEYS = ['category', 'amount_minor', 'date', 'note', 'receipt_file_id'] as const;
+const ITEM_KEYS = [
+  'category',
+  'amount_minor',
+  'date',
+  'note',
+  'receipt_file_id',
+  'mileage.session_id',
+  'mileage.distance_m',
+  'mileage.reason',
+] as const;
 
 /** Messages by the field of one item. */
-export type ItemErrors = Partial<Record<keyof ExpenseItemInput, string>>;
+export type ItemErrors = Partial<Record<(typeof ITEM_KEYS)[number], string>>;
 
 /** An item with nothing but its `date`. */
 export function createBlankItem(date: string): ExpenseItemInput {
@@ -32,8 +42,15 @@ export function sumItems(items: ExpenseItemInput[]): number {
   return items.reduce((sum, item) => sum + Math.max(0, item.amount_minor), 0);
 }
 
+function validateMileage(mileage: MileageInput): ItemErrors {
+  if (mileage.distance_m <= 0) return { 'mileage.distance_m': 'Enter a distance above zero' };
+  if (!exceedsRecordedDistance(mileage) || mileage.reason?.trim()) return {};
+  return { 'mileage.reason': 'Say why this is further than the recorded route' };
+}
+
 /** The errors of `item` that need no server to detect. */
 export function validateItem(item: ExpenseItemInput, money: Money): ItemErrors {
+  if (item.mileage) return validateMileage(item.mileage);
   const errors: ItemErrors = {};
   if (!item.category) errors.category = 'Choose a category';
   if (item.amount_minor <= 0) errors.amount_minor = 'Enter an amount';

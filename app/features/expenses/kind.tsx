@@ -29,8 +29,13 @@ export const expenseKind: KindDefinition = {
   validate: ({ items }, { money }) => ({ items: validateItems(trimItems(items), money) }),
   serialise: ({ data, items }) => ({
     data,
-    items: trimItems(items).map((item) => ({
+    items: trimItems(items).map(({ mileage, ...item }) => ({
       ...item,
+      mileage: mileage && {
+        session_id: mileage.session_id,
+        distance_m: mileage.distance_m,
+        reason: mileage.reason,
+      },
       amount_minor: Math.max(0, item.amount_minor),
     })),
   }),

@@ -93,7 +93,9 @@ export function RouteScreen({ route: { params } }: ScreenProps<'Route'>) {
               </Text>
               {route && hasActivity(route) && <Badge {...getRouteStatus(route, isLive)} />}
             </View>
-            <QueryState query={query}>{(data) => <RouteDetails route={data} />}</QueryState>
+            <QueryState query={query}>
+              {(data) => <RouteDetails route={data} isOwn={memberId === ownId} />}
+            </QueryState>
           </View>
         </BottomSheetScrollView>
       </MapSheet>

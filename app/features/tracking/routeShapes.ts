@@ -2,6 +2,7 @@ import type { Route } from '../../api/schema';
 import type { MapMarker, MapPolyline } from '../../services/map';
 import { formatDuration } from '../../utils/format';
 import { getBounds, type Bounds } from '../../utils/geo';
+import { getVisitName } from './describeVisit';
 import { simplifySegments, splitRoute, type RouteGap } from './routeGeometry';
 
 const BOUNDS_MARGIN_M = 120;
@@ -30,6 +31,17 @@ function getRecordMarkers({ records }: Route): MapMarker[] {
   );
 }
 
+/** Numbered as in the timeline. A visit has no position once its points are deleted. */
+function getVisitMarkers({ visits }: Route): MapMarker[] {
+  return visits.flatMap((visit, index) => {
+    const { id, lat, lng } = visit;
+    if (lat === undefined || lng === undefined) return [];
+    const number = index + 1;
+    const accessibilityLabel = `Stop ${number}, ${getVisitName(visit)}`;
+    return { id, kind: 'numbered', number, position: { lat, lng }, accessibilityLabel };
+  });
+}
+
 /** What the map draws for `route`. `isLive` marks its last point as the current position. */
 export function getRouteShapes(route: Route, isLive: boolean): RouteShapes {
   const geometry = splitRoute(route);
@@ -43,7 +55,7 @@ export function getRouteShapes(route: Route, isLive: boolean): RouteShapes {
     })),
   ];
 
-  const markers = getRecordMarkers(route);
+  const markers = [...getRecordMarkers(route), ...getVisitMarkers(route)];
   const lastPoint = geometry.segments.at(-1)?.at(-1);
   if (lastPoint && isLive) {
     const accuracyM = lastPoint.accuracy_m;

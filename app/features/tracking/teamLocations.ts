@@ -2,6 +2,7 @@ import type { LocationStatus, TeamLocation } from '../../api/schema';
 import type { MarkerTone } from '../../services/map';
 import type { ZonedFormat } from '../../utils/dates';
 import { formatAge } from '../../utils/format';
+import { getVisitName } from './describeVisit';
 import { GAP_THRESHOLD_MS } from './routeGeometry';
 
 export type TeamFilter = 'all' | 'on_duty' | 'no_signal' | 'off_duty';
@@ -37,11 +38,15 @@ export function getMarkerTone(member: TeamLocation, now: number): MarkerTone {
   return status === 'on_duty' && hasCurrentPoint(member, now) ? 'green' : 'grey';
 }
 
-/** The age of the member's point or, without one, the time of their clock-in. */
+/** The visit and age of the member's point or, without a point, the time of their clock-in. */
 export function describeLocation(member: TeamLocation, now: number, format: ZonedFormat): string {
   if (member.point) {
-    const prefix = getMarkerTone(member, now) === 'green' ? 'Updated' : 'Last seen';
-    return `${prefix} ${formatAge(member.point.at, now)}`;
+    const age = formatAge(member.point.at, now);
+    const visitName = member.visit && getVisitName(member.visit);
+    if (getMarkerTone(member, now) === 'green') {
+      return visitName ? `${visitName} · ${age}` : `Updated ${age}`;
+    }
+    return visitName ? `Last seen ${age} · ${visitName}` : `Last seen ${age}`;
   }
   return member.clocked_in_at
     ? `Clocked in at ${format.formatTime(member.clocked_in_at)}`

@@ -15,6 +15,7 @@ function NewRequestForm({
   kind,
   initialData = {},
   initialItems = [],
+  initialLabels,
 }: WorkflowParams['RequestForm']) {
   const query = useFormTemplates();
   // Held in state, so that the input survives if an admin archives the form meanwhile.
@@ -30,6 +31,7 @@ function NewRequestForm({
       <RequestForm
         template={template}
         initialContent={{ data: initialData, items: initialItems }}
+        labels={initialLabels}
       />
     );
   }
@@ -65,6 +67,7 @@ function LoadedRequestForm({ initialRequest }: { initialRequest: Request }) {
           template={template}
           request={request}
           initialContent={{ data: detail.data, items }}
+          labels={detail.labels}
         />
       )}
     </QueryScreen>

@@ -26,6 +26,8 @@ export interface KindFormProps {
   content: RequestContent;
   /** The server's answer for the content: day count, balances, duplicates. It lags the input. */
   preview?: RequestPreview;
+  /** The names of stored or prefilled ids. */
+  labels?: Record<string, string>;
   /** Binds `data[key]` as text, which also serves dates, times and ids. Missing is ''. */
   bindText: (key: string) => FieldProps<string>;
   /** Binds `data[key]` of any other type. */

@@ -14,6 +14,8 @@ export type WorkflowParams = {
     requestId?: string;
     initialData?: RequestData;
     initialItems?: ExpenseItemInput[];
+    /** The names of the ids in `initialData`. */
+    initialLabels?: Record<string, string>;
   };
   RequestDetail: { id: string };
 };

@@ -3,7 +3,7 @@ import { createId } from '../../../app/utils/createId';
 import { buildPage } from '../fixtures';
 import type { Router } from '../router';
 
-/** Two expense categories, and no claims. */
+/** Two expense categories, no mileage rate and no claims. */
 export function addExpenseHandlers({ handle }: Router) {
   const categories: ExpenseCategory[] = ['Meals', 'Transport'].map((name) => ({
     id: createId(),
@@ -12,6 +12,7 @@ export function addExpenseHandlers({ handle }: Router) {
   }));
 
   handle('get', '/expense-categories', () => buildPage(categories));
+  handle('get', '/mileage/settings', () => ({ unit: 'km' as const, rate_minor: 0 }));
   handle('get', '/claims', () => buildPage([]));
   handle('get', '/claims/totals', () => ({ totals: [] }));
   handle('post', '/claims/payments', () => undefined);

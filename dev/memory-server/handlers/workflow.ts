@@ -36,7 +36,7 @@ export function addWorkflowHandlers({ handle }: Router, database: Database) {
       detail: buildRequestDetail({
         fields,
         data,
-        items: items.map((item) => ({ ...item, is_duplicate: false })),
+        items: items.map(({ mileage, ...item }) => ({ ...item, is_duplicate: false })),
         allowed_operations: [state === 'draft' ? 'edit' : 'withdraw'],
       }),
     });

@@ -4,16 +4,21 @@ import { Button, DetailRow, ListCard, Notice, SectionHeader } from '../../../com
 import { useMoney } from '../../../hooks/useMoney';
 import { formatDate } from '../../../utils/dates';
 import { formatCount } from '../../../utils/format';
-import type { KindDetailProps } from '../../workflow/kindDefinition';
+import { getText, type KindDetailProps } from '../../workflow/kindDefinition';
+import { ClaimedRoute } from './ClaimedRoute';
 import { ItemRow } from './ItemRow';
 
-/** A claim's title, total and payment. */
-export function ClaimDetailRows({ request, detail: { payment } }: KindDetailProps) {
+/** A claim's title, total, cost allocation and payment. */
+export function ClaimDetailRows({ request, detail: { data, labels, payment } }: KindDetailProps) {
   const money = useMoney();
+  const customerName = labels[getText(data, 'customer_id')];
+  const projectName = labels[getText(data, 'project_id')];
   return (
     <>
       {request.title !== request.template_name && <DetailRow label="Title" value={request.title} />}
       <DetailRow label="Total" value={money.format(request.total_minor)} />
+      {customerName && <DetailRow label="Customer" value={customerName} />}
+      {projectName && <DetailRow label="Project" value={projectName} />}
       {request.state === 'approved' && !payment && (
         <DetailRow label="Payment" value="Not paid yet" />
       )}
@@ -28,10 +33,13 @@ export function ClaimDetailRows({ request, detail: { payment } }: KindDetailProp
   );
 }
 
-/** A claim's items with their receipts, after a warning if any repeats another claim. */
-export function ClaimDetailSection({ detail: { items } }: KindDetailProps) {
+/** A claim's items with their receipts and routes, after a warning if any repeats another claim. */
+export function ClaimDetailSection({ request, detail: { items } }: KindDetailProps) {
   if (items.length === 0) return null;
   const duplicateCount = items.filter((item) => item.is_duplicate).length;
+  const routeDates = new Set(
+    items.filter(({ mileage }) => mileage?.can_view_route).map(({ date }) => date),
+  );
   return (
     <>
       {duplicateCount > 0 && (
@@ -47,6 +55,9 @@ export function ClaimDetailSection({ detail: { items } }: KindDetailProps) {
           <ItemRow key={index} item={item} index={index} isDuplicate={item.is_duplicate} />
         ))}
       </ListCard>
+      {[...routeDates].map((date) => (
+        <ClaimedRoute key={date} request={request} date={date} />
+      ))}
     </>
   );
 }

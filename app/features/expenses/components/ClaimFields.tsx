@@ -14,6 +14,8 @@ import { useFormat } from '../../../hooks';
 import { useMoney } from '../../../hooks/useMoney';
 import { formatCount } from '../../../utils/format';
 import { useIsUploading } from '../../files';
+import { ProjectField } from '../../projects/components/ProjectField';
+import { CustomerField } from '../../sales/components/CustomerField';
 import type { KindFormProps } from '../../workflow/kindDefinition';
 import {
   createBlankItem,
@@ -36,8 +38,8 @@ const REMOVE_CONFIRMATION = {
   isDestructive: true,
 };
 
-/** A claim's title and items. One item at a time is open in the editor. */
-export function ClaimFields({ preview, bindText, bindItems }: KindFormProps) {
+/** A claim's title, items, customer and project. One item at a time is open in the editor. */
+export function ClaimFields({ preview, labels, bindText, bindValue, bindItems }: KindFormProps) {
   const money = useMoney();
   const confirm = useConfirm();
   const { getToday } = useFormat();
@@ -110,6 +112,8 @@ export function ClaimFields({ preview, bindText, bindItems }: KindFormProps) {
     );
   }
 
+  const customer = bindText('customer_id');
+  const project = bindText('project_id');
   const visibleItems = openIndex === enteredItems.length ? items : enteredItems;
   return (
     <>
@@ -128,6 +132,19 @@ export function ClaimFields({ preview, bindText, bindItems }: KindFormProps) {
       ) : (
         <Text variant="secondary">{`A claim holds up to ${MAX_ITEM_COUNT} items. Start another for the rest.`}</Text>
       )}
+      <CustomerField
+        {...customer}
+        label="Customer (optional)"
+        valueLabel={labels?.[customer.value]}
+        noneLabel="No customer"
+      />
+      <ProjectField
+        {...project}
+        label="Project (optional)"
+        valueLabel={labels?.[project.value]}
+        noneLabel="No project"
+        onChange={bindValue('project_id').onChange}
+      />
     </>
   );
 }

@@ -1,111 +1,32 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 
-import type { ExpenseItemInput } from '../../../api/schema';
-import {
-  Button,
-  DateField,
-  IconCircle,
-  MoneyField,
-  Notice,
-  SelectField,
-  TextField,
-} from '../../../components';
-import { useMoney } from '../../../hooks/useMoney';
-import { PhotoField } from '../../files';
-import { getCategoryIcon } from '../categoryIcons';
-import { INVALID_AMOUNT_MINOR, type ItemErrors } from '../claimItems';
-import { useExpenseCategories } from '../queries';
+import { Button, QueryState } from '../../../components';
+import type { MileageDraft } from '../mileage';
+import { useMileageSettings } from '../queries';
+import { ExpenseFields, type ExpenseFieldsProps } from './ExpenseFields';
+import { MileageFields } from './MileageFields';
 
-interface ItemEditorProps {
-  item: ExpenseItemInput;
-  errors: ItemErrors;
-  isDuplicate: boolean;
+interface ItemEditorProps extends ExpenseFieldsProps {
   /** True while the receipt uploads, when closing the editor would detach it. */
   isLocked: boolean;
-  onChange: (item: ExpenseItemInput) => void;
   onRemove: () => void;
   onDone: () => void;
 }
 
-/** The fields of one item. Every change goes straight to the form, so a submit includes it. */
-export function ItemEditor({
-  item,
-  errors,
-  isDuplicate,
-  isLocked,
-  onChange,
-  onRemove,
-  onDone,
-}: ItemEditorProps) {
-  const money = useMoney();
-  const categories = useExpenseCategories();
-  const [amountText, setAmountText] = useState(() =>
-    item.amount_minor > 0 ? money.toInputText(item.amount_minor) : '',
+function MileageEditor(props: ExpenseFieldsProps & { mileage: MileageDraft }) {
+  return (
+    <QueryState query={useMileageSettings()}>
+      {(settings) => <MileageFields {...props} settings={settings} />}
+    </QueryState>
   );
-  const [isAmountTouched, setIsAmountTouched] = useState(false);
-  const parseError = amountText.trim() ? money.parse(amountText).error : undefined;
-  const requiresReceipt = categories.data?.find(
-    ({ name }) => name === item.category,
-  )?.requires_receipt;
+}
 
-  function handleAmountChange(text: string) {
-    setAmountText(text);
-    const amount_minor = text.trim() ? (money.parse(text).amountMinor ?? INVALID_AMOUNT_MINOR) : 0;
-    onChange({ ...item, amount_minor });
-  }
-
+/** The fields of one item. Every change goes straight to the form, so a submit includes it. */
+export function ItemEditor({ isLocked, onRemove, onDone, ...fields }: ItemEditorProps) {
+  const { mileage } = fields.item;
   return (
     <View className="gap-3 py-4">
-      <SelectField
-        label="Category"
-        value={item.category}
-        valueLabel={item.category}
-        error={errors.category}
-        query={categories}
-        options={(categories.data ?? []).map(({ name }) => ({
-          value: name,
-          label: name,
-          leading: <IconCircle icon={getCategoryIcon(name)} />,
-        }))}
-        onChange={(category) => onChange({ ...item, category })}
-      />
-      <MoneyField
-        label="Amount"
-        value={amountText}
-        error={
-          isAmountTouched || errors.amount_minor ? (parseError ?? errors.amount_minor) : undefined
-        }
-        onChange={handleAmountChange}
-        onBlur={() => setIsAmountTouched(true)}
-      />
-      <DateField
-        label="Date"
-        value={item.date}
-        error={errors.date}
-        onChange={(date) => onChange({ ...item, date })}
-      />
-      {isDuplicate && (
-        <Notice
-          tone="amber"
-          icon="copy-outline"
-          message="Another of your claims has the same date, category and amount. Your approver will see this too."
-        />
-      )}
-      <TextField
-        label="Note (optional)"
-        value={item.note ?? ''}
-        error={errors.note}
-        returnKeyType="done"
-        submitBehavior="blurAndSubmit"
-        onChange={(note) => onChange({ ...item, note })}
-      />
-      <PhotoField
-        label={requiresReceipt ? 'Receipt' : 'Receipt (optional)'}
-        value={item.receipt_file_id ?? null}
-        error={errors.receipt_file_id}
-        onChange={(fileId) => onChange({ ...item, receipt_file_id: fileId ?? undefined })}
-      />
+      {mileage ? <MileageEditor {...fields} mileage={mileage} /> : <ExpenseFields {...fields} />}
       <View className="flex-row justify-between">
         <Button
           label="Remove item"

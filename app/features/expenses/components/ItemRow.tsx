@@ -7,9 +7,11 @@ import { useMoney } from '../../../hooks/useMoney';
 import { formatDate } from '../../../utils/dates';
 import { PhotoThumbnail } from '../../files';
 import { getCategoryIcon } from '../categoryIcons';
+import { formatDistanceInUnit, type MileageDraft } from '../mileage';
+import { MileageNote } from './MileageNote';
 
 interface ItemRowProps {
-  item: ExpenseItemInput;
+  item: ExpenseItemInput & { mileage?: MileageDraft };
   index: number;
   isDuplicate: boolean;
   error?: string;
@@ -26,8 +28,9 @@ export const ItemRow = memo(function ItemRow({
   onEdit,
 }: ItemRowProps) {
   const money = useMoney();
-  const { category, amount_minor, date, note, receipt_file_id } = item;
+  const { category, amount_minor, date, note, receipt_file_id, mileage } = item;
   const receiptLabel = receipt_file_id ? 'receipt attached' : 'no receipt';
+  const evidence = mileage ? formatDistanceInUnit(mileage.distance_m, mileage.unit) : receiptLabel;
 
   const content = (
     <>
@@ -36,8 +39,9 @@ export const ItemRow = memo(function ItemRow({
           {category || 'No category'}
         </Text>
         <Text variant="secondary">
-          {date ? `${formatDate(date, 'short')} · ${receiptLabel}` : receiptLabel}
+          {date ? `${formatDate(date, 'short')} · ${evidence}` : evidence}
         </Text>
+        {mileage && <MileageNote mileage={mileage} />}
         {note ? (
           <Text variant="secondary" numberOfLines={onEdit ? 1 : undefined}>
             {note}

@@ -1,14 +1,43 @@
 import { View } from 'react-native';
 
-import type { ClockRecord, Route } from '../../../api/schema';
-import { EmptyState, Notice, Text, Timeline, type TimelineItem } from '../../../components';
+import type { ClockRecord, Route, Visit, VisitType } from '../../../api/schema';
+import {
+  EmptyState,
+  Notice,
+  Text,
+  Timeline,
+  type IconName,
+  type TimelineItem,
+} from '../../../components';
 import { useFormat } from '../../../hooks';
 import type { ZonedFormat } from '../../../utils/dates';
-import { formatDistance, formatDuration } from '../../../utils/format';
+import { formatDuration, formatNumber } from '../../../utils/format';
+import { ClaimMileageButton } from '../../expenses/components/ClaimMileageButton';
+import { useDistanceFormat } from '../../expenses/useDistanceFormat';
+import { getVisitName } from '../describeVisit';
 import { splitRoute, type RouteGap } from '../routeGeometry';
 import { formatGapDuration } from '../routeShapes';
+import { VisitActions } from './VisitActions';
 
 type RouteEvent = TimelineItem & { at: string };
+
+const VISIT_ICONS: Record<VisitType, IconName> = {
+  site: 'business-outline',
+  customer: 'storefront-outline',
+  stop: 'pause-outline',
+};
+
+function toVisitEvent(visit: Visit, index: number, format: ZonedFormat): RouteEvent {
+  const times = format.formatTimeRange(visit.arrived_at, visit.departed_at);
+  return {
+    id: visit.id,
+    at: visit.arrived_at,
+    icon: VISIT_ICONS[visit.type],
+    tone: 'violet',
+    title: `${index + 1}. ${getVisitName(visit)}`,
+    subtitle: `${times} · ${formatDuration(visit.duration_s / 60)}`,
+  };
+}
 
 function toRecordEvent(record: ClockRecord, format: ZonedFormat): RouteEvent {
   const isClockIn = record.type === 'in';
@@ -36,9 +65,13 @@ function toGapEvent(gap: RouteGap, format: ZonedFormat): RouteEvent {
   };
 }
 
-function getRouteEvents(route: Route, format: ZonedFormat): RouteEvent[] {
+function getRouteEvents(route: Route, isOwn: boolean, format: ZonedFormat): RouteEvent[] {
   const events = [
     ...route.records.map((record) => toRecordEvent(record, format)),
+    ...route.visits.map((visit, index) => ({
+      ...toVisitEvent(visit, index, format),
+      detail: <VisitActions visit={visit} isOwn={isOwn} />,
+    })),
     ...splitRoute(route).gaps.map((gap) => toGapEvent(gap, format)),
   ];
   const lastPoint = route.points.at(-1);
@@ -72,8 +105,9 @@ export function hasActivity({ records, sessions }: Route): boolean {
 }
 
 /** The totals and the timeline of one day's route. */
-export function RouteDetails({ route }: { route: Route }) {
+export function RouteDetails({ route, isOwn }: { route: Route; isOwn: boolean }) {
   const format = useFormat();
+  const formatDistance = useDistanceFormat();
   if (!hasActivity(route)) {
     return (
       <EmptyState
@@ -92,15 +126,17 @@ export function RouteDetails({ route }: { route: Route }) {
         <View className="flex-row rounded-control bg-raised px-2 py-3">
           <Total label="Distance" value={formatDistance(route.distance_m)} />
           <Total label="Duration" value={formatDuration(route.duration_s / 60)} />
+          <Total label="Stops" value={formatNumber(route.visits.length)} />
         </View>
       )}
+      {route.can_claim_mileage && <ClaimMileageButton date={route.date} />}
       {!hasSessions && (
         <Notice
           tone="grey"
           message="No route was recorded. The map shows only the clock-in and clock-out positions."
         />
       )}
-      <Timeline items={getRouteEvents(route, format)} />
+      <Timeline items={getRouteEvents(route, isOwn, format)} />
     </>
   );
 }

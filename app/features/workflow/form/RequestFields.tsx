@@ -15,7 +15,7 @@ export function RequestFields({ shape, bindings, labels = {} }: RequestFieldsPro
   const { Fields } = KINDS[shape.kind];
   return (
     <>
-      {Fields && <Fields {...bindings} />}
+      {Fields && <Fields {...bindings} labels={labels} />}
       {shape.fields.map(({ key, label, type, required, options = [] }) => {
         const { Input } = FIELD_TYPES[type];
         return (

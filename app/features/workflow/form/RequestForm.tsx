@@ -19,12 +19,14 @@ import { LeaveDialog, useLeaveGuard } from './useLeaveGuard';
 interface RequestFormProps {
   template: FormTemplate;
   initialContent: RequestContent;
+  /** The names of the ids in `initialContent`. */
+  labels?: Record<string, string>;
   /** The draft or returned request that is being edited. */
   request?: Request;
 }
 
 /** The one form of every request kind. It submits, resubmits or saves a draft. */
-export function RequestForm({ template, initialContent, request }: RequestFormProps) {
+export function RequestForm({ template, initialContent, labels, request }: RequestFormProps) {
   const api = useApi();
   const navigation = useNavigation();
   const member = useMember();
@@ -91,11 +93,7 @@ export function RequestForm({ template, initialContent, request }: RequestFormPr
       }
     >
       {request && <DecisionNotice request={request} />}
-      <RequestFields
-        shape={template}
-        bindings={{ ...bindings, preview }}
-        labels={request?.detail?.labels}
-      />
+      <RequestFields shape={template} bindings={{ ...bindings, preview }} labels={labels} />
       {preview && (
         <View className="flex-row gap-2 px-1">
           <Icon name="git-commit-outline" size={18} color="muted" />

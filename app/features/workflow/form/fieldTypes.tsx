@@ -4,7 +4,6 @@ import type { ComponentType, ReactNode } from 'react';
 import type { FieldType } from '../../../api/schema';
 import { DateField, MoneyField, TextField, TimeField, type IconName } from '../../../components';
 import { formatDate, formatTimeOfDay } from '../../../utils/dates';
-import { parseDecimal } from '../../../utils/decimal';
 import { formatNumber } from '../../../utils/format';
 import { PhotoField, PhotoThumbnail } from '../../files';
 import type { KindContext } from '../kindDefinition';
@@ -18,6 +17,7 @@ import {
   YesNoInput,
   type FieldInputProps,
 } from './fieldInputs';
+import { MAX_NUMBER_DIGITS, parseNumber } from './parseNumber';
 
 /** The value that the server stores for typed text, or the field's error. */
 export interface ParsedText {
@@ -41,23 +41,12 @@ interface FieldTypeDefinition {
 
 export const MAX_TEXT_LENGTH = 200;
 export const MAX_NOTE_LENGTH = 4000;
-/** A JSON number holds any decimal of this many digits exactly. */
-const MAX_NUMBER_DIGITS = 15;
 
 function createTextParser(maxLength: number) {
   return (text: string): ParsedText =>
     [...text].length > maxLength
       ? { error: `Use at most ${formatNumber(maxLength)} characters` }
       : { value: text };
-}
-
-/** Converts a typed number, with either decimal separator. */
-export function parseNumber(text: string): { value?: number; error?: string } {
-  const decimal = parseDecimal(text) ?? { error: 'Enter a number' };
-  if (decimal.error !== undefined) return { error: decimal.error };
-  const { isNegative, whole, fraction } = decimal;
-  if (whole.length + fraction.length > MAX_NUMBER_DIGITS) return { error: 'Use fewer digits' };
-  return { value: Number(`${isNegative ? '-' : ''}${whole}.${fraction}`) };
 }
 
 function getLabel(id: unknown, _: KindContext, labels: Record<string, string>) {

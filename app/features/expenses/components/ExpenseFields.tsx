@@ -1,0 +1,97 @@
+import { useState } from 'react';
+
+import type { ExpenseItemInput } from '../../../api/schema';
+import {
+  DateField,
+  IconCircle,
+  MoneyField,
+  Notice,
+  SelectField,
+  TextField,
+} from '../../../components';
+import { useMoney } from '../../../hooks/useMoney';
+import { PhotoField } from '../../files';
+import { getCategoryIcon } from '../categoryIcons';
+import { INVALID_AMOUNT_MINOR, type ItemErrors } from '../claimItems';
+import { useExpenseCategories } from '../queries';
+
+export interface ExpenseFieldsProps {
+  item: ExpenseItemInput;
+  errors: ItemErrors;
+  isDuplicate: boolean;
+  onChange: (item: ExpenseItemInput) => void;
+}
+
+/** The fields of an item whose amount is typed. */
+export function ExpenseFields({ item, errors, isDuplicate, onChange }: ExpenseFieldsProps) {
+  const money = useMoney();
+  const categories = useExpenseCategories();
+  const [amountText, setAmountText] = useState(() =>
+    item.amount_minor > 0 ? money.toInputText(item.amount_minor) : '',
+  );
+  const [isAmountTouched, setIsAmountTouched] = useState(false);
+  const parseError = amountText.trim() ? money.parse(amountText).error : undefined;
+  const requiresReceipt = categories.data?.find(
+    ({ name }) => name === item.category,
+  )?.requires_receipt;
+
+  function handleAmountChange(text: string) {
+    setAmountText(text);
+    const amount_minor = text.trim() ? (money.parse(text).amountMinor ?? INVALID_AMOUNT_MINOR) : 0;
+    onChange({ ...item, amount_minor });
+  }
+
+  return (
+    <>
+      <SelectField
+        label="Category"
+        value={item.category}
+        valueLabel={item.category}
+        error={errors.category}
+        query={categories}
+        options={(categories.data ?? []).map(({ name }) => ({
+          value: name,
+          label: name,
+          leading: <IconCircle icon={getCategoryIcon(name)} />,
+        }))}
+        onChange={(category) => onChange({ ...item, category })}
+      />
+      <MoneyField
+        label="Amount"
+        value={amountText}
+        error={
+          isAmountTouched || errors.amount_minor ? (parseError ?? errors.amount_minor) : undefined
+        }
+        onChange={handleAmountChange}
+        onBlur={() => setIsAmountTouched(true)}
+      />
+      <DateField
+        label="Date"
+        value={item.date}
+        error={errors.date}
+        onChange={(date) => onChange({ ...item, date })}
+      />
+      {isDuplicate && (
+        <Notice
+          tone="amber"
+          icon="copy-outline"
+          message="Another of your claims has the same date, category and amount. Your approver will see this too."
+        />
+      )}
+      <TextField
+        label="Note (optional)"
+        value={item.note ?? ''}
+        error={errors.note}
+        returnKeyType="done"
+        submitBehavior="blurAndSubmit"
+        onChange={(note) => onChange({ ...item, note })}
+      />
+      <PhotoField
+        label={requiresReceipt ? 'Receipt' : 'Receipt (optional)'}
+        value={item.receipt_file_id ?? null}
+        error={errors.receipt_file_id}
+        onChange={(fileId) => onChange({ ...item, receipt_file_id: fileId ?? undefined })}
+      />
+    </>
+  );
+}

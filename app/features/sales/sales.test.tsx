@@ -1,0 +1,74 @@
+import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { enterText, fillForm, pressButton, pressRadio, renderScreen } from '../../../tests/support';
+import { salesScreens } from './routes';
+
+async function createCustomer() {
+  await renderScreen(salesScreens, 'CustomerForm');
+  await enterText('Name', 'Harbour Mall');
+  await pressButton('Add contact');
+  await fillForm({
+    'Contact name': 'Helen Finch',
+    'Phone (optional)': '+44 (0)20 7946 0112',
+    'Email (optional)': 'helen@harbour.test',
+  });
+  await pressButton('Save customer');
+}
+
+async function createOpportunity() {
+  await createCustomer();
+  await pressButton('New opportunity');
+  await fillForm({ Title: 'Annual maintenance', 'Amount (optional)': '28000' });
+  await pressButton('Save opportunity');
+}
+
+test('a contact is called and emailed in one tap', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await createCustomer();
+
+  await pressButton('Call Helen Finch');
+  await pressButton('Email Helen Finch');
+
+  expect(openUrl.mock.calls).toEqual([['tel:+442079460112'], ['mailto:helen@harbour.test']]);
+});
+
+test('a contact without a name blocks saving the customer', async () => {
+  await renderScreen(salesScreens, 'CustomerForm');
+  await enterText('Name', 'Harbour Mall');
+  await pressButton('Add contact');
+
+  await pressButton('Save customer');
+
+  expect(await screen.findByText('Enter the contact’s name')).toBeOnTheScreen();
+});
+
+test('a logged call shows in the activity log', async () => {
+  await createCustomer();
+
+  await pressButton('Log a call');
+  await enterText('What was said?', 'Wants a quote by Friday');
+  await pressButton('Save call');
+
+  expect(await screen.findByText('Wants a quote by Friday')).toBeOnTheScreen();
+});
+
+test('losing an opportunity needs a reason', async () => {
+  await createOpportunity();
+  await pressButton('Mark as lost');
+
+  await pressButton('Mark as lost');
+  await screen.findByText('Write a few words first');
+  await enterText('Why was it lost?', 'Too expensive');
+  await pressButton('Mark as lost');
+
+  expect(await screen.findByText('Lost: Too expensive')).toBeOnTheScreen();
+});
+
+test('winning an opportunity offers to create its project', async () => {
+  await createOpportunity();
+
+  await pressRadio('Won');
+
+  expect(await screen.findByRole('button', { name: 'Create project' })).toBeOnTheScreen();
+});
