@@ -5,7 +5,8 @@ import type { Shift } from '../../../api/schema';
 import { ProgressBar, Text } from '../../../components';
 import { useFormat, useMember, useRuntime } from '../../../hooks';
 import { useTimeValue } from '../../../hooks/useTimeValue';
-import { formatDistance, formatDuration } from '../../../utils/format';
+import { formatDuration } from '../../../utils/format';
+import { useDistanceFormat } from '../../expenses/useDistanceFormat';
 import { getDeviceTime, type KnownClockRecord } from '../../tracking/latestRecord';
 import { HeroCard, HeroPill } from './HeroCard';
 
@@ -36,6 +37,7 @@ interface OnDutyCardProps {
 
 export function OnDutyCard({ clockIn, shift, distanceM }: OnDutyCardProps) {
   const { formatTime } = useFormat();
+  const formatDistance = useDistanceFormat();
   const { is_field: isField } = useMember();
   const isTracking = useStore(useRuntime().duty.trackerStore, (state) => state.isTracking);
   const distance = distanceM > 0 ? `${formatDistance(distanceM)} today` : undefined;
