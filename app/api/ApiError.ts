@@ -9,6 +9,7 @@ export type ApiErrorKind =
   | 'rate_limited'
   | 'unauthorised'
   | 'forbidden'
+  | 'read_only'
   | 'not_found'
   | 'refused';
 
@@ -30,6 +31,7 @@ const DEFAULT_MESSAGES: Record<ApiErrorKind, string> = {
   rate_limited: 'Too many attempts. Wait a minute and try again.',
   unauthorised: 'Sign in again to continue.',
   forbidden: 'Not available',
+  read_only: 'Your organisation’s subscription has ended, so Daymark is read-only.',
   not_found: 'This no longer exists.',
   refused: 'That could not be saved.',
 };
@@ -66,8 +68,11 @@ export function toApiError(error: unknown): ApiError {
     return new ApiError(isTimeout ? 'timeout' : 'offline');
   }
   const { status, data } = error.response;
+  const body = isErrorBody(data) ? data : undefined;
+  // This 403 denies no access, so cached data stays visible.
+  if (body?.code === 'subscription_expired') return new ApiError('read_only', status, body);
   const kind = KIND_BY_STATUS[status] ?? (status >= 400 && status < 500 ? 'refused' : 'server');
-  return new ApiError(kind, status, isErrorBody(data) ? data : undefined);
+  return new ApiError(kind, status, body);
 }
 
 /** Whether the server has denied access, in which case cached data must not be shown. */

@@ -4,7 +4,7 @@ import type { SessionStore } from '../store/sessionStore';
 import { ApiError, toApiError } from './ApiError';
 import { decodeErrorBody, toDownloadedFile, type DownloadedFile } from './download';
 import type { StoredFile } from './schema';
-import type { DownloadPath, Method, PathWith, RequestInput, ResponseBody } from './types';
+import type { DownloadPath, FormPath, Method, PathWith, RequestInput, ResponseBody } from './types';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 const TRANSFER_TIMEOUT_MS = 120_000;
@@ -34,6 +34,12 @@ export type Api = { [M in Method]: ApiMethod<M> } & {
     url: P,
     options: RequestOptions & RequestInput<'get', P>,
   ): Promise<DownloadedFile>;
+  /** Posts a multipart `form`. */
+  postForm<P extends FormPath>(
+    url: P,
+    form: FormData,
+    options: RequestInput<'post', P>,
+  ): Promise<ResponseBody<'post', P>>;
   /** Posts `form` to /files. `onProgress` receives a fraction from 0 to 1. */
   upload(form: FormData, onProgress?: (progress: number) => void): Promise<StoredFile>;
 };
@@ -102,10 +108,12 @@ export function createApi({ baseUrl, adapter, sessionStore, onUnreachable }: Api
     delete: (url, ...[options]) => fetchJson('delete', url, options),
     download: (url, options) =>
       sendRequest<ArrayBuffer>('get', url, options, {
-        timeout: TRANSFER_TIMEOUT_MS,
+        timeout: options.timeoutMs ?? TRANSFER_TIMEOUT_MS,
         responseType: 'arraybuffer',
         transformResponse: decodeErrorBody,
       }).then(toDownloadedFile),
+    postForm: (url, form, options) =>
+      fetchJson('post', url, { ...options, body: form, timeoutMs: TRANSFER_TIMEOUT_MS }),
     upload: (form, onProgress) =>
       fetchJson(
         'post',

@@ -1,17 +1,19 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { QueryClient } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
   type PersistedClient,
+  type Persister,
 } from '@tanstack/react-query-persist-client';
 
 import type { SessionStore } from '../store/sessionStore';
 import { isAccessDenied } from './ApiError';
 
 /** Increment when a cached response changes shape. */
-const CACHE_VERSION = 2;
+const CACHE_VERSION = 3;
+const STORAGE_KEY = 'daymark.cache';
+const WRITE_DELAY_MS = 1_000;
 const MAX_AGE_MS = 14 * 24 * 60 * 60 * 1000;
 /** At most 1.5 MB of UTF-8. Android cannot read a stored value above 2 MB. */
 const MAX_CACHE_LENGTH = 500_000;
@@ -32,13 +34,45 @@ function serialiseCache(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
 }
 
+/**
+ * Writes the latest cache at most once per WRITE_DELAY_MS. The library's persister throttles by
+ * `Date.now()`, so it stops writing for as long as the phone's clock was set back.
+ */
+function createPersister(): Persister & { cancelWrite: () => void } {
+  let latestClient: PersistedClient;
+  let writeTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function cancelWrite() {
+    clearTimeout(writeTimer);
+    writeTimer = undefined;
+  }
+
+  function writeLatestClient() {
+    writeTimer = undefined;
+    // The next change of the cache repeats a failed write.
+    AsyncStorage.setItem(STORAGE_KEY, serialiseCache(latestClient)).catch(() => undefined);
+  }
+
+  return {
+    cancelWrite,
+    persistClient(client) {
+      latestClient = client;
+      writeTimer ??= setTimeout(writeLatestClient, WRITE_DELAY_MS);
+    },
+    async restoreClient() {
+      const json = await AsyncStorage.getItem(STORAGE_KEY);
+      return json === null ? undefined : JSON.parse(json);
+    },
+    removeClient() {
+      cancelWrite();
+      return AsyncStorage.removeItem(STORAGE_KEY);
+    },
+  };
+}
+
 /** Stores the query cache across restarts, and clears it when the member changes. */
 export function persistCache(queryClient: QueryClient, sessionStore: SessionStore) {
-  const persister = createAsyncStoragePersister({
-    storage: AsyncStorage,
-    key: 'daymark.cache',
-    serialize: serialiseCache,
-  });
+  const persister = createPersister();
   const options = { queryClient, persister, buster: String(CACHE_VERSION) };
 
   const unsubscribeCache = persistQueryClientSubscribe({
@@ -67,6 +101,7 @@ export function persistCache(queryClient: QueryClient, sessionStore: SessionStor
     dispose() {
       unsubscribeCache();
       unsubscribeSession();
+      persister.cancelWrite();
     },
   };
 }

@@ -14,6 +14,15 @@ export type DownloadPath = {
     : never;
 }[keyof paths];
 
+/** The paths whose POST takes a multipart form. */
+export type FormPath = {
+  [P in keyof paths]: paths[P]['post'] extends {
+    requestBody: { content: { 'multipart/form-data': object } };
+  }
+    ? P
+    : never;
+}[keyof paths];
+
 type Json<Body> = { content: { 'application/json': Body } };
 
 /** The `path`, `query` and `body` of an operation, each required where the contract requires it. */

@@ -11,6 +11,14 @@ const ROUTES_BY_LINK_TYPE: Record<LinkType, (link: Omit<Link, 'type'>) => Route 
   request: ({ id }) => (id ? { name: 'RequestDetail', params: { id } } : undefined),
   schedule: ({ date }) => ({ name: 'Schedule', params: { date } }),
   clock: () => ({ name: 'Clock' }),
+  thread: ({ id }) => (id ? { name: 'Thread', params: { id } } : undefined),
+  task: ({ id }) => (id ? { name: 'Task', params: { id } } : undefined),
+  project: ({ id }) => (id ? { name: 'Project', params: { id } } : undefined),
+  customer: ({ id }) => (id ? { name: 'Customer', params: { id } } : undefined),
+  opportunity: ({ id }) => (id ? { name: 'Opportunity', params: { id } } : undefined),
+  announcement: ({ id }) => (id ? { name: 'Announcement', params: { id } } : undefined),
+  bookings: () => ({ name: 'Bookings' }),
+  assets: () => ({ name: 'Assets' }),
 };
 
 const linkSchema = object({

@@ -27,6 +27,7 @@ interface Tables {
   clockRecords: ClockRecord[];
   trackPoints: RoutePoint[];
   notifications: Notification[];
+  shortcutKeys: string[];
 }
 
 /** The records of one organisation. `member` is the caller of every request. */
@@ -44,6 +45,7 @@ export function createDatabase(memberOverrides?: Partial<Member>) {
     clockRecords: [],
     trackPoints: [],
     notifications: [],
+    shortcutKeys: [],
   };
   return { ...tables, member, organisation: buildOrganisation(), rule: buildRule() };
 }

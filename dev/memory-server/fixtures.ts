@@ -6,6 +6,7 @@ import type {
   Member,
   Notification,
   Organisation,
+  Portal,
   Route,
   Shift,
   ShiftTemplate,
@@ -42,6 +43,14 @@ export const buildMember = defineBuilder<Member>(() => ({
   is_field: false,
   active: true,
   permissions: [],
+  title: '',
+  phone: '',
+  employee_number: '',
+  department_id: null,
+  department_name: null,
+  photo_file_id: null,
+  hire_date: null,
+  report_count: 0,
 }));
 
 export const buildInvite = defineBuilder<Invite>(() => ({
@@ -120,6 +129,8 @@ export const buildRoute = defineBuilder<Route>(() => ({
   duration_s: 0,
   sessions: [],
   records: [],
+  visits: [],
+  can_claim_mileage: false,
 }));
 
 export const buildNotification = defineBuilder<Notification>(() => ({
@@ -129,6 +140,23 @@ export const buildNotification = defineBuilder<Notification>(() => ({
   body: 'Annual leave',
   at: `${DATE}T08:30:00Z`,
   is_read: false,
+}));
+
+export const buildPortal = defineBuilder<Portal>(() => ({
+  member: buildMember(),
+  organisation: buildOrganisation(),
+  rule: buildRule(),
+  sites: [],
+  shifts: [],
+  today: buildAttendanceDay(),
+  distance_m: 0,
+  pending_approval_count: 0,
+  unread_notification_count: 0,
+  unread_chat_count: 0,
+  tasks: [],
+  announcements: [],
+  shortcut_keys: [],
+  is_read_only: false,
 }));
 
 /** The only page of a list. */

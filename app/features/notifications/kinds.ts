@@ -40,4 +40,32 @@ export const NOTIFICATION_KINDS: KindStyle[] = [
     icon: 'alarm-outline',
     tone: 'green',
   },
+  {
+    kind: 'chat',
+    label: 'Chat',
+    hint: 'Messages and mentions',
+    icon: 'chatbubbles-outline',
+    tone: 'blue',
+  },
+  {
+    kind: 'task',
+    label: 'Tasks',
+    hint: 'Assignments, comments and due dates',
+    icon: 'checkbox-outline',
+    tone: 'green',
+  },
+  {
+    kind: 'sales',
+    label: 'Sales',
+    hint: 'Follow-ups and visits',
+    icon: 'trending-up-outline',
+    tone: 'orange',
+  },
+  {
+    kind: 'announcement',
+    label: 'Announcements',
+    hint: 'News from your organisation',
+    icon: 'megaphone-outline',
+    tone: 'violet',
+  },
 ];

@@ -4,6 +4,7 @@ import {
   buildAttendanceDay,
   buildClockRecord,
   buildPage,
+  buildPortal,
   buildShift,
   createMemoryServer,
   getCurrentScreenName,
@@ -21,19 +22,8 @@ beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-01-21T08:48:00Z') })
 
 async function renderPortal(changes: Partial<Portal> = {}, memberChanges?: Partial<Member>) {
   const server = createMemoryServer(memberChanges);
-  const { member, organisation, rule } = server.database;
-  server.handle('get', '/portal', () => ({
-    member,
-    organisation,
-    rule,
-    sites: [],
-    shifts: [],
-    today: buildAttendanceDay(),
-    distance_m: 0,
-    pending_approval_count: 0,
-    unread_notification_count: 0,
-    ...changes,
-  }));
+  const { member, organisation } = server.database;
+  server.handle('get', '/portal', () => buildPortal({ member, organisation, ...changes }));
   const screens = { ...trackingScreens, RequestForm: () => null };
   const context = await renderTab(PortalScreen, screens, { server });
   await screen.findByText('Attendance');

@@ -8,13 +8,20 @@ export function addOrganisationHandlers({ handle }: Router, database: Database) 
   const { member, organisation } = database;
 
   handle('get', '/me', () => ({ member, organisation }));
-  handle('patch', '/me', ({ body }) => Object.assign(member, body));
+  handle('patch', '/me', ({ body: { shortcut_keys, ...profile } }) => {
+    database.shortcutKeys = shortcut_keys ?? database.shortcutKeys;
+    return Object.assign(member, profile);
+  });
   handle('patch', '/organisation', ({ body }) => Object.assign(organisation, body));
   handle('get', '/members', ({ query }) =>
     buildPage(
       database.members.filter(
-        ({ name, active }) =>
-          active === (query?.active ?? true) && matchesSearch(name, query?.q ?? ''),
+        ({ name, active, manager_id, department_id }) =>
+          active === (query?.active ?? true) &&
+          matchesSearch(name, query?.q ?? '') &&
+          (!query?.top_level_only || manager_id === null) &&
+          (!query?.manager_id || manager_id === query.manager_id) &&
+          (!query?.department_id || department_id === query.department_id),
       ),
     ),
   );
@@ -22,6 +29,7 @@ export function addOrganisationHandlers({ handle }: Router, database: Database) 
   handle('patch', '/members/{id}', ({ path, body }) =>
     Object.assign(findRow(database.members, path.id), body),
   );
+  handle('get', '/departments', () => buildPage([]));
   handle('get', '/sites', () => buildPage(database.sites));
   handle('post', '/sites', ({ body }) => insertRow(database.sites, buildSite(body)));
   handle('put', '/sites/{id}', ({ path, body }) =>

@@ -1,5 +1,5 @@
 import { getToday, type Database } from '../database';
-import { buildAttendanceDay } from '../fixtures';
+import { buildAttendanceDay, buildPortal } from '../fixtures';
 import type { Router } from '../router';
 
 /** The Portal. Every stored clock record counts as today's. */
@@ -8,7 +8,7 @@ export function addPortalHandlers({ handle }: Router, database: Database) {
     const { member, organisation, rule, sites, shifts, clockRecords } = database;
     const date = getToday(database);
     const shift = shifts.find((candidate) => candidate.date === date);
-    return {
+    return buildPortal({
       member,
       organisation,
       rule,
@@ -16,9 +16,8 @@ export function addPortalHandlers({ handle }: Router, database: Database) {
       shifts,
       today: buildAttendanceDay({ date, shift, records: clockRecords }),
       last_record: clockRecords.at(-1),
-      distance_m: 0,
-      pending_approval_count: 0,
+      shortcut_keys: database.shortcutKeys,
       unread_notification_count: database.notifications.filter(({ is_read }) => !is_read).length,
-    };
+    });
   });
 }
