@@ -1,0 +1,161 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import type { Booking, Resource } from '../../../api/schema';
+import {
+  ChipRow,
+  EmptyState,
+  IconButton,
+  ListCard,
+  PeriodStepper,
+  QueryState,
+  Screen,
+} from '../../../components';
+import { useFormat, useMember, useServices, useTimeValue } from '../../../hooks';
+import type { ScreenProps } from '../../../navigation/types';
+import { addDaysToDate, formatDate } from '../../../utils/dates';
+import { useBookings, useResources } from '../queries';
+import { DayTimeline } from './DayTimeline';
+import { ResourceRow } from './ResourceRow';
+import { buildSlots, getEarliestStart, HOUR_MS, type Slot } from './slots';
+
+const TICK_MS = 30_000;
+
+function DayPicker({ date, onChange }: { date: string; onChange: (date: string) => void }) {
+  const { DateTimePicker } = useServices();
+  const [isOpen, setIsOpen] = useState(false);
+  const isToday = date === useFormat().getToday();
+
+  function handleConfirm(nextDate: string) {
+    setIsOpen(false);
+    onChange(nextDate);
+  }
+
+  return (
+    <View className="flex-row items-center gap-2">
+      <View className="flex-1 rounded-full bg-surface">
+        <PeriodStepper
+          unit="day"
+          label={isToday ? `Today, ${formatDate(date, 'short')}` : formatDate(date)}
+          onStep={(offset) => onChange(addDaysToDate(date, offset))}
+        />
+      </View>
+      <IconButton icon="calendar-outline" label="Choose a date" onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <DateTimePicker
+          mode="date"
+          title="Choose a date"
+          value={date}
+          onConfirm={handleConfirm}
+          onCancel={() => setIsOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+function ResourceDay({
+  resource,
+  date,
+  bookings,
+}: {
+  resource: Resource;
+  date: string;
+  bookings: Booking[];
+}) {
+  const navigation = useNavigation();
+  const format = useFormat();
+  const earliestStart = useTimeValue(getEarliestStart, TICK_MS);
+  const resourceBookings = bookings.filter(({ resource_id }) => resource_id === resource.id);
+  const slots = buildSlots(date, resourceBookings, earliestStart, format);
+
+  function handleBook({ start, end }: Slot) {
+    navigation.navigate('BookingForm', {
+      resourceId: resource.id,
+      start,
+      end: Math.min(end, start + HOUR_MS),
+    });
+  }
+
+  if (slots.length > 0) return <DayTimeline slots={slots} onBook={handleBook} />;
+  return (
+    <EmptyState
+      icon="calendar-clear-outline"
+      tone="grey"
+      title="No bookings on this day"
+      message="Choose today or a later day to book."
+    />
+  );
+}
+
+/** The day timeline of one room or vehicle at a time. */
+export function BookingsScreen({ navigation, route }: ScreenProps<'Bookings'>) {
+  const { getToday } = useFormat();
+  const isAdmin = useMember().role === 'admin';
+  const date = route.params?.date ?? getToday();
+  const resourceId = route.params?.resourceId;
+  const resources = useResources();
+  const bookings = useBookings(date);
+  const resource = resources.data?.find(({ id }) => id === resourceId) ?? resources.data?.[0];
+
+  return (
+    <Screen
+      title="Bookings"
+      onRefresh={() => Promise.all([resources.refetch(), bookings.refetch()])}
+      action={
+        isAdmin && (
+          <IconButton
+            icon="settings-outline"
+            label="Rooms and vehicles"
+            onPress={() => navigation.navigate('Resources')}
+          />
+        )
+      }
+    >
+      <QueryState query={resources}>
+        {(allResources) =>
+          resource ? (
+            <>
+              <DayPicker
+                date={date}
+                onChange={(nextDate) => navigation.setParams({ date: nextDate })}
+              />
+              <ChipRow
+                options={allResources.map(({ id, name }) => ({ value: id, label: name }))}
+                value={resource.id}
+                onChange={(id) => navigation.setParams({ resourceId: id })}
+              />
+              <ListCard>
+                <ResourceRow resource={resource} />
+              </ListCard>
+              <QueryState query={bookings}>
+                {(dayBookings) => (
+                  <ResourceDay resource={resource} date={date} bookings={dayBookings} />
+                )}
+              </QueryState>
+            </>
+          ) : (
+            <EmptyState
+              icon="easel-outline"
+              title="Nothing to book yet"
+              message={
+                isAdmin
+                  ? 'Add the rooms and vehicles that people share.'
+                  : 'Ask an admin to add rooms and vehicles.'
+              }
+              action={
+                isAdmin
+                  ? {
+                      label: 'Add a room or vehicle',
+                      onPress: () => navigation.navigate('ResourceForm'),
+                    }
+                  : undefined
+              }
+            />
+          )
+        }
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,99 @@
+import { clsx } from 'clsx';
+import { Pressable, View } from 'react-native';
+
+import type { Booking } from '../../../api/schema';
+import { Card, Icon, IconButton, Text } from '../../../components';
+import { useApi, useApiAction, useFormat, useIsOffline, useMember } from '../../../hooks';
+import { formatBookingTimes, HOUR_MS, type Slot } from './slots';
+
+const HOUR_HEIGHT = 52;
+const MAX_BLOCK_HEIGHT = 4 * HOUR_HEIGHT;
+
+function BookingBlock({ booking, durationMs }: { booking: Booking; durationMs: number }) {
+  const api = useApi();
+  const isOffline = useIsOffline();
+  const isOwn = booking.member.id === useMember().id;
+  const times = formatBookingTimes(booking, useFormat());
+  const cancel = useApiAction({
+    request: () => api.delete('/bookings/{id}', { path: { id: booking.id } }),
+    confirmation: {
+      title: `Cancel ${booking.title}?`,
+      message: isOwn ? `${times} becomes free for others.` : `${booking.member.name} will be told.`,
+      confirmLabel: 'Cancel booking',
+      cancelLabel: 'Keep booking',
+      isDestructive: true,
+    },
+    successMessage: 'Booking cancelled',
+  });
+  return (
+    <View
+      className={clsx(
+        'my-1 flex-row overflow-hidden rounded-control',
+        isOwn ? 'bg-blue-tint' : 'bg-grey-tint',
+      )}
+      style={{ minHeight: Math.min(MAX_BLOCK_HEIGHT, (durationMs / HOUR_MS) * HOUR_HEIGHT) }}
+    >
+      <View className={clsx('w-1', isOwn ? 'bg-blue' : 'bg-grey')} />
+      <View className="flex-1 px-3 py-2">
+        <Text weight="semibold" numberOfLines={2}>
+          {booking.title}
+        </Text>
+        <Text variant="secondary" color={isOwn ? 'blue' : 'grey'}>
+          {times} · {isOwn ? 'You' : booking.member.name}
+        </Text>
+      </View>
+      {booking.can_cancel && (
+        <IconButton
+          icon="close"
+          label={`Cancel ${booking.title}`}
+          variant="plain"
+          color="muted"
+          isDisabled={isOffline || cancel.isPending}
+          onPress={() => cancel.run()}
+        />
+      )}
+    </View>
+  );
+}
+
+function FreeSlot({ slot, onPress }: { slot: Slot; onPress: () => void }) {
+  const { formatTime } = useFormat();
+  const isOneHour = slot.end - slot.start === HOUR_MS;
+  return (
+    <Pressable
+      role="button"
+      aria-label={`Book ${formatTime(slot.start)}, free until ${formatTime(slot.end)}`}
+      onPress={onPress}
+      className="flex-row items-center px-3 active:opacity-50"
+      style={{ minHeight: HOUR_HEIGHT }}
+    >
+      <Text variant="secondary" className="flex-1">
+        {isOneHour ? 'Free' : `Free until ${formatTime(slot.end)}`}
+      </Text>
+      <Icon name="add" color="blue" />
+    </Pressable>
+  );
+}
+
+/** A day of one resource, top to bottom. Pressing a free slot calls `onBook`. */
+export function DayTimeline({ slots, onBook }: { slots: Slot[]; onBook: (slot: Slot) => void }) {
+  const { formatTime } = useFormat();
+  return (
+    <Card className="pt-6">
+      {slots.map((slot) => (
+        <View key={slot.booking?.id ?? slot.start} className="flex-row">
+          <Text variant="secondary" isTabular className="-mt-2 w-1/5 pr-1">
+            {formatTime(slot.start)}
+          </Text>
+          <View className="flex-1 border-t border-border">
+            {slot.booking ? (
+              <BookingBlock booking={slot.booking} durationMs={slot.end - slot.start} />
+            ) : (
+              <FreeSlot slot={slot} onPress={() => onBook(slot)} />
+            )}
+          </View>
+        </View>
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReportColumn, ReportRow } from '../../../api/schema';
+import { Avatar, ListRow, Text } from '../../../components';
+import { useMoney } from '../../../hooks/useMoney';
+import { formatValue } from '../values';
+
+interface MemberRowProps {
+  row: ReportRow;
+  columns: ReportColumn[];
+  onPress: () => void;
+}
+
+/** A member's first figure, beside their other figures that are not 0. */
+export function MemberRow({ row, columns, onPress }: MemberRowProps) {
+  const money = useMoney();
+  const [mainFigure, ...otherFigures] = columns.map(({ label, unit }, index) => {
+    const value = row.values[index] ?? 0;
+    return { label, value, text: formatValue(value, unit, money) };
+  });
+  return (
+    <ListRow
+      leading={<Avatar name={row.name} />}
+      title={row.name}
+      subtitle={otherFigures
+        .filter(({ value }) => value !== 0)
+        .map(({ label, text }) => `${label} ${text}`.replaceAll(' ', '\u00a0'))
+        .join(' · ')}
+      trailing={
+        <Text weight="semibold" isTabular>
+          {mainFigure?.text}
+        </Text>
+      }
+      onPress={onPress}
+    />
+  );
+}

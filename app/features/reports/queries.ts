@@ -1,0 +1,15 @@
+import { useQuery } from '@tanstack/react-query';
+
+import type { operations } from '../../api/schema';
+import { useApi } from '../../hooks';
+
+export type ReportFilter = operations['exportReport']['parameters']['query'];
+
+/** The report for `filter`, with its first 200 rows. */
+export function useReport(filter: ReportFilter) {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['reports', filter],
+    queryFn: () => api.get('/reports', { query: filter }),
+  });
+}

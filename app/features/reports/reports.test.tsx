@@ -1,0 +1,42 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { buildMember, createMemoryServer, pressButton, renderScreen } from '../../../tests/support';
+import { listReportTypes } from './access';
+import { reportsScreens } from './routes';
+
+test('an employee gets only the reports of their permissions', () => {
+  expect(listReportTypes(buildMember())).toEqual([]);
+  expect(listReportTypes(buildMember({ permissions: ['hr'] }))).toEqual(['attendance', 'leave']);
+  expect(listReportTypes(buildMember({ permissions: ['finance'] }))).toEqual(['expenses']);
+});
+
+test('the PDF export requests every row and escapes member names', async () => {
+  const server = createMemoryServer({ role: 'manager', name: '<img src=x> & Co' });
+  const { services } = await renderScreen(reportsScreens, 'Reports', { server });
+
+  await pressButton('Export');
+  await pressButton(/^PDF/);
+
+  await waitFor(() => expect(services.sharedFiles).toHaveLength(1));
+  const html = new TextDecoder().decode(services.sharedFiles[0]?.bytes);
+  expect(html).toContain('<td>&#60;img src=x&#62; &#38; Co</td><td>8 h</td>');
+  expect(html).not.toContain('<img');
+  expect(server.getRequests('get', '/reports')).toContainEqual(
+    expect.objectContaining({ query: expect.objectContaining({ for_export: true }) }),
+  );
+});
+
+test('the XLSX export has the period on screen', async () => {
+  const server = createMemoryServer({ role: 'admin' });
+  await renderScreen(reportsScreens, 'Reports', { server });
+  await pressButton('Previous month');
+  await screen.findByText('Worked by person');
+  const expectedQuery = server.getRequests('get', '/reports').at(-1)?.query;
+
+  await pressButton('Export');
+  await pressButton(/^Excel/);
+
+  await waitFor(() =>
+    expect(server.getRequests('get', '/reports/export')[0]?.query).toEqual(expectedQuery),
+  );
+});

@@ -1,0 +1,71 @@
+import type { Page } from '@playwright/test';
+
+import type { ScreenDefinition } from '../support/screenDefinition';
+
+/** Steps that click the first button matching each of `names`, in order. */
+const clickButtons =
+  (...names: RegExp[]) =>
+  async (page: Page) => {
+    for (const name of names) await page.getByRole('button', { name }).first().click();
+  };
+
+export const screens: ScreenDefinition[] = [
+  { name: 'announcements', login: 'employee', route: 'Announcements', text: /Pinned/ },
+  {
+    name: 'announcement',
+    login: 'employee',
+    route: 'Announcements',
+    steps: clickButtons(/(ago|now) New$/),
+    text: 'I’ve read this',
+  },
+  {
+    name: 'announcement-author',
+    login: 'admin',
+    route: 'Announcements',
+    steps: clickButtons(/Pinned/),
+    text: /Read by/,
+  },
+  {
+    name: 'announcement-unread',
+    login: 'admin',
+    route: 'Announcements',
+    steps: clickButtons(/Pinned/, /Not read yet/),
+    text: 'Not read yet',
+  },
+  { name: 'announcement-form', login: 'admin', route: 'AnnouncementForm', text: 'Audience' },
+  { name: 'bookings', login: 'admin', route: 'Bookings', text: /Free/ },
+  {
+    name: 'booking-form',
+    login: 'employee',
+    route: 'Bookings',
+    steps: clickButtons(/^Book \d/),
+    text: 'What is it for?',
+  },
+  { name: 'resources', login: 'admin', route: 'Resources', text: 'Add a room or vehicle' },
+  { name: 'resource-form', login: 'admin', route: 'ResourceForm', text: 'Save room' },
+  { name: 'assets', login: 'admin', route: 'Assets', text: 'Add an asset' },
+  { name: 'assets-own', login: 'field', route: 'Assets', text: 'My assets' },
+  {
+    name: 'asset',
+    login: 'admin',
+    route: 'Assets',
+    steps: clickButtons(/Issued$/),
+    text: 'History',
+  },
+  {
+    name: 'asset-return',
+    login: 'admin',
+    route: 'Assets',
+    steps: clickButtons(/Issued$/, /Record a return/),
+    text: 'Condition',
+  },
+  { name: 'asset-form', login: 'admin', route: 'AssetForm', text: 'Save asset' },
+  { name: 'documents', login: 'admin', route: 'Documents', text: /KB/ },
+  {
+    name: 'document-form',
+    login: 'admin',
+    route: 'Documents',
+    steps: clickButtons(/^Edit /),
+    text: 'Delete document',
+  },
+];
