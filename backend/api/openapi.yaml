@@ -1412,6 +1412,7 @@ paths:
     get:
       tags: [timesheets]
       operationId: listTimesheetExceptions
+      x-long-running: true
       summary: 'What to resolve before locking, by member name and date. Scope is that of listTimesheets.'
       parameters:
         - { $ref: '#/components/parameters/From' }
@@ -1427,6 +1428,7 @@ paths:
     get:
       tags: [timesheets]
       operationId: listTimesheetAdjustments
+      x-long-running: true
       summary: Locked days whose figures have since changed. Scope is that of listTimesheets.
       parameters:
         - { $ref: '#/components/parameters/From' }
@@ -1467,6 +1469,7 @@ paths:
     post:
       tags: [timesheets]
       operationId: lockTimesheets
+      x-long-running: true
       summary: Freezes the figures of a period that has ended. 409 when it overlaps a lock. For hr and admins.
       requestBody:
         required: true
@@ -3609,7 +3612,7 @@ components:
         step: { type: integer, x-go-type: '*int', x-oapi-codegen-extra-tags: { validate: 'required,min=0' } }
     Request:
       type: object
-      required: [id, template_id, template_name, kind, member_id, member_name, title, state, step, step_count, revision, total_minor, approver_names, updated_at]
+      required: [id, template_id, template_name, kind, member_id, member_name, title, state, step, step_number, step_count, revision, total_minor, approver_names, updated_at]
       properties:
         id: { type: string, format: uuid }
         template_id: { type: string, format: uuid }
@@ -3617,10 +3620,12 @@ components:
         kind: { $ref: '#/components/schemas/RequestKind' }
         member_id: { type: string, format: uuid }
         member_name: { type: string }
-        title: { type: string, description: 'The leave type, the claim''s title or the first text value; otherwise the form''s name.' }
+        title: { type: string, description: 'The leave type as in "Annual leave", the claim''s title or the first text value; otherwise the form''s name.' }
         state: { $ref: '#/components/schemas/RequestState' }
-        step: { type: integer }
-        step_count: { type: integer }
+        step: { type: integer, description: 'The index of the current or last step in the chain, which includes skipped steps.' }
+        step_number: { type: integer, description: 'The position of `step`, from 1, among the steps that are not skipped.' }
+        step_count: { type: integer, description: The number of steps that are not skipped. }
+        decision_comment: { type: string, description: The approver's comment on a returned or rejected request. }
         revision: { type: integer, description: The number of submissions. }
         total_minor: { type: integer, description: 'The sum of a claim''s lines, or of a form''s money fields.' }
         day_count: { type: number }

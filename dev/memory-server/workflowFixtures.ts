@@ -53,6 +53,7 @@ export const buildRequest = defineBuilder<Request>(() => ({
   title: 'General request',
   state: 'pending',
   step: 0,
+  step_number: 1,
   step_count: 1,
   revision: 1,
   total_minor: 0,

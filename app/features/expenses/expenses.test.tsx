@@ -26,6 +26,7 @@ function buildClaim(id: string, member_name: string, total_minor: number): Reque
     title: 'Client visit',
     state: 'approved',
     step: 0,
+    step_number: 1,
     step_count: 1,
     revision: 1,
     approver_names: [],

@@ -3,6 +3,9 @@ import { useQuery } from '@tanstack/react-query';
 import { useAllPagesQuery, useApi, usePagedQuery } from '../../hooks';
 import type { Period } from './period';
 
+/** For a call that can read every member's days. */
+export const PERIOD_SCAN_TIMEOUT_MS = 300_000;
+
 /** The totals of each member whose name matches `search`. */
 export function useTimesheets(period: Period, search: string) {
   const api = useApi();
@@ -24,7 +27,10 @@ export function useTimesheet(id: string, period: Period) {
 export function useExceptions(period: Period) {
   const api = useApi();
   return usePagedQuery(['timesheets', 'exceptions', period], (page) =>
-    api.get('/timesheets/exceptions', { query: { ...period, ...page } }),
+    api.get('/timesheets/exceptions', {
+      query: { ...period, ...page },
+      timeoutMs: PERIOD_SCAN_TIMEOUT_MS,
+    }),
   );
 }
 
@@ -32,7 +38,10 @@ export function useExceptions(period: Period) {
 export function useAdjustments(period: Period) {
   const api = useApi();
   return usePagedQuery(['timesheets', 'adjustments', period], (page) =>
-    api.get('/timesheets/adjustments', { query: { ...period, ...page } }),
+    api.get('/timesheets/adjustments', {
+      query: { ...period, ...page },
+      timeoutMs: PERIOD_SCAN_TIMEOUT_MS,
+    }),
   );
 }
 

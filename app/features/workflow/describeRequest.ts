@@ -21,10 +21,10 @@ function summariseCustomFields(request: Request, { money }: KindContext) {
 }
 
 /** "With Ana Ortiz · step 1 of 2" */
-export function describeProgress({ approver_names, step, step_count }: Request): string {
+export function describeProgress({ approver_names, step_number, step_count }: Request): string {
   return joinParts(
     approver_names.length > 0 && `With ${approver_names.join(', ')}`,
-    step_count > 1 && `step ${step + 1} of ${step_count}`,
+    step_count > 1 && `step ${step_number} of ${step_count}`,
   );
 }
 
@@ -40,7 +40,7 @@ export function describeRequest(request: Request, viewerId: string, context: Kin
   }
   if (request.state === 'draft') return { title, subtitle: `Edited ${age}` };
   if (request.state === 'pending') return { title, subtitle: describeProgress(request) || summary };
-  return { title, subtitle: summary };
+  return { title, subtitle: request.decision_comment ?? summary };
 }
 
 /** "Waiting for 36 min" or "Waiting for 3 days". */

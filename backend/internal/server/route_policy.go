@@ -60,6 +60,9 @@ func derivePolicy(operation *openapi3.Operation) routePolicy {
 	if response := operation.Responses.Status(http.StatusOK); response != nil && response.Value.Headers["Content-Disposition"] != nil {
 		policy.timeout = transferTimeout
 	}
+	if operation.Extensions["x-long-running"] == true {
+		policy.timeout = transferTimeout
+	}
 	return policy
 }
 

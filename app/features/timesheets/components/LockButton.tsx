@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { PERIOD_SCAN_TIMEOUT_MS } from '../queries';
 
 import type { TimesheetLock } from '../../../api/schema';
 import { Button } from '../../../components';
@@ -22,7 +23,11 @@ export function LockButton({ period, locks, hasExceptions }: LockButtonProps) {
   const navigation = useNavigation();
   const isOffline = useIsOffline();
   const lock = useApiAction({
-    request: () => api.post('/timesheets/locks', { body: { id: createId(), ...period } }),
+    request: () =>
+      api.post('/timesheets/locks', {
+        body: { id: createId(), ...period },
+        timeoutMs: PERIOD_SCAN_TIMEOUT_MS,
+      }),
     confirmation: {
       title: `Lock ${formatPeriod(period)}?`,
       message: hasExceptions ? `Some exceptions are still open. ${LOCK_EFFECT}` : LOCK_EFFECT,
