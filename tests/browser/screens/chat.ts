@@ -1,0 +1,50 @@
+import type { Page } from '@playwright/test';
+
+import type { ScreenDefinition } from '../support/screenDefinition';
+
+const pressButton = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name }).last().click();
+
+const typeMessage = (page: Page, text: string) =>
+  page.getByRole('textbox', { name: 'Message', exact: true }).pressSequentially(text);
+
+/** Opening a thread marks it read, so each definition that does it is isolated. */
+function defineThreadScreen(
+  name: string,
+  text: ScreenDefinition['text'],
+  steps?: ScreenDefinition['steps'],
+): ScreenDefinition {
+  return {
+    name,
+    login: 'field',
+    route: 'Chat',
+    isIsolated: true,
+    steps: async (page) => {
+      await pressButton(page, /^Field team/);
+      await steps?.(page);
+    },
+    text,
+  };
+}
+
+export const screens: ScreenDefinition[] = [
+  { name: 'chat', login: 'manager', route: 'Chat', text: 'Team leads' },
+  { name: 'new-group', login: 'field', route: 'NewGroup', text: 'Group name' },
+  defineThreadScreen('thread', /24 litre/),
+  defineThreadScreen('thread-reply', /Couldn’t send/, async (page) => {
+    await page.route('**/threads/*/messages', (route) =>
+      route.request().method() === 'POST'
+        ? route.fulfill({ status: 500, headers: { 'access-control-allow-origin': '*' } })
+        : route.fallback(),
+    );
+    await typeMessage(page, 'On my way up now.');
+    await pressButton(page, /^Send$/);
+    await pressButton(page, /^Grace Okafor, @Ben/);
+    await pressButton(page, /Reply$/);
+    await typeMessage(page, 'Thanks @ma');
+  }),
+  defineThreadScreen('message-actions', 'Make a task', (page) =>
+    pressButton(page, /^Aisha Rahman, There’s/),
+  ),
+  defineThreadScreen('thread-details', 'Leave group', (page) => pressButton(page, /, details$/)),
+];
