@@ -40,7 +40,8 @@ export function createRuntime(services: Services) {
     if (member?.id === previous.member?.id) return;
     crashReports.setMemberId(member?.id ?? null);
     if (previous.member) {
-      Promise.all([services.photos.clearCache(), services.share.clearCache()]).catch(reportError);
+      const caches = [services.photos, services.documents, services.share];
+      Promise.all(caches.map((cache) => cache.clearCache())).catch(reportError);
     }
   });
 

@@ -6,9 +6,11 @@ import { addExpenseHandlers } from './handlers/expenses';
 import { addFileHandlers } from './handlers/files';
 import { addLeaveHandlers } from './handlers/leave';
 import { addNotificationHandlers } from './handlers/notifications';
+import { addOfficeHandlers } from './handlers/office';
 import { addOrganisationHandlers } from './handlers/organisation';
 import { addPortalHandlers } from './handlers/portal';
 import { addSalesHandlers } from './handlers/sales';
+import { addReportHandlers } from './handlers/reports';
 import { addSchedulingHandlers } from './handlers/scheduling';
 import { addSystemHandlers } from './handlers/system';
 import { addTrackingHandlers } from './handlers/tracking';
@@ -27,9 +29,11 @@ const DOMAINS = [
   addFileHandlers,
   addLeaveHandlers,
   addNotificationHandlers,
+  addOfficeHandlers,
   addOrganisationHandlers,
   addPortalHandlers,
   addSalesHandlers,
+  addReportHandlers,
   addSchedulingHandlers,
   addSystemHandlers,
   addTrackingHandlers,
