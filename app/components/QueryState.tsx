@@ -29,6 +29,12 @@ const ERROR_STATES: Partial<Record<ApiErrorKind, EmptyStateProps>> = {
     title: 'No connection',
     message: 'This will load when you reconnect.',
   },
+  read_only: {
+    icon: 'lock-closed-outline',
+    tone: 'amber',
+    title: 'Daymark is read-only',
+    message: 'Your organisation’s subscription has ended. Clocking and exports still work.',
+  },
   timeout: {
     icon: 'time-outline',
     title: 'This is taking too long',

@@ -2,12 +2,16 @@ import { View } from 'react-native';
 
 import type { Submittable } from '../hooks/useApiForm';
 import { useIsOffline } from '../hooks/useIsOffline';
-import { Button } from './Button';
+import { Button, type ButtonProps } from './Button';
 import { Notice } from './Notice';
 import { Text } from './Text';
 
+interface SubmitButtonProps extends Pick<ButtonProps, 'label' | 'variant'> {
+  form: Submittable;
+}
+
 /** Submits a `useApiForm` form and shows its form-level error. It is disabled while offline. */
-export function SubmitButton({ form, label }: { form: Submittable; label: string }) {
+export function SubmitButton({ form, label, variant }: SubmitButtonProps) {
   const isOffline = useIsOffline();
   return (
     <View className="gap-2">
@@ -20,6 +24,7 @@ export function SubmitButton({ form, label }: { form: Submittable; label: string
       )}
       <Button
         label={label}
+        variant={variant}
         onPress={form.submit}
         isLoading={form.isSubmitting}
         isDisabled={isOffline}
