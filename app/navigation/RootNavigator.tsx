@@ -8,6 +8,7 @@ import { notificationsScreens } from '../features/notifications/routes';
 import { officeScreens } from '../features/office/routes';
 import { organisationScreens } from '../features/organisation/routes';
 import { peopleScreens } from '../features/people/routes';
+import { portalScreens } from '../features/portal/routes';
 import { projectsScreens } from '../features/projects/routes';
 import { reportsScreens } from '../features/reports/routes';
 import { salesScreens } from '../features/sales/routes';
@@ -33,6 +34,7 @@ const SIGNED_IN_SCREENS = renderStackScreens({
   ...officeScreens,
   ...organisationScreens,
   ...peopleScreens,
+  ...portalScreens,
   ...projectsScreens,
   ...reportsScreens,
   ...salesScreens,

@@ -13,6 +13,7 @@ import type { NotificationsParams } from '../features/notifications/routes';
 import type { OfficeParams } from '../features/office/routes';
 import type { OrganisationParams } from '../features/organisation/routes';
 import type { PeopleParams } from '../features/people/routes';
+import type { PortalParams } from '../features/portal/routes';
 import type { ProjectsParams } from '../features/projects/routes';
 import type { ReportsParams } from '../features/reports/routes';
 import type { SalesParams } from '../features/sales/routes';
@@ -39,6 +40,7 @@ export type RootParams = { Tabs: NavigatorScreenParams<TabParams> | undefined } 
   OfficeParams &
   OrganisationParams &
   PeopleParams &
+  PortalParams &
   ProjectsParams &
   ReportsParams &
   SalesParams &
