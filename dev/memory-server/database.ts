@@ -4,12 +4,14 @@ import type {
   FormTemplate,
   Invite,
   Member,
+  Message,
   Notification,
   Request,
   RoutePoint,
   Shift,
   ShiftTemplate,
   Site,
+  Thread,
 } from '../../app/api/schema';
 import { createZonedFormat } from '../../app/utils/dates';
 import { buildMember, buildOrganisation, buildRule } from './fixtures';
@@ -27,6 +29,8 @@ interface Tables {
   clockRecords: ClockRecord[];
   trackPoints: RoutePoint[];
   notifications: Notification[];
+  threads: Thread[];
+  messages: Message[];
   shortcutKeys: string[];
 }
 
@@ -45,6 +49,8 @@ export function createDatabase(memberOverrides?: Partial<Member>) {
     clockRecords: [],
     trackPoints: [],
     notifications: [],
+    threads: [],
+    messages: [],
     shortcutKeys: [],
   };
   return { ...tables, member, organisation: buildOrganisation(), rule: buildRule() };

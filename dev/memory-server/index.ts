@@ -2,6 +2,7 @@ import type { Member } from '../../app/api/schema';
 import { createDatabase } from './database';
 import { addAttendanceHandlers } from './handlers/attendance';
 import { addAuthHandlers } from './handlers/auth';
+import { addChatHandlers } from './handlers/chat';
 import { addExpenseHandlers } from './handlers/expenses';
 import { addFileHandlers } from './handlers/files';
 import { addLeaveHandlers } from './handlers/leave';
@@ -19,12 +20,14 @@ import { createLiveEndpoint } from './live';
 import { createRouter } from './router';
 
 export * from './fixtures';
+export { buildThread, storeMessage } from './handlers/chat';
 export { HttpError } from './router';
 export * from './workflowFixtures';
 
 const DOMAINS = [
   addAttendanceHandlers,
   addAuthHandlers,
+  addChatHandlers,
   addExpenseHandlers,
   addFileHandlers,
   addLeaveHandlers,
