@@ -13,11 +13,12 @@ import {
   type FieldProps,
   type LabelProps,
 } from '../../../components';
-import { useAllPagesQuery, useApi, useApiForm, useMember } from '../../../hooks';
+import { useApi, useApiForm, useMember } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/types';
 import { hasPermission } from '../../../utils/permissions';
 import { createNameSchema } from '../../../utils/validation';
 import { MemberField } from '../../organisation/components/MemberField';
+import { useDepartments } from '../../people/queries';
 
 const AUDIENCES = [
   { value: 'everyone', label: 'Everyone' },
@@ -45,10 +46,7 @@ function getAudience(announcement?: Announcement): Audience {
 }
 
 function DepartmentField(field: FieldProps<string | null> & LabelProps) {
-  const api = useApi();
-  const query = useAllPagesQuery(['departments'], (page) =>
-    api.get('/departments', { query: page }),
-  );
+  const query = useDepartments();
   const options = (query.data ?? []).map(({ id, name }) => ({ value: id, label: name }));
   return <SelectField {...field} query={query} options={options} />;
 }
