@@ -1,22 +1,8 @@
-import { Linking, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Contact } from '../../../api/schema';
-import { Avatar, IconButton, ListRow, showErrorToast } from '../../../components';
-
-function openUrl(url: string, failureMessage: string) {
-  Linking.openURL(url).catch(() => showErrorToast(failureMessage));
-}
-
-/** A `tel:` URL. A "(0)" after a country code is a trunk prefix, which is not dialled. */
-function toPhoneUrl(phone: string): string {
-  const number = phone.replace(/^(\s*\+\d+\s*)\(0\)/, '$1').replace(/\s*(?:ext\.?|x)\s*/i, ',');
-  return `tel:${number.replace(/[^\d+,]/g, '')}`;
-}
-
-/** A `mailto:` URL. Encoding keeps a "?" in `email` from starting header fields. */
-function toMailUrl(email: string): string {
-  return `mailto:${email.split('@').map(encodeURIComponent).join('@')}`;
-}
+import { Avatar, IconButton, ListRow } from '../../../components';
+import { callPhone, composeMail } from '../../people/contactLinks';
 
 /** A customer's contact, with buttons that open the dialler and the mail app. */
 export function ContactRow({ contact: { name, title, phone, email } }: { contact: Contact }) {
@@ -33,7 +19,7 @@ export function ContactRow({ contact: { name, title, phone, email } }: { contact
               label={`Call ${name}`}
               variant="plain"
               color="blue"
-              onPress={() => openUrl(toPhoneUrl(phone), 'This device can’t make calls.')}
+              onPress={() => callPhone(phone)}
             />
           ) : null}
           {email ? (
@@ -42,7 +28,7 @@ export function ContactRow({ contact: { name, title, phone, email } }: { contact
               label={`Email ${name}`}
               variant="plain"
               color="blue"
-              onPress={() => openUrl(toMailUrl(email), 'Set up a mail app first.')}
+              onPress={() => composeMail(email)}
             />
           ) : null}
         </View>
