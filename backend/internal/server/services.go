@@ -2,7 +2,6 @@ package server
 
 import (
 	"daymark/backend/internal/account"
-	"daymark/backend/internal/api"
 	"daymark/backend/internal/attendance"
 	"daymark/backend/internal/audit"
 	"daymark/backend/internal/auth"
@@ -73,14 +72,11 @@ type services struct {
 	*auditService
 	*accountService
 	*portalService
-	unwired
 
 	options Options
 	queue   *jobs.Queue
 	hub     *realtime.Hub
 }
-
-type unwired struct{ api.StrictServerInterface }
 
 // newServices constructs the domains from the bottom up. Each wire_*.go file connects its hooks and schedules its jobs.
 func newServices(options Options, queue *jobs.Queue) *services {
