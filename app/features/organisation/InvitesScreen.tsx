@@ -27,7 +27,7 @@ function InviteDetails({ invite, onRevoked }: { invite: Invite; onRevoked: () =>
   return (
     <>
       <Text color="muted">
-        {[describeMember(invite), invite.email].filter(Boolean).join(' · ')}
+        {[invite.member_name, describeMember(invite), invite.email].filter(Boolean).join(' · ')}
       </Text>
       <InviteCode invite={invite} />
       <Button
@@ -71,7 +71,7 @@ export function InvitesScreen({ navigation }: ScreenProps<'Invites'>) {
         getKey={(invite) => invite.id}
         renderItem={(invite) => (
           <ListRow
-            title={invite.email ?? invite.code}
+            title={invite.member_name ?? invite.email ?? invite.code}
             subtitle={`${describeMember(invite)} · until ${formatDate(toDate(invite.expires_at), 'short')}`}
             icon={invite.email ? 'mail-outline' : 'ticket-outline'}
             tone="violet"

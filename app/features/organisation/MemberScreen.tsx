@@ -1,10 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import type { Member } from '../../api/schema';
 import {
-  Avatar,
   Badge,
   Card,
+  ListCard,
+  ListRow,
   Notice,
   QueryScreen,
   Screen,
@@ -12,30 +14,30 @@ import {
   SubmitButton,
   Text,
 } from '../../components';
-import { useApi, useApiForm, useOrganisation, useRuntime } from '../../hooks';
+import { useApi, useApiForm, useMember, useOrganisation, useRuntime } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { ROLES } from '../../theme';
-import { AccessFields, type AccessValues } from './components/AccessFields';
+import { MemberAvatar } from '../people/components/MemberAvatar';
+import { describePosition } from '../people/describePosition';
+import { AccessFields, FieldStaffSwitch, type AccessValues } from './components/AccessFields';
 import { MemberAccount } from './components/MemberAccount';
+import { MemberInviteButton } from './components/MemberInviteButton';
 import { MemberLinks } from './components/MemberLinks';
 import { PermissionsField } from './components/PermissionsField';
+import { getMembershipStatus } from './describeMember';
 import { useMemberProfile } from './queries';
 
 function ProfileCard({ member }: { member: Member }) {
   return (
     <Card className="flex-row items-center gap-3">
-      <Avatar name={member.name} size={56} />
+      <MemberAvatar member={member} size={56} />
       <View className="flex-1">
         <Text variant="title">{member.name}</Text>
         <Text variant="secondary" selectable>
           {member.email}
         </Text>
         <View className="mt-1.5 flex-row">
-          {member.active ? (
-            <Badge {...ROLES[member.role]} />
-          ) : (
-            <Badge label="Deactivated" tone="red" />
-          )}
+          <Badge {...(getMembershipStatus(member) ?? ROLES[member.role])} />
         </View>
       </View>
     </Card>
@@ -44,12 +46,18 @@ function ProfileCard({ member }: { member: Member }) {
 
 function MemberForm({ member }: { member: Member }) {
   const api = useApi();
+  const navigation = useNavigation();
+  const isAdmin = useMember().role === 'admin';
   const { sessionStore } = useRuntime();
   const organisation = useOrganisation();
   const { role, manager_id, is_field, permissions } = member;
   const form = useApiForm<AccessValues & Pick<Member, 'permissions'>, Member>({
     initialValues: { role, manager_id, is_field, permissions: [...permissions].sort() },
-    submit: (body) => api.patch('/members/{id}', { path: { id: member.id }, body }),
+    submit: (values) =>
+      api.patch('/members/{id}', {
+        path: { id: member.id },
+        body: isAdmin ? values : { is_field: values.is_field },
+      }),
     successMessage: 'Member saved',
     // An admin can edit themselves. The store ignores any other member.
     onSuccess: (savedMember) =>
@@ -62,7 +70,17 @@ function MemberForm({ member }: { member: Member }) {
       footer={form.isDirty && <SubmitButton form={form} label="Save changes" />}
     >
       <ProfileCard member={member} />
-      {member.active && (
+      {member.active && member.user_id === null && <MemberInviteButton member={member} />}
+      <ListCard>
+        <ListRow
+          title="Edit details"
+          subtitle={describePosition(member)}
+          icon="id-card-outline"
+          onPress={() => navigation.navigate('PersonForm', { id: member.id })}
+        />
+      </ListCard>
+      {member.active && !isAdmin && <FieldStaffSwitch {...form.bindField('is_field')} />}
+      {member.active && isAdmin && (
         <AccessFields
           member={member}
           role={form.bindField('role')}
@@ -70,7 +88,7 @@ function MemberForm({ member }: { member: Member }) {
           isField={form.bindField('is_field')}
         />
       )}
-      {member.active && form.values.role !== 'admin' && (
+      {member.active && isAdmin && form.values.role !== 'admin' && (
         <PermissionsField {...form.bindField('permissions')} />
       )}
       {role !== 'employee' && form.values.role === 'employee' && (
@@ -81,13 +99,17 @@ function MemberForm({ member }: { member: Member }) {
       )}
       <SectionHeader title="Records" />
       <MemberLinks member={member} />
-      <SectionHeader title="Account" />
-      <MemberAccount member={member} />
+      {isAdmin && (
+        <>
+          <SectionHeader title="Account" />
+          <MemberAccount member={member} />
+        </>
+      )}
     </Screen>
   );
 }
 
-/** One member's access, records and account. */
+/** One member's access, records and account. HR sees no access or account controls. */
 export function MemberScreen({ route }: ScreenProps<'Member'>) {
   const profile = useMemberProfile(route.params.memberId);
   return (

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import type { Member } from '../../api/schema';
 import {
-  Avatar,
+  Badge,
   IconButton,
   ListRow,
   PagedList,
@@ -10,8 +11,10 @@ import {
   SegmentedControl,
   type EmptyStateProps,
 } from '../../components';
+import { useMember } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
-import { describeMember } from './describeMember';
+import { MemberAvatar } from '../people/components/MemberAvatar';
+import { describeMember, getMembershipStatus } from './describeMember';
 import { useMembers } from './queries';
 
 const STATUS_OPTIONS = [
@@ -35,8 +38,14 @@ const EMPTY_STATES: Record<MemberStatus, EmptyStateProps> = {
   },
 };
 
+function renderStatus(member: Member) {
+  const status = getMembershipStatus(member);
+  return status && <Badge {...status} />;
+}
+
 /** The organisation's active or deactivated members. */
 export function MembersScreen({ navigation }: ScreenProps<'Members'>) {
+  const isAdmin = useMember().role === 'admin';
   const [status, setStatus] = useState<MemberStatus>('active');
   const [search, setSearch] = useState('');
   const members = useMembers({ active: status === 'active', q: search || undefined });
@@ -46,11 +55,13 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>) {
       title="Members"
       isScrollable={false}
       action={
-        <IconButton
-          icon="person-add-outline"
-          label="Invite someone"
-          onPress={() => navigation.navigate('InviteForm')}
-        />
+        isAdmin && (
+          <IconButton
+            icon="person-add-outline"
+            label="Invite someone"
+            onPress={() => navigation.navigate('InviteForm')}
+          />
+        )
       }
     >
       <View className="px-4 pb-3">
@@ -64,7 +75,8 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>) {
           <ListRow
             title={member.name}
             subtitle={describeMember(member)}
-            leading={<Avatar name={member.name} />}
+            leading={<MemberAvatar member={member} />}
+            trailing={renderStatus(member)}
             onPress={() => navigation.navigate('Member', { memberId: member.id })}
           />
         )}

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import type { operations } from '../../api/schema';
+import type { AuditCategory, operations } from '../../api/schema';
 import { useAllPagesQuery, useApi, usePagedQuery } from '../../hooks';
 
 export type MemberFilter = Omit<
@@ -41,4 +41,18 @@ export function useSites() {
 export function useServerInfo() {
   const api = useApi();
   return useQuery({ queryKey: ['server-info'], queryFn: () => api.get('/server-info') });
+}
+
+/** The audit log, or one category of it, page by page. */
+export function useAuditEntries(category?: AuditCategory) {
+  const api = useApi();
+  return usePagedQuery(['audit-entries', category], (page) =>
+    api.get('/audit-entries', { query: { category, ...page } }),
+  );
+}
+
+/** The organisation's plan and its seats in use. */
+export function useSubscription() {
+  const api = useApi();
+  return useQuery({ queryKey: ['subscription'], queryFn: () => api.get('/subscription') });
 }

@@ -151,6 +151,23 @@ test('shows the numbers of pending approvals and unread notifications', async ()
   expect(screen.queryByText('Nothing pending')).toBeNull();
 });
 
+test('shows the number of unread chat messages', async () => {
+  await renderPortal({ unread_chat_count: 5 });
+  expect(screen.getByRole('button', { name: '5 unread' })).toBeOnTheScreen();
+});
+
+test('shows the chosen shortcuts, without those that the member may not open', async () => {
+  await renderPortal({ shortcut_keys: ['Bookings', 'AuditLog', 'Retired', 'Attendance'] });
+  expect(screen.getByRole('button', { name: 'Bookings' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Audit log|Schedule/ })).toBeNull();
+});
+
+test('says that the organisation is read-only, and still offers the clock', async () => {
+  await renderPortal({ is_read_only: true });
+  expect(screen.getByText(/subscription has ended/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Clock in' })).toBeEnabled();
+});
+
 test('the team card names those on approved leave, without peers', async () => {
   const team = { member_count: 4, in_count: 3, late_count: 0, absent_count: 0, leave_count: 1 };
   const { server, runtime } = await renderPortal({ team }, { role: 'manager' });

@@ -5,17 +5,14 @@ import { QueryState, Screen, Skeleton, Text } from '../../components';
 import { useMember, useRuntime } from '../../hooks';
 import { countWaitingItems } from '../../store/offlineQueue';
 import { formatCount } from '../../utils/format';
-import { PushPermissionNotice } from '../notifications/components/PushPermissionNotice';
+import { ReadOnlyNotice } from '../organisation/components/ReadOnlyNotice';
 import { TrackingOffNotice } from '../tracking/components/TrackingOffNotice';
-import { ApprovalsCard, NothingPendingCard } from './components/ApprovalsCard';
 import { HeroCard } from './components/HeroCard';
 import { OffDutyCard } from './components/OffDutyCard';
 import { OnDutyCard } from './components/OnDutyCard';
 import { PortalHeader } from './components/PortalHeader';
+import { PortalSections } from './components/PortalSections';
 import { RefusedRecords } from './components/RefusedRecords';
-import { SetupChecklist } from './components/SetupChecklist';
-import { ShortcutGrid } from './components/ShortcutGrid';
-import { TeamSummaryCard } from './components/TeamSummaryCard';
 import { useDutyState, useMemberQueue, usePortal } from './queries';
 
 /** The Portal stays mounted under other screens, and refetches on return once it is this old. */
@@ -65,21 +62,12 @@ export function PortalScreen() {
       }
       onRefresh={() => Promise.all([dutyService.synchronise(), refetch()])}
     >
+      {portal?.is_read_only && <ReadOnlyNotice />}
       <RefusedRecords shifts={portal?.shifts ?? []} />
       {renderShiftCard()}
       {duty.status === 'on_duty' && member.is_field && <TrackingOffNotice />}
       <QueryState query={query} skeleton={<Skeleton className="h-28 rounded-card" />}>
-        {({ setup, team, pending_approval_count }) => (
-          <>
-            {pending_approval_count > 0 && <ApprovalsCard pendingCount={pending_approval_count} />}
-            {/* The permission is offered once there is something that it would have announced. */}
-            {unreadCount > 0 && <PushPermissionNotice isHiddenWhenBlocked />}
-            {setup && <SetupChecklist setup={setup} />}
-            {team && <TeamSummaryCard team={team} />}
-            <ShortcutGrid />
-            {pending_approval_count === 0 && <NothingPendingCard />}
-          </>
-        )}
+        {(data) => <PortalSections portal={data} />}
       </QueryState>
     </Screen>
   );

@@ -54,3 +54,22 @@ export function useDutyState(portal: Portal | undefined) {
     DUTY_TICK_MS,
   );
 }
+
+/** What needs the member. Under the Portal's key, every live event refetches it. */
+export function useAttention() {
+  const api = useApi();
+  return useQuery({ queryKey: ['portal', 'attention'], queryFn: () => api.get('/attention') });
+}
+
+/** The matches of `search`. The previous matches stay until the new ones arrive. */
+export function useSearchResults(search: string) {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['search', search],
+    queryFn: () => api.get('/search', { query: { q: search } }),
+    enabled: search !== '',
+    placeholderData: (previous) => (search === '' ? undefined : previous),
+    // Each pause in typing has its own key, and would otherwise fill the stored cache.
+    gcTime: 0,
+  });
+}

@@ -1,21 +1,25 @@
 import { View } from 'react-native';
 import { object } from 'yup';
 
-import { Avatar, ListCard, ListRow, Screen, SubmitButton, Text, TextField } from '../../components';
+import { ListCard, ListRow, Screen, SubmitButton, Text, TextField } from '../../components';
 import { useApiForm, useMember, useOrganisation, useRuntime } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { ROLES } from '../../theme';
 import { createNameSchema } from '../../utils/validation';
+import { PhotoField, useIsUploading } from '../files';
+import { MemberAvatar } from '../people/components/MemberAvatar';
+import { PhoneField } from '../people/components/PhoneField';
 
 const schema = object({ name: createNameSchema('Enter your name') });
 
-/** Edits the member's name and shows what their admin has set. */
+/** Edits the member's name, photo and phone, and shows what HR and admins have set. */
 export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
   const { api, sessionStore } = useRuntime();
   const member = useMember();
   const organisation = useOrganisation();
+  const isUploading = useIsUploading();
   const form = useApiForm({
-    initialValues: { name: member.name },
+    initialValues: { name: member.name, phone: member.phone, photo_file_id: member.photo_file_id },
     schema,
     submit: (body) => api.patch('/me', { body }),
     successMessage: 'Profile saved',
@@ -27,24 +31,38 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
   const roleLabel = ROLES[member.role].label;
 
   return (
-    <Screen title="Profile" footer={<SubmitButton form={form} label="Save" />}>
+    <Screen
+      title="Profile"
+      footer={
+        <SubmitButton
+          form={{ ...form, isSubmitting: form.isSubmitting || isUploading }}
+          label="Save"
+        />
+      }
+    >
       <View className="items-center py-2">
-        <Avatar name={member.name} size={80} />
+        <MemberAvatar
+          member={{ name: member.name, photo_file_id: form.values.photo_file_id }}
+          size={80}
+        />
       </View>
+      <PhotoField label="Photo" {...form.bindField('photo_file_id')} />
       <TextField
         label="Full name"
         autoComplete="name"
         autoCapitalize="words"
-        onSubmit={form.submit}
         {...form.bindField('name')}
       />
+      <PhoneField autoComplete="tel" {...form.bindField('phone')} />
       <ListCard>
         <ListRow icon="mail-outline" title={member.email} subtitle="Work email" />
         <ListRow
           icon="briefcase-outline"
           tone="violet"
           title={member.is_field ? `${roleLabel} · Field staff` : roleLabel}
-          subtitle={organisation.name}
+          subtitle={
+            [member.title, member.department_name].filter(Boolean).join(' · ') || organisation.name
+          }
         />
         <ListRow
           icon="people-outline"
@@ -54,7 +72,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
         />
       </ListCard>
       <Text variant="secondary" className="px-1">
-        An admin sets your role and your manager.
+        HR sets your title and department. An admin sets your role and your manager.
       </Text>
     </Screen>
   );

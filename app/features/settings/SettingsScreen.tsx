@@ -3,8 +3,8 @@ import Constants from 'expo-constants';
 import { View } from 'react-native';
 
 import {
-  Avatar,
   Badge,
+  Button,
   Card,
   ListCard,
   ListRow,
@@ -16,6 +16,7 @@ import {
 } from '../../components';
 import { useMember, useOrganisation, usePreference } from '../../hooks';
 import { ROLES } from '../../theme';
+import { MemberAvatar } from '../people/components/MemberAvatar';
 import { SignOutButton } from './components/SignOutButton';
 
 const THEME_OPTIONS = [
@@ -35,7 +36,7 @@ export function SettingsScreen() {
   return (
     <Screen title="Settings" hasLargeTitle>
       <Card className="flex-row items-center gap-3">
-        <Avatar name={member.name} size={64} />
+        <MemberAvatar member={member} size={64} />
         <View className="flex-1">
           <Text variant="title" numberOfLines={2}>
             {member.name}
@@ -85,6 +86,12 @@ export function SettingsScreen() {
               value={isSharing}
               onChange={setIsSharing}
             />
+            <ListRow
+              icon="eye-outline"
+              tone="violet"
+              title="Who viewed my route"
+              onPress={() => navigation.navigate('RouteViews')}
+            />
           </ListCard>
         </>
       )}
@@ -93,6 +100,12 @@ export function SettingsScreen() {
       <SegmentedControl options={THEME_OPTIONS} value={theme} onChange={setTheme} />
 
       <SignOutButton />
+      <Button
+        label="Delete my account"
+        variant="text"
+        isCompact
+        onPress={() => navigation.navigate('DeleteAccount')}
+      />
       <Text variant="secondary" className="text-center">
         Daymark {Constants.expoConfig?.version}
       </Text>

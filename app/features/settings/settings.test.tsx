@@ -28,6 +28,20 @@ test('shows the saved name after leaving the profile', async () => {
   expect(await screen.findByText('Ana Ruiz')).toBeOnTheScreen();
 });
 
+test('signs out after deleting the account', async () => {
+  const { server } = await renderSettings();
+  server.handle('post', '/me/delete', () => undefined);
+
+  await pressButton('Delete my account');
+  await enterText('Your password', 'old password');
+  await pressButton('Delete my account');
+
+  expect(await screen.findByText('Signed out')).toBeOnTheScreen();
+  expect(server.getRequests('post', '/me/delete')).toMatchObject([
+    { body: { password: 'old password' } },
+  ]);
+});
+
 test('changes the password', async () => {
   const { server } = await renderSettings();
 

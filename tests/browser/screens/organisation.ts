@@ -37,6 +37,15 @@ export const screens: ScreenDefinition[] = [
     steps: (page) => page.getByText('Name, timezone and currency').scrollIntoViewIfNeeded(),
     text: 'Expense categories',
   },
+  { ...ADMIN, name: 'audit-log', route: 'AuditLog', text: / · .*2027, / },
+  { ...ADMIN, name: 'subscription', route: 'Subscription', text: 'Seats in use' },
+  { ...ADMIN, name: 'organisation-data', route: 'OrganisationData', text: 'Take a copy' },
+  {
+    ...ADMIN,
+    name: 'delete-organisation',
+    route: 'DeleteOrganisation',
+    text: 'Delete for everyone',
+  },
   { ...ADMIN, name: 'organisation', route: 'Organisation', text: 'Save organisation' },
   { ...ADMIN, name: 'members', route: 'Members', text: 'Ben Kovac' },
   {

@@ -16,7 +16,41 @@ async function refuseClockIn(page: Page) {
 }
 
 export const screens: ScreenDefinition[] = [
-  { name: 'portal-admin', login: 'admin', text: 'Timesheets' },
+  { name: 'portal-admin', login: 'admin', text: 'Team Map' },
+  {
+    name: 'portal-tasks',
+    login: 'field',
+    steps: (page) =>
+      page
+        .getByRole('heading', { name: 'Announcements' })
+        .evaluate((heading) => heading.scrollIntoView()),
+    text: 'My tasks',
+  },
+  { name: 'service-centre', login: 'manager', route: 'ServiceCentre', text: 'Start a request' },
+  {
+    name: 'service-centre-search',
+    login: 'admin',
+    route: 'ServiceCentre',
+    steps: async (page) => {
+      await page.getByLabel('What do you need?').fill('holiday');
+      await page.getByText('Work and money').waitFor({ state: 'hidden' });
+    },
+    text: 'Leave settings',
+  },
+  { name: 'shortcuts', login: 'field', route: 'Shortcuts', text: 'Save shortcuts' },
+  {
+    name: 'collaboration-centre',
+    login: 'manager',
+    route: 'CollaborationCentre',
+    text: /^(Tasks due|Mentions|Follow-ups|Pending)$/,
+  },
+  {
+    name: 'search',
+    login: 'admin',
+    route: 'CollaborationCentre',
+    steps: (page) => page.getByLabel('Search people, work and messages').fill('har'),
+    text: 'Customers',
+  },
   {
     name: 'portal-refused-record',
     login: 'employee',

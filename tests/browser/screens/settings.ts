@@ -10,5 +10,6 @@ export const screens: ScreenDefinition[] = [
     text: 'Sign out?',
   },
   { name: 'profile', login: 'field', route: 'Profile', text: 'Reports to' },
+  { name: 'delete-account', login: 'field', route: 'DeleteAccount', text: 'What stays' },
   { name: 'change-password', login: 'field', route: 'ChangePassword', text: 'Save password' },
 ];

@@ -30,6 +30,21 @@ const ROLE_HINTS: Record<Role, string> = {
   admin: 'Sees and manages everything, including everyone’s routes.',
 };
 
+/** Whether a member shares their route. */
+export function FieldStaffSwitch(props: FieldProps<boolean>) {
+  return (
+    <ListCard>
+      <SwitchField
+        {...props}
+        label="Field staff"
+        hint="Shares their route while clocked in"
+        icon="navigate-outline"
+        tone="green"
+      />
+    </ListCard>
+  );
+}
+
 /** The role, manager and field flag of a member or an invite. */
 export function AccessFields({ role, manager, isField, member }: AccessFieldsProps) {
   return (
@@ -45,15 +60,7 @@ export function AccessFields({ role, manager, isField, member }: AccessFieldsPro
         filter={{ managers_only: true }}
         excludedIds={member && [member.id]}
       />
-      <ListCard>
-        <SwitchField
-          {...isField}
-          label="Field staff"
-          hint="Shares their route while clocked in"
-          icon="navigate-outline"
-          tone="green"
-        />
-      </ListCard>
+      <FieldStaffSwitch {...isField} />
     </>
   );
 }

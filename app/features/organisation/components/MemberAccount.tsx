@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import type { Member, ResetCode } from '../../../api/schema';
@@ -86,9 +87,19 @@ function ResetCodeButton({ member }: MemberProps) {
 
 /** An admin's actions on a member's account. */
 export function MemberAccount({ member }: MemberProps) {
+  const navigation = useNavigation();
+  const { id, name } = member;
   return (
     <>
-      {member.active && <ResetCodeButton member={member} />}
+      {member.active && member.user_id && <ResetCodeButton member={member} />}
+      {member.active && (
+        <Button
+          label="Offboard and hand over"
+          icon="exit-outline"
+          variant="secondary"
+          onPress={() => navigation.navigate('Offboarding', { id, name })}
+        />
+      )}
       <ActivationButton member={member} />
     </>
   );

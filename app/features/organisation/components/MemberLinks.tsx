@@ -2,10 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { Member } from '../../../api/schema';
 import { ListCard, ListRow } from '../../../components';
+import { useMember } from '../../../hooks';
 
-/** Links to a member's attendance, route, leave and shifts. */
+/** Links to a member's attendance, route, leave and shifts. HR gets neither route nor shifts. */
 export function MemberLinks({ member }: { member: Member }) {
   const navigation = useNavigation();
+  const isAdmin = useMember().role === 'admin';
   const params = { memberId: member.id, memberName: member.name };
   return (
     <ListCard>
@@ -15,19 +17,21 @@ export function MemberLinks({ member }: { member: Member }) {
         tone="green"
         onPress={() => navigation.navigate('Attendance', params)}
       />
-      <ListRow
-        title="Route"
-        icon="map-outline"
-        tone="violet"
-        onPress={() => navigation.navigate('Route', params)}
-      />
+      {isAdmin && (
+        <ListRow
+          title="Route"
+          icon="map-outline"
+          tone="violet"
+          onPress={() => navigation.navigate('Route', params)}
+        />
+      )}
       <ListRow
         title="Leave"
         icon="sunny-outline"
         tone="amber"
         onPress={() => navigation.navigate('Leave', params)}
       />
-      {member.active && (
+      {isAdmin && member.active && (
         <ListRow
           title="Shifts"
           icon="calendar-outline"

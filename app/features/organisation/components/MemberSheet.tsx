@@ -3,15 +3,8 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import type { Member } from '../../../api/schema';
-import {
-  Avatar,
-  Button,
-  Icon,
-  ListRow,
-  PagedList,
-  Sheet,
-  useBottomInset,
-} from '../../../components';
+import { Button, Icon, ListRow, PagedList, Sheet, useBottomInset } from '../../../components';
+import { MemberAvatar } from '../../people/components/MemberAvatar';
 import { describeMember } from '../describeMember';
 import { useMembers, type MemberFilter } from '../queries';
 
@@ -80,7 +73,7 @@ function MemberOptions({
         <ListRow
           title={member.name}
           subtitle={describeMember(member)}
-          leading={<Avatar name={member.name} />}
+          leading={<MemberAvatar member={member} />}
           trailing={<SelectionMark isSelected={selectedIds.includes(member.id)} />}
           onPress={() => onSelect(member)}
         />

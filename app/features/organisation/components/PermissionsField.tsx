@@ -5,7 +5,7 @@ const SWITCHES = [
   {
     permission: 'hr',
     label: 'HR',
-    hint: 'Manages leave, holidays and timesheets for everyone',
+    hint: 'Manages people, leave and timesheets for everyone',
     icon: 'id-card-outline',
     tone: 'violet',
   },

@@ -1,10 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
-import { Avatar, Text } from '../../../components';
+import { IconButton, Text } from '../../../components';
 import { useFormat, useMember, useOrganisation } from '../../../hooks';
 import { useTimeValue } from '../../../hooks/useTimeValue';
 import { formatDate } from '../../../utils/dates';
 import { InboxButton } from '../../notifications/components/InboxButton';
+import { MemberAvatar } from '../../people/components/MemberAvatar';
 
 const TICK_MS = 60_000;
 
@@ -13,9 +15,10 @@ function getGreeting(hour: number): string {
   return hour >= 12 && hour < 18 ? 'Good afternoon' : 'Good evening';
 }
 
-/** The greeting, the date and the bell. */
+/** The greeting, the date, the search and the bell. */
 export function PortalHeader({ unreadCount }: { unreadCount: number }) {
-  const { name } = useMember();
+  const navigation = useNavigation();
+  const member = useMember();
   const organisation = useOrganisation();
   const format = useFormat();
   const { greeting, today } = useTimeValue(
@@ -24,16 +27,28 @@ export function PortalHeader({ unreadCount }: { unreadCount: number }) {
   );
 
   return (
-    <View className="flex-row items-center gap-3">
-      <Avatar name={name} size={44} />
+    <View className="flex-row items-center gap-2">
+      <MemberAvatar member={member} size={44} />
       <View className="flex-1">
-        <Text variant="title" weight="bold" role="heading" numberOfLines={1}>
-          {greeting}, {name.trim().split(/\s+/)[0]}
+        <Text
+          variant="title"
+          weight="bold"
+          role="heading"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.75}
+        >
+          {greeting}, {member.name.trim().split(/\s+/)[0]}
         </Text>
         <Text variant="secondary" numberOfLines={1}>
           {formatDate(today)} · {organisation.name}
         </Text>
       </View>
+      <IconButton
+        icon="search-outline"
+        label="Search"
+        onPress={() => navigation.navigate('CollaborationCentre')}
+      />
       <InboxButton unreadCount={unreadCount} />
     </View>
   );

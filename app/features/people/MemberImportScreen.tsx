@@ -1,0 +1,77 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+
+import type { MemberImport } from '../../api/schema';
+import { Button, EmptyState, Notice, Screen } from '../../components';
+import { useIsOffline, useMember } from '../../hooks';
+import { formatCount, formatNumber } from '../../utils/format';
+import { ImportGuide } from './import/ImportGuide';
+import { ImportPreview } from './import/ImportPreview';
+import { useMemberImport } from './import/useMemberImport';
+
+const TITLE = 'Import and export';
+
+function ImportCompletion({ result: { created_count, updated_count } }: { result: MemberImport }) {
+  const navigation = useNavigation();
+  // Only an admin can list the invites.
+  const canListInvites = useMember().role === 'admin' && created_count > 0;
+  return (
+    <Screen
+      title={TITLE}
+      footer={
+        <Button
+          label={canListInvites ? 'Share invite codes' : 'Open members'}
+          onPress={() =>
+            navigation.dispatch(StackActions.replace(canListInvites ? 'Invites' : 'Members'))
+          }
+        />
+      }
+    >
+      <EmptyState
+        icon="checkmark"
+        tone="green"
+        title="Import complete"
+        message={`${formatCount(created_count, 'person', 'people')} added and ${formatNumber(updated_count)} changed.`}
+      />
+      {created_count > 0 && (
+        <Notice message="Each new person joins with a code of their own. Open them in Members to create and share one at any time." />
+      )}
+    </Screen>
+  );
+}
+
+/** Imports members from a spreadsheet after a preview, and exports them. */
+export function MemberImportScreen() {
+  const isOffline = useIsOffline();
+  const { state, preview, apply } = useMemberImport();
+  if (state?.result.is_applied) return <ImportCompletion result={state.result} />;
+  const changeCount =
+    state?.result.problem_count === 0 ? state.result.created_count + state.result.updated_count : 0;
+
+  return (
+    <Screen
+      title={TITLE}
+      isScrollable={!state}
+      footer={
+        <>
+          {state && changeCount > 0 && (
+            <Button
+              label={`Import ${formatCount(changeCount, 'person', 'people')}`}
+              isLoading={apply.isPending}
+              isDisabled={isOffline || preview.isPending}
+              onPress={() => apply.run(state.file)}
+            />
+          )}
+          <Button
+            label={state ? 'Choose another file' : 'Choose a file'}
+            variant={changeCount > 0 ? 'text' : 'primary'}
+            isLoading={preview.isPending}
+            isDisabled={isOffline || apply.isPending}
+            onPress={() => preview.run()}
+          />
+        </>
+      }
+    >
+      {state ? <ImportPreview {...state} /> : <ImportGuide />}
+    </Screen>
+  );
+}

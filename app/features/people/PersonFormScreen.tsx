@@ -1,0 +1,101 @@
+import { useNavigation } from '@react-navigation/native';
+import { object } from 'yup';
+
+import type { Member } from '../../api/schema';
+import {
+  Button,
+  DateField,
+  QueryScreen,
+  Screen,
+  SelectField,
+  SubmitButton,
+  TextField,
+} from '../../components';
+import { useApiForm, useOrganisation, useRuntime } from '../../hooks';
+import type { ScreenProps } from '../../navigation/types';
+import { createNameSchema } from '../../utils/validation';
+import { useMemberProfile } from '../organisation/queries';
+import { PhoneField } from './components/PhoneField';
+import { useDepartments } from './queries';
+
+const SCHEMA = object({ name: createNameSchema('Enter their name') });
+const MAX_TITLE_LENGTH = 200;
+const MAX_EMPLOYEE_NUMBER_LENGTH = 64;
+
+function PersonForm({ member }: { member: Member }) {
+  const navigation = useNavigation();
+  const { api, sessionStore } = useRuntime();
+  const organisation = useOrganisation();
+  const departments = useDepartments();
+  const { id, name, title, department_id, employee_number, phone } = member;
+  const form = useApiForm({
+    initialValues: {
+      name,
+      title,
+      department_id,
+      employee_number,
+      phone,
+      hire_date: member.hire_date ?? '',
+    },
+    schema: SCHEMA,
+    submit: (values) =>
+      api.patch('/members/{id}', {
+        path: { id },
+        body: { ...values, hire_date: values.hire_date || null },
+      }),
+    successMessage: 'Details saved',
+    onSuccess: async (savedMember) => {
+      await sessionStore.getState().updateIdentity({ member: savedMember, organisation });
+      navigation.goBack();
+    },
+  });
+  const hireDate = form.bindField('hire_date');
+  const departmentOptions = [
+    { value: null, label: 'No department' },
+    ...(departments.data ?? []).map((department) => ({
+      value: department.id,
+      label: department.name,
+    })),
+  ];
+
+  return (
+    <Screen title="Edit details" footer={<SubmitButton form={form} label="Save details" />}>
+      <TextField {...form.bindField('name')} label="Full name" autoCapitalize="words" />
+      <TextField {...form.bindField('title')} label="Job title" maxLength={MAX_TITLE_LENGTH} />
+      <SelectField<string | null>
+        {...form.bindField('department_id')}
+        label="Department"
+        options={departmentOptions}
+        query={departments}
+        valueLabel={member.department_name ?? undefined}
+      />
+      <TextField
+        {...form.bindField('employee_number')}
+        label="Employee number"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        maxLength={MAX_EMPLOYEE_NUMBER_LENGTH}
+      />
+      <PhoneField {...form.bindField('phone')} autoComplete="off" />
+      <DateField {...hireDate} label="Hire date" />
+      {hireDate.value !== '' && (
+        <Button
+          label="Clear hire date"
+          variant="text"
+          isCompact
+          className="self-start"
+          onPress={() => hireDate.onChange('')}
+        />
+      )}
+    </Screen>
+  );
+}
+
+/** Edits the details that HR keeps for a member. */
+export function PersonFormScreen({ route }: ScreenProps<'PersonForm'>) {
+  return (
+    <QueryScreen title="Edit details" query={useMemberProfile(route.params.id)}>
+      {(member) => <PersonForm member={member} />}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,7 @@
+import type { Member } from '../../api/schema';
+import { ROLES } from '../../theme';
+
+/** "Service engineer · Field service". The role replaces a missing title. */
+export function describePosition({ title, role, department_name }: Member): string {
+  return [title || ROLES[role].label, department_name].filter(Boolean).join(' · ');
+}

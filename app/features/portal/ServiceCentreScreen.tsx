@@ -1,0 +1,102 @@
+import { CommonActions } from '@react-navigation/native';
+import { Fragment, useState } from 'react';
+
+import {
+  Button,
+  EmptyState,
+  ListRow,
+  QueryState,
+  Screen,
+  SearchBar,
+  SectionHeader,
+} from '../../components';
+import { useMember } from '../../hooks';
+import type { ScreenProps } from '../../navigation/types';
+import { KIND_DESCRIPTIONS, KINDS } from '../workflow/kinds';
+import { useFormTemplates } from '../workflow/queries';
+import { getAdminGroup, getModuleGroups, matchesEntry } from './catalogue';
+import type { CatalogueGroup } from './catalogueGroups';
+import { RowSection } from './components/RowSection';
+import { ShortcutGrid } from './components/ShortcutGrid';
+
+/** The searchable catalogue of everything that the member can do. */
+export function ServiceCentreScreen({ navigation }: ScreenProps<'ServiceCentre'>) {
+  const member = useMember();
+  const [search, setSearch] = useState('');
+  const templates = useFormTemplates();
+  const filterGroup = ({ title, entries }: CatalogueGroup) => ({
+    title,
+    entries: entries.filter((entry) => matchesEntry(entry, search)),
+  });
+  const moduleGroups = getModuleGroups(member)
+    .map(filterGroup)
+    .filter(({ entries }) => entries.length > 0);
+  const adminGroup = filterGroup(getAdminGroup(member));
+  const forms = (templates.data ?? [])
+    .map(({ id, name, kind }) => ({
+      id,
+      kind,
+      title: name,
+      subtitle: KIND_DESCRIPTIONS[kind],
+      keywords: 'new request form',
+    }))
+    .filter((form) => matchesEntry(form, search));
+  const hasMatches = moduleGroups.length + adminGroup.entries.length + forms.length > 0;
+
+  return (
+    <Screen
+      title="Service centre"
+      footer={
+        search === '' && (
+          <Button
+            label="Choose Portal shortcuts"
+            icon="star-outline"
+            variant="secondary"
+            onPress={() => navigation.navigate('Shortcuts')}
+          />
+        )
+      }
+    >
+      <SearchBar placeholder="What do you need?" onSearch={setSearch} />
+      {moduleGroups.map(({ title, entries }) => (
+        <Fragment key={title}>
+          <SectionHeader title={title} />
+          <ShortcutGrid entries={entries} />
+        </Fragment>
+      ))}
+      <QueryState query={templates}>
+        {() => (
+          <RowSection title="Start a request">
+            {forms.map(({ id, kind, title, subtitle }) => (
+              <ListRow
+                key={id}
+                title={title}
+                subtitle={subtitle}
+                icon={KINDS[kind].icon}
+                tone={KINDS[kind].tone}
+                onPress={() => navigation.navigate('RequestForm', { templateId: id })}
+              />
+            ))}
+          </RowSection>
+        )}
+      </QueryState>
+      <RowSection title={adminGroup.title}>
+        {adminGroup.entries.map(({ screen, ...row }) => (
+          <ListRow
+            key={screen}
+            {...row}
+            onPress={() => navigation.dispatch(CommonActions.navigate(screen))}
+          />
+        ))}
+      </RowSection>
+      {!hasMatches && (
+        <EmptyState
+          icon="search-outline"
+          tone="grey"
+          title="No matches"
+          message="Try another word, such as holiday, receipt or room."
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+
+import type { Portal } from '../../../api/schema';
+import { ListCard, ListRow } from '../../../components';
+import { useMember } from '../../../hooks';
+import { PushPermissionNotice } from '../../notifications/components/PushPermissionNotice';
+import { AnnouncementRow } from '../../office/components/AnnouncementRow';
+import { TaskRow } from '../../projects/components/TaskRow';
+import { getShortcuts } from '../catalogue';
+import type { CatalogueEntry } from '../catalogueGroups';
+import { CountCards } from './CountCards';
+import { RowSection } from './RowSection';
+import { SetupChecklist } from './SetupChecklist';
+import { ShortcutGrid } from './ShortcutGrid';
+import { TeamSummaryCard } from './TeamSummaryCard';
+
+const ALL_SERVICES: CatalogueEntry = {
+  screen: 'ServiceCentre',
+  title: 'All',
+  icon: 'grid-outline',
+  tone: 'grey',
+};
+
+/** Everything below the shift card. */
+export function PortalSections({ portal }: { portal: Portal }) {
+  const navigation = useNavigation();
+  const shortcuts = getShortcuts(useMember(), portal.shortcut_keys);
+  const { pending_approval_count, unread_chat_count, setup, team } = portal;
+  const hasCounts = pending_approval_count + unread_chat_count > 0;
+
+  return (
+    <>
+      {hasCounts && (
+        <CountCards approvalCount={pending_approval_count} chatCount={unread_chat_count} />
+      )}
+      {/* The permission is offered once there is something that it would have announced. */}
+      {portal.unread_notification_count > 0 && <PushPermissionNotice isHiddenWhenBlocked />}
+      {setup && <SetupChecklist setup={setup} />}
+      <ShortcutGrid entries={[...shortcuts, ALL_SERVICES]} />
+      {team && <TeamSummaryCard team={team} />}
+      <RowSection
+        title="My tasks"
+        action={{ label: 'See all', onPress: () => navigation.navigate('MyTasks') }}
+      >
+        {portal.tasks.map((task) => (
+          <TaskRow key={task.id} task={task} isReadOnly={portal.is_read_only} />
+        ))}
+      </RowSection>
+      <RowSection
+        title="Announcements"
+        action={{ label: 'See all', onPress: () => navigation.navigate('Announcements') }}
+      >
+        {portal.announcements.map((announcement) => (
+          <AnnouncementRow key={announcement.id} announcement={announcement} />
+        ))}
+      </RowSection>
+      {!hasCounts && (
+        <ListCard>
+          <ListRow
+            icon="checkmark-done-outline"
+            tone="green"
+            title="Nothing pending"
+            subtitle="Requests for you to approve show here"
+          />
+        </ListCard>
+      )}
+    </>
+  );
+}

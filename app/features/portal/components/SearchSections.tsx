@@ -1,0 +1,51 @@
+import type { SearchResults } from '../../../api/schema';
+import { EmptyState } from '../../../components';
+import { PersonRow } from '../../people/components/PersonRow';
+import { TaskRow } from '../../projects/components/TaskRow';
+import { CustomerRow } from '../../sales/components/CustomerRow';
+import { RequestRow } from '../../workflow/components/RequestRow';
+import { MessageMatchRow } from './MessageMatchRow';
+import { RowSection } from './RowSection';
+
+/** The matches of a search, by kind. */
+export function SearchSections({ results }: { results: SearchResults }) {
+  if (Object.values(results).every(({ length }) => length === 0)) {
+    return (
+      <EmptyState
+        icon="search-outline"
+        tone="grey"
+        title="No matches"
+        message="Search finds people, requests, tasks, customers and messages."
+      />
+    );
+  }
+  return (
+    <>
+      <RowSection title="People">
+        {results.members.map((member) => (
+          <PersonRow key={member.id} member={member} />
+        ))}
+      </RowSection>
+      <RowSection title="Requests">
+        {results.requests.map((request) => (
+          <RequestRow key={request.id} request={request} />
+        ))}
+      </RowSection>
+      <RowSection title="Tasks">
+        {results.tasks.map((task) => (
+          <TaskRow key={task.id} task={task} />
+        ))}
+      </RowSection>
+      <RowSection title="Customers">
+        {results.customers.map((customer) => (
+          <CustomerRow key={customer.id} customer={customer} />
+        ))}
+      </RowSection>
+      <RowSection title="Messages">
+        {results.messages.map((match) => (
+          <MessageMatchRow key={match.message.id} match={match} />
+        ))}
+      </RowSection>
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import { object, string } from 'yup';
+
+import { ListCard, ListRow, Notice, PasswordField, Screen, SubmitButton } from '../../components';
+import { useApiForm, useRuntime } from '../../hooks';
+import { countWaitingItems } from '../../store/offlineQueue';
+import { formatCount } from '../../utils/format';
+import { useMemberQueue } from '../portal/queries';
+
+const SCHEMA = object({ password: string().required('Enter your password') });
+
+/** Deletes the member's account once they have entered their password. */
+export function DeleteAccountScreen() {
+  const { api, sessionStore } = useRuntime();
+  const waitingCount = countWaitingItems(useMemberQueue());
+  const form = useApiForm({
+    initialValues: { password: '' },
+    schema: SCHEMA,
+    submit: (body) => api.post('/me/delete', { body }),
+    successMessage: 'Account deleted',
+    onSuccess: () => sessionStore.getState().signOut(),
+    shouldConfirmLeave: false,
+  });
+
+  return (
+    <Screen
+      title="Delete account"
+      footer={<SubmitButton form={form} label="Delete my account" variant="danger" />}
+    >
+      <Notice tone="red" message="This can’t be undone." />
+      <ListCard>
+        <ListRow
+          icon="trash-outline"
+          tone="red"
+          title="What is deleted"
+          subtitle="Your login, your profile and your recorded routes."
+        />
+        <ListRow
+          icon="archive-outline"
+          tone="grey"
+          title="What stays"
+          subtitle="Records that payroll needs, such as hours, leave and claims, under a neutral name."
+        />
+      </ListCard>
+      {waitingCount > 0 && (
+        <Notice
+          tone="amber"
+          message={`This phone has ${formatCount(waitingCount, 'unsent record')}. Anything unsent is lost when you delete your account.`}
+        />
+      )}
+      <PasswordField
+        {...form.bindField('password')}
+        label="Your password"
+        returnKeyType="done"
+        submitBehavior="blurAndSubmit"
+      />
+    </Screen>
+  );
+}

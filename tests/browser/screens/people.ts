@@ -1,0 +1,94 @@
+import type { Page } from '@playwright/test';
+
+import type { ScreenDefinition } from '../support/screenDefinition';
+
+const VALID_CSV = `Name,Email,Department,Locker
+Nadia Rahman,nadia@example.test,Field service,12
+Owen Price,owen@example.test,Field service,14
+李明,li.ming@example.test,Office,15
+`;
+
+const INVALID_CSV = `Name,Email,Role,Hire date
+Nadia Rahman,nadia.example.test,employee,2026-05-01
+Owen Price,owen@example.test,foreman,03/04/2027
+`;
+
+async function clickButtons(page: Page, ...names: (string | RegExp)[]) {
+  for (const name of names) await page.getByRole('button', { name }).last().click();
+}
+
+async function chooseFile(page: Page, text: string) {
+  await page.evaluate((document) => daymarkDev.services.documents.setDocument(document), {
+    name: 'New starters.csv',
+    type: 'text/csv',
+    text,
+  });
+  await clickButtons(page, 'Choose a file');
+}
+
+async function importFile(page: Page) {
+  await chooseFile(page, VALID_CSV);
+  await clickButtons(page, 'Import 3 people');
+}
+
+const openManager = (page: Page) =>
+  page
+    .getByRole('button', { name: /Manager/ })
+    .first()
+    .click();
+
+const ADMIN = { login: 'admin' } as const;
+const IMPORT = { ...ADMIN, route: 'MemberImport', isIsolated: true } as const;
+
+export const screens: ScreenDefinition[] = [
+  { name: 'directory', login: 'field', route: 'Directory', text: 'Everyone' },
+  {
+    name: 'person',
+    login: 'field',
+    route: 'Directory',
+    steps: (page) =>
+      page
+        .getByRole('button', { name: /manager/i })
+        .first()
+        .click(),
+    text: 'Direct reports',
+  },
+  { name: 'reporting-tree', login: 'field', route: 'ReportingTree', text: /manager ·/i },
+  {
+    ...ADMIN,
+    name: 'person-form',
+    route: 'Members',
+    steps: (page) => openManager(page).then(() => clickButtons(page, 'Edit details')),
+    text: 'Save details',
+  },
+  {
+    ...ADMIN,
+    name: 'offboarding',
+    route: 'Members',
+    steps: (page) => openManager(page).then(() => clickButtons(page, 'Offboard and hand over')),
+    text: 'Who takes over',
+  },
+  { ...ADMIN, name: 'departments', route: 'Departments', text: /^\d+ people$/ },
+  { ...ADMIN, name: 'department-form', route: 'DepartmentForm', text: 'Save department' },
+  { ...ADMIN, name: 'import', route: 'MemberImport', text: 'Start from a template' },
+  {
+    ...IMPORT,
+    name: 'import-preview',
+    steps: (page) => chooseFile(page, VALID_CSV),
+    text: 'Import 3 people',
+  },
+  {
+    ...IMPORT,
+    name: 'import-problems',
+    steps: (page) => chooseFile(page, INVALID_CSV),
+    text: 'Row 3 · Role',
+  },
+  { ...IMPORT, name: 'import-complete', steps: importFile, text: 'Import complete' },
+  {
+    ...IMPORT,
+    name: 'import-invites',
+    steps: (page) =>
+      importFile(page).then(() => clickButtons(page, 'Share invite codes', /Owen Price/)),
+    text: 'Share code',
+  },
+];
