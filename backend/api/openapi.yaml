@@ -1753,7 +1753,7 @@ paths:
     get:
       tags: [projects]
       operationId: getTask
-      summary: 'For those who see its project, and its author and assignee.'
+      summary: 'For those who see its project, its author and assignee, and admins.'
       parameters:
         - { $ref: '#/components/parameters/ID' }
       responses:
@@ -1951,7 +1951,7 @@ paths:
     get:
       tags: [sales]
       operationId: listOpportunities
-      summary: Latest change first. An opportunity is visible to its owner and those who see its customer.
+      summary: Latest change first. An opportunity is visible to its owner, their manager chain, admins and those who see its customer.
       parameters:
         - { $ref: '#/components/parameters/Cursor' }
         - { $ref: '#/components/parameters/Limit' }
@@ -3381,6 +3381,9 @@ components:
           items: { type: string, format: uuid }
           description: Absent means every entry.
           x-oapi-codegen-extra-tags: { validate: 'omitnil,max=200' }
+        link:
+          description: Marks only the entries that have this link, such as that of a tapped push.
+          allOf: [{ $ref: '#/components/schemas/Link' }]
     NotificationSettings:
       type: object
       required: [muted_kinds]
@@ -4845,7 +4848,7 @@ components:
         leave_count: { type: integer }
     Portal:
       type: object
-      required: [member, organisation, rule, sites, shifts, today, distance_m, pending_approval_count, unread_notification_count, unread_chat_count, tasks, announcements, shortcut_keys, is_read_only]
+      required: [member, organisation, rule, sites, shifts, today, distance_m, distance_unit, pending_approval_count, unread_notification_count, unread_chat_count, tasks, announcements, shortcut_keys, is_read_only]
       properties:
         member: { $ref: '#/components/schemas/Member' }
         organisation: { $ref: '#/components/schemas/Organisation' }
@@ -4862,6 +4865,7 @@ components:
           description: The caller's latest clock record of the past 24 hours. A clock-in here is open.
           allOf: [{ $ref: '#/components/schemas/ClockRecord' }]
         distance_m: { type: number, description: The route distance of `today`. }
+        distance_unit: { $ref: '#/components/schemas/DistanceUnit' }
         setup: { description: Admins only., allOf: [{ $ref: '#/components/schemas/SetupProgress' }] }
         team: { description: Managers and admins with a team., allOf: [{ $ref: '#/components/schemas/TeamSummary' }] }
         pending_approval_count: { type: integer }

@@ -150,6 +150,7 @@ export const buildPortal = defineBuilder<Portal>(() => ({
   shifts: [],
   today: buildAttendanceDay(),
   distance_m: 0,
+  distance_unit: 'km',
   pending_approval_count: 0,
   unread_notification_count: 0,
   unread_chat_count: 0,

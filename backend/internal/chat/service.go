@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 
 	"daymark/backend/internal/api"
+	"daymark/backend/internal/files"
 	"daymark/backend/internal/notifications"
 	"daymark/backend/internal/platform/postgres"
 	"daymark/backend/internal/platform/realtime"
@@ -18,12 +19,13 @@ type Service struct {
 	now         func() time.Time
 	hub         *realtime.Hub
 	notifier    *notifications.Service
+	files       *files.Service
 	cardLoaders map[api.CardType]CardLoader
 }
 
 // NewService returns the service, with no card type registered.
-func NewService(database *postgres.Database, now func() time.Time, hub *realtime.Hub, notifier *notifications.Service) *Service {
-	return &Service{database: database, now: now, hub: hub, notifier: notifier, cardLoaders: map[api.CardType]CardLoader{}}
+func NewService(database *postgres.Database, now func() time.Time, hub *realtime.Hub, notifier *notifications.Service, filesService *files.Service) *Service {
+	return &Service{database: database, now: now, hub: hub, notifier: notifier, files: filesService, cardLoaders: map[api.CardType]CardLoader{}}
 }
 
 func (s *Service) publishChange(tx *postgres.Tx, orgID, threadID uuid.UUID, memberIDs []uuid.UUID) {

@@ -8,7 +8,7 @@ import (
 
 func (s *services) wireCollaboration() {
 	database, now := s.options.Database, s.options.Now
-	s.chatService = chat.NewService(database, now, s.hub, s.notificationsService)
+	s.chatService = chat.NewService(database, now, s.hub, s.notificationsService, s.filesService)
 	s.projectsService = projects.NewService(database, now, s.hub, s.notificationsService, s.chatService)
 	s.RegisterOwner(chat.FileOwnerType, s.CanSeeMessage)
 	s.RegisterCard(api.CardTypeRequest, s.LoadRequestCards)
