@@ -44,7 +44,7 @@ export function CustomerScreen({ navigation, route }: ScreenProps<'Customer'>) {
   });
   const editButton = (
     <IconButton
-      icon="pencil-outline"
+      icon="create-outline"
       label="Edit customer"
       onPress={() => navigation.navigate('CustomerForm', { id })}
     />

@@ -120,8 +120,11 @@ function OpportunityForm({ opportunity, customer }: OpportunityFormProps) {
 }
 
 function StoredOpportunityForm({ id }: { id: string }) {
+  const query = useOpportunity(id);
+  // Saving sends every field, so the form does not start from a cached opportunity.
+  const data = query.isFetchedAfterMount ? query.data : undefined;
   return (
-    <QueryScreen title="Edit opportunity" query={useOpportunity(id)}>
+    <QueryScreen title="Edit opportunity" query={{ ...query, data }}>
       {(opportunity) => <OpportunityForm opportunity={opportunity} />}
     </QueryScreen>
   );

@@ -51,7 +51,7 @@ export function OpportunityScreen({ navigation, route }: ScreenProps<'Opportunit
                 <OpportunitySummary opportunity={opportunity} />
                 <Button
                   label="Edit opportunity"
-                  icon="pencil-outline"
+                  icon="create-outline"
                   variant="secondary"
                   onPress={() => navigation.navigate('OpportunityForm', { id })}
                 />

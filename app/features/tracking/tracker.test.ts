@@ -177,6 +177,14 @@ describe('on duty', () => {
     expect(phone.server.requests).toHaveLength(1);
   });
 
+  test('the last point before a stop uploads a minute after the previous upload', async () => {
+    await phone.moveTo(150);
+    await phone.moveTo(300, 20_000);
+    expect(phone.server.points.size).toBe(1);
+    await phone.moveTo(300, 40_000);
+    expect(phone.server.points.size).toBe(2);
+  });
+
   test('points upload at most once a minute, also when each fix is a headless launch', async () => {
     for (let step = 1; step <= 30; step += 1) {
       phone.restart('background');

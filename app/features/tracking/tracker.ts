@@ -4,7 +4,7 @@ import { createStore } from 'zustand';
 
 import type { TrackPointInput } from '../../api/schema';
 import type { LocationFix, LocationService } from '../../services/location';
-import type { OfflineQueue } from '../../store/offlineQueue';
+import { countWaitingItems, type OfflineQueue } from '../../store/offlineQueue';
 import type { PreferencesStore } from '../../store/preferencesStore';
 import type { KeyValueStorage } from '../../store/queueStorage';
 import type { SessionStore } from '../../store/sessionStore';
@@ -114,15 +114,22 @@ export function createTracker(dependencies: TrackerDependencies) {
     const session = memberId && (await sessions.readSession(memberId));
     if (!session) return false;
     const points = selectTrackPoints(fixes, session);
-    const lastPoint = points.at(-1);
-    if (!lastPoint) return false;
+    if (points.length > 0)
+      await queue.enqueuePoints(memberId, session.id, points.map(toTrackPoint));
 
-    await queue.enqueuePoints(memberId, session.id, points.map(toTrackPoint));
     const now = Date.now();
+    // A discarded fix counts too, or the last point before a stop would wait for the next sample.
     // The absolute value keeps uploads going after the phone's clock is set back.
-    const isUploadDue = Math.abs(now - session.lastUploadAt) >= MIN_UPLOAD_INTERVAL_MS;
-    const lastUploadAt = isUploadDue ? now : session.lastUploadAt;
-    await sessions.writeSession(memberId, { ...session, lastPoint, lastUploadAt });
+    const isUploadDue =
+      Math.abs(now - session.lastUploadAt) >= MIN_UPLOAD_INTERVAL_MS &&
+      countWaitingItems(await queue.readQueue(memberId)) > 0;
+    if (points.length === 0 && !isUploadDue) return false;
+
+    await sessions.writeSession(memberId, {
+      ...session,
+      lastPoint: points.at(-1) ?? session.lastPoint,
+      lastUploadAt: isUploadDue ? now : session.lastUploadAt,
+    });
     return isUploadDue;
   }
 

@@ -23,7 +23,13 @@ export const screens: ScreenDefinition[] = [
     ...SALES,
     name: 'customer-activity',
     steps: (page) => openCustomer(page, 'Activity'),
-    text: 'Moved to Qualified',
+    text: /^Visit · /,
+  },
+  {
+    ...SALES,
+    name: 'customer-costs',
+    steps: (page) => openCustomer(page, 'Costs'),
+    text: /^(Approved expenses|No costs yet)$/,
   },
   { name: 'customer-form', login: 'field', route: 'CustomerForm', text: 'Add contact' },
   {

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
+import type { OpportunityStage } from '../../../api/schema';
 import { ChipRow, PagedList, SegmentedControl, type ButtonProps } from '../../../components';
 import { useMember } from '../../../hooks';
 import { OPPORTUNITY_STAGES } from '../../../theme';
 import { formatNumber } from '../../../utils/format';
-import type { OpportunityStage } from '../../../api/schema';
 import { useOpportunities, usePipeline } from '../queries';
 import { OPEN_STAGES, sumStages } from '../stages';
 import { OpportunityRow } from './OpportunityRow';
