@@ -9,6 +9,12 @@ import { useConfirm } from '../components/ConfirmDialog';
 import type { FieldProps } from '../components/fields/Field';
 import { showToast } from '../components/Toast';
 import { createId } from '../utils/createId';
+import { usePendingUpload, type UploadStatus } from './usePendingUpload';
+
+const UPLOAD_MESSAGES: Record<UploadStatus, string> = {
+  uploading: 'A photo is still uploading. Try again when it has finished.',
+  failed: 'A photo has not been uploaded. Retry or remove it first.',
+};
 
 interface ApiFormOptions<Values, Result> {
   /** Named and nested like the request body, so that a 422 finds its field. */
@@ -57,7 +63,8 @@ function omitErrors(errors: Record<string, string | undefined>, path: string) {
 
 /**
  * A Formik form that sends one request. Spread `form.bindField(path)` on each field, and pass the
- * form to `SubmitButton`. Input is kept after any failure.
+ * form to `SubmitButton`. Input is kept after any failure. It sends nothing while a photo on its
+ * screen is uploading or has failed.
  */
 export function useApiForm<Values extends FormikValues, Result>(
   options: ApiFormOptions<Values, Result>,
@@ -67,7 +74,10 @@ export function useApiForm<Values extends FormikValues, Result>(
   const [id, setId] = useState(createId);
   // Formik would erase these at its next validation, which any blur starts.
   const [serverErrors, setServerErrors] = useState<Record<string, string | undefined>>({});
-  const [error, setError] = useState<string>();
+  const [submitError, setSubmitError] = useState<string>();
+  const pendingUpload = usePendingUpload();
+  const [isBlockedByUpload, setIsBlockedByUpload] = useState(false);
+  if (isBlockedByUpload && !pendingUpload) setIsBlockedByUpload(false);
   // A 422 for any other path has no input to show it.
   const [boundPaths] = useState(() => new Set<string>());
   const phase = useRef<'editing' | 'submitting' | 'saved'>('editing');
@@ -90,13 +100,14 @@ export function useApiForm<Values extends FormikValues, Result>(
         const paths = Object.keys(fields);
         const unboundPath = paths.find((path) => !boundPaths.has(path));
         setServerErrors(fields);
-        if (paths.length === 0) setError(message);
-        else if (unboundPath) setError(fields[unboundPath]);
+        if (paths.length === 0) setSubmitError(message);
+        else if (unboundPath) setSubmitError(fields[unboundPath]);
       }
     },
   });
 
-  usePreventRemove(formik.dirty && (options.shouldConfirmLeave ?? true), async ({ data }) => {
+  const hasUnsavedInput = formik.dirty || pendingUpload !== undefined;
+  usePreventRemove(hasUnsavedInput && (options.shouldConfirmLeave ?? true), async ({ data }) => {
     const canLeave =
       phase.current === 'saved' ||
       (await confirm({
@@ -111,8 +122,9 @@ export function useApiForm<Values extends FormikValues, Result>(
 
   async function submit() {
     if (phase.current !== 'editing') return;
+    if (pendingUpload) return setIsBlockedByUpload(true);
     phase.current = 'submitting';
-    setError(undefined);
+    setSubmitError(undefined);
     setServerErrors({});
     await formik.submitForm().finally(() => (phase.current = 'editing'));
   }
@@ -138,5 +150,6 @@ export function useApiForm<Values extends FormikValues, Result>(
   const hasFieldErrors =
     formik.submitCount > 0 &&
     (!formik.isValid || [...boundPaths].some((path) => serverErrors[path]));
+  const error = isBlockedByUpload && pendingUpload ? UPLOAD_MESSAGES[pendingUpload] : submitError;
   return { values, isDirty, isSubmitting, error, hasFieldErrors, serverErrors, bindField, submit };
 }
