@@ -79,10 +79,14 @@ export function getWeekStart(date: string): string {
 /** Formatters for instants in `timezone`. Screens get them from `useFormat`. */
 export function createZonedFormat(timezone: string) {
   const timeZone = resolveTimezone(timezone);
-  const toDate = (instant: Instant) => formatInTimeZone(instant, timeZone, ISO_DATE);
+  const getOffsetMs = (instant: Instant) =>
+    -Date.parse(`1970-01-01T00:00:00${formatInTimeZone(instant, timeZone, 'XXX')}`);
+  // Only the offset comes from formatInTimeZone: its hour is wrong in the phone's own daylight-saving gap.
+  const toWallClock = (instant: Instant) =>
+    new Date(new Date(instant).getTime() + getOffsetMs(instant)).toISOString();
+  const toDate = (instant: Instant) => toWallClock(instant).slice(0, 10);
   const formatTime = (instant: Instant) => getFormatter('time', timeZone).format(new Date(instant));
-  const toTimeOfDay = (instant: Instant) => formatInTimeZone(instant, timeZone, 'HH:mm');
-  const getOffsetMs = (at: number) => Date.parse(`${toDate(at)}T${toTimeOfDay(at)}Z`) - at;
+  const toTimeOfDay = (instant: Instant) => toWallClock(instant).slice(11, 16);
 
   function toInstant(date: string, time: string): string {
     const wallClock = Date.parse(`${date}T${time}Z`);
@@ -101,7 +105,7 @@ export function createZonedFormat(timezone: string) {
     toInstant,
     getToday: () => toDate(Date.now()),
     /** The hour of `instant`, from 0 to 23. */
-    getHour: (instant: Instant) => Number(formatInTimeZone(instant, timeZone, 'H')),
+    getHour: (instant: Instant) => Number(toTimeOfDay(instant).slice(0, 2)),
     formatTime,
     formatTimeRange: (start: Instant, end: Instant) => `${formatTime(start)} – ${formatTime(end)}`,
     formatDateTime: (instant: Instant) =>

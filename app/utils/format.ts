@@ -22,9 +22,16 @@ export function formatAge(instant: Instant, now: number): string {
   return `${formatCount(Math.floor(minutes / MINUTES_PER_DAY), 'day')} ago`;
 }
 
+// `toLocaleString` constructs an Intl formatter at every call, which is slow on Hermes.
+const formattersByDigitCount = new Map<number, Intl.NumberFormat>();
+
 /** A number with the phone's separators. */
 export function formatNumber(value: number, maximumFractionDigits = 0): string {
-  return value.toLocaleString(getLocales()[0].languageTag, { maximumFractionDigits });
+  const formatter =
+    formattersByDigitCount.get(maximumFractionDigits) ??
+    new Intl.NumberFormat(getLocales()[0].languageTag, { maximumFractionDigits });
+  formattersByDigitCount.set(maximumFractionDigits, formatter);
+  return formatter.format(value);
 }
 
 /** "38 m" or "18.4 km". */

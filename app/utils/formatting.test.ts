@@ -1,3 +1,4 @@
+import { formatDateRange } from './dateRange';
 import {
   addDaysToDate,
   addMonthsToMonth,
@@ -21,6 +22,25 @@ test('formats a calendar date and a month', () => {
     '21 Jan',
     'January 2027',
   ]);
+});
+
+test.each([
+  ['Asia/Kathmandu', '2027-03-02 01:45'],
+  ['America/St_Johns', '2027-03-01 16:30'],
+  ['UTC', '2027-03-01 20:00'],
+])('reads 20:00 UTC in %s as %s', (timezone, expected) => {
+  const { toDate, toTimeOfDay } = createZonedFormat(timezone);
+  const instant = '2027-03-01T20:00:00Z';
+  expect(`${toDate(instant)} ${toTimeOfDay(instant)}`).toBe(expected);
+});
+
+test.each([
+  ['2027-01-20', '2027-01-21', '20 – 21 Jan'],
+  ['2027-01-28', '2027-02-03', '28 Jan – 3 Feb'],
+  ['2027-01-20', '2028-01-19', '20 Jan – 19 Jan'],
+  ['2027-01-20', '2027-01-20', 'Wednesday 20 January'],
+])('formats the range from %s to %s as %s', (startDate, endDate, expected) => {
+  expect(formatDateRange(startDate, endDate)).toBe(expected);
 });
 
 test('does calendar arithmetic across month and year ends', () => {

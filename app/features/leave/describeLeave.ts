@@ -30,7 +30,7 @@ export function describeAllowance({ allowance_days, carry_over_cap_days }: Leave
   return `${allowance} · up to ${formatNumber(carry_over_cap_days, 1)} carried over`;
 }
 
-/** "Annual · 8 Feb – 10 Feb". The type is omitted when the caller may not see it. */
+/** "Annual · 8 – 10 Feb". The type is omitted when the caller may not see it. */
 export function describeAbsence(absence: Absence): string {
   const { leave_type_name, start_date, end_date, half_day_period } = absence;
   return [

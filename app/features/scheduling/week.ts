@@ -8,7 +8,7 @@ export function listWeekDates(weekStart: string): string[] {
   return Array.from({ length: DAYS_PER_WEEK }, (_, index) => addDaysToDate(weekStart, index));
 }
 
-/** "18 Jan – 24 Jan" */
+/** "18 – 24 Jan" */
 export function formatWeek(weekStart: string): string {
   return formatDateRange(weekStart, addDaysToDate(weekStart, DAYS_PER_WEEK - 1));
 }

@@ -20,7 +20,7 @@ export function getRelativeMonthPeriod(date: string, offset: number): Period {
   return getMonthPeriod(addMonthsToMonth(date.slice(0, 7), offset));
 }
 
-/** "January 2027" for a whole month, otherwise "4 Jan – 17 Jan 2027". */
+/** "January 2027" for a whole month, otherwise "4 – 17 Jan 2027". */
 export function formatPeriod({ from, to }: Period): string {
   const month = from.slice(0, 7);
   const wholeMonth = getMonthPeriod(month);
