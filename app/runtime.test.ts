@@ -90,6 +90,17 @@ describe('session', () => {
   });
 });
 
+test('sign-out deletes the cached photos, except that of a chat draft', async () => {
+  const { runtime, services } = await startRuntime();
+  const clearCache = jest.spyOn(services.photos, 'clearCache');
+  const photo = { id: 'photo', uri: 'file:///cache/draft.jpg', formPart: new Blob() };
+  runtime.outbox.draftStore.setState({ thread: { text: '', photo } });
+
+  await runtime.signOut();
+
+  expect(clearCache).toHaveBeenCalledWith([photo.uri]);
+});
+
 describe('query cache', () => {
   test('survives a failed refetch and a restart', async () => {
     const launch = await startRuntime();

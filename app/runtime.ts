@@ -36,13 +36,23 @@ export function createRuntime(services: Services) {
   const outbox = createOutbox({ api, sessionStore, queryClient });
   const revocations = createRevocationQueue(api, services.secureStorage, reportError);
 
+  function clearFileCaches() {
+    // Drafts and unsent messages survive a sign-out, so their photos do too.
+    const unsentPhotoUris = [
+      ...outbox.entryStore.getState().entries,
+      ...Object.values(outbox.draftStore.getState()),
+    ].flatMap((item) => item?.photo?.uri ?? []);
+    return Promise.all([
+      services.photos.clearCache(unsentPhotoUris),
+      services.documents.clearCache(),
+      services.share.clearCache(),
+    ]);
+  }
+
   sessionStore.subscribe(({ member }, previous) => {
     if (member?.id === previous.member?.id) return;
     crashReports.setMemberId(member?.id ?? null);
-    if (previous.member) {
-      const caches = [services.photos, services.documents, services.share];
-      Promise.all(caches.map((cache) => cache.clearCache())).catch(reportError);
-    }
+    if (previous.member) clearFileCaches().catch(reportError);
   });
 
   const ready = Promise.all([
