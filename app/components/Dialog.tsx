@@ -1,8 +1,11 @@
-import type { PropsWithChildren } from 'react';
-import { Modal, View } from 'react-native';
+import { useEffect, type PropsWithChildren } from 'react';
+import { Keyboard, Modal, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ThemeScope, useTheme } from '../theme';
 import { Text } from './Text';
+
+const MARGIN = 16;
 
 interface DialogProps extends PropsWithChildren {
   title: string;
@@ -12,6 +15,10 @@ interface DialogProps extends PropsWithChildren {
 /** A centred modal card. It is open for as long as it is mounted. */
 export function Dialog({ title, onClose, children }: DialogProps) {
   const { scheme } = useTheme();
+  const { top, bottom } = useSafeAreaInsets();
+  // On Android the keyboard would stay open over the buttons.
+  useEffect(() => Keyboard.dismiss(), []);
+
   return (
     <Modal
       transparent
@@ -22,12 +29,19 @@ export function Dialog({ title, onClose, children }: DialogProps) {
       onRequestClose={onClose}
     >
       <ThemeScope scheme={scheme}>
-        <View className="flex-1 items-center justify-center bg-black/50 p-4">
-          <View className="w-full max-w-sm gap-2 rounded-sheet bg-surface p-5">
-            <Text variant="title" role="heading">
-              {title}
-            </Text>
-            {children}
+        <View
+          className="flex-1 items-center justify-center bg-black/50 px-4"
+          style={{ paddingTop: top + MARGIN, paddingBottom: bottom + MARGIN }}
+        >
+          <View className="w-full max-w-sm shrink overflow-hidden rounded-sheet bg-surface">
+            <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
+              <View className="gap-2 p-5">
+                <Text variant="title" role="heading">
+                  {title}
+                </Text>
+                {children}
+              </View>
+            </ScrollView>
           </View>
         </View>
       </ThemeScope>

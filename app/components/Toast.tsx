@@ -1,5 +1,6 @@
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -58,5 +59,27 @@ const CONFIG: ToastConfig = {
 /** Draws toasts. It is mounted once, above the navigator. */
 export function ToastHost() {
   const { bottom } = useSafeAreaInsets();
-  return <Toast config={CONFIG} position="bottom" bottomOffset={bottom + BOTTOM_OFFSET} />;
+  // The library avoids the keyboard on iOS only, and an edge-to-edge Android window is not resized.
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  return (
+    <View style={[styles.host, { bottom: Math.max(0, keyboardHeight - bottom) }]}>
+      <Toast
+        config={CONFIG}
+        position="bottom"
+        bottomOffset={bottom + BOTTOM_OFFSET}
+        avoidKeyboard={false}
+      />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  host: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    left: 0,
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
 import { useServices } from '../../hooks/useRuntime';
@@ -14,6 +15,12 @@ interface DateTimeFieldProps extends DateFieldProps {
   valueLabel: string;
 }
 
+/** The iOS picker shows the nearest limit for a `value` outside its limits, and reports no change. */
+function clampDate(value: string, minimumDate?: string, maximumDate?: string): string {
+  if (minimumDate && value < minimumDate) return minimumDate;
+  return maximumDate && value > maximumDate ? maximumDate : value;
+}
+
 function DateTimeField({
   mode,
   value,
@@ -25,6 +32,11 @@ function DateTimeField({
   const { DateTimePicker } = useServices();
   const [isOpen, setIsOpen] = useState(false);
 
+  function openPicker() {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
   function handleConfirm(nextValue: string) {
     setIsOpen(false);
     onChange(nextValue);
@@ -35,13 +47,13 @@ function DateTimeField({
       <PickerField
         {...field}
         icon={mode === 'date' ? 'calendar-outline' : 'time-outline'}
-        onPress={() => setIsOpen(true)}
+        onPress={openPicker}
       />
       {isOpen && (
         <DateTimePicker
           mode={mode}
           title={field.label}
-          value={value}
+          value={clampDate(value, minimumDate, maximumDate)}
           minimumDate={minimumDate}
           maximumDate={maximumDate}
           onConfirm={handleConfirm}

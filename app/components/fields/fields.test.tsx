@@ -99,3 +99,16 @@ test('shows a 422 for a value without an input above the button', async () => {
 
   expect(await screen.findByText('That name is taken.')).toBeOnTheScreen();
 });
+
+test('opens the date picker inside its limits', async () => {
+  const onChange = jest.fn();
+  await renderTab(
+    () => <DateField label="Until" value="" minimumDate="2099-03-01" onChange={onChange} />,
+    {},
+  );
+
+  await pressButton(/^Until/);
+  await pressButton('Done');
+
+  expect(onChange).toHaveBeenCalledWith('2099-03-01');
+});

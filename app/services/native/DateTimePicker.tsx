@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { Platform } from 'react-native';
 
 import { Button, Dialog } from '../../components';
+import { useStableCallback } from '../../hooks';
 import { useTheme } from '../../theme';
 import type { DateTimePickerProps } from '../dateTimePicker';
 
@@ -27,15 +28,16 @@ export function DateTimePicker({
 }: DateTimePickerProps) {
   const { scheme } = useTheme();
   const [selection, setSelection] = useState(() => parse(value, PATTERNS[mode], REFERENCE_DATE));
-  // Android reopens its dialog when a callback changes identity, so the props are fixed at mount.
-  const [pickerProps] = useState(() => ({
-    mode,
+  // Android reopens its dialog when a callback changes identity.
+  const onDismiss = useStableCallback(onCancel);
+  const onValueChange = useStableCallback((_event: unknown, date: Date) =>
+    Platform.OS === 'android' ? onConfirm(format(date, PATTERNS[mode])) : setSelection(date),
+  );
+  const [dateLimits] = useState(() => ({
     minimumDate: parseDate(minimumDate),
     maximumDate: parseDate(maximumDate),
-    onDismiss: onCancel,
-    onValueChange: (_event: unknown, date: Date) =>
-      Platform.OS === 'android' ? onConfirm(format(date, PATTERNS[mode])) : setSelection(date),
   }));
+  const pickerProps = { ...dateLimits, mode, onDismiss, onValueChange };
 
   if (Platform.OS === 'android') {
     return (

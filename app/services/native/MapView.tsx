@@ -19,6 +19,8 @@ import { DEFAULT_MAP_PADDING, type MapMarker, type MapViewProps } from '../map';
 
 /** Long enough for a marker's font to load and its view to be drawn. */
 const MARKER_DRAW_MS = 500;
+/** The padding leaves at least this, because bounds cannot be fitted in a viewport of no height. */
+const MIN_VIEWPORT_HEIGHT = 48;
 
 const toLatLng = ({ lat, lng }: Coordinates): LatLng => ({ latitude: lat, longitude: lng });
 const toCoordinates = ({ latitude, longitude }: LatLng) => ({ lat: latitude, lng: longitude });
@@ -49,9 +51,10 @@ function PlatformMap(props: MapViewProps & { scheme: 'light' | 'dark' }) {
   } = props;
   const map = useRef<NativeMap>(null);
   const [isReady, setIsReady] = useState(false);
-  const [width, setWidth] = useState(0);
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const { south, west, north, east } = bounds ?? {};
-  const { top, right, bottom, left } = padding;
+  const { top, right, left } = padding;
+  const bottom = Math.max(0, Math.min(padding.bottom, height - top - MIN_VIEWPORT_HEIGHT));
 
   useEffect(() => {
     if (!isReady || width === 0) return;
@@ -82,7 +85,7 @@ function PlatformMap(props: MapViewProps & { scheme: 'light' | 'dark' }) {
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       onMapReady={() => setIsReady(true)}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
       onRegionChangeComplete={handleRegionChange}
       onPress={({ nativeEvent }) => {
         if (nativeEvent.action !== 'marker-press')
