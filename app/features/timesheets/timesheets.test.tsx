@@ -5,12 +5,14 @@ import {
   buildPage,
   createMemoryServer,
   enterText,
+  getCurrentScreenName,
   pressButton,
   pressRadio,
   renderScreen,
 } from '../../../tests/support';
-import type { Member, TimesheetFigures, TimesheetLock } from '../../api/schema';
+import type { Member, TimesheetException, TimesheetFigures, TimesheetLock } from '../../api/schema';
 import { attendanceScreens } from '../attendance/routes';
+import { workflowScreens } from '../workflow/routes';
 import { getMonthPeriod, getRelativeMonthPeriod, validatePeriod } from './period';
 import { timesheetsScreens } from './routes';
 
@@ -27,7 +29,10 @@ const FIGURES: TimesheetFigures = {
 };
 
 /** Ben was absent on the first day of last month. */
-async function renderTimesheets(caller: Partial<Member> = { permissions: ['hr'] }) {
+async function renderTimesheets(
+  caller: Partial<Member> = { permissions: ['hr'] },
+  exception: Pick<TimesheetException, 'type' | 'request_id'> = { type: 'absent' },
+) {
   const server = createMemoryServer(caller);
   const period = getRelativeMonthPeriod(getToday(server.database), -1);
   const ben = { member_id: 'ben', name: 'Ben Kovac' };
@@ -37,7 +42,7 @@ async function renderTimesheets(caller: Partial<Member> = { permissions: ['hr'] 
     buildPage([{ ...ben, figures: FIGURES, exception_count: 1 }]),
   );
   server.handle('get', '/timesheets/exceptions', () =>
-    buildPage([{ ...ben, date: period.from, type: 'absent' }]),
+    buildPage([{ ...ben, date: period.from, ...exception }]),
   );
   server.handle('get', '/timesheets/adjustments', () =>
     buildPage([
@@ -66,9 +71,8 @@ async function renderTimesheets(caller: Partial<Member> = { permissions: ['hr'] 
       unlock_reason: body.reason,
     }),
   );
-  const context = await renderScreen({ ...timesheetsScreens, ...attendanceScreens }, 'Timesheets', {
-    server,
-  });
+  const screens = { ...timesheetsScreens, ...attendanceScreens, ...workflowScreens };
+  const context = await renderScreen(screens, 'Timesheets', { server });
   await screen.findByText('Ben Kovac');
   return { ...context, period };
 }
@@ -87,6 +91,19 @@ test('opens the day of an exception', async () => {
   await pressButton(/Ben Kovac/);
 
   expect(await screen.findByText(/nothing was recorded/)).toBeOnTheScreen();
+});
+
+test.each<[Partial<Member>, string]>([
+  [{ role: 'manager' }, 'RequestDetail'],
+  [{ role: 'admin' }, 'RequestDetail'],
+  [{ permissions: ['hr'] }, 'Attendance'],
+])('for %j a pending request opens %s', async (caller, expectedScreenName) => {
+  await renderTimesheets(caller, { type: 'pending_request', request_id: 'correction' });
+
+  await pressRadio('Exceptions 1');
+  await pressButton(/Ben Kovac/);
+
+  expect(getCurrentScreenName()).toBe(expectedScreenName);
 });
 
 test('lists what an adjustment changed, a new leave type included', async () => {

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import type { ExceptionType, TimesheetException } from '../../../api/schema';
 import { ListRow, PagedList, type IconName, type ListQuery } from '../../../components';
+import { useMember } from '../../../hooks';
 import type { StatusStyle } from '../../../theme';
 import { formatDate } from '../../../utils/dates';
 
@@ -20,12 +21,16 @@ interface ExceptionListProps {
   header: ReactNode;
 }
 
-/** What to resolve before payroll. Each row opens its request, or else its day. */
+/** What to resolve before payroll. Each row opens its request if the caller may, or else its day. */
 export function ExceptionList({ query, header }: ExceptionListProps) {
   const navigation = useNavigation();
+  const caller = useMember();
+  // The hr permission lists everyone's exceptions, but opens no correction, overtime or swap request.
+  const canOpenRequests = caller.role === 'admin' || !caller.permissions.includes('hr');
 
   function openException({ request_id, member_id, name, date }: TimesheetException) {
-    if (request_id) navigation.navigate('RequestDetail', { id: request_id });
+    if (request_id && (canOpenRequests || member_id === caller.id))
+      navigation.navigate('RequestDetail', { id: request_id });
     else navigation.navigate('Attendance', { memberId: member_id, memberName: name, date });
   }
 
