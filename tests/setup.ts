@@ -1,4 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { notifyManager } from '@tanstack/react-query';
+import { act } from 'react';
 import { setUpTests } from 'react-native-reanimated';
 
 // Each mock is the one that its library publishes.
@@ -20,6 +22,32 @@ jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-GB', currencyCode: 'GBP', measurementSystem: 'metric' }],
   getCalendars: () => [{ timeZone: 'Europe/London', uses24hourClock: true }],
 }));
+
+// Jest has no layout. These are the measurements of FlashList's own Jest set-up.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 }),
+}));
+
+const IGNORED_WARNINGS = [
+  // @gorhom/bottom-sheet: a mocked ScrollView has no native node.
+  "Couldn't find the scrollable node handle id!",
+  // @react-navigation/stack reads this export of React Native when it is imported.
+  'InteractionManager has been deprecated',
+];
+const logWarning = console.warn;
+console.warn = (message, ...details) => {
+  const isIgnored = IGNORED_WARNINGS.some((warning) => String(message).startsWith(warning));
+  if (!isIgnored) logWarning(message, ...details);
+};
+
+// React Query notifies from a timer, which can fire between two awaited steps of a test.
+notifyManager.setNotifyFunction((notify) => {
+  if (Reflect.get(globalThis, 'IS_REACT_ACT_ENVIRONMENT')) act(() => void notify());
+  else notify();
+});
 
 setUpTests();
 

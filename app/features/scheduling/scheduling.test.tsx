@@ -18,14 +18,6 @@ import { addDaysToDate, getWeekStart } from '../../utils/dates';
 import { workflowScreens } from '../workflow/routes';
 import { schedulingScreens } from './routes';
 
-// Jest has no layout. These are the measurements of FlashList's own Jest set-up.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
-  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 }),
-}));
-
 /** The caller, Ana, has the Day shift on next week's Monday. Ben has none. */
 function createServer(role: Role) {
   const server = createMemoryServer({ role });
@@ -245,6 +237,30 @@ describe('auto-fill', () => {
       server.getRequests('delete', '/schedule/batches/{id}').map(({ path }) => path.id),
     ).toEqual(applied.map(({ body }) => body.id));
   });
+});
+
+test('Copy last week previews the open week, then saves it', async () => {
+  const context = createServer('manager');
+  const { server, monday, ben, shift } = context;
+  server.handle('post', '/schedule/copy', ({ body }) => ({
+    id: body.id ?? 'preview',
+    shifts: [{ ...shift, id: 'copied', member_id: ben.id }],
+    unfilled_positions: [],
+    members: [ben],
+  }));
+  await renderSchedule(context);
+
+  await pressButton('More');
+  await pressButton(/^Copy last week/);
+  await screen.findByLabelText(/^Ben Kovac, Monday.*New/);
+  await pressButton('Apply');
+
+  expect(await screen.findByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+  const bodies = server.getRequests('post', '/schedule/copy').map(({ body }) => body);
+  expect(bodies[0]).toEqual({ week_start: monday, dry_run: true });
+  expect(bodies.filter(({ dry_run }) => !dry_run)).toEqual([
+    { week_start: monday, id: expect.any(String) },
+  ]);
 });
 
 describe('shift templates', () => {
