@@ -28,6 +28,6 @@ export type PhotoResult =
 export interface PhotoService {
   /** Asks for permission if `source` needs it, and scales the photo to the result of `getSize`. */
   pickPhoto(source: PhotoSource, getSize: (original: PhotoSize) => PhotoSize): Promise<PhotoResult>;
-  /** Deletes the downloaded images. */
-  clearCache(): Promise<void>;
+  /** Deletes the downloaded images, and the picked photos other than `retainedUris`. */
+  clearCache(retainedUris: string[]): Promise<void>;
 }

@@ -10,14 +10,6 @@ import {
 import type { LocationStatus, Role, TeamLocation } from '../../api/schema';
 import { trackingScreens } from './routes';
 
-// Jest has no layout. These are the measurements of FlashList's own Jest set-up.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
-  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 }),
-}));
-
 function createMember(
   name: string,
   status: LocationStatus,
