@@ -28,7 +28,7 @@ function PhotoRow({ children }: PropsWithChildren) {
   );
 }
 
-/** Takes or chooses one photo and uploads it. The value is the file's id. See `useIsUploading`. */
+/** Takes or chooses one photo and uploads it. The value is the file's id. See `usePendingUpload`. */
 export function PhotoField({ label, hint, error, value, onChange }: PhotoFieldProps) {
   const upload = usePhotoUpload(onChange);
 

@@ -3,8 +3,8 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 
 import { pressButton, renderTab } from '../../../tests/support';
-import { Button } from '../../components';
-import { useApi } from '../../hooks';
+import { Button, Text } from '../../components';
+import { useApi, usePendingUpload } from '../../hooks';
 import { PhotoField, useFileExport } from '.';
 import { getUploadSize } from './photoSize';
 
@@ -19,6 +19,7 @@ function FilesScreen() {
   return (
     <>
       <PhotoField label="Receipt" value={fileId} onChange={setFileId} />
+      <Text>Pending upload: {usePendingUpload() ?? 'none'}</Text>
       <Button label="Export" onPress={() => fileExport.run()} />
     </>
   );
@@ -58,6 +59,17 @@ test('keeps the photo after a failed upload and retries it', async () => {
   await pressButton('Retry');
 
   expect(await screen.findByText('Photo attached')).toBeOnTheScreen();
+});
+
+test('reports a failed upload to its screen until the photo is removed', async () => {
+  const { server } = await renderFiles();
+  server.timeOut('post', '/files');
+  await pressButton('Photos');
+  await screen.findByText('Pending upload: failed');
+
+  await pressButton('Remove Receipt');
+
+  expect(await screen.findByText('Pending upload: none')).toBeOnTheScreen();
 });
 
 test('opens the photo full screen', async () => {

@@ -1,20 +1,18 @@
-import { useIsMutating, useMutation } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 
 import { showErrorToast } from '../../components';
-import { useApi, useServices } from '../../hooks';
+import { useApi, usePendingUpload, useReportPendingUpload, useServices } from '../../hooks';
 import type { Photo, PhotoSource } from '../../services/photos';
 import { createId } from '../../utils/createId';
 import { getUploadSize } from './photoSize';
 
-const UPLOAD_KEY = ['upload'];
-
 /** `id` is the same on every retry, so the photo is stored once. */
 type PendingPhoto = Photo & { id: string };
 
-/** True while any photo is uploading. A form that is submitted then would omit that photo. */
+/** True while a photo on this screen is uploading. */
 export function useIsUploading(): boolean {
-  return useIsMutating({ mutationKey: UPLOAD_KEY }) > 0;
+  return usePendingUpload() === 'uploading';
 }
 
 /** Picks a photo and uploads it. After a failure the photo is kept for `retryUpload`. */
@@ -22,10 +20,10 @@ export function usePhotoUpload(onUploaded: (fileId: string) => void) {
   const api = useApi();
   const { photos } = useServices();
   const isPicking = useRef(false);
+  const [isPreparing, setIsPreparing] = useState(false);
   const [isCameraDenied, setIsCameraDenied] = useState(false);
   const [progress, setProgress] = useState(0);
   const upload = useMutation({
-    mutationKey: UPLOAD_KEY,
     mutationFn: ({ id, formPart }: PendingPhoto) => {
       const form = new FormData();
       form.append('id', id);
@@ -36,10 +34,13 @@ export function usePhotoUpload(onUploaded: (fileId: string) => void) {
     onSuccess: (file) => onUploaded(file.id),
   });
   const pendingPhoto = upload.isSuccess ? undefined : upload.variables;
+  const settledStatus = upload.isError ? 'failed' : undefined;
+  useReportPendingUpload(isPreparing || upload.isPending ? 'uploading' : settledStatus);
 
   async function pickPhoto(source: PhotoSource) {
     if (isPicking.current) return;
     isPicking.current = true;
+    setIsPreparing(true);
     try {
       const result = await photos.pickPhoto(source, getUploadSize);
       setIsCameraDenied(result.status === 'denied');
@@ -48,6 +49,7 @@ export function usePhotoUpload(onUploaded: (fileId: string) => void) {
       showErrorToast('That photo couldn’t be opened. Try another.');
     } finally {
       isPicking.current = false;
+      setIsPreparing(false);
     }
   }
 

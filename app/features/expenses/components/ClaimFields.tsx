@@ -10,10 +10,8 @@ import {
   TextField,
   useConfirm,
 } from '../../../components';
-import { useFormat } from '../../../hooks';
-import { useMoney } from '../../../hooks/useMoney';
+import { useFormat, useMoney, usePendingUpload } from '../../../hooks';
 import { formatCount } from '../../../utils/format';
-import { useIsUploading } from '../../files';
 import { ProjectField } from '../../projects/components/ProjectField';
 import { CustomerField } from '../../sales/components/CustomerField';
 import type { KindFormProps } from '../../workflow/kindDefinition';
@@ -43,7 +41,7 @@ export function ClaimFields({ preview, labels, bindText, bindValue, bindItems }:
   const money = useMoney();
   const confirm = useConfirm();
   const { getToday } = useFormat();
-  const isUploading = useIsUploading();
+  const hasPendingReceipt = usePendingUpload() !== undefined;
   const { value: items, onChange, error, nestedErrors } = bindItems();
   const enteredItems = trimItems(items);
   const [openIndex, setOpenIndex] = useState<number | undefined>(enteredItems.length);
@@ -92,7 +90,7 @@ export function ClaimFields({ preview, labels, bindText, bindValue, bindItems }:
           index={index}
           isDuplicate={isDuplicate}
           error={getFirstError(errors)}
-          onEdit={isUploading ? undefined : setOpenIndex}
+          onEdit={hasPendingReceipt ? undefined : setOpenIndex}
         />
       );
     }
@@ -102,7 +100,7 @@ export function ClaimFields({ preview, labels, bindText, bindValue, bindItems }:
         item={item}
         errors={errors}
         isDuplicate={isDuplicate}
-        isLocked={isUploading}
+        isLocked={hasPendingReceipt}
         onChange={(changedItem) =>
           onChange(items.map((other) => (other === item ? changedItem : other)))
         }
@@ -126,7 +124,7 @@ export function ClaimFields({ preview, labels, bindText, bindValue, bindItems }:
           label="Add item"
           icon="add"
           variant="secondary"
-          isDisabled={isUploading}
+          isDisabled={hasPendingReceipt}
           onPress={addItem}
         />
       ) : (

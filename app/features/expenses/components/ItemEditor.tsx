@@ -7,7 +7,7 @@ import { ExpenseFields, type ExpenseFieldsProps } from './ExpenseFields';
 import { MileageFields } from './MileageFields';
 
 interface ItemEditorProps extends ExpenseFieldsProps {
-  /** True while the receipt uploads, when closing the editor would detach it. */
+  /** True while the receipt uploads or has failed to, when closing the editor would detach it. */
   isLocked: boolean;
   onRemove: () => void;
   onDone: () => void;

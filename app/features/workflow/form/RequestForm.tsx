@@ -4,9 +4,8 @@ import { View } from 'react-native';
 
 import type { FormTemplate, Request } from '../../../api/schema';
 import { Button, Icon, Screen, SubmitButton, Text } from '../../../components';
-import { useApi, useApiAction, useIsOffline, useMember } from '../../../hooks';
+import { useApi, useApiAction, useIsOffline, useMember, usePendingUpload } from '../../../hooks';
 import { createId } from '../../../utils/createId';
-import { useIsUploading } from '../../files';
 import { DecisionNotice } from '../components/DecisionNotice';
 import { describeRoute } from '../describeChain';
 import type { RequestContent } from '../kindDefinition';
@@ -31,7 +30,7 @@ export function RequestForm({ template, initialContent, labels, request }: Reque
   const navigation = useNavigation();
   const member = useMember();
   const isOffline = useIsOffline();
-  const isUploading = useIsUploading();
+  const pendingUpload = usePendingUpload();
   // A draft, its submission and every retry share the id, so the request is stored once.
   const [id] = useState(() => request?.id ?? createId());
   const identity = { id, template_id: template.id };
@@ -52,7 +51,7 @@ export function RequestForm({ template, initialContent, labels, request }: Reque
   const { data: preview } = usePreviewQuery(['requests', 'preview'], input, (body) =>
     api.post('/request-previews', { body }),
   );
-  const guard = useLeaveGuard(form.isDirty || isUploading);
+  const guard = useLeaveGuard(form.isDirty || pendingUpload !== undefined);
 
   function closeForm({ shouldShowDetail = false } = {}) {
     guard.allowLeaving();
@@ -76,7 +75,7 @@ export function RequestForm({ template, initialContent, labels, request }: Reque
     successMessage: 'Draft deleted',
     onSuccess: () => closeForm(),
   });
-  const canSaveDraft = !isReturned && !isOffline && !isUploading && !form.isSubmitting;
+  const canSaveDraft = !isReturned && !isOffline && !pendingUpload && !form.isSubmitting;
 
   return (
     <Screen
@@ -84,7 +83,7 @@ export function RequestForm({ template, initialContent, labels, request }: Reque
       footer={
         <>
           {Footer && <Footer {...bindings} preview={preview} />}
-          {isUploading ? (
+          {pendingUpload === 'uploading' ? (
             <Button label="Uploading photo" isLoading onPress={form.submit} />
           ) : (
             <SubmitButton form={form} label={isReturned ? 'Resubmit' : submitLabel} />
