@@ -46,7 +46,7 @@ const ADMIN_SECTIONS: { title: string; rows: AdminRow[] }[] = [
       {
         screen: 'MemberImport',
         title: 'Import and export',
-        subtitle: 'Members in a spreadsheet',
+        subtitle: 'Your people in a spreadsheet',
         icon: 'swap-vertical-outline',
         tone: 'green',
         permission: 'hr',

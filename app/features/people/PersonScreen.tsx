@@ -5,7 +5,6 @@ import type { Member } from '../../api/schema';
 import {
   Badge,
   Card,
-  DetailRow,
   Divider,
   IconButton,
   IconCircle,
@@ -66,13 +65,20 @@ function DetailsCard({ member }: { member: Member }) {
   const details = {
     Email: member.email,
     Phone: member.phone,
-    'Employee no.': member.employee_number,
+    'Employee number': member.employee_number,
     'Hire date': member.hire_date && formatDate(member.hire_date, 'full'),
   };
   return (
     <Card className="gap-3">
       {Object.entries(details).map(([label, value]) =>
-        value ? <DetailRow key={label} label={label} value={value} /> : null,
+        value ? (
+          <View key={label}>
+            <Text variant="secondary">{label}</Text>
+            <Text weight="medium" selectable>
+              {value}
+            </Text>
+          </View>
+        ) : null,
       )}
     </Card>
   );

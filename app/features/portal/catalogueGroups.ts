@@ -80,7 +80,7 @@ export const CATALOGUE_GROUPS: CatalogueGroup[] = [
       {
         screen: 'TeamAttendance',
         title: 'Team',
-        icon: 'people-circle-outline',
+        icon: 'today-outline',
         tone: 'orange',
         keywords: 'today attendance absent late',
         isVisible: canSeeTeamHours,

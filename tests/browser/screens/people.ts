@@ -53,7 +53,7 @@ export const screens: ScreenDefinition[] = [
         .click(),
     text: 'Direct reports',
   },
-  { name: 'reporting-tree', login: 'field', route: 'ReportingTree', text: /manager ·/i },
+  { name: 'reporting-tree', login: 'field', route: 'ReportingTree', text: 'Operations director' },
   {
     ...ADMIN,
     name: 'person-form',

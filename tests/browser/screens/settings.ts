@@ -10,6 +10,18 @@ export const screens: ScreenDefinition[] = [
     text: 'Sign out?',
   },
   { name: 'profile', login: 'field', route: 'Profile', text: 'Reports to' },
+  {
+    name: 'profile-photo',
+    login: 'field',
+    route: 'Profile',
+    steps: async (page) => {
+      await page.getByRole('button', { name: 'Photos' }).click();
+      await page.getByText('Photo attached').waitFor();
+      await page.getByRole('button', { name: 'Save' }).click();
+    },
+    text: 'Profile saved',
+    isIsolated: true,
+  },
   { name: 'delete-account', login: 'field', route: 'DeleteAccount', text: 'What stays' },
   { name: 'change-password', login: 'field', route: 'ChangePassword', text: 'Save password' },
 ];

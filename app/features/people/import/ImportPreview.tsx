@@ -1,9 +1,7 @@
-import { clsx } from 'clsx';
-import { View } from 'react-native';
-
 import type { ImportAction, ImportProblem, MemberImport } from '../../../api/schema';
 import { Avatar, Badge, Card, ListRow, Notice, PagedList, Text } from '../../../components';
-import { TINT_CLASSES, type StatusStyle } from '../../../theme';
+import { TotalTiles } from '../../../components/TotalTiles';
+import type { StatusStyle } from '../../../theme';
 import { formatCount, formatNumber } from '../../../utils/format';
 import type { ImportState } from './useMemberImport';
 
@@ -31,20 +29,7 @@ function ImportTotals({ result }: { result: MemberImport }) {
     { ...ACTIONS.update, count: result.updated_count },
     { ...ACTIONS.unchanged, count: result.unchanged_count },
   ];
-  return (
-    <View className="flex-row gap-2">
-      {totals.map(({ label, tone, count }) => (
-        <View key={label} className={clsx('grow rounded-control px-3 py-2', TINT_CLASSES[tone])}>
-          <Text variant="heading" color={tone} isTabular>
-            {formatNumber(count)}
-          </Text>
-          <Text variant="secondary" weight="medium" color={tone}>
-            {label}
-          </Text>
-        </View>
-      ))}
-    </View>
-  );
+  return <TotalTiles totals={totals} />;
 }
 
 function ImportSummary({ file, result }: ImportState) {

@@ -5,7 +5,7 @@ import { OpportunityRow } from '../../sales/components/OpportunityRow';
 import { VisitNotePrompt } from '../../sales/components/VisitNotePrompt';
 import { RequestRow } from '../../workflow/components/RequestRow';
 import { MessageMatchRow } from './MessageMatchRow';
-import { RowSection } from './RowSection';
+import { CollapsibleSection } from './CollapsibleSection';
 
 /** What needs the member, by kind. */
 export function AttentionSections({ attention }: { attention: Attention }) {
@@ -21,31 +21,31 @@ export function AttentionSections({ attention }: { attention: Attention }) {
   }
   return (
     <>
-      <RowSection title="To approve">
+      <CollapsibleSection title="To approve">
         {attention.approvals.map((request) => (
           <RequestRow key={request.id} request={request} />
         ))}
-      </RowSection>
-      <RowSection title="Tasks due">
+      </CollapsibleSection>
+      <CollapsibleSection title="Tasks due">
         {attention.tasks.map((task) => (
           <TaskRow key={task.id} task={task} />
         ))}
-      </RowSection>
-      <RowSection title="Mentions">
+      </CollapsibleSection>
+      <CollapsibleSection title="Mentions">
         {attention.mentions.map((match) => (
           <MessageMatchRow key={match.message.id} match={match} />
         ))}
-      </RowSection>
-      <RowSection title="Follow-ups">
+      </CollapsibleSection>
+      <CollapsibleSection title="Follow-ups">
         {attention.follow_ups.map((opportunity) => (
           <OpportunityRow key={opportunity.id} opportunity={opportunity} />
         ))}
-      </RowSection>
-      <RowSection title="Visits without a note">
+      </CollapsibleSection>
+      <CollapsibleSection title="Visits without a note">
         {attention.visits.map((visit) => (
           <VisitNotePrompt key={visit.id} visit={visit} />
         ))}
-      </RowSection>
+      </CollapsibleSection>
     </>
   );
 }

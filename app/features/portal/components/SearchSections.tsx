@@ -5,7 +5,7 @@ import { TaskRow } from '../../projects/components/TaskRow';
 import { CustomerRow } from '../../sales/components/CustomerRow';
 import { RequestRow } from '../../workflow/components/RequestRow';
 import { MessageMatchRow } from './MessageMatchRow';
-import { RowSection } from './RowSection';
+import { CollapsibleSection } from './CollapsibleSection';
 
 /** The matches of a search, by kind. */
 export function SearchSections({ results }: { results: SearchResults }) {
@@ -21,31 +21,31 @@ export function SearchSections({ results }: { results: SearchResults }) {
   }
   return (
     <>
-      <RowSection title="People">
+      <CollapsibleSection title="People">
         {results.members.map((member) => (
           <PersonRow key={member.id} member={member} />
         ))}
-      </RowSection>
-      <RowSection title="Requests">
+      </CollapsibleSection>
+      <CollapsibleSection title="Requests">
         {results.requests.map((request) => (
           <RequestRow key={request.id} request={request} />
         ))}
-      </RowSection>
-      <RowSection title="Tasks">
+      </CollapsibleSection>
+      <CollapsibleSection title="Tasks">
         {results.tasks.map((task) => (
           <TaskRow key={task.id} task={task} />
         ))}
-      </RowSection>
-      <RowSection title="Customers">
+      </CollapsibleSection>
+      <CollapsibleSection title="Customers">
         {results.customers.map((customer) => (
           <CustomerRow key={customer.id} customer={customer} />
         ))}
-      </RowSection>
-      <RowSection title="Messages">
+      </CollapsibleSection>
+      <CollapsibleSection title="Messages">
         {results.messages.map((match) => (
           <MessageMatchRow key={match.message.id} match={match} />
         ))}
-      </RowSection>
+      </CollapsibleSection>
     </>
   );
 }

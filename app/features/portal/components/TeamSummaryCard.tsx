@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { clsx } from 'clsx';
 import { Pressable, View } from 'react-native';
 
 import type { TeamSummary } from '../../../api/schema';
 import { Icon, Text } from '../../../components';
-import { ATTENDANCE_STATUSES, PRESENCES, TINT_CLASSES } from '../../../theme';
-import { formatCount, formatNumber } from '../../../utils/format';
+import { TotalTiles } from '../../../components/TotalTiles';
+import { ATTENDANCE_STATUSES, PRESENCES } from '../../../theme';
+import { formatCount } from '../../../utils/format';
 import { OnLeaveRow } from './OnLeaveRow';
 
 /** Today's counts for a manager. It opens the team's attendance. */
@@ -30,21 +30,7 @@ export function TeamSummaryCard({ team }: { team: TeamSummary }) {
         <Text variant="secondary">{formatCount(team.member_count, 'member')}</Text>
         <Icon name="chevron-forward" size={18} color="muted" />
       </View>
-      <View className="flex-row gap-2">
-        {totals.map(({ label, tone, count }) => (
-          <View
-            key={label}
-            className={clsx('flex-1 rounded-control px-3 py-2', TINT_CLASSES[tone])}
-          >
-            <Text variant="heading" color={tone} isTabular>
-              {formatNumber(count)}
-            </Text>
-            <Text variant="secondary" weight="medium" color={tone}>
-              {label}
-            </Text>
-          </View>
-        ))}
-      </View>
+      <TotalTiles totals={totals} />
       {team.leave_count > 0 && <OnLeaveRow leaveCount={team.leave_count} />}
     </Pressable>
   );
