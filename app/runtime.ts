@@ -85,6 +85,14 @@ export function createRuntime(services: Services) {
       if (token) await revocations.add(token);
       await sessionStore.getState().signOut();
     },
+    /** Signs out a member whom the server has deleted, and erases their queued locations. */
+    async eraseSession() {
+      const { member } = sessionStore.getState();
+      await sessionStore.getState().signOut();
+      // Stopping the tracker can still write to the queue.
+      await duty.synchronise();
+      if (member) await duty.clearQueue(member.id).catch(reportError);
+    },
     /** Removes the runtime's timers and subscriptions. */
     dispose() {
       duty.dispose();

@@ -162,6 +162,14 @@ export function createOfflineQueue(storage: KeyValueStorage) {
     storeRefusal: (memberId: string, entry: QueueEntry & { kind: 'refused' }) =>
       runExclusive(memberId, () => replaceEntry(memberId, entry)),
 
+    clearQueue: (memberId: string) =>
+      runExclusive(memberId, async () => {
+        for (const { sequence } of getQueue(memberId).entries)
+          await removeEntry(memberId, sequence);
+        await queueStorage.removeAcceptedRecord(memberId);
+        patchQueue(memberId, EMPTY_QUEUE);
+      }),
+
     dismissRefusal: (memberId: string, recordId: string) =>
       runExclusive(memberId, async () => {
         const refused = getQueue(memberId).entries.find(

@@ -64,6 +64,7 @@ export function createQueueStorage(storage: KeyValueStorage) {
       storage.setItem(getEntryKey(memberId, entry.sequence), JSON.stringify(entry)),
     removeEntry: (memberId: string, sequence: number) =>
       storage.removeItem(getEntryKey(memberId, sequence)),
+    removeAcceptedRecord: (memberId: string) => storage.removeItem(getAcceptedKey(memberId)),
     writeAcceptedRecord: (memberId: string, record: ClockRecord) =>
       storage.setItem(getAcceptedKey(memberId), JSON.stringify(record)),
   };

@@ -147,6 +147,7 @@ export function createDuty({
     trackerStore: tracker.store,
     submitClockRecord,
     dismissRefusal: queue.dismissRefusal,
+    clearQueue: queue.clearQueue,
     applyServerRecord,
     /** Brings tracking up to date and uploads the queue. Never rejects. */
     synchronise,
