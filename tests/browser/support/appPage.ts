@@ -9,7 +9,8 @@ import type { Login, ScreenDefinition } from './screenDefinition';
 const DEMO_TIME = '2027-01-13T11:20:00Z';
 const DEMO_PASSWORD = 'daymark-demo';
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
-const EXPORT_PATH_PATTERN = /^\/($|_expo\/|assets\/|favicon\.ico)/;
+/** An exported asset has a file extension, which the API path `/assets/{id}` lacks. */
+const EXPORT_PATH_PATTERN = /^\/($|_expo\/|assets\/.*\.|favicon\.ico)/;
 const IDLE_FRAME_COUNT = 4;
 
 export const COLOR_SCHEMES = ['light', 'dark'] as const;
