@@ -6,7 +6,7 @@ const pressButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name }).last().click();
 
 const typeMessage = (page: Page, text: string) =>
-  page.getByRole('textbox', { name: 'Message', exact: true }).pressSequentially(text);
+  page.getByRole('textbox', { name: 'Message', exact: true }).fill(text);
 
 /** Opening a thread marks it read, so each definition that does it is isolated. */
 function defineThreadScreen(
@@ -33,9 +33,7 @@ export const screens: ScreenDefinition[] = [
   defineThreadScreen('thread', /24 litre/),
   defineThreadScreen('thread-reply', /Couldn’t send/, async (page) => {
     await page.route('**/threads/*/messages', (route) =>
-      route.request().method() === 'POST'
-        ? route.fulfill({ status: 500, headers: { 'access-control-allow-origin': '*' } })
-        : route.fallback(),
+      route.request().method() === 'POST' ? route.fulfill({ status: 403 }) : route.fallback(),
     );
     await typeMessage(page, 'On my way up now.');
     await pressButton(page, /^Send$/);

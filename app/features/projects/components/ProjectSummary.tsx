@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Pressable, View } from 'react-native';
 
 import type { Project } from '../../../api/schema';
-import { Avatar, Card, IconCircle, Text, type IconName } from '../../../components';
+import { Avatar, Card, Icon, IconCircle, Text, type IconName } from '../../../components';
 import { useMoney } from '../../../hooks/useMoney';
 import type { Tone } from '../../../theme';
 import { formatCount } from '../../../utils/format';
@@ -23,9 +23,10 @@ function LinkTile({ label, icon, tone, onPress }: LinkTileProps) {
       className="min-h-11 grow flex-row items-center gap-2 rounded-card bg-surface p-3 active:opacity-60"
     >
       <IconCircle icon={icon} tone={tone} size={32} />
-      <Text variant="label" weight="semibold" isTabular className="shrink">
+      <Text variant="label" weight="semibold" isTabular className="shrink grow">
         {label}
       </Text>
+      <Icon name="chevron-forward" size={16} color="muted" />
     </Pressable>
   );
 }

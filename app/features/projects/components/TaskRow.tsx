@@ -24,7 +24,7 @@ export function TaskRow({ task, isInProject, isReadOnly }: TaskRowProps) {
   const dueStatus = getDueStatus({ ...task, state }, useFormat().getToday());
   const subtitle = [
     isInProject ? (task.assignee_name ?? 'Unassigned') : task.project_name,
-    task.comment_count > 0 && formatCount(task.comment_count, 'comment'),
+    isInProject && task.comment_count > 0 && formatCount(task.comment_count, 'comment'),
   ]
     .filter(Boolean)
     .join(' · ');
