@@ -55,7 +55,7 @@ export function ActivityRow({
           </Text>
         ) : null}
         {type === 'visit' && (
-          <View className="-mb-2 -ml-4 flex-row flex-wrap">
+          <View className="-mb-2 -ml-1 flex-row flex-wrap gap-x-3">
             {isOwn && (
               <Button
                 label={body ? 'Edit note' : 'Add a note'}

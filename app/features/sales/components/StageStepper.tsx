@@ -49,7 +49,7 @@ export function StageStepper({ opportunity: { id, stage } }: { opportunity: Oppo
           </Pressable>
         ))}
       </View>
-      <View className="-mb-2 -mr-4 min-h-11 flex-row items-center">
+      <View className="-mb-2 -mr-1 min-h-11 flex-row items-center">
         <Text variant="secondary" className="flex-1">
           {stage === 'lost' ? 'Tap a stage to reopen it.' : 'Tap a stage to move it.'}
         </Text>

@@ -16,7 +16,7 @@ export function VisitActions({ visit, isOwn }: { visit: Visit; isOwn: boolean })
   return (
     <>
       {note ? <Text variant="secondary">“{note}”</Text> : null}
-      <View className="-ml-4 flex-row flex-wrap">
+      <View className="-ml-1 flex-row flex-wrap gap-x-3">
         {isOwn && type === 'customer' && (
           <>
             <Button
