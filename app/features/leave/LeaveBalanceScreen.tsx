@@ -31,7 +31,7 @@ function EntryRow({ entry }: { entry: LeaveEntry }) {
   const navigation = useNavigation();
   const { formatDateTime } = useFormat();
   const { type, days, request_id, start_date, end_date, note, actor_name, at } = entry;
-  const subject = start_date && end_date ? formatDateRange(start_date, end_date) : note;
+  const subject = note ?? (start_date && end_date && formatDateRange(start_date, end_date));
   return (
     <ListRow
       {...ENTRY_STYLES[type]}

@@ -89,7 +89,7 @@ func TestBalanceChangesAreAuditedUnlessTheMemberCancelsTheirOwnLeave(t *testing.
 	team.Admin.PostToRequest(team.Manager.GrantLeave(team.Worker, "2027-03-09", "2027-03-10"), "cancel", JSON{}).RequireSuccess()
 
 	require.Equal(t, []string{
-		"Cancelled Wen Worker’s approved leave (Annual, 9 Mar – 10 Mar 2027)",
+		"Cancelled Wen Worker’s approved leave (Annual leave, 9 Mar – 10 Mar 2027)",
 		"Adjusted Wen Worker’s Annual balance for 2027 from 20 to 21.5 days. Reason: Long service",
 	}, team.Admin.ListAuditSummaries(api.AuditCategoryBalances))
 }

@@ -10,13 +10,16 @@ import (
 	"github.com/stretchr/testify/require"
 )
 
-func TestOnlyTransfersGetTheLongTimeout(t *testing.T) {
+func TestOnlyTransfersAndLongRunningOperationsGetTheLongTimeout(t *testing.T) {
 	policies, err := loadRoutePolicies()
 
 	require.NoError(t, err)
 	require.Equal(t, transferTimeout, policies[route{http.MethodGet, "/timesheets/export"}].timeout)
 	require.Equal(t, transferTimeout, policies[route{http.MethodGet, "/claims/export"}].timeout)
 	require.Equal(t, transferTimeout, policies[route{http.MethodPost, "/files"}].timeout)
+	require.Equal(t, transferTimeout, policies[route{http.MethodPost, "/timesheets/locks"}].timeout)
+	require.Equal(t, transferTimeout, policies[route{http.MethodGet, "/timesheets/exceptions"}].timeout)
+	require.Equal(t, transferTimeout, policies[route{http.MethodGet, "/timesheets/adjustments"}].timeout)
 	require.Equal(t, requestTimeout, policies[route{http.MethodGet, "/members"}].timeout)
 }
 

@@ -25,7 +25,7 @@ export const screens: ScreenDefinition[] = [
     name: 'leave-detail',
     login: 'field',
     route: 'Leave',
-    steps: (page) => clickButton(page, /Annual · 3 days.*Pending/),
+    steps: (page) => clickButton(page, /Annual leave · 3 days.*Pending/),
     text: 'Balance after',
   },
   {
