@@ -38,14 +38,14 @@ function Dashboard({ type, onTypeChange }: DashboardProps) {
   const query = useReport(filter);
   const openRecords = useOpenRecords(filter);
   const report = isAccessDenied(query.error) ? undefined : query.data;
-  const { icon, tone } = REPORT_STYLES[type];
+  const { label, icon, tone } = REPORT_STYLES[type];
   const isOrganisationWide = hasOrganisationScope(member, type);
   const wholeScopeLabel = isOrganisationWide ? 'Everyone' : `${member.name}’s team`;
   const scopeLabel = manager ? `${manager.name}’s team` : wholeScopeLabel;
 
   return (
     <Screen
-      title="Reports"
+      title={`${label} report`}
       isScrollable={false}
       action={<ReportExportButton filter={filter} scopeLabel={scopeLabel} />}
     >

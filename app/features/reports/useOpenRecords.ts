@@ -2,12 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { ReportRow, ReportType } from '../../api/schema';
 import { useFormat, useMember } from '../../hooks';
+import type { ScreenProps } from '../../navigation/types';
 import { hasPermission } from '../../utils/permissions';
 import type { ReportFilter } from './queries';
 
 /** Returns a function that opens the records behind a row, at the end of the report's period. */
 export function useOpenRecords({ type, to }: ReportFilter) {
-  const navigation = useNavigation();
+  const navigation = useNavigation<ScreenProps<'Reports'>['navigation']>();
   const isFinance = hasPermission(useMember(), 'finance');
   const today = useFormat().getToday();
   const date = to < today ? to : today;
@@ -21,7 +22,7 @@ export function useOpenRecords({ type, to }: ReportFilter) {
       expenses: () =>
         isFinance
           ? navigation.navigate('ToPay')
-          : navigation.navigate('Tabs', { screen: 'Requests', params: { view: 'done' } }),
+          : navigation.popTo('Tabs', { screen: 'Requests', params: { view: 'done' } }),
       tasks: () => navigation.navigate('Projects'),
       pipeline: () => navigation.navigate('Sales'),
     };

@@ -41,10 +41,10 @@ export function getMaxValue({ points }: ReportChart): number {
   return Math.max(0, ...points.map(({ value }) => value));
 }
 
-/** "Highest: 42 h, 12 Jan", or a note that every value is 0. */
+/** "Highest: 42 h (12 Jan)", or a note that every value is 0. */
 export function summariseTrend(chart: ReportChart, money: Money): string {
   const maxValue = getMaxValue(chart);
   const peak = chart.points.find(({ value }) => value > 0 && value === maxValue);
   if (!peak) return 'Nothing in this period';
-  return `Highest: ${formatValue(peak.value, chart.unit, money)}, ${getPointLabel(peak)}`;
+  return `Highest: ${formatValue(peak.value, chart.unit, money)} (${getPointLabel(peak)})`;
 }

@@ -68,4 +68,27 @@ export const screens: ScreenDefinition[] = [
     steps: clickButtons(/^Edit /),
     text: 'Delete document',
   },
+  {
+    name: 'document-added',
+    login: 'admin',
+    route: 'DocumentForm',
+    async steps(page) {
+      await page.getByLabel('Title').fill('Travel policy');
+      await clickButtons(/^File/, /Save document/)(page);
+    },
+    text: 'Document saved',
+    isIsolated: true,
+  },
+  {
+    name: 'booking-made',
+    login: 'employee',
+    route: 'Bookings',
+    async steps(page) {
+      await clickButtons(/^Book 12:00/)(page);
+      await page.getByLabel('What is it for?').fill('Interview');
+      await clickButtons(/^Book$/)(page);
+    },
+    text: /· You/,
+    isIsolated: true,
+  },
 ];
