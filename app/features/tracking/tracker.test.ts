@@ -62,6 +62,21 @@ describe('at clock-in', () => {
     expect(getTrackingChanges()).toEqual([false]);
   });
 
+  test('a record that completes in the background starts the task where the platform allows', async () => {
+    const startTracking = jest.spyOn(phone.location, 'startTracking').mockResolvedValue();
+    await phone.setAppState('background');
+    await phone.submitRecord('in');
+    expect(startTracking).toHaveBeenCalledTimes(1);
+  });
+
+  test('a start that is refused in the background pauses until the next foreground', async () => {
+    jest.spyOn(phone.location, 'startTracking').mockRejectedValueOnce(new Error('in background'));
+    await phone.setAppState('background');
+    await phone.submitRecord('in');
+    await phone.setAppState('active');
+    expect(getTrackingChanges()).toEqual([false, true]);
+  });
+
   test('a refusal stops tracking', async () => {
     phone.server.getFault = () => ({
       status: 422,
@@ -147,6 +162,12 @@ describe('on duty', () => {
 
   test('every foreground starts the task again', async () => {
     await phone.location.stopTracking();
+    await phone.setAppState('active');
+    expect(phone.location.isTracking()).toBe(true);
+  });
+
+  test('a refused restart leaves the running task on', async () => {
+    jest.spyOn(phone.location, 'startTracking').mockRejectedValue(new Error('in background'));
     await phone.setAppState('active');
     expect(phone.location.isTracking()).toBe(true);
   });

@@ -45,6 +45,7 @@ export function createTracker(dependencies: TrackerDependencies) {
   const mutex = new Mutex();
   const store = createStore(() => ({ isTracking: false }));
   let hasStartedTask = false;
+  let unstartedSessionId: string | undefined;
 
   async function canTrack(): Promise<boolean> {
     if (!sessionStore.getState().member?.is_field) return false;
@@ -59,12 +60,17 @@ export function createTracker(dependencies: TrackerDependencies) {
     await location.stopTracking();
   }
 
-  /** Resolves to whether the task runs. In the background it cannot start, only keep running. */
+  /** Resolves to whether the task runs. Android refuses to start it in the background. */
   async function startTask(session: TrackSessionState): Promise<boolean> {
+    // A clock-in can complete after the phone is locked, and then no task is running yet.
+    const isNewSession = session.id === unstartedSessionId;
+    unstartedSessionId = undefined;
     if (hasStartedTask) return true;
-    if (AppState.currentState === 'background') return session.status === 'collecting';
+    if (AppState.currentState === 'background' && !isNewSession)
+      return session.status === 'collecting';
     await location.startTracking().then(() => (hasStartedTask = true), reportError);
-    return hasStartedTask;
+    // A refused restart, as after a moment in the foreground, leaves the running task as it is.
+    return hasStartedTask || (!isNewSession && store.getState().isTracking);
   }
 
   /** The session of the open clock-in, unless it is closed or past its deadline. */
@@ -74,6 +80,7 @@ export function createTracker(dependencies: TrackerDependencies) {
     let session = await sessions.readSession(memberId);
     if (session?.id !== record.id) {
       session = createTrackSession(record);
+      if (session.status === 'collecting') unstartedSessionId = session.id;
       await sessions.writeSession(memberId, session).catch(reportError);
     }
     return session.status !== 'closed' && Date.now() < session.collectUntil ? session : undefined;
