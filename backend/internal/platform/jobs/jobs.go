@@ -15,12 +15,16 @@ import (
 	"daymark/backend/internal/platform/postgres"
 )
 
-// PushQueue names the queue of push jobs. It has its own workers, so a gateway that hangs delays no other job.
-const PushQueue = "push"
+// Each external service has a queue with its own workers, so one that hangs delays no other job.
+const (
+	PushQueue = "push"
+	MailQueue = "mail"
+)
 
 const (
 	workerCount     = 8
 	pushWorkerCount = 16
+	mailWorkerCount = 8
 	jobTimeout      = 5 * time.Minute
 )
 
@@ -46,6 +50,7 @@ func NewQueue(database *postgres.Database, logger *slog.Logger) (*Queue, error) 
 		Queues: map[string]river.QueueConfig{
 			river.QueueDefault: {MaxWorkers: workerCount},
 			PushQueue:          {MaxWorkers: pushWorkerCount},
+			MailQueue:          {MaxWorkers: mailWorkerCount},
 		},
 		JobTimeout:           jobTimeout,
 		RescueStuckJobsAfter: jobTimeout + time.Minute,

@@ -39,8 +39,24 @@ func NewSMTPSender(smtpURL, from string) (Sender, error) {
 		}
 		outgoing.Subject(message.Subject)
 		outgoing.SetBodyString(gomail.TypeTextPlain, message.Body)
-		return client.DialAndSendWithContext(ctx, outgoing)
+		return deliverMessage(ctx, client, outgoing)
 	}, nil
+}
+
+// deliverMessage returns when ctx ends. go-mail observes ctx only while it dials,
+// so the abandoned session runs on until the library's 15-second socket deadline.
+func deliverMessage(ctx context.Context, client *gomail.Client, outgoing *gomail.Msg) error {
+	results := make(chan error, 1)
+	go func() { results <- client.DialAndSendWithContext(ctx, outgoing) }()
+	select {
+	case err := <-results:
+		if outgoing.IsDelivered() {
+			return nil // RSET or QUIT may have failed, but a retry would send the message twice.
+		}
+		return err
+	case <-ctx.Done():
+		return ctx.Err()
+	}
 }
 
 func newClient(smtpURL string) (*gomail.Client, error) {
