@@ -12,6 +12,7 @@ import (
 	"daymark/backend/internal/db"
 	"daymark/backend/internal/organisation"
 	"daymark/backend/internal/platform/apperror"
+	"daymark/backend/internal/platform/jobs"
 	"daymark/backend/internal/platform/mail"
 	"daymark/backend/internal/platform/optional"
 	"daymark/backend/internal/platform/page"
@@ -26,6 +27,8 @@ type inviteMailArgs struct {
 }
 
 func (inviteMailArgs) Kind() string { return "invite_mail" }
+
+func (inviteMailArgs) InsertOpts() river.InsertOpts { return river.InsertOpts{Queue: jobs.MailQueue} }
 
 // CreateInvite is for admins.
 func (s *Service) CreateInvite(ctx context.Context, request api.CreateInviteRequestObject) (api.CreateInviteResponseObject, error) {

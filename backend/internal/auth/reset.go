@@ -13,6 +13,7 @@ import (
 	"daymark/backend/internal/db"
 	"daymark/backend/internal/organisation"
 	"daymark/backend/internal/platform/apperror"
+	"daymark/backend/internal/platform/jobs"
 	"daymark/backend/internal/platform/mail"
 	"daymark/backend/internal/platform/postgres"
 )
@@ -35,7 +36,7 @@ func (resetMailArgs) Kind() string { return "reset_mail" }
 
 // InsertOpts limits a member to one reset mail a minute, whichever addresses the requests come from.
 func (resetMailArgs) InsertOpts() river.InsertOpts {
-	return river.InsertOpts{MaxAttempts: 5, UniqueOpts: river.UniqueOpts{ByArgs: true, ByPeriod: time.Minute}}
+	return river.InsertOpts{Queue: jobs.MailQueue, MaxAttempts: 5, UniqueOpts: river.UniqueOpts{ByArgs: true, ByPeriod: time.Minute}}
 }
 
 // RequestPasswordReset is public.
