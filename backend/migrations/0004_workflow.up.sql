@@ -104,7 +104,15 @@ CREATE TABLE request_events (
 -- A request as lists show it.
 CREATE VIEW request_summaries AS
 SELECT r.org_id, r.id, r.member_id, m.name AS member_name, r.template_id, r.template_name, r.kind, r.title, r.state, r.step,
-       jsonb_array_length(r.steps)::integer AS step_count, r.revision, r.total_minor, r.day_count, r.start_date, r.end_date,
+       -- Only a skipped step has the key is_skipped.
+       (r.step + 1 - jsonb_array_length(jsonb_path_query_array(
+           r.steps, '$[0 to $step - 1].is_skipped', jsonb_build_object('step', r.step))))::integer AS step_number,
+       (jsonb_array_length(r.steps) - jsonb_array_length(jsonb_path_query_array(r.steps, '$[*].is_skipped')))::integer AS step_count,
+       coalesce(CASE WHEN r.state IN ('returned', 'rejected') THEN (
+           SELECT e.comment FROM request_events e
+           WHERE e.org_id = r.org_id AND e.request_id = r.id AND e.revision = r.revision AND e.type IN ('return', 'reject')
+       ) END, '')::text AS decision_comment,
+       r.revision, r.total_minor, r.day_count, r.start_date, r.end_date,
        r.waiting_since, r.submitted_at, r.updated_at, r.paid_on, r.claim_status,
        ARRAY(
            SELECT approver.name

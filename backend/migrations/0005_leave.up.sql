@@ -44,19 +44,21 @@ CREATE TABLE holidays (
 
 -- One row for each half of each date that pending or approved leave covers. The key refuses an overlap.
 CREATE TABLE leave_half_days (
-    org_id        uuid NOT NULL,
-    member_id     uuid NOT NULL,
-    date          date NOT NULL,
-    period        text NOT NULL CHECK (period IN ('am', 'pm')),
-    request_id    uuid NOT NULL,
-    leave_type_id uuid NOT NULL,
-    is_approved   boolean NOT NULL,
-    is_charged    boolean NOT NULL, -- false on a date that the member would not have worked
+    org_id             uuid NOT NULL,
+    member_id          uuid NOT NULL,
+    date               date NOT NULL,
+    period             text NOT NULL CHECK (period IN ('am', 'pm')),
+    request_id         uuid NOT NULL,
+    leave_type_id      uuid NOT NULL,
+    is_approved        boolean NOT NULL,
+    is_charged         boolean NOT NULL, -- false on a date that the member would not have worked
+    depends_on_holiday boolean NOT NULL DEFAULT false, -- true when the date is charged unless it is a holiday
     PRIMARY KEY (org_id, member_id, date, period),
     FOREIGN KEY (org_id, member_id) REFERENCES members,
     FOREIGN KEY (org_id, request_id) REFERENCES requests,
     FOREIGN KEY (org_id, leave_type_id) REFERENCES leave_types
 );
+CREATE INDEX leave_half_days_date_idx ON leave_half_days (org_id, date) WHERE depends_on_holiday;
 
 -- The ledger of leave balances. Rows are only ever added.
 CREATE TABLE leave_entries (
@@ -104,7 +106,9 @@ JOIN members m ON m.org_id = t.org_id;
 
 CREATE VIEW absences AS
 SELECT r.org_id, r.id AS request_id, r.member_id, m.name AS member_name, m.manager_id, m.scope_ids,
-       r.start_date::date AS start_date, r.end_date::date AS end_date, r.title AS leave_type_name,
+       r.start_date::date AS start_date, r.end_date::date AS end_date,
+       coalesce((SELECT t.name FROM leave_types t WHERE t.org_id = r.org_id AND t.id::text = r.data ->> 'leave_type_id'),
+                r.title)::text AS leave_type_name,
        coalesce(r.data ->> 'half_day_period', '')::text AS half_day_period, (r.state = 'pending')::boolean AS is_pending
 FROM requests r
 JOIN members m ON m.org_id = r.org_id AND m.id = r.member_id

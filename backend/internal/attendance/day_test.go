@@ -112,6 +112,13 @@ func TestComputePastDay(t *testing.T) {
 		"out exactly 24 hours later pairs": {nil, recordList{newIn(1, 9, 0), newOut(2, 9, 0)}, daySummary{status: "normal", workedMin: 1440}},
 		"out past 24 hours does not pair":  {nil, recordList{newIn(1, 9, 0), newOut(2, 9, 1)}, daySummary{status: "normal", flags: missingOut}},
 		"unpaired out after a night shift": {nightShift, recordList{newOut(2, 6, 10)}, daySummary{status: "absent", flags: missingIn}},
+		"a pair inside another counts its minutes once": {
+			dayShift, recordList{newIn(1, 9, 0), newIn(1, 13, 0), newOut(1, 17, 0), newOut(1, 18, 0)},
+			daySummary{status: "normal", workedMin: 240, flags: slices.Concat(missingOut, missingIn)},
+		},
+		"in and out at one instant do not pair": {
+			nil, recordList{newIn(1, 9, 0), newOut(1, 9, 0)}, daySummary{status: "normal", flags: slices.Concat(missingIn, missingOut)},
+		},
 		"repeated out counts once": {
 			dayShift, recordList{newIn(1, 9, 0), newOut(1, 18, 0), newOut(1, 18, 1)}, daySummary{status: "normal", workedMin: 540, flags: missingIn},
 		},

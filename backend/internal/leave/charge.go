@@ -5,6 +5,7 @@ import (
 	"time"
 
 	"daymark/backend/internal/platform/calendar"
+	"daymark/backend/internal/scheduling"
 )
 
 // workPattern decides which dates a member would have worked.
@@ -16,28 +17,30 @@ type workPattern struct {
 	shiftDates []time.Time
 }
 
-// listChargedDates returns the dates with a shift in a week that has shifts, and otherwise the working days less holidays.
-func (p workPattern) listChargedDates(dates calendar.Range) []time.Time {
-	chargedDates := []time.Time{} // A nil slice would reach SQL as NULL.
-	for date := dates.From; !date.After(dates.To); date = calendar.AddDays(date, 1) {
-		if p.isWorkingDate(date) {
-			chargedDates = append(chargedDates, date)
-		}
-	}
-	return chargedDates
+// isCharged reports whether date has a shift or, in a week without shifts, is a working day and no holiday.
+func (p workPattern) isCharged(date time.Time) bool {
+	return slices.ContainsFunc(p.shiftDates, date.Equal) || p.dependsOnHoliday(date) && !slices.ContainsFunc(p.holidayDates, date.Equal)
 }
 
-func (p workPattern) isWorkingDate(date time.Time) bool {
-	weekday := (int(date.Weekday())+6)%7 + 1
-	week := calendar.Range{From: calendar.AddDays(date, 1-weekday), To: calendar.AddDays(date, 7-weekday)}
+// dependsOnHoliday reports whether date is a working day in a week without shifts.
+func (p workPattern) dependsOnHoliday(date time.Time) bool {
+	week := scheduling.GetWeek(date)
+	dayIndex, _ := week.FindIndex(date)
 	hasShiftInWeek := slices.ContainsFunc(p.shiftDates, func(shiftDate time.Time) bool {
 		_, isInWeek := week.FindIndex(shiftDate)
 		return isInWeek
 	})
-	if hasShiftInWeek {
-		return slices.ContainsFunc(p.shiftDates, date.Equal)
+	return !hasShiftInWeek && slices.Contains(p.weekdays, dayIndex+1)
+}
+
+func filterDates(dates calendar.Range, isIncluded func(time.Time) bool) []time.Time {
+	includedDates := []time.Time{} // A nil slice would reach SQL as NULL.
+	for date := dates.From; !date.After(dates.To); date = calendar.AddDays(date, 1) {
+		if isIncluded(date) {
+			includedDates = append(includedDates, date)
+		}
 	}
-	return slices.Contains(p.weekdays, weekday) && !slices.ContainsFunc(p.holidayDates, date.Equal)
+	return includedDates
 }
 
 // totalByYear charges daysPerDate for each of chargedDates, which are in order, to its own year.

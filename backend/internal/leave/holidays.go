@@ -2,13 +2,13 @@ package leave
 
 import (
 	"context"
-	"slices"
 	"strings"
 	"time"
 
 	"github.com/google/uuid"
 
 	"daymark/backend/internal/api"
+	"daymark/backend/internal/audit"
 	"daymark/backend/internal/db"
 	"daymark/backend/internal/organisation"
 	"daymark/backend/internal/platform/apperror"
@@ -19,39 +19,7 @@ import (
 	"daymark/backend/internal/workflow"
 )
 
-var (
-	errDuplicateHoliday   = apperror.NewInvalidField("date", "That date is already a holiday.")
-	errInvalidHolidayDate = apperror.NewInvalidField("date", "Enter a valid date.")
-)
-
-// GetWorkingDays is open to every member.
-func (s *Service) GetWorkingDays(ctx context.Context, _ api.GetWorkingDaysRequestObject) (api.GetWorkingDaysResponseObject, error) {
-	weekdays, err := s.database.GetWorkingWeekdays(ctx, organisation.GetCaller(ctx).OrgID)
-	return api.GetWorkingDays200JSONResponse{Weekdays: weekdays}, err
-}
-
-// UpdateWorkingDays is for hr and admins.
-func (s *Service) UpdateWorkingDays(ctx context.Context, request api.UpdateWorkingDaysRequestObject) (api.UpdateWorkingDaysResponseObject, error) {
-	caller, err := organisation.RequirePermission(ctx, api.PermissionHr)
-	if err != nil {
-		return nil, err
-	}
-	weekdays := slices.Sorted(slices.Values(request.Body.Weekdays))
-	err = s.database.RunInTx(ctx, func(tx *postgres.Tx) error {
-		if _, err := tx.LockOrganisation(ctx, caller.OrgID); err != nil {
-			return err
-		}
-		previousWeekdays, err := tx.GetWorkingWeekdays(ctx, caller.OrgID)
-		if err != nil {
-			return err
-		}
-		if err := tx.SetWorkingWeekdays(ctx, caller.OrgID, weekdays); err != nil {
-			return err
-		}
-		return s.auditWorkingDays(ctx, tx, caller, previousWeekdays, weekdays)
-	})
-	return api.UpdateWorkingDays200JSONResponse{Weekdays: weekdays}, err
-}
+var errDuplicateHoliday = apperror.NewInvalidField("date", "That date is already a holiday.")
 
 // ListHolidays is open to every member.
 func (s *Service) ListHolidays(ctx context.Context, request api.ListHolidaysRequestObject) (api.ListHolidaysResponseObject, error) {
@@ -74,16 +42,13 @@ func (s *Service) ListHolidays(ctx context.Context, request api.ListHolidaysRequ
 	return api.ListHolidays200JSONResponse{Items: page.Map(rows, toHoliday), NextCursor: nextCursor}, nil
 }
 
-// CreateHoliday is for hr and admins.
+// CreateHoliday is for hr and admins. Leave that was charged for its date gets the day back.
 func (s *Service) CreateHoliday(ctx context.Context, request api.CreateHolidayRequestObject) (api.CreateHolidayResponseObject, error) {
 	caller, err := organisation.RequirePermission(ctx, api.PermissionHr)
 	if err != nil {
 		return nil, err
 	}
 	input := request.Body
-	if !workflow.IsSupportedDate(input.Date.Time) {
-		return nil, errInvalidHolidayDate
-	}
 	id := optional.GetID(input.ID)
 	row, err := postgres.QueryInTx(ctx, s.database, func(tx *postgres.Tx) (db.Holiday, error) {
 		// The lock makes concurrent calls with one id record one audit entry.
@@ -100,6 +65,9 @@ func (s *Service) CreateHoliday(ctx context.Context, request api.CreateHolidayRe
 		if err != nil || isRepeated {
 			return row, err
 		}
+		if err := s.updateHolidayCharges(ctx, tx, caller, row, false); err != nil {
+			return row, err
+		}
 		return row, s.auditHoliday(ctx, tx, caller, "Added", row)
 	})
 	if postgres.IsViolation(err, "holidays_date_key") {
@@ -108,20 +76,49 @@ func (s *Service) CreateHoliday(ctx context.Context, request api.CreateHolidayRe
 	return api.CreateHoliday201JSONResponse(toHoliday(row)), postgres.ReplaceNoRows(err, apperror.ErrIDConflict)
 }
 
-// DeleteHoliday is for hr and admins.
+// DeleteHoliday is for hr and admins. Leave that covers its date is charged for it, even past the balance.
 func (s *Service) DeleteHoliday(ctx context.Context, request api.DeleteHolidayRequestObject) (api.DeleteHolidayResponseObject, error) {
 	caller, err := organisation.RequirePermission(ctx, api.PermissionHr)
 	if err != nil {
 		return nil, err
 	}
 	err = s.database.RunInTx(ctx, func(tx *postgres.Tx) error {
+		if _, err := tx.LockOrganisation(ctx, caller.OrgID); err != nil {
+			return err
+		}
 		row, err := tx.DeleteHoliday(ctx, caller.OrgID, request.ID)
 		if err != nil {
+			return err
+		}
+		if err := s.updateHolidayCharges(ctx, tx, caller, row, true); err != nil {
 			return err
 		}
 		return s.auditHoliday(ctx, tx, caller, "Removed", row)
 	})
 	return api.DeleteHoliday204Response{}, err
+}
+
+// updateHolidayCharges gives pending and approved leave the charge that it would have had, had the change preceded its submission.
+func (s *Service) updateHolidayCharges(ctx context.Context, tx *postgres.Tx, caller organisation.Caller, holiday db.Holiday, isDeleted bool) error {
+	if err := workflow.LockRequests(ctx, tx, caller.OrgID); err != nil {
+		return err
+	}
+	change := " became a holiday"
+	if isDeleted {
+		change = " is no longer a holiday"
+	}
+	entries, err := tx.SetHolidayCharges(ctx, db.SetHolidayChargesParams{
+		OrgID: caller.OrgID, Date: holiday.Date, IsCharged: isDeleted,
+		Note: holiday.Name + " on " + audit.DescribeDate(holiday.Date) + change, ActorID: caller.MemberID, At: s.now(),
+	})
+	if err != nil {
+		return err
+	}
+	dayCountsByRequest := make(map[uuid.UUID]float64, len(entries))
+	for _, entry := range entries {
+		dayCountsByRequest[*entry.RequestID] = -entry.Days
+	}
+	return workflow.AddDayCounts(ctx, tx, caller.OrgID, dayCountsByRequest)
 }
 
 func toHoliday(row db.Holiday) api.Holiday {

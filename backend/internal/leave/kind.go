@@ -2,6 +2,8 @@ package leave
 
 import (
 	"context"
+	"regexp"
+	"strings"
 	"time"
 
 	"daymark/backend/internal/api"
@@ -13,6 +15,8 @@ import (
 	"daymark/backend/internal/workflow"
 )
 
+var singleWordPattern = regexp.MustCompile(`^[A-Za-z-]+$`)
+
 // NewLeaveKind returns the `leave` request kind.
 func (s *Service) NewLeaveKind() workflow.Kind {
 	return workflow.Kind{
@@ -22,17 +26,17 @@ func (s *Service) NewLeaveKind() workflow.Kind {
 		},
 		BuiltInKeys:      []string{leaveTypeKey, startDateKey, endDateKey, periodKey},
 		ViewerPermission: api.PermissionHr,
-		Evaluate:         s.evaluate,
-		OnRelease:        s.release,
-		OnApprove:        approve,
+		Evaluate:         s.evaluateLeave,
+		OnRelease:        s.releaseLeave,
+		OnApprove:        approveLeave,
 		CanCancel:        canCancel,
-		OnCancel:         s.cancel,
+		OnCancel:         s.cancelLeave,
 		AddDetail:        s.addDetail,
 	}
 }
 
-// evaluate reads once. The engine's lock on the member keeps the result true until OnSubmit has written.
-func (s *Service) evaluate(ctx context.Context, queries *db.Queries, content workflow.Content) (workflow.Evaluation, error) {
+// evaluateLeave reads once. The engine's lock on the member keeps the result true until OnSubmit has written.
+func (s *Service) evaluateLeave(ctx context.Context, queries *db.Queries, content workflow.Content) (workflow.Evaluation, error) {
 	submitter, values := content.Submitter, content.Data
 	input := readForm(values)
 	dates := optional.Get(input.dates, calendar.NewDayRange(calendar.GetDate(s.now(), submitter.Location)))
@@ -52,7 +56,7 @@ func (s *Service) evaluate(ctx context.Context, queries *db.Queries, content wor
 		return workflow.Evaluation{}, err
 	}
 	values.SetText(leaveTypeKey, account.leaveType.ID.String())
-	evaluation := workflow.Evaluation{Title: account.leaveType.Name, Dates: input.dates}
+	evaluation := workflow.Evaluation{Title: buildTitle(account.leaveType.Name), Dates: input.dates}
 	evaluation.AddPreview = func(ctx context.Context, preview *api.RequestPreview) (err error) {
 		preview.Leave, err = s.loadContext(ctx, queries, submitter, submitter.MemberID, account, input.dates)
 		return err
@@ -62,7 +66,7 @@ func (s *Service) evaluate(ctx context.Context, queries *db.Queries, content wor
 	}
 
 	pattern := workPattern{weekdays: stored.Weekdays, holidayDates: stored.HolidayDates, shiftDates: stored.ShiftDates}
-	chargedDates, daysPerDate := pattern.listChargedDates(dates), halfDay*float64(len(input.periods))
+	chargedDates, daysPerDate := filterDates(dates, pattern.isCharged), halfDay*float64(len(input.periods))
 	if stored.HasOverlap {
 		values.AddError(startDateKey, "You already have leave on these dates.")
 	} else if message := account.describeOverdraft(totalByYear(chargedDates, daysPerDate)); message != "" {
@@ -72,27 +76,36 @@ func (s *Service) evaluate(ctx context.Context, queries *db.Queries, content wor
 	evaluation.OnSubmit = func(ctx context.Context, tx *postgres.Tx, _ organisation.Caller, request workflow.Request) error {
 		return tx.ReserveLeave(ctx, db.ReserveLeaveParams{
 			OrgID: request.OrgID, MemberID: request.MemberID, RequestID: request.ID, LeaveTypeID: account.leaveType.ID,
-			FromDate: dates.From, ToDate: dates.To, Periods: input.periods, ChargedDates: chargedDates, At: s.now(),
+			FromDate: dates.From, ToDate: dates.To, Periods: input.periods, ChargedDates: chargedDates,
+			HolidayDependentDates: filterDates(dates, pattern.dependsOnHoliday), At: s.now(),
 		})
 	}
 	return evaluation, nil
 }
 
-func approve(ctx context.Context, tx *postgres.Tx, _ organisation.Caller, request workflow.Request) error {
+// buildTitle turns "Annual" into "Annual leave". A name such as "Time off in lieu" already reads as a title.
+func buildTitle(typeName string) string {
+	if !singleWordPattern.MatchString(typeName) || strings.Contains(strings.ToLower(typeName), "leave") {
+		return typeName
+	}
+	return typeName + " leave"
+}
+
+func approveLeave(ctx context.Context, tx *postgres.Tx, _ organisation.Caller, request workflow.Request) error {
 	return tx.ApproveLeave(ctx, request.OrgID, request.MemberID, request.ID)
 }
 
-// release returns exactly the days that were reserved, whatever has happened to shifts and holidays since.
-func (s *Service) release(ctx context.Context, tx *postgres.Tx, actor organisation.Caller, request workflow.Request) error {
+// releaseLeave returns exactly the days that are charged, whatever has happened to shifts and working days since.
+func (s *Service) releaseLeave(ctx context.Context, tx *postgres.Tx, actor organisation.Caller, request workflow.Request) error {
 	return tx.ReleaseLeave(ctx, db.ReleaseLeaveParams{
 		OrgID: request.OrgID, MemberID: request.MemberID, RequestID: request.ID,
 		FromDate: request.Dates.From, ToDate: request.Dates.To, ActorID: actor.MemberID, At: s.now(),
 	})
 }
 
-// cancel audits every cancellation that only hr or an admin could have made.
-func (s *Service) cancel(ctx context.Context, tx *postgres.Tx, actor organisation.Caller, request workflow.Request) error {
-	if err := s.release(ctx, tx, actor, request); err != nil || isOwnUpcomingLeave(actor, request, s.now()) {
+// cancelLeave audits every cancellation that only hr or an admin could have made.
+func (s *Service) cancelLeave(ctx context.Context, tx *postgres.Tx, actor organisation.Caller, request workflow.Request) error {
+	if err := s.releaseLeave(ctx, tx, actor, request); err != nil || isOwnUpcomingLeave(actor, request, s.now()) {
 		return err
 	}
 	return s.auditCancellation(ctx, tx, actor, request)

@@ -80,9 +80,10 @@ WHERE a.org_id = @org_id AND a.member_id = @member_id AND NOT a.archived
 
 -- name: ReserveLeave :exec
 WITH reserved AS (
-    INSERT INTO leave_half_days (org_id, member_id, date, period, request_id, leave_type_id, is_approved, is_charged)
+    INSERT INTO leave_half_days (org_id, member_id, date, period, request_id, leave_type_id, is_approved, is_charged, depends_on_holiday)
     SELECT @org_id::uuid, @member_id::uuid, sqlc.arg(from_date)::date + day_index, period, @request_id::uuid, @leave_type_id::uuid, false,
-           sqlc.arg(from_date)::date + day_index = ANY (@charged_dates::date[])
+           sqlc.arg(from_date)::date + day_index = ANY (@charged_dates::date[]),
+           sqlc.arg(from_date)::date + day_index = ANY (@holiday_dependent_dates::date[])
     FROM generate_series(0, sqlc.arg(to_date)::date - sqlc.arg(from_date)::date) day_index, unnest(@periods::text[]) period
     RETURNING date, is_charged
 )
@@ -106,6 +107,21 @@ SELECT @org_id::uuid, @member_id::uuid, gen_random_uuid(), leave_type_id, date_p
        @request_id::uuid, @from_date::date, @to_date::date, @actor_id::uuid, @at::timestamptz
 FROM released WHERE is_charged
 GROUP BY leave_type_id, date_part('year', date);
+
+-- name: SetHolidayCharges :many
+-- Charges or releases the leave whose charge on date depends on a holiday, and returns the ledger entry of each request.
+WITH changed AS (
+    UPDATE leave_half_days h SET is_charged = @is_charged::boolean
+    WHERE h.org_id = @org_id::uuid AND h.date = @date::date AND h.depends_on_holiday AND h.is_charged <> @is_charged::boolean
+    RETURNING h.org_id, h.member_id, h.request_id, h.leave_type_id
+)
+INSERT INTO leave_entries (org_id, member_id, id, leave_type_id, year, type, days, request_id, start_date, end_date, note, created_by, at)
+SELECT changed.org_id, changed.member_id, gen_random_uuid(), changed.leave_type_id, date_part('year', @date::date),
+       CASE WHEN @is_charged::boolean THEN 'reserve' ELSE 'release' END, count(*) * CASE WHEN @is_charged::boolean THEN -0.5 ELSE 0.5 END,
+       changed.request_id, @date::date, @date::date, @note::text, @actor_id::uuid, @at::timestamptz
+FROM changed
+GROUP BY changed.org_id, changed.member_id, changed.request_id, changed.leave_type_id
+RETURNING request_id, days;
 
 -- name: LockLeaveMember :one
 -- The approval engine takes the same lock for a submission.

@@ -17,7 +17,7 @@ func TestWeekendAndHolidayAreNotCharged(t *testing.T) {
 	request := submitLeave(team.Worker, "2027-03-05", "2027-03-09")
 
 	require.Equal(t, 2.0, *request.DayCount)
-	require.Equal(t, "Annual", request.Title)
+	require.Equal(t, "Annual leave", request.Title)
 	require.Equal(t, 2.0, team.Worker.GetLeaveBalance("Annual", 2027).PendingDays)
 }
 

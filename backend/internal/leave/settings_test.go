@@ -30,7 +30,7 @@ func TestNewDefaultTypeReplacesThePreviousOne(t *testing.T) {
 	hr.Post("/leave/types", body).RequireSuccess()
 
 	require.False(t, hr.FindLeaveType("Annual").IsDefault)
-	require.Equal(t, "Study", submitLeave(team.Worker, "2027-03-02", "2027-03-02").Title)
+	require.Equal(t, "Study leave", submitLeave(team.Worker, "2027-03-02", "2027-03-02").Title)
 	team.Admin.Post("/leave/types", body).RequireError(http.StatusConflict, "id_conflict")
 }
 

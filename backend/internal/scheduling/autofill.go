@@ -119,6 +119,7 @@ func (d *draft) buildSlots(counts []db.CountStaffedShiftsRow) (slots []planner.S
 			slotShifts = append(slotShifts, shift)
 			slots = append(slots, planner.Slot{
 				Shift:         toPlannerShift(shift, d.week, d.caller.Location),
+				IsClosed:      d.isClosed(shift),
 				RequiredCount: template.ShiftTemplate.RequiredHeadcount[day], StaffedCount: staffedCounts[slotKey{day, shift.TemplateID}],
 			})
 		}

@@ -40,7 +40,7 @@ func (s *Service) runBatch(ctx context.Context, input batchInput, fill func(*pos
 		if stored, err := loadBatch(ctx, tx, caller, input.id); !postgres.IsNoRows(err) {
 			return stored, err
 		}
-		d, err := loadDraft(ctx, tx, caller, week, input)
+		d, err := loadDraft(ctx, tx, caller, week, input, s.now())
 		if err != nil {
 			return api.ScheduleBatch{}, err
 		}
@@ -152,7 +152,7 @@ func (s *Service) undoBatch(ctx context.Context, tx *postgres.Tx, caller organis
 
 // listBatchShifts returns the batch's unchanged shifts, without those of members who have left the caller's team.
 func listBatchShifts(ctx context.Context, tx *postgres.Tx, caller organisation.Caller, batch db.ScheduleBatch) ([]db.ListBatchShiftsRow, error) {
-	week := getWeek(batch.WeekStart)
+	week := GetWeek(batch.WeekStart)
 	rows, err := tx.ListBatchShifts(ctx, db.ListBatchShiftsParams{
 		OrgID: caller.OrgID, BatchID: batch.ID, ScopeID: caller.ScopeID(), FromDate: week.From, ToDate: week.To,
 	})

@@ -15,7 +15,7 @@ func (s *Service) CopyPreviousWeek(ctx context.Context, request api.CopyPrevious
 	body := request.Body
 	input := batchInput{id: optional.GetID(body.ID), weekStart: body.WeekStart, memberIDs: body.MemberIds, isDryRun: optional.Get(body.DryRun, false)}
 	batch, err := s.runBatch(ctx, input, func(tx *postgres.Tx, d *draft) error {
-		sources, err := LoadShifts(ctx, tx.Queries, d.caller.OrgID, d.memberIDs, getWeek(calendar.AddDays(d.week.From, -1)))
+		sources, err := LoadShifts(ctx, tx.Queries, d.caller.OrgID, d.memberIDs, GetWeek(calendar.AddDays(d.week.From, -1)))
 		if err != nil {
 			return err
 		}
@@ -35,7 +35,7 @@ func (s *Service) CopyPreviousWeek(ctx context.Context, request api.CopyPrevious
 }
 
 // copyShift assigns the template of source a week later, or reports the rule that prevents it.
-// It skips an archived template and a cell that has a shift.
+// It skips an archived template, a cell that has a shift, and a closed shift.
 func (d *draft) copyShift(memberIndex int, source api.Shift) {
 	templateIndex := d.findTemplateIndex(source.TemplateID)
 	if templateIndex < 0 {
@@ -45,7 +45,7 @@ func (d *draft) copyShift(memberIndex int, source api.Shift) {
 	shift := buildShift(d.templates[templateIndex], calendar.AddDays(source.Date.Time, planner.DayCount), d.caller.Location)
 	candidate := toPlannerShift(shift, d.week, d.caller.Location)
 	switch conflicts := member.FindConflicts(candidate, d.minRest); {
-	case conflicts.IsAlreadyScheduled:
+	case conflicts.IsAlreadyScheduled, d.isClosed(shift):
 		return
 	case conflicts.IsOnLeave:
 		d.addUnfilledPosition(shift, api.UnfilledReasonOnLeave, name+" is on leave")

@@ -20,6 +20,7 @@ import (
 type draft struct {
 	caller    organisation.Caller
 	week      calendar.Range
+	now       time.Time
 	minRest   time.Duration
 	grace     db.LockShiftGraceRow
 	templates []db.ListActiveShiftTemplatesRow
@@ -31,8 +32,8 @@ type draft struct {
 }
 
 // loadDraft requires the lock on the schedule.
-func loadDraft(ctx context.Context, tx *postgres.Tx, caller organisation.Caller, week calendar.Range, input batchInput) (*draft, error) {
-	d := &draft{caller: caller, week: week, batch: newBatch(input.id)}
+func loadDraft(ctx context.Context, tx *postgres.Tx, caller organisation.Caller, week calendar.Range, input batchInput, now time.Time) (*draft, error) {
+	d := &draft{caller: caller, week: week, now: now, batch: newBatch(input.id)}
 	var err error
 	if d.members, err = listChosenMembers(ctx, tx, caller, input.memberIDs); err != nil {
 		return nil, err
@@ -72,6 +73,13 @@ func listChosenMembers(ctx context.Context, tx *postgres.Tx, caller organisation
 		}
 	}
 	return members, nil
+}
+
+// isClosed reports whether shift is of the current week and has started, so that adding it would make its member late or absent.
+// A week that has ended stays open, because filling one is deliberate.
+func (d *draft) isClosed(shift api.Shift) bool {
+	_, isCurrentWeek := d.week.FindIndex(calendar.GetDate(d.now, d.caller.Location))
+	return isCurrentWeek && !shift.StartsAt.After(d.now)
 }
 
 // addShift gives shift to a member. Calls are in order of memberIndex.

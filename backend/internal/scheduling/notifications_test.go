@@ -120,3 +120,15 @@ func TestOverdueClockOutIsRemindedOnceAndOnlyWhileClockedIn(t *testing.T) {
 	require.Empty(t, sendReminders(admin, 7, 0))
 	require.Empty(t, sendReminders(absentee, 7, 0))
 }
+
+func TestReplacedClockInCausesNoOverdueReminder(t *testing.T) {
+	admin, worker := newIsolatedPair(t)
+	admin.AddShift(worker, "2027-03-01", admin.AddTemplate("22:00", "06:00", nil))
+	worker.ClockAt("in", apitest.GetMarchTime(1, 22, 0))
+	clockOut, clockIn := worker.ClockAt("out", apitest.GetMarchTime(2, 2, 0)), worker.ClockAt("in", apitest.GetMarchTime(2, 5, 58))
+	admin.GrantRequest(worker, "correction", JSON{
+		"date": "2027-03-01", "clock_out_at": apitest.GetMarchTime(2, 5, 57), "replaced_record_ids": []any{clockOut.ID, clockIn.ID}, "reason": "Wrong button",
+	})
+
+	require.NotContains(t, sendReminders(worker, 6, 30), "Still at work? | Your shift ended at 06:00 and you haven’t clocked out.")
+}

@@ -30,7 +30,7 @@ func (s *Service) GetShiftOptions(ctx context.Context, request api.GetShiftOptio
 	if err := organisation.RequireInScope(ctx, queries, caller, memberID); err != nil {
 		return nil, err
 	}
-	week := getWeek(date)
+	week := GetWeek(date)
 	members, err := loadPlannerMembers(ctx, queries, caller, []uuid.UUID{memberID}, week)
 	if err != nil {
 		return nil, err

@@ -86,10 +86,11 @@ SELECT member_id, date FROM shifts
 WHERE org_id = @org_id AND template_id = @template_id AND date >= @today AND starts_at > @now;
 
 -- name: UpdateUpcomingShifts :exec
+-- A shift keeps its times when the new start has passed, which would make its member late.
 UPDATE shifts s SET name = @name, site_id = @site_id, starts_at = period.starts_at, ends_at = period.ends_at
 FROM (SELECT unnest(@dates::date[]) AS date, unnest(@start_instants::timestamptz[]) AS starts_at,
              unnest(@end_instants::timestamptz[]) AS ends_at) period
-WHERE s.org_id = @org_id AND s.template_id = @template_id AND s.date = period.date AND s.starts_at > @now;
+WHERE s.org_id = @org_id AND s.template_id = @template_id AND s.date = period.date AND s.starts_at > @now AND period.starts_at > @now;
 
 -- name: UpdateUpcomingShiftGrace :exec
 UPDATE shifts SET late_grace_min = @late_grace_min, early_grace_min = @early_grace_min

@@ -127,7 +127,7 @@ func checkTransfers(ctx context.Context, queries *db.Queries, caller organisatio
 		if err != nil {
 			return nil, err
 		}
-		week := getWeek(transfer.shift.Date.Time)
+		week := GetWeek(transfer.shift.Date.Time)
 		members, err := loadPlannerMembers(ctx, queries, caller, []uuid.UUID{receiver.ID}, week, transfer.releasedID)
 		if err != nil {
 			return nil, err

@@ -44,11 +44,11 @@ func parseWeek(weekStart api.Date) (calendar.Range, error) {
 	if weekStart.Weekday() != time.Monday || !workflow.IsSupportedDate(weekStart.Time) {
 		return calendar.Range{}, errInvalidWeekStart
 	}
-	return getWeek(weekStart.Time), nil
+	return GetWeek(weekStart.Time), nil
 }
 
-// getWeek returns the week, Monday to Sunday, that contains date.
-func getWeek(date time.Time) calendar.Range {
+// GetWeek returns the week, Monday to Sunday, that contains date.
+func GetWeek(date time.Time) calendar.Range {
 	monday := calendar.AddDays(date, -(int(date.Weekday())+planner.DayCount-1)%planner.DayCount)
 	return calendar.Range{From: monday, To: calendar.AddDays(monday, planner.DayCount-1)}
 }

@@ -77,6 +77,17 @@ func findNextStep(steps []step, startIndex int) (int, bool) {
 	return startIndex + offset, offset >= 0
 }
 
+// countAppliedSteps returns the number of steps that are not skipped.
+func countAppliedSteps(steps []step) int {
+	stepCount := 0
+	for _, planned := range steps {
+		if !planned.IsSkipped {
+			stepCount++
+		}
+	}
+	return stepCount
+}
+
 // getTarget returns the one member, or else the role or permission, that the step at index names.
 func (r route) getTarget(index int) (memberID uuid.UUID, roleRef string) {
 	switch target := r.steps[index]; {

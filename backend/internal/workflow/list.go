@@ -84,13 +84,17 @@ func loadSummary(ctx context.Context, queries *db.Queries, orgID, requestID uuid
 
 // ToRequest converts a row to its response, without the detail.
 func ToRequest(row db.RequestSummary) api.Request {
-	return api.Request{
+	request := api.Request{
 		ID: row.ID, TemplateID: row.TemplateID, TemplateName: row.TemplateName, Kind: api.RequestKind(row.Kind),
 		MemberID: row.MemberID, MemberName: row.MemberName, Title: row.Title, State: api.RequestState(row.State),
-		Step: row.Step, StepCount: row.StepCount, Revision: row.Revision, ApproverNames: row.ApproverNames,
+		Step: row.Step, StepNumber: row.StepNumber, StepCount: row.StepCount, Revision: row.Revision, ApproverNames: row.ApproverNames,
 		TotalMinor: row.TotalMinor, DayCount: row.DayCount, StartDate: toDate(row.StartDate), EndDate: toDate(row.EndDate),
 		WaitingSince: row.WaitingSince, SubmittedAt: row.SubmittedAt, UpdatedAt: row.UpdatedAt, PaidOn: toDate(row.PaidOn),
 	}
+	if row.DecisionComment != "" {
+		request.DecisionComment = new(row.DecisionComment)
+	}
+	return request
 }
 
 func toDate(date *time.Time) *types.Date {

@@ -4,7 +4,6 @@ import (
 	"bytes"
 	"context"
 	"slices"
-	"time"
 
 	"github.com/google/uuid"
 
@@ -12,8 +11,6 @@ import (
 	"daymark/backend/internal/notifications"
 	"daymark/backend/internal/platform/postgres"
 )
-
-const reminderDelay = 48 * time.Hour
 
 var (
 	verbsByEvent = map[api.RequestEventType]string{
@@ -34,23 +31,14 @@ var (
 	}
 )
 
-// subject is the request that a notification is about.
-type subject struct {
-	orgID, requestID                   uuid.UUID
-	submitterName, templateName, title string
-}
-
-func (s subject) formatName() string {
-	if s.title == s.templateName {
-		return "“" + s.title + "”"
+// notifyApprovers asks approverIDs, except the submitter, for a decision.
+func (s *Service) notifyApprovers(ctx context.Context, tx *postgres.Tx, subject subject, approverIDs []uuid.UUID) error {
+	facts, err := subject.loadFacts(ctx, tx.Queries, s.now())
+	if err != nil {
+		return err
 	}
-	return "“" + s.title + "” (" + s.templateName + ")"
-}
-
-func (s subject) newApprovalMessage() notifications.Message {
-	return notifications.Message{
-		Kind: api.NotificationKindApproval, Title: "Approval needed", Body: s.submitterName + " sent " + s.formatName() + ".",
-	}
+	message := notifications.Message{Kind: api.NotificationKindApproval, Title: "Approval needed", Body: subject.describeForApprover(facts)}
+	return s.notify(ctx, tx, subject, message, subject.submitterID, approverIDs)
 }
 
 // notify sends message, with a link to the request, to each of memberIDs except excludedID.
@@ -63,9 +51,13 @@ func (s *Service) notify(ctx context.Context, tx *postgres.Tx, subject subject, 
 // notifyEvent tells memberIDs, except its actor, about an event that stored already reflects.
 func (s *Service) notifyEvent(ctx context.Context, tx *postgres.Tx, stored *record, event api.RequestEvent, memberIDs ...uuid.UUID) error {
 	subject := stored.toSubject()
+	facts, err := subject.loadFacts(ctx, tx.Queries, s.now())
+	if err != nil {
+		return err
+	}
 	message := notifications.Message{
 		Kind: api.NotificationKindRequestUpdate, Title: titlesByState[stored.State],
-		Body: event.Actor.Name + " " + verbsByEvent[event.Type] + " " + subject.formatName() + ".",
+		Body: event.Actor.Name + " " + verbsByEvent[event.Type] + " " + subject.describeInSentence(facts) + ".",
 	}
 	if event.Type == api.RequestEventTypeComment {
 		message.Title = "New comment"
@@ -91,30 +83,4 @@ func (s *Service) publishChange(tx *postgres.Tx, orgID, requestID uuid.UUID, mem
 
 func listDistinct(ids []uuid.UUID) []uuid.UUID {
 	return slices.Compact(slices.SortedFunc(slices.Values(ids), func(a, b uuid.UUID) int { return bytes.Compare(a[:], b[:]) }))
-}
-
-// RemindApprovers notifies, once, the approvers of each request that has been with them for reminderDelay.
-func (s *Service) RemindApprovers(ctx context.Context) error {
-	for {
-		err := s.database.RunInTx(ctx, func(tx *postgres.Tx) error { return s.sendNextReminder(ctx, tx) })
-		if err != nil {
-			return postgres.ReplaceNoRows(err, nil)
-		}
-	}
-}
-
-func (s *Service) sendNextReminder(ctx context.Context, tx *postgres.Tx) error {
-	due, err := tx.TakeDueReminder(ctx, s.now())
-	if err != nil {
-		return err
-	}
-	stored, err := s.loadRecord(ctx, tx.Queries, due.OrgID, due.ID)
-	if err != nil {
-		return err
-	}
-	subject := stored.toSubject()
-	return s.notify(ctx, tx, subject, notifications.Message{
-		Kind: api.NotificationKindReminder, Title: "Still waiting for your approval",
-		Body: subject.formatName() + " from " + subject.submitterName + " needs a decision.",
-	}, uuid.Nil, stored.currentApproverIDs)
 }

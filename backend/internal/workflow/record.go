@@ -80,18 +80,24 @@ func (s *Service) changeRequest(ctx context.Context, requestID uuid.UUID, change
 }
 
 func (r *record) toKindRequest() Request {
-	request := Request{
+	return Request{
 		OrgID: r.OrgID, ID: r.ID, MemberID: r.MemberID, TemplateID: r.TemplateID, Fields: r.Fields,
-		State: r.State, Title: r.Title, Data: NewValues(r.data),
+		State: r.State, Title: r.Title, Data: NewValues(r.data), Dates: r.getDates(),
 	}
-	if r.StartDate != nil {
-		request.Dates = &calendar.Range{From: *r.StartDate, To: *r.EndDate}
+}
+
+func (r *record) getDates() *calendar.Range {
+	if r.StartDate == nil {
+		return nil
 	}
-	return request
+	return &calendar.Range{From: *r.StartDate, To: *r.EndDate}
 }
 
 func (r *record) toSubject() subject {
-	return subject{r.OrgID, r.ID, r.submitter.Name, r.TemplateName, r.Title}
+	return subject{
+		orgID: r.OrgID, requestID: r.ID, submitterID: r.MemberID, submitterName: r.submitter.Name,
+		templateName: r.TemplateName, title: r.Title, dates: r.getDates(), dayCount: r.DayCount, totalMinor: r.TotalMinor,
+	}
 }
 
 func (r *record) canCancel(caller organisation.Caller, now time.Time) bool {
@@ -146,6 +152,5 @@ func (s *Service) assignCurrentStep(ctx context.Context, tx *postgres.Tx, stored
 	if err := s.saveProgress(ctx, tx, stored, assigned.listIDs()); err != nil {
 		return err
 	}
-	subject := stored.toSubject()
-	return s.notify(ctx, tx, subject, subject.newApprovalMessage(), stored.MemberID, addedIDs)
+	return s.notifyApprovers(ctx, tx, stored.toSubject(), addedIDs)
 }

@@ -133,3 +133,8 @@ RETURNING r.org_id, r.id;
 
 -- name: ListRequestsOfApprover :many
 SELECT request_id FROM request_approvers WHERE org_id = @org_id AND member_id = @member_id AND is_current;
+
+-- name: AddRequestDayCounts :exec
+UPDATE requests r SET day_count = r.day_count + change.day_count
+FROM (SELECT unnest(@request_ids::uuid[]) AS id, unnest(@day_counts::float8[]) AS day_count) change
+WHERE r.org_id = @org_id AND r.id = change.id;

@@ -128,8 +128,11 @@ func (s *Service) submit(ctx context.Context, tx *postgres.Tx, form form, conten
 		summary.ApproverNames = append(summary.ApproverNames, approver.Name)
 	}
 	s.publishChange(tx, orgID, summary.ID, append(assigned.listIDs(), summary.MemberID)...)
-	subject := subject{orgID, summary.ID, summary.MemberName, summary.TemplateName, summary.Title}
-	return ToRequest(summary), s.notify(ctx, tx, subject, subject.newApprovalMessage(), summary.MemberID, assigned.listIDs())
+	submitted := subject{
+		orgID: orgID, requestID: summary.ID, submitterID: summary.MemberID, submitterName: summary.MemberName,
+		templateName: summary.TemplateName, title: summary.Title, dates: result.Dates, dayCount: summary.DayCount, totalMinor: summary.TotalMinor,
+	}
+	return ToRequest(summary), s.notifyApprovers(ctx, tx, submitted, assigned.listIDs())
 }
 
 // storeContent writes the request with the progress that params gives, attaches its files and runs afterStore.
@@ -156,7 +159,8 @@ func storeContent(ctx context.Context, tx *postgres.Tx, result evaluated, afterS
 	})
 	return db.RequestSummary{
 		ID: params.ID, MemberID: params.MemberID, MemberName: submitter.Name, TemplateID: template.ID, TemplateName: template.Name,
-		Kind: string(template.Kind), Title: params.Title, State: string(params.State), Step: params.Step, StepCount: len(result.route.steps),
+		Kind: string(template.Kind), Title: params.Title, State: string(params.State),
+		Step: params.Step, StepNumber: countAppliedSteps(result.route.steps[:params.Step]) + 1, StepCount: countAppliedSteps(result.route.steps),
 		Revision: stored.Revision, TotalMinor: params.TotalMinor, DayCount: params.DayCount, StartDate: params.StartDate, EndDate: params.EndDate,
 		WaitingSince: params.SubmittedAt, SubmittedAt: params.SubmittedAt, UpdatedAt: params.UpdatedAt,
 	}, err

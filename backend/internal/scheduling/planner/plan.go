@@ -30,7 +30,7 @@ func newPlan(week Week) *plan {
 		r := &p.rosters[memberIndex]
 		r.isAllowed = make([]bool, len(week.Slots))
 		for slotIndex, slot := range week.Slots {
-			r.isAllowed[slotIndex] = member.FindConflicts(slot.Shift, week.MinRest) == Conflicts{}
+			r.isAllowed[slotIndex] = !slot.IsClosed && member.FindConflicts(slot.Shift, week.MinRest) == Conflicts{}
 		}
 		for day := range DayCount {
 			r.slotIndexes[day] = noSlot
@@ -89,6 +89,9 @@ func (p *plan) unassign(memberIndex, slotIndex int) {
 
 // countOpen returns the number of open positions in a slot.
 func (p *plan) countOpen(slotIndex int) int {
+	if p.Slots[slotIndex].IsClosed {
+		return 0
+	}
 	return max(0, p.Slots[slotIndex].RequiredCount-p.staffedCounts[slotIndex])
 }
 

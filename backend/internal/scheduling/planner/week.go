@@ -34,6 +34,8 @@ type Slot struct {
 	Shift
 	// RequiredCount is the slot's headcount, and StaffedCount the part of it that stored shifts fill.
 	RequiredCount, StaffedCount int
+	// IsClosed keeps the slot from taking a member and from having open positions.
+	IsClosed bool
 }
 
 // Week is the input of the planner.
