@@ -19,13 +19,11 @@ import (
 	"daymark/backend/internal/platform/optional"
 	"daymark/backend/internal/platform/page"
 	"daymark/backend/internal/platform/postgres"
-	"daymark/backend/internal/workflow"
 )
 
 var (
 	errOverlappingLock = apperror.NewConflict("period_locked", "Part of that period is already locked.")
 	errAlreadyUnlocked = apperror.NewConflict("already_unlocked", "That period has already been unlocked.")
-	errInvalidStart    = apperror.NewInvalidField("from", "Enter a valid date.")
 	errPeriodNotEnded  = apperror.NewInvalidField("to", "You can lock a period once its last day is over.")
 	errShiftRunning    = apperror.NewInvalidField("to", "A night shift of the last day is still running. Lock the period once it ends.")
 )
@@ -89,8 +87,8 @@ func insertLock(ctx context.Context, id uuid.UUID, source period) error {
 	if err := checkPeriodEnded(ctx, source); err != nil {
 		return err
 	}
-	// Concurrent inserts under an exclusion constraint can deadlock, so they take turns.
-	if _, err := source.queries.LockOrganisation(ctx, source.caller.OrgID); err != nil {
+	// Concurrent inserts under an exclusion constraint can deadlock, so they are serialised.
+	if err := source.queries.SerialiseTimesheetLocks(ctx, source.caller.OrgID); err != nil {
 		return err
 	}
 	rowCount, err := source.queries.InsertTimesheetLock(ctx, db.InsertTimesheetLockParams{
@@ -112,9 +110,6 @@ func insertLock(ctx context.Context, id uuid.UUID, source period) error {
 }
 
 func checkPeriodEnded(ctx context.Context, source period) error {
-	if !workflow.IsSupportedDate(source.dates.From) {
-		return errInvalidStart
-	}
 	if !source.dates.To.Before(calendar.GetDate(source.now, source.caller.Location)) {
 		return errPeriodNotEnded
 	}

@@ -10,6 +10,7 @@ import (
 
 	"daymark/backend/internal/api"
 	"daymark/backend/internal/apitest"
+	"daymark/backend/internal/platform/postgres"
 )
 
 func lockFirstWeek(client *apitest.Client) api.TimesheetLock {
@@ -17,7 +18,7 @@ func lockFirstWeek(client *apitest.Client) api.TimesheetLock {
 	return apitest.Decode[api.TimesheetLock](client.Post("/timesheets/locks", JSON{"from": "2027-03-01", "to": "2027-03-07"}))
 }
 
-func unlock(client *apitest.Client, lock api.TimesheetLock, reason string) *apitest.Response {
+func unlockPeriod(client *apitest.Client, lock api.TimesheetLock, reason string) *apitest.Response {
 	return client.Post("/timesheets/locks/"+lock.ID.String()+"/unlock", JSON{"reason": reason})
 }
 
@@ -82,14 +83,14 @@ func TestUnlockingRecordsItsReasonAndRestoresLiveFigures(t *testing.T) {
 	team := apitest.New(t).NewTeam()
 	lock := lockFirstWeek(team.Admin)
 	uploadDay(team.Worker, 1)
-	unlock(team.Admin, lock, " ").RequireFieldError("reason")
+	unlockPeriod(team.Admin, lock, " ").RequireFieldError("reason")
 
-	released := apitest.Decode[api.TimesheetLock](unlock(team.Admin.AddHRMember(), lock, "Late upload"))
+	released := apitest.Decode[api.TimesheetLock](unlockPeriod(team.Admin.AddHRMember(), lock, "Late upload"))
 
 	require.Equal(t, "Hana HR", *released.UnlockedByName)
 	require.Equal(t, "Late upload", *released.UnlockReason)
 	require.Equal(t, 480, getFirstWeek(team.Admin, team.Worker).Timesheet.Figures.WorkedMin)
-	unlock(team.Admin, lock, "Again").RequireError(http.StatusConflict, "already_unlocked")
+	unlockPeriod(team.Admin, lock, "Again").RequireError(http.StatusConflict, "already_unlocked")
 	require.ElementsMatch(t, []api.TimesheetLock{lockFirstWeek(team.Admin), released},
 		apitest.Decode[api.TimesheetLockPage](team.Manager.Get("/timesheets/locks")).Items)
 }
@@ -121,6 +122,20 @@ func TestLocksAreChangedOnlyByTheOrganisationsHR(t *testing.T) {
 	lock := lockFirstWeek(team.Admin)
 
 	team.Manager.Post("/timesheets/locks", JSON{"from": "2027-02-01", "to": "2027-02-28"}).RequireStatus(http.StatusForbidden)
-	unlock(team.Manager, lock, "Because").RequireStatus(http.StatusForbidden)
-	unlock(team.Outsider, lock, "Because").RequireStatus(http.StatusNotFound)
+	unlockPeriod(team.Manager, lock, "Because").RequireStatus(http.StatusForbidden)
+	unlockPeriod(team.Outsider, lock, "Because").RequireStatus(http.StatusNotFound)
+}
+
+// Locking many members takes seconds, so it must not hold the row that member and settings changes wait for.
+func TestLockingNeedsNoLockOnTheOrganisation(t *testing.T) {
+	env := apitest.New(t)
+	admin := env.Register()
+
+	err := env.Database.RunInTx(t.Context(), func(tx *postgres.Tx) error {
+		_, err := tx.LockOrganisation(t.Context(), admin.GetCaller().OrgID)
+		require.Equal(t, "2027-03-07", lockFirstWeek(admin).To.String())
+		return err
+	})
+
+	require.NoError(t, err)
 }

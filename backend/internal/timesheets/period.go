@@ -5,6 +5,7 @@ import (
 	"encoding/json"
 	"fmt"
 	"iter"
+	"math"
 	"slices"
 	"time"
 
@@ -87,21 +88,19 @@ func (p period) listMembers(ctx context.Context, filter memberFilter, rowLimit i
 }
 
 // iterateBatches yields the sheets of every member that filter selects. It yields an error last.
+// It lists the members once, so that a concurrent rename neither skips nor repeats one.
 func (p period) iterateBatches(ctx context.Context, filter memberFilter) iter.Seq2[[]sheet, error] {
 	batchSize := batchDayCount / max(p.dates.CountDays(), 31)
 	return func(yield func([]sheet, error) bool) {
-		for {
-			members, err := p.listMembers(ctx, filter, batchSize)
-			if err != nil {
-				yield(nil, err)
+		members, err := p.listMembers(ctx, filter, math.MaxInt32)
+		if err != nil {
+			yield(nil, err)
+			return
+		}
+		for batch := range slices.Chunk(members, batchSize) {
+			if sheets, err := p.loadSheets(ctx, batch); !yield(sheets, err) || err != nil {
 				return
 			}
-			sheets, err := p.loadSheets(ctx, members)
-			if !yield(sheets, err) || err != nil || len(members) < batchSize {
-				return
-			}
-			last := members[len(members)-1]
-			filter.firstName, filter.firstID, filter.skipsFirst = last.Name, last.ID, true
 		}
 	}
 }

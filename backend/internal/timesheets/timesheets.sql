@@ -44,6 +44,10 @@ SELECT @org_id::uuid, @lock_id::uuid, key::uuid, value FROM jsonb_each(@days_by_
 -- name: HasRunningShift :one
 SELECT EXISTS (SELECT FROM shifts WHERE org_id = @org_id AND date = @date AND ends_at > @now);
 
+-- name: SerialiseTimesheetLocks :exec
+-- Seed 1 keeps this key apart from the organisation's approver lock.
+SELECT pg_advisory_xact_lock(uuid_hash_extended(@org_id::uuid, 1));
+
 -- name: InsertTimesheetLock :execrows
 INSERT INTO timesheet_locks (org_id, id, from_date, to_date, created_by, locked_at)
 VALUES (@org_id, @id, @from_date, @to_date, @created_by, @locked_at)
