@@ -43,6 +43,22 @@ console.warn = (message, ...details) => {
   if (!isIgnored) logWarning(message, ...details);
 };
 
+// These library components update from their own animation timers, which no test awaits.
+const ANIMATED_COMPONENT_NAMES = [
+  'BottomSheetBackdropComponent',
+  'BottomTabView',
+  'ForwardRef(FlashList)',
+  'PortalProviderComponent',
+  'StackView',
+  'ViewHolderCollection',
+];
+const logError = console.error;
+console.error = (message, ...details) => {
+  const isActWarning = String(message).includes('not wrapped in act(');
+  if (!isActWarning || !ANIMATED_COMPONENT_NAMES.includes(details[0]))
+    logError(message, ...details);
+};
+
 // React Query notifies from a timer, which can fire between two awaited steps of a test.
 notifyManager.setNotifyFunction((notify) => {
   if (Reflect.get(globalThis, 'IS_REACT_ACT_ENVIRONMENT')) act(() => void notify());
