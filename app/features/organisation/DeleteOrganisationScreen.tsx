@@ -5,7 +5,7 @@ import { useApiForm, useOrganisation, useRuntime } from '../../hooks';
 
 /** Deletes the organisation once the admin has typed its name and their password. */
 export function DeleteOrganisationScreen() {
-  const { api, sessionStore } = useRuntime();
+  const { api, eraseSession } = useRuntime();
   const { name } = useOrganisation();
   const form = useApiForm({
     initialValues: { name: '', password: '' },
@@ -18,7 +18,7 @@ export function DeleteOrganisationScreen() {
     }),
     submit: ({ password }) => api.post('/organisation/delete', { body: { name, password } }),
     successMessage: 'Organisation deleted',
-    onSuccess: () => sessionStore.getState().signOut(),
+    onSuccess: eraseSession,
     shouldConfirmLeave: false,
   });
 

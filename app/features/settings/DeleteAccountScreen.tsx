@@ -10,14 +10,14 @@ const SCHEMA = object({ password: string().required('Enter your password') });
 
 /** Deletes the member's account once they have entered their password. */
 export function DeleteAccountScreen() {
-  const { api, sessionStore } = useRuntime();
+  const { api, eraseSession } = useRuntime();
   const waitingCount = countWaitingItems(useMemberQueue());
   const form = useApiForm({
     initialValues: { password: '' },
     schema: SCHEMA,
     submit: (body) => api.post('/me/delete', { body }),
     successMessage: 'Account deleted',
-    onSuccess: () => sessionStore.getState().signOut(),
+    onSuccess: eraseSession,
     shouldConfirmLeave: false,
   });
 

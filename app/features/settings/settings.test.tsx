@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Member } from '../../api/schema';
@@ -40,6 +41,20 @@ test('signs out after deleting the account', async () => {
   expect(server.getRequests('post', '/me/delete')).toMatchObject([
     { body: { password: 'old password' } },
   ]);
+});
+
+test('deleting the account erases the clock records on this phone', async () => {
+  const { server, runtime } = await renderSettings();
+  server.handle('post', '/me/delete', () => undefined);
+  await act(() => runtime.duty.submitClockRecord({ type: 'in', fix: null, note: '' }));
+  const readKeys = async () => (await AsyncStorage.getAllKeys()).join();
+  expect(await readKeys()).toContain('daymark.queue');
+
+  await pressButton('Delete my account');
+  await enterText('Your password', 'old password');
+  await pressButton('Delete my account');
+
+  await waitFor(async () => expect(await readKeys()).not.toContain('daymark.queue'));
 });
 
 test('changes the password', async () => {
