@@ -102,3 +102,22 @@ func TestEachShortageHasATrueReason(t *testing.T) {
 		}
 	}
 }
+
+func TestClosedSlotsGetNoMemberAndNoShortage(t *testing.T) {
+	for seed := range uint64(seedCount) {
+		week := drawMixedWeek(seed)
+		closedCount := int(seed) % len(week.Slots)
+		for slotIndex := range closedCount {
+			week.Slots[slotIndex].IsClosed = true
+		}
+
+		assignments, shortages := FillHeadcount(week)
+
+		for _, assignment := range slices.Concat(assignments, FillRoundRobin(week)) {
+			require.GreaterOrEqual(t, assignment.SlotIndex, closedCount, "seed %d", seed)
+		}
+		for _, shortage := range shortages {
+			require.GreaterOrEqual(t, shortage.SlotIndex, closedCount, "seed %d", seed)
+		}
+	}
+}
