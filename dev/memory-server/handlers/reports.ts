@@ -1,3 +1,4 @@
+import type { Report } from '../../../app/api/schema';
 import type { Database } from '../database';
 import type { Router } from '../router';
 
@@ -5,7 +6,7 @@ import type { Router } from '../router';
 export function addReportHandlers({ handle, serveFile }: Router, { member }: Database) {
   const unit = 'minutes';
   const value = 480;
-  handle('get', '/reports', ({ query }) => ({
+  handle('get', '/reports', ({ query }): Report => ({
     metrics: [{ label: 'Worked', unit, value }],
     charts: [
       { title: 'Time worked by day', type: 'trend', unit, points: [{ date: query.from, value }] },
