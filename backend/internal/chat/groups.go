@@ -47,6 +47,9 @@ func (s *Service) RemoveThreadMember(ctx context.Context, request api.RemoveThre
 		if request.MemberID != caller.MemberID && group.OwnerID != caller.MemberID {
 			return apperror.ErrForbidden
 		}
+		if !group.hasMember(request.MemberID) {
+			return apperror.ErrNotFound
+		}
 		return s.removeMembers(ctx, tx, group, []uuid.UUID{request.MemberID})
 	})
 	return api.RemoveThreadMember204Response{}, err

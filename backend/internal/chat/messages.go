@@ -144,7 +144,7 @@ func (s *Service) DeleteMessage(ctx context.Context, request api.DeleteMessageRe
 		if err := tx.EraseMessage(ctx, caller.OrgID, message.ID); err != nil {
 			return err
 		}
-		if err := files.Attach(ctx, tx, caller, files.Owner{Type: FileOwnerType, ID: message.ID}, nil); err != nil {
+		if err := s.files.DeleteOwnedFiles(ctx, tx, caller.OrgID, files.Owner{Type: FileOwnerType, ID: message.ID}); err != nil {
 			return err
 		}
 		s.publishChange(tx, thread.OrgID, thread.ID, thread.listMemberIDs())

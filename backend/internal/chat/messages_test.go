@@ -2,6 +2,8 @@ package chat_test
 
 import (
 	"net/http"
+	"os"
+	"path/filepath"
 	"slices"
 	"strings"
 	"testing"
@@ -79,6 +81,22 @@ func TestDeletionErasesTheMessageAndItsQuotes(t *testing.T) {
 	require.Equal(t, &api.MessageQuote{ID: message.ID, SenderName: "Ben", IsDeleted: true}, changes[1].ReplyTo)
 	require.Equal(t, changes[1].Version, f.getThread(f.cal).Version)
 	require.NotEqual(t, http.StatusOK, f.cal.Download(photo.ID).Status)
+}
+
+func TestDeletionRemovesTheImageFromTheDisk(t *testing.T) {
+	env := apitest.NewIsolated(t)
+	f := newFixture(env)
+	photo := f.ben.UploadPhoto()
+	message := apitest.Decode[api.Message](f.ben.PostMessage(f.group, JSON{"image_file_id": photo.ID}))
+	env.StartJobs()
+
+	f.deleteMessage(f.ben, message).RequireSuccess()
+
+	f.ben.Download(photo.ID).RequireStatus(http.StatusNotFound)
+	env.WaitUntil(func() bool {
+		entries, err := os.ReadDir(filepath.Join(env.UploadDir, f.ben.OrgID.String()))
+		return err == nil && len(entries) == 0
+	})
 }
 
 func TestOnlyTheSenderDeletesAMessage(t *testing.T) {

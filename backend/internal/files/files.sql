@@ -31,3 +31,6 @@ RETURNING org_id, storage_id;
 DELETE FROM files
 WHERE org_id = @org_id AND created_by = @member_id AND (owner_id IS NULL OR owner_id = @member_id AND owner_type = 'member')
 RETURNING storage_id;
+
+-- name: DeleteOwnedFiles :many
+DELETE FROM files WHERE org_id = @org_id AND owner_type = @owner_type::text AND owner_id = @owner_id::uuid RETURNING storage_id;

@@ -22,8 +22,24 @@ func (removeContentArgs) Kind() string { return "remove_file_content" }
 // DeletePersonalFiles deletes the files that a member owns, and their uploads that have no owner. A job removes the content.
 func (s *Service) DeletePersonalFiles(ctx context.Context, tx *postgres.Tx, orgID, memberID uuid.UUID) error {
 	storageIDs, err := tx.DeletePersonalFiles(ctx, orgID, memberID)
-	if err != nil || len(storageIDs) == 0 {
+	if err != nil {
 		return err
+	}
+	return s.enqueueRemoval(ctx, tx, orgID, storageIDs)
+}
+
+// DeleteOwnedFiles deletes the files of owner. A job removes the content.
+func (s *Service) DeleteOwnedFiles(ctx context.Context, tx *postgres.Tx, orgID uuid.UUID, owner Owner) error {
+	storageIDs, err := tx.DeleteOwnedFiles(ctx, orgID, owner.Type, owner.ID)
+	if err != nil {
+		return err
+	}
+	return s.enqueueRemoval(ctx, tx, orgID, storageIDs)
+}
+
+func (s *Service) enqueueRemoval(ctx context.Context, tx *postgres.Tx, orgID uuid.UUID, storageIDs []uuid.UUID) error {
+	if len(storageIDs) == 0 {
+		return nil
 	}
 	return s.queue.Enqueue(ctx, tx, removeContentArgs{OrgID: orgID, StorageIDs: storageIDs})
 }
