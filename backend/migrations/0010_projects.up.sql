@@ -88,7 +88,7 @@ CREATE VIEW task_details AS
 SELECT t.org_id, t.id, t.project_id, p.name AS project_name, t.title, t.description, t.assignee_id, a.name AS assignee_name,
        t.due, t.state, t.done_at, t.thread_id, t.request_id, t.created_by, t.sort_key,
        coalesce(p.state = 'archived', false)::boolean AS is_archived,
-       coalesce(o.scope_ids, '{}')::uuid[] AS owner_scope_ids,
+       coalesce(o.scope_ids, ARRAY[t.org_id])::uuid[] AS owner_scope_ids, -- Without a project, the admins' scope.
        (SELECT count(*) FROM task_comments c WHERE c.org_id = t.org_id AND c.task_id = t.id)::integer AS comment_count
 FROM tasks t
 LEFT JOIN projects p ON p.org_id = t.org_id AND p.id = t.project_id

@@ -78,11 +78,11 @@ func loadVisibleTask(ctx context.Context, queries *db.Queries, caller organisati
 	return task, err
 }
 
-// filterVisibleTasks keeps the tasks that caller wrote or is assigned, and those of the projects that they may open.
+// filterVisibleTasks keeps the tasks that caller wrote or is assigned, those of the projects that they may open, and all for an admin.
 func filterVisibleTasks(ctx context.Context, queries *db.Queries, caller organisation.Caller, tasks []db.TaskDetail) ([]db.TaskDetail, error) {
 	projectIDs, err := FilterVisibleProjects(ctx, queries, caller, chat.CollectIDs(tasks, func(task db.TaskDetail) *uuid.UUID { return task.ProjectID }))
 	return slices.DeleteFunc(tasks, func(task db.TaskDetail) bool {
-		return !slices.Contains(listParticipantIDs(task), caller.MemberID) && keepListedID(task.ProjectID, projectIDs) == nil
+		return !caller.IsAdmin() && !slices.Contains(listParticipantIDs(task), caller.MemberID) && keepListedID(task.ProjectID, projectIDs) == nil
 	}), err
 }
 

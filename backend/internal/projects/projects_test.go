@@ -115,7 +115,7 @@ func createProjectWithThread(owner *apitest.Client) api.Project {
 	env, caller := owner.Env, owner.GetCaller()
 	caller.Location = time.UTC
 	notifier := notifications.NewService(env.Database, env.Clock.Now, env.Server.Jobs, env.Server.Hub, nil)
-	chatService := chat.NewService(env.Database, env.Clock.Now, env.Server.Hub, notifier)
+	chatService := chat.NewService(env.Database, env.Clock.Now, env.Server.Hub, notifier, nil)
 	service := projects.NewService(env.Database, env.Clock.Now, env.Server.Hub, notifier, chatService)
 	project, err := postgres.QueryInTx(env.T.Context(), env.Database, func(tx *postgres.Tx) (api.Project, error) {
 		return service.CreateProjectWithThread(env.T.Context(), tx, caller, projects.NewProject{ID: uuid.New(), Name: "Refit"})

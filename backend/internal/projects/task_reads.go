@@ -64,7 +64,7 @@ func queryTasks(ctx context.Context, queries *db.Queries, caller organisation.Ca
 	return queries.ListProjectTasks(ctx, db.ListProjectTasksParams(query))
 }
 
-// GetTask is for its author, its assignee and those who may open its project.
+// GetTask is for its author, its assignee, admins and those who may open its project.
 func (s *Service) GetTask(ctx context.Context, request api.GetTaskRequestObject) (api.GetTaskResponseObject, error) {
 	caller := organisation.GetCaller(ctx)
 	row, err := loadVisibleTask(ctx, s.database.Queries, caller, request.ID)

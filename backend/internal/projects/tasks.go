@@ -104,6 +104,16 @@ func checkAssignee(ctx context.Context, queries *db.Queries, orgID uuid.UUID, pr
 	return nil
 }
 
+// checkReassignment refuses a caller who has left the project, because the new assignee would join it.
+func checkReassignment(ctx context.Context, queries *db.Queries, caller organisation.Caller, projectID, assigneeID *uuid.UUID) error {
+	if projectID != nil {
+		if err := RequireProject(ctx, queries, caller, *projectID); err != nil {
+			return err
+		}
+	}
+	return checkAssignee(ctx, queries, caller.OrgID, projectID, assigneeID)
+}
+
 // checkDue validates the due date of a patch, whose nullable type cannot carry a validate tag.
 func checkDue(due *types.Date) error {
 	return validation.ValidateRequest(struct {
@@ -111,7 +121,7 @@ func checkDue(due *types.Date) error {
 	}{due})
 }
 
-// UpdateTask is for those who may open the task.
+// UpdateTask is for those who may open the task. Reassigning a project's task is for those who may open the project.
 func (s *Service) UpdateTask(ctx context.Context, request api.UpdateTaskRequestObject) (api.UpdateTaskResponseObject, error) {
 	caller := organisation.GetCaller(ctx)
 	task, err := postgres.QueryInTx(ctx, s.database, func(tx *postgres.Tx) (api.Task, error) {
@@ -147,7 +157,7 @@ func (s *Service) patchTask(ctx context.Context, tx *postgres.Tx, caller organis
 	}
 	isReassigned := !isSameID(params.AssigneeID, stored.AssigneeID)
 	if isReassigned {
-		if err := checkAssignee(ctx, tx.Queries, caller.OrgID, stored.ProjectID, params.AssigneeID); err != nil {
+		if err := checkReassignment(ctx, tx.Queries, caller, stored.ProjectID, params.AssigneeID); err != nil {
 			return stored, err
 		}
 	}
@@ -161,7 +171,7 @@ func (s *Service) patchTask(ctx context.Context, tx *postgres.Tx, caller organis
 	return updated, s.applyAssignment(ctx, tx, caller, updated)
 }
 
-// DeleteTask is for its author and those who may change its project.
+// DeleteTask is for its author and those who may change its project, which includes admins.
 func (s *Service) DeleteTask(ctx context.Context, request api.DeleteTaskRequestObject) (api.DeleteTaskResponseObject, error) {
 	caller := organisation.GetCaller(ctx)
 	err := s.database.RunInTx(ctx, func(tx *postgres.Tx) error {

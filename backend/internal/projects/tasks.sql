@@ -51,7 +51,7 @@ LIMIT @row_limit::integer;
 -- It applies the rule of filterVisibleTasks.
 SELECT t.* FROM task_details t
 WHERE t.org_id = @org_id AND search_text(t.title || ' ' || t.description) LIKE search_pattern(@search::text)
-  AND (t.created_by = @member_id OR t.assignee_id = @member_id
+  AND (t.created_by = @member_id OR t.assignee_id = @member_id OR t.org_id = @scope_id::uuid
        OR t.project_id IN (SELECT v.project_id FROM project_scopes v WHERE v.org_id = @org_id AND v.scope_ids @> ARRAY[@scope_id::uuid]))
 ORDER BY t.sort_key, t.id
 LIMIT @row_limit::integer;
@@ -88,10 +88,10 @@ ORDER BY c.sequence DESC
 LIMIT @row_limit::integer;
 
 -- name: ListTaskCommenterIDs :many
--- Only those who still see the task's project.
+-- Only admins and those who still see the task's project.
 SELECT DISTINCT c.author_id FROM task_comments c
 JOIN tasks t ON t.org_id = c.org_id AND t.id = c.task_id
 JOIN members m ON m.org_id = c.org_id AND m.id = c.author_id
 WHERE c.org_id = $1 AND c.task_id = $2
-  AND EXISTS (SELECT FROM project_scopes v
-              WHERE v.org_id = t.org_id AND v.project_id = t.project_id AND (m.role = 'admin' OR m.id = ANY (v.scope_ids)));
+  AND (m.role = 'admin'
+       OR EXISTS (SELECT FROM project_scopes v WHERE v.org_id = t.org_id AND v.project_id = t.project_id AND m.id = ANY (v.scope_ids)));

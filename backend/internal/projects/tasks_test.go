@@ -28,14 +28,33 @@ func TestTasksAreOrderedByDueDateAndDoneOnesLatestFirst(t *testing.T) {
 	require.Equal(t, []string{"Undated"}, listTaskTitles(admin, "cursor="+cursor))
 }
 
-func TestTaskOutsideAProjectIsForItsAuthorAndAssignee(t *testing.T) {
+func TestTaskOutsideAProjectIsForItsAuthorAssigneeAndAdmins(t *testing.T) {
 	team := apitest.New(t).NewTeam()
 	path := buildTaskPath(team.Worker.CreateTask(JSON{"assignee_id": team.Colleague.ID}))
 
 	team.Colleague.Get(path).RequireSuccess()
-	team.Admin.Get(path).RequireStatus(http.StatusForbidden)
+	team.Admin.Get(path).RequireSuccess()
 	team.Manager.Get(path + "/comments").RequireStatus(http.StatusForbidden)
 	team.Outsider.Get(path).RequireStatus(http.StatusNotFound)
+}
+
+func TestAdminFindsATaskOutsideAProjectInSearchAndReports(t *testing.T) {
+	team := apitest.New(t).NewTeam()
+	team.Worker.CreateTask(nil)
+
+	require.Len(t, apitest.Decode[api.SearchResults](team.Admin.Get("/search?q=parts")).Tasks, 1)
+	require.Len(t, apitest.Decode[api.Report](team.Admin.Get("/reports?type=tasks&from=2027-03-01&to=2027-03-01")).Rows, 1)
+}
+
+func TestRemovedMemberCannotRejoinAProjectByAssigningTheirTask(t *testing.T) {
+	team := apitest.New(t).NewTeam()
+	project := team.Worker.CreateProject(team.Colleague)
+	task := team.Colleague.CreateTask(JSON{"project_id": project.ID})
+	team.Worker.Patch(buildProjectPath(project), JSON{"member_ids": []uuid.UUID{}}).RequireSuccess()
+
+	team.Colleague.Patch(buildTaskPath(task), JSON{"assignee_id": team.Colleague.ID}).RequireStatus(http.StatusForbidden)
+
+	team.Colleague.Get(buildProjectPath(project)).RequireStatus(http.StatusForbidden)
 }
 
 func TestPatchKeepsAbsentFieldsAndClearsNullOnes(t *testing.T) {
