@@ -10,9 +10,9 @@ import (
 	"github.com/oapi-codegen/runtime/types"
 
 	"daymark/backend/internal/api"
+	"daymark/backend/internal/audit"
 	"daymark/backend/internal/db"
 	"daymark/backend/internal/organisation"
-	"daymark/backend/internal/platform/apperror"
 	"daymark/backend/internal/platform/calendar"
 	"daymark/backend/internal/platform/optional"
 	"daymark/backend/internal/platform/page"
@@ -21,12 +21,9 @@ import (
 
 const exportBatchSize = 500
 
-var (
-	exportHeader = []string{
-		"Claim ID", "Claim", "Member", "Email", "Submitted", "Date", "Category", "Amount", "Currency", "Note", "Receipt", "Paid on", "Reference",
-	}
-	errInvalidRange = apperror.NewInvalidField("to", "Choose an end date on or after the start date.")
-)
+var exportHeader = []string{
+	"Claim ID", "Claim", "Member", "Email", "Submitted", "Date", "Category", "Amount", "Currency", "Note", "Receipt", "Paid on", "Reference",
+}
 
 // ExportClaims is for finance and admins.
 func (s *Service) ExportClaims(ctx context.Context, request api.ExportClaimsRequestObject) (api.ExportClaimsResponseObject, error) {
@@ -36,15 +33,17 @@ func (s *Service) ExportClaims(ctx context.Context, request api.ExportClaimsRequ
 	}
 	params := request.Params
 	from, to := optional.Get(params.From, types.Date{}).Time, optional.Get(params.To, types.Date{Time: page.MaxTime}).Time
-	if to.Before(from) {
-		return nil, errInvalidRange
+	if params.From != nil && params.To != nil {
+		if _, err := calendar.NewRange(from, to); err != nil {
+			return nil, err
+		}
 	}
 	org, err := s.database.GetOrganisation(ctx, caller.OrgID)
 	if err != nil {
 		return nil, err
 	}
 	summary := fmt.Sprintf("Exported claims (%s)", strings.ReplaceAll(string(params.Status), "_", " "))
-	if err := s.recordAudit(ctx, s.database.Queries, caller, api.AuditCategoryExports, summary); err != nil {
+	if err := audit.Record(ctx, s.database.Queries, audit.NewEntry(caller, s.now(), api.AuditCategoryExports, summary)); err != nil {
 		return nil, err
 	}
 	lines := s.readLines(ctx, db.ListClaimLinesForExportParams{

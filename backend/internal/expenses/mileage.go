@@ -13,6 +13,7 @@ import (
 
 	"daymark/backend/internal/api"
 	"daymark/backend/internal/attendance"
+	"daymark/backend/internal/audit"
 	"daymark/backend/internal/db"
 	"daymark/backend/internal/organisation"
 	"daymark/backend/internal/platform/apperror"
@@ -37,7 +38,7 @@ var (
 
 // GetMileageSettings is open to every member.
 func (s *Service) GetMileageSettings(ctx context.Context, _ api.GetMileageSettingsRequestObject) (api.GetMileageSettingsResponseObject, error) {
-	settings, err := loadMileageSettings(ctx, s.database.Queries, organisation.GetCaller(ctx).OrgID)
+	settings, err := LoadMileageSettings(ctx, s.database.Queries, organisation.GetCaller(ctx).OrgID)
 	return api.GetMileageSettings200JSONResponse{Unit: settings.Unit, RateMinor: &settings.RateMinor}, err
 }
 
@@ -64,7 +65,7 @@ func (s *Service) UpdateMileageSettings(ctx context.Context, request api.UpdateM
 		if err != nil {
 			return err
 		}
-		return s.recordAudit(ctx, tx.Queries, caller, api.AuditCategoryRules, summary)
+		return audit.Record(ctx, tx.Queries, audit.NewEntry(caller, s.now(), api.AuditCategoryRules, summary))
 	})
 	return api.UpdateMileageSettings200JSONResponse(*request.Body), err
 }
@@ -89,7 +90,7 @@ func (s *Service) GetMileageQuote(ctx context.Context, request api.GetMileageQuo
 	if err != nil {
 		return nil, err
 	}
-	settings, err := loadMileageSettings(ctx, queries, caller.OrgID)
+	settings, err := LoadMileageSettings(ctx, queries, caller.OrgID)
 	if err != nil {
 		return nil, err
 	}
@@ -120,8 +121,8 @@ func findMileageCategory(ctx context.Context, queries *db.Queries, orgID uuid.UU
 	return categories[max(index, 0)].Name, nil
 }
 
-// loadMileageSettings returns a rate of zero until the organisation has set one.
-func loadMileageSettings(ctx context.Context, queries *db.Queries, orgID uuid.UUID) (db.MileageSetting, error) {
+// LoadMileageSettings returns a rate of zero until the organisation has set one.
+func LoadMileageSettings(ctx context.Context, queries *db.Queries, orgID uuid.UUID) (db.MileageSetting, error) {
 	settings, err := queries.GetMileageSettings(ctx, orgID)
 	if postgres.IsNoRows(err) {
 		return db.MileageSetting{OrgID: orgID, Unit: api.DistanceUnitKm}, nil
@@ -135,4 +136,9 @@ func computeMileageAmount(mileage api.Mileage) int {
 	distanceMm, scaledRate := int(math.Round(mileage.DistanceM*1000)), int(math.Round(mileage.RateMinor*rateScale))
 	divisor := millimetresByUnit[mileage.Unit] * rateScale
 	return (distanceMm*scaledRate + divisor/2) / divisor
+}
+
+// ConvertMetres returns distanceM in unit.
+func ConvertMetres(distanceM float64, unit api.DistanceUnit) float64 {
+	return distanceM * 1000 / float64(millimetresByUnit[unit])
 }

@@ -43,7 +43,7 @@ func loadMileageRules(ctx context.Context, queries *db.Queries, content workflow
 	if len(sessionIDs) == 0 {
 		return mileageRules{}, nil
 	}
-	settings, err := loadMileageSettings(ctx, queries, content.Submitter.OrgID)
+	settings, err := LoadMileageSettings(ctx, queries, content.Submitter.OrgID)
 	if err != nil {
 		return mileageRules{}, err
 	}

@@ -10,6 +10,7 @@ import (
 	"github.com/google/uuid"
 
 	"daymark/backend/internal/api"
+	"daymark/backend/internal/audit"
 	"daymark/backend/internal/db"
 	"daymark/backend/internal/notifications"
 	"daymark/backend/internal/organisation"
@@ -57,7 +58,7 @@ func (s *Service) PayClaims(ctx context.Context, request api.PayClaimsRequestObj
 			return err
 		}
 		summary := fmt.Sprintf("Paid %s, reference %s", formatClaimCount(len(claims)), input.Reference)
-		if err := s.recordAudit(ctx, tx.Queries, caller, api.AuditCategoryPayments, summary); err != nil {
+		if err := audit.Record(ctx, tx.Queries, audit.NewEntry(caller, s.now(), api.AuditCategoryPayments, summary)); err != nil {
 			return err
 		}
 		return s.notifyClaimants(ctx, tx, caller.OrgID, claims, input)

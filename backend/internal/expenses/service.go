@@ -2,14 +2,9 @@
 package expenses
 
 import (
-	"context"
 	"time"
 
-	"daymark/backend/internal/api"
-	"daymark/backend/internal/audit"
-	"daymark/backend/internal/db"
 	"daymark/backend/internal/notifications"
-	"daymark/backend/internal/organisation"
 	"daymark/backend/internal/platform/postgres"
 	"daymark/backend/internal/platform/realtime"
 	"daymark/backend/internal/workflow"
@@ -27,8 +22,4 @@ type Service struct {
 // NewService returns the service.
 func NewService(database *postgres.Database, now func() time.Time, hub *realtime.Hub, notifier *notifications.Service) *Service {
 	return &Service{database: database, now: now, hub: hub, notifications: notifier, targetLookups: map[TargetKey]workflow.Lookup{}}
-}
-
-func (s *Service) recordAudit(ctx context.Context, queries *db.Queries, actor organisation.Caller, category api.AuditCategory, summary string) error {
-	return audit.Record(ctx, queries, audit.Entry{OrgID: actor.OrgID, ActorID: actor.MemberID, At: s.now(), Category: category, Summary: summary})
 }

@@ -8,6 +8,7 @@ import (
 
 	"daymark/backend/internal/api"
 	"daymark/backend/internal/attendance"
+	"daymark/backend/internal/expenses"
 	"daymark/backend/internal/office"
 	"daymark/backend/internal/organisation"
 	"daymark/backend/internal/platform/calendar"
@@ -27,7 +28,7 @@ func (s *Service) GetPortal(ctx context.Context, _ api.GetPortalRequestObject) (
 	caller, now := organisation.GetCaller(ctx), s.now()
 	portal := api.Portal{IsReadOnly: caller.IsReadOnly}
 	for _, addPart := range []func(context.Context, *api.Portal, organisation.Caller, time.Time) error{
-		s.addOrganisation, s.addShifts, s.addToday, s.addTeam, s.addSetup, s.addCounts, s.addTasks, s.addAnnouncements,
+		s.addOrganisation, s.addShifts, s.addToday, s.addDistanceUnit, s.addTeam, s.addSetup, s.addCounts, s.addTasks, s.addAnnouncements,
 	} {
 		if err := addPart(ctx, &portal, caller, now); err != nil {
 			return nil, err
@@ -67,6 +68,12 @@ func (s *Service) addToday(ctx context.Context, portal *api.Portal, caller organ
 	portal.Today, portal.LastRecord = timeline.ComputeCurrentDay(), timeline.FindLastRecord()
 	route, err := tracking.LoadRoute(ctx, s.database.Queries, caller.OrgID, timeline, portal.Today)
 	portal.DistanceM = route.DistanceM
+	return err
+}
+
+func (s *Service) addDistanceUnit(ctx context.Context, portal *api.Portal, caller organisation.Caller, _ time.Time) error {
+	settings, err := expenses.LoadMileageSettings(ctx, s.database.Queries, caller.OrgID)
+	portal.DistanceUnit = settings.Unit
 	return err
 }
 

@@ -101,3 +101,12 @@ func TestTeamSummaryCountsTheCallersTeam(t *testing.T) {
 
 	require.Equal(t, &api.TeamSummary{MemberCount: 3, InCount: 2, LateCount: 1, AbsentCount: 1}, getPortal(team.Director).Team)
 }
+
+func TestPortalHasTheOrganisationsDistanceUnit(t *testing.T) {
+	admin := apitest.New(t).Register()
+	require.Equal(t, api.DistanceUnitKm, apitest.Decode[api.Portal](admin.Get("/portal")).DistanceUnit)
+
+	admin.Put("/mileage/settings", JSON{"unit": "mi", "rate_minor": 45}).RequireSuccess()
+
+	require.Equal(t, api.DistanceUnitMi, apitest.Decode[api.Portal](admin.Get("/portal")).DistanceUnit)
+}

@@ -56,11 +56,8 @@ func TestExpensesExportHasMajorUnitsAndOmitsRejectedClaims(t *testing.T) {
 	submitClaim(team.Worker, 29)
 	team.Manager.Act(submitClaim(team.Worker, 500_00), api.ApprovalActionTypeReject).RequireSuccess()
 
-	workbook, err := excelize.OpenReader(bytes.NewReader(team.Manager.Get("/reports/export?type=expenses&" + firstWeek).Body))
-	require.NoError(t, err)
-	rows, err := workbook.GetRows(workbook.GetSheetName(0), excelize.Options{RawCellValue: true})
+	rows := getExportRows(t, team.Manager, "expenses")
 
-	require.NoError(t, err)
 	require.Equal(t, [][]string{
 		{"Name", "Approved (USD)", "Paid (USD)", "To pay (USD)", "Awaiting approval (USD)"},
 		{"Wen Worker", "19.99", "0", "19.99", "0.29"},
@@ -72,6 +69,24 @@ func TestFieldReportTotalsDistanceAndVisits(t *testing.T) {
 	recordRoute(team)
 
 	require.Equal(t, map[string][]float64{"Wen Worker": {1001, 1, 10, 1}}, mapRows(getReport(team.Manager, "field")))
+}
+
+func TestFieldExportUsesTheOrganisationsDistanceUnit(t *testing.T) {
+	team := apitest.New(t).NewTeam()
+	recordRoute(team)
+	team.Admin.Put("/mileage/settings", JSON{"unit": "mi", "rate_minor": 45}).RequireSuccess()
+
+	rows := getExportRows(t, team.Manager, "field")
+
+	require.Equal(t, []string{"Distance (mi)", "0.622"}, []string{rows[0][1], rows[1][1]})
+}
+
+func getExportRows(t *testing.T, client *apitest.Client, reportType string) [][]string {
+	workbook, err := excelize.OpenReader(bytes.NewReader(client.Get("/reports/export?type=" + reportType + "&" + firstWeek).Body))
+	require.NoError(t, err)
+	rows, err := workbook.GetRows(workbook.GetSheetName(0), excelize.Options{RawCellValue: true})
+	require.NoError(t, err)
+	return rows
 }
 
 func TestTasksReportSeparatesDoneOpenAndOverdue(t *testing.T) {

@@ -46,7 +46,7 @@ LEFT JOIN projects p ON p.org_id = t.org_id AND p.id = t.project_id
 WHERE m.org_id = @org_id AND m.scope_ids @> sqlc.arg(scope_ids)::uuid[]
   AND (t.state <> 'done' AND p.state IS DISTINCT FROM 'archived'
        OR t.done_at >= sqlc.arg(from_instant)::timestamptz AND t.done_at < sqlc.arg(to_instant)::timestamptz)
-  AND (t.created_by = @caller_id OR m.id = @caller_id OR EXISTS (
+  AND (t.created_by = @caller_id OR m.id = @caller_id OR t.org_id = @caller_scope_id::uuid OR EXISTS (
       SELECT FROM project_scopes s WHERE s.org_id = t.org_id AND s.project_id = t.project_id AND @caller_scope_id::uuid = ANY (s.scope_ids)));
 
 -- name: ListOpportunitiesForReport :many
