@@ -33,18 +33,13 @@ func (s *Service) MarkNotificationsRead(ctx context.Context, request api.MarkNot
 	caller, ids := organisation.GetCaller(ctx), request.Body.Ids
 	return api.MarkNotificationsRead204Response{}, s.database.RunInTx(ctx, func(tx *postgres.Tx) error {
 		changedCount, err := tx.MarkNotificationsRead(ctx, db.MarkNotificationsReadParams{
-			OrgID: caller.OrgID, MemberID: caller.MemberID, IsAll: ids == nil, Ids: optional.Get(ids, nil),
+			OrgID: caller.OrgID, MemberID: caller.MemberID, IsAll: ids == nil, Ids: optional.Get(ids, nil), Link: request.Body.Link,
 		})
 		if changedCount > 0 {
 			s.hub.Publish(tx, caller.OrgID, []uuid.UUID{caller.MemberID}, api.LiveEvent{Topic: api.LiveTopicNotifications})
 		}
 		return err
 	})
-}
-
-// CountUnread returns the number of unread entries in the caller's inbox.
-func CountUnread(ctx context.Context, queries *db.Queries, caller organisation.Caller) (int, error) {
-	return queries.CountUnreadNotifications(ctx, caller.OrgID, caller.MemberID)
 }
 
 // GetNotificationSettings is open to every member, for their own settings.

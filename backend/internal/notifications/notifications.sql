@@ -11,12 +11,10 @@ WHERE org_id = @org_id AND member_id = @member_id AND (at, id) < (@after_at::tim
 ORDER BY at DESC, id DESC
 LIMIT @row_limit::integer;
 
--- name: CountUnreadNotifications :one
-SELECT count(*)::integer FROM notifications WHERE org_id = $1 AND member_id = $2 AND NOT is_read;
-
 -- name: MarkNotificationsRead :execrows
 UPDATE notifications SET is_read = true
-WHERE org_id = @org_id AND member_id = @member_id AND NOT is_read AND (@is_all::boolean OR id = ANY (@ids::uuid[]));
+WHERE org_id = @org_id AND member_id = @member_id AND NOT is_read AND (@is_all::boolean OR id = ANY (@ids::uuid[]))
+  AND (link = sqlc.narg(link) OR sqlc.narg(link) IS NULL);
 
 -- name: DeleteOldNotifications :exec
 DELETE FROM notifications WHERE at < @cutoff;
