@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 
 	"daymark/backend/internal/api"
+	"daymark/backend/internal/audit"
 	"daymark/backend/internal/db"
 	"daymark/backend/internal/organisation"
 	"daymark/backend/internal/platform/postgres"
@@ -33,7 +34,7 @@ func (s *Service) DeleteAccount(ctx context.Context, request api.DeleteAccountRe
 				return err
 			}
 		}
-		if err := s.recordAudit(ctx, tx.Queries, caller, api.AuditCategoryAccess, "Deleted their own account"); err != nil {
+		if err := audit.Record(ctx, tx.Queries, audit.NewEntry(caller, s.now(), api.AuditCategoryAccess, "Deleted their own account")); err != nil {
 			return err
 		}
 		return tx.DeleteUsersWithoutMembership(ctx, []uuid.UUID{userID})
@@ -55,7 +56,8 @@ func (s *Service) eraseMember(ctx context.Context, tx *postgres.Tx, member db.Me
 	if err := tx.RenameMemberInRequests(ctx, member.ID.String(), neutralName, member.OrgID); err != nil {
 		return err
 	}
-	namePattern := `(?<![[:alnum:]])` + regexp.QuoteMeta(member.Name) + `(?![[:alnum:]])`
+	// After a number, a name such as Jan or May is the month of a date.
+	namePattern := `(?<![[:alnum:]])(?<![0-9] )` + regexp.QuoteMeta(member.Name) + `(?![[:alnum:]])`
 	// With a namesake the text may be about someone else, and a member could take a colleague's name to rewrite the audit log.
 	hasNamesake, err := tx.HasNamesake(ctx, member.OrgID, member.ID, namePattern)
 	if err != nil || hasNamesake {

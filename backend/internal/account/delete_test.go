@@ -82,6 +82,29 @@ func TestDeletedAccountDoesNotRenameANamesakeInTheAuditLog(t *testing.T) {
 	require.Contains(t, listTablesContaining(t, team.Admin.Env, team.Admin.OrgID, "Max Manager"), "audit_entries")
 }
 
+func TestDeletedAccountLeavesAuditEntriesThatOnlyResembleItsName(t *testing.T) {
+	admin := apitest.New(t).Register()
+	member := admin.AddMember("Locked", nil)
+	admin.Post("/timesheets/locks", JSON{"from": "2027-01-01", "to": "2027-01-31"}).RequireSuccess()
+
+	deleteAccount(member).RequireSuccess()
+
+	require.Equal(t, []string{"Locked 1 Jan – 31 Jan 2027"}, admin.ListAuditSummaries(api.AuditCategoryLocks))
+}
+
+func TestDeletedAccountLeavesAMonthThatEqualsItsName(t *testing.T) {
+	admin := apitest.New(t).Register()
+	member := admin.AddMember("Mar", nil)
+	colleague := admin.AddMember("Cal", nil)
+	room := apitest.Decode[api.Resource](admin.Post("/resources", JSON{"name": "Loft", "type": "room"}))
+	booking := JSON{"resource_id": room.ID, "title": "Review", "starts_at": "2027-03-02T09:00:00Z", "ends_at": "2027-03-02T10:00:00Z"}
+	admin.Delete("/bookings/" + apitest.Decode[api.Booking](colleague.Post("/bookings", booking)).ID.String()).RequireSuccess()
+
+	deleteAccount(member).RequireSuccess()
+
+	require.Contains(t, colleague.ListNotifications()[0].Body, "Tue 2 Mar 09:00")
+}
+
 func TestDeletingAnAccountNeedsThePasswordAndAnotherAdmin(t *testing.T) {
 	admin := apitest.New(t).Register()
 

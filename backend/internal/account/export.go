@@ -17,6 +17,7 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"daymark/backend/internal/api"
+	"daymark/backend/internal/audit"
 	"daymark/backend/internal/db"
 	"daymark/backend/internal/organisation"
 	"daymark/backend/internal/platform/page"
@@ -50,7 +51,7 @@ func (s *Service) ExportOrganisation(ctx context.Context, _ api.ExportOrganisati
 	if err != nil {
 		return nil, err
 	}
-	if err := s.recordAudit(ctx, s.database.Queries, caller, api.AuditCategoryExports, "Exported all of the organisation’s data"); err != nil {
+	if err := audit.Record(ctx, s.database.Queries, audit.NewEntry(caller, s.now(), api.AuditCategoryExports, "Exported all of the organisation’s data")); err != nil {
 		return nil, err
 	}
 	return exportResponse(func(output io.Writer) error { return s.writeArchive(ctx, zip.NewWriter(output), caller) }), nil

@@ -7,9 +7,7 @@ import (
 	"time"
 
 	"daymark/backend/internal/api"
-	"daymark/backend/internal/audit"
 	"daymark/backend/internal/auth"
-	"daymark/backend/internal/db"
 	"daymark/backend/internal/files"
 	"daymark/backend/internal/organisation"
 	"daymark/backend/internal/platform/jobs"
@@ -54,8 +52,4 @@ func (s *Service) GetSubscription(ctx context.Context, _ api.GetSubscriptionRequ
 		subscription.PaidThrough = &api.Date{Time: *usage.PaidThrough}
 	}
 	return subscription, err
-}
-
-func (s *Service) recordAudit(ctx context.Context, queries *db.Queries, caller organisation.Caller, category api.AuditCategory, summary string) error {
-	return audit.Record(ctx, queries, audit.Entry{OrgID: caller.OrgID, ActorID: caller.MemberID, At: s.now(), Category: category, Summary: summary})
 }

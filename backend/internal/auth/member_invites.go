@@ -106,9 +106,7 @@ func refuseImportedEmail(ctx context.Context, tx *postgres.Tx, orgID uuid.UUID, 
 }
 
 func (s *Service) recordAccess(ctx context.Context, tx *postgres.Tx, caller organisation.Caller, summary string) error {
-	return audit.Record(ctx, tx.Queries, audit.Entry{
-		OrgID: caller.OrgID, ActorID: caller.MemberID, At: s.now(), Category: api.AuditCategoryAccess, Summary: summary,
-	})
+	return audit.Record(ctx, tx.Queries, audit.NewEntry(caller, s.now(), api.AuditCategoryAccess, summary))
 }
 
 func isPrivileged(member db.Member) bool {

@@ -4,6 +4,7 @@ import (
 	"context"
 
 	"daymark/backend/internal/api"
+	"daymark/backend/internal/audit"
 	"daymark/backend/internal/organisation"
 	"daymark/backend/internal/platform/optional"
 	"daymark/backend/internal/platform/page"
@@ -22,7 +23,7 @@ func (s *Service) ExportMembers(ctx context.Context, request api.ExportMembersRe
 		if members, err = loadRoster(ctx, s.database.Queries, caller.OrgID); err != nil {
 			return nil, err
 		}
-		if err := s.recordAudit(ctx, s.database.Queries, caller, api.AuditCategoryExports, "Exported the member list"); err != nil {
+		if err := audit.Record(ctx, s.database.Queries, audit.NewEntry(caller, s.now(), api.AuditCategoryExports, "Exported the member list")); err != nil {
 			return nil, err
 		}
 	}

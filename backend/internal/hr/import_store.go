@@ -11,6 +11,7 @@ import (
 	"github.com/google/uuid"
 
 	"daymark/backend/internal/api"
+	"daymark/backend/internal/audit"
 	"daymark/backend/internal/db"
 	"daymark/backend/internal/leave"
 	"daymark/backend/internal/organisation"
@@ -84,7 +85,7 @@ func (s *Service) storeImport(ctx context.Context, tx *postgres.Tx, caller organ
 	if err := s.runUpdateHooks(ctx, tx, caller, changed); err != nil {
 		return err
 	}
-	return s.recordAudit(ctx, tx.Queries, caller, api.AuditCategoryAccess, describeImport(changed))
+	return audit.Record(ctx, tx.Queries, audit.NewEntry(caller, s.now(), api.AuditCategoryAccess, describeImport(changed)))
 }
 
 func (s *Service) saveMembers(ctx context.Context, tx *postgres.Tx, caller organisation.Caller, members *roster, changed []*rosterEntry) error {
@@ -126,7 +127,7 @@ func (s *Service) saveOpeningBalances(ctx context.Context, tx *postgres.Tx, call
 	for memberID, message := range refusals {
 		problems.add(members.entriesByID[memberID].row.number, columnOpeningBalance, "%s", message)
 	}
-	return s.recordAudit(ctx, tx.Queries, caller, api.AuditCategoryBalances, fmt.Sprintf("Imported opening leave balances: %d", len(balances)))
+	return audit.Record(ctx, tx.Queries, audit.NewEntry(caller, s.now(), api.AuditCategoryBalances, fmt.Sprintf("Imported opening leave balances: %d", len(balances))))
 }
 
 // runUpdateHooks covers the existing members whose access changed. A new member holds nothing yet.

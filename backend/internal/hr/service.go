@@ -2,13 +2,9 @@
 package hr
 
 import (
-	"context"
 	"time"
 
-	"daymark/backend/internal/api"
-	"daymark/backend/internal/audit"
 	"daymark/backend/internal/auth"
-	"daymark/backend/internal/db"
 	"daymark/backend/internal/organisation"
 	"daymark/backend/internal/platform/postgres"
 )
@@ -24,8 +20,4 @@ type Service struct {
 // NewService returns the service.
 func NewService(database *postgres.Database, now func() time.Time, organisations *organisation.Service, authService *auth.Service) *Service {
 	return &Service{database: database, now: now, organisations: organisations, auth: authService}
-}
-
-func (s *Service) recordAudit(ctx context.Context, queries *db.Queries, caller organisation.Caller, category api.AuditCategory, summary string) error {
-	return audit.Record(ctx, queries, audit.Entry{OrgID: caller.OrgID, ActorID: caller.MemberID, At: s.now(), Category: category, Summary: summary})
 }
