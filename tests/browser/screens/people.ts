@@ -53,7 +53,13 @@ export const screens: ScreenDefinition[] = [
         .click(),
     text: 'Direct reports',
   },
-  { name: 'reporting-tree', login: 'field', route: 'ReportingTree', text: 'Operations director' },
+  {
+    name: 'reporting-tree',
+    login: 'field',
+    route: 'ReportingTree',
+    steps: (page) => clickButtons(page, /reports of Priya Raman/, /reports of Chloe Nguyen/),
+    text: 'Depot operative',
+  },
   {
     ...ADMIN,
     name: 'person-form',
