@@ -12,7 +12,9 @@ const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 /** An exported asset has a file extension, which the API path `/assets/{id}` lacks. */
 const EXPORT_PATH_PATTERN = /^\/($|_expo\/|assets\/.*\.|favicon\.ico)/;
 const IDLE_FRAME_COUNT = 4;
+const VIEWPORT = { width: 390, height: 844 };
 
+export const NARROW_VIEWPORT = { width: 320, height: 693 };
 export const COLOR_SCHEMES = ['light', 'dark'] as const;
 
 /** Seeds the demo organisation once, for `startDemoServer` in every worker. Stopping drops it. */
@@ -30,7 +32,7 @@ export function startDemoServer(): Promise<DevServer> {
 /** Loads the web export in a phone-sized page at the origin of `server`. */
 export async function openApp(browser: Browser, server: DevServer): Promise<Page> {
   const context = await browser.newContext({
-    viewport: { width: 390, height: 844 },
+    viewport: VIEWPORT,
     deviceScaleFactor: 2,
     hasTouch: true,
     locale: 'en-GB',
@@ -73,23 +75,36 @@ async function signIn(page: Page, login: Login) {
   await waitForRoute(page, 'Portal');
 }
 
-/** Resolves once no query is loading and the document has stopped changing. */
-async function waitUntilIdle(page: Page) {
-  await page.evaluate(async (requiredFrameCount) => {
-    let idleFrameCount = 0;
-    const observer = new MutationObserver(() => (idleFrameCount = 0));
-    observer.observe(document.body, { subtree: true, childList: true, attributes: true });
-    while (idleFrameCount < requiredFrameCount) {
-      await new Promise(requestAnimationFrame);
-      idleFrameCount = daymarkDev.runtime.queryClient.isFetching() ? 0 : idleFrameCount + 1;
-    }
-    observer.disconnect();
-  }, IDLE_FRAME_COUNT);
+function waitForIdleFrames(page: Page, isFetchingAllowed: boolean) {
+  return page.evaluate(
+    async ({ requiredFrameCount, isFetchingAllowed }) => {
+      let idleFrameCount = 0;
+      const observer = new MutationObserver(() => (idleFrameCount = 0));
+      // A loading indicator can animate an attribute for as long as its request is pending.
+      const attributes = !isFetchingAllowed;
+      observer.observe(document.body, { subtree: true, childList: true, attributes });
+      while (idleFrameCount < requiredFrameCount) {
+        await new Promise(requestAnimationFrame);
+        const isBusy = !isFetchingAllowed && daymarkDev.runtime.queryClient.isFetching() > 0;
+        idleFrameCount = isBusy ? 0 : idleFrameCount + 1;
+      }
+      observer.disconnect();
+    },
+    { requiredFrameCount: IDLE_FRAME_COUNT, isFetchingAllowed },
+  );
 }
+
+/** Resolves once no query is loading and the document has stopped changing. */
+export const waitUntilIdle = (page: Page) => waitForIdleFrames(page, false);
+
+/** Resolves once the document's elements have stopped changing, even while a query is loading. */
+export const waitUntilStill = (page: Page) => waitForIdleFrames(page, true);
 
 /** Signs out, which unmounts every screen, sheet and dialog and clears the query cache. */
 export async function resetApp(page: Page) {
   await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await page.setViewportSize(VIEWPORT);
+  await page.evaluate(() => daymarkDev.services.network.setOnline(true));
   const isSignedOut = await page.evaluate(() => !daymarkDev.runtime.sessionStore.getState().member);
   if (isSignedOut) await signIn(page, 'employee');
   await page.evaluate(() => daymarkDev.runtime.sessionStore.getState().signOut());
@@ -116,5 +131,5 @@ export async function showScreen(page: Page, screen: ScreenDefinition) {
 /** Switches the system's colour scheme and waits for the app to follow. */
 export async function setColorScheme(page: Page, colorScheme: (typeof COLOR_SCHEMES)[number]) {
   await page.emulateMedia({ colorScheme });
-  await waitUntilIdle(page);
+  await waitUntilStill(page);
 }

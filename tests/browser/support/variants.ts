@@ -1,0 +1,100 @@
+import type { Page, Route } from '@playwright/test';
+
+import { NARROW_VIEWPORT, waitUntilIdle, waitUntilStill } from './appPage';
+
+/** Changes the screen that is showing, calls `capture`, and leaves `resetApp` the rest to undo. */
+type Variant = (page: Page, capture: () => Promise<void>) => Promise<void>;
+
+const NAME_KEY_PATTERN = /(^|_)(name|title)$/;
+const LONG_NAME_SUFFIX = ' Featherstonehaugh-Cholmondeley of Upper Northumberland';
+
+function interceptReads(page: Page, handleRead: (route: Route) => Promise<void>) {
+  return page.route('**', (route) => {
+    const request = route.request();
+    const isApiRead = request.method() === 'GET' && 'authorization' in request.headers();
+    return isApiRead && !request.url().includes('/files/') ? handleRead(route) : route.fallback();
+  });
+}
+
+/** Discards the cached responses, so that each mounted query loads as on a first visit. */
+function resetQueries(page: Page) {
+  return page.evaluate(() => void daymarkDev.runtime.queryClient.resetQueries());
+}
+
+function refetchQueries(page: Page) {
+  return page.evaluate(() => daymarkDev.runtime.queryClient.invalidateQueries());
+}
+
+function createRewritingVariant(rewriteBody: (json: string) => unknown): Variant {
+  return async (page, capture) => {
+    await interceptReads(page, async (route) => {
+      const response = await route.fetch();
+      const isJson = response.ok() && response.headers()['content-type']?.includes('json');
+      const json = isJson ? rewriteBody(await response.text()) : undefined;
+      await route.fulfill({ response, json });
+    });
+    await refetchQueries(page);
+    await waitUntilIdle(page);
+    await capture();
+  };
+}
+
+function lengthenNames(json: string): unknown {
+  return JSON.parse(json, (key, value) =>
+    NAME_KEY_PATTERN.test(key) && typeof value === 'string' && value
+      ? value + LONG_NAME_SUFFIX
+      : value,
+  );
+}
+
+/** Empties the lists of a page or an overview. A single record, which has an `id`, is unchanged. */
+function emptyLists(json: string): unknown {
+  const body = JSON.parse(json);
+  if ('id' in body) return body;
+  for (const key of Object.keys(body)) if (Array.isArray(body[key])) body[key] = [];
+  if ('next_cursor' in body) body.next_cursor = null;
+  return body;
+}
+
+const VARIANTS: Record<string, Variant> = {
+  async narrow(page, capture) {
+    await page.setViewportSize(NARROW_VIEWPORT);
+    await waitUntilIdle(page);
+    await capture();
+  },
+
+  'long-names': createRewritingVariant(lengthenNames),
+
+  empty: createRewritingVariant(emptyLists),
+
+  async loading(page, capture) {
+    let releaseRequests = () => {};
+    const isReleased = new Promise<void>((resolve) => (releaseRequests = resolve));
+    await interceptReads(page, (route) => isReleased.then(() => route.fallback()));
+    await resetQueries(page);
+    await waitUntilStill(page);
+    await capture().finally(releaseRequests);
+  },
+
+  async error(page, capture) {
+    const json = { code: 'internal', message: 'Something went wrong. Try again.' };
+    await interceptReads(page, (route) => route.fulfill({ status: 500, json }));
+    await resetQueries(page);
+    await waitUntilIdle(page);
+    await capture();
+  },
+
+  async offline(page, capture) {
+    await page.evaluate(() => daymarkDev.services.network.setOnline(false));
+    await refetchQueries(page);
+    await waitUntilIdle(page);
+    await capture();
+  },
+};
+
+/** Returns the variant called `name`. */
+export function getVariant(name: string): Variant {
+  const variant = VARIANTS[name];
+  if (variant) return variant;
+  throw new Error(`VARIANT is "${name}"; expected one of ${Object.keys(VARIANTS).join(', ')}`);
+}
