@@ -141,7 +141,7 @@ describe('from registration to the first route', () => {
     await terminateApp(phone);
 
     await installAndSignIn({ email: adminEmail });
-    await pressButton('Team');
+    await pressButton(/^Your team today/);
     await pressButton(/Eve Employee/);
     expect(await screen.findByText('Normal')).toBeOnTheScreen();
     await pressButton('View route');
