@@ -24,6 +24,16 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 describe('session', () => {
+  test('notifies no subscriber when a refetched identity is unchanged', async () => {
+    const { runtime } = await startRuntime();
+    const listener = jest.fn();
+    runtime.sessionStore.subscribe(listener);
+
+    await runtime.sessionStore.getState().updateIdentity(await runtime.api.get('/me'));
+
+    expect(listener).not.toHaveBeenCalled();
+  });
+
   test('survives a restart', async () => {
     const { runtime } = await restartRuntime(await startRuntime());
 

@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand';
-import { shallow } from 'zustand/shallow';
 
 import type { AuthSession, Me, Member, Organisation } from '../api/schema';
 import type { SecureStorage } from '../services/secureStorage';
@@ -30,6 +29,13 @@ export type SessionStore = StoreApi<SessionState>;
 
 const SIGNED_OUT = { token: null, member: null, organisation: null, isHydrated: true };
 
+function serialiseIdentity({
+  member,
+  organisation,
+}: Pick<SessionState, 'member' | 'organisation'>): string {
+  return JSON.stringify({ member, organisation });
+}
+
 /** Creates the session store. The token is written to `secureStorage` only. */
 export function createSessionStore(
   secureStorage: SecureStorage,
@@ -38,8 +44,8 @@ export function createSessionStore(
   const mutex = new Mutex();
   const accessStorage = (operation: () => Promise<unknown>) =>
     mutex.runExclusive(operation).then(() => undefined, onStorageError);
-  const writeIdentity = ({ member, organisation }: Me) =>
-    AsyncStorage.setItem(IDENTITY_KEY, JSON.stringify({ member, organisation }));
+  const writeIdentity = (identity: Me) =>
+    AsyncStorage.setItem(IDENTITY_KEY, serialiseIdentity(identity));
 
   return createStore<SessionState>((set, get) => ({
     ...SIGNED_OUT,
@@ -87,7 +93,7 @@ export function createSessionStore(
       accessStorage(async () => {
         const current = get();
         if (current.member?.id !== member.id) return;
-        if (shallow(current.member, member) && shallow(current.organisation, organisation)) return;
+        if (serialiseIdentity(current) === serialiseIdentity({ member, organisation })) return;
         set({ member, organisation });
         await writeIdentity({ member, organisation });
       }),
