@@ -5,6 +5,7 @@ import (
 	"encoding/json"
 	"errors"
 	"fmt"
+	"io"
 	"log/slog"
 	"net/http"
 
@@ -34,6 +35,9 @@ func (e errorWriter) write(w http.ResponseWriter, r *http.Request, err error) {
 	refusal := toRefusal(err)
 	if refusal.Status >= http.StatusInternalServerError {
 		e.logger.Error("request failed", "request_id", middleware.GetReqID(r.Context()), "error", err)
+		// Closing a connection with unread data resets it, and a client that is still uploading
+		// then misses this response. applyLimits bounds the body.
+		_, _ = io.Copy(io.Discard, r.Body)
 	}
 	if w.Header().Get("Content-Disposition") != "" {
 		// A download has begun. Only a broken connection tells the client that it is incomplete.

@@ -1,6 +1,8 @@
 package server_test
 
 import (
+	"net/http"
+	"net/http/httptest"
 	"strings"
 	"testing"
 
@@ -47,14 +49,27 @@ func TestUnknownRouteAndMethodUseTheErrorFormat(t *testing.T) {
 	client.Delete("/healthz").RequireError(405, "method_not_allowed")
 }
 
-func TestUnreachableDatabaseIs503(t *testing.T) {
-	env := apitest.NewIsolated(t)
-	admin := env.Register()
+func disconnectDatabase(t *testing.T, env *apitest.Env) {
 	name := env.Database.Pool.Config().ConnConfig.Database
 	_, err := apitest.GetSharedDatabase().Pool.Exec(t.Context(), "ALTER DATABASE "+name+" ALLOW_CONNECTIONS false")
 	require.NoError(t, err)
 	env.Database.Pool.Reset()
+}
+
+func TestUnreachableDatabaseIs503(t *testing.T) {
+	admin := apitest.NewIsolated(t).Register()
+	disconnectDatabase(t, admin.Env)
 
 	admin.Get("/healthz").RequireError(503, "unavailable")
 	admin.Get("/me").RequireError(503, "unavailable")
+}
+
+func TestUploadIsReadToItsEndBeforeA503(t *testing.T) {
+	admin := apitest.NewIsolated(t).Register()
+	disconnectDatabase(t, admin.Env)
+	body := strings.NewReader(strings.Repeat("a", 2<<20))
+
+	admin.SendRequest(httptest.NewRequest(http.MethodPost, "/files", body)).RequireError(503, "unavailable")
+
+	require.Zero(t, body.Len())
 }

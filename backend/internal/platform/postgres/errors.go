@@ -44,7 +44,7 @@ func IsUnavailable(err error) bool {
 	code := getErrorCode(err)
 	_, isConnectError := errors.AsType[*pgconn.ConnectError](err)
 	_, isNetworkError := errors.AsType[*net.OpError](err)
-	return isConnectError || isNetworkError || pgconn.SafeToRetry(err) ||
+	return isConnectError || isNetworkError || pgconn.SafeToRetry(err) || errors.Is(err, pgconn.ErrConnClosed) ||
 		errors.Is(err, io.ErrUnexpectedEOF) || errors.Is(err, context.DeadlineExceeded) ||
 		pgerrcode.IsConnectionException(code) || pgerrcode.IsOperatorIntervention(code) ||
 		pgerrcode.IsInsufficientResources(code) || pgerrcode.IsTransactionRollback(code)
