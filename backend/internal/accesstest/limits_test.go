@@ -11,6 +11,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"daymark/backend/internal/api"
+	"daymark/backend/internal/apitest"
 )
 
 var placeholderPattern = regexp.MustCompile(`\$\w+`)
@@ -50,7 +51,7 @@ func TestInputPastALimitIsRefusedAndNamesIt(t *testing.T) {
 		{"GET /reports?type=field&" + longPeriod, "", "366"},
 		{"GET /reports/export?type=field&" + longPeriod, "", "366"},
 	}
-	own, _ := newFixtures(t)
+	own := newFixture(t, apitest.New(t))
 
 	for _, test := range tests {
 		response := own.clients[admin].send(test.request, test.body, own.shared.resolve)
@@ -63,7 +64,7 @@ func TestInputPastALimitIsRefusedAndNamesIt(t *testing.T) {
 func TestEveryListRefusesAPageOver200(t *testing.T) {
 	spec, err := api.GetSpec()
 	require.NoError(t, err)
-	own, _ := newFixtures(t)
+	own := newFixture(t, apitest.New(t))
 
 	for _, row := range listRows() {
 		path, query, _ := strings.Cut(strings.TrimPrefix(row.request, "GET "), "?")

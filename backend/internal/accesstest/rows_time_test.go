@@ -1,7 +1,7 @@
 package accesstest_test
 
 const (
-	period    = "from=2026-12-01&to=2027-11-30"
+	period    = "from=2027-02-01&to=2027-03-31"
 	shiftBody = `{"member_id":"$owner","date":"$monday","template_id":"$template"}`
 	lockBody  = `{"from":"$past_monday","to":"$past_monday"}`
 )
