@@ -66,6 +66,17 @@ test('opens the record of the push that launched the app', async () => {
   );
 });
 
+test('marks the entries of a tapped push read', async () => {
+  const { server, services } = await renderApp();
+  const link = { type: 'assets' } as const;
+
+  await act(async () => services.push.tapNotification({ title: 'Issued', body: '', link }));
+
+  await waitFor(() =>
+    expect(server.getRequests('post', '/notifications/read')).toMatchObject([{ body: { link } }]),
+  );
+});
+
 test('opens the Inbox for a tapped push that links to no record', async () => {
   const { services } = await renderApp();
 

@@ -5,15 +5,17 @@ import {
   DefaultTheme,
   NavigationContainer,
 } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState, type PropsWithChildren } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
+import type { Link } from '../api/schema';
 import { ConfirmProvider } from '../components';
-import { useRuntime } from '../hooks';
+import { useApi, useRuntime } from '../hooks';
 import { useTheme } from '../theme';
 import { SIGNED_IN_LINKING, SIGNED_OUT_LINKING } from './linking';
-import { createLinkAction } from './notificationLinks';
+import { createLinkAction, parseLink } from './notificationLinks';
 import { Stack } from './Stack';
 import type { RootParams } from './types';
 
@@ -30,13 +32,20 @@ function PushTapHandler() {
   const { tapStore } = useRuntime().push;
   const message = useStore(tapStore, (state) => state.message);
   const { dismissAll } = useBottomSheetModal();
+  const api = useApi();
+  // If this fails, the entry stays unread in the Inbox.
+  const { mutate: markRead } = useMutation({
+    mutationFn: (link: Link) => api.post('/notifications/read', { body: { link } }),
+  });
 
   useEffect(() => {
     if (!message) return;
     tapStore.setState({ message: null });
     dismissAll();
     navigationRef.dispatch(createLinkAction(message.data) ?? CommonActions.navigate('Inbox'));
-  }, [message, tapStore, dismissAll]);
+    const link = parseLink(message.data);
+    if (link) markRead(link);
+  }, [message, tapStore, dismissAll, markRead]);
 
   return null;
 }

@@ -33,10 +33,16 @@ function isLinkType(type: string): type is LinkType {
   return Object.hasOwn(ROUTES_BY_LINK_TYPE, type);
 }
 
-/** The action that opens `link`, or undefined when it is malformed or of an unknown type. */
-export function createLinkAction(link: unknown) {
-  if (!linkSchema.isValidSync(link) || !isLinkType(link.type)) return undefined;
-  const route = ROUTES_BY_LINK_TYPE[link.type](link);
+/** The link in a push's payload, or undefined when it is malformed or of an unknown type. */
+export function parseLink(data: unknown): Link | undefined {
+  if (!linkSchema.isValidSync(data) || !isLinkType(data.type)) return undefined;
+  return { type: data.type, id: data.id, date: data.date };
+}
+
+/** The action that opens the link in `data`, or undefined when there is none to open. */
+export function createLinkAction(data: unknown) {
+  const link = parseLink(data);
+  const route = link && ROUTES_BY_LINK_TYPE[link.type](link);
   // `navigate` would reuse an open screen of the same name, with another record's typed input.
   return route && StackActions.push(route.name, route.params);
 }

@@ -10,6 +10,8 @@ export function addNotificationHandlers({ handle }: Router, database: Database) 
   handle('get', '/notifications', () => buildPage(database.notifications));
   handle('post', '/notifications/read', ({ body }) => {
     for (const notification of database.notifications) {
+      const { link } = notification;
+      if (body.link && (body.link.type !== link?.type || body.link.id !== link.id)) continue;
       notification.is_read ||= body.ids?.includes(notification.id) ?? true;
     }
   });
