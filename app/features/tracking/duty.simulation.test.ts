@@ -4,6 +4,7 @@ import { createPhone, getPositionAt, MINUTE_MS } from '../../../tests/duty/phone
 import type { Fault } from '../../../tests/duty/stubServer';
 
 const STEP_COUNT = 150;
+const MAX_CLOCK_CHANGE_MS = 24 * 60 * MINUTE_MS;
 const MEMBERS = ['ben', 'dara'];
 const FAULTS: Fault[] = [
   'no_signal',
@@ -35,13 +36,14 @@ function injectStorageFaults(getRandom: () => number) {
 }
 
 test.each([1, 2, 3, 4, 5, 6, 7, 8])(
-  'every confirmed clock record arrives once, in order, as its own member (seed %i)',
+  'every confirmed clock record arrives once, in order, with its time and member (seed %i)',
   async (seed) => {
     const getRandom = createRandom(seed);
     const pickItem = <Item>(items: Item[]) => items[Math.floor(getRandom() * items.length)];
     const phone = await createPhone();
     const submittedNotes: string[] = [];
     const confirmedNotes: string[] = [];
+    const submittedTimes = new Map<string, string>();
     phone.server.getFault = () => (getRandom() < 0.4 ? pickItem(FAULTS) : undefined);
     const restoreStorage = injectStorageFaults(getRandom);
 
@@ -52,9 +54,12 @@ test.each([1, 2, 3, 4, 5, 6, 7, 8])(
         await phone.signIn(pickItem(MEMBERS) ?? '');
       } else if (roll < 0.25) {
         phone.restart();
-      } else if (roll < 0.6) {
+      } else if (roll < 0.32) {
+        jest.setSystemTime(Date.now() + Math.round((2 * getRandom() - 1) * MAX_CLOCK_CHANGE_MS));
+      } else if (roll < 0.65) {
         const note = `${memberId} ${step}`;
         submittedNotes.push(note);
+        submittedTimes.set(note, new Date().toISOString());
         phone.submitRecord(getRandom() < 0.6 ? 'in' : 'out', note).then(
           () => confirmedNotes.push(note),
           (error) => expect(error.message).toBe('disk full'),
@@ -83,6 +88,9 @@ test.each([1, 2, 3, 4, 5, 6, 7, 8])(
       );
       expect(arrivedNotes).toEqual(expectedNotes);
       expect(phone.getQueue(memberId).entries).toEqual([]);
+    }
+    for (const { body } of phone.server.records.values()) {
+      expect(body.at).toBe(submittedTimes.get(body.note ?? ''));
     }
   },
 );
