@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import type { ClaimStatus } from '../../api/schema';
 import { Button, ChipRow, PagedList, Screen } from '../../components';
+import { useMember } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { CLAIM_STATUSES } from '../../theme';
 import { ClaimRow } from './components/ClaimRow';
@@ -16,26 +17,34 @@ const FILTERS: { value: Filter; label: string }[] = [
   ...STATUSES.map((value) => ({ value, label: CLAIM_STATUSES[value].label })),
 ];
 
-/** The caller's claims, with their totals by status. */
-export function ExpensesScreen({ navigation }: ScreenProps<'Expenses'>) {
+/** The claims of the caller or of another member, with their totals by status. */
+export function ExpensesScreen({ navigation, route }: ScreenProps<'Expenses'>) {
+  const caller = useMember();
+  const { memberId = caller.id, memberName } = route.params ?? {};
+  const isOwn = memberId === caller.id;
+  const scope = isOwn ? {} : { member_id: memberId };
   const [filter, setFilter] = useState<Filter>('all');
   const [search, setSearch] = useState('');
   const claims = useClaims({
+    ...scope,
     status: filter === 'all' ? undefined : filter,
     q: search || undefined,
   });
-  const totals = useClaimTotals(false);
+  const totals = useClaimTotals(scope);
+  const filters = FILTERS.filter(({ value }) => isOwn || value !== 'draft');
 
   return (
     <Screen
-      title="Expenses"
+      title={(!isOwn && memberName) || 'Expenses'}
       isScrollable={false}
       footer={
-        <Button
-          label="New claim"
-          icon="add"
-          onPress={() => navigation.navigate('RequestForm', { kind: 'expense' })}
-        />
+        isOwn && (
+          <Button
+            label="New claim"
+            icon="add"
+            onPress={() => navigation.navigate('RequestForm', { kind: 'expense' })}
+          />
+        )
       }
     >
       <PagedList
@@ -45,15 +54,19 @@ export function ExpensesScreen({ navigation }: ScreenProps<'Expenses'>) {
         renderItem={(claim) => <ClaimRow claim={claim} />}
         header={
           <>
-            {!search && <ClaimTotals label="To be paid to you" totals={totals.data} />}
-            <ChipRow options={FILTERS} value={filter} onChange={setFilter} />
+            {!search && (
+              <ClaimTotals label={isOwn ? 'To be paid to you' : 'To pay'} totals={totals.data} />
+            )}
+            <ChipRow options={filters} value={filter} onChange={setFilter} />
           </>
         }
         empty={{
           icon: 'receipt-outline',
           tone: 'amber',
           title: filter === 'all' ? 'No claims yet' : 'No claims with this status',
-          message: 'Claim what you spent for work, with a photo of each receipt.',
+          message: isOwn
+            ? 'Claim what you spent for work, with a photo of each receipt.'
+            : 'Claims show here once they are submitted.',
         }}
       />
     </Screen>

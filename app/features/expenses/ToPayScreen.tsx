@@ -40,7 +40,7 @@ export function ToPayScreen({ navigation }: ScreenProps<'ToPay'>) {
   const [search, setSearch] = useState('');
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const claims = useClaims({ everyone: true, status, q: search || undefined });
-  const totals = useClaimTotals(true);
+  const totals = useClaimTotals({ everyone: true });
 
   const payableClaims = status === 'to_pay' ? (claims.data ?? []) : [];
   // A claim that is no longer listed, because it was paid or a search hides it, is never included.

@@ -3,9 +3,14 @@ import { useQuery } from '@tanstack/react-query';
 import type { ClaimStatus } from '../../api/schema';
 import { useAllPagesQuery, useApi, usePagedQuery } from '../../hooks';
 
-interface ClaimFilter {
+/** Whose claims. Defaults to the caller's. */
+interface ClaimScope {
   /** Every member's claims, which requires the finance permission. */
   everyone?: boolean;
+  member_id?: string;
+}
+
+interface ClaimFilter extends ClaimScope {
   status?: ClaimStatus;
   q?: string;
 }
@@ -19,11 +24,11 @@ export function useClaims(filter: ClaimFilter) {
 }
 
 /** The open claims by status, and the claims paid this year. */
-export function useClaimTotals(everyone: boolean) {
+export function useClaimTotals(scope: ClaimScope) {
   const api = useApi();
   return useQuery({
-    queryKey: ['requests', 'claim-totals', everyone],
-    queryFn: () => api.get('/claims/totals', { query: { everyone } }),
+    queryKey: ['requests', 'claim-totals', scope],
+    queryFn: () => api.get('/claims/totals', { query: scope }),
     select: ({ totals }) => totals,
   });
 }

@@ -10,7 +10,8 @@ import type { PaymentStatus } from './paymentStatuses';
 import { ToPayScreen } from './ToPayScreen';
 
 export type ExpensesParams = {
-  Expenses: undefined;
+  /** The claims of `memberId`, or the caller's. */
+  Expenses: { memberId?: string; memberName?: string } | undefined;
   ToPay: undefined;
   ClaimPayment: { requestIds: string[]; totalMinor: number };
   ClaimExport: { status: PaymentStatus };

@@ -8,6 +8,7 @@ import {
   SegmentedControl,
   type EmptyStateProps,
 } from '../../components';
+import { useMember } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { TaskRow } from './components/TaskRow';
 import { useTasks } from './queries';
@@ -19,32 +20,44 @@ const VIEW_OPTIONS = [
 
 type TaskView = (typeof VIEW_OPTIONS)[number]['value'];
 
-/** The tasks that are assigned to the member, most urgent first. */
-export function MyTasksScreen({ navigation }: ScreenProps<'MyTasks'>) {
+/** The tasks that are assigned to the caller or to another member, most urgent first. */
+export function MyTasksScreen({ navigation, route }: ScreenProps<'MyTasks'>) {
+  const caller = useMember();
+  const { memberId = caller.id, memberName } = route.params ?? {};
+  const isOwn = memberId === caller.id;
   const [view, setView] = useState<TaskView>('open');
   const [search, setSearch] = useState('');
   const tasks = useTasks({
+    member_id: isOwn ? undefined : memberId,
     states: view === 'open' ? ['todo', 'doing'] : ['done'],
     q: search || undefined,
   });
-  const newTask = { label: 'New task', onPress: () => navigation.navigate('TaskForm') };
+  const assignee = memberName ? { id: memberId, name: memberName } : undefined;
+  const newTask = {
+    label: 'New task',
+    onPress: () => navigation.navigate('TaskForm', { assignee }),
+  };
   const emptyStates: Record<TaskView, EmptyStateProps> = {
     open: {
       icon: 'checkmark-done-outline',
       tone: 'green',
       title: 'Nothing to do',
-      message: 'Tasks that are assigned to you show here.',
+      message: `Tasks that are assigned to ${isOwn ? 'you' : 'them'} show here.`,
       action: newTask,
     },
     done: {
       icon: 'checkbox-outline',
       title: 'Nothing done yet',
-      message: 'Tasks show here once you tick them off.',
+      message: 'Tasks show here once they are ticked off.',
     },
   };
 
   return (
-    <Screen title="My tasks" isScrollable={false} action={<IconButton icon="add" {...newTask} />}>
+    <Screen
+      title={(!isOwn && memberName) || 'My tasks'}
+      isScrollable={false}
+      action={<IconButton icon="add" {...newTask} />}
+    >
       <View className="px-4 pb-3">
         <SegmentedControl options={VIEW_OPTIONS} value={view} onChange={setView} />
       </View>

@@ -27,11 +27,12 @@ function TaskForm({ task, prefill }: TaskFormProps) {
   const navigation = useNavigation();
   const member = useMember();
   const isOffline = useIsOffline();
+  const defaultAssignee = prefill?.assignee ?? member;
   const [initialValues] = useState<TaskValues>({
     title: task?.title ?? prefill?.title ?? '',
     description: task?.description ?? prefill?.description ?? '',
     project_id: task?.project_id ?? prefill?.project?.id ?? null,
-    assignee_id: task ? task.assignee_id : member.id,
+    assignee_id: task ? task.assignee_id : defaultAssignee.id,
     due: task?.due ?? null,
   });
   const deletion = useApiAction({
@@ -102,7 +103,7 @@ function TaskForm({ task, prefill }: TaskFormProps) {
         {...form.bindField('assignee_id')}
         label="Assignee"
         noneLabel={form.values.project_id ? 'Unassigned' : undefined}
-        valueLabel={task ? task.assignee_name : member.name}
+        valueLabel={task ? task.assignee_name : defaultAssignee.name}
       />
       <DateField {...dueField} value={dueField.value ?? ''} label="Due date" />
       {dueField.value && (

@@ -13,13 +13,15 @@ export type ProjectsParams = {
   /** Edits the project with `id`, or creates one. */
   ProjectForm: { id: string } | undefined;
   ProjectCosts: { id: string };
-  MyTasks: undefined;
+  /** The tasks of `memberId`, or the caller's. */
+  MyTasks: { memberId?: string; memberName?: string } | undefined;
   Task: { id: string };
   /** Edits the task with `id`, or creates one from the other parameters. */
   TaskForm:
     | {
         id?: string;
         project?: { id: string; name: string };
+        assignee?: { id: string; name: string };
         threadId?: string;
         title?: string;
         description?: string;

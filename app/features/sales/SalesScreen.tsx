@@ -11,14 +11,22 @@ const VIEWS = [
   { value: 'customers', label: 'Customers' },
 ];
 
-/** The opportunities and customers that the member may see. */
-export function SalesScreen({ navigation }: ScreenProps<'Sales'>) {
+/** The opportunities and customers that the caller may see, or one member's opportunities. */
+export function SalesScreen({ navigation, route }: ScreenProps<'Sales'>) {
   const [view, setView] = useState('opportunities');
   const isCustomerView = view === 'customers';
   const createLabel = isCustomerView ? 'New customer' : 'New opportunity';
   const openForm = () => navigation.navigate(isCustomerView ? 'CustomerForm' : 'OpportunityForm');
   const List = isCustomerView ? CustomerList : OpportunityList;
+  const { memberId, memberName } = route.params ?? {};
 
+  if (memberId) {
+    return (
+      <Screen title={memberName ?? 'Sales'} isScrollable={false}>
+        <OpportunityList memberId={memberId} />
+      </Screen>
+    );
+  }
   return (
     <Screen
       title="Sales"

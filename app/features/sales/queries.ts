@@ -8,7 +8,14 @@ interface CustomerFilter {
   mine_only?: boolean;
 }
 
-interface OpportunityFilter extends CustomerFilter {
+/** Whose opportunities. Defaults to all that the caller may see. */
+interface OwnerFilter {
+  mine_only?: boolean;
+  member_id?: string;
+}
+
+interface OpportunityFilter extends OwnerFilter {
+  q?: string;
   stages?: OpportunityStage[];
   customer_id?: string;
 }
@@ -59,11 +66,11 @@ export function useOpportunity(id: string) {
 }
 
 /** The count and total of each stage. */
-export function usePipeline(isMineOnly: boolean) {
+export function usePipeline(filter: OwnerFilter) {
   const api = useApi();
   return useQuery({
-    queryKey: ['sales', 'pipeline', isMineOnly],
-    queryFn: () => api.get('/pipeline', { query: { mine_only: isMineOnly } }),
+    queryKey: ['sales', 'pipeline', filter],
+    queryFn: () => api.get('/pipeline', { query: filter }),
     select: ({ stages }) => stages,
     placeholderData: keepPreviousData,
   });

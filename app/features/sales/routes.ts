@@ -8,7 +8,8 @@ import { OpportunityScreen } from './OpportunityScreen';
 import { SalesScreen } from './SalesScreen';
 
 export type SalesParams = {
-  Sales: undefined;
+  /** With `memberId`, only the opportunities that this member owns. */
+  Sales: { memberId?: string; memberName?: string } | undefined;
   Customer: { id: string };
   /** Without `id`, creates a customer. `stopPosition` is that of a stop on the member's route. */
   CustomerForm: { id?: string; stopPosition?: Coordinates } | undefined;

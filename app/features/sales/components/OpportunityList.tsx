@@ -17,16 +17,23 @@ const WIDE_SCOPE_LABELS = { employee: 'Mine and shared', manager: 'My team', adm
 
 const getStages = (filter: Filter) => (filter === 'open' ? OPEN_STAGES : [filter]);
 
+interface OpportunityListProps {
+  /** Only the opportunities that this member owns. */
+  memberId?: string;
+  createAction?: ButtonProps;
+}
+
 /** The pipeline, above the searchable list of opportunities. */
-export function OpportunityList({ createAction }: { createAction: ButtonProps }) {
+export function OpportunityList({ memberId, createAction }: OpportunityListProps) {
   const { role } = useMember();
   const [scope, setScope] = useState('all');
   const [filter, setFilter] = useState<Filter>('open');
   const [search, setSearch] = useState('');
-  const pipeline = usePipeline(scope === 'mine');
+  const owner = { member_id: memberId, mine_only: scope === 'mine' };
+  const pipeline = usePipeline(owner);
   // A search hides the filters, so it covers every opportunity.
   const opportunities = useOpportunities(
-    search ? { q: search } : { stages: getStages(filter), mine_only: scope === 'mine' },
+    search ? { q: search, member_id: memberId } : { ...owner, stages: getStages(filter) },
   );
 
   const scopeOptions = [
@@ -52,7 +59,9 @@ export function OpportunityList({ createAction }: { createAction: ButtonProps })
           <>
             {pipeline.data && (
               <PipelineCard totals={pipeline.data}>
-                <SegmentedControl options={scopeOptions} value={scope} onChange={setScope} />
+                {!memberId && (
+                  <SegmentedControl options={scopeOptions} value={scope} onChange={setScope} />
+                )}
               </PipelineCard>
             )}
             <ChipRow options={filterOptions} value={filter} onChange={setFilter} />

@@ -43,7 +43,7 @@ export function PipelineCard({ totals, children }: PropsWithChildren<{ totals: S
           </Text>
         </View>
       ))}
-      <View className="pt-1">{children}</View>
+      {children ? <View className="pt-1">{children}</View> : null}
     </Card>
   );
 }
