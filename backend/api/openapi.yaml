@@ -1301,6 +1301,7 @@ paths:
         - { $ref: '#/components/parameters/Search' }
         - { name: everyone, in: query, description: Every submitted claim. For finance and admins., schema: { type: boolean } }
         - { name: status, in: query, schema: { $ref: '#/components/schemas/ClaimStatus' }, x-oapi-codegen-extra-tags: { validate: 'omitnil,enum' } }
+        - { name: member_id, in: query, description: 'Only the submitted claims of this member. For their manager chain, finance and admins.', schema: { type: string, format: uuid } }
       responses:
         '200':
           description: One page.
@@ -1313,6 +1314,7 @@ paths:
       summary: 'Open claims by status, and the claims paid this year.'
       parameters:
         - { name: everyone, in: query, description: For finance and admins., schema: { type: boolean } }
+        - { name: member_id, in: query, description: 'Only the submitted claims of this member. For their manager chain, finance and admins.', schema: { type: string, format: uuid } }
       responses:
         '200':
           description: The result.
@@ -1732,6 +1734,7 @@ paths:
         - { $ref: '#/components/parameters/Search' }
         - { name: project_id, in: query, description: 'Without it, the tasks that are assigned to the caller.', schema: { type: string, format: uuid } }
         - { name: states, in: query, description: 'Defaults to `todo` and `doing`.', schema: { type: array, items: { $ref: '#/components/schemas/TaskState' } }, x-oapi-codegen-extra-tags: { validate: 'omitnil,dive,enum' } }
+        - { name: member_id, in: query, description: 'Without `project_id`, the assignee in place of the caller. For their manager chain and admins.', schema: { type: string, format: uuid } }
       responses:
         '200':
           description: One page.
@@ -1959,6 +1962,7 @@ paths:
         - { name: stages, in: query, schema: { type: array, items: { $ref: '#/components/schemas/OpportunityStage' } }, x-oapi-codegen-extra-tags: { validate: 'omitnil,dive,enum' } }
         - { name: customer_id, in: query, schema: { type: string, format: uuid } }
         - { name: mine_only, in: query, schema: { type: boolean } }
+        - { name: member_id, in: query, description: 'Only the opportunities that this member owns.', schema: { type: string, format: uuid } }
       responses:
         '200':
           description: One page.
@@ -2021,6 +2025,7 @@ paths:
       summary: Totals by stage of the opportunities that the caller sees.
       parameters:
         - { name: mine_only, in: query, schema: { type: boolean } }
+        - { name: member_id, in: query, description: 'Only the opportunities that this member owns.', schema: { type: string, format: uuid } }
       responses:
         '200':
           description: The result.

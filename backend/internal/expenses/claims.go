@@ -22,12 +22,12 @@ var totalledStatuses = []api.ClaimStatus{
 	api.ClaimStatusDraft, api.ClaimStatusPending, api.ClaimStatusReturned, api.ClaimStatusToPay, api.ClaimStatusPaid,
 }
 
-// ListClaims is open to every member for their own claims, and to finance and admins for everyone's.
+// ListClaims is open to a member and their manager chain for that member's claims, and to finance and admins for everyone's.
 func (s *Service) ListClaims(ctx context.Context, request api.ListClaimsRequestObject) (api.ListClaimsResponseObject, error) {
 	caller, params := organisation.GetCaller(ctx), request.Params
-	isForEveryone := optional.Get(params.Everyone, false)
-	if isForEveryone && !caller.HasPermission(api.PermissionFinance) {
-		return nil, apperror.ErrForbidden
+	claimantID, err := s.resolveClaimant(ctx, caller, params.Everyone, params.MemberID)
+	if err != nil {
+		return nil, err
 	}
 	after, err := page.Parse(params.Cursor, params.Limit, page.MaxTime)
 	if err != nil {
@@ -36,9 +36,10 @@ func (s *Service) ListClaims(ctx context.Context, request api.ListClaimsRequestO
 	status, search := string(optional.Get(params.Status, "")), strings.TrimSpace(optional.Get(params.Q, ""))
 	var rows []db.RequestSummary
 	switch {
-	case !isForEveryone:
-		rows, err = s.database.ListOwnClaims(ctx, db.ListOwnClaimsParams{
-			OrgID: caller.OrgID, MemberID: caller.MemberID, Status: status, Search: search, AfterAt: after.Key, AfterID: after.ID, RowLimit: after.RowLimit(),
+	case claimantID != nil:
+		rows, err = s.database.ListMemberClaims(ctx, db.ListMemberClaimsParams{
+			OrgID: caller.OrgID, MemberID: *claimantID, IncludesDrafts: *claimantID == caller.MemberID,
+			Status: status, Search: search, AfterAt: after.Key, AfterID: after.ID, RowLimit: after.RowLimit(),
 		})
 	case status == "":
 		rows, err = s.database.ListSubmittedClaims(ctx, db.ListSubmittedClaimsParams{
@@ -53,16 +54,17 @@ func (s *Service) ListClaims(ctx context.Context, request api.ListClaimsRequestO
 	return api.ListClaims200JSONResponse{Items: page.Map(rows, workflow.ToRequest), NextCursor: nextCursor}, err
 }
 
-// GetClaimTotals is open to every member for their own claims, and to finance and admins for everyone's.
+// GetClaimTotals is open to a member and their manager chain for that member's claims, and to finance and admins for everyone's.
 func (s *Service) GetClaimTotals(ctx context.Context, request api.GetClaimTotalsRequestObject) (api.GetClaimTotalsResponseObject, error) {
-	caller, isForEveryone := organisation.GetCaller(ctx), optional.Get(request.Params.Everyone, false)
-	if isForEveryone && !caller.HasPermission(api.PermissionFinance) {
-		return nil, apperror.ErrForbidden
+	caller := organisation.GetCaller(ctx)
+	claimantID, err := s.resolveClaimant(ctx, caller, request.Params.Everyone, request.Params.MemberID)
+	if err != nil {
+		return nil, err
 	}
-	rows, err := s.sumClaims(ctx, caller, isForEveryone)
+	rows, err := s.sumClaims(ctx, caller, claimantID)
 	totals := page.Map(totalledStatuses, func(status api.ClaimStatus) api.ClaimTotal {
 		total := api.ClaimTotal{Status: status}
-		if index := slices.IndexFunc(rows, func(row db.SumOwnClaimsRow) bool { return row.Status == string(status) }); index >= 0 {
+		if index := slices.IndexFunc(rows, func(row db.SumMemberClaimsRow) bool { return row.Status == string(status) }); index >= 0 {
 			total.ClaimCount, total.TotalMinor = rows[index].ClaimCount, rows[index].TotalMinor
 		}
 		return total
@@ -70,12 +72,26 @@ func (s *Service) GetClaimTotals(ctx context.Context, request api.GetClaimTotals
 	return api.GetClaimTotals200JSONResponse{Totals: totals}, err
 }
 
-func (s *Service) sumClaims(ctx context.Context, caller organisation.Caller, isForEveryone bool) ([]db.SumOwnClaimsRow, error) {
+func (s *Service) sumClaims(ctx context.Context, caller organisation.Caller, claimantID *uuid.UUID) ([]db.SumMemberClaimsRow, error) {
 	yearStart := time.Date(s.now().In(caller.Location).Year(), time.January, 1, 0, 0, 0, 0, time.UTC)
 	yearEnd := yearStart.AddDate(1, 0, -1)
-	if !isForEveryone {
-		return s.database.SumOwnClaims(ctx, db.SumOwnClaimsParams{OrgID: caller.OrgID, MemberID: caller.MemberID, YearStart: yearStart, YearEnd: yearEnd})
+	if claimantID != nil {
+		return s.database.SumMemberClaims(ctx, db.SumMemberClaimsParams{
+			OrgID: caller.OrgID, MemberID: *claimantID, IncludesDrafts: *claimantID == caller.MemberID, YearStart: yearStart, YearEnd: yearEnd,
+		})
 	}
 	rows, err := s.database.SumSubmittedClaims(ctx, caller.OrgID, yearStart, yearEnd)
-	return page.Map(rows, func(row db.SumSubmittedClaimsRow) db.SumOwnClaimsRow { return db.SumOwnClaimsRow(row) }), err
+	return page.Map(rows, func(row db.SumSubmittedClaimsRow) db.SumMemberClaimsRow { return db.SumMemberClaimsRow(row) }), err
+}
+
+// resolveClaimant returns the member whose claims the parameters select, or nil for everyone.
+func (s *Service) resolveClaimant(ctx context.Context, caller organisation.Caller, isForEveryone *bool, memberID *uuid.UUID) (*uuid.UUID, error) {
+	if memberID != nil || !optional.Get(isForEveryone, false) {
+		claimantID := optional.Get(memberID, caller.MemberID)
+		return &claimantID, organisation.RequireInScopeWith(ctx, s.database.Queries, caller, api.PermissionFinance, claimantID)
+	}
+	if !caller.HasPermission(api.PermissionFinance) {
+		return nil, apperror.ErrForbidden
+	}
+	return nil, nil
 }

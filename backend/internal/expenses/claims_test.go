@@ -136,3 +136,18 @@ func TestFinanceOperationsRefuseManager(t *testing.T) {
 		response.RequireStatus(http.StatusForbidden)
 	}
 }
+
+func TestManagerListsAMembersClaimsWithoutDrafts(t *testing.T) {
+	team := newTeam(t)
+	submitClaim(team.Worker, buildItem(1250))
+	team.Worker.Put("/requests/"+uuid.NewString()+"/draft", buildClaim(team.Worker, buildItem(725))).RequireSuccess()
+
+	require.Equal(t, []int{1250}, listAmounts(team.Manager, "member_id="+team.Worker.ID.String()))
+}
+
+func TestAnotherManagerCannotListAMembersClaims(t *testing.T) {
+	team := newTeam(t)
+
+	team.OtherManager.Get("/claims?member_id=" + team.Worker.ID.String()).RequireStatus(403)
+	team.OtherManager.Get("/claims/totals?member_id=" + team.Worker.ID.String()).RequireStatus(403)
+}

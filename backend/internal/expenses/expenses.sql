@@ -66,9 +66,10 @@ JOIN requests r ON r.org_id = p.org_id AND r.id = p.request_id
 JOIN members m ON m.org_id = p.org_id AND m.id = p.created_by
 WHERE p.org_id = $1 AND p.request_id = $2;
 
--- name: SumOwnClaims :many
+-- name: SumMemberClaims :many
 SELECT claim_status::text AS status, count(*)::integer AS claim_count, sum(total_minor)::bigint AS total_minor FROM requests
 WHERE org_id = @org_id AND member_id = @member_id AND claim_status IS NOT NULL
+  AND (@includes_drafts::boolean OR claim_status <> 'draft')
   AND (claim_status IN ('draft', 'pending', 'returned', 'to_pay') OR paid_on BETWEEN @year_start::date AND @year_end::date)
 GROUP BY claim_status;
 
@@ -97,9 +98,10 @@ JOIN expense_items i ON i.org_id = @org_id AND i.request_id = claims.id
 LEFT JOIN claim_payments p ON p.org_id = @org_id AND p.request_id = claims.id
 ORDER BY claims.updated_at, claims.id, i.index;
 
--- name: ListOwnClaims :many
+-- name: ListMemberClaims :many
 SELECT s.* FROM request_summaries s
 WHERE s.org_id = @org_id AND s.member_id = @member_id AND s.claim_status IS NOT NULL
+  AND (@includes_drafts::boolean OR s.claim_status <> 'draft')
   AND (@status::text = '' OR s.claim_status = @status::text)
   AND contains_text(s.title || ' ' || s.member_name, @search::text)
   AND (s.updated_at, s.id) < (@after_at::timestamptz, @after_id::uuid)

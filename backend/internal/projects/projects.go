@@ -90,7 +90,7 @@ func (s *Service) storeProject(ctx context.Context, tx *postgres.Tx, caller orga
 // UpdateProject is for its owner, the owner's manager chain and admins.
 func (s *Service) UpdateProject(ctx context.Context, request api.UpdateProjectRequestObject) (api.UpdateProjectResponseObject, error) {
 	caller := organisation.GetCaller(ctx)
-	project, err := postgres.QueryInTx(ctx, s.database, func(tx *postgres.Tx) (api.Project, error) {
+	project, err := runAssignment(ctx, s.database, func(tx *postgres.Tx) (api.Project, error) {
 		stored, err := lockVisibleProject(ctx, tx, caller, request.ID)
 		if err != nil {
 			return api.Project{}, err

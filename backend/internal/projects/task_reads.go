@@ -23,10 +23,15 @@ const maxOpenSortKey = 0
 
 var openStates = []api.TaskState{api.TaskStateTodo, api.TaskStateDoing}
 
-// ListTasks lists a project's tasks for those who may open it, or else the caller's own outside archived projects.
+// ListTasks lists a project's tasks for those who may open it, or else a member's own outside archived projects,
+// as far as the caller sees them.
 func (s *Service) ListTasks(ctx context.Context, request api.ListTasksRequestObject) (api.ListTasksResponseObject, error) {
 	caller, params, queries := organisation.GetCaller(ctx), request.Params, s.database.Queries
 	query := buildTaskQuery(caller, optional.Get(params.States, openStates))
+	query.ParentID = optional.Get(params.MemberID, caller.MemberID)
+	if err := organisation.RequireInScope(ctx, queries, caller, query.ParentID); err != nil {
+		return nil, err
+	}
 	after, err := page.Parse(params.Cursor, params.Limit, query.AfterKey)
 	if err != nil {
 		return nil, err
@@ -37,6 +42,11 @@ func (s *Service) ListTasks(ctx context.Context, request api.ListTasksRequestObj
 		return nil, err
 	}
 	rows, nextCursor := page.Cut(rows, after, func(row db.TaskDetail) (int, uuid.UUID) { return row.SortKey, row.ID })
+	if query.ParentID != caller.MemberID {
+		if rows, err = filterVisibleTasks(ctx, queries, caller, rows); err != nil {
+			return nil, err
+		}
+	}
 	tasks, err := s.buildTasks(ctx, queries, caller, rows)
 	return api.ListTasks200JSONResponse{Items: tasks, NextCursor: nextCursor}, err
 }

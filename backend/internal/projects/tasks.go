@@ -37,7 +37,7 @@ func (s *Service) CreateTask(ctx context.Context, request api.CreateTaskRequestO
 	if params.ProjectID == nil && params.AssigneeID == nil {
 		params.AssigneeID = &caller.MemberID
 	}
-	task, err := postgres.QueryInTx(ctx, s.database, func(tx *postgres.Tx) (api.Task, error) {
+	task, err := runAssignment(ctx, s.database, func(tx *postgres.Tx) (api.Task, error) {
 		row, err := tx.GetTask(ctx, caller.OrgID, params.ID)
 		if postgres.IsNoRows(err) {
 			row, err = s.storeTask(ctx, tx, caller, params)
@@ -124,7 +124,7 @@ func checkDue(due *types.Date) error {
 // UpdateTask is for those who may open the task. Reassigning a project's task is for those who may open the project.
 func (s *Service) UpdateTask(ctx context.Context, request api.UpdateTaskRequestObject) (api.UpdateTaskResponseObject, error) {
 	caller := organisation.GetCaller(ctx)
-	task, err := postgres.QueryInTx(ctx, s.database, func(tx *postgres.Tx) (api.Task, error) {
+	task, err := runAssignment(ctx, s.database, func(tx *postgres.Tx) (api.Task, error) {
 		stored, err := lockWritableTask(ctx, tx, caller, request.ID)
 		if err != nil {
 			return api.Task{}, err

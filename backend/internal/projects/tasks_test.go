@@ -57,6 +57,21 @@ func TestRemovedMemberCannotRejoinAProjectByAssigningTheirTask(t *testing.T) {
 	team.Colleague.Get(buildProjectPath(project)).RequireStatus(http.StatusForbidden)
 }
 
+func TestTaskAssignedDuringADeactivationIsRefusedOrHandedOver(t *testing.T) {
+	admin := apitest.New(t).Register()
+	for range 10 {
+		member := admin.AddMember("Lee Leaver", nil)
+		assignTask := func() *apitest.Response {
+			return admin.Post("/tasks", JSON{"title": "Paint", "assignee_id": member.ID})
+		}
+		deactivateMember := func() *apitest.Response { return admin.PatchMember(member, JSON{"active": false}) }
+
+		apitest.SendConcurrently(deactivateMember, assignTask, assignTask, assignTask)[0].RequireSuccess()
+
+		require.Zero(t, apitest.Decode[api.Holdings](admin.Get("/members/"+member.ID.String()+"/holdings")).TaskCount)
+	}
+}
+
 func TestPatchKeepsAbsentFieldsAndClearsNullOnes(t *testing.T) {
 	admin := apitest.New(t).Register()
 	expected := admin.CreateTask(JSON{"project_id": admin.CreateProject().ID, "assignee_id": admin.ID, "due": "2027-03-05", "description": "Two"})
@@ -158,4 +173,13 @@ func TestEachDueDateIsRemindedOnceFromLocalMorning(t *testing.T) {
 	require.Equal(t, 1, countRemindersAt("2027-03-03T08:00:00+09:00"))
 	admin.Patch(buildTaskPath(task), JSON{"due": "2027-03-04"}).RequireSuccess()
 	require.Equal(t, 2, countRemindersAt("2027-03-04T08:00:00+09:00"))
+}
+
+func TestManagerListsOnlyTheVisibleTasksOfAMember(t *testing.T) {
+	team := apitest.New(t).NewTeam()
+	project := apitest.Decode[api.Project](team.Worker.Post("/projects", JSON{"name": "Refit"}))
+	team.Worker.Post("/tasks", JSON{"title": "In a project", "project_id": project.ID, "assignee_id": team.Worker.ID}).RequireSuccess()
+	team.Worker.Post("/tasks", JSON{"title": "Personal"}).RequireSuccess()
+
+	require.Equal(t, []string{"In a project"}, listTaskTitles(team.Manager, "member_id="+team.Worker.ID.String()))
 }

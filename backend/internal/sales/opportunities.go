@@ -1,6 +1,7 @@
 package sales
 
 import (
+	"cmp"
 	"context"
 	"slices"
 	"strings"
@@ -31,7 +32,7 @@ func (s *Service) ListOpportunities(ctx context.Context, request api.ListOpportu
 		return nil, err
 	}
 	rows, err := queries.ListOpportunities(ctx, db.ListOpportunitiesParams{
-		OrgID: caller.OrgID, ScopeID: caller.ScopeID(), CustomerID: params.CustomerID, OwnerID: getOwnerFilter(caller, params.MineOnly),
+		OrgID: caller.OrgID, ScopeID: caller.ScopeID(), CustomerID: params.CustomerID, OwnerID: cmp.Or(params.MemberID, getOwnerFilter(caller, params.MineOnly)),
 		Stages: page.Map(optional.Get(params.Stages, nil), func(stage api.OpportunityStage) string { return string(stage) }),
 		Search: strings.TrimSpace(optional.Get(params.Q, "")), AfterAt: after.Key, AfterID: after.ID, RowLimit: after.RowLimit(),
 	})
@@ -57,7 +58,8 @@ func (s *Service) GetOpportunity(ctx context.Context, request api.GetOpportunity
 // GetPipeline is open to every member, for the opportunities that they see.
 func (s *Service) GetPipeline(ctx context.Context, request api.GetPipelineRequestObject) (api.GetPipelineResponseObject, error) {
 	caller := organisation.GetCaller(ctx)
-	rows, err := s.database.SumOpportunitiesByStage(ctx, caller.OrgID, getOwnerFilter(caller, request.Params.MineOnly), caller.ScopeID())
+	ownerID := cmp.Or(request.Params.MemberID, getOwnerFilter(caller, request.Params.MineOnly))
+	rows, err := s.database.SumOpportunitiesByStage(ctx, caller.OrgID, ownerID, caller.ScopeID())
 	totals := page.Map(pipelineStages, func(stage api.OpportunityStage) api.StageTotal {
 		total := api.StageTotal{Stage: stage}
 		if index := slices.IndexFunc(rows, func(row db.SumOpportunitiesByStageRow) bool { return row.Stage == string(stage) }); index >= 0 {

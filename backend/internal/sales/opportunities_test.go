@@ -92,3 +92,13 @@ func TestApprovedClaimIsACostOfItsProject(t *testing.T) {
 	require.Equal(t, 1250, apitest.Decode[api.CostPage](team.Worker.Get(path)).TotalMinor)
 	team.Colleague.Get(path).RequireStatus(http.StatusForbidden)
 }
+
+func TestOpportunitiesAreFilteredByOwner(t *testing.T) {
+	team := apitest.New(t).NewTeam()
+	expected := addOpportunity(team.Worker, addCustomer(team.Worker, "Harbour"))
+	addOpportunity(team.Colleague, addCustomer(team.Colleague, "Orchard"))
+
+	items := apitest.Decode[api.OpportunityPage](team.Manager.Get("/opportunities?member_id=" + team.Worker.ID.String())).Items
+
+	require.Equal(t, []api.Opportunity{expected}, items)
+}
