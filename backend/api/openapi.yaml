@@ -4777,6 +4777,7 @@ components:
         member_id: { type: string, format: uuid }
         name: { type: string }
         values: { type: array, items: { type: number } }
+        last_date: { type: string, format: date, description: 'The date of the member''s latest record in the period.' }
     Report:
       type: object
       required: [metrics, charts, columns, row_count, rows]

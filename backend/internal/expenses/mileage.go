@@ -75,7 +75,11 @@ func describeRate(unit api.DistanceUnit, rateMinor float64, org db.Organisation)
 		return "Turned mileage off", nil
 	}
 	rate, err := currency.NewAmount(fmt.Sprintf("%se-%d", strconv.FormatFloat(rateMinor, 'f', -1, 64), org.CurrencyExponent), org.Currency)
-	return fmt.Sprintf("Set the mileage rate to %s per %s", rate, unit), err
+	unitName := "kilometre"
+	if unit == api.DistanceUnitMi {
+		unitName = "mile"
+	}
+	return fmt.Sprintf("Set the mileage rate to %s per %s", currency.NewFormatter(currency.NewLocale("en")).Format(rate), unitName), err
 }
 
 // GetMileageQuote is open to every member, for their own sessions.

@@ -6,6 +6,7 @@ import (
 	"errors"
 	"fmt"
 	"slices"
+	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -127,7 +128,7 @@ func (s *Service) saveOpeningBalances(ctx context.Context, tx *postgres.Tx, call
 	for memberID, message := range refusals {
 		problems.add(members.entriesByID[memberID].row.number, columnOpeningBalance, "%s", message)
 	}
-	return audit.Record(ctx, tx.Queries, audit.NewEntry(caller, s.now(), api.AuditCategoryBalances, fmt.Sprintf("Imported opening leave balances: %d", len(balances))))
+	return audit.Record(ctx, tx.Queries, audit.NewEntry(caller, s.now(), api.AuditCategoryBalances, "Imported "+describeCount(len(balances), "opening leave balance")))
 }
 
 // runUpdateHooks covers the existing members whose access changed. A new member holds nothing yet.
@@ -153,6 +154,24 @@ func describeImport(changed []*rosterEntry) string {
 			updatedCount++
 		}
 	}
-	return fmt.Sprintf("Imported members: %d added as employee, %d as manager and %d as admin; %d updated",
-		addedCountsByRole[api.RoleEmployee], addedCountsByRole[api.RoleManager], addedCountsByRole[api.RoleAdmin], updatedCount)
+	var changes []string
+	for _, role := range []api.Role{api.RoleEmployee, api.RoleManager, api.RoleAdmin} {
+		if count := addedCountsByRole[role]; count > 0 {
+			changes = append(changes, "added "+describeCount(count, string(role)))
+		}
+	}
+	if updatedCount > 0 {
+		changes = append(changes, "updated "+describeCount(updatedCount, "member"))
+	}
+	if len(changes) == 0 {
+		return "Imported members"
+	}
+	return "Imported members: " + strings.Join(changes, ", ")
+}
+
+func describeCount(count int, noun string) string {
+	if count == 1 {
+		return "1 " + noun
+	}
+	return fmt.Sprintf("%d %ss", count, noun)
 }

@@ -38,12 +38,15 @@ func (t *totals) addValues(memberID uuid.UUID, name string, date time.Time, valu
 	row, isListed := t.rowsByMember[memberID]
 	if !isListed {
 		row = api.ReportRow{MemberID: memberID, Name: name, Values: make([]float64, len(values))}
-		t.rowsByMember[memberID] = row
 	}
 	addElements(row.Values, values)
 	if index, isInPeriod := t.dates.FindIndex(date); isInPeriod {
 		t.trendByDay[index] += values[0]
+		if row.LastDate == nil || date.After(row.LastDate.Time) {
+			row.LastDate = &api.Date{Time: date}
+		}
 	}
+	t.rowsByMember[memberID] = row
 }
 
 func (t *totals) addToBreakdown(label string, value float64) {
