@@ -85,9 +85,11 @@ export function createRuntime(services: Services) {
       if (token) await revocations.add(token);
       await sessionStore.getState().signOut();
     },
-    /** Signs out a member whom the server has deleted, and erases their queued locations. */
+    /** Signs out a member whom the server has deleted, and erases all that they have not sent. */
     async eraseSession() {
       const { member } = sessionStore.getState();
+      // The sign-out deletes every cached photo that the outbox no longer refers to.
+      if (member) outbox.eraseMember(member.id);
       await sessionStore.getState().signOut();
       // Stopping the tracker can still write to the queue.
       await duty.synchronise();

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { getAdapter, type AxiosAdapter } from 'axios';
+import { create as createAxios, getAdapter, type AxiosAdapter } from 'axios';
 
 import type { DownloadedFile } from '../../app/api/download';
 import type { Services } from '../../app/services';
@@ -21,13 +21,14 @@ export function createDevServices(
   openSocket: OpenSocket = openWebSocket,
 ) {
   const network = createFakeNetwork();
+  const httpAdapter = network.wrapAdapter(adapter);
   const recordedErrors: Error[] = [];
   const sharedMessages: string[] = [];
   const sharedFiles: DownloadedFile[] = [];
 
   const services = {
     apiUrl,
-    httpAdapter: network.wrapAdapter(adapter),
+    httpAdapter,
     openSocket,
     secureStorage: {
       getItem: (key) => AsyncStorage.getItem(SECURE_KEY_PREFIX + key),
@@ -39,6 +40,10 @@ export function createDevServices(
     share: {
       shareText: async (message) => void sharedMessages.push(message),
       shareFile: async (file) => void sharedFiles.push(file),
+      async shareRemoteFile({ uri, headers, ...file }) {
+        const http = createAxios({ adapter: httpAdapter, headers, responseType: 'arraybuffer' });
+        sharedFiles.push({ ...file, bytes: new Uint8Array((await http.get(uri)).data) });
+      },
       clearCache: async () => void sharedFiles.splice(0),
     },
     photos: createFakePhotos(),

@@ -125,5 +125,15 @@ export function createOutbox({ api, sessionStore, queryClient }: OutboxDependenc
     }
   }
 
-  return { entryStore, draftStore, sendEntry, removeEntry };
+  /** Deletes the drafts and unconfirmed messages of `memberId`. */
+  function eraseMember(memberId: string) {
+    updateEntries((entries) => entries.filter(({ message }) => message.sender_id !== memberId));
+    const drafts = Object.entries(draftStore.getState());
+    draftStore.setState(
+      Object.fromEntries(drafts.filter(([key]) => !key.startsWith(`${memberId}/`))),
+      true,
+    );
+  }
+
+  return { entryStore, draftStore, sendEntry, removeEntry, eraseMember };
 }

@@ -17,6 +17,15 @@ export const nativeShare: ShareService = {
     file.write(bytes);
     await shareAsync(file.uri, { mimeType: contentType, dialogTitle: name });
   },
+  async shareRemoteFile({ name, contentType, uri, headers }) {
+    const directory = getExportDirectory();
+    directory.create({ idempotent: true });
+    const file = await File.downloadFileAsync(uri, new File(directory, name), {
+      headers,
+      idempotent: true,
+    });
+    await shareAsync(file.uri, { mimeType: contentType, dialogTitle: name });
+  },
   async clearCache() {
     const directory = getExportDirectory();
     if (directory.exists) directory.delete();
