@@ -11,6 +11,8 @@ export interface ScreenHeaderProps {
   hasLargeTitle?: boolean;
   /** Usually an `IconButton`. */
   action?: ReactNode;
+  /** An `IconButton` before `action`. */
+  secondaryAction?: ReactNode;
 }
 
 /** The round back button. */
@@ -27,10 +29,12 @@ export function BackButton({ isFloating }: { isFloating?: boolean }) {
 }
 
 /** The title row of a `Screen`. */
-export function ScreenHeader({ title, hasLargeTitle, action }: ScreenHeaderProps) {
+export function ScreenHeader({ title, hasLargeTitle, action, secondaryAction }: ScreenHeaderProps) {
   return (
     <View className="min-h-11 flex-row items-center gap-3">
       {!hasLargeTitle && <BackButton />}
+      {/* As wide as `secondaryAction`, which centres the title. */}
+      {secondaryAction && !hasLargeTitle ? <View className="w-11" /> : null}
       <View className="flex-1">
         {title ? (
           <Text
@@ -43,6 +47,7 @@ export function ScreenHeader({ title, hasLargeTitle, action }: ScreenHeaderProps
           </Text>
         ) : null}
       </View>
+      {secondaryAction}
       <View className="min-w-11 items-end">{action}</View>
     </View>
   );

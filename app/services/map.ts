@@ -22,7 +22,7 @@ export type MarkerAppearance =
   | { kind: 'position'; accuracyM: number }
   | { kind: 'start' | 'end' | 'pin' }
   | { kind: 'avatar'; initials: string; tone: MarkerTone }
-  | { kind: 'numbered'; number: number }
+  | { kind: 'numbered'; numbers: number[]; isStart: boolean }
   | { kind: 'cluster'; count: number };
 
 export type MapMarker = MarkerAppearance & {

@@ -30,12 +30,15 @@ export function parseMoney(text: string, exponent: number): ParsedMoney {
 export function createMoney(currency: string, exponent: number) {
   const { languageTag, decimalSeparator } = getLocales()[0];
   // The phone's own exponent for a currency can differ from that of ISO 4217.
-  const formatter = new Intl.NumberFormat(languageTag, {
-    style: 'currency',
-    currency,
-    minimumFractionDigits: exponent,
-    maximumFractionDigits: exponent,
-  });
+  const createFormatter = (digitCount: number) =>
+    new Intl.NumberFormat(languageTag, {
+      style: 'currency',
+      currency,
+      minimumFractionDigits: digitCount,
+      maximumFractionDigits: digitCount,
+    });
+  const formatter = createFormatter(exponent);
+  const wholeFormatter = createFormatter(0);
   const toMajorUnits = (amountMinor: number) => amountMinor / 10 ** exponent;
   const format = (amountMinor: number) => formatter.format(toMajorUnits(amountMinor));
   const parse = (text: string) => parseMoney(text, exponent);
@@ -45,6 +48,11 @@ export function createMoney(currency: string, exponent: number) {
     exponent,
     /** "£1,250.00" */
     format,
+    /** "£1,250" or "£19.75". It omits a fraction of zero, and never rounds. */
+    formatShort(amountMinor: number) {
+      const amount = toMajorUnits(amountMinor);
+      return (Number.isInteger(amount) ? wholeFormatter : formatter).format(amount);
+    },
     parse,
     /** The text of a `MoneyField` that holds `amountMinor`. */
     toInputText: (amountMinor: number) =>

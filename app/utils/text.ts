@@ -7,6 +7,11 @@ export function getInitials(name: string): string {
   return [letters[0], letters.length > 1 ? letters.at(-1) : ''].join('').toUpperCase();
 }
 
+/** Joins the parts that are present with middle dots. */
+export function joinParts(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
 function normaliseText(text: string): string {
   return text
     .normalize('NFD')

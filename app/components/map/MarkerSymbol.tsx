@@ -49,8 +49,16 @@ function renderSymbol(marker: MarkerAppearance) {
       return <Disc size={18} color={FILLS.red} />;
     case 'avatar':
       return <Disc size={40} color={FILLS[marker.tone]} text={marker.initials} />;
-    case 'numbered':
-      return <Disc size={36} color={FILLS.violet} text={String(marker.number)} />;
+    case 'numbered': {
+      const { numbers, isStart } = marker;
+      return (
+        <Disc
+          size={numbers.length > 1 ? MARKER_SIZE : 36}
+          color={isStart ? FILLS.green : FILLS.violet}
+          text={numbers.length > 2 ? `${numbers[0]}…` : numbers.join(',')}
+        />
+      );
+    }
     case 'cluster':
       return <Disc size={MARKER_SIZE} color={primary} text={`+${marker.count}`} />;
     case 'pin':

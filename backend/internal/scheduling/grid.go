@@ -59,12 +59,16 @@ func (s *Service) listGridMembers(
 		ManagerID: params.ManagerID, MemberID: params.MemberID, SiteID: params.SiteID, Search: strings.TrimSpace(optional.Get(params.Q, "")),
 		FromDate: week.From, ToDate: week.To, AfterName: after.Key, AfterID: after.ID,
 	}
-	if !caller.IsManager() && !caller.HasPermission(api.PermissionHr) {
+	if !caller.HasPermission(api.PermissionHr) {
 		member, err := s.database.GetMember(ctx, caller.OrgID, caller.MemberID)
 		if err != nil {
 			return nil, err
 		}
-		query.ScopeID, query.IncludesUnmanaged = optional.Get(member.ManagerID, member.ID), member.ManagerID == nil
+		// A manager sees their own manager's team only by asking for it, to choose a colleague for a swap.
+		asksForPeers := params.ManagerID != nil && member.ManagerID != nil && *params.ManagerID == *member.ManagerID
+		if !caller.IsManager() || asksForPeers {
+			query.ScopeID, query.IncludesUnmanaged = optional.Get(member.ManagerID, member.ID), member.ManagerID == nil
+		}
 	}
 	return s.database.ListScheduleMembers(ctx, query)
 }
@@ -104,21 +108,29 @@ func (s *Service) loadRows(ctx context.Context, caller organisation.Caller, memb
 func (s *Service) loadCoverage(
 	ctx context.Context, orgID uuid.UUID, memberIDs []uuid.UUID, week calendar.Range, siteID *uuid.UUID, templates []api.ShiftTemplate,
 ) ([]api.DayCoverage, error) {
-	counts, err := s.countShifts(ctx, templates, db.CountStaffedShiftsParams{
+	memberCounts, err := s.database.CountMemberShifts(ctx, db.CountMemberShiftsParams{
 		OrgID: orgID, MemberIDs: memberIDs, FromDate: week.From, ToDate: week.To, SiteID: siteID,
 	})
 	if err != nil {
 		return nil, err
 	}
+	otherCounts := map[slotKey]int{}
+	// Only a headcount makes other members' shifts matter.
+	if slices.ContainsFunc(templates, func(template api.ShiftTemplate) bool { return slices.Max(template.RequiredHeadcount) > 0 }) {
+		if otherCounts, err = countStaffedShifts(ctx, s.database.Queries, orgID, week, siteID); err != nil {
+			return nil, err
+		}
+	}
 	holidays, err := s.database.ListScheduleHolidays(ctx, orgID, week.From, week.To)
 	if err != nil {
 		return nil, err
 	}
-	coverage, otherCounts := make([]api.DayCoverage, planner.DayCount), map[slotKey]int{}
-	for _, count := range counts {
+	coverage := make([]api.DayCoverage, planner.DayCount)
+	for _, count := range memberCounts {
 		day, _ := week.FindIndex(count.Date)
-		coverage[day].AssignedCount += count.SelectedCount
-		otherCounts[slotKey{day, count.TemplateID}] = count.StaffedCount - count.SelectedCount
+		coverage[day].AssignedCount += count.StaffedCount
+		key := slotKey{day, count.TemplateID}
+		otherCounts[key] = max(0, otherCounts[key]-count.StaffedCount)
 	}
 	for day := range coverage {
 		coverage[day].Date = api.Date{Time: calendar.AddDays(week.From, day)}
@@ -135,15 +147,15 @@ func (s *Service) loadCoverage(
 	return coverage, nil
 }
 
-// countShifts reads the shifts of members outside params.MemberIDs only when a headcount makes them matter.
-func (s *Service) countShifts(ctx context.Context, templates []api.ShiftTemplate, params db.CountStaffedShiftsParams) ([]db.CountStaffedShiftsRow, error) {
-	if slices.ContainsFunc(templates, func(template api.ShiftTemplate) bool { return slices.Max(template.RequiredHeadcount) > 0 }) {
-		return s.database.CountStaffedShifts(ctx, params)
+// countStaffedShifts counts the whole organisation's shifts in each slot of week. siteID may be nil.
+func countStaffedShifts(ctx context.Context, queries *db.Queries, orgID uuid.UUID, week calendar.Range, siteID *uuid.UUID) (map[slotKey]int, error) {
+	rows, err := queries.CountStaffedShifts(ctx, db.CountStaffedShiftsParams{OrgID: orgID, FromDate: week.From, ToDate: week.To, SiteID: siteID})
+	counts := make(map[slotKey]int, len(rows))
+	for _, row := range rows {
+		day, _ := week.FindIndex(row.Date)
+		counts[slotKey{day, row.TemplateID}] = row.StaffedCount
 	}
-	rows, err := s.database.CountMemberShifts(ctx, db.CountMemberShiftsParams{
-		OrgID: params.OrgID, MemberIDs: params.MemberIDs, FromDate: params.FromDate, ToDate: params.ToDate, SiteID: params.SiteID,
-	})
-	return page.Map(rows, func(row db.CountMemberShiftsRow) db.CountStaffedShiftsRow { return db.CountStaffedShiftsRow(row) }), err
+	return counts, err
 }
 
 func listGridMemberIDs(members []gridMember) []uuid.UUID {
