@@ -57,7 +57,7 @@ func ListCosts(ctx context.Context, queries *db.Queries, caller organisation.Cal
 		return cost
 	})
 	totalMinor, err := queries.SumCosts(ctx, caller.OrgID, string(target.Key), target.ID)
-	return api.CostPage{Items: items, NextCursor: nextCursor, TotalMinor: int(totalMinor)}, err
+	return api.CostPage{Items: items, NextCursor: nextCursor, TotalMinor: totalMinor}, err
 }
 
 // checkTargets reports each target that the submitter may not choose, and returns the names of the others.
