@@ -35,7 +35,7 @@ func Open(ctx context.Context, url string) (*Database, error) {
 		config.MaxConns = defaultMaxConnections
 	}
 	config.ConnConfig.ConnectTimeout = connectTimeout
-	config.AfterConnect = registerTypes
+	config.AfterConnect = configureConnection
 
 	pool, err := pgxpool.NewWithConfig(ctx, config)
 	if err != nil {
@@ -45,7 +45,7 @@ func Open(ctx context.Context, url string) (*Database, error) {
 		pool.Close()
 		return nil, fmt.Errorf("connect to PostgreSQL: %w", err)
 	}
-	return &Database{Queries: db.New(pool), Pool: pool}, nil
+	return &Database{Queries: newQueries(pool), Pool: pool}, nil
 }
 
 // Close closes the pool.
@@ -53,11 +53,13 @@ func (d *Database) Close() {
 	d.Pool.Close()
 }
 
-func registerTypes(_ context.Context, conn *pgx.Conn) error {
+func configureConnection(ctx context.Context, conn *pgx.Conn) error {
 	types := conn.TypeMap()
 	types.RegisterType(&pgtype.Type{
 		Name: "timestamptz", OID: pgtype.TimestamptzOID, Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
 	})
 	types.RegisterType(&pgtype.Type{Name: "uuid", OID: pgtype.UUIDOID, Codec: uuidCodec{}})
-	return nil
+	// Compiling a report's query takes longer than running it.
+	_, err := conn.Exec(ctx, "SET jit = off")
+	return err
 }

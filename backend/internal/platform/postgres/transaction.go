@@ -25,7 +25,7 @@ func (tx *Tx) AfterCommit(callback func()) {
 func (d *Database) RunInTx(ctx context.Context, run func(tx *Tx) error) error {
 	var tx Tx
 	err := pgx.BeginFunc(ctx, d.Pool, func(conn pgx.Tx) error {
-		tx = Tx{Queries: d.WithTx(conn), Conn: conn}
+		tx = Tx{Queries: newQueries(conn), Conn: conn}
 		return run(&tx)
 	})
 	if err != nil {
