@@ -11,7 +11,7 @@ import {
 } from './requests/RequestDetails';
 
 function summariseRequest({ title, start_date }: Request) {
-  return { title, subtitle: start_date && formatDate(start_date, 'long') };
+  return { title, subtitle: start_date && formatDate(start_date) };
 }
 
 /** A request to add or replace a clock record. */

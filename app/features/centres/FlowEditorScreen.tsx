@@ -4,14 +4,14 @@ import { object } from 'yup';
 
 import type { ApprovalFlow, FlowStep } from '../../api/schema';
 import {
-  Button,
   ListItemScreen,
+  RemoveButton,
   Screen,
   SectionHeader,
   SubmitButton,
   TextField,
 } from '../../components';
-import { useApi, useApiAction, useApiForm, useIsOffline } from '../../hooks';
+import { useApi, useApiForm } from '../../hooks';
 import { useMoney } from '../../hooks/useMoney';
 import type { ScreenProps } from '../../navigation/types';
 import { createNameSchema } from '../../utils/validation';
@@ -28,22 +28,10 @@ function FlowEditor({ flow }: { flow?: ApprovalFlow }) {
   const api = useApi();
   const navigation = useNavigation();
   const money = useMoney();
-  const isOffline = useIsOffline();
   const [initialSteps] = useState(() =>
     (flow?.steps ?? DEFAULT_STEPS).map((step) => toStepDraft(step, money)),
   );
   const formNames = flow?.form_names.join(', ');
-  const archive = useApiAction({
-    request: (id: string) => api.delete('/approval-flows/{id}', { path: { id } }),
-    confirmation: {
-      title: 'Archive this flow?',
-      message: 'Forms can no longer use it. Submitted requests keep their steps.',
-      confirmLabel: 'Archive',
-      isDestructive: true,
-    },
-    successMessage: 'Flow archived',
-    onSuccess: () => navigation.goBack(),
-  });
   const form = useApiForm({
     initialValues: { name: flow?.name ?? '', steps: initialSteps },
     schema: SCHEMA,
@@ -61,7 +49,6 @@ function FlowEditor({ flow }: { flow?: ApprovalFlow }) {
     },
     successMessage: 'Flow saved',
     onSuccess: () => navigation.goBack(),
-    shouldConfirmLeave: !archive.isPending,
   });
 
   return (
@@ -84,12 +71,12 @@ function FlowEditor({ flow }: { flow?: ApprovalFlow }) {
       <SectionHeader title="Try it" />
       <FlowPreview steps={form.values.steps} />
       {flow && !formNames && (
-        <Button
-          label="Archive flow"
-          variant="danger"
-          isLoading={archive.isPending}
-          isDisabled={isOffline}
-          onPress={() => archive.run(flow.id)}
+        <RemoveButton
+          verb="Archive"
+          noun="flow"
+          message="Forms can no longer use it. Submitted requests keep their steps."
+          request={() => api.delete('/approval-flows/{id}', { path: { id: flow.id } })}
+          form={form}
         />
       )}
     </Screen>

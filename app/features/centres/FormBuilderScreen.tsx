@@ -4,10 +4,10 @@ import { object, string } from 'yup';
 
 import type { ApprovalFlow, FormTemplate, RequestKind } from '../../api/schema';
 import {
-  Button,
   ListItemScreen,
   Notice,
   QueryScreen,
+  RemoveButton,
   Screen,
   SectionHeader,
   SegmentedControl,
@@ -15,7 +15,7 @@ import {
   SubmitButton,
   TextField,
 } from '../../components';
-import { useApi, useApiAction, useApiForm, useIsOffline } from '../../hooks';
+import { useApi, useApiForm } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { createNameSchema } from '../../utils/validation';
 import { MemberField } from '../organisation/components/MemberField';
@@ -43,19 +43,7 @@ const SCHEMA = object({
 function FormBuilder({ template, flows }: { template?: FormTemplate; flows: ApprovalFlow[] }) {
   const api = useApi();
   const navigation = useNavigation();
-  const isOffline = useIsOffline();
   const [mode, setMode] = useState('edit');
-  const archive = useApiAction({
-    request: (id: string) => api.delete('/form-templates/{id}', { path: { id } }),
-    confirmation: {
-      title: 'Archive this form?',
-      message: 'Nobody can start a request with it. Submitted requests carry on.',
-      confirmLabel: 'Archive',
-      isDestructive: true,
-    },
-    successMessage: 'Form archived',
-    onSuccess: () => navigation.goBack(),
-  });
   const form = useApiForm({
     initialValues: {
       name: template?.name ?? '',
@@ -81,7 +69,6 @@ function FormBuilder({ template, flows }: { template?: FormTemplate; flows: Appr
     },
     successMessage: 'Form saved',
     onSuccess: () => navigation.goBack(),
-    shouldConfirmLeave: !archive.isPending,
   });
   const { kind, fields } = form.values;
 
@@ -137,12 +124,12 @@ function FormBuilder({ template, flows }: { template?: FormTemplate; flows: Appr
             shouldShowErrors={form.hasFieldErrors}
           />
           {template && CREATABLE_KINDS.includes(kind) && (
-            <Button
-              label="Archive form"
-              variant="danger"
-              isLoading={archive.isPending}
-              isDisabled={isOffline}
-              onPress={() => archive.run(template.id)}
+            <RemoveButton
+              verb="Archive"
+              noun="form"
+              message="Nobody can start a request with it. Submitted requests carry on."
+              request={() => api.delete('/form-templates/{id}', { path: { id: template.id } })}
+              form={form}
             />
           )}
         </>

@@ -1,8 +1,8 @@
 import { Button, Screen } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { formatCount } from '../../utils/format';
+import { joinParts } from '../../utils/text';
 import { TemplateList } from '../workflow/components/TemplateList';
-import { joinParts } from '../workflow/describeRequest';
 import { isCustomKind } from '../workflow/kinds';
 import { useFormTemplates } from '../workflow/queries';
 

@@ -7,9 +7,10 @@ import { Button, IconButton, ListRow, PagedList, Screen, SegmentedControl } from
 import { useIsOffline, useNameSearch } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { formatCount } from '../../utils/format';
+import { joinParts } from '../../utils/text';
 import { ReassignSheet } from '../workflow/components/ReassignSheet';
 import { RequestRow } from '../workflow/components/RequestRow';
-import { describeProgress, describeWait, joinParts } from '../workflow/describeRequest';
+import { describeProgress, describeWait } from '../workflow/describeRequest';
 import { useRequests } from '../workflow/queries';
 import { useApprovalFlows } from './queries';
 import { describeSteps } from './stepDrafts';

@@ -2,15 +2,11 @@ import { useState } from 'react';
 
 import type { ExportFormat } from '../../api/schema';
 import { Button, DateField, Field, Screen, SegmentedControl, Text } from '../../components';
+import { ExportFormatField } from '../../components/fields/ExportFormatField';
 import { useApi, useFormat, useIsOffline } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { useFileExport } from '../files';
 import { PAYMENT_STATUS_OPTIONS } from './paymentStatuses';
-
-const FORMATS: { value: ExportFormat; label: string }[] = [
-  { value: 'xlsx', label: 'Excel' },
-  { value: 'csv', label: 'CSV' },
-];
 
 /** Shares a spreadsheet of the claims to pay, or of those paid in a period. */
 export function ClaimExportScreen({ route }: ScreenProps<'ClaimExport'>) {
@@ -50,9 +46,7 @@ export function ClaimExportScreen({ route }: ScreenProps<'ClaimExport'>) {
           <DateField label="Paid until" value={to} minimumDate={from} onChange={setTo} />
         </>
       )}
-      <Field label="Format">
-        <SegmentedControl options={FORMATS} value={format} onChange={setFormat} />
-      </Field>
+      <ExportFormatField value={format} onChange={setFormat} />
     </Screen>
   );
 }

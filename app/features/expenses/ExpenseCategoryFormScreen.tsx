@@ -3,15 +3,15 @@ import { object } from 'yup';
 
 import type { ExpenseCategory } from '../../api/schema';
 import {
-  Button,
   ListCard,
   ListItemScreen,
+  RemoveButton,
   Screen,
   SubmitButton,
   SwitchField,
   TextField,
 } from '../../components';
-import { useApi, useApiAction, useApiForm, useIsOffline } from '../../hooks';
+import { useApi, useApiForm } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { createNameSchema } from '../../utils/validation';
 import { useExpenseCategories } from './queries';
@@ -21,18 +21,6 @@ const SCHEMA = object({ name: createNameSchema('Enter a name for the category') 
 function CategoryForm({ category }: { category?: ExpenseCategory }) {
   const api = useApi();
   const navigation = useNavigation();
-  const isOffline = useIsOffline();
-  const archive = useApiAction({
-    request: (id: string) => api.delete('/expense-categories/{id}', { path: { id } }),
-    confirmation: {
-      title: 'Archive this category?',
-      message: 'It can no longer be chosen. Submitted claims keep it.',
-      confirmLabel: 'Archive',
-      isDestructive: true,
-    },
-    successMessage: 'Category archived',
-    onSuccess: () => navigation.goBack(),
-  });
   const form = useApiForm({
     initialValues: {
       name: category?.name ?? '',
@@ -45,7 +33,6 @@ function CategoryForm({ category }: { category?: ExpenseCategory }) {
         : api.post('/expense-categories', { body: { ...body, id } }),
     successMessage: 'Category saved',
     onSuccess: () => navigation.goBack(),
-    shouldConfirmLeave: !archive.isPending,
   });
 
   return (
@@ -68,12 +55,12 @@ function CategoryForm({ category }: { category?: ExpenseCategory }) {
         />
       </ListCard>
       {category && (
-        <Button
-          label="Archive category"
-          variant="danger"
-          isLoading={archive.isPending}
-          isDisabled={isOffline}
-          onPress={() => archive.run(category.id)}
+        <RemoveButton
+          verb="Archive"
+          noun="category"
+          message="It can no longer be chosen. Submitted claims keep it."
+          request={() => api.delete('/expense-categories/{id}', { path: { id: category.id } })}
+          form={form}
         />
       )}
     </Screen>

@@ -60,7 +60,7 @@ export function ToPayScreen({ navigation }: ScreenProps<'ToPay'>) {
 
   return (
     <Screen
-      title="Payments"
+      title="To pay"
       isScrollable={false}
       action={
         <IconButton

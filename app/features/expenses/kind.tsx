@@ -18,8 +18,8 @@ export const expenseKind: KindDefinition = {
   icon: 'receipt-outline',
   tone: 'amber',
   submitLabel: 'Submit claim',
-  summarise: ({ title, total_minor, paid_on }, { money }) => ({
-    title: `${title} · ${money.format(total_minor)}`,
+  summarise: ({ title, paid_on }) => ({
+    title,
     subtitle: paid_on && `Paid ${formatDate(paid_on, 'short')}`,
   }),
   getInitialContent: ({ data, items }, { format }) => ({

@@ -3,15 +3,15 @@ import { object, string } from 'yup';
 
 import type { LeaveType } from '../../api/schema';
 import {
-  Button,
   ListCard,
   ListItemScreen,
+  RemoveButton,
   Screen,
   SubmitButton,
   SwitchField,
   TextField,
 } from '../../components';
-import { useApi, useApiAction, useApiForm, useIsOffline } from '../../hooks';
+import { useApi, useApiForm } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { formatNumber } from '../../utils/format';
 import { createNameSchema } from '../../utils/validation';
@@ -47,18 +47,6 @@ function toBody(values: ReturnType<typeof getInitialValues>) {
 function LeaveTypeForm({ leaveType }: { leaveType?: LeaveType }) {
   const api = useApi();
   const navigation = useNavigation();
-  const isOffline = useIsOffline();
-  const archive = useApiAction({
-    request: (id: string) => api.delete('/leave/types/{id}', { path: { id } }),
-    confirmation: {
-      title: 'Archive this leave type?',
-      message: 'It can no longer be requested. Leave already requested stays as it is.',
-      confirmLabel: 'Archive',
-      isDestructive: true,
-    },
-    successMessage: 'Leave type archived',
-    onSuccess: () => navigation.goBack(),
-  });
   const form = useApiForm({
     initialValues: getInitialValues(leaveType),
     schema: SCHEMA,
@@ -68,7 +56,6 @@ function LeaveTypeForm({ leaveType }: { leaveType?: LeaveType }) {
         : api.post('/leave/types', { body: { ...toBody(values), id } }),
     successMessage: 'Leave type saved',
     onSuccess: () => navigation.goBack(),
-    shouldConfirmLeave: !archive.isPending,
   });
 
   return (
@@ -106,12 +93,12 @@ function LeaveTypeForm({ leaveType }: { leaveType?: LeaveType }) {
         />
       </ListCard>
       {leaveType && !leaveType.is_default && (
-        <Button
-          label="Archive leave type"
-          variant="danger"
-          isLoading={archive.isPending}
-          isDisabled={isOffline}
-          onPress={() => archive.run(leaveType.id)}
+        <RemoveButton
+          verb="Archive"
+          noun="leave type"
+          message="It can no longer be requested. Leave already requested stays as it is."
+          request={() => api.delete('/leave/types/{id}', { path: { id: leaveType.id } })}
+          form={form}
         />
       )}
     </Screen>

@@ -1,6 +1,7 @@
 import type { Absence, HalfDayPeriod, LeaveBalance, LeaveType } from '../../api/schema';
 import { formatDateRange, formatDayCount } from '../../utils/dateRange';
 import { formatNumber } from '../../utils/format';
+import { joinParts } from '../../utils/text';
 
 export const PERIOD_LABELS: Record<HalfDayPeriod, string> = { am: 'Morning', pm: 'Afternoon' };
 
@@ -33,13 +34,11 @@ export function describeAllowance({ allowance_days, carry_over_cap_days }: Leave
 /** "Annual · 8 – 10 Feb". The type is omitted when the caller may not see it. */
 export function describeAbsence(absence: Absence): string {
   const { leave_type_name, start_date, end_date, half_day_period } = absence;
-  return [
+  return joinParts(
     leave_type_name,
     formatDateRange(start_date, end_date),
     half_day_period && PERIOD_LABELS[half_day_period],
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 }
 
 /** "+2" or "−0.5". */

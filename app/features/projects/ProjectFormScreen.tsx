@@ -44,12 +44,7 @@ function ProjectForm({ project }: { project?: Project }) {
       footer={<SubmitButton form={form} label={project ? 'Save project' : 'Create project'} />}
     >
       <TextField {...form.bindField('name')} label="Name" placeholder="Office refit" />
-      <TextField
-        {...form.bindField('description')}
-        label="Description"
-        placeholder="Optional"
-        multiline
-      />
+      <TextField {...form.bindField('description')} label="Description (optional)" multiline />
       {project && (
         <MemberField
           {...ownerField}

@@ -3,7 +3,8 @@ import { useState } from 'react';
 import { object } from 'yup';
 
 import type { Task } from '../../api/schema';
-import { Button, DateField, QueryScreen, Screen, SubmitButton, TextField } from '../../components';
+import { Button, QueryScreen, Screen, SubmitButton, TextField } from '../../components';
+import { OptionalDateField } from '../../components/fields/OptionalDateField';
 import { useApi, useApiAction, useApiForm, useIsOffline, useMember } from '../../hooks';
 import type { RootParams, ScreenProps } from '../../navigation/types';
 import { createNameSchema } from '../../utils/validation';
@@ -77,7 +78,6 @@ function TaskForm({ task, prefill }: TaskFormProps) {
     onSuccess: () => navigation.goBack(),
     shouldConfirmLeave: !deletion.isPending,
   });
-  const dueField = form.bindField('due');
 
   return (
     <Screen
@@ -85,12 +85,7 @@ function TaskForm({ task, prefill }: TaskFormProps) {
       footer={<SubmitButton form={form} label={task ? 'Save task' : 'Create task'} />}
     >
       <TextField {...form.bindField('title')} label="Title" placeholder="What needs doing?" />
-      <TextField
-        {...form.bindField('description')}
-        label="Description"
-        placeholder="Optional"
-        multiline
-      />
+      <TextField {...form.bindField('description')} label="Description (optional)" multiline />
       {!task && (
         <ProjectField
           {...form.bindField('project_id')}
@@ -105,16 +100,7 @@ function TaskForm({ task, prefill }: TaskFormProps) {
         noneLabel={form.values.project_id ? 'Unassigned' : undefined}
         valueLabel={task ? task.assignee_name : defaultAssignee.name}
       />
-      <DateField {...dueField} value={dueField.value ?? ''} label="Due date" />
-      {dueField.value && (
-        <Button
-          label="Remove due date"
-          variant="text"
-          isCompact
-          className="-mt-2 self-start"
-          onPress={() => dueField.onChange(null)}
-        />
-      )}
+      <OptionalDateField {...form.bindField('due')} label="Due date" />
       {task?.can_delete && (
         <Button
           label="Delete task"

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import type { TaskComment } from '../../api/schema';
 import {
   Avatar,
-  BackButton,
   IconButton,
   PagedList,
   QueryScreen,
@@ -36,7 +35,7 @@ function CommentRow({ comment: { author, at, body } }: { comment: TaskComment })
   );
 }
 
-/** One task, with its comments, newest first. */
+/** One task, with its comments, oldest first. */
 export function TaskScreen({ route, navigation }: ScreenProps<'Task'>) {
   const { id } = route.params;
   const api = useApi();
@@ -46,35 +45,29 @@ export function TaskScreen({ route, navigation }: ScreenProps<'Task'>) {
   const postComment = (body: string, commentId: string) =>
     api.post('/tasks/{id}/comments', { path: { id }, body: { id: commentId, body } });
 
-  const header = (
-    <View className="flex-row items-center gap-2">
-      {/* As wide as the two actions, which centres the title. */}
-      <View className="w-24">
-        <BackButton />
-      </View>
-      <Text variant="title" role="heading" className="flex-1 text-center">
-        Task
-      </Text>
-      <ShareToChatButton card={{ type: 'task', id }} />
-      <IconButton
-        icon="create-outline"
-        label="Edit task"
-        onPress={() => navigation.navigate('TaskForm', { id })}
-      />
-    </View>
-  );
-
   return (
     <QueryScreen title="Task" query={query}>
       {(task) => (
         <Screen
           key={id}
-          header={header}
+          title="Task"
+          secondaryAction={<ShareToChatButton card={{ type: 'task', id }} />}
+          action={
+            <IconButton
+              icon="create-outline"
+              label="Edit task"
+              onPress={() => navigation.navigate('TaskForm', { id })}
+            />
+          }
           isScrollable={false}
           footer={<CommentInput submit={postComment} />}
         >
           <PagedList
-            query={{ ...comments, refetch: refetchAll }}
+            query={{
+              ...comments,
+              data: comments.data && [...comments.data].reverse(),
+              refetch: refetchAll,
+            }}
             header={
               <>
                 <TaskSummary task={task} />

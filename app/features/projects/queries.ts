@@ -1,7 +1,7 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import type { operations, ProjectState } from '../../api/schema';
-import { useApi, usePagedQuery } from '../../hooks';
+import { useAllPagesQuery, useApi, usePagedQuery } from '../../hooks';
 
 export type TaskFilter = Omit<
   NonNullable<operations['listTasks']['parameters']['query']>,
@@ -50,10 +50,10 @@ export function useTask(id: string) {
   });
 }
 
-/** A task's comments, newest first, page by page. */
+/** A task's comments, newest first. */
 export function useTaskComments(id: string) {
   const api = useApi();
-  return usePagedQuery(['tasks', 'comments', id], (page) =>
+  return useAllPagesQuery(['tasks', 'comments', id], (page) =>
     api.get('/tasks/{id}/comments', { path: { id }, query: page }),
   );
 }

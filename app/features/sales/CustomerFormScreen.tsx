@@ -41,9 +41,10 @@ function toFormValues(customer: Customer | undefined, ownId: string, stopPositio
 interface CustomerFormProps {
   customer?: Customer;
   stopPosition?: Coordinates;
+  isForOpportunity?: boolean;
 }
 
-function CustomerForm({ customer, stopPosition }: CustomerFormProps) {
+function CustomerForm({ customer, stopPosition, isForOpportunity }: CustomerFormProps) {
   const api = useApi();
   const navigation = useNavigation();
   const member = useMember();
@@ -65,10 +66,12 @@ function CustomerForm({ customer, stopPosition }: CustomerFormProps) {
         : api.post('/customers', { body: { ...body, id } });
     },
     successMessage: 'Customer saved',
-    onSuccess: ({ id }) =>
-      customer || stopPosition
-        ? navigation.goBack()
-        : navigation.dispatch(StackActions.replace('Customer', { id })),
+    onSuccess: ({ id, name }) => {
+      if (isForOpportunity)
+        navigation.dispatch(StackActions.popTo('OpportunityForm', { customer: { id, name } }));
+      else if (customer || stopPosition) navigation.goBack();
+      else navigation.dispatch(StackActions.replace('Customer', { id }));
+    },
   });
   const position = form.bindField('position');
   const owner = form.bindField('owner_id');
@@ -135,5 +138,5 @@ function StoredCustomerForm({ id }: { id: string }) {
 /** Edits the customer with `id`, or creates one. */
 export function CustomerFormScreen({ route: { params } }: ScreenProps<'CustomerForm'>) {
   if (params?.id) return <StoredCustomerForm id={params.id} />;
-  return <CustomerForm stopPosition={params?.stopPosition} />;
+  return <CustomerForm {...params} />;
 }

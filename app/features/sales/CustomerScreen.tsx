@@ -2,14 +2,14 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import {
-  Button,
   IconButton,
   QueryScreen,
+  RemoveButton,
   Screen,
   ScreenHeader,
   SegmentedControl,
 } from '../../components';
-import { useApi, useApiAction, useIsOffline } from '../../hooks';
+import { useApi } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { CostList } from '../projects/components/CostList';
 import { ActivityButtons } from './components/ActivityButtons';
@@ -28,20 +28,8 @@ export function CustomerScreen({ navigation, route }: ScreenProps<'Customer'>) {
   const { id } = route.params;
   const api = useApi();
   const queryClient = useQueryClient();
-  const isOffline = useIsOffline();
   const query = useCustomer(id);
   const [view, setView] = useState('overview');
-  const archive = useApiAction({
-    request: () => api.delete('/customers/{id}', { path: { id } }),
-    confirmation: {
-      title: 'Archive this customer?',
-      message: 'It leaves your lists, and visits to it are no longer logged.',
-      confirmLabel: 'Archive',
-      isDestructive: true,
-    },
-    successMessage: 'Customer archived',
-    onSuccess: () => navigation.goBack(),
-  });
   const editButton = (
     <IconButton
       icon="create-outline"
@@ -67,12 +55,11 @@ export function CustomerScreen({ navigation, route }: ScreenProps<'Customer'>) {
         >
           {view === 'overview' && <CustomerOverview customer={customer} />}
           {view === 'overview' && customer.can_manage && (
-            <Button
-              label="Archive customer"
-              variant="danger"
-              isLoading={archive.isPending}
-              isDisabled={isOffline}
-              onPress={() => archive.run()}
+            <RemoveButton
+              verb="Archive"
+              noun="customer"
+              message="It leaves your lists, and visits to it are no longer logged."
+              request={() => api.delete('/customers/{id}', { path: { id } })}
             />
           )}
           {view === 'activity' && <ActivityList customerId={id} />}

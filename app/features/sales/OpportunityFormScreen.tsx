@@ -1,18 +1,10 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
 import { object, string } from 'yup';
 
 import type { CustomerRef, Opportunity } from '../../api/schema';
-import {
-  Button,
-  DateField,
-  MoneyField,
-  QueryScreen,
-  Screen,
-  SubmitButton,
-  TextField,
-  type FieldProps,
-  type LabelProps,
-} from '../../components';
+import { Button, MoneyField, QueryScreen, Screen, SubmitButton, TextField } from '../../components';
+import { OptionalDateField } from '../../components/fields/OptionalDateField';
 import { useApi, useApiForm, useMember } from '../../hooks';
 import { useMoney } from '../../hooks/useMoney';
 import type { ScreenProps } from '../../navigation/types';
@@ -20,23 +12,6 @@ import { createNameSchema } from '../../utils/validation';
 import { MemberField } from '../organisation/components/MemberField';
 import { CustomerField } from './components/CustomerField';
 import { useOpportunity } from './queries';
-
-function OptionalDateField({ label, ...field }: FieldProps<string> & LabelProps) {
-  return (
-    <>
-      <DateField {...field} label={`${label} (optional)`} />
-      {field.value !== '' && (
-        <Button
-          label={`Clear ${label.toLowerCase()}`}
-          variant="text"
-          isCompact
-          className="-my-2 self-end"
-          onPress={() => field.onChange('')}
-        />
-      )}
-    </>
-  );
-}
 
 interface OpportunityFormProps {
   opportunity?: Opportunity;
@@ -54,29 +29,21 @@ function OpportunityForm({ opportunity, customer }: OpportunityFormProps) {
       customer_id: opportunity?.customer_id ?? customer?.id ?? '',
       amount_minor: opportunity?.amount_minor ? money.toInputText(opportunity.amount_minor) : '',
       owner_id: opportunity?.owner_id ?? member.id,
-      expected_close_date: opportunity?.expected_close_date ?? '',
-      follow_up_date: opportunity?.follow_up_date ?? '',
+      expected_close_date: opportunity?.expected_close_date ?? null,
+      follow_up_date: opportunity?.follow_up_date ?? null,
     },
     schema: object({
       title: createNameSchema('Enter a title'),
       customer_id: string().required('Choose a customer'),
       amount_minor: money.createSchema(),
     }),
-    submit: ({ customer_id, expected_close_date, follow_up_date, ...values }, id) => {
+    submit: ({ customer_id, ...values }, id) => {
       const body = { ...values, amount_minor: money.parse(values.amount_minor).amountMinor ?? 0 };
-      if (opportunity) {
-        const dates = {
-          expected_close_date: expected_close_date || null,
-          follow_up_date: follow_up_date || null,
-        };
-        return api.patch('/opportunities/{id}', {
-          path: { id: opportunity.id },
-          body: { ...body, ...dates },
-        });
-      }
+      if (opportunity)
+        return api.patch('/opportunities/{id}', { path: { id: opportunity.id }, body });
       const dates = {
-        expected_close_date: expected_close_date || undefined,
-        follow_up_date: follow_up_date || undefined,
+        expected_close_date: body.expected_close_date ?? undefined,
+        follow_up_date: body.follow_up_date ?? undefined,
       };
       return api.post('/opportunities', { body: { ...body, ...dates, id, customer_id } });
     },
@@ -87,6 +54,13 @@ function OpportunityForm({ opportunity, customer }: OpportunityFormProps) {
         : navigation.dispatch(StackActions.replace('Opportunity', { id })),
   });
   const owner = form.bindField('owner_id');
+  const customerField = form.bindField('customer_id');
+
+  // The customer form returns a new customer in the route's parameters.
+  const selectCustomer = useEffectEvent(customerField.onChange);
+  useEffect(() => {
+    if (customer) selectCustomer(customer.id);
+  }, [customer]);
 
   return (
     <Screen
@@ -95,12 +69,17 @@ function OpportunityForm({ opportunity, customer }: OpportunityFormProps) {
     >
       <TextField {...form.bindField('title')} label="Title" placeholder="Annual maintenance" />
       {!opportunity && (
-        <CustomerField
-          {...form.bindField('customer_id')}
-          label="Customer"
-          valueLabel={customer?.name}
-          hint="Add a new one under Customers first."
-        />
+        <>
+          <CustomerField {...customerField} label="Customer" valueLabel={customer?.name} />
+          <Button
+            label="New customer"
+            icon="add"
+            variant="text"
+            isCompact
+            className="-my-2 -ml-1 self-start"
+            onPress={() => navigation.navigate('CustomerForm', { isForOpportunity: true })}
+          />
+        </>
       )}
       <MoneyField {...form.bindField('amount_minor')} label="Amount (optional)" />
       <MemberField

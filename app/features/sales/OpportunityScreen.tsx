@@ -1,4 +1,4 @@
-import { Button, QueryScreen, Screen, SectionHeader } from '../../components';
+import { Button, IconButton, QueryScreen, Screen, SectionHeader } from '../../components';
 import { useApi, useApiAction, useIsOffline } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { ShareToChatButton } from '../chat/components/ShareToChatButton';
@@ -26,7 +26,14 @@ export function OpportunityScreen({ navigation, route }: ScreenProps<'Opportunit
           key={id}
           title="Opportunity"
           isScrollable={false}
-          action={<ShareToChatButton card={{ type: 'opportunity', id }} />}
+          secondaryAction={<ShareToChatButton card={{ type: 'opportunity', id }} />}
+          action={
+            <IconButton
+              icon="create-outline"
+              label="Edit opportunity"
+              onPress={() => navigation.navigate('OpportunityForm', { id })}
+            />
+          }
           footer={
             <>
               <ActivityButtons customerId={opportunity.customer_id} opportunityId={id} />
@@ -49,12 +56,7 @@ export function OpportunityScreen({ navigation, route }: ScreenProps<'Opportunit
             header={
               <>
                 <OpportunitySummary opportunity={opportunity} />
-                <Button
-                  label="Edit opportunity"
-                  icon="create-outline"
-                  variant="secondary"
-                  onPress={() => navigation.navigate('OpportunityForm', { id })}
-                />
+
                 <SectionHeader title="Activity" />
               </>
             }

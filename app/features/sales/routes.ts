@@ -11,8 +11,16 @@ export type SalesParams = {
   /** With `memberId`, only the opportunities that this member owns. */
   Sales: { memberId?: string; memberName?: string } | undefined;
   Customer: { id: string };
-  /** Without `id`, creates a customer. `stopPosition` is that of a stop on the member's route. */
-  CustomerForm: { id?: string; stopPosition?: Coordinates } | undefined;
+  /** Without `id`, creates a customer. */
+  CustomerForm:
+    | {
+        id?: string;
+        /** The position of a stop on the member's route. */
+        stopPosition?: Coordinates;
+        /** Returns the new customer to the opportunity form below. */
+        isForOpportunity?: boolean;
+      }
+    | undefined;
   Opportunity: { id: string };
   /** Without `id`, creates an opportunity, for `customer` if it is given. */
   OpportunityForm: { id?: string; customer?: CustomerRef } | undefined;

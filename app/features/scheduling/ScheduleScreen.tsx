@@ -32,7 +32,7 @@ const NO_MATCHES: EmptyStateProps = {
 export function ScheduleScreen({ navigation, route }: ScreenProps<'Schedule'>) {
   const isManager = useMember().role !== 'employee';
   const today = useFormat().getToday();
-  const { date = today, memberId, appliedBatch } = route.params ?? {};
+  const { date = today, memberId } = route.params ?? {};
   const weekStart = getWeekStart(date);
   const [scope, setScope] = useState<ScheduleScope>({ member_id: memberId });
   // Undefined while the search box is hidden.
@@ -89,12 +89,7 @@ export function ScheduleScreen({ navigation, route }: ScreenProps<'Schedule'>) {
           onChange={setScope}
         />
         {isSearchShown && <SearchBar placeholder="Search by name" onSearch={setSearch} />}
-        {appliedBatch?.weekStart === weekStart && (
-          <UndoNotice
-            batch={appliedBatch}
-            onUndone={() => navigation.setParams({ appliedBatch: undefined })}
-          />
-        )}
+        <UndoNotice weekStart={weekStart} />
       </View>
       <ScheduleGrid
         weekStart={weekStart}

@@ -4,9 +4,9 @@ import { object } from 'yup';
 
 import type { ShiftTemplate } from '../../api/schema';
 import {
-  Button,
   ListItemScreen,
   Notice,
+  RemoveButton,
   Screen,
   SelectField,
   SubmitButton,
@@ -14,7 +14,7 @@ import {
   TextField,
   TimeField,
 } from '../../components';
-import { useApi, useApiAction, useApiForm, useIsOffline } from '../../hooks';
+import { useApi, useApiForm } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { formatDuration } from '../../utils/format';
 import { createNameSchema } from '../../utils/validation';
@@ -29,19 +29,7 @@ const SCHEMA = object({ name: createNameSchema('Enter a name for the shift') });
 function TemplateForm({ template }: { template?: ShiftTemplate }) {
   const api = useApi();
   const navigation = useNavigation();
-  const isOffline = useIsOffline();
   const sites = useSites();
-  const archive = useApiAction({
-    request: (id: string) => api.delete('/shift-templates/{id}', { path: { id } }),
-    confirmation: {
-      title: 'Archive this template?',
-      message: 'It can no longer be assigned. Shifts that already use it stay as they are.',
-      confirmLabel: 'Archive',
-      isDestructive: true,
-    },
-    successMessage: 'Template archived',
-    onSuccess: () => navigation.goBack(),
-  });
   const form = useApiForm({
     initialValues: {
       name: template?.name ?? '',
@@ -57,7 +45,6 @@ function TemplateForm({ template }: { template?: ShiftTemplate }) {
         : api.post('/shift-templates', { body: { ...body, id } }),
     successMessage: 'Template saved',
     onSuccess: () => navigation.goBack(),
-    shouldConfirmLeave: !archive.isPending,
   });
   const duration = formatDuration(getDurationMinutes(form.values));
   const siteOptions = (sites.data ?? []).map(({ id, name }) => ({ value: id, label: name }));
@@ -103,12 +90,12 @@ function TemplateForm({ template }: { template?: ShiftTemplate }) {
       />
       <HeadcountField {...form.bindField('required_headcount')} />
       {template && (
-        <Button
-          label="Archive template"
-          variant="danger"
-          isLoading={archive.isPending}
-          isDisabled={isOffline}
-          onPress={() => archive.run(template.id)}
+        <RemoveButton
+          verb="Archive"
+          noun="template"
+          message="It can no longer be assigned. Shifts that already use it stay as they are."
+          request={() => api.delete('/shift-templates/{id}', { path: { id: template.id } })}
+          form={form}
         />
       )}
     </Screen>

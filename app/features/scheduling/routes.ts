@@ -3,7 +3,6 @@ import { restrictToAdmins } from '../organisation/restrictToAdmins';
 import { AutofillScreen } from './batch/AutofillScreen';
 import type { BatchRequest } from './batch/preview';
 import { SchedulePreviewScreen } from './batch/SchedulePreviewScreen';
-import type { AppliedBatch } from './batch/UndoNotice';
 import { ScheduleScreen } from './ScheduleScreen';
 import { ScheduleSettingsScreen } from './ScheduleSettingsScreen';
 import { ShiftTemplateFormScreen } from './ShiftTemplateFormScreen';
@@ -11,8 +10,8 @@ import { ShiftTemplatesScreen } from './ShiftTemplatesScreen';
 import { UpcomingShiftsScreen } from './UpcomingShiftsScreen';
 
 export type SchedulingParams = {
-  /** Shows the week of `date`, with only the row of `memberId`. `appliedBatch` can be undone. */
-  Schedule: { date?: string; memberId?: string; appliedBatch?: AppliedBatch } | undefined;
+  /** Shows the week of `date`, with only the row of `memberId`. */
+  Schedule: { date?: string; memberId?: string } | undefined;
   Autofill: { weekStart: string; memberId?: string };
   SchedulePreview: BatchRequest;
   UpcomingShifts: undefined;

@@ -11,7 +11,7 @@ export const swapKind: KindDefinition = {
   submitLabel: 'Send offer',
   summarise: ({ title, start_date }) => ({
     title,
-    subtitle: start_date && formatDate(start_date, 'long'),
+    subtitle: start_date && formatDate(start_date),
   }),
   validate: ({ data }) => ({
     shift_id: data.shift_id ? undefined : 'Choose one of your shifts',

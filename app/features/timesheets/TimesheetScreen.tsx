@@ -16,6 +16,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { ATTENDANCE_STATUSES } from '../../theme';
 import { formatDate } from '../../utils/dates';
 import { formatDuration } from '../../utils/format';
+import { joinParts } from '../../utils/text';
 import { FLAG_TEXTS } from '../attendance/describeDay';
 import { FigureSummary } from './components/FigureSummary';
 import { PeriodPicker } from './components/PeriodPicker';
@@ -27,15 +28,13 @@ function hasContent({ status, figures }: TimesheetDay): boolean {
 }
 
 function describeDay({ date, figures, flags }: TimesheetDay, hasSeveralMonths: boolean): string {
-  return [
+  return joinParts(
     hasSeveralMonths && formatDate(date, 'month'),
     describeDeviations(figures),
     ...flags
       .filter((flag) => flag !== 'holiday' || figures.holiday_min === 0)
       .map((flag) => FLAG_TEXTS[flag].label),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 }
 
 /** One member's totals and days for a period. Each day opens its records. */

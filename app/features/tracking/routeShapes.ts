@@ -1,11 +1,13 @@
 import type { Route } from '../../api/schema';
 import type { MapMarker, MapPolyline } from '../../services/map';
 import { formatDuration } from '../../utils/format';
-import { getBounds, type Bounds } from '../../utils/geo';
+import { getBounds, getDistanceM, type Bounds, type Coordinates } from '../../utils/geo';
+import { clusterItems } from './clusters';
 import { getVisitName } from './describeVisit';
 import { simplifySegments, splitRoute, type RouteGap } from './routeGeometry';
 
 const BOUNDS_MARGIN_M = 120;
+const SAME_POSITION_RADIUS_M = 100;
 
 export interface RouteShapes {
   polylines: MapPolyline[];
@@ -31,14 +33,28 @@ function getRecordMarkers({ records }: Route): MapMarker[] {
   );
 }
 
-/** Numbered as in the timeline. A visit has no position once its points are deleted. */
-function getVisitMarkers({ visits }: Route): MapMarker[] {
-  return visits.flatMap((visit, index) => {
-    const { id, lat, lng } = visit;
-    if (lat === undefined || lng === undefined) return [];
-    const number = index + 1;
-    const accessibilityLabel = `Stop ${number}, ${getVisitName(visit)}`;
-    return { id, kind: 'numbered', number, position: { lat, lng }, accessibilityLabel };
+/**
+ * One marker for the visits at each position, numbered as in the timeline. A visit has no position
+ * once its points are deleted.
+ */
+function getVisitMarkers({ visits }: Route, start?: Coordinates): MapMarker[] {
+  const stops = visits.flatMap((visit, index) => {
+    const { lat, lng } = visit;
+    return lat === undefined || lng === undefined
+      ? []
+      : { visit, number: index + 1, point: { lat, lng } };
+  });
+  return clusterItems(stops, SAME_POSITION_RADIUS_M).map((cluster) => {
+    const [{ visit, point }] = cluster;
+    const numbers = cluster.map(({ number }) => number);
+    return {
+      id: visit.id,
+      kind: 'numbered',
+      numbers,
+      isStart: start !== undefined && getDistanceM(start, point) <= SAME_POSITION_RADIUS_M,
+      position: point,
+      accessibilityLabel: `Stop ${numbers.join(' and ')}, ${getVisitName(visit)}`,
+    };
   });
 }
 
@@ -55,7 +71,9 @@ export function getRouteShapes(route: Route, isLive: boolean): RouteShapes {
     })),
   ];
 
-  const markers = [...getRecordMarkers(route), ...getVisitMarkers(route)];
+  const recordMarkers = getRecordMarkers(route);
+  const start = recordMarkers.find(({ kind }) => kind === 'start')?.position;
+  const markers = [...recordMarkers, ...getVisitMarkers(route, start)];
   const lastPoint = geometry.segments.at(-1)?.at(-1);
   if (lastPoint && isLive) {
     const accuracyM = lastPoint.accuracy_m;

@@ -6,6 +6,9 @@ import { getInitials } from '../../utils/text';
 import { clusterItems } from './clusters';
 import { getMarkerTone } from './teamLocations';
 
+/** A marker's diameter plus a margin, in screen points. */
+const CLUSTER_RADIUS = 44;
+
 interface TeamMarkerOptions {
   now: number;
   metresPerPoint: number;
@@ -20,7 +23,7 @@ export function hasPoint(member: TeamLocation): member is TeamLocation & { point
 /** One marker for each member with a point; members whose markers would overlap share one. */
 export function getTeamMarkers(members: TeamLocation[], options: TeamMarkerOptions): MapMarker[] {
   const { now, metresPerPoint, onMemberPress, onClusterPress } = options;
-  return clusterItems(members.filter(hasPoint), metresPerPoint).map((cluster) => {
+  return clusterItems(members.filter(hasPoint), CLUSTER_RADIUS * metresPerPoint).map((cluster) => {
     const [member] = cluster;
     if (cluster.length > 1) {
       return {

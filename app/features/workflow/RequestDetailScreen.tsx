@@ -2,13 +2,13 @@ import { useState } from 'react';
 
 import type { Request } from '../../api/schema';
 import { Card, QueryScreen, QueryState, Screen, SectionHeader } from '../../components';
-import { useIsOffline } from '../../hooks';
+import { CommentInput } from '../../components/CommentInput';
+import { useApi, useIsOffline } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { ShareToChatButton } from '../chat/components/ShareToChatButton';
 import { ChainTimeline } from './components/ChainTimeline';
 import { DecisionNotice } from './components/DecisionNotice';
 import { ReassignSheet } from './components/ReassignSheet';
-import { CommentComposer } from './detail/CommentComposer';
 import { CommentSheet, type CommentAction } from './detail/CommentSheet';
 import { DetailActions, hasActions } from './detail/DetailActions';
 import { History } from './detail/History';
@@ -18,11 +18,13 @@ import { isCustomKind, KINDS } from './kinds';
 import { useRequest } from './queries';
 
 function SubmittedSections({ request, detail }: KindDetailProps) {
+  const api = useApi();
   const isOffline = useIsOffline();
   const [reassignedRequest, setReassignedRequest] = useState<Request>();
-  const [sentCommentCount, setSentCommentCount] = useState(0);
   const { DetailSection } = KINDS[request.kind];
   const canReassign = detail.allowed_operations.includes('reassign') && !isOffline;
+  const postComment = (comment: string, id: string) =>
+    api.post('/requests/{id}/comments', { path: { id: request.id }, body: { id, comment } });
 
   return (
     <>
@@ -40,11 +42,7 @@ function SubmittedSections({ request, detail }: KindDetailProps) {
         <ChainTimeline chain={detail.chain} request={request} />
       </Card>
       <History events={detail.history} />
-      <CommentComposer
-        key={sentCommentCount}
-        requestId={request.id}
-        onSent={() => setSentCommentCount(sentCommentCount + 1)}
-      />
+      <CommentInput submit={postComment} />
       <ReassignSheet request={reassignedRequest} onClose={() => setReassignedRequest(undefined)} />
     </>
   );

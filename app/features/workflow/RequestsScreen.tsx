@@ -103,7 +103,7 @@ export function RequestsScreen() {
         getKey={(request) => request.id}
         // Every request to approve is pending, so its badge would only take room.
         renderItem={(request) => (
-          <RequestRow request={request} {...(view === 'to_approve' && { trailing: undefined })} />
+          <RequestRow request={request} status={view === 'to_approve' ? null : undefined} />
         )}
         empty={{
           ...EMPTY_STATES[view],

@@ -1,23 +1,12 @@
 import type { Request } from '../../api/schema';
 import { formatDateRange } from '../../utils/dateRange';
 import { formatAge } from '../../utils/format';
-import type { KindContext } from './kindDefinition';
+import { joinParts } from '../../utils/text';
 import { KINDS } from './kinds';
 
-/** Joins the parts that are present with middle dots. */
-export function joinParts(...parts: (string | false | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
-function summariseCustomFields(request: Request, { money }: KindContext) {
-  const { template_name, title, total_minor, start_date, end_date } = request;
-  return {
-    title: joinParts(template_name, title !== template_name && title),
-    subtitle: joinParts(
-      total_minor > 0 && money.format(total_minor),
-      start_date && end_date && formatDateRange(start_date, end_date),
-    ),
-  };
+function summariseCustomFields({ template_name, title, start_date, end_date }: Request) {
+  const dates = start_date && end_date && formatDateRange(start_date, end_date);
+  return { title, subtitle: dates || (title === template_name ? undefined : template_name) };
 }
 
 /** "With Ana Ortiz · step 1 of 2" */
@@ -29,9 +18,9 @@ export function describeProgress({ approver_names, step_number, step_count }: Re
 }
 
 /** The title and subtitle of the row of `request`, for the member with `viewerId`. */
-export function describeRequest(request: Request, viewerId: string, context: KindContext) {
+export function describeRequest(request: Request, viewerId: string) {
   const summarise = KINDS[request.kind].summarise ?? summariseCustomFields;
-  const { title, subtitle } = summarise(request, context);
+  const { title, subtitle } = summarise(request);
   const age = formatAge(request.waiting_since ?? request.updated_at, Date.now());
   const summary = subtitle || age;
 
@@ -40,7 +29,7 @@ export function describeRequest(request: Request, viewerId: string, context: Kin
   }
   if (request.state === 'draft') return { title, subtitle: `Edited ${age}` };
   if (request.state === 'pending') return { title, subtitle: describeProgress(request) || summary };
-  return { title, subtitle: request.decision_comment ?? summary };
+  return { title, subtitle: request.decision_comment ? `“${request.decision_comment}”` : summary };
 }
 
 /** "Waiting for 36 min" or "Waiting for 3 days". */

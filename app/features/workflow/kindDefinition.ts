@@ -55,7 +55,7 @@ export interface KindDefinition {
   /** Defaults to "Submit". */
   submitLabel?: string;
   /** A list row's text. The row replaces `subtitle` while the request is a draft or pending. */
-  summarise?: (request: Request, context: KindContext) => { title: string; subtitle?: string };
+  summarise?: (request: Request) => { title: string; subtitle?: string };
   /** The initial values of the built-in fields, from stored or prefilled content, which can be empty. */
   getInitialContent?: (content: RequestContent, context: KindContext) => RequestContent;
   /** Messages by the key of a built-in field, or by `items`. */

@@ -1,9 +1,5 @@
-import type { Page } from '@playwright/test';
-
 import type { ScreenDefinition } from '../support/screenDefinition';
-
-const pressButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name }).last().click();
+import { pressButton, pressRadio } from '../support/steps';
 
 export const screens: ScreenDefinition[] = [
   { name: 'model-centre', login: 'admin', route: 'ModelCentre', text: 'Business trip' },
@@ -23,7 +19,7 @@ export const screens: ScreenDefinition[] = [
     route: 'ModelCentre',
     steps: async (page) => {
       await pressButton(page, /Business trip.*fields/);
-      await page.getByRole('radio', { name: 'Preview' }).click();
+      await pressRadio(page, 'Preview');
     },
     text: 'This is what members see',
   },
@@ -32,7 +28,7 @@ export const screens: ScreenDefinition[] = [
     name: 'pending-requests',
     login: 'admin',
     route: 'ProcessCentre',
-    steps: (page) => page.getByRole('radio', { name: 'Pending requests' }).click(),
+    steps: (page) => pressRadio(page, 'Pending requests'),
     text: /Cordless drain auger/,
   },
   {

@@ -1,9 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { ScreenDefinition } from '../support/screenDefinition';
-
-const pressButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name }).last().click();
+import { pressButton } from '../support/steps';
 
 const typeMessage = (page: Page, text: string) =>
   page.getByRole('textbox', { name: 'Message', exact: true }).fill(text);

@@ -1,9 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { ScreenDefinition } from '../support/screenDefinition';
-
-const pressButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name }).last().click();
+import { pressButton } from '../support/steps';
 
 const openProject = (page: Page) => pressButton(page, /Harbour Light boiler refit.*tasks done/);
 const openTask = (page: Page) => pressButton(page, /Replace the expansion vessel/);

@@ -1,11 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { ScreenDefinition } from '../support/screenDefinition';
-
-const pressButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name }).last().click();
-const pressRadio = (page: Page, name: string | RegExp) =>
-  page.getByRole('radio', { name }).last().click();
+import { pressButton, pressRadio } from '../support/steps';
 
 async function openCustomer(page: Page, view = 'Overview') {
   await pressRadio(page, 'Customers');

@@ -1,11 +1,7 @@
-import type { Page } from '@playwright/test';
-
 import type { ScreenDefinition } from '../support/screenDefinition';
+import { pressButton, pressRadio } from '../support/steps';
 
 const EMPTY_WEEK = '2027-01-25';
-
-const pressButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name }).last().click();
 
 export const screens: ScreenDefinition[] = [
   { name: 'schedule', login: 'manager', route: 'Schedule', text: 'Ben' },
@@ -51,7 +47,7 @@ export const screens: ScreenDefinition[] = [
     login: 'manager',
     route: 'SchedulePreview',
     params: { source: 'autofill', weekStart: '2027-03-01' },
-    steps: (page) => page.getByRole('radio', { name: /open position/ }).click(),
+    steps: (page) => pressRadio(page, /open position/),
     text: /\d+ open$/,
   },
   {
@@ -85,7 +81,7 @@ export const screens: ScreenDefinition[] = [
     login: 'manager',
     route: 'Requests',
     async steps(page) {
-      await page.getByRole('radio', { name: /To approve/ }).click();
+      await pressRadio(page, /To approve/);
       await pressButton(page, /Shift swap with/);
     },
     text: 'In exchange',

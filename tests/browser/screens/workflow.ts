@@ -1,14 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import type { ScreenDefinition } from '../support/screenDefinition';
-
-const pressButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name }).last().click();
-
-const selectView = (page: Page, name: RegExp) => page.getByRole('radio', { name }).click();
+import { pressButton, pressRadio } from '../support/steps';
 
 async function openRequest(page: Page, view: RegExp, title: RegExp) {
-  await selectView(page, view);
+  await pressRadio(page, view);
   await pressButton(page, title);
 }
 
@@ -17,14 +13,14 @@ export const screens: ScreenDefinition[] = [
     name: 'requests',
     login: 'field',
     route: 'Requests',
-    steps: (page) => selectView(page, /Mine/),
+    steps: (page) => pressRadio(page, /Mine/),
     text: /Thermal imaging camera/,
   },
   {
     name: 'requests-to-approve',
     login: 'manager',
     route: 'Requests',
-    steps: (page) => selectView(page, /To approve/),
+    steps: (page) => pressRadio(page, /To approve/),
     text: /Cordless drain auger/,
   },
   { name: 'new-request', login: 'field', route: 'NewRequest', text: 'Take time off' },

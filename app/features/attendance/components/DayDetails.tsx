@@ -5,6 +5,7 @@ import { ListRow, Notice, Text, Timeline, type TimelineItem } from '../../../com
 import { useFormat } from '../../../hooks';
 import type { ZonedFormat } from '../../../utils/dates';
 import { formatDuration } from '../../../utils/format';
+import { joinParts } from '../../../utils/text';
 import { describeShift } from '../../scheduling/shiftHours';
 import {
   describeGrace,
@@ -24,9 +25,10 @@ function toTimelineItem(record: ClockRecord, date: string, format: ZonedFormat):
     icon: isClockIn ? 'log-in-outline' : 'log-out-outline',
     tone: isClockIn ? 'green' : 'blue',
     title: isClockIn ? 'Clocked in' : 'Clocked out',
-    subtitle: [formatRecordTime(record.at, date, format), record.in_fence && record.site_name]
-      .filter(Boolean)
-      .join(' · '),
+    subtitle: joinParts(
+      formatRecordTime(record.at, date, format),
+      record.in_fence && record.site_name,
+    ),
     detail: (
       <>
         {record.note ? <Text variant="label" weight="regular">{`“${record.note}”`}</Text> : null}

@@ -11,7 +11,7 @@ import {
   TextField,
   type FieldProps,
 } from '../../../components';
-import { joinParts } from '../../workflow/describeRequest';
+import { joinParts } from '../../../utils/text';
 import { FIELD_TYPES } from '../../workflow/form/fieldTypes';
 import {
   createFieldDraft,

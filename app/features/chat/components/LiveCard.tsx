@@ -10,6 +10,7 @@ import {
   type StatusStyle,
   type Tone,
 } from '../../../theme';
+import { joinParts } from '../../../utils/text';
 import { CARD_LABELS } from '../describeMessage';
 
 const CARD_ICONS: Record<CardType, { icon: IconName; tone: Tone }> = {
@@ -29,10 +30,7 @@ export function getCardStatus({ request_state, task_state, stage }: Card): Statu
 export function LiveCard({ card }: { card: Card }) {
   const money = useMoney();
   const status = getCardStatus(card);
-  const subtitle = [
-    card.subtitle || CARD_LABELS[card.type],
-    card.amount_minor && money.format(card.amount_minor),
-  ];
+  const amount = card.amount_minor ? money.formatShort(card.amount_minor) : undefined;
 
   return (
     <View className="flex-row items-center gap-2.5 py-1">
@@ -46,7 +44,7 @@ export function LiveCard({ card }: { card: Card }) {
           {card.is_available ? card.title : 'Not available'}
         </Text>
         <Text variant="secondary" numberOfLines={2}>
-          {subtitle.filter(Boolean).join(' · ')}
+          {joinParts(card.subtitle || CARD_LABELS[card.type], amount)}
         </Text>
       </View>
       {status && <Badge {...status} />}

@@ -6,6 +6,7 @@ import { Pressable, View } from 'react-native';
 import type { StoredFile } from '../../../api/schema';
 import { Button, Text } from '../../../components';
 import { useFormat } from '../../../hooks';
+import { joinParts } from '../../../utils/text';
 import { StoredImage } from '../../files';
 import { DELETED_TEXT, summariseMessage, summariseQuote } from '../describeMessage';
 import { splitMentions } from '../mentions';
@@ -63,7 +64,7 @@ interface MessageRowProps extends MessageItem {
 export const MessageRow = memo(function MessageRow({ onCommand, ...item }: MessageRowProps) {
   const { message, entry, isOwn, dayLabel, receipt } = item;
   const time = useFormat().formatTime(message.at);
-  const footer = entry ? ENTRY_STATUSES[entry.status] : [time, receipt].filter(Boolean).join(' · ');
+  const footer = entry ? ENTRY_STATUSES[entry.status] : joinParts(time, receipt);
   const actions = listActions(item);
   const isInverted = isOwn && !message.card && !message.is_deleted;
   const hasPhoto = Boolean(message.image ?? entry?.photo);

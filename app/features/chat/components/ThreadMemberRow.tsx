@@ -1,6 +1,7 @@
 import type { Thread, ThreadMember } from '../../../api/schema';
 import { Avatar, IconButton, ListRow } from '../../../components';
 import { useApi, useApiAction, useIsOffline, useMember } from '../../../hooks';
+import { joinParts } from '../../../utils/text';
 
 /** A member of a thread. A group's owner can remove the others. */
 export function ThreadMemberRow({ thread, member }: { thread: Thread; member: ThreadMember }) {
@@ -28,7 +29,7 @@ export function ThreadMemberRow({ thread, member }: { thread: Thread; member: Th
   return (
     <ListRow
       title={member.name}
-      subtitle={notes.filter(Boolean).join(' · ')}
+      subtitle={joinParts(...notes)}
       leading={<Avatar name={member.name} />}
       trailing={
         canRemove && (

@@ -1,7 +1,7 @@
 import { Pressable, View } from 'react-native';
 
 import type { Request } from '../../../api/schema';
-import { Icon, Text } from '../../../components';
+import { Icon } from '../../../components';
 import { useMoney } from '../../../hooks/useMoney';
 import { formatDate } from '../../../utils/dates';
 import { RequestRow } from '../../workflow/components/RequestRow';
@@ -39,11 +39,7 @@ export function PayableRow({ claim, isSelected, onToggle }: PayableRowProps) {
           icon={undefined}
           title={member_name}
           subtitle={paid_on ? `${title} · paid ${formatDate(paid_on, 'short')}` : title}
-          trailing={
-            <Text weight="semibold" isTabular>
-              {amount}
-            </Text>
-          }
+          status={null}
         />
       </View>
     </View>

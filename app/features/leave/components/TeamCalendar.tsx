@@ -12,7 +12,8 @@ import {
 } from '../../../components';
 import { MonthGrid, type DayMark } from '../../../components/MonthGrid';
 import { useFormat } from '../../../hooks';
-import { addDaysToDate, addMonthsToMonth, formatDate } from '../../../utils/dates';
+import { addMonthsToMonth, formatDate } from '../../../utils/dates';
+import { getMonthPeriod } from '../../timesheets/period';
 import { useAbsences, useHolidays } from '../queries';
 import { AbsenceRow, getAbsenceKey } from './AbsenceRow';
 
@@ -27,7 +28,7 @@ export function TeamCalendar() {
   const today = useFormat().getToday();
   const [month, setMonth] = useState(today.slice(0, 7));
   const [selectedDate, setSelectedDate] = useState<string>();
-  const range = { from: `${month}-01`, to: addDaysToDate(`${addMonthsToMonth(month, 1)}-01`, -1) };
+  const range = getMonthPeriod(month);
   const absences = useAbsences(range);
   const holidays = useHolidays(range);
 

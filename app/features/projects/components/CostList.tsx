@@ -1,32 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import type { Cost } from '../../../api/schema';
-import { Badge, Card, ListRow, PagedList, Text } from '../../../components';
-import { useMoney } from '../../../hooks/useMoney';
+import { Card, ListRow, PagedList } from '../../../components';
 import { CLAIM_STATUSES } from '../../../theme';
 import { formatDate } from '../../../utils/dates';
+import { joinParts } from '../../../utils/text';
 import { TotalRow } from '../../expenses/components/TotalRow';
+import { AmountStatus } from '../../workflow/components/AmountStatus';
 import { useCosts, type CostOwner } from '../queries';
 
 function CostRow({ cost }: { cost: Cost }) {
   const navigation = useNavigation();
-  const money = useMoney();
   const { request_id: id } = cost;
   return (
     <ListRow
       title={cost.title ?? 'Expense claim'}
-      subtitle={[cost.member_name, formatDate(cost.date, 'short')].filter(Boolean).join(' · ')}
+      subtitle={joinParts(cost.member_name, formatDate(cost.date, 'short'))}
       icon="receipt-outline"
       tone="amber"
       trailing={
-        <View className="items-end gap-1">
-          <Text weight="semibold" isTabular>
-            {money.format(cost.total_minor)}
-          </Text>
-          <Badge {...CLAIM_STATUSES[cost.is_paid ? 'paid' : 'to_pay']} />
-        </View>
+        <AmountStatus
+          amountMinor={cost.total_minor}
+          status={CLAIM_STATUSES[cost.is_paid ? 'paid' : 'to_pay']}
+        />
       }
       onPress={id ? () => navigation.navigate('RequestDetail', { id }) : undefined}
     />

@@ -5,7 +5,7 @@ import type { Project } from '../../../api/schema';
 import { Avatar, Card, Icon, IconCircle, Text, type IconName } from '../../../components';
 import { useMoney } from '../../../hooks/useMoney';
 import type { Tone } from '../../../theme';
-import { formatCount } from '../../../utils/format';
+import { abridgeNames } from '../../../utils/abridgeNames';
 import { ProjectProgress } from './ProjectProgress';
 
 interface LinkTileProps {
@@ -36,7 +36,9 @@ export function ProjectSummary({ project, costMinor }: { project: Project; costM
   const navigation = useNavigation();
   const money = useMoney();
   const { id, thread_id: threadId, opportunity_id: opportunityId } = project;
-  const otherCount = project.members?.filter((member) => member.id !== project.owner_id).length;
+  const otherNames = (project.members ?? [])
+    .filter((member) => member.id !== project.owner_id)
+    .map(({ name }) => name);
 
   return (
     <>
@@ -52,7 +54,7 @@ export function ProjectSummary({ project, costMinor }: { project: Project; costM
         <View className="flex-row items-center gap-2">
           <Avatar name={project.owner_name} size={28} />
           <Text variant="label" className="flex-1">
-            {project.owner_name + (otherCount ? ` and ${formatCount(otherCount, 'other')}` : '')}
+            {abridgeNames([project.owner_name, ...otherNames], 1)}
           </Text>
         </View>
         <ProjectProgress project={project} />

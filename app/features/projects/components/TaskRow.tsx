@@ -5,6 +5,7 @@ import type { Task } from '../../../api/schema';
 import { Badge, Icon, Text } from '../../../components';
 import { useFormat, useIsOffline } from '../../../hooks';
 import { formatCount } from '../../../utils/format';
+import { joinParts } from '../../../utils/text';
 import { getDueStatus } from '../dueStatus';
 import { useTaskState } from '../useTaskState';
 
@@ -22,12 +23,10 @@ export function TaskRow({ task, isInProject, isReadOnly }: TaskRowProps) {
   const [state, setState] = useTaskState(task);
   const isDone = state === 'done';
   const dueStatus = getDueStatus({ ...task, state }, useFormat().getToday());
-  const subtitle = [
+  const subtitle = joinParts(
     isInProject ? (task.assignee_name ?? 'Unassigned') : task.project_name,
     isInProject && task.comment_count > 0 && formatCount(task.comment_count, 'comment'),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 
   return (
     <View className="flex-row items-center">

@@ -6,6 +6,7 @@ import { Button, IconCircle, Text, type IconName } from '../../../components';
 import { useFormat, useMember } from '../../../hooks';
 import { OPPORTUNITY_STAGES, type Tone } from '../../../theme';
 import { formatDuration } from '../../../utils/format';
+import { joinParts } from '../../../utils/text';
 
 const ACTIVITY_TYPES: Record<ActivityType, { label: string; icon: IconName; tone: Tone }> = {
   call: { label: 'Call', icon: 'call-outline', tone: 'green' },
@@ -45,9 +46,7 @@ export function ActivityRow({
       <View className="flex-1">
         <Text weight="semibold">{getTitle(activity)}</Text>
         <Text variant="secondary">
-          {[shouldNameOpportunity && opportunity_title, member.name, formatDateTime(at)]
-            .filter(Boolean)
-            .join(' · ')}
+          {joinParts(shouldNameOpportunity && opportunity_title, member.name, formatDateTime(at))}
         </Text>
         {body ? (
           <Text selectable className="pt-1">

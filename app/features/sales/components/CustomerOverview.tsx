@@ -13,10 +13,13 @@ import {
 } from '../../../components';
 import { MapPreview } from '../../../components/map/MapPreview';
 import { useMoney } from '../../../hooks/useMoney';
+import { abridgeNames } from '../../../utils/abridgeNames';
 import { getBounds } from '../../../utils/geo';
 import { useOpportunities } from '../queries';
 import { ContactRow } from './ContactRow';
 import { OpportunityRow } from './OpportunityRow';
+
+const MAX_SHARED_NAME_COUNT = 2;
 
 function CustomerMap({ position }: { position: CustomerPosition }) {
   return (
@@ -47,7 +50,7 @@ function CustomerOpportunities({ customerId }: { customerId: string }) {
                   key={opportunity.id}
                   opportunity={opportunity}
                   leading={undefined}
-                  subtitle={`${money.format(opportunity.amount_minor)} · ${opportunity.owner_name}`}
+                  subtitle={`${money.formatShort(opportunity.amount_minor)} · ${opportunity.owner_name}`}
                 />
               ))}
             </ListCard>
@@ -80,7 +83,12 @@ export function CustomerOverview({ customer }: { customer: Customer }) {
         <DetailRow label="Owner" value={owner_name} />
         <DetailRow
           label="Shared with"
-          value={members.map((member) => member.name).join(', ') || 'Nobody'}
+          value={
+            abridgeNames(
+              members.map((member) => member.name),
+              MAX_SHARED_NAME_COUNT,
+            ) || 'Nobody'
+          }
         />
       </Card>
       {!position && (

@@ -17,7 +17,7 @@ export function OpportunityRow({
     <ListRow
       leading={<Avatar name={customer_name} />}
       title={title}
-      subtitle={`${customer_name} · ${money.format(amount_minor)}`}
+      subtitle={`${customer_name} · ${money.formatShort(amount_minor)}`}
       trailing={<Badge {...OPPORTUNITY_STAGES[stage]} />}
       onPress={() => navigation.navigate('Opportunity', { id })}
       {...overrides}

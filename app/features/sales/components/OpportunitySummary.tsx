@@ -31,7 +31,7 @@ export function OpportunitySummary({ opportunity }: { opportunity: Opportunity }
           <Badge {...OPPORTUNITY_STAGES[stage]} />
         </View>
         <Text variant="largeTitle" isTabular>
-          {money.format(opportunity.amount_minor)}
+          {money.formatShort(opportunity.amount_minor)}
         </Text>
         <StageStepper opportunity={opportunity} />
       </Card>

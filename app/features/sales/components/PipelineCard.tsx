@@ -21,7 +21,7 @@ export function PipelineCard({ totals, children }: PropsWithChildren<{ totals: S
       <View accessible>
         <Text variant="secondary">Open pipeline</Text>
         <Text variant="largeTitle" isTabular>
-          {money.format(sumStages(totals, OPEN_STAGES, 'total_minor'))}
+          {money.formatShort(sumStages(totals, OPEN_STAGES, 'total_minor'))}
         </Text>
       </View>
       {rows.map(({ label, totalMinor }) => (
@@ -39,7 +39,7 @@ export function PipelineCard({ totals, children }: PropsWithChildren<{ totals: S
             isTabular
             className="min-w-24 text-right"
           >
-            {money.format(totalMinor)}
+            {money.formatShort(totalMinor)}
           </Text>
         </View>
       ))}

@@ -78,8 +78,8 @@ export function SchedulePreviewScreen({ navigation, route }: ScreenProps<'Schedu
   const { source, weekStart } = route.params;
   const isOffline = useIsOffline();
   const [view, setView] = useState<'grid' | 'open'>('grid');
-  const { batch, query, apply } = useBatchPreview(route.params, (appliedBatch) =>
-    navigation.popTo('Schedule', { date: weekStart, appliedBatch }),
+  const { batch, query, apply } = useBatchPreview(route.params, () =>
+    navigation.popTo('Schedule', { date: weekStart }),
   );
   const proposedShiftIds = useMemo(() => new Set(batch?.shifts.map(({ id }) => id)), [batch]);
   const openCount = batch?.unfilled_positions.length ?? 0;

@@ -5,14 +5,15 @@ import { useApi, useApiAction } from '../../../hooks';
 import { createId } from '../../../utils/createId';
 import { useAllScheduleRows, useSchedule } from '../queries';
 import { mergeBatch, type BatchRequest } from './preview';
-import type { AppliedBatch } from './UndoNotice';
+import { useAppliedBatch } from './useAppliedBatch';
 
 /** Runs `request` without saving it, and returns the resulting grid and the action that saves it. */
-export function useBatchPreview(request: BatchRequest, onApplied: (batch: AppliedBatch) => void) {
+export function useBatchPreview(request: BatchRequest, onApplied: () => void) {
   const { source, weekStart, memberIds, templateIds } = request;
   const api = useApi();
   // The same id on every retry, so that the batch is stored once.
   const [id] = useState(createId);
+  const [, setAppliedBatch] = useAppliedBatch(weekStart);
   const [isApplied, setIsApplied] = useState(false);
 
   function sendBatch(options: { id: string } | { dry_run: true }) {
@@ -27,7 +28,8 @@ export function useBatchPreview(request: BatchRequest, onApplied: (batch: Applie
     successMessage: 'Schedule saved',
     onSuccess: ({ shifts }) => {
       setIsApplied(true);
-      onApplied({ id, weekStart, shiftCount: shifts.length });
+      setAppliedBatch({ id, shiftCount: shifts.length });
+      onApplied();
     },
   });
   const dryRun = useQuery({

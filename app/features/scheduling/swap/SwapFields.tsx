@@ -4,8 +4,9 @@ import type { Shift } from '../../../api/schema';
 import { Avatar, SelectField, type FieldProps, type SelectOption } from '../../../components';
 import { useFormat, useMember } from '../../../hooks';
 import { addDaysToDate, getWeekStart, type ZonedFormat } from '../../../utils/dates';
+import { hasPermission } from '../../../utils/permissions';
 import type { KindFormProps } from '../../workflow/kindDefinition';
-import { useSchedule, useUpcomingShifts } from '../queries';
+import { useSchedule, useUpcomingShifts, type ScheduleFilter } from '../queries';
 import { describeShift, getShiftTitle, isUpcoming } from '../shiftHours';
 import { DAYS_PER_WEEK } from '../week';
 import { SwapWarnings } from './SwapDetails';
@@ -21,10 +22,17 @@ function toShiftOptions(shifts: Shift[], format: ZonedFormat): SelectOption<stri
   }));
 }
 
+/** The grid of everyone whom the caller can swap with. A manager's own grid lacks their peers. */
+function useColleagueSchedule(filter: ScheduleFilter) {
+  const caller = useMember();
+  const managerId = hasPermission(caller, 'hr') ? undefined : (caller.manager_id ?? undefined);
+  return useSchedule({ ...filter, manager_id: managerId });
+}
+
 function ColleagueField({ date, valueLabel, ...field }: DatedFieldProps & { valueLabel?: string }) {
   const caller = useMember();
   const [search, setSearch] = useState('');
-  const query = useSchedule({ week_start: getWeekStart(date), q: search || undefined });
+  const query = useColleagueSchedule({ week_start: getWeekStart(date), q: search || undefined });
   const colleagues = query.data?.items.filter(({ member_id }) => member_id !== caller.id);
   const options = (colleagues ?? []).map(({ member_id, name, shifts, leave_dates }) => {
     const shift = shifts.find((candidate) => candidate.date === date);
@@ -56,8 +64,8 @@ function ColleagueShiftField({
 }: DatedFieldProps & { colleagueId: string }) {
   const format = useFormat();
   const weekStart = getWeekStart(date);
-  const sameWeek = useSchedule({ week_start: weekStart, member_id: colleagueId });
-  const nextWeek = useSchedule({
+  const sameWeek = useColleagueSchedule({ week_start: weekStart, member_id: colleagueId });
+  const nextWeek = useColleagueSchedule({
     week_start: addDaysToDate(weekStart, DAYS_PER_WEEK),
     member_id: colleagueId,
   });

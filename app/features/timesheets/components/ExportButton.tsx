@@ -2,14 +2,10 @@ import { useState } from 'react';
 
 import type { ExportFormat } from '../../../api/schema';
 import { Button, Field, SegmentedControl, Sheet } from '../../../components';
+import { ExportFormatField } from '../../../components/fields/ExportFormatField';
 import { useApi, useIsOffline } from '../../../hooks';
 import { useFileExport } from '../../files';
 import { formatPeriod, type Period } from '../period';
-
-const FORMATS = [
-  { value: 'xlsx', label: 'Excel' },
-  { value: 'csv', label: 'CSV' },
-] as const;
 
 const LAYOUTS = [
   { value: 'summary', label: 'Summary' },
@@ -54,9 +50,7 @@ export function ExportButton({ period }: { period: Period }) {
         >
           <SegmentedControl options={LAYOUTS} value={layout} onChange={setLayout} />
         </Field>
-        <Field label="Format">
-          <SegmentedControl options={FORMATS} value={format} onChange={setFormat} />
-        </Field>
+        <ExportFormatField value={format} onChange={setFormat} />
         <Button label="Share file" className="mt-1" onPress={handleShare} />
       </Sheet>
     </>

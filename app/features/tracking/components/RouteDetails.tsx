@@ -12,6 +12,7 @@ import {
 import { useFormat } from '../../../hooks';
 import type { ZonedFormat } from '../../../utils/dates';
 import { formatDuration, formatNumber } from '../../../utils/format';
+import { joinParts } from '../../../utils/text';
 import { ClaimMileageButton } from '../../expenses/components/ClaimMileageButton';
 import { useDistanceFormat } from '../../expenses/useDistanceFormat';
 import { getVisitName } from '../describeVisit';
@@ -47,9 +48,7 @@ function toRecordEvent(record: ClockRecord, format: ZonedFormat): RouteEvent {
     icon: isClockIn ? 'log-in-outline' : 'log-out-outline',
     tone: isClockIn ? 'green' : 'red',
     title: isClockIn ? 'Clocked in' : 'Clocked out',
-    subtitle: [format.formatTime(record.at), record.in_fence && record.site_name]
-      .filter(Boolean)
-      .join(' · '),
+    subtitle: joinParts(format.formatTime(record.at), record.in_fence && record.site_name),
     detail: record.note ? <Text variant="secondary">“{record.note}”</Text> : undefined,
   };
 }

@@ -2,8 +2,9 @@ import type { ChainStep, ChainStepState, Request } from '../../../api/schema';
 import { Text, Timeline, type IconName, type TimelineItem } from '../../../components';
 import { useFormat, useMember } from '../../../hooks';
 import { CHAIN_STEP_STATES } from '../../../theme';
+import { joinParts } from '../../../utils/text';
 import { describeApprovers, FALLBACK_EXPLANATIONS, getStepRole } from '../describeChain';
-import { describeWait, joinParts } from '../describeRequest';
+import { describeWait } from '../describeRequest';
 
 const STEP_ICONS: Record<ChainStepState, IconName> = {
   approved: 'checkmark',

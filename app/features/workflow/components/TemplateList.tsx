@@ -1,6 +1,7 @@
 import type { FormTemplate } from '../../../api/schema';
 import { ListRow, PagedList, type ListQuery } from '../../../components';
 import { useNameSearch } from '../../../hooks';
+import { getFormIcon } from '../formIcons';
 import { KIND_DESCRIPTIONS, KINDS } from '../kinds';
 
 interface TemplateListProps {
@@ -35,8 +36,7 @@ export function TemplateList({
         <ListRow
           title={template.name}
           subtitle={getSubtitle(template)}
-          icon={KINDS[template.kind].icon}
-          tone={KINDS[template.kind].tone}
+          {...getFormIcon(template.kind, template.name)}
           onPress={() => onSelect(template)}
         />
       )}

@@ -13,7 +13,7 @@ import { KINDS } from '../kinds';
 import { usePreviewQuery } from '../usePreviewQuery';
 import { RequestFields } from './RequestFields';
 import { useContentForm } from './useContentForm';
-import { LeaveDialog, useLeaveGuard } from './useLeaveGuard';
+import { DiscardDialog, useDiscardGuard } from './useDiscardGuard';
 
 interface RequestFormProps {
   template: FormTemplate;
@@ -51,7 +51,7 @@ export function RequestForm({ template, initialContent, labels, request }: Reque
   const { data: preview } = usePreviewQuery(['requests', 'preview'], input, (body) =>
     api.post('/request-previews', { body }),
   );
-  const guard = useLeaveGuard(form.isDirty || pendingUpload !== undefined);
+  const guard = useDiscardGuard(form.isDirty || pendingUpload !== undefined);
 
   function closeForm({ shouldShowDetail = false } = {}) {
     guard.allowLeaving();
@@ -123,7 +123,7 @@ export function RequestForm({ template, initialContent, labels, request }: Reque
           )}
         </View>
       )}
-      <LeaveDialog guard={guard} onSaveDraft={canSaveDraft ? () => saveDraft.run() : undefined} />
+      <DiscardDialog guard={guard} onSaveDraft={canSaveDraft ? () => saveDraft.run() : undefined} />
     </Screen>
   );
 }

@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import { Button, Dialog, Text } from '../../../components';
 
 /**
- * Asks before a form with unsaved input closes. The screen renders `LeaveDialog`, and
+ * Asks before a form with unsaved input closes. The screen renders `DiscardDialog`, and
  * calls `allowLeaving` before it closes itself.
  */
-export function useLeaveGuard(isDirty: boolean) {
+export function useDiscardGuard(isDirty: boolean) {
   const navigation = useNavigation();
   const isLeavingAllowed = useRef(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
@@ -29,14 +29,14 @@ export function useLeaveGuard(isDirty: boolean) {
   return { isAsking: blockedAction !== undefined, allowLeaving, stay, discard };
 }
 
-interface LeaveDialogProps {
-  guard: ReturnType<typeof useLeaveGuard>;
+interface DiscardDialogProps {
+  guard: ReturnType<typeof useDiscardGuard>;
   /** Omit when the input cannot be saved as a draft. */
   onSaveDraft?: () => void;
 }
 
-/** The question of `useLeaveGuard`. */
-export function LeaveDialog({ guard, onSaveDraft }: LeaveDialogProps) {
+/** The question of `useDiscardGuard`. */
+export function DiscardDialog({ guard, onSaveDraft }: DiscardDialogProps) {
   if (!guard.isAsking) return null;
 
   function handleSaveDraft() {
