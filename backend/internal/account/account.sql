@@ -68,7 +68,7 @@ WHERE r.org_id = @org_id AND r.labels ->> @member_id::text IS NOT NULL;
 SELECT EXISTS (SELECT FROM members WHERE org_id = @org_id AND id <> @member_id AND name ~ @name_pattern::text);
 
 -- name: RenameMemberInText :exec
--- The sentences that the server wrote. What members typed stays as it is, and so do the audit categories that name nobody.
+-- The sentences that the server wrote. What members typed stays as it is.
 WITH renamed_notifications AS (
     UPDATE notifications n
     SET title = regexp_replace(n.title, @name_pattern::text, @neutral_name::text, 'g'),
@@ -80,11 +80,8 @@ WITH renamed_notifications AS (
 ), renamed_swaps AS (
     UPDATE requests r SET title = regexp_replace(r.title, @name_pattern::text, @neutral_name::text, 'g')
     WHERE r.org_id = @org_id AND r.kind = 'swap' AND r.title ~ @name_pattern::text
-), renamed_tasks AS (
-    UPDATE tasks t
-    SET title = regexp_replace(t.title, @name_pattern::text, @neutral_name::text, 'g'),
-        description = regexp_replace(t.description, @name_pattern::text, @neutral_name::text, 'g')
-    WHERE t.org_id = @org_id AND t.request_id IS NOT NULL AND (t.title ~ @name_pattern::text OR t.description ~ @name_pattern::text)
 )
-UPDATE audit_entries a SET summary = regexp_replace(a.summary, @name_pattern::text, @neutral_name::text, 'g')
-WHERE a.org_id = @org_id AND a.category IN ('access', 'balances', 'flows') AND a.summary ~ @name_pattern::text;
+UPDATE tasks t
+SET title = regexp_replace(t.title, @name_pattern::text, @neutral_name::text, 'g'),
+    description = regexp_replace(t.description, @name_pattern::text, @neutral_name::text, 'g')
+WHERE t.org_id = @org_id AND t.request_id IS NOT NULL AND (t.title ~ @name_pattern::text OR t.description ~ @name_pattern::text);

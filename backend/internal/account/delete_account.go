@@ -58,7 +58,7 @@ func (s *Service) eraseMember(ctx context.Context, tx *postgres.Tx, member db.Me
 	}
 	// After a number, a name such as Jan or May is the month of a date.
 	namePattern := `(?<![[:alnum:]])(?<![0-9] )` + regexp.QuoteMeta(member.Name) + `(?![[:alnum:]])`
-	// With a namesake the text may be about someone else, and a member could take a colleague's name to rewrite the audit log.
+	// With a namesake the text may be about someone else.
 	hasNamesake, err := tx.HasNamesake(ctx, member.OrgID, member.ID, namePattern)
 	if err != nil || hasNamesake {
 		return err

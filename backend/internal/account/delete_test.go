@@ -72,14 +72,14 @@ func TestDeletedAccountLeavesPayrollRecordsAndNothingPersonal(t *testing.T) {
 	})
 }
 
-func TestDeletedAccountDoesNotRenameANamesakeInTheAuditLog(t *testing.T) {
+func TestDeletedAccountCannotBlankTextInTheAuditLog(t *testing.T) {
 	team := apitest.New(t).NewTeam()
 	team.Admin.PatchMember(team.Manager, JSON{"role": "admin"}).RequireSuccess()
-	team.Worker.Patch("/me", JSON{"name": "Max"}).RequireSuccess()
+	team.Worker.Patch("/me", JSON{"name": "to admin"}).RequireSuccess()
 
 	deleteAccount(team.Worker).RequireSuccess()
 
-	require.Contains(t, listTablesContaining(t, team.Admin.Env, team.Admin.OrgID, "Max Manager"), "audit_entries")
+	require.Contains(t, team.Admin.ListAuditSummaries(api.AuditCategoryAccess), "Changed the role of Max Manager from manager to admin")
 }
 
 func TestDeletedAccountLeavesAuditEntriesThatOnlyResembleItsName(t *testing.T) {

@@ -17,7 +17,7 @@ type Entry struct {
 	ActorID  uuid.UUID
 	At       time.Time
 	Category api.AuditCategory
-	// Summary is shown to admins, as in "Locked 1 Feb – 28 Feb 2027".
+	// Summary is shown to admins, as in "Locked 1 Feb – 28 Feb 2027". It names members with MentionMember.
 	Summary string
 }
 

@@ -39,7 +39,11 @@ func (s *Service) ListAuditEntries(ctx context.Context, request api.ListAuditEnt
 		OrgID: caller.OrgID, Category: string(optional.Get(request.Params.Category, "")),
 		BeforeAt: before.Key, BeforeID: before.ID, RowLimit: before.RowLimit(),
 	})
+	if err != nil {
+		return nil, err
+	}
 	entries, nextCursor := page.Cut(page.Map(rows, toEntry), before, func(entry api.AuditEntry) (time.Time, uuid.UUID) { return entry.At, entry.ID })
+	err = resolveMentions(ctx, s.database.Queries, caller.OrgID, entries)
 	return api.ListAuditEntries200JSONResponse{Items: entries, NextCursor: nextCursor}, err
 }
 

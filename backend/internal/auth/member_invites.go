@@ -57,7 +57,7 @@ func (s *Service) renewInvite(ctx context.Context, tx *postgres.Tx, caller organ
 	if err != nil {
 		return api.Invite{}, err
 	}
-	return toInvite(invites[0], &member.Name), s.recordAccess(ctx, tx, caller, "Issued a new invite code for "+member.Name)
+	return toInvite(invites[0], &member.Name), s.recordAccess(ctx, tx, caller, "Issued a new invite code for "+audit.MentionMember(member.ID))
 }
 
 // InviteImportedMembers binds an invite to each of memberIDs, who must have none, and mails it when mail is on.

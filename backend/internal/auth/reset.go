@@ -10,6 +10,7 @@ import (
 	"github.com/riverqueue/river"
 
 	"daymark/backend/internal/api"
+	"daymark/backend/internal/audit"
 	"daymark/backend/internal/db"
 	"daymark/backend/internal/organisation"
 	"daymark/backend/internal/platform/apperror"
@@ -71,7 +72,7 @@ func (s *Service) CreateResetCode(ctx context.Context, request api.CreateResetCo
 		return nil, errNotJoined
 	}
 	resetCode, err := postgres.QueryInTx(ctx, s.database, func(tx *postgres.Tx) (api.ResetCode, error) {
-		if err := s.recordAccess(ctx, tx, caller, "Issued a password reset code for "+member.Name); err != nil {
+		if err := s.recordAccess(ctx, tx, caller, "Issued a password reset code for "+audit.MentionMember(member.ID)); err != nil {
 			return api.ResetCode{}, err
 		}
 		return s.issueResetCode(ctx, tx.Queries, member.OrgID, member.ID)

@@ -8,18 +8,13 @@ import (
 
 	"daymark/backend/internal/api"
 	"daymark/backend/internal/audit"
-	"daymark/backend/internal/db"
 	"daymark/backend/internal/organisation"
 	"daymark/backend/internal/platform/postgres"
 )
 
 // AuditMemberChange records each change of a member's role, permissions, manager, field flag and active flag.
 func (s *Service) AuditMemberChange(ctx context.Context, tx *postgres.Tx, change organisation.MemberChange) error {
-	summaries, err := describeMemberChange(ctx, tx.Queries, change)
-	if err != nil {
-		return err
-	}
-	for _, summary := range summaries {
+	for _, summary := range describeMemberChange(change) {
 		err := audit.Record(ctx, tx.Queries, audit.Entry{
 			OrgID: change.After.OrgID, ActorID: change.ActorID, At: s.now(), Category: api.AuditCategoryAccess, Summary: summary,
 		})
@@ -30,8 +25,8 @@ func (s *Service) AuditMemberChange(ctx context.Context, tx *postgres.Tx, change
 	return nil
 }
 
-func describeMemberChange(ctx context.Context, queries *db.Queries, change organisation.MemberChange) ([]string, error) {
-	before, after, name := change.Before, change.After, change.After.Name
+func describeMemberChange(change organisation.MemberChange) []string {
+	before, after, name := change.Before, change.After, audit.MentionMember(change.After.ID)
 	var summaries []string
 	addIf := func(applies bool, format string, args ...any) {
 		if applies {
@@ -51,18 +46,8 @@ func describeMemberChange(ctx context.Context, queries *db.Queries, change organ
 	addIf(change.IsDeactivation() && !change.IsOffboarding, "Deactivated %s", name)
 	addIf(before.ManagerID != nil && after.ManagerID == nil, "Removed the manager of %s", name)
 	if after.ManagerID != nil && !reflect.DeepEqual(before.ManagerID, after.ManagerID) {
-		manager, err := queries.GetMember(ctx, after.OrgID, *after.ManagerID)
-		if err != nil {
-			return nil, err
-		}
-		summaries = append(summaries, fmt.Sprintf("Made %s the manager of %s", manager.Name, name))
+		summaries = append(summaries, fmt.Sprintf("Made %s the manager of %s", audit.MentionMember(*after.ManagerID), name))
 	}
-	if change.IsOffboarding {
-		successor, err := queries.GetMember(ctx, after.OrgID, change.SuccessorID)
-		if err != nil {
-			return nil, err
-		}
-		summaries = append(summaries, fmt.Sprintf("Offboarded %s and handed over to %s", name, successor.Name))
-	}
-	return summaries, nil
+	addIf(change.IsOffboarding, "Offboarded %s and handed over to %s", name, audit.MentionMember(change.SuccessorID))
+	return summaries
 }

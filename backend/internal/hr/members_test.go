@@ -112,9 +112,7 @@ func TestAccessChangesAreAudited(t *testing.T) {
 	team.Admin.PatchMember(team.Worker, JSON{"role": "manager", "permissions": []string{"hr"}, "manager_id": team.Director.ID}).RequireSuccess()
 	offboard(team.Admin, team.Worker, team.Manager).RequireSuccess()
 
-	var summaries []string
-	query := "SELECT array_agg(summary) FROM audit_entries WHERE org_id = $1"
-	require.NoError(t, team.Admin.Env.Database.Pool.QueryRow(t.Context(), query, team.Admin.OrgID).Scan(&summaries))
+	summaries := team.Admin.ListAuditSummaries(api.AuditCategoryAccess)
 	require.Subset(t, summaries, []string{
 		"Changed the role of Wen Worker from employee to manager", "Gave Wen Worker the hr permission",
 		"Made Dina Director the manager of Wen Worker", "Offboarded Wen Worker and handed over to Max Manager",

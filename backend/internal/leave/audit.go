@@ -41,22 +41,14 @@ func (s *Service) auditTypeUpdate(ctx context.Context, tx *postgres.Tx, caller o
 
 // auditAdjustment takes the account as it was before entry.
 func (s *Service) auditAdjustment(ctx context.Context, tx *postgres.Tx, caller organisation.Caller, before account, entry db.LeaveEntry) error {
-	member, err := tx.GetMember(ctx, caller.OrgID, entry.MemberID)
-	if err != nil {
-		return err
-	}
 	previousDays := *before.computeBalance(entry.Year).RemainingDays
 	summary := fmt.Sprintf("Adjusted %s’s %s balance for %d from %g to %s. Reason: %s",
-		member.Name, before.leaveType.Name, entry.Year, previousDays, audit.DescribeDays(previousDays+entry.Days), *entry.Note)
+		audit.MentionMember(entry.MemberID), before.leaveType.Name, entry.Year, previousDays, audit.DescribeDays(previousDays+entry.Days), *entry.Note)
 	return audit.Record(ctx, tx.Queries, audit.NewEntry(caller, s.now(), api.AuditCategoryBalances, summary))
 }
 
 func (s *Service) auditCancellation(ctx context.Context, tx *postgres.Tx, caller organisation.Caller, request workflow.Request) error {
-	member, err := tx.GetMember(ctx, caller.OrgID, request.MemberID)
-	if err != nil {
-		return err
-	}
-	summary := fmt.Sprintf("Cancelled %s’s approved leave (%s, %s)", member.Name, request.Title, audit.DescribeDates(*request.Dates))
+	summary := fmt.Sprintf("Cancelled %s’s approved leave (%s, %s)", audit.MentionMember(request.MemberID), request.Title, audit.DescribeDates(*request.Dates))
 	return audit.Record(ctx, tx.Queries, audit.NewEntry(caller, s.now(), api.AuditCategoryBalances, summary))
 }
 

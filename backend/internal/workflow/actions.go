@@ -145,7 +145,7 @@ func (s *Service) ReassignRequest(ctx context.Context, request api.ReassignReque
 		if _, err := addEvent(ctx, tx, stored, s.newEvent(caller, api.RequestEventTypeReassign, new("Now with "+assignee.Name))); err != nil {
 			return err
 		}
-		if err := s.auditReassignment(ctx, tx, caller, stored, assignee.Name); err != nil {
+		if err := s.auditReassignment(ctx, tx, caller, stored, assignee.ID); err != nil {
 			return err
 		}
 		stored.route.steps[stored.Step].AssigneeID = &assignee.ID

@@ -14,7 +14,6 @@ import (
 	"daymark/backend/internal/audit"
 	"daymark/backend/internal/db"
 	"daymark/backend/internal/organisation"
-	"daymark/backend/internal/platform/optional"
 	"daymark/backend/internal/platform/page"
 	"daymark/backend/internal/platform/postgres"
 )
@@ -72,17 +71,16 @@ func loadFlowValues(ctx context.Context, queries *db.Queries, caller organisatio
 	if err != nil {
 		return nil, err
 	}
-	activeNames, err := lookUpMembers(ctx, queries, caller, page.Map(flow.Steps, getStepMemberID))
 	steps := page.Map(flow.Steps, func(flowStep api.FlowStep) string {
-		return describeApprover(flowStep, activeNames) + describeConditions(flowStep, me.Organisation.Currency)
+		return describeApprover(flowStep) + describeConditions(flowStep, me.Organisation.Currency)
 	})
-	return []string{flow.Name, "“" + strings.Join(steps, ", then ") + "”"}, err
+	return []string{flow.Name, "“" + strings.Join(steps, ", then ") + "”"}, nil
 }
 
-func describeApprover(flowStep api.FlowStep, activeNames map[uuid.UUID]string) string {
+func describeApprover(flowStep api.FlowStep) string {
 	switch flowStep.Type {
 	case api.StepTypeMember:
-		return cmp.Or(activeNames[getStepMemberID(flowStep)], "a former member")
+		return audit.MentionMember(getStepMemberID(flowStep))
 	case api.StepTypeRole:
 		return "the " + *flowStep.Ref + " role"
 	default:
@@ -111,7 +109,11 @@ func loadFormValues(ctx context.Context, queries *db.Queries, caller organisatio
 		return nil, postgres.ReplaceNoRows(err, nil)
 	}
 	fields := "“" + cmp.Or(strings.Join(page.Map(row.FormTemplate.Fields, describeField), ", "), "none") + "”"
-	return []string{row.FormTemplate.Name, row.ApprovalFlow.Name, optional.Get(row.FulfillerName, "the final approver"), fields}, nil
+	fulfiller := "the final approver"
+	if row.FormTemplate.FulfillerID != nil {
+		fulfiller = audit.MentionMember(*row.FormTemplate.FulfillerID)
+	}
+	return []string{row.FormTemplate.Name, row.ApprovalFlow.Name, fulfiller, fields}, nil
 }
 
 func describeField(field api.FormField) string {
@@ -125,11 +127,8 @@ func describeField(field api.FormField) string {
 	return field.Label + " (" + strings.Join(details, ", ") + ")"
 }
 
-func (s *Service) auditReassignment(ctx context.Context, tx *postgres.Tx, caller organisation.Caller, stored *record, assigneeName string) error {
-	previous, err := loadSummary(ctx, tx.Queries, stored.OrgID, stored.ID)
-	if err != nil {
-		return err
-	}
+func (s *Service) auditReassignment(ctx context.Context, tx *postgres.Tx, caller organisation.Caller, stored *record, assigneeID uuid.UUID) error {
+	previousApprovers := strings.Join(page.Map(stored.currentApproverIDs, audit.MentionMember), ", ")
 	return audit.Record(ctx, tx.Queries, s.newAuditEntry(caller, fmt.Sprintf("Reassigned %s’s request “%s” from %s to %s",
-		stored.submitter.Name, stored.Title, strings.Join(previous.ApproverNames, ", "), assigneeName)))
+		audit.MentionMember(stored.MemberID), stored.Title, previousApprovers, audit.MentionMember(assigneeID))))
 }
