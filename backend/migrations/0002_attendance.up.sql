@@ -43,7 +43,7 @@ CREATE TABLE shifts (
     FOREIGN KEY (org_id, created_by) REFERENCES members,
     CONSTRAINT shifts_member_date_key UNIQUE (org_id, member_id, date)
 );
-CREATE INDEX shifts_date_idx ON shifts (org_id, date, member_id);
+CREATE INDEX shifts_date_idx ON shifts (org_id, date, member_id) INCLUDE (template_id, site_id); -- Coverage counts read no table row.
 
 CREATE VIEW shift_details AS
 SELECT s.org_id, s.id, s.member_id, s.date, s.template_id, s.name, s.starts_at, s.ends_at, s.site_id,

@@ -68,6 +68,7 @@ CREATE TABLE requests (
 );
 CREATE INDEX requests_member_idx ON requests (org_id, member_id, updated_at, id);
 CREATE INDEX requests_pending_idx ON requests (org_id, waiting_since, id) WHERE state = 'pending';
+CREATE INDEX requests_pending_member_idx ON requests (org_id, member_id) WHERE state = 'pending' AND end_date IS NOT NULL;
 CREATE INDEX requests_reminder_idx ON requests (remind_at) WHERE remind_at IS NOT NULL;
 CREATE INDEX requests_search_idx ON requests USING gin (search_text(title || ' ' || template_name) gin_trgm_ops);
 

@@ -58,7 +58,7 @@ CREATE TABLE leave_half_days (
     FOREIGN KEY (org_id, request_id) REFERENCES requests,
     FOREIGN KEY (org_id, leave_type_id) REFERENCES leave_types
 );
-CREATE INDEX leave_half_days_date_idx ON leave_half_days (org_id, date) WHERE depends_on_holiday;
+CREATE INDEX leave_half_days_date_idx ON leave_half_days (org_id, date) WHERE depends_on_holiday OR is_approved;
 
 -- The ledger of leave balances. Rows are only ever added.
 CREATE TABLE leave_entries (

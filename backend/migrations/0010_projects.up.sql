@@ -66,6 +66,7 @@ CREATE TABLE tasks (
 );
 CREATE INDEX tasks_assignee_idx ON tasks (org_id, assignee_id, sort_key, id);
 CREATE INDEX tasks_project_idx ON tasks (org_id, project_id, sort_key, id);
+CREATE INDEX tasks_done_idx ON tasks (org_id, done_at);
 CREATE INDEX tasks_reminder_idx ON tasks (due) WHERE NOT is_reminded AND state <> 'done';
 CREATE UNIQUE INDEX tasks_request_key ON tasks (org_id, request_id) WHERE request_id IS NOT NULL;
 CREATE INDEX tasks_search_idx ON tasks USING gin (search_text(title || ' ' || description) gin_trgm_ops);

@@ -16,6 +16,7 @@ CREATE TABLE customers (
     FOREIGN KEY (org_id, created_by) REFERENCES members
 );
 CREATE INDEX customers_search_idx ON customers USING gin (search_text(name) gin_trgm_ops) WHERE NOT archived;
+CREATE INDEX customers_owner_idx ON customers (org_id, owner_id);
 CREATE INDEX customers_position_idx ON customers (org_id, lat, lng) WHERE lat IS NOT NULL AND NOT archived;
 
 -- The members that a customer is shared with. The owner has a row too.
@@ -69,8 +70,19 @@ CREATE TABLE opportunities (
 CREATE INDEX opportunities_list_idx ON opportunities (org_id, updated_at, id);
 CREATE INDEX opportunities_customer_idx ON opportunities (org_id, customer_id);
 CREATE INDEX opportunities_owner_idx ON opportunities (org_id, owner_id, follow_up_date);
+CREATE INDEX opportunities_closed_idx ON opportunities (org_id, closed_at);
 CREATE INDEX opportunities_reminder_idx ON opportunities (follow_up_date) WHERE follow_up_date IS NOT NULL AND NOT is_reminded;
 CREATE UNIQUE INDEX opportunities_project_key ON opportunities (org_id, project_id) WHERE project_id IS NOT NULL;
+
+-- A caller may open an opportunity when one of its rows here contains the caller's scope id.
+CREATE VIEW opportunity_viewers AS
+SELECT o.org_id, o.id AS opportunity_id, o.customer_id, m.scope_ids
+FROM opportunities o
+JOIN members m ON m.org_id = o.org_id AND m.id = o.owner_id
+UNION ALL
+SELECT o.org_id, o.id, o.customer_id, w.scope_ids
+FROM opportunities o
+JOIN customer_viewers w ON w.org_id = o.org_id AND w.customer_id = o.customer_id;
 
 -- An opportunity as lists show it. scope_ids are its owner's.
 CREATE VIEW opportunity_summaries AS

@@ -84,6 +84,7 @@ CREATE TABLE assets (
     PRIMARY KEY (org_id, id),
     FOREIGN KEY (org_id, created_by) REFERENCES members
 );
+CREATE INDEX assets_name_idx ON assets (org_id, name, id) WHERE NOT archived;
 CREATE UNIQUE INDEX assets_tag_key ON assets (org_id, lower(tag)) WHERE tag <> '' AND NOT archived;
 
 CREATE TABLE asset_loans (
@@ -98,6 +99,7 @@ CREATE TABLE asset_loans (
     FOREIGN KEY (org_id, asset_id) REFERENCES assets,
     FOREIGN KEY (org_id, member_id) REFERENCES members
 );
+CREATE INDEX asset_loans_member_idx ON asset_loans (org_id, member_id) WHERE returned_at IS NULL;
 CREATE UNIQUE INDEX asset_loans_open_key ON asset_loans (org_id, asset_id) WHERE returned_at IS NULL;
 
 CREATE VIEW asset_details AS

@@ -9,3 +9,4 @@ CREATE TABLE audit_entries (
     PRIMARY KEY (org_id, at, id),
     FOREIGN KEY (org_id, actor_id) REFERENCES members
 );
+CREATE INDEX audit_entries_category_idx ON audit_entries (org_id, category, at, id);

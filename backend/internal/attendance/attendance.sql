@@ -62,7 +62,7 @@ SELECT sqlc.embed(r), site.name AS site_name,
              ELSE (SELECT m.name FROM members m WHERE m.org_id = r.org_id AND m.id = r.approved_by) END)::text AS approver_name
 FROM clock_records r
 LEFT JOIN sites site ON site.org_id = r.org_id AND site.id = r.site_id
-WHERE r.org_id = @org_id AND r.member_id = ANY (@member_ids::uuid[]) AND r.at BETWEEN @from_instant AND @to_instant;
+WHERE r.org_id = @org_id AND r.member_id = ANY ((SELECT @member_ids::uuid[])::uuid[]) AND r.at BETWEEN @from_instant AND @to_instant;
 
 -- name: GetDayAnnotations :one
 -- Holidays, approved leave and approved overtime, in one round trip.
@@ -75,13 +75,13 @@ SELECT json_build_object(
                CASE WHEN count(*) = 1 THEN min(h.period) END AS half_day_period,
                count(*) FILTER (WHERE h.is_charged) * 0.5 AS day_count
         FROM leave_half_days h
-        WHERE h.org_id = @org_id AND h.member_id = ANY (@member_ids::uuid[]) AND h.date BETWEEN @from_date AND @to_date
+        WHERE h.org_id = @org_id AND h.member_id = ANY ((SELECT @member_ids::uuid[])::uuid[]) AND h.date BETWEEN @from_date AND @to_date
           AND h.is_approved
         GROUP BY h.member_id, h.date, h.request_id, h.leave_type_id
         ORDER BY min(h.period)) leave),
     'overtime', (SELECT json_agg(overtime) FROM (
         SELECT o.member_id, o.date, o.minutes FROM overtime_days o
-        WHERE o.org_id = @org_id AND o.member_id = ANY (@member_ids::uuid[]) AND o.date BETWEEN @from_date AND @to_date
+        WHERE o.org_id = @org_id AND o.member_id = ANY ((SELECT @member_ids::uuid[])::uuid[]) AND o.date BETWEEN @from_date AND @to_date
           AND o.is_approved) overtime)
 )::json AS annotations;
 

@@ -62,7 +62,7 @@ ORDER BY m.at DESC, m.sequence DESC
 LIMIT @row_limit::integer;
 
 -- name: SearchMessages :many
-SELECT d.* FROM message_details d
+SELECT /* custom_plan */ d.* FROM message_details d
 WHERE d.org_id = @org_id AND d.id IN (
     SELECT m.id FROM thread_members own
     JOIN messages m ON m.org_id = own.org_id AND m.thread_id = own.thread_id

@@ -38,6 +38,6 @@ SELECT p.report_count,
         WHERE o.org_id = p.org_id AND o.owner_id = p.id AND o.stage NOT IN ('won', 'lost'))::integer AS opportunity_count,
        (SELECT count(*) FROM asset_loans l WHERE l.org_id = p.org_id AND l.member_id = p.id AND l.returned_at IS NULL)::integer AS asset_count,
        (SELECT count(*) FROM shifts s WHERE s.org_id = p.org_id AND s.member_id = p.id AND s.starts_at > @now)::integer AS shift_count,
-       (SELECT count(*) FROM bookings b WHERE b.org_id = p.org_id AND b.member_id = p.id AND b.starts_at > @now)::integer AS booking_count
+       (SELECT count(*) FROM bookings b WHERE b.org_id = p.org_id AND b.member_id = p.id AND b.starts_at > @now AND b.ends_at > @now)::integer AS booking_count
 FROM member_profiles p
 WHERE p.org_id = @org_id AND p.id = @member_id;

@@ -82,9 +82,9 @@ WHERE a.org_id = @org_id AND a.member_id = @member_id AND NOT a.archived
 WITH reserved AS (
     INSERT INTO leave_half_days (org_id, member_id, date, period, request_id, leave_type_id, is_approved, is_charged, depends_on_holiday)
     SELECT @org_id::uuid, @member_id::uuid, sqlc.arg(from_date)::date + day_index, period, @request_id::uuid, @leave_type_id::uuid, false,
-           sqlc.arg(from_date)::date + day_index = ANY (@charged_dates::date[]),
-           sqlc.arg(from_date)::date + day_index = ANY (@holiday_dependent_dates::date[])
-    FROM generate_series(0, sqlc.arg(to_date)::date - sqlc.arg(from_date)::date) day_index, unnest(@periods::text[]) period
+           sqlc.arg(from_date)::date + day_index = ANY ((SELECT @charged_dates::date[])::date[]),
+           sqlc.arg(from_date)::date + day_index = ANY ((SELECT @holiday_dependent_dates::date[])::date[])
+    FROM generate_series(0, (SELECT sqlc.arg(to_date)::date - sqlc.arg(from_date)::date)::integer) day_index, unnest((SELECT @periods::text[])::text[]) period
     RETURNING date, is_charged
 )
 INSERT INTO leave_entries (org_id, member_id, id, leave_type_id, year, type, days, request_id, start_date, end_date, created_by, at)

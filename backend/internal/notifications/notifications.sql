@@ -1,9 +1,9 @@
 -- name: CreateNotifications :exec
 INSERT INTO notifications (org_id, member_id, at, id, kind, title, body, link)
-SELECT m.org_id, m.id, @at, e.id, e.kind, e.title, e.body, nullif(e.link, 'null')::jsonb
-FROM (SELECT unnest(@member_ids::uuid[]) AS member_id, unnest(@ids::uuid[]) AS id, unnest(@kinds::text[]) AS kind,
+SELECT @org_id::uuid, e.member_id, @at, e.id, e.kind, e.title, e.body, nullif(e.link, 'null')::jsonb
+FROM (SELECT unnest((SELECT @member_ids::uuid[])::uuid[]) AS member_id, unnest(@ids::uuid[]) AS id, unnest(@kinds::text[]) AS kind,
              unnest(@titles::text[]) AS title, unnest(@bodies::text[]) AS body, unnest(@links::text[]) AS link) e
-JOIN members m ON m.org_id = @org_id AND m.id = e.member_id AND m.active;
+WHERE (SELECT m.active FROM members m WHERE m.org_id = @org_id::uuid AND m.id = e.member_id);
 
 -- name: ListNotifications :many
 SELECT * FROM notifications

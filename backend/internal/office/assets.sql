@@ -1,5 +1,5 @@
 -- name: ListAssets :many
-SELECT * FROM asset_details
+SELECT /* custom_plan */ * FROM asset_details
 WHERE org_id = @org_id AND (name, id) > (@after_name::text, @after_id::uuid)
   AND (sqlc.narg(holder_id)::uuid IS NULL OR holder_id = sqlc.narg(holder_id)::uuid)
   AND (sqlc.narg(is_issued)::boolean IS NULL OR (holder_id IS NOT NULL) = sqlc.narg(is_issued)::boolean)

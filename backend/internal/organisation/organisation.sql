@@ -30,7 +30,7 @@ SELECT * FROM members WHERE org_id = $1 AND id = $2;
 SELECT * FROM member_profiles WHERE org_id = $1 AND id = $2;
 
 -- name: ListMembers :many
-SELECT * FROM member_profiles
+SELECT /* custom_plan */ * FROM member_profiles
 WHERE org_id = @org_id
   AND active = @active
   AND scope_ids @> ARRAY[@scope_id::uuid]

@@ -7,7 +7,6 @@ import (
 	"daymark/backend/internal/api"
 	"daymark/backend/internal/db"
 	"daymark/backend/internal/organisation"
-	"daymark/backend/internal/platform/postgres"
 	"daymark/backend/internal/sales"
 )
 
@@ -16,12 +15,7 @@ const maxSearchMatches = 10
 // Search is open to every member. Each domain returns only what the caller may open.
 func (s *Service) Search(ctx context.Context, request api.SearchRequestObject) (api.SearchResponseObject, error) {
 	caller, term := organisation.GetCaller(ctx), strings.TrimSpace(request.Params.Q)
-	results, err := postgres.QueryInTx(ctx, s.database, func(tx *postgres.Tx) (api.SearchResults, error) {
-		if err := tx.ForceCustomPlans(ctx); err != nil {
-			return api.SearchResults{}, err
-		}
-		return s.searchRecords(ctx, tx.Queries, caller, term)
-	})
+	results, err := s.searchRecords(ctx, s.database.Queries, caller, term)
 	if err != nil {
 		return nil, err
 	}

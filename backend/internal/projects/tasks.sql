@@ -49,7 +49,7 @@ LIMIT @row_limit::integer;
 
 -- name: SearchTasks :many
 -- It applies the rule of filterVisibleTasks.
-SELECT t.* FROM task_details t
+SELECT /* custom_plan */ t.* FROM task_details t
 WHERE t.org_id = @org_id AND search_text(t.title || ' ' || t.description) LIKE search_pattern(@search::text)
   AND (t.created_by = @member_id OR t.assignee_id = @member_id OR t.org_id = @scope_id::uuid
        OR t.project_id IN (SELECT v.project_id FROM project_scopes v WHERE v.org_id = @org_id AND v.scope_ids @> ARRAY[@scope_id::uuid]))

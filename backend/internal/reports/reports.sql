@@ -1,7 +1,7 @@
 -- Each query covers the members whose scope_ids contain all of its scope_ids.
 
 -- name: SumLeaveForReport :many
-SELECT m.id AS member_id, m.name, h.date, t.name AS leave_type_name,
+SELECT /* custom_plan */ m.id AS member_id, m.name, h.date, t.name AS leave_type_name,
        (count(*) FILTER (WHERE h.is_approved) * 0.5)::float8 AS approved_days,
        (count(*) FILTER (WHERE NOT h.is_approved) * 0.5)::float8 AS pending_days
 FROM members m
@@ -11,7 +11,7 @@ WHERE m.org_id = @org_id AND m.scope_ids @> sqlc.arg(scope_ids)::uuid[] AND h.da
 GROUP BY m.id, m.name, h.date, t.name;
 
 -- name: SumExpensesForReport :many
-SELECT m.id AS member_id, m.name, i.date, i.category,
+SELECT /* custom_plan */ m.id AS member_id, m.name, i.date, i.category,
        coalesce(sum(i.amount_minor) FILTER (WHERE r.claim_status = 'paid'), 0)::float8 AS paid_minor,
        coalesce(sum(i.amount_minor) FILTER (WHERE r.claim_status = 'to_pay'), 0)::float8 AS to_pay_minor,
        coalesce(sum(i.amount_minor) FILTER (WHERE r.claim_status = 'pending'), 0)::float8 AS pending_minor
@@ -24,7 +24,7 @@ GROUP BY m.id, m.name, i.date, i.category;
 
 -- name: ListSessionsForReport :many
 -- A session starts within a day of its work date, so the bounds on started_at only narrow the index scan.
-SELECT m.id AS member_id, m.name, d.work_date, s.distance_m, v.customer_visit_count, v.site_visit_count, v.visit_min
+SELECT /* custom_plan */ m.id AS member_id, m.name, d.work_date, s.distance_m, v.customer_visit_count, v.site_visit_count, v.visit_min
 FROM members m
 JOIN track_sessions s ON s.org_id = m.org_id AND s.member_id = m.id
 JOIN track_session_dates d ON d.org_id = s.org_id AND d.id = s.id
@@ -39,19 +39,19 @@ WHERE m.org_id = @org_id AND m.scope_ids @> sqlc.arg(scope_ids)::uuid[] AND s.en
 
 -- name: ListTasksForReport :many
 -- The open tasks and those done in the period, that the caller may open by the rule of filterVisibleTasks in projects.
-SELECT m.id AS member_id, m.name, t.state, t.due, t.done_at
+SELECT /* custom_plan */ m.id AS member_id, m.name, t.state, t.due, t.done_at
 FROM members m
 JOIN tasks t ON t.org_id = m.org_id AND t.assignee_id = m.id
 LEFT JOIN projects p ON p.org_id = t.org_id AND p.id = t.project_id
 WHERE m.org_id = @org_id AND m.scope_ids @> sqlc.arg(scope_ids)::uuid[]
-  AND (t.state <> 'done' AND p.state IS DISTINCT FROM 'archived'
+  AND (t.done_at IS NULL AND p.state IS DISTINCT FROM 'archived'
        OR t.done_at >= sqlc.arg(from_instant)::timestamptz AND t.done_at < sqlc.arg(to_instant)::timestamptz)
   AND (t.created_by = @caller_id OR m.id = @caller_id OR t.org_id = @caller_scope_id::uuid OR EXISTS (
       SELECT FROM project_scopes s WHERE s.org_id = t.org_id AND s.project_id = t.project_id AND @caller_scope_id::uuid = ANY (s.scope_ids)));
 
 -- name: ListOpportunitiesForReport :many
 -- The open opportunities and those closed in the period. A caller may open every opportunity whose owner is in their scope.
-SELECT m.id AS member_id, m.name, o.stage, o.amount_minor, o.closed_at
+SELECT /* custom_plan */ m.id AS member_id, m.name, o.stage, o.amount_minor, o.closed_at
 FROM members m
 JOIN opportunities o ON o.org_id = m.org_id AND o.owner_id = m.id
 JOIN customers c ON c.org_id = o.org_id AND c.id = o.customer_id

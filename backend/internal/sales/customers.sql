@@ -40,7 +40,7 @@ WHERE c.org_id = @org_id AND c.id = ANY (ARRAY(
 ORDER BY c.name, c.id;
 
 -- name: SearchCustomers :many
-SELECT c.* FROM customer_summaries c
+SELECT /* custom_plan */ c.* FROM customer_summaries c
 WHERE c.org_id = @org_id AND NOT c.archived AND search_text(c.name) LIKE search_pattern(@search::text)
   AND (c.name, c.id) > (@after_name::text, @after_id::uuid)
   AND EXISTS (SELECT FROM customer_viewers w WHERE w.org_id = c.org_id AND w.customer_id = c.id AND @scope_id::uuid = ANY (w.scope_ids))

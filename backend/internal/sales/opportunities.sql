@@ -1,26 +1,28 @@
 -- name: ListOpportunities :many
-SELECT o.* FROM opportunity_summaries o
+SELECT /* custom_plan */ o.* FROM opportunity_summaries o
 WHERE o.org_id = @org_id AND (o.customer_id = sqlc.narg(customer_id)::uuid OR sqlc.narg(customer_id)::uuid IS NULL AND NOT o.archived)
   AND (sqlc.narg(owner_id)::uuid IS NULL OR o.owner_id = sqlc.narg(owner_id)::uuid)
   AND (cardinality(@stages::text[]) = 0 OR o.stage = ANY (@stages::text[]))
   AND contains_text(o.title || ' ' || o.customer_name, @search::text)
-  AND (@scope_id::uuid = ANY (o.scope_ids)
-      OR EXISTS (SELECT FROM customer_viewers w WHERE w.org_id = o.org_id AND w.customer_id = o.customer_id AND @scope_id::uuid = ANY (w.scope_ids)))
+  AND (@scope_id::uuid = @org_id::uuid OR o.id = ANY (ARRAY(
+      SELECT w.opportunity_id FROM opportunity_viewers w
+      WHERE w.org_id = @org_id AND w.scope_ids @> ARRAY[@scope_id::uuid]
+        AND (sqlc.narg(customer_id)::uuid IS NULL OR w.customer_id = sqlc.narg(customer_id)::uuid))))
   AND (o.updated_at, o.id) < (@after_at::timestamptz, @after_id::uuid)
 ORDER BY o.updated_at DESC, o.id DESC
 LIMIT @row_limit::integer;
 
 -- name: SumOpportunitiesByStage :many
-SELECT o.stage, count(*)::integer AS opportunity_count, sum(o.amount_minor)::bigint AS total_minor FROM opportunity_summaries o
+SELECT /* custom_plan */ o.stage, count(*)::integer AS opportunity_count, sum(o.amount_minor)::bigint AS total_minor FROM opportunity_summaries o
 WHERE o.org_id = @org_id AND NOT o.archived AND (sqlc.narg(owner_id)::uuid IS NULL OR o.owner_id = sqlc.narg(owner_id)::uuid)
-  AND (@scope_id::uuid = ANY (o.scope_ids)
-      OR EXISTS (SELECT FROM customer_viewers w WHERE w.org_id = o.org_id AND w.customer_id = o.customer_id AND @scope_id::uuid = ANY (w.scope_ids)))
+  AND (@scope_id::uuid = @org_id::uuid OR o.id = ANY (ARRAY(
+      SELECT w.opportunity_id FROM opportunity_viewers w WHERE w.org_id = @org_id AND w.scope_ids @> ARRAY[@scope_id::uuid])))
 GROUP BY o.stage;
 
 -- name: ListOpportunitiesByID :many
-SELECT sqlc.embed(o), (@scope_id::uuid = ANY (o.scope_ids)
-    OR EXISTS (SELECT FROM customer_viewers w WHERE w.org_id = o.org_id AND w.customer_id = o.customer_id AND @scope_id::uuid = ANY (w.scope_ids))
-)::boolean AS is_visible
+SELECT sqlc.embed(o), EXISTS (
+    SELECT FROM opportunity_viewers w WHERE w.org_id = o.org_id AND w.opportunity_id = o.id AND @scope_id::uuid = ANY (w.scope_ids)
+) AS is_visible
 FROM opportunity_summaries o
 WHERE o.org_id = @org_id AND o.id = ANY (@ids::uuid[]);
 

@@ -49,11 +49,11 @@ func (s *Service) AutofillSchedule(ctx context.Context, request api.AutofillSche
 		if err := d.chooseTemplates(body.TemplateIds); err != nil {
 			return err
 		}
-		counts, err := tx.CountStaffedShifts(ctx, db.CountStaffedShiftsParams{OrgID: d.caller.OrgID, FromDate: d.week.From, ToDate: d.week.To})
+		staffedCounts, err := countStaffedShifts(ctx, tx.Queries, d.caller.OrgID, d.week, nil)
 		if err != nil {
 			return err
 		}
-		return d.autofill(counts)
+		return d.autofill(staffedCounts)
 	})
 	return api.AutofillSchedule200JSONResponse(batch), err
 }
@@ -75,8 +75,8 @@ func (d *draft) chooseTemplates(chosenIDs *[]uuid.UUID) error {
 }
 
 // autofill fills to headcount if any of the draft's templates has one, and by round-robin otherwise.
-func (d *draft) autofill(counts []db.CountStaffedShiftsRow) error {
-	slots, slotShifts := d.buildSlots(counts)
+func (d *draft) autofill(staffedCounts map[slotKey]int) error {
+	slots, slotShifts := d.buildSlots(staffedCounts)
 	week := planner.Week{Members: d.plannerMembers, Slots: slots, MinRest: d.minRest}
 	positionCount := 0
 	for _, slot := range slots {
@@ -107,12 +107,7 @@ func (d *draft) autofill(counts []db.CountStaffedShiftsRow) error {
 }
 
 // buildSlots returns the week's slots and, at the same indexes, the shift that each one gives.
-func (d *draft) buildSlots(counts []db.CountStaffedShiftsRow) (slots []planner.Slot, slotShifts []api.Shift) {
-	staffedCounts := map[slotKey]int{}
-	for _, count := range counts {
-		day, _ := d.week.FindIndex(count.Date)
-		staffedCounts[slotKey{day, count.TemplateID}] = count.StaffedCount
-	}
+func (d *draft) buildSlots(staffedCounts map[slotKey]int) (slots []planner.Slot, slotShifts []api.Shift) {
 	for day := range planner.DayCount {
 		for _, template := range d.templates {
 			shift := buildShift(template, calendar.AddDays(d.week.From, day), d.caller.Location)

@@ -25,7 +25,7 @@ SELECT late_grace_min, early_grace_min FROM attendance_rules WHERE org_id = @org
 
 -- name: ListScheduleMembers :many
 -- Returns every match, because coverage counts them all. The page starts at the first that follows the cursor.
-SELECT m.id, m.name, (m.scope_ids @> ARRAY[@caller_scope_id::uuid])::boolean AS is_in_caller_scope,
+SELECT /* custom_plan */ m.id, m.name, (m.scope_ids @> ARRAY[@caller_scope_id::uuid])::boolean AS is_in_caller_scope,
        ((m.name, m.id) > (@after_name::text, @after_id::uuid))::boolean AS is_after_cursor
 FROM members m
 WHERE m.org_id = @org_id AND m.active
@@ -52,19 +52,19 @@ ORDER BY member_id, date;
 SELECT date, name FROM holidays WHERE org_id = @org_id AND date BETWEEN @from_date AND @to_date;
 
 -- name: CountStaffedShifts :many
--- A shift on approved leave needs cover, so it staffs nothing. selected_count is the part that member_ids work.
-SELECT s.date, s.template_id, count(*)::integer AS staffed_count, count(selected.id)::integer AS selected_count
+-- A shift on approved leave needs cover, so it staffs nothing.
+SELECT /* custom_plan */ s.date, s.template_id, count(*)::integer AS staffed_count
 FROM shifts s
-LEFT JOIN (SELECT unnest(@member_ids::uuid[]) AS id) selected ON selected.id = s.member_id
 WHERE s.org_id = @org_id AND s.date BETWEEN @from_date AND @to_date
   AND (sqlc.narg(site_id)::uuid IS NULL OR s.site_id = sqlc.narg(site_id)::uuid)
   AND NOT EXISTS (SELECT FROM leave_half_days l
-                  WHERE l.org_id = s.org_id AND l.member_id = s.member_id AND l.date = s.date AND l.is_approved)
+                  WHERE l.org_id = s.org_id AND l.member_id = s.member_id AND l.date = s.date AND l.is_approved
+                    AND l.date BETWEEN @from_date AND @to_date)
 GROUP BY s.date, s.template_id;
 
 -- name: CountMemberShifts :many
 -- CountStaffedShifts for the shifts of member_ids alone.
-SELECT s.date, s.template_id, count(*)::integer AS staffed_count, count(*)::integer AS selected_count
+SELECT /* custom_plan */ s.date, s.template_id, count(*)::integer AS staffed_count
 FROM shifts s
 WHERE s.org_id = @org_id AND s.member_id = ANY (@member_ids::uuid[]) AND s.date BETWEEN @from_date AND @to_date
   AND (sqlc.narg(site_id)::uuid IS NULL OR s.site_id = sqlc.narg(site_id)::uuid)

@@ -50,7 +50,7 @@ ORDER BY date, member_id
 LIMIT @row_limit::integer;
 
 -- name: ListTeamShifts :many
-SELECT s.* FROM shift_details s
+SELECT /* custom_plan */ s.* FROM shift_details s
 JOIN members m ON m.org_id = s.org_id AND m.id = s.member_id
 WHERE s.org_id = @org_id AND m.scope_ids @> ARRAY[@scope_id::uuid]
   AND s.date BETWEEN @from_date AND @to_date AND (s.date, s.member_id) > (@after_date::date, @after_member_id::uuid)
@@ -59,7 +59,7 @@ LIMIT @row_limit::integer;
 
 -- name: ListMemberShifts :many
 SELECT * FROM shift_details
-WHERE org_id = @org_id AND member_id = ANY (@member_ids::uuid[]) AND date BETWEEN @from_date AND @to_date
+WHERE org_id = @org_id AND member_id = ANY ((SELECT @member_ids::uuid[])::uuid[]) AND date BETWEEN @from_date AND @to_date
 ORDER BY member_id, date;
 
 -- name: GetShift :one

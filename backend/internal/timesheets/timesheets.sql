@@ -1,6 +1,6 @@
 -- name: ListTimesheetMembers :many
 -- Starts at (first_name, first_id) and leaves out skipped_id. A deactivated member is listed only with time in the period.
-SELECT m.id, m.name, m.email FROM member_profiles m
+SELECT /* custom_plan */ m.id, m.name, m.email FROM member_profiles m
 WHERE m.org_id = @org_id AND m.scope_ids @> ARRAY[@scope_id::uuid]
   AND (m.name, m.id) >= (@first_name::text, @first_id::uuid) AND m.id <> @skipped_id
   AND (sqlc.narg(manager_id)::uuid IS NULL OR sqlc.narg(manager_id)::uuid = ANY (m.scope_ids))

@@ -14,7 +14,7 @@ LIMIT @row_limit::integer
 FOR NO KEY UPDATE SKIP LOCKED;
 
 -- name: ListTrackSessions :many
-SELECT * FROM track_sessions WHERE org_id = @org_id AND id = ANY (@ids::uuid[]) ORDER BY started_at;
+SELECT * FROM track_sessions WHERE org_id = @org_id AND id = ANY ((SELECT @ids::uuid[])::uuid[]) ORDER BY started_at;
 
 -- name: InsertTrackSession :one
 INSERT INTO track_sessions (org_id, id, member_id, started_at, clock_offset_us)
@@ -113,6 +113,7 @@ LEFT JOIN LATERAL (
 LEFT JOIN LATERAL (
     SELECT s.id, s.ended_at, s.paused FROM track_sessions s
     WHERE m.is_field AND s.org_id = @org_id AND s.member_id = m.id
+      AND s.started_at >= CASE WHEN record.type = 'in' THEN record.at ELSE '-infinity' END
     ORDER BY s.started_at DESC LIMIT 1
 ) session ON true
 LEFT JOIN LATERAL (

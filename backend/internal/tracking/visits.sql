@@ -40,7 +40,7 @@ FROM visits v
 LEFT JOIN sites s ON s.org_id = v.org_id AND s.id = v.site_id
 LEFT JOIN customers c ON c.org_id = v.org_id AND c.id = v.customer_id AND EXISTS (
     SELECT FROM customer_viewers w WHERE w.org_id = c.org_id AND w.customer_id = c.id AND @scope_id::uuid = ANY (w.scope_ids))
-WHERE v.org_id = @org_id AND v.session_id = ANY (@session_ids::uuid[])
+WHERE v.org_id = @org_id AND v.session_id = ANY ((SELECT @session_ids::uuid[])::uuid[])
 ORDER BY v.arrived_at, v.id;
 
 -- name: ListOngoingVisits :many

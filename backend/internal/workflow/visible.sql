@@ -9,7 +9,7 @@ WHERE s.org_id = @org_id AND s.id = ANY (@request_ids::uuid[])
       OR EXISTS (SELECT FROM request_approvers a WHERE a.org_id = s.org_id AND a.request_id = s.id AND a.member_id = @member_id))));
 
 -- name: SearchRequests :many
-SELECT s.* FROM request_summaries s
+SELECT /* custom_plan */ s.* FROM request_summaries s
 JOIN members m ON m.org_id = s.org_id AND m.id = s.member_id
 WHERE s.org_id = @org_id AND search_text(s.title || ' ' || s.template_name) LIKE search_pattern(@search::text)
   AND (s.member_id = @member_id OR (s.state <> 'draft' AND (
