@@ -15,7 +15,7 @@ func (s *services) wireCollaboration() {
 	s.RegisterCard(api.CardTypeTask, projects.LoadTaskCards)
 	s.RegisterLookup(api.FieldTypeProject, projects.LookUpProjects)
 
-	hooks := &s.organisationService.Hooks
+	hooks := &s.Hooks
 	hooks.OnMemberUpdate = append(hooks.OnMemberUpdate, s.HandOverWork, s.HandOverGroups)
 
 	s.queue.Schedule("send_task_reminders", "*/15 * * * *", s.SendTaskReminders)

@@ -13,7 +13,7 @@ func (s *services) wirePeople() {
 	})
 	s.RegisterOwner(hr.PhotoOwnerType, hr.CanSeePhoto)
 
-	hooks := &s.organisationService.Hooks
+	hooks := &s.Hooks
 	hooks.OnMemberUpdate = append(hooks.OnMemberUpdate, s.AuditMemberChange)
 	hooks.OnPhotoChange = append(hooks.OnPhotoChange, hr.AttachPhoto)
 }

@@ -14,7 +14,7 @@ func (s *services) wireSales() {
 	s.RegisterTarget(expenses.ProjectKey, projects.LookUpProjects)
 	s.RegisterCard(api.CardTypeOpportunity, sales.LoadOpportunityCards)
 
-	hooks := &s.organisationService.Hooks
+	hooks := &s.Hooks
 	hooks.OnUpdate = append(hooks.OnUpdate, sales.CheckCurrencyAgainstAmounts)
 	hooks.OnMemberUpdate = append(hooks.OnMemberUpdate, s.HandOverSales)
 
