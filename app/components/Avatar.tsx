@@ -5,11 +5,17 @@ import { TINT_CLASSES, type Tone } from '../theme';
 import { getInitials } from '../utils/text';
 import { Text } from './Text';
 
-const TONES: Tone[] = ['blue', 'green', 'violet', 'amber', 'orange'];
+// Orange is omitted, because its tint is hard to tell from amber's.
+const TONES: Tone[] = ['blue', 'green', 'violet', 'amber', 'red', 'grey'];
+const HASH_MULTIPLIER = 131;
+const HASH_MODULUS = 1_000_003;
 
 function selectTone(name: string): Tone {
-  const checksum = [...name].reduce((sum, character) => sum + character.charCodeAt(0), 0);
-  return TONES[checksum % TONES.length] ?? 'blue';
+  const hash = [...name].reduce(
+    (value, character) => (value * HASH_MULTIPLIER + character.charCodeAt(0)) % HASH_MODULUS,
+    0,
+  );
+  return TONES[hash % TONES.length] ?? 'blue';
 }
 
 /** A person's initials. One name always gets the same tone. */

@@ -1,5 +1,6 @@
 import { clsx } from 'clsx';
-import { Pressable, View } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
 import { Text } from './Text';
@@ -12,9 +13,21 @@ export interface ChoiceProps<Value> {
 
 /** A scrolling row of filters, one of them selected. It extends over its parent's 16-point padding. */
 export function ChipRow<Value extends string>({ options, value, onChange }: ChoiceProps<Value>) {
+  const scrollView = useRef<ScrollView>(null);
+  const { width: windowWidth } = useWindowDimensions();
+  const [centersByValue, setCentersByValue] = useState<Record<string, number>>({});
+  const selectedCenter = centersByValue[value];
+
+  // Keeps the selected chip in view.
+  useEffect(() => {
+    if (selectedCenter === undefined) return;
+    scrollView.current?.scrollTo({ x: Math.max(0, selectedCenter - windowWidth / 2) });
+  }, [selectedCenter, windowWidth]);
+
   return (
     <View role="radiogroup" className="-mx-4">
       <ScrollView
+        ref={scrollView}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
@@ -28,6 +41,12 @@ export function ChipRow<Value extends string>({ options, value, onChange }: Choi
                 role="radio"
                 aria-checked={isSelected}
                 onPress={() => onChange(option.value)}
+                onLayout={({ nativeEvent: { layout } }) =>
+                  setCentersByValue((centers) => ({
+                    ...centers,
+                    [option.value]: layout.x + layout.width / 2,
+                  }))
+                }
                 className="min-h-11 justify-center active:opacity-70"
               >
                 <View

@@ -80,7 +80,7 @@ export function useApiForm<Values extends FormikValues, Result>(
   if (isBlockedByUpload && !pendingUpload) setIsBlockedByUpload(false);
   // A 422 for any other path has no input to show it.
   const [boundPaths] = useState(() => new Set<string>());
-  const phase = useRef<'editing' | 'submitting' | 'saved'>('editing');
+  const phase = useRef<'editing' | 'submitting' | 'finished'>('editing');
   const mutation = useMutation({ mutationFn: (values: Values) => options.submit(values, id) });
 
   const formik = useFormik<Values>({
@@ -90,7 +90,7 @@ export function useApiForm<Values extends FormikValues, Result>(
     onSubmit: async (values, { resetForm }) => {
       try {
         const result = await mutation.mutateAsync(values);
-        phase.current = 'saved';
+        phase.current = 'finished';
         if (options.successMessage) showToast(options.successMessage);
         await options.onSuccess?.(result, values);
         resetForm({ values });
@@ -109,7 +109,7 @@ export function useApiForm<Values extends FormikValues, Result>(
   const hasUnsavedInput = formik.dirty || pendingUpload !== undefined;
   usePreventRemove(hasUnsavedInput && (options.shouldConfirmLeave ?? true), async ({ data }) => {
     const canLeave =
-      phase.current === 'saved' ||
+      phase.current === 'finished' ||
       (await confirm({
         title: 'Discard your changes?',
         message: 'What you entered has not been saved.',
@@ -127,6 +127,11 @@ export function useApiForm<Values extends FormikValues, Result>(
     setSubmitError(undefined);
     setServerErrors({});
     await formik.submitForm().finally(() => (phase.current = 'editing'));
+  }
+
+  /** Lets the screen close without asking, for when its record has been removed. */
+  function allowLeave() {
+    phase.current = 'finished';
   }
 
   function bindField<Path extends FieldPath<Values>>(
@@ -151,5 +156,15 @@ export function useApiForm<Values extends FormikValues, Result>(
     formik.submitCount > 0 &&
     (!formik.isValid || [...boundPaths].some((path) => serverErrors[path]));
   const error = isBlockedByUpload && pendingUpload ? UPLOAD_MESSAGES[pendingUpload] : submitError;
-  return { values, isDirty, isSubmitting, error, hasFieldErrors, serverErrors, bindField, submit };
+  return {
+    values,
+    isDirty,
+    isSubmitting,
+    error,
+    hasFieldErrors,
+    serverErrors,
+    bindField,
+    submit,
+    allowLeave,
+  };
 }

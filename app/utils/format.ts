@@ -10,7 +10,8 @@ export function formatDuration(totalMinutes: number): string {
   const hours = Math.floor(wholeMinutes / 60);
   const minutes = wholeMinutes % 60;
   if (hours === 0) return `${minutes} min`;
-  return minutes === 0 ? `${hours} h` : `${hours} h ${String(minutes).padStart(2, '0')} min`;
+  const hoursText = `${formatNumber(hours)} h`;
+  return minutes === 0 ? hoursText : `${hoursText} ${String(minutes).padStart(2, '0')} min`;
 }
 
 /** "just now", "42 min ago", "2 h ago" or "3 days ago". */

@@ -1,10 +1,10 @@
 import { Image, type ImageProps } from 'expo-image';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { useStore } from 'zustand';
 
 import { Icon } from '../../components';
-import { useIsOffline, useMember, useRuntime } from '../../hooks';
+import { useIsOffline, useMember } from '../../hooks';
+import { useRemoteSource } from './useRemoteSource';
 
 interface StoredImageProps extends Pick<ImageProps, 'contentFit'> {
   fileId: string;
@@ -18,19 +18,14 @@ interface StoredImageProps extends Pick<ImageProps, 'contentFit'> {
 
 /** An uploaded photo. It is cached for the signed-in member only. */
 export function StoredImage({ fileId, label, isThumbnail, contentFit, style }: StoredImageProps) {
-  const { services, sessionStore } = useRuntime();
   const { id: memberId } = useMember();
-  const token = useStore(sessionStore, (state) => state.token);
   const isOffline = useIsOffline();
   const [failedKey, setFailedKey] = useState<string>();
   const path = `/files/${encodeURIComponent(fileId)}${isThumbnail ? '?thumbnail=true' : ''}`;
+  const remoteSource = useRemoteSource(path);
   const source = useMemo(
-    () => ({
-      uri: services.apiUrl.replace(/\/$/, '') + path,
-      headers: { Authorization: `Bearer ${token}` },
-      cacheKey: memberId + path,
-    }),
-    [services.apiUrl, path, token, memberId],
+    () => ({ ...remoteSource, cacheKey: memberId + path }),
+    [remoteSource, memberId, path],
   );
   // A change of connectivity changes the key, which retries a failed load.
   const loadKey = `${path} ${isOffline}`;

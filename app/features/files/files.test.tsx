@@ -3,6 +3,7 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 
 import { pressButton, renderTab } from '../../../tests/support';
+import { parseFileName } from '../../api/download';
 import { Button, Text } from '../../components';
 import { useApi, usePendingUpload } from '../../hooks';
 import { PhotoField, useFileExport } from '.';
@@ -117,4 +118,13 @@ test('reports a refused export and shares nothing', async () => {
 
   expect(await screen.findByText('Choose fewer days.')).toBeOnTheScreen();
   expect(services.sharedFiles).toEqual([]);
+});
+
+test.each([
+  ["attachment; filename*=utf-8''R%C3%A8gles%20v2.pdf", 'Règles v2.pdf'],
+  ['attachment; filename="Leave; \\"2027\\".pdf"', 'Leave; "2027".pdf'],
+  ["attachment; filename*=UTF-8''..%2Fpolicy.pdf", '..-policy.pdf'],
+  ['attachment; filename=members.csv', 'members.csv'],
+])('reads the file name in %s', (disposition, expectedName) => {
+  expect(parseFileName(disposition)).toBe(expectedName);
 });

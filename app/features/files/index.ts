@@ -5,3 +5,4 @@ export * from './StoredImage';
 export * from './uploadDocument';
 export * from './useFileExport';
 export * from './usePhotoUpload';
+export * from './useRemoteSource';

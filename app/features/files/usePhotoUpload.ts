@@ -2,18 +2,13 @@ import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 
 import { showErrorToast } from '../../components';
-import { useApi, usePendingUpload, useReportPendingUpload, useServices } from '../../hooks';
+import { useApi, useReportPendingUpload, useServices } from '../../hooks';
 import type { Photo, PhotoSource } from '../../services/photos';
 import { createId } from '../../utils/createId';
 import { getUploadSize } from './photoSize';
 
 /** `id` is the same on every retry, so the photo is stored once. */
 type PendingPhoto = Photo & { id: string };
-
-/** True while a photo on this screen is uploading. */
-export function useIsUploading(): boolean {
-  return usePendingUpload() === 'uploading';
-}
 
 /** Picks a photo and uploads it. After a failure the photo is kept for `retryUpload`. */
 export function usePhotoUpload(onUploaded: (fileId: string) => void) {

@@ -1,8 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { object } from 'yup';
 
 import type { Invite } from '../../api/schema';
-import { Button, Card, EmailField, IconCircle, Screen, SubmitButton, Text } from '../../components';
+import {
+  Button,
+  Card,
+  EmailField,
+  IconCircle,
+  ListCard,
+  ListRow,
+  Screen,
+  SubmitButton,
+  Text,
+} from '../../components';
 import { useApi, useApiForm } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { optionalEmailSchema } from '../../utils/validation';
@@ -22,6 +33,7 @@ const SCHEMA = object({ email: optionalEmailSchema });
 
 function InviteForm({ onCreated }: { onCreated: (invite: Invite) => void }) {
   const api = useApi();
+  const navigation = useNavigation();
   const serverInfo = useServerInfo();
   const form = useApiForm({
     initialValues: INITIAL_VALUES,
@@ -54,6 +66,15 @@ function InviteForm({ onCreated }: { onCreated: (invite: Invite) => void }) {
           onSubmit={form.submit}
         />
       )}
+      <ListCard>
+        <ListRow
+          icon="swap-vertical-outline"
+          tone="green"
+          title="Adding many people?"
+          subtitle="Import them from a spreadsheet"
+          onPress={() => navigation.navigate('MemberImport')}
+        />
+      </ListCard>
     </Screen>
   );
 }

@@ -1,10 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 
 import type { Member } from '../../api/schema';
 import {
-  Badge,
-  Card,
   ListCard,
   ListRow,
   Notice,
@@ -12,37 +9,17 @@ import {
   Screen,
   SectionHeader,
   SubmitButton,
-  Text,
 } from '../../components';
 import { useApi, useApiForm, useMember, useOrganisation, useRuntime } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
-import { ROLES } from '../../theme';
-import { MemberAvatar } from '../people/components/MemberAvatar';
 import { describePosition } from '../people/describePosition';
 import { AccessFields, FieldStaffSwitch, type AccessValues } from './components/AccessFields';
 import { MemberAccount } from './components/MemberAccount';
+import { MemberCard } from './components/MemberCard';
 import { MemberInviteButton } from './components/MemberInviteButton';
 import { MemberLinks } from './components/MemberLinks';
 import { PermissionsField } from './components/PermissionsField';
-import { getMembershipStatus } from './describeMember';
 import { useMemberProfile } from './queries';
-
-function ProfileCard({ member }: { member: Member }) {
-  return (
-    <Card className="flex-row items-center gap-3">
-      <MemberAvatar member={member} size={56} />
-      <View className="flex-1">
-        <Text variant="title">{member.name}</Text>
-        <Text variant="secondary" selectable>
-          {member.email}
-        </Text>
-        <View className="mt-1.5 flex-row">
-          <Badge {...(getMembershipStatus(member) ?? ROLES[member.role])} />
-        </View>
-      </View>
-    </Card>
-  );
-}
 
 function MemberForm({ member }: { member: Member }) {
   const api = useApi();
@@ -69,7 +46,7 @@ function MemberForm({ member }: { member: Member }) {
       title="Member"
       footer={form.isDirty && <SubmitButton form={form} label="Save changes" />}
     >
-      <ProfileCard member={member} />
+      <MemberCard member={member} subtitle={member.email} />
       {member.active && member.user_id === null && <MemberInviteButton member={member} />}
       <ListCard>
         <ListRow

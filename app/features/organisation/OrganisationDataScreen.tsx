@@ -1,18 +1,19 @@
 import { Button, Card, IconCircle, Screen, Text } from '../../components';
-import { useApi, useIsOffline } from '../../hooks';
+import { useApiAction, useIsOffline, useServices } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
-import { useFileExport } from '../files';
+import { useRemoteSource } from '../files';
 
-/** The archive holds every upload. */
-const EXPORT_TIMEOUT_MS = 15 * 60_000;
+const ARCHIVE = { name: 'daymark-export.zip', contentType: 'application/zip' };
 
 /** Exports everything that the organisation has stored, or leads to its deletion. */
 export function OrganisationDataScreen({ navigation }: ScreenProps<'OrganisationData'>) {
-  const api = useApi();
+  const { share } = useServices();
   const isOffline = useIsOffline();
-  const exportData = useFileExport(() =>
-    api.download('/organisation/export', { timeoutMs: EXPORT_TIMEOUT_MS }),
-  );
+  // The archive holds every upload, so it is streamed to disk.
+  const source = useRemoteSource('/organisation/export');
+  const exportData = useApiAction({
+    request: () => share.shareRemoteFile({ ...ARCHIVE, ...source }),
+  });
 
   return (
     <Screen title="Your data">

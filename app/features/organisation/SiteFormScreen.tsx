@@ -3,14 +3,14 @@ import { object } from 'yup';
 
 import type { Site } from '../../api/schema';
 import {
-  Button,
   ListItemScreen,
+  RemoveButton,
   Screen,
   StepperField,
   SubmitButton,
   TextField,
 } from '../../components';
-import { useApi, useApiAction, useApiForm, useIsOffline } from '../../hooks';
+import { useApi, useApiForm } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { createNameSchema } from '../../utils/validation';
 import { PositionField } from './components/PositionField';
@@ -27,18 +27,6 @@ const SCHEMA = object({
 function SiteForm({ site, sites }: { site?: Site; sites: Site[] }) {
   const api = useApi();
   const navigation = useNavigation();
-  const isOffline = useIsOffline();
-  const archive = useApiAction({
-    request: (id: string) => api.delete('/sites/{id}', { path: { id } }),
-    confirmation: {
-      title: 'Archive this site?',
-      message: 'It will no longer count as a place to clock in. Past records keep its name.',
-      confirmLabel: 'Archive',
-      isDestructive: true,
-    },
-    successMessage: 'Site archived',
-    onSuccess: () => navigation.goBack(),
-  });
   const form = useApiForm({
     initialValues: {
       name: site?.name ?? '',
@@ -55,7 +43,6 @@ function SiteForm({ site, sites }: { site?: Site; sites: Site[] }) {
     },
     successMessage: 'Site saved',
     onSuccess: () => navigation.goBack(),
-    shouldConfirmLeave: !archive.isPending,
   });
 
   return (
@@ -84,12 +71,12 @@ function SiteForm({ site, sites }: { site?: Site; sites: Site[] }) {
         hint="A clock-in inside the circle counts as on site."
       />
       {site && (
-        <Button
-          label="Archive site"
-          variant="danger"
-          isLoading={archive.isPending}
-          isDisabled={isOffline}
-          onPress={() => archive.run(site.id)}
+        <RemoveButton
+          verb="Archive"
+          noun="site"
+          form={form}
+          message="It will no longer count as a place to clock in. Past records keep its name."
+          request={() => api.delete('/sites/{id}', { path: { id: site.id } })}
         />
       )}
     </Screen>

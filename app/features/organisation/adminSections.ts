@@ -186,7 +186,7 @@ const ADMIN_SECTIONS: { title: string; rows: AdminRow[] }[] = [
         screen: 'Assets',
         title: 'Assets',
         subtitle: 'The register, and who holds what',
-        icon: 'laptop-outline',
+        icon: 'cube-outline',
         tone: 'orange',
         permission: 'hr',
       },

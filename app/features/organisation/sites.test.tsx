@@ -62,7 +62,7 @@ test('offers the settings when location permission is refused', async () => {
   await pressButton('Add a site');
   await pressButton('Use my position');
 
-  expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Open phone settings' })).toBeOnTheScreen();
 });
 
 test('warns when the fix is less accurate than the radius', async () => {

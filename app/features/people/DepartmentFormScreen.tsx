@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { object } from 'yup';
 
 import type { Department } from '../../api/schema';
-import { Button, ListItemScreen, Screen, SubmitButton, TextField } from '../../components';
-import { useApi, useApiAction, useApiForm, useIsOffline } from '../../hooks';
+import { ListItemScreen, RemoveButton, Screen, SubmitButton, TextField } from '../../components';
+import { useApi, useApiForm } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { createNameSchema } from '../../utils/validation';
 import { useDepartments } from './queries';
@@ -13,18 +13,6 @@ const SCHEMA = object({ name: createNameSchema('Enter a name for the department'
 function DepartmentForm({ department }: { department?: Department }) {
   const api = useApi();
   const navigation = useNavigation();
-  const isOffline = useIsOffline();
-  const archive = useApiAction({
-    request: (id: string) => api.delete('/departments/{id}', { path: { id } }),
-    confirmation: {
-      title: 'Archive this department?',
-      message: 'The people in it will have no department.',
-      confirmLabel: 'Archive',
-      isDestructive: true,
-    },
-    successMessage: 'Department archived',
-    onSuccess: () => navigation.goBack(),
-  });
   const form = useApiForm({
     initialValues: { name: department?.name ?? '' },
     schema: SCHEMA,
@@ -34,7 +22,6 @@ function DepartmentForm({ department }: { department?: Department }) {
         : api.post('/departments', { body: { ...body, id } }),
     successMessage: 'Department saved',
     onSuccess: () => navigation.goBack(),
-    shouldConfirmLeave: !archive.isPending,
   });
 
   return (
@@ -49,12 +36,12 @@ function DepartmentForm({ department }: { department?: Department }) {
         onSubmit={form.submit}
       />
       {department && (
-        <Button
-          label="Archive department"
-          variant="danger"
-          isLoading={archive.isPending}
-          isDisabled={isOffline}
-          onPress={() => archive.run(department.id)}
+        <RemoveButton
+          verb="Archive"
+          noun="department"
+          form={form}
+          message="The people in it will have no department."
+          request={() => api.delete('/departments/{id}', { path: { id: department.id } })}
         />
       )}
     </Screen>

@@ -10,7 +10,16 @@ import { useMemberImport } from './import/useMemberImport';
 
 const TITLE = 'Import and export';
 
-function ImportCompletion({ result: { created_count, updated_count } }: { result: MemberImport }) {
+function describeImport({ created_count, updated_count }: MemberImport): string {
+  const added = `${formatCount(created_count, 'person', 'people')} added`;
+  if (updated_count === 0) return `${added}.`;
+  return created_count === 0
+    ? `${formatCount(updated_count, 'person', 'people')} changed.`
+    : `${added} and ${formatNumber(updated_count)} changed.`;
+}
+
+function ImportCompletion({ result }: { result: MemberImport }) {
+  const { created_count } = result;
   const navigation = useNavigation();
   // Only an admin can list the invites.
   const canListInvites = useMember().role === 'admin' && created_count > 0;
@@ -30,10 +39,10 @@ function ImportCompletion({ result: { created_count, updated_count } }: { result
         icon="checkmark"
         tone="green"
         title="Import complete"
-        message={`${formatCount(created_count, 'person', 'people')} added and ${formatNumber(updated_count)} changed.`}
+        message={describeImport(result)}
       />
       {created_count > 0 && (
-        <Notice message="Each new person joins with a code of their own. Open them in Members to create and share one at any time." />
+        <Notice message="Each new person joins with a code of their own. To share a new code later, open the person in Members." />
       )}
     </Screen>
   );

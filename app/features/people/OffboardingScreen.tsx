@@ -37,7 +37,7 @@ const TRANSFERRED_TYPES: HoldingType[] = [
     plural: 'opportunities',
     icon: 'trending-up-outline',
   },
-  { key: 'asset_count', singular: 'asset', icon: 'laptop-outline' },
+  { key: 'asset_count', singular: 'asset', icon: 'cube-outline' },
 ];
 
 const RELEASED_TYPES: HoldingType[] = [

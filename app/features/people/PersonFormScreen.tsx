@@ -3,8 +3,7 @@ import { object } from 'yup';
 
 import type { Member } from '../../api/schema';
 import {
-  Button,
-  DateField,
+  OptionalDateField,
   QueryScreen,
   Screen,
   SelectField,
@@ -35,21 +34,16 @@ function PersonForm({ member }: { member: Member }) {
       department_id,
       employee_number,
       phone,
-      hire_date: member.hire_date ?? '',
+      hire_date: member.hire_date ?? null,
     },
     schema: SCHEMA,
-    submit: (values) =>
-      api.patch('/members/{id}', {
-        path: { id },
-        body: { ...values, hire_date: values.hire_date || null },
-      }),
+    submit: (body) => api.patch('/members/{id}', { path: { id }, body }),
     successMessage: 'Details saved',
     onSuccess: async (savedMember) => {
       await sessionStore.getState().updateIdentity({ member: savedMember, organisation });
       navigation.goBack();
     },
   });
-  const hireDate = form.bindField('hire_date');
   const departmentOptions = [
     { value: null, label: 'No department' },
     ...(departments.data ?? []).map((department) => ({
@@ -61,7 +55,11 @@ function PersonForm({ member }: { member: Member }) {
   return (
     <Screen title="Edit details" footer={<SubmitButton form={form} label="Save details" />}>
       <TextField {...form.bindField('name')} label="Full name" autoCapitalize="words" />
-      <TextField {...form.bindField('title')} label="Job title" maxLength={MAX_TITLE_LENGTH} />
+      <TextField
+        {...form.bindField('title')}
+        label="Job title (optional)"
+        maxLength={MAX_TITLE_LENGTH}
+      />
       <SelectField<string | null>
         {...form.bindField('department_id')}
         label="Department"
@@ -71,22 +69,13 @@ function PersonForm({ member }: { member: Member }) {
       />
       <TextField
         {...form.bindField('employee_number')}
-        label="Employee number"
+        label="Employee number (optional)"
         autoCapitalize="characters"
         autoCorrect={false}
         maxLength={MAX_EMPLOYEE_NUMBER_LENGTH}
       />
       <PhoneField {...form.bindField('phone')} autoComplete="off" />
-      <DateField {...hireDate} label="Hire date" />
-      {hireDate.value !== '' && (
-        <Button
-          label="Clear hire date"
-          variant="text"
-          isCompact
-          className="self-start"
-          onPress={() => hireDate.onChange('')}
-        />
-      )}
+      <OptionalDateField {...form.bindField('hire_date')} label="Hire date" />
     </Screen>
   );
 }

@@ -100,7 +100,7 @@ test('saves a member’s details with a blank hire date as null', async () => {
   const server = createServer({ permissions: ['hr'] });
   await renderScreen(peopleScreens, 'PersonForm', { server, params: { id: REPORT.id } });
 
-  await enterText('Job title', 'Engineer');
+  await enterText('Job title (optional)', 'Engineer');
   await pressButton('Save details');
 
   await waitFor(() =>

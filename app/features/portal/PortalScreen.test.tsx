@@ -151,6 +151,11 @@ test('shows the numbers of pending approvals and unread notifications', async ()
   expect(screen.queryByText('Nothing pending')).toBeNull();
 });
 
+test('shows "Nothing pending" beside unread chat messages', async () => {
+  await renderPortal({ unread_chat_count: 5 });
+  expect(screen.getByText('Nothing pending')).toBeOnTheScreen();
+});
+
 test('shows the number of unread chat messages', async () => {
   await renderPortal({ unread_chat_count: 5 });
   expect(screen.getByRole('button', { name: '5 unread' })).toBeOnTheScreen();

@@ -79,7 +79,7 @@ export const CATALOGUE_GROUPS: CatalogueGroup[] = [
       },
       {
         screen: 'TeamAttendance',
-        title: 'Team',
+        title: 'Team attendance',
         icon: 'today-outline',
         tone: 'orange',
         keywords: 'today attendance absent late',
@@ -100,10 +100,10 @@ export const CATALOGUE_GROUPS: CatalogueGroup[] = [
     entries: [
       {
         screen: 'CollaborationCentre',
-        title: 'Needs me',
+        title: 'Collaboration centre',
         icon: 'flash-outline',
         tone: 'amber',
-        keywords: 'collaboration centre approvals mentions follow-ups search',
+        keywords: 'needs me approvals mentions follow-ups search',
       },
       {
         screen: 'MyTasks',
@@ -170,10 +170,10 @@ export const CATALOGUE_GROUPS: CatalogueGroup[] = [
       },
       {
         screen: 'Announcements',
-        title: 'Notices',
+        title: 'Announcements',
         icon: 'megaphone-outline',
         tone: 'violet',
-        keywords: 'announcements news bulletin',
+        keywords: 'notices news bulletin',
       },
       {
         screen: 'Bookings',
@@ -185,7 +185,7 @@ export const CATALOGUE_GROUPS: CatalogueGroup[] = [
       {
         screen: 'Assets',
         title: 'Assets',
-        icon: 'laptop-outline',
+        icon: 'cube-outline',
         tone: 'orange',
         keywords: 'equipment devices laptop tools',
       },
@@ -198,7 +198,7 @@ export const CATALOGUE_GROUPS: CatalogueGroup[] = [
       },
       {
         screen: 'Profile',
-        title: 'My profile',
+        title: 'Profile',
         icon: 'person-outline',
         tone: 'green',
         keywords: 'photo name phone account',

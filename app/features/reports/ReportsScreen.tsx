@@ -36,7 +36,7 @@ function Dashboard({ type, onTypeChange }: DashboardProps) {
   const [manager, setManager] = useState<MemberRef>();
   const filter = { ...period, type, manager_id: manager?.id };
   const query = useReport(filter);
-  const openRecords = useOpenRecords(filter);
+  const openRecords = useOpenRecords(type);
   const report = isAccessDenied(query.error) ? undefined : query.data;
   const { label, icon, tone } = REPORT_STYLES[type];
   const isOrganisationWide = hasOrganisationScope(member, type);
@@ -76,7 +76,7 @@ function Dashboard({ type, onTypeChange }: DashboardProps) {
             {report && report.rows.length > 0 && (
               <>
                 <ReportSummary key={JSON.stringify(filter)} report={report} tone={tone} />
-                <SectionHeader title={`${report.columns[0]?.label} by person`} />
+                <SectionHeader title={`${report.columns[0]?.label} per person`} />
                 {report.row_count > report.rows.length && (
                   <Text variant="secondary">
                     The top {formatNumber(report.rows.length)} of {formatNumber(report.row_count)}.

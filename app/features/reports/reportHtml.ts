@@ -1,7 +1,12 @@
 import type { Report, ReportChart } from '../../api/schema';
 import { ACCENTS, COLORS } from '../../theme';
-import type { Money } from '../../utils/money';
-import { formatValue, getMaxValue, getPointLabel, summariseTrend } from './values';
+import {
+  formatValue,
+  getMaxValue,
+  getPointLabel,
+  summariseTrend,
+  type ReportUnits,
+} from './values';
 
 const { foreground, muted, border } = COLORS.light;
 const MAX_AXIS_LABEL_COUNT = 8;
@@ -31,7 +36,7 @@ function renderText(tag: string, text: string): string {
   return `<${tag}>${escapeHtml(text)}</${tag}>`;
 }
 
-function renderTrend(chart: ReportChart, money: Money): string {
+function renderTrend(chart: ReportChart, units: ReportUnits): string {
   const maxValue = getMaxValue(chart);
   const step = 100 / chart.points.length;
   const labelInterval = Math.ceil(chart.points.length / MAX_AXIS_LABEL_COUNT);
@@ -41,32 +46,32 @@ function renderTrend(chart: ReportChart, money: Money): string {
     if (index % labelInterval !== 0) return bar;
     return `${bar}<text x="${index * step}%" y="134">${escapeHtml(getPointLabel(point))}</text>`;
   });
-  return `${renderText('p', summariseTrend(chart, money))}<svg width="100%" height="140">${bars.join('')}</svg>`;
+  return `${renderText('p', summariseTrend(chart, units))}<svg width="100%" height="140">${bars.join('')}</svg>`;
 }
 
-function renderBreakdown(chart: ReportChart, money: Money): string {
+function renderBreakdown(chart: ReportChart, units: ReportUnits): string {
   const maxValue = getMaxValue(chart);
   const rows = chart.points.map(
     (point) => `<tr>${renderText('td', getPointLabel(point))}
       <td width="55%"><svg width="100%" height="8"><rect width="${(100 * point.value) / maxValue}%" height="8" rx="4"/></svg></td>
-      ${renderText('td', formatValue(point.value, chart.unit, money))}</tr>`,
+      ${renderText('td', formatValue(point.value, chart.unit, units))}</tr>`,
   );
   return `<table>${rows.join('')}</table>`;
 }
 
-function renderChart(chart: ReportChart, money: Money): string {
+function renderChart(chart: ReportChart, units: ReportUnits): string {
   if (getMaxValue(chart) === 0) return '';
   const renderBody = chart.type === 'trend' ? renderTrend : renderBreakdown;
-  return `<section>${renderText('h2', chart.title)}${renderBody(chart, money)}</section>`;
+  return `<section>${renderText('h2', chart.title)}${renderBody(chart, units)}</section>`;
 }
 
-function renderTable({ columns, rows }: Report, money: Money): string {
+function renderTable({ columns, rows }: Report, units: ReportUnits): string {
   const renderRow = (tag: string, texts: string[]) =>
     `<tr>${texts.map((text) => renderText(tag, text)).join('')}</tr>`;
   const body = rows.map(({ name, values }) =>
     renderRow('td', [
       name,
-      ...columns.map(({ unit }, index) => formatValue(values[index] ?? 0, unit, money)),
+      ...columns.map(({ unit }, index) => formatValue(values[index] ?? 0, unit, units)),
     ]),
   );
   const head = renderRow('th', ['Name', ...columns.map(({ label }) => label)]);
@@ -77,16 +82,16 @@ function renderTable({ columns, rows }: Report, money: Money): string {
 export function renderReportHtml(
   report: Report,
   heading: { title: string; subtitle: string },
-  money: Money,
+  units: ReportUnits,
 ): string {
   const metrics = report.metrics.map(
     ({ label, value, unit }) =>
-      `<div>${renderText('p', label)}${renderText('b', formatValue(value, unit, money))}</div>`,
+      `<div>${renderText('p', label)}${renderText('b', formatValue(value, unit, units))}</div>`,
   );
   return `<!DOCTYPE html><html><head><meta charset="utf-8">
     ${renderText('title', heading.title)}<style>${STYLES}</style></head><body>
     ${renderText('h1', heading.title)}${renderText('p', heading.subtitle)}
     <div class="metrics">${metrics.join('')}</div>
-    ${report.charts.map((chart) => renderChart(chart, money)).join('')}
-    ${renderTable(report, money)}</body></html>`;
+    ${report.charts.map((chart) => renderChart(chart, units)).join('')}
+    ${renderTable(report, units)}</body></html>`;
 }

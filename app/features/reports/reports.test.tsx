@@ -30,7 +30,7 @@ test('the XLSX export has the period on screen', async () => {
   const server = createMemoryServer({ role: 'admin' });
   await renderScreen(reportsScreens, 'Reports', { server });
   await pressButton('Previous month');
-  await screen.findByText('Worked by person');
+  await screen.findByText('Worked per person');
   const expectedQuery = server.getRequests('get', '/reports').at(-1)?.query;
 
   await pressButton('Export');

@@ -1,31 +1,42 @@
-import type { ReportChart, ReportPoint, ReportUnit } from '../../api/schema';
+import type { DistanceUnit, ReportChart, ReportPoint, ReportUnit } from '../../api/schema';
 import { formatDayCount } from '../../utils/dateRange';
 import { formatDate } from '../../utils/dates';
-import { formatDistance, formatDuration, formatNumber } from '../../utils/format';
+import { formatDuration, formatNumber } from '../../utils/format';
 import type { Money } from '../../utils/money';
+import { convertToMetres, formatDistanceInUnit } from '../expenses/mileage';
 
-const FORMATTERS: Record<ReportUnit, (value: number, money: Money) => string> = {
+/** How an organisation writes amounts and distances. */
+export interface ReportUnits {
+  money: Money;
+  distanceUnit: DistanceUnit;
+}
+
+const FORMATTERS: Record<ReportUnit, (value: number, units: ReportUnits) => string> = {
   count: (value) => formatNumber(value),
   minutes: formatDuration,
   days: formatDayCount,
-  money: (value, money) => money.format(value),
-  metres: formatDistance,
+  money: (value, { money }) => money.format(value),
+  metres: (value, { distanceUnit }) => formatDistanceInUnit(value, distanceUnit),
   percent: (value) => `${formatNumber(value)}%`,
 };
 
 /** `value` with its unit. Money is in minor units. */
-export function formatValue(value: number, unit: ReportUnit, money: Money): string {
-  return FORMATTERS[unit](value, money);
+export function formatValue(value: number, unit: ReportUnit, units: ReportUnits): string {
+  return FORMATTERS[unit](value, units);
 }
 
-/** The unit of a chart's axis. Dividing by `divisor` puts its ticks on round hours, km or amounts. */
-export function getAxisUnit(unit: ReportUnit, money: Money): { divisor: number; name: string } {
+/** The unit of a chart's axis. Dividing by `divisor` puts its ticks on round numbers. */
+export function getAxisUnit(
+  unit: ReportUnit,
+  units: ReportUnits,
+): { divisor: number; name: string } {
+  const { money, distanceUnit } = units;
   const axisUnits = {
     count: { divisor: 1, name: '' },
     minutes: { divisor: 60, name: 'Hours' },
     days: { divisor: 1, name: 'Days' },
     money: { divisor: 10 ** money.exponent, name: money.currency },
-    metres: { divisor: 1000, name: 'km' },
+    metres: { divisor: convertToMetres(1, distanceUnit), name: distanceUnit },
     percent: { divisor: 1, name: '%' },
   };
   return axisUnits[unit];
@@ -42,9 +53,9 @@ export function getMaxValue({ points }: ReportChart): number {
 }
 
 /** "Highest: 42 h (12 Jan)", or a note that every value is 0. */
-export function summariseTrend(chart: ReportChart, money: Money): string {
+export function summariseTrend(chart: ReportChart, units: ReportUnits): string {
   const maxValue = getMaxValue(chart);
   const peak = chart.points.find(({ value }) => value > 0 && value === maxValue);
   if (!peak) return 'Nothing in this period';
-  return `Highest: ${formatValue(peak.value, chart.unit, money)} (${getPointLabel(peak)})`;
+  return `Highest: ${formatValue(peak.value, chart.unit, units)} (${getPointLabel(peak)})`;
 }

@@ -1,7 +1,8 @@
 import { object, string } from 'yup';
 
 import { ListCard, ListRow, Notice, PasswordField, Screen, SubmitButton } from '../../components';
-import { useApiForm, useRuntime } from '../../hooks';
+import { useApiForm, useMember, useRuntime } from '../../hooks';
+import type { ScreenProps } from '../../navigation/types';
 import { countWaitingItems } from '../../store/offlineQueue';
 import { formatCount } from '../../utils/format';
 import { useMemberQueue } from '../portal/queries';
@@ -9,7 +10,8 @@ import { useMemberQueue } from '../portal/queries';
 const SCHEMA = object({ password: string().required('Enter your password') });
 
 /** Deletes the member's account once they have entered their password. */
-export function DeleteAccountScreen() {
+export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>) {
+  const isAdmin = useMember().role === 'admin';
   const { api, eraseSession } = useRuntime();
   const waitingCount = countWaitingItems(useMemberQueue());
   const form = useApiForm({
@@ -40,6 +42,15 @@ export function DeleteAccountScreen() {
           title="What stays"
           subtitle="Records that payroll needs, such as hours, leave and claims, under a neutral name."
         />
+        {isAdmin && (
+          <ListRow
+            icon="business-outline"
+            tone="grey"
+            title="Are you the only admin?"
+            subtitle="Make someone else an admin first, or delete the whole organisation."
+            onPress={() => navigation.navigate('OrganisationData')}
+          />
+        )}
       </ListCard>
       {waitingCount > 0 && (
         <Notice

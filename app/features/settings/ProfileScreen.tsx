@@ -4,9 +4,9 @@ import { object } from 'yup';
 import { ListCard, ListRow, Screen, SubmitButton, Text, TextField } from '../../components';
 import { useApiForm, useMember, useOrganisation, useRuntime } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
-import { ROLES } from '../../theme';
 import { createNameSchema } from '../../utils/validation';
-import { PhotoField, useIsUploading } from '../files';
+import { PhotoField } from '../files';
+import { describeMember } from '../organisation/describeMember';
 import { MemberAvatar } from '../people/components/MemberAvatar';
 import { PhoneField } from '../people/components/PhoneField';
 
@@ -17,7 +17,6 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
   const { api, sessionStore } = useRuntime();
   const member = useMember();
   const organisation = useOrganisation();
-  const isUploading = useIsUploading();
   const form = useApiForm({
     initialValues: { name: member.name, phone: member.phone, photo_file_id: member.photo_file_id },
     schema,
@@ -28,18 +27,9 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
       navigation.goBack();
     },
   });
-  const roleLabel = ROLES[member.role].label;
 
   return (
-    <Screen
-      title="Profile"
-      footer={
-        <SubmitButton
-          form={{ ...form, isSubmitting: form.isSubmitting || isUploading }}
-          label="Save"
-        />
-      }
-    >
+    <Screen title="Profile" footer={<SubmitButton form={form} label="Save profile" />}>
       <View className="items-center py-2">
         <MemberAvatar
           member={{ name: member.name, photo_file_id: form.values.photo_file_id }}
@@ -55,11 +45,11 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
       />
       <PhoneField autoComplete="tel" {...form.bindField('phone')} />
       <ListCard>
-        <ListRow icon="mail-outline" title={member.email} subtitle="Work email" />
+        <ListRow icon="mail-outline" title="Work email" subtitle={member.email} />
         <ListRow
           icon="briefcase-outline"
           tone="violet"
-          title={member.is_field ? `${roleLabel} · Field staff` : roleLabel}
+          title={describeMember(member)}
           subtitle={
             [member.title, member.department_name].filter(Boolean).join(' · ') || organisation.name
           }
@@ -67,8 +57,8 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
         <ListRow
           icon="people-outline"
           tone="green"
-          title={member.manager_name ?? 'No manager'}
-          subtitle="Reports to"
+          title="Reports to"
+          subtitle={member.manager_name ?? 'No manager'}
         />
       </ListCard>
       <Text variant="secondary" className="px-1">

@@ -1,11 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import Constants from 'expo-constants';
-import { View } from 'react-native';
 
 import {
-  Badge,
   Button,
-  Card,
   ListCard,
   ListRow,
   Screen,
@@ -15,8 +12,7 @@ import {
   Text,
 } from '../../components';
 import { useMember, useOrganisation, usePreference } from '../../hooks';
-import { ROLES } from '../../theme';
-import { MemberAvatar } from '../people/components/MemberAvatar';
+import { MemberCard } from '../organisation/components/MemberCard';
 import { SignOutButton } from './components/SignOutButton';
 
 const THEME_OPTIONS = [
@@ -35,20 +31,7 @@ export function SettingsScreen() {
 
   return (
     <Screen title="Settings" hasLargeTitle>
-      <Card className="flex-row items-center gap-3">
-        <MemberAvatar member={member} size={64} />
-        <View className="flex-1">
-          <Text variant="title" numberOfLines={2}>
-            {member.name}
-          </Text>
-          <Text variant="secondary" numberOfLines={2}>
-            {organisation.name}
-          </Text>
-          <View className="mt-1.5 flex-row">
-            <Badge {...ROLES[member.role]} />
-          </View>
-        </View>
-      </Card>
+      <MemberCard member={member} subtitle={organisation.name} />
       <ListCard>
         <ListRow
           icon="person-outline"

@@ -23,7 +23,7 @@ test('shows the saved name after leaving the profile', async () => {
 
   await pressButton(/Profile/);
   await enterText('Full name', 'Ana Ruiz');
-  await pressButton('Save');
+  await pressButton('Save profile');
 
   await waitFor(() => expect(getCurrentScreenName()).toBe('Tabs'));
   expect(await screen.findByText('Ana Ruiz')).toBeOnTheScreen();
@@ -55,6 +55,20 @@ test('deleting the account erases the clock records on this phone', async () => 
   await pressButton('Delete my account');
 
   await waitFor(async () => expect(await readKeys()).not.toContain('daymark.queue'));
+});
+
+test('deleting the account erases only that member’s chat drafts', async () => {
+  const { server, runtime } = await renderSettings();
+  server.handle('post', '/me/delete', () => undefined);
+  const { draftStore } = runtime.outbox;
+  const ownKey = `${runtime.sessionStore.getState().member?.id}/thread`;
+  draftStore.setState({ [ownKey]: { text: 'Mine' }, 'colleague/thread': { text: 'Theirs' } });
+
+  await pressButton('Delete my account');
+  await enterText('Your password', 'old password');
+  await pressButton('Delete my account');
+
+  await waitFor(() => expect(Object.keys(draftStore.getState())).toEqual(['colleague/thread']));
 });
 
 test('changes the password', async () => {
@@ -90,7 +104,7 @@ test('disables saving while offline and says why', async () => {
 
   await act(async () => services.network.setOnline(false));
 
-  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Save profile' })).toBeDisabled();
   expect(screen.getByText(/Reconnect to continue/)).toBeOnTheScreen();
 });
 

@@ -42,7 +42,7 @@ export const screens: ScreenDefinition[] = [
     name: 'collaboration-centre',
     login: 'manager',
     route: 'CollaborationCentre',
-    text: /^(Tasks due|Mentions|Follow-ups|Pending)$/,
+    text: /^(Tasks due|Mentions|Follow-ups|To approve)$/,
   },
   {
     name: 'search',

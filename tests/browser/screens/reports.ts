@@ -8,15 +8,15 @@ export const screens: ScreenDefinition[] = [
     login: 'admin',
     route: 'Reports',
     params: { type },
-    text: /by person|Nothing in this period/,
+    text: /per person|Nothing in this period/,
   })),
   {
     name: 'report-rows',
     login: 'manager',
     route: 'Reports',
     steps: (page) =>
-      page.getByText('Worked by person').evaluate((heading) => heading.scrollIntoView()),
-    text: 'Worked by person',
+      page.getByText('Worked per person').evaluate((heading) => heading.scrollIntoView()),
+    text: 'Worked per person',
   },
   {
     name: 'report-export',

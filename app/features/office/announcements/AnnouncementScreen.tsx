@@ -14,6 +14,7 @@ import {
   Notice,
   ProgressBar,
   QueryState,
+  RemoveButton,
   Screen,
   Text,
 } from '../../../components';
@@ -21,7 +22,6 @@ import { useApi, useApiAction, useFormat, useIsOffline } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/types';
 import { formatCount, formatNumber } from '../../../utils/format';
 import { useAnnouncement } from '../queries';
-import { RemoveButton } from '../RemoveButton';
 
 function Article({ announcement }: { announcement: Announcement }) {
   const { title, body, author, at, is_pinned, audience_name } = announcement;
@@ -57,7 +57,7 @@ function ReadProgress({ announcement }: { announcement: Announcement }) {
   return (
     <Card className="gap-3">
       <Text variant="section">{summary}</Text>
-      <ProgressBar label={summary} progress={acknowledged_count / audience_count} />
+      <ProgressBar label={summary} progress={acknowledged_count / Math.max(1, audience_count)} />
       {unreadCount > 0 && (
         <View className="-mb-3">
           <ListRow
@@ -119,9 +119,9 @@ export function AnnouncementScreen({ navigation, route }: ScreenProps<'Announcem
               <>
                 <ReadProgress announcement={announcement} />
                 <RemoveButton
-                  label="Delete announcement"
+                  verb="Delete"
+                  noun="announcement"
                   message="It is removed for everyone, with the record of who read it."
-                  successMessage="Announcement deleted"
                   request={() => api.delete('/announcements/{id}', { path })}
                 />
               </>

@@ -1,9 +1,9 @@
 import { Button, PagedList, Screen } from '../../../components';
 import { useMember } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/types';
-import { AnnouncementRow } from '../components/AnnouncementRow';
 import { useAnnouncements } from '../queries';
 import { canAnnounce } from './access';
+import { AnnouncementRow } from './AnnouncementRow';
 
 /** The announcements that the member may see, pinned first. */
 export function AnnouncementsScreen({ navigation }: ScreenProps<'Announcements'>) {

@@ -30,19 +30,13 @@ export function AssetFormScreen({ navigation, route }: ScreenProps<'AssetForm'>)
       <TextField {...form.bindField('name')} label="Name" />
       <TextField
         {...form.bindField('tag')}
-        label="Tag"
-        hint="Optional. Its label or serial number."
+        label="Tag (optional)"
+        hint="Its label or serial number."
         autoCapitalize="characters"
         autoCorrect={false}
         maxLength={64}
       />
-      <TextField
-        {...form.bindField('note')}
-        label="Note"
-        hint="Optional."
-        multiline
-        maxLength={4000}
-      />
+      <TextField {...form.bindField('note')} label="Note (optional)" multiline maxLength={4000} />
     </Screen>
   );
 }

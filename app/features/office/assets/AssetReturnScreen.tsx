@@ -20,8 +20,8 @@ export function AssetReturnScreen({ navigation, route }: ScreenProps<'AssetRetur
       </ListCard>
       <TextField
         {...form.bindField('comment')}
-        label="Condition"
-        hint="Optional. It stays in the asset’s history."
+        label="Condition (optional)"
+        hint="It stays in the asset’s history."
         multiline
         maxLength={4000}
       />

@@ -9,6 +9,7 @@ import {
   IconButton,
   isAccessDenied,
   QueryState,
+  RemoveButton,
   Screen,
   SectionHeader,
   Text,
@@ -21,7 +22,6 @@ import { formatDate, type ZonedFormat } from '../../../utils/dates';
 import { hasPermission } from '../../../utils/permissions';
 import { MemberSheet } from '../../organisation/components/MemberSheet';
 import { useAsset } from '../queries';
-import { RemoveButton } from '../RemoveButton';
 import { AssetBadge } from './AssetBadge';
 
 function toTimelineItem(loan: AssetLoan, { toDate }: ZonedFormat): TimelineItem {
@@ -137,9 +137,9 @@ export function AssetScreen({ navigation, route }: ScreenProps<'Asset'>) {
       <QueryState query={query}>{(data) => <AssetDetails asset={data} />}</QueryState>
       {asset && !asset.holder && (
         <RemoveButton
-          label="Archive asset"
+          verb="Archive"
+          noun="asset"
           message="It leaves the register and can no longer be issued."
-          successMessage="Asset archived"
           request={() => api.delete('/assets/{id}', { path: { id } })}
         />
       )}

@@ -1,11 +1,16 @@
 import { object } from 'yup';
 
 import type { ResourceType } from '../../../api/schema';
-import { Screen, SegmentedControl, SubmitButton, TextField } from '../../../components';
+import {
+  RemoveButton,
+  Screen,
+  SegmentedControl,
+  SubmitButton,
+  TextField,
+} from '../../../components';
 import { useApi, useApiForm } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/types';
 import { createNameSchema } from '../../../utils/validation';
-import { RemoveButton } from '../RemoveButton';
 import { RESOURCE_TYPES } from './resourceTypes';
 
 const SCHEMA = object({ name: createNameSchema('Enter a name') });
@@ -27,7 +32,7 @@ export function ResourceFormScreen({ navigation, route }: ScreenProps<'ResourceF
       resource
         ? api.put('/resources/{id}', { path: { id: resource.id }, body })
         : api.post('/resources', { body: { ...body, id } }),
-    successMessage: 'Saved',
+    successMessage: 'Room or vehicle saved',
     onSuccess: () => navigation.goBack(),
   });
   const typeName = RESOURCE_TYPES[form.values.type].label.toLowerCase();
@@ -41,16 +46,17 @@ export function ResourceFormScreen({ navigation, route }: ScreenProps<'ResourceF
       <TextField {...form.bindField('name')} label="Name" autoCapitalize="words" />
       <TextField
         {...form.bindField('description')}
-        label="Description"
-        hint="Optional. Seats, equipment or the number plate."
+        label="Description (optional)"
+        hint="Seats, equipment or the number plate."
         maxLength={200}
         onSubmit={form.submit}
       />
       {resource && (
         <RemoveButton
-          label={`Archive ${typeName}`}
+          verb="Archive"
+          noun={typeName}
+          form={form}
           message="Its future bookings are cancelled, and the people who made them are told."
-          successMessage="Archived"
           request={() => api.delete('/resources/{id}', { path: { id: resource.id } })}
         />
       )}

@@ -1,14 +1,20 @@
 import { useState } from 'react';
 import { object, string } from 'yup';
 
-import { PickerField, Screen, showErrorToast, SubmitButton, TextField } from '../../../components';
+import {
+  PickerField,
+  RemoveButton,
+  Screen,
+  showErrorToast,
+  SubmitButton,
+  TextField,
+} from '../../../components';
 import { useApi, useApiForm, useServices } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/types';
 import type { PickedDocument } from '../../../services/documents';
 import { createId } from '../../../utils/createId';
 import { createNameSchema } from '../../../utils/validation';
 import { uploadDocument } from '../../files';
-import { RemoveButton } from '../RemoveButton';
 
 const SCHEMA = object({
   title: createNameSchema('Enter a title'),
@@ -34,6 +40,7 @@ export function DocumentFormScreen({ navigation, route }: ScreenProps<'DocumentF
     successMessage: 'Document saved',
     onSuccess: () => navigation.goBack(),
   });
+  const titleField = form.bindField('title');
   const fileField = form.bindField('file');
 
   async function pickFile() {
@@ -42,6 +49,7 @@ export function DocumentFormScreen({ navigation, route }: ScreenProps<'DocumentF
       if (!nextFile) return;
       setPickedFile(nextFile);
       fileField.onChange(createId());
+      if (titleField.value === '') titleField.onChange(nextFile.name.replace(/\.\w+$/, ''));
     } catch {
       showErrorToast('That file couldn’t be opened. Try another.');
     }
@@ -52,12 +60,6 @@ export function DocumentFormScreen({ navigation, route }: ScreenProps<'DocumentF
       title={document ? 'Edit document' : 'New document'}
       footer={<SubmitButton form={form} label="Save document" />}
     >
-      <TextField
-        {...form.bindField('title')}
-        label="Title"
-        returnKeyType="done"
-        submitBehavior="blurAndSubmit"
-      />
       <PickerField
         label="File"
         icon="attach-outline"
@@ -71,11 +73,18 @@ export function DocumentFormScreen({ navigation, route }: ScreenProps<'DocumentF
         error={fileField.error}
         onPress={pickFile}
       />
+      <TextField
+        {...titleField}
+        label="Title"
+        returnKeyType="done"
+        submitBehavior="blurAndSubmit"
+      />
       {document && (
         <RemoveButton
-          label="Delete document"
+          verb="Delete"
+          noun="document"
+          form={form}
           message="Nobody will be able to open it."
-          successMessage="Document deleted"
           request={() => api.delete('/documents/{id}', { path: { id: document.id } })}
         />
       )}

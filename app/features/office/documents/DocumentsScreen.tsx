@@ -18,18 +18,14 @@ function DocumentRow({ document, canEdit }: { document: Document; canEdit: boole
   const navigation = useNavigation();
   const { colors } = useTheme();
   const { toDate } = useFormat();
-  const open = useFileExport(async () => ({
-    ...(await api.download('/files/{id}', { path: { id: file.id } })),
-    // Content-Disposition encodes a name that is not ASCII.
-    name: file.name.replace(/[/\\]/g, '-'),
-  }));
+  const open = useFileExport(() => api.download('/files/{id}', { path: { id: file.id } }));
   const idleTrailing = canEdit ? <View /> : undefined;
   return (
     <View className="flex-row items-center">
       <View className="flex-1">
         <ListRow
           icon="document-text-outline"
-          tone="orange"
+          tone="amber"
           title={title}
           subtitle={`${formatDate(toDate(updated_at), 'full')} · ${formatFileSize(file.size_bytes)}`}
           trailing={
@@ -83,7 +79,7 @@ export function DocumentsScreen({ navigation }: ScreenProps<'Documents'>) {
         )}
         empty={{
           icon: 'document-text-outline',
-          tone: 'orange',
+          tone: 'amber',
           title: 'No documents yet',
           message: isHr
             ? 'Add the handbook and policies that everyone should have.'

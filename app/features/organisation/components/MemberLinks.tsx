@@ -13,14 +13,14 @@ export function MemberLinks({ member }: { member: Member }) {
     <ListCard>
       <ListRow
         title="Attendance"
-        icon="checkmark-done-outline"
+        icon="time-outline"
         tone="green"
         onPress={() => navigation.navigate('Attendance', params)}
       />
       {isAdmin && (
         <ListRow
           title="Route"
-          icon="map-outline"
+          icon="navigate-outline"
           tone="violet"
           onPress={() => navigation.navigate('Route', params)}
         />
@@ -28,7 +28,7 @@ export function MemberLinks({ member }: { member: Member }) {
       <ListRow
         title="Leave"
         icon="sunny-outline"
-        tone="amber"
+        tone="violet"
         onPress={() => navigation.navigate('Leave', params)}
       />
       {isAdmin && member.active && (

@@ -9,6 +9,8 @@ import { formatDistance } from '../../../utils/format';
 import { getBounds, type Coordinates } from '../../../utils/geo';
 
 interface PositionFieldProps extends FieldProps<Coordinates | null> {
+  /** What the pin marks, for screen readers. Defaults to "Site". */
+  label?: string;
   radiusM: number;
   /** The map opens on these until there is a pin. */
   landmarks: Coordinates[];
@@ -35,7 +37,14 @@ async function locatePhone(location: LocationService): Promise<LocateResult> {
 }
 
 /** A pin with its geofence, placed by a tap, a drag or the phone's position. */
-export function PositionField({ value, onChange, error, radiusM, landmarks }: PositionFieldProps) {
+export function PositionField({
+  label = 'Site',
+  value,
+  onChange,
+  error,
+  radiusM,
+  landmarks,
+}: PositionFieldProps) {
   const { MapView, location } = useServices();
   const [isLocating, setIsLocating] = useState(false);
   const [result, setResult] = useState<LocateResult>();
@@ -62,7 +71,7 @@ export function PositionField({ value, onChange, error, radiusM, landmarks }: Po
       >
         <View className="h-64 overflow-hidden rounded-card border border-border">
           <MapView
-            accessibilityLabel="Map of the site"
+            accessibilityLabel={`Map of the ${label.toLowerCase()}`}
             bounds={
               value
                 ? getBounds([value], Math.max(radiusM, MIN_PIN_MARGIN_M))
@@ -76,7 +85,7 @@ export function PositionField({ value, onChange, error, radiusM, landmarks }: Po
                       id: 'pin',
                       kind: 'pin',
                       position: value,
-                      accessibilityLabel: 'Site pin',
+                      accessibilityLabel: `${label} pin`,
                       onDragEnd: handleMove,
                     },
                   ]
@@ -92,7 +101,7 @@ export function PositionField({ value, onChange, error, radiusM, landmarks }: Po
           message={FAILURE_MESSAGES[result]}
           action={
             result === 'denied'
-              ? { label: 'Open settings', onPress: () => void location.openSettings() }
+              ? { label: 'Open phone settings', onPress: () => void location.openSettings() }
               : undefined
           }
         />

@@ -6,7 +6,7 @@ const MAX_PHONE_LENGTH = 40;
 export function PhoneField(props: FieldProps<string> & { autoComplete: 'tel' | 'off' }) {
   return (
     <TextField
-      label="Phone"
+      label="Phone (optional)"
       hint="Colleagues see it in the directory."
       icon="call-outline"
       inputMode="tel"

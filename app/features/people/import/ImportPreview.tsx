@@ -1,6 +1,14 @@
 import type { ImportAction, ImportProblem, MemberImport } from '../../../api/schema';
-import { Avatar, Badge, Card, ListRow, Notice, PagedList, Text } from '../../../components';
-import { TotalTiles } from '../../../components/TotalTiles';
+import {
+  Avatar,
+  Badge,
+  Card,
+  ListRow,
+  Notice,
+  PagedList,
+  Text,
+  TotalTiles,
+} from '../../../components';
 import type { StatusStyle } from '../../../theme';
 import { formatCount, formatNumber } from '../../../utils/format';
 import type { ImportState } from './useMemberImport';

@@ -23,7 +23,7 @@ export function AttentionSections({ attention }: { attention: Attention }) {
     <>
       <CollapsibleSection title="To approve">
         {attention.approvals.map((request) => (
-          <RequestRow key={request.id} request={request} />
+          <RequestRow key={request.id} request={request} trailing={undefined} />
         ))}
       </CollapsibleSection>
       <CollapsibleSection title="Tasks due">

@@ -8,26 +8,34 @@ import { formatNumber } from '../../../utils/format';
 interface CountCardProps {
   count: number;
   label: string;
+  /** Replaces the count and `label` when `count` is 0. */
+  emptyLabel: string;
   icon: IconName;
   tone: Tone;
   onPress: () => void;
 }
 
-function CountCard({ count, label, icon, tone, onPress }: CountCardProps) {
+function CountCard({ count, label, emptyLabel, icon, tone, onPress }: CountCardProps) {
   return (
     <Pressable
       role="button"
-      aria-label={`${formatNumber(count)} ${label.toLowerCase()}`}
+      aria-label={count > 0 ? `${formatNumber(count)} ${label.toLowerCase()}` : emptyLabel}
       onPress={onPress}
       className="flex-1 flex-row items-center gap-2.5 rounded-card bg-surface py-3 pl-3.5 pr-1 active:opacity-70"
     >
       <IconCircle icon={icon} tone={tone} />
-      <View className="flex-1">
-        <Text variant="title" weight="bold" isTabular>
-          {formatNumber(count)}
+      {count > 0 ? (
+        <View className="flex-1">
+          <Text variant="title" weight="bold" isTabular>
+            {formatNumber(count)}
+          </Text>
+          <Text variant="secondary">{label}</Text>
+        </View>
+      ) : (
+        <Text variant="secondary" weight="medium" className="flex-1 pr-2">
+          {emptyLabel}
         </Text>
-        <Text variant="secondary">{label}</Text>
-      </View>
+      )}
     </Pressable>
   );
 }
@@ -46,8 +54,9 @@ export function CountCards({
       <CountCard
         count={approvalCount}
         label="To approve"
+        emptyLabel="Nothing pending"
         icon="checkmark-done-outline"
-        tone="amber"
+        tone={approvalCount > 0 ? 'amber' : 'green'}
         onPress={() =>
           navigation.navigate('Tabs', { screen: 'Requests', params: { view: 'to_approve' } })
         }
@@ -55,6 +64,7 @@ export function CountCards({
       <CountCard
         count={chatCount}
         label="Unread"
+        emptyLabel="No unread chats"
         icon="chatbubbles-outline"
         tone="blue"
         onPress={() => navigation.navigate('Tabs', { screen: 'Chat' })}

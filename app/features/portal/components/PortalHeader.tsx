@@ -1,14 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { IconButton, Text } from '../../../components';
-import { useFormat, useMember, useOrganisation } from '../../../hooks';
+import { useFormat, useMember } from '../../../hooks';
 import { useTimeValue } from '../../../hooks/useTimeValue';
 import { formatDate } from '../../../utils/dates';
 import { InboxButton } from '../../notifications/components/InboxButton';
 import { MemberAvatar } from '../../people/components/MemberAvatar';
 
 const TICK_MS = 60_000;
+/** Below this width in scaled points, the greeting needs the avatar's space. */
+const MIN_WIDTH_FOR_AVATAR = 360;
 
 function getGreeting(hour: number): string {
   if (hour >= 4 && hour < 12) return 'Good morning';
@@ -19,7 +21,7 @@ function getGreeting(hour: number): string {
 export function PortalHeader({ unreadCount }: { unreadCount: number }) {
   const navigation = useNavigation();
   const member = useMember();
-  const organisation = useOrganisation();
+  const { width, fontScale } = useWindowDimensions();
   const format = useFormat();
   const { greeting, today } = useTimeValue(
     (now) => ({ greeting: getGreeting(format.getHour(now)), today: format.toDate(now) }),
@@ -28,7 +30,7 @@ export function PortalHeader({ unreadCount }: { unreadCount: number }) {
 
   return (
     <View className="flex-row items-center gap-2">
-      <MemberAvatar member={member} size={44} />
+      {width / fontScale >= MIN_WIDTH_FOR_AVATAR && <MemberAvatar member={member} size={44} />}
       <View className="flex-1">
         <Text
           variant="title"
@@ -41,7 +43,7 @@ export function PortalHeader({ unreadCount }: { unreadCount: number }) {
           {greeting}, {member.name.trim().split(/\s+/)[0]}
         </Text>
         <Text variant="secondary" numberOfLines={1}>
-          {formatDate(today)} · {organisation.name}
+          {formatDate(today, 'long')}
         </Text>
       </View>
       <IconButton

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
 import type { Portal } from '../../../api/schema';
-import { ListCard, ListRow } from '../../../components';
 import { useMember } from '../../../hooks';
 import { PushPermissionNotice } from '../../notifications/components/PushPermissionNotice';
-import { AnnouncementRow } from '../../office/components/AnnouncementRow';
+import { AnnouncementRow } from '../../office/announcements/AnnouncementRow';
 import { TaskRow } from '../../projects/components/TaskRow';
 import { getShortcuts } from '../catalogue';
 import type { CatalogueEntry } from '../catalogueGroups';
@@ -26,16 +25,13 @@ export function PortalSections({ portal }: { portal: Portal }) {
   const navigation = useNavigation();
   const shortcuts = getShortcuts(useMember(), portal.shortcut_keys);
   const { pending_approval_count, unread_chat_count, setup, team } = portal;
-  const hasCounts = pending_approval_count + unread_chat_count > 0;
 
   return (
     <>
-      {hasCounts && (
-        <CountCards approvalCount={pending_approval_count} chatCount={unread_chat_count} />
-      )}
+      {setup && <SetupChecklist setup={setup} />}
+      <CountCards approvalCount={pending_approval_count} chatCount={unread_chat_count} />
       {/* The permission is offered once there is something that it would have announced. */}
       {portal.unread_notification_count > 0 && <PushPermissionNotice isHiddenWhenBlocked />}
-      {setup && <SetupChecklist setup={setup} />}
       <ShortcutGrid entries={[...shortcuts, ALL_SERVICES]} />
       {team && <TeamSummaryCard team={team} />}
       <RowSection
@@ -54,16 +50,6 @@ export function PortalSections({ portal }: { portal: Portal }) {
           <AnnouncementRow key={announcement.id} announcement={announcement} />
         ))}
       </RowSection>
-      {!hasCounts && (
-        <ListCard>
-          <ListRow
-            icon="checkmark-done-outline"
-            tone="green"
-            title="Nothing pending"
-            subtitle="Requests for you to approve show here"
-          />
-        </ListCard>
-      )}
     </>
   );
 }

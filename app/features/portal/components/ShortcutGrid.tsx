@@ -14,7 +14,7 @@ export function ShortcutGrid({ entries }: { entries: CatalogueEntry[] }) {
   const columnCount = width / fontScale >= FOUR_COLUMN_WIDTH ? 4 : 3;
 
   return (
-    <Card className="flex-row flex-wrap gap-y-4 px-2">
+    <Card className="flex-row flex-wrap gap-y-4 px-0">
       {entries.map(({ title, icon, tone, screen }) => (
         <Pressable
           key={screen}
@@ -25,7 +25,15 @@ export function ShortcutGrid({ entries }: { entries: CatalogueEntry[] }) {
           style={{ width: `${Math.floor(100 / columnCount)}%` }}
         >
           <IconCircle icon={icon} tone={tone} size={48} />
-          <Text variant="badge" weight="medium" className="text-center">
+          {/* A single word shrinks, because it would otherwise break across lines. */}
+          <Text
+            variant="badge"
+            weight="medium"
+            numberOfLines={title.includes(' ') ? 2 : 1}
+            adjustsFontSizeToFit
+            className="text-center"
+            style={{ letterSpacing: -0.3 }}
+          >
             {title}
           </Text>
         </Pressable>

@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Pressable, View } from 'react-native';
 
 import type { TeamSummary } from '../../../api/schema';
-import { Icon, Text } from '../../../components';
-import { TotalTiles } from '../../../components/TotalTiles';
+import { Icon, Text, TotalTiles } from '../../../components';
 import { ATTENDANCE_STATUSES, PRESENCES } from '../../../theme';
 import { formatCount } from '../../../utils/format';
 import { OnLeaveRow } from './OnLeaveRow';

@@ -1,6 +1,6 @@
 import type { ReportColumn, ReportRow } from '../../../api/schema';
 import { Avatar, ListRow, Text } from '../../../components';
-import { useMoney } from '../../../hooks/useMoney';
+import { useReportUnits } from '../useReportUnits';
 import { formatValue } from '../values';
 
 interface MemberRowProps {
@@ -11,10 +11,10 @@ interface MemberRowProps {
 
 /** A member's first figure, beside their other figures that are not 0. */
 export function MemberRow({ row, columns, onPress }: MemberRowProps) {
-  const money = useMoney();
+  const units = useReportUnits();
   const [mainFigure, ...otherFigures] = columns.map(({ label, unit }, index) => {
     const value = row.values[index] ?? 0;
-    return { label, value, text: formatValue(value, unit, money) };
+    return { label, value, text: formatValue(value, unit, units) };
   });
   return (
     <ListRow

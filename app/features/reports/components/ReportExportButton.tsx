@@ -3,13 +3,13 @@ import { ActivityIndicator, View } from 'react-native';
 
 import { IconButton, ListRow, Sheet } from '../../../components';
 import { useApi, useIsOffline, useOrganisation, useServices } from '../../../hooks';
-import { useMoney } from '../../../hooks/useMoney';
 import { useTheme } from '../../../theme';
 import { useFileExport } from '../../files';
 import { formatPeriod } from '../../timesheets/period';
 import type { ReportFilter } from '../queries';
 import { renderReportHtml } from '../reportHtml';
 import { REPORT_STYLES } from '../reportTypes';
+import { useReportUnits } from '../useReportUnits';
 
 /** Shares the whole report for `filter`, as a PDF printed on the phone or as the server's XLSX. */
 export function ReportExportButton({
@@ -20,7 +20,7 @@ export function ReportExportButton({
   scopeLabel: string;
 }) {
   const api = useApi();
-  const money = useMoney();
+  const units = useReportUnits();
   const organisation = useOrganisation();
   const { print } = useServices();
   const { colors } = useTheme();
@@ -36,7 +36,7 @@ export function ReportExportButton({
     return {
       name: `${filter.type}-${filter.from}-${filter.to}.pdf`,
       contentType: 'application/pdf',
-      bytes: await print.renderPdf(renderReportHtml(report, heading, money)),
+      bytes: await print.renderPdf(renderReportHtml(report, heading, units)),
     };
   }
 

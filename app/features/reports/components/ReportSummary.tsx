@@ -2,20 +2,20 @@ import { View } from 'react-native';
 
 import type { Report, ReportChart, ReportMetric } from '../../../api/schema';
 import { Card, Text } from '../../../components';
-import { useMoney } from '../../../hooks/useMoney';
 import { ACCENTS, type Tone } from '../../../theme';
+import { useReportUnits } from '../useReportUnits';
 import { formatValue, getMaxValue, getPointLabel } from '../values';
 import { TrendChart } from './TrendChart';
 
 function Metrics({ metrics }: { metrics: ReportMetric[] }) {
-  const money = useMoney();
+  const units = useReportUnits();
   return (
     <Card className="flex-row flex-wrap gap-y-3">
       {metrics.map(({ label, value, unit }) => (
         <View key={label} accessible className="w-1/2 pr-2">
           <Text variant="secondary">{label}</Text>
           <Text variant="title" weight="bold" isTabular>
-            {formatValue(value, unit, money)}
+            {formatValue(value, unit, units)}
           </Text>
         </View>
       ))}
@@ -24,7 +24,7 @@ function Metrics({ metrics }: { metrics: ReportMetric[] }) {
 }
 
 function Breakdown({ chart, tone }: { chart: ReportChart; tone: Tone }) {
-  const money = useMoney();
+  const units = useReportUnits();
   const maxValue = getMaxValue(chart);
   return chart.points.map((point) => (
     <View key={point.label} accessible className="gap-1.5">
@@ -33,7 +33,7 @@ function Breakdown({ chart, tone }: { chart: ReportChart; tone: Tone }) {
           {getPointLabel(point)}
         </Text>
         <Text variant="label" weight="semibold" isTabular>
-          {formatValue(point.value, chart.unit, money)}
+          {formatValue(point.value, chart.unit, units)}
         </Text>
       </View>
       <View className="h-2 rounded-full bg-raised">

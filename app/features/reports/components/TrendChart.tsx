@@ -4,22 +4,22 @@ import { BarChart, ChartKitProvider } from 'react-native-chart-kit/v2';
 
 import type { ReportChart } from '../../../api/schema';
 import { Text } from '../../../components';
-import { useMoney } from '../../../hooks/useMoney';
 import { ACCENTS, FONTS, useTheme, type Tone } from '../../../theme';
 import { formatNumber } from '../../../utils/format';
+import { useReportUnits } from '../useReportUnits';
 import { formatValue, getAxisUnit, getPointLabel, summariseTrend } from '../values';
 
 const CHART_HEIGHT = 180;
 
 /** Bars over time. The caption names the highest bar, or the one that was tapped. */
 export function TrendChart({ chart, tone }: { chart: ReportChart; tone: Tone }) {
-  const money = useMoney();
+  const units = useReportUnits();
   const { scheme, colors } = useTheme();
   const [width, setWidth] = useState(0);
   const [selectedIndex, setSelectedIndex] = useState<number>();
   const selectedPoint = selectedIndex === undefined ? undefined : chart.points[selectedIndex];
-  const axisUnit = getAxisUnit(chart.unit, money);
-  const summary = summariseTrend(chart, money);
+  const axisUnit = getAxisUnit(chart.unit, units);
+  const summary = summariseTrend(chart, units);
   const theme = {
     background: colors.surface,
     plotBackground: colors.surface,
@@ -36,7 +36,7 @@ export function TrendChart({ chart, tone }: { chart: ReportChart; tone: Tone }) 
       <View className="flex-row gap-3">
         <Text variant="secondary" aria-live="polite" className="flex-1">
           {selectedPoint
-            ? `${getPointLabel(selectedPoint)}: ${formatValue(selectedPoint.value, chart.unit, money)}`
+            ? `${getPointLabel(selectedPoint)}: ${formatValue(selectedPoint.value, chart.unit, units)}`
             : summary}
         </Text>
         <Text variant="secondary">{axisUnit.name}</Text>
