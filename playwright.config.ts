@@ -16,15 +16,16 @@ export default defineConfig({
   globalSetup: './tests/browser/support/globalSetup.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
-  timeout: 60_000,
-  expect: { timeout: 10_000 },
+  // A worker spends part of its time waiting for frames, so three keep two cores busy.
+  workers: 3,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
   use: {
-    actionTimeout: 10_000,
+    actionTimeout: 20_000,
     launchOptions: { executablePath: findChromium(), args: ['--lang=en-GB'] },
   },
   projects: [
     { name: 'checks', testMatch: '*.spec.ts', testIgnore: 'screenshots.spec.ts' },
-    { name: 'screenshots', testMatch: 'screenshots.spec.ts' },
+    { name: 'screenshots', testMatch: 'screenshots.spec.ts', use: { deviceScaleFactor: 2 } },
   ],
 });

@@ -34,7 +34,7 @@ const findMessage = (page: Page, text: string) =>
   page.getByRole('button', { name: new RegExp(`^You, ${text}`) });
 
 test('a thread pages upward in position, and sending returns to its end', async ({
-  sharedPage: page,
+  isolatedPage: page,
 }) => {
   let releasePage = () => {};
   const isReleased = new Promise<void>((resolve) => (releasePage = resolve));

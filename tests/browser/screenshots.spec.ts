@@ -2,7 +2,7 @@
 // state of each screen to screenshots/<variant>/.
 import path from 'node:path';
 
-import { COLOR_SCHEMES, setColorScheme, showScreen } from './support/appPage';
+import { COLOR_SCHEMES, setColorScheme } from './support/appPage';
 import { testEachScreen } from './support/fixtures';
 import { getVariant } from './support/variants';
 
@@ -20,6 +20,5 @@ testEachScreen(async (page, screen) => {
     }
   }
 
-  await showScreen(page, screen);
   await (variant ? variant(page, captureScreen) : captureScreen());
 });

@@ -11,7 +11,6 @@ export const screens: ScreenDefinition[] = [
     route: 'Schedule',
     arrange: (page) => page.setViewportSize({ width: 320, height: 640 }),
     text: 'Ben',
-    isIsolated: true,
   },
   { name: 'schedule-employee', login: 'field', route: 'Schedule', text: 'Ben' },
   {

@@ -29,11 +29,11 @@ export function startDemoServer(): Promise<DevServer> {
   return startScratchServer(['-copy', process.env.DEMO_TEMPLATE_DATABASE ?? '', '-now', DEMO_TIME]);
 }
 
-/** Loads the web export in a phone-sized page at the origin of `server`. */
-export async function openApp(browser: Browser, server: DevServer): Promise<Page> {
+/** Opens a blank, phone-sized page that answers requests for the web export's files. */
+export async function openPhonePage(browser: Browser, deviceScaleFactor = 1): Promise<Page> {
   const context = await browser.newContext({
     viewport: VIEWPORT,
-    deviceScaleFactor: 2,
+    deviceScaleFactor,
     hasTouch: true,
     locale: 'en-GB',
     timezoneId: 'Europe/London',
@@ -52,11 +52,32 @@ export async function openApp(browser: Browser, server: DevServer): Promise<Page
   const page = await context.newPage();
   const session = await context.newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
+  return page;
+}
+
+/** Loads the app at the origin of `server`, with empty storage and new stand-ins. */
+export async function loadApp(page: Page, server: DevServer) {
+  // An earlier server may have had the same port.
+  const session = await page.context().newCDPSession(page);
+  await session.send('Storage.clearDataForOrigin', { origin: server.url, storageTypes: 'all' });
+  await session.detach();
   await page.clock.setSystemTime(DEMO_TIME);
   await page.goto(server.url);
   await page.evaluate(() => daymarkDev.setPanelVisible(false));
   await waitForRoute(page, 'SignIn');
-  return page;
+}
+
+/** Undoes a test's changes to the viewport and the colour scheme. */
+async function resetPage(page: Page) {
+  await page.setViewportSize(VIEWPORT);
+  await page.emulateMedia({ colorScheme: 'light' });
+}
+
+/** Returns the page to the state in which `openPhonePage` left it. */
+export async function unloadApp(page: Page) {
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await page.goto('about:blank');
+  await resetPage(page);
 }
 
 function waitForRoute(page: Page, name: string) {
@@ -103,12 +124,12 @@ export const waitUntilStill = (page: Page) => waitForIdleFrames(page, true);
 /** Signs out, which unmounts every screen, sheet and dialog and clears the query cache. */
 export async function resetApp(page: Page) {
   await page.unrouteAll({ behavior: 'ignoreErrors' });
-  await page.setViewportSize(VIEWPORT);
   await page.evaluate(() => daymarkDev.services.network.setOnline(true));
   const isSignedOut = await page.evaluate(() => !daymarkDev.runtime.sessionStore.getState().member);
   if (isSignedOut) await signIn(page, 'employee');
   await page.evaluate(() => daymarkDev.runtime.sessionStore.getState().signOut());
   await waitForRoute(page, 'SignIn');
+  await resetPage(page);
 }
 
 /** Brings the app from the Sign in screen to the state that `screen` defines. */

@@ -1,37 +1,70 @@
-import { test as base, type Browser, type Page } from '@playwright/test';
+import { test as base, type Browser, type Page, type WorkerInfo } from '@playwright/test';
 
-import { openApp, resetApp, startDemoServer } from './appPage';
+import {
+  loadApp,
+  openPhonePage,
+  resetApp,
+  showScreen,
+  startDemoServer,
+  unloadApp,
+} from './appPage';
+import { logRoute } from './routeCoverage';
 import { listScreens, type ScreenDefinition } from './screenDefinition';
 
-/** Runs `callback` with the app on the Sign in screen, in a new page with a new demo server. */
-async function withApp(browser: Browser, callback: (page: Page) => Promise<void>) {
+type PageCallback = (page: Page) => Promise<void>;
+
+async function withBlankPage(browser: Browser, { project }: WorkerInfo, callback: PageCallback) {
+  const page = await openPhonePage(browser, project.use.deviceScaleFactor);
+  await callback(page);
+  await page.context().close();
+}
+
+/** Runs `callback` with the app newly loaded in `page`, on a new demo server. */
+async function withApp(page: Page, callback: PageCallback) {
   const server = await startDemoServer();
   try {
-    const page = await openApp(browser, server);
+    await loadApp(page, server);
     await callback(page);
-    await page.context().close();
+    await unloadApp(page);
   } finally {
     await server.stop();
   }
 }
 
-/** Loading the app costs more than most screens, so the tests of a worker share one page. */
-export const test = base.extend<{ sharedPage: Page }, { workerPage: Page }>({
-  workerPage: [({ browser }, provide) => withApp(browser, provide), { scope: 'worker' }],
-  async sharedPage({ workerPage }, provide) {
-    await provide(workerPage);
-    await resetApp(workerPage);
+interface TestFixtures {
+  /** The worker's app and server, on the Sign in screen. Loading them costs more than a screen. */
+  sharedPage: Page;
+  /** A newly loaded app on a server of its own, on the Sign in screen. */
+  isolatedPage: Page;
+}
+
+export const test = base.extend<TestFixtures, { appPage: Page; blankPage: Page }>({
+  appPage: [
+    ({ browser }, provide, workerInfo) =>
+      withBlankPage(browser, workerInfo, (page) => withApp(page, provide)),
+    { scope: 'worker' },
+  ],
+  blankPage: [
+    ({ browser }, provide, workerInfo) => withBlankPage(browser, workerInfo, provide),
+    { scope: 'worker' },
+  ],
+  async sharedPage({ appPage }, provide) {
+    await provide(appPage);
+    await resetApp(appPage);
   },
+  isolatedPage: ({ blankPage }, provide) => withApp(blankPage, provide),
 });
 
-/** Declares one test per screen definition. `body` receives the app on the Sign in screen. */
+/** Declares one test per screen definition. `body` receives the app showing that screen. */
 export function testEachScreen(body: (page: Page, screen: ScreenDefinition) => Promise<void>) {
   for (const screen of listScreens()) {
     const title = `${screen.domain}/${screen.name}`;
-    if (screen.isIsolated) {
-      test(title, ({ browser }) => withApp(browser, (page) => body(page, screen)));
-    } else {
-      test(title, ({ sharedPage }) => body(sharedPage, screen));
-    }
+    const runTest = async (page: Page) => {
+      await showScreen(page, screen);
+      await logRoute(page, screen.name);
+      await body(page, screen);
+    };
+    if (screen.isIsolated) test(title, ({ isolatedPage }) => runTest(isolatedPage));
+    else test(title, ({ sharedPage }) => runTest(sharedPage));
   }
 }

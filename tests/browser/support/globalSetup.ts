@@ -5,6 +5,7 @@ import { promisify } from 'node:util';
 
 import { buildDevServer, removeDevServer } from '../../../scripts/devServer';
 import { createDemoTemplate } from './appPage';
+import { assertEveryRouteReached, startRouteLog } from './routeCoverage';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../../dev/dist-web', String(process.pid));
 
@@ -12,7 +13,8 @@ const OUTPUT_DIRECTORY = path.join(__dirname, '../../../dev/dist-web', String(pr
 async function exportApp() {
   if (process.env.WEB_EXPORT_DIRECTORY) return;
   process.env.WEB_EXPORT_DIRECTORY = OUTPUT_DIRECTORY;
-  await promisify(execFile)('npm', ['run', 'export:web', '--', '--output-dir', OUTPUT_DIRECTORY], {
+  const flags = ['--no-minify', '--output-dir', OUTPUT_DIRECTORY];
+  await promisify(execFile)('npm', ['run', 'export:web', '--', ...flags], {
     // With no address set, the dev entry calls the page's origin.
     env: { ...process.env, EXPO_PUBLIC_API_URL: '' },
   });
@@ -21,9 +23,11 @@ async function exportApp() {
 /** Prepares the app, the server and the demo data, and returns the teardown. */
 export default async function setUpBrowserTests() {
   await Promise.all([exportApp(), buildDevServer()]);
+  await startRouteLog();
   const template = await createDemoTemplate();
   return async () => {
     await template.stop();
     await Promise.all([removeDevServer(), rm(OUTPUT_DIRECTORY, { recursive: true, force: true })]);
+    await assertEveryRouteReached();
   };
 }
