@@ -32,6 +32,11 @@ func planClaims(s *seeder) {
 	s.planRequest(s.buildClaim(engineer, -4, "Parts for Fenwick Dental", []expense{
 		{"Supplies", "Isolation valves", "Hoxton Trade Counter", 46_80},
 	}, approval))
+	projectClaim := s.buildClaim(engineer, -7, "Boiler flue parts", []expense{
+		{"Supplies", "Flue elbows and seals", "Hoxton Trade Counter", 84_20},
+	}, approval)
+	projectClaim.data["project_id"] = deriveProjectID(boilerProjectName)
+	s.planRequest(projectClaim)
 	pendingID := s.planRequest(s.buildClaim(engineer, -1, "Call-out at Meridian", []expense{
 		{"Meals", "Lunch", "Copper Kettle", 12_50},
 		{"Transport", "Parking", "Dockside Car Park", 7_25},

@@ -23,7 +23,7 @@ export const screens: ScreenDefinition[] = [
       await openProject(page);
       await pressButton(page, /Costs/);
     },
-    text: /Approved expenses|No costs yet/,
+    text: 'Boiler flue parts',
   },
   { name: 'project-form', login: 'manager', route: 'ProjectForm', text: 'Create project' },
   { name: 'my-tasks', login: 'field', route: 'MyTasks', text: 'Check the ladder racks' },
