@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // jest-expo replaces Expo's fetch with a stub. This setting keeps Node's fetch.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
@@ -22,6 +24,9 @@ const createAcceptanceProject = (platform) => ({
 });
 
 module.exports = {
+  // Jest's default is one worker on two cores. An acceptance worker opens up to 8 database
+  // connections, so the upper bound keeps a large machine under PostgreSQL's default limit of 100.
+  maxWorkers: Math.min(availableParallelism(), 4),
   testTimeout: 60_000,
   projects: [
     createProject('app', 'ios', ['<rootDir>/{app,dev}/**/*.test.{ts,tsx}']),

@@ -68,6 +68,8 @@ func CopyScratch(ctx context.Context, templateName string) (*Scratch, error) {
 	}
 	query := address.Query()
 	query.Set("pool_max_conns", scratchMaxConnections)
+	// A scratch database need not survive a crash, so a commit does not wait for the disk.
+	query.Set("synchronous_commit", "off")
 	pooledAddress := *address
 	pooledAddress.RawQuery = query.Encode()
 	database, err := Open(ctx, pooledAddress.String())

@@ -8,6 +8,7 @@ import (
 	"log/slog"
 	"os"
 	"strings"
+	"sync"
 	"testing"
 	"time"
 
@@ -27,6 +28,9 @@ import (
 var StartTime = time.Date(2027, time.March, 1, 8, 0, 0, 0, time.UTC)
 
 var sharedDatabase *devdb.Scratch
+
+// isolationMutex admits one NewIsolated test of a package at a time, which bounds the package's connections.
+var isolationMutex sync.Mutex
 
 // RunMain is the TestMain of every package that has HTTP tests.
 func RunMain(m *testing.M) {
@@ -70,6 +74,8 @@ func New(t *testing.T, options ...Option) *Env {
 // NewIsolated is New with a database of its own. A test that runs jobs needs one, because jobs span organisations.
 func NewIsolated(t *testing.T, options ...Option) *Env {
 	t.Parallel()
+	isolationMutex.Lock()
+	t.Cleanup(isolationMutex.Unlock)
 	scratch, err := devdb.OpenScratch(t.Context())
 	require.NoError(t, err)
 	t.Cleanup(func() { require.NoError(t, scratch.Drop()) })
