@@ -11,6 +11,7 @@ import (
 	"daymark/backend/internal/files"
 	"daymark/backend/internal/organisation"
 	"daymark/backend/internal/platform/jobs"
+	"daymark/backend/internal/platform/optional"
 	"daymark/backend/internal/platform/postgres"
 	"daymark/backend/internal/platform/realtime"
 )
@@ -48,8 +49,6 @@ func (s *Service) GetSubscription(ctx context.Context, _ api.GetSubscriptionRequ
 	subscription := api.GetSubscription200JSONResponse{
 		Plan: usage.Plan, SeatLimit: usage.SeatLimit, UsedSeatCount: usage.MemberCount + usage.InviteCount, IsExpired: caller.IsReadOnly,
 	}
-	if usage.PaidThrough != nil {
-		subscription.PaidThrough = &api.Date{Time: *usage.PaidThrough}
-	}
+	subscription.PaidThrough = optional.ToDate(usage.PaidThrough)
 	return subscription, err
 }

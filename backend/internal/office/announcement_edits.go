@@ -60,7 +60,7 @@ func (s *Service) UpdateAnnouncement(ctx context.Context, request api.UpdateAnno
 			return api.Announcement{}, err
 		}
 		// An unchanged audience stays valid after its department is archived or its manager leaves.
-		if !isSameID(before.DepartmentID, input.DepartmentID) || !isSameID(before.ManagerID, input.ManagerID) {
+		if !optional.IsEqual(before.DepartmentID, input.DepartmentID) || !optional.IsEqual(before.ManagerID, input.ManagerID) {
 			if err := checkAudience(ctx, tx.Queries, caller, input); err != nil {
 				return api.Announcement{}, err
 			}
@@ -103,10 +103,6 @@ func lockEditableAnnouncement(ctx context.Context, tx *postgres.Tx, caller organ
 		return row, apperror.ErrForbidden
 	}
 	return row, err
-}
-
-func isSameID(a, b *uuid.UUID) bool {
-	return a == b || (a != nil && b != nil && *a == *b)
 }
 
 // checkAudience returns a 403 when caller may not address the audience of input, and a 422 when it is invalid.

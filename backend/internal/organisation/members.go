@@ -148,8 +148,6 @@ func toMember(row db.MemberProfile) api.Member {
 		Title: row.Title, Phone: row.Phone, EmployeeNumber: row.EmployeeNumber, PhotoFileID: row.PhotoFileID,
 		DepartmentID: row.DepartmentID, DepartmentName: row.DepartmentName, ReportCount: row.ReportCount,
 	}
-	if row.HireDate != nil {
-		member.HireDate = &api.Date{Time: *row.HireDate}
-	}
+	member.HireDate = optional.ToDate(row.HireDate)
 	return member
 }

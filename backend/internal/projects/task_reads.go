@@ -7,7 +7,6 @@ import (
 	"strings"
 
 	"github.com/google/uuid"
-	"github.com/oapi-codegen/runtime/types"
 
 	"daymark/backend/internal/api"
 	"daymark/backend/internal/chat"
@@ -155,9 +154,7 @@ func (s *Service) buildTasks(ctx context.Context, queries *db.Queries, caller or
 			CommentCount: row.CommentCount, CanDelete: canDeleteTask(caller, row) && !row.IsArchived,
 			ThreadID: keepListedID(row.ThreadID, threadIDs), RequestID: keepListedID(row.RequestID, requestIDs),
 		}
-		if row.Due != nil {
-			task.Due = &types.Date{Time: *row.Due}
-		}
+		task.Due = optional.ToDate(row.Due)
 		return task
 	}), err
 }

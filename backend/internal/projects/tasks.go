@@ -30,7 +30,7 @@ func (s *Service) CreateTask(ctx context.Context, request api.CreateTaskRequestO
 	params := db.CreateTaskParams{
 		OrgID: caller.OrgID, ID: optional.GetID(input.ID), ProjectID: input.ProjectID, ThreadID: input.ThreadID,
 		Title: strings.TrimSpace(input.Title), Description: strings.TrimSpace(optional.Get(input.Description, "")),
-		AssigneeID: input.AssigneeID, Due: toDate(input.Due), State: optional.Get(input.State, api.TaskStateTodo),
+		AssigneeID: input.AssigneeID, Due: optional.FromDate(input.Due), State: optional.Get(input.State, api.TaskStateTodo),
 		CreatedBy: caller.MemberID, CreatedAt: s.now(),
 	}
 	params.DoneAt = s.resolveDoneAt(params.State, nil)
@@ -153,9 +153,9 @@ func (s *Service) patchTask(ctx context.Context, tx *postgres.Tx, caller organis
 		if err := checkDue(due); err != nil {
 			return stored, err
 		}
-		params.Due = toDate(due)
+		params.Due = optional.FromDate(due)
 	}
-	isReassigned := !isSameID(params.AssigneeID, stored.AssigneeID)
+	isReassigned := !optional.IsEqual(params.AssigneeID, stored.AssigneeID)
 	if isReassigned {
 		if err := checkReassignment(ctx, tx.Queries, caller, stored.ProjectID, params.AssigneeID); err != nil {
 			return stored, err
@@ -210,15 +210,4 @@ func (s *Service) resolveDoneAt(state api.TaskState, storedDoneAt *time.Time) *t
 		return nil
 	}
 	return new(optional.Get(storedDoneAt, s.now()))
-}
-
-func isSameID(first, second *uuid.UUID) bool {
-	return first == second || (first != nil && second != nil && *first == *second)
-}
-
-func toDate(date *types.Date) *time.Time {
-	if date == nil {
-		return nil
-	}
-	return &date.Time
 }

@@ -126,25 +126,11 @@ func toOpportunities(ctx context.Context, queries *db.Queries, caller organisati
 		opportunity := api.Opportunity{
 			ID: row.ID, CustomerID: row.CustomerID, CustomerName: row.CustomerName, Title: row.Title, Stage: api.OpportunityStage(row.Stage),
 			AmountMinor: row.AmountMinor, OwnerID: row.OwnerID, OwnerName: row.OwnerName, LostReason: row.LostReason, UpdatedAt: row.UpdatedAt,
-			ExpectedCloseDate: toDate(row.ExpectedCloseDate), FollowUpDate: toDate(row.FollowUpDate), HasProject: row.ProjectID != nil,
+			ExpectedCloseDate: optional.ToDate(row.ExpectedCloseDate), FollowUpDate: optional.ToDate(row.FollowUpDate), HasProject: row.ProjectID != nil,
 		}
 		if row.ProjectID != nil && slices.Contains(openableIDs, *row.ProjectID) {
 			opportunity.ProjectID = row.ProjectID
 		}
 		return opportunity
 	}), err
-}
-
-func toDate(date *time.Time) *api.Date {
-	if date == nil {
-		return nil
-	}
-	return &api.Date{Time: *date}
-}
-
-func fromDate(date *api.Date) *time.Time {
-	if date == nil {
-		return nil
-	}
-	return &date.Time
 }

@@ -23,7 +23,7 @@ func (s *Service) CreateOpportunity(ctx context.Context, request api.CreateOppor
 	params := db.CreateOpportunityParams{
 		OrgID: caller.OrgID, ID: optional.GetID(input.ID), CustomerID: input.CustomerID, CreatedBy: caller.MemberID, UpdatedAt: s.now(),
 		Title: strings.TrimSpace(input.Title), Stage: optional.Get(input.Stage, api.OpportunityStageLead), AmountMinor: input.AmountMinor,
-		OwnerID: optional.Get(input.OwnerID, caller.MemberID), ExpectedCloseDate: fromDate(input.ExpectedCloseDate), FollowUpDate: fromDate(input.FollowUpDate),
+		OwnerID: optional.Get(input.OwnerID, caller.MemberID), ExpectedCloseDate: optional.FromDate(input.ExpectedCloseDate), FollowUpDate: optional.FromDate(input.FollowUpDate),
 	}
 	if isClosed(params.Stage) {
 		params.ClosedAt = &params.UpdatedAt
@@ -100,8 +100,8 @@ func (s *Service) patchOpportunity(ctx context.Context, tx *postgres.Tx, caller 
 	err = tx.UpdateOpportunity(ctx, db.UpdateOpportunityParams{
 		OrgID: caller.OrgID, ID: stored.ID, Stage: stage, LostReason: lostReason, OwnerID: ownerID, ClosedAt: closedAt, UpdatedAt: now,
 		Title: strings.TrimSpace(optional.Get(patch.Title, stored.Title)), AmountMinor: optional.Get(patch.AmountMinor, stored.AmountMinor),
-		ExpectedCloseDate: fromDate(optional.Apply(patch.ExpectedCloseDate, toDate(stored.ExpectedCloseDate))),
-		FollowUpDate:      fromDate(optional.Apply(patch.FollowUpDate, toDate(followUpDate))),
+		ExpectedCloseDate: optional.FromDate(optional.Apply(patch.ExpectedCloseDate, optional.ToDate(stored.ExpectedCloseDate))),
+		FollowUpDate:      optional.FromDate(optional.Apply(patch.FollowUpDate, optional.ToDate(followUpDate))),
 	})
 	if err != nil || stage == stored.Stage {
 		return err

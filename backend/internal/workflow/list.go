@@ -6,7 +6,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/oapi-codegen/runtime/types"
 
 	"daymark/backend/internal/api"
 	"daymark/backend/internal/db"
@@ -88,18 +87,11 @@ func ToRequest(row db.RequestSummary) api.Request {
 		ID: row.ID, TemplateID: row.TemplateID, TemplateName: row.TemplateName, Kind: api.RequestKind(row.Kind),
 		MemberID: row.MemberID, MemberName: row.MemberName, Title: row.Title, State: api.RequestState(row.State),
 		Step: row.Step, StepNumber: row.StepNumber, StepCount: row.StepCount, Revision: row.Revision, ApproverNames: row.ApproverNames,
-		TotalMinor: row.TotalMinor, DayCount: row.DayCount, StartDate: toDate(row.StartDate), EndDate: toDate(row.EndDate),
-		WaitingSince: row.WaitingSince, SubmittedAt: row.SubmittedAt, UpdatedAt: row.UpdatedAt, PaidOn: toDate(row.PaidOn),
+		TotalMinor: row.TotalMinor, DayCount: row.DayCount, StartDate: optional.ToDate(row.StartDate), EndDate: optional.ToDate(row.EndDate),
+		WaitingSince: row.WaitingSince, SubmittedAt: row.SubmittedAt, UpdatedAt: row.UpdatedAt, PaidOn: optional.ToDate(row.PaidOn),
 	}
 	if row.DecisionComment != "" {
 		request.DecisionComment = new(row.DecisionComment)
 	}
 	return request
-}
-
-func toDate(date *time.Time) *types.Date {
-	if date == nil {
-		return nil
-	}
-	return &types.Date{Time: *date}
 }

@@ -1,9 +1,12 @@
-// Package optional reads the optional fields of requests.
+// Package optional handles values that may be absent, such as optional request fields and nullable columns.
 package optional
 
 import (
+	"time"
+
 	"github.com/google/uuid"
 	"github.com/oapi-codegen/nullable"
+	"github.com/oapi-codegen/runtime/types"
 )
 
 // Get returns the value of field, or fallback when field is absent.
@@ -32,4 +35,25 @@ func GetID(clientID *uuid.UUID) uuid.UUID {
 		return uuid.New()
 	}
 	return *clientID
+}
+
+// IsEqual reports whether both values are absent, or both are present and equal.
+func IsEqual[T comparable](a, b *T) bool {
+	return a == b || (a != nil && b != nil && *a == *b)
+}
+
+// ToDate converts a nullable date column to its API type.
+func ToDate(date *time.Time) *types.Date {
+	if date == nil {
+		return nil
+	}
+	return &types.Date{Time: *date}
+}
+
+// FromDate converts an optional API date to its column type.
+func FromDate(date *types.Date) *time.Time {
+	if date == nil {
+		return nil
+	}
+	return &date.Time
 }
