@@ -90,7 +90,12 @@ function CustomerForm({ customer, stopPosition, isForOpportunity }: CustomerForm
         shouldShowErrors={form.hasFieldErrors}
       />
       <SectionHeader title="On the map" />
-      <PositionField {...position} radiusM={form.values.radius_m} landmarks={sites.data ?? []} />
+      <PositionField
+        {...position}
+        label="Customer"
+        radiusM={form.values.radius_m}
+        landmarks={sites.data ?? []}
+      />
       {position.value && (
         <>
           <StepperField

@@ -114,7 +114,7 @@ func TestAccessChangesAreAudited(t *testing.T) {
 
 	summaries := team.Admin.ListAuditSummaries(api.AuditCategoryAccess)
 	require.Subset(t, summaries, []string{
-		"Changed the role of Wen Worker from employee to manager", "Gave Wen Worker the hr permission",
+		"Changed the role of Wen Worker from employee to manager", "Gave Wen Worker HR access",
 		"Made Dina Director the manager of Wen Worker", "Offboarded Wen Worker and handed over to Max Manager",
 	})
 }

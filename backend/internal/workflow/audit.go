@@ -29,7 +29,7 @@ type auditedType struct {
 
 var (
 	flowAudit = auditedType{noun: "approval flow", labels: []string{"name", "steps"}, loadValues: loadFlowValues}
-	formAudit = auditedType{noun: "form", labels: []string{"name", "flow", "fulfiller", "fields"}, loadValues: loadFormValues}
+	formAudit = auditedType{noun: "form", labels: []string{"name", "flow", "task assignee", "fields"}, loadValues: loadFormValues}
 )
 
 func (s *Service) newAuditEntry(caller organisation.Caller, summary string) audit.Entry {
