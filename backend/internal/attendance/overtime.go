@@ -44,7 +44,7 @@ func evaluateOvertime(ctx context.Context, queries *db.Queries, content workflow
 		values.AddError(dateKey, "You already have overtime on that date. Withdraw or cancel it to change it.")
 	}
 	return workflow.Evaluation{
-		Title: fmt.Sprintf("Overtime, %d h %02d min", *minutes/60, *minutes%60),
+		Title: "Overtime, " + formatMinutes(*minutes),
 		Dates: new(calendar.NewDayRange(*date)),
 		OnSubmit: func(ctx context.Context, tx *postgres.Tx, _ organisation.Caller, request workflow.Request) error {
 			return tx.InsertOvertimeDay(ctx, db.InsertOvertimeDayParams{
@@ -65,4 +65,16 @@ func releaseOvertime(ctx context.Context, tx *postgres.Tx, _ organisation.Caller
 // canCancelOvertime allows the member, who only gives up their own minutes, and admins.
 func canCancelOvertime(caller organisation.Caller, request workflow.Request, _ time.Time) bool {
 	return caller.MemberID == request.MemberID || caller.IsAdmin()
+}
+
+// formatMinutes returns "45 min", "1 h" or "1 h 05 min".
+func formatMinutes(minutes int) string {
+	switch {
+	case minutes < 60:
+		return fmt.Sprintf("%d min", minutes)
+	case minutes%60 == 0:
+		return fmt.Sprintf("%d h", minutes/60)
+	default:
+		return fmt.Sprintf("%d h %02d min", minutes/60, minutes%60)
+	}
 }
