@@ -3,12 +3,12 @@ package hr
 import (
 	"context"
 	"fmt"
-	"reflect"
 	"slices"
 
 	"daymark/backend/internal/api"
 	"daymark/backend/internal/audit"
 	"daymark/backend/internal/organisation"
+	"daymark/backend/internal/platform/optional"
 	"daymark/backend/internal/platform/postgres"
 )
 
@@ -47,7 +47,7 @@ func describeMemberChange(change organisation.MemberChange) []string {
 	addIf(!before.Active && after.Active, "Reactivated %s", name)
 	addIf(change.IsDeactivation() && !change.IsOffboarding, "Deactivated %s", name)
 	addIf(before.ManagerID != nil && after.ManagerID == nil, "Removed the manager of %s", name)
-	if after.ManagerID != nil && !reflect.DeepEqual(before.ManagerID, after.ManagerID) {
+	if after.ManagerID != nil && !optional.IsEqual(before.ManagerID, after.ManagerID) {
 		summaries = append(summaries, fmt.Sprintf("Made %s the manager of %s", audit.MentionMember(*after.ManagerID), name))
 	}
 	addIf(change.IsOffboarding, "Offboarded %s and handed over to %s", name, audit.MentionMember(change.SuccessorID))
