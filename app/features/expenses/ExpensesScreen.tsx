@@ -5,6 +5,7 @@ import { Button, ChipRow, PagedList, Screen } from '../../components';
 import { useMember } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { CLAIM_STATUSES } from '../../theme';
+import { joinParts } from '../../utils/text';
 import { ClaimRow } from './components/ClaimRow';
 import { ClaimTotals } from './components/ClaimTotals';
 import { useClaims, useClaimTotals } from './queries';
@@ -35,7 +36,7 @@ export function ExpensesScreen({ navigation, route }: ScreenProps<'Expenses'>) {
 
   return (
     <Screen
-      title={(!isOwn && memberName) || 'Expenses'}
+      title={isOwn ? 'Expenses' : joinParts('Expenses', memberName)}
       isScrollable={false}
       footer={
         isOwn && (

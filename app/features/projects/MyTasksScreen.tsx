@@ -10,6 +10,7 @@ import {
 } from '../../components';
 import { useMember } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
+import { joinParts } from '../../utils/text';
 import { TaskRow } from './components/TaskRow';
 import { useTasks } from './queries';
 
@@ -54,7 +55,7 @@ export function MyTasksScreen({ navigation, route }: ScreenProps<'MyTasks'>) {
 
   return (
     <Screen
-      title={(!isOwn && memberName) || 'My tasks'}
+      title={isOwn ? 'My tasks' : joinParts('Tasks', memberName)}
       isScrollable={false}
       action={<IconButton icon="add" {...newTask} />}
     >

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { IconButton, Screen, SegmentedControl } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
+import { joinParts } from '../../utils/text';
 import { CustomerList } from './components/CustomerList';
 import { OpportunityList } from './components/OpportunityList';
 
@@ -22,7 +23,7 @@ export function SalesScreen({ navigation, route }: ScreenProps<'Sales'>) {
 
   if (memberId) {
     return (
-      <Screen title={memberName ?? 'Sales'} isScrollable={false}>
+      <Screen title={joinParts('Sales', memberName)} isScrollable={false}>
         <OpportunityList memberId={memberId} />
       </Screen>
     );

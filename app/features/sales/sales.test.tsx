@@ -72,3 +72,16 @@ test('winning an opportunity offers to create its project', async () => {
 
   expect(await screen.findByRole('button', { name: 'Create project' })).toBeOnTheScreen();
 });
+
+test('a customer that is created from a new opportunity becomes its customer', async () => {
+  await renderScreen(salesScreens, 'OpportunityForm');
+
+  await pressButton('New customer');
+  await enterText('Name', 'Harbour Mall');
+  await pressButton('Save customer');
+  await screen.findByRole('button', { name: 'Customer, Harbour Mall' });
+  await enterText('Title', 'Annual maintenance');
+  await pressButton('Save opportunity');
+
+  expect(await screen.findByText('Opportunity saved')).toBeOnTheScreen();
+});

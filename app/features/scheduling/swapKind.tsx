@@ -17,6 +17,9 @@ export const swapKind: KindDefinition = {
     shift_id: data.shift_id ? undefined : 'Choose one of your shifts',
     colleague_id: data.colleague_id ? undefined : 'Choose a colleague',
   }),
+  // The colleague's answer is the first step of the chain.
+  isOfferTo: ({ swap, chain }, memberId) =>
+    swap?.colleague.id === memberId && chain[0]?.state === 'current',
   Fields: SwapFields,
   DetailRows: SwapRows,
   DetailSection: SwapSection,

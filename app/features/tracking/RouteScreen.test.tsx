@@ -59,6 +59,25 @@ test('draws a gap as a labelled line between two solid ones', async () => {
   ).toEqual([false, false, true]);
 });
 
+test('visits at one position share a marker', async () => {
+  const visit = {
+    type: 'stop',
+    lat: 51.5,
+    lng: -0.12,
+    arrived_at: '2027-01-21T09:00:00Z',
+    departed_at: '2027-01-21T09:05:00Z',
+    duration_s: 300,
+  } as const;
+  await renderRoute({
+    ...ACTIVE_ROUTE,
+    visits: [
+      { ...visit, id: 'first' },
+      { ...visit, id: 'second' },
+    ],
+  });
+  expect(await screen.findByLabelText(/^Stop 1 and 2/)).toBeOnTheScreen();
+});
+
 test.each([
   ['10:07', 1],
   ['10:08', 0],

@@ -28,7 +28,6 @@ function SubmittedSections({ request, detail }: KindDetailProps) {
 
   return (
     <>
-      <DecisionNotice request={request} />
       {DetailSection && <DetailSection request={request} detail={detail} />}
       <SectionHeader
         title="Approval chain"
@@ -78,6 +77,7 @@ export function RequestDetailScreen({ route }: ScreenProps<'RequestDetail'>) {
           )
         }
       >
+        <DecisionNotice request={request} />
         <QueryState query={query}>{() => <SummaryCard {...props} />}</QueryState>
         {request.state !== 'draft' && <SubmittedSections {...props} />}
         {prompt?.request.id === request.id && (

@@ -70,6 +70,8 @@ export interface KindDefinition {
   DetailRows?: ComponentType<KindDetailProps>;
   /** Cards and notices between the first card and the approval chain. */
   DetailSection?: ComponentType<KindDetailProps>;
+  /** Whether the current step is an offer to `memberId`, who accepts or declines it. */
+  isOfferTo?: (detail: RequestDetail, memberId: string) => boolean;
   /** Buttons in the footer of Request Detail. `hasActions` says whether any apply. */
   actions?: {
     hasActions: (detail: RequestDetail) => boolean;

@@ -85,6 +85,16 @@ export const screens: ScreenDefinition[] = [
     },
     text: 'In exchange',
   },
+  {
+    name: 'swap-offer',
+    login: 'field',
+    route: 'Requests',
+    async steps(page) {
+      await pressRadio(page, /To approve/);
+      await pressButton(page, /Shift swap with Ben/);
+    },
+    text: 'Decline',
+  },
   { name: 'minimum-rest', login: 'admin', route: 'ScheduleSettings', text: 'Rest between shifts' },
   { name: 'shift-templates', login: 'admin', route: 'ShiftTemplates', text: 'Night' },
   {

@@ -8,24 +8,41 @@ import { useRequestAction } from '../useRequestAction';
 
 const ACTIONS = {
   reject: {
+    operation: 'reject',
     title: 'Reject this request?',
     hint: 'This ends the request. Say why.',
     buttonLabel: 'Reject request',
     successMessage: 'Request rejected',
   },
+  decline: {
+    operation: 'reject',
+    title: 'Decline this offer?',
+    hint: 'The shifts stay as they are. Say why.',
+    buttonLabel: 'Decline offer',
+    successMessage: 'Offer declined',
+  },
   return: {
+    operation: 'return',
     title: 'Return for changes?',
     hint: 'Say what to change. It can then be resubmitted.',
     buttonLabel: 'Return request',
     successMessage: 'Request returned',
   },
-  cancel: {
+  cancelLeave: {
+    operation: 'cancel',
     title: 'Cancel this leave?',
     hint: 'The days go back to the balance. A comment is optional.',
     buttonLabel: 'Cancel leave',
     successMessage: 'Leave cancelled',
   },
-};
+  cancelOvertime: {
+    operation: 'cancel',
+    title: 'Cancel this overtime?',
+    hint: 'The time comes off the timesheet. A comment is optional.',
+    buttonLabel: 'Cancel overtime',
+    successMessage: 'Overtime cancelled',
+  },
+} as const;
 
 export type CommentAction = keyof typeof ACTIONS;
 
@@ -43,17 +60,17 @@ export function CommentSheet({ action, request, isOpen, onClose }: CommentSheetP
   const isOffline = useIsOffline();
   const [text, setText] = useState('');
   const [isCommentMissing, setIsCommentMissing] = useState(false);
-  const { title, hint, buttonLabel, successMessage } = ACTIONS[action];
+  const { operation, title, hint, buttonLabel, successMessage } = ACTIONS[action];
   const { id, step, revision } = request;
   const comment = text.trim() || undefined;
 
   const send = useRequestAction({
     request: () =>
-      action === 'cancel'
+      operation === 'cancel'
         ? api.post('/requests/{id}/cancel', { path: { id }, body: { comment } })
         : api.post('/requests/{id}/actions', {
             path: { id },
-            body: { action, step, revision, comment },
+            body: { action: operation, step, revision, comment },
           }),
     successMessage,
     onConflict: onClose,
@@ -64,7 +81,7 @@ export function CommentSheet({ action, request, isOpen, onClose }: CommentSheetP
   });
 
   function handleSend() {
-    const canSend = action === 'cancel' || comment !== undefined;
+    const canSend = operation === 'cancel' || comment !== undefined;
     setIsCommentMissing(!canSend);
     if (canSend) void send.run();
   }
@@ -84,7 +101,7 @@ export function CommentSheet({ action, request, isOpen, onClose }: CommentSheetP
       />
       <Button
         label={buttonLabel}
-        variant={action === 'return' ? 'primary' : 'danger'}
+        variant={operation === 'return' ? 'primary' : 'danger'}
         isLoading={send.isPending}
         isDisabled={isOffline}
         onPress={handleSend}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { RequestOperation } from '../../../api/schema';
 import { Button, Text } from '../../../components';
-import { useApi, useIsOffline } from '../../../hooks';
+import { useApi, useIsOffline, useMember } from '../../../hooks';
 import type { KindDetailProps } from '../kindDefinition';
 import { KINDS } from '../kinds';
 import { useRequestAction } from '../useRequestAction';
@@ -28,9 +28,12 @@ export function DetailActions({ request, detail, onAskComment }: DetailActionsPr
   const api = useApi();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
+  const { id: memberId } = useMember();
   const { id, step, revision } = request;
   const { actions } = KINDS[request.kind];
   const isAllowed = (operation: RequestOperation) => detail.allowed_operations.includes(operation);
+  const isOvertime = request.kind === 'overtime';
+  const isOffer = KINDS[request.kind].isOfferTo?.(detail, memberId) ?? false;
 
   const approve = useRequestAction({
     request: () =>
@@ -38,7 +41,7 @@ export function DetailActions({ request, detail, onAskComment }: DetailActionsPr
         path: { id },
         body: { action: 'approve', step, revision },
       }),
-    successMessage: 'Request approved',
+    successMessage: isOffer ? 'Offer accepted' : 'Request approved',
   });
   const withdraw = useRequestAction({
     request: () => api.post('/requests/{id}/withdraw', { path: { id } }),
@@ -58,21 +61,23 @@ export function DetailActions({ request, detail, onAskComment }: DetailActionsPr
       {isAllowed('decide') && (
         <View className="flex-row flex-wrap gap-2">
           <Button
-            label="Reject"
+            label={isOffer ? 'Decline' : 'Reject'}
             variant="danger"
             className="grow"
             isDisabled={isDisabled}
-            onPress={() => onAskComment('reject')}
+            onPress={() => onAskComment(isOffer ? 'decline' : 'reject')}
           />
+          {!isOffer && (
+            <Button
+              label="Return"
+              variant="secondary"
+              className="grow"
+              isDisabled={isDisabled}
+              onPress={() => onAskComment('return')}
+            />
+          )}
           <Button
-            label="Return"
-            variant="secondary"
-            className="grow"
-            isDisabled={isDisabled}
-            onPress={() => onAskComment('return')}
-          />
-          <Button
-            label="Approve"
+            label={isOffer ? 'Accept' : 'Approve'}
             className="grow-[4]"
             isLoading={approve.isPending}
             isDisabled={isOffline}
@@ -97,10 +102,10 @@ export function DetailActions({ request, detail, onAskComment }: DetailActionsPr
       )}
       {isAllowed('cancel') && (
         <Button
-          label="Cancel leave"
+          label={isOvertime ? 'Cancel overtime' : 'Cancel leave'}
           variant="danger"
           isDisabled={isDisabled}
-          onPress={() => onAskComment('cancel')}
+          onPress={() => onAskComment(isOvertime ? 'cancelOvertime' : 'cancelLeave')}
         />
       )}
       {actions?.hasActions(detail) && <actions.Buttons request={request} detail={detail} />}

@@ -22,10 +22,14 @@ export function History({ events }: { events: RequestEvent[] }) {
   const { formatDateTime } = useFormat();
   if (events.every(isShownInChain)) return null;
 
+  const firstSubmission = events.find(({ type }) => type === 'submit');
+  const getVerb = (id: string, type: RequestEventType) =>
+    type === 'submit' && id !== firstSubmission?.id ? 'resubmitted' : EVENTS[type].verb;
+
   const items = events.map(({ id, type, actor, comment, at }) => ({
     ...EVENTS[type],
     id,
-    title: `${actor.name} ${EVENTS[type].verb}`,
+    title: `${actor.name} ${getVerb(id, type)}`,
     subtitle: formatDateTime(at),
     detail: comment ? (
       <Text selectable className="mt-1">

@@ -10,10 +10,10 @@ import { DecisionNotice } from '../components/DecisionNotice';
 import { describeRoute } from '../describeChain';
 import type { RequestContent } from '../kindDefinition';
 import { KINDS } from '../kinds';
-import { usePreviewQuery } from '../usePreviewQuery';
 import { RequestFields } from './RequestFields';
 import { useContentForm } from './useContentForm';
 import { DiscardDialog, useDiscardGuard } from './useDiscardGuard';
+import { useRequestPreview } from './useRequestPreview';
 
 interface RequestFormProps {
   template: FormTemplate;
@@ -48,9 +48,7 @@ export function RequestForm({ template, initialContent, labels, request }: Reque
     onSuccess: () => closeForm({ shouldShowDetail: !isReturned }),
   });
   const input = { ...identity, ...wireContent };
-  const { data: preview } = usePreviewQuery(['requests', 'preview'], input, (body) =>
-    api.post('/request-previews', { body }),
-  );
+  const preview = useRequestPreview(input);
   const guard = useDiscardGuard(form.isDirty || pendingUpload !== undefined);
 
   function closeForm({ shouldShowDetail = false } = {}) {

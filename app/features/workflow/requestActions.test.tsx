@@ -8,20 +8,24 @@ import {
   pressButton,
   renderScreen,
 } from '../../../tests/support';
-import type { RequestOperation, RequestState } from '../../api/schema';
-import { workflowScreens } from '../workflow/routes';
+import type { RequestKind, RequestOperation, RequestState } from '../../api/schema';
+import { workflowScreens } from './routes';
 
-async function openLeaveRequest(state: RequestState, operation: RequestOperation) {
+async function openRequest(
+  state: RequestState,
+  operation: RequestOperation,
+  kind: RequestKind = 'leave',
+) {
   const server = createMemoryServer();
   const detail = buildRequestDetail({ allowed_operations: [operation] });
-  const request = buildRequest({ kind: 'leave', state, step: 1, revision: 2, detail });
+  const request = buildRequest({ kind, state, step: 1, revision: 2, detail });
   server.database.requests.push(request);
   await renderScreen(workflowScreens, 'RequestDetail', { server, params: { id: request.id } });
   return server;
 }
 
 test('withdraws a request after a confirmation', async () => {
-  await openLeaveRequest('pending', 'withdraw');
+  await openRequest('pending', 'withdraw');
 
   await pressButton('Withdraw');
   await screen.findByText('Withdraw this request?');
@@ -31,7 +35,7 @@ test('withdraws a request after a confirmation', async () => {
 });
 
 test('sends nothing when the withdrawal is declined', async () => {
-  const server = await openLeaveRequest('pending', 'withdraw');
+  const server = await openRequest('pending', 'withdraw');
 
   await pressButton('Withdraw');
   await pressButton('Keep request');
@@ -40,7 +44,7 @@ test('sends nothing when the withdrawal is declined', async () => {
 });
 
 test('cancels approved leave without a comment', async () => {
-  await openLeaveRequest('approved', 'cancel');
+  await openRequest('approved', 'cancel');
 
   await pressButton('Cancel leave');
   await screen.findByText('Cancel this leave?');
@@ -49,8 +53,18 @@ test('cancels approved leave without a comment', async () => {
   expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
 });
 
+test('cancels approved overtime in its own words', async () => {
+  await openRequest('approved', 'cancel', 'overtime');
+
+  await pressButton('Cancel overtime');
+  await screen.findByText('Cancel this overtime?');
+  await pressButton('Cancel overtime');
+
+  expect(await screen.findByText('Overtime cancelled')).toBeOnTheScreen();
+});
+
 test('returns a request only with a comment', async () => {
-  const server = await openLeaveRequest('pending', 'decide');
+  const server = await openRequest('pending', 'decide');
 
   await pressButton('Return');
   await pressButton('Return request');
