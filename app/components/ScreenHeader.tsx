@@ -31,16 +31,18 @@ export function BackButton({ isFloating }: { isFloating?: boolean }) {
 /** The title row of a `Screen`. */
 export function ScreenHeader({ title, hasLargeTitle, action, secondaryAction }: ScreenHeaderProps) {
   return (
-    <View className="min-h-11 flex-row items-center gap-3">
+    <View className="min-h-11 flex-row items-center gap-2">
       {!hasLargeTitle && <BackButton />}
       {/* As wide as `secondaryAction`, which centres the title. */}
-      {secondaryAction && !hasLargeTitle ? <View className="w-11" /> : null}
-      <View className="flex-1">
+      {secondaryAction && !hasLargeTitle ? <View className="w-11 shrink-[999]" /> : null}
+      <View className="shrink grow">
         {title ? (
           <Text
             role="heading"
             variant={hasLargeTitle ? 'largeTitle' : 'title'}
             numberOfLines={1}
+            adjustsFontSizeToFit
+            minimumFontScale={0.8}
             className={hasLargeTitle ? 'text-left' : 'text-center'}
           >
             {title}
