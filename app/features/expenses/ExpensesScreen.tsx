@@ -56,7 +56,7 @@ export function ExpensesScreen({ navigation, route }: ScreenProps<'Expenses'>) {
         header={
           <>
             {!search && (
-              <ClaimTotals label={isOwn ? 'To be paid to you' : 'To pay'} totals={totals.data} />
+              <ClaimTotals label={isOwn ? 'To be paid to you' : 'To pay'} query={totals} />
             )}
             <ChipRow options={filters} value={filter} onChange={setFilter} />
           </>

@@ -99,7 +99,7 @@ export function ToPayScreen({ navigation }: ScreenProps<'ToPay'>) {
         empty={EMPTY_STATES[status]}
         header={
           <>
-            {!search && <ClaimTotals label="To pay" totals={totals.data} />}
+            {!search && <ClaimTotals label="To pay" query={totals} />}
             <SegmentedControl
               options={PAYMENT_STATUS_OPTIONS}
               value={status}

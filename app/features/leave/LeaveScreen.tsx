@@ -46,6 +46,9 @@ function OwnLeave() {
   const member = useMember();
   const requests = useRequests({ view: 'mine', kinds: ['leave'] });
   const refetch = useRefetchLeave();
+  // One failure state serves the whole screen, and its retry also reloads the balances.
+  const hasFailed = requests.isError && !requests.data;
+
   return (
     <PagedList
       query={{ ...requests, refetch }}
@@ -58,10 +61,12 @@ function OwnLeave() {
         message: 'Request time off and follow it here.',
       }}
       header={
-        <>
-          <Balances memberId={member.id} />
-          <SectionHeader title="Requests" />
-        </>
+        !hasFailed && (
+          <>
+            <Balances memberId={member.id} />
+            <SectionHeader title="Requests" />
+          </>
+        )
       }
     />
   );

@@ -1,15 +1,14 @@
 import { View } from 'react-native';
 
 import type { ClaimStatus, ClaimTotal } from '../../../api/schema';
-import { Card, Divider, Text } from '../../../components';
+import { Card, Divider, Skeleton, Text, type QueryResult } from '../../../components';
 import { useMoney } from '../../../hooks/useMoney';
 import { formatCount } from '../../../utils/format';
 
 interface ClaimTotalsProps {
   /** Names the total of the approved claims that are not paid. */
   label: string;
-  /** Undefined until they have loaded. */
-  totals?: ClaimTotal[];
+  query: QueryResult<ClaimTotal[]>;
 }
 
 const SECONDARY_TOTALS: { status: ClaimStatus; label: string }[] = [
@@ -19,9 +18,10 @@ const SECONDARY_TOTALS: { status: ClaimStatus; label: string }[] = [
 ];
 
 /** The amount to pay as a large figure, above the totals of the other statuses. */
-export function ClaimTotals({ label, totals }: ClaimTotalsProps) {
+export function ClaimTotals({ label, query: { data: totals, error } }: ClaimTotalsProps) {
   const money = useMoney();
-  if (!totals) return null;
+  // The list below reports a failure.
+  if (!totals) return error ? null : <Skeleton className="h-44 rounded-card" />;
   const getTotal = (status: ClaimStatus) =>
     totals.find((total) => total.status === status) ?? { claim_count: 0, total_minor: 0 };
   const toPay = getTotal('to_pay');

@@ -45,14 +45,14 @@ export function ActivityButtons({ customerId, opportunityId, onSaved }: Activity
   }
 
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       {ACTIONS.map(({ type, icon, ...text }) => (
         <Fragment key={type}>
           <Button
             label={text.title}
             icon={icon}
             variant="secondary"
-            className="flex-1"
+            className="grow"
             onPress={() => setOpenType(type)}
           />
           <NoteSheet

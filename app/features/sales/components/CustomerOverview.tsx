@@ -15,6 +15,7 @@ import { MapPreview } from '../../../components/map/MapPreview';
 import { useMoney } from '../../../hooks/useMoney';
 import { abridgeNames } from '../../../utils/abridgeNames';
 import { getBounds } from '../../../utils/geo';
+import { joinParts } from '../../../utils/text';
 import { useOpportunities } from '../queries';
 import { ContactRow } from './ContactRow';
 import { OpportunityRow } from './OpportunityRow';
@@ -50,7 +51,10 @@ function CustomerOpportunities({ customerId }: { customerId: string }) {
                   key={opportunity.id}
                   opportunity={opportunity}
                   leading={undefined}
-                  subtitle={`${money.formatShort(opportunity.amount_minor)} · ${opportunity.owner_name}`}
+                  subtitle={joinParts(
+                    opportunity.owner_name,
+                    opportunity.amount_minor > 0 && money.formatShort(opportunity.amount_minor),
+                  )}
                 />
               ))}
             </ListCard>

@@ -1,7 +1,13 @@
 import { useState } from 'react';
 
 import type { OpportunityStage } from '../../../api/schema';
-import { ChipRow, PagedList, SegmentedControl, type ButtonProps } from '../../../components';
+import {
+  ChipRow,
+  PagedList,
+  SegmentedControl,
+  Skeleton,
+  type ButtonProps,
+} from '../../../components';
 import { useMember } from '../../../hooks';
 import { OPPORTUNITY_STAGES } from '../../../theme';
 import { formatNumber } from '../../../utils/format';
@@ -57,6 +63,7 @@ export function OpportunityList({ memberId, createAction }: OpportunityListProps
       header={
         !search && (
           <>
+            {pipeline.isPending && <Skeleton className="h-52 rounded-card" />}
             {pipeline.data && (
               <PipelineCard totals={pipeline.data}>
                 {!memberId && (

@@ -4,6 +4,7 @@ import type { Opportunity } from '../../../api/schema';
 import { Avatar, Badge, ListRow, type ListRowProps } from '../../../components';
 import { useMoney } from '../../../hooks/useMoney';
 import { OPPORTUNITY_STAGES } from '../../../theme';
+import { joinParts } from '../../../utils/text';
 
 /** An opportunity in a list. It opens the opportunity. Other props override its own. */
 export function OpportunityRow({
@@ -17,7 +18,7 @@ export function OpportunityRow({
     <ListRow
       leading={<Avatar name={customer_name} />}
       title={title}
-      subtitle={`${customer_name} · ${money.formatShort(amount_minor)}`}
+      subtitle={joinParts(customer_name, amount_minor > 0 && money.formatShort(amount_minor))}
       trailing={<Badge {...OPPORTUNITY_STAGES[stage]} />}
       onPress={() => navigation.navigate('Opportunity', { id })}
       {...overrides}

@@ -24,15 +24,17 @@ export function OpportunitySummary({ opportunity }: { opportunity: Opportunity }
   return (
     <>
       <Card className="gap-2">
-        <View className="flex-row items-start gap-3">
-          <Text variant="title" className="flex-1">
-            {opportunity.title}
-          </Text>
+        <Text variant="title">{opportunity.title}</Text>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          {opportunity.amount_minor > 0 ? (
+            <Text variant="largeTitle" isTabular>
+              {money.formatShort(opportunity.amount_minor)}
+            </Text>
+          ) : (
+            <Text color="muted">No amount yet</Text>
+          )}
           <Badge {...OPPORTUNITY_STAGES[stage]} />
         </View>
-        <Text variant="largeTitle" isTabular>
-          {money.formatShort(opportunity.amount_minor)}
-        </Text>
         <StageStepper opportunity={opportunity} />
       </Card>
       {stage === 'lost' && <Notice tone="red" message={`Lost: ${opportunity.lost_reason}`} />}

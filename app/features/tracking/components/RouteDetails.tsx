@@ -90,7 +90,7 @@ function getRouteEvents(route: Route, isOwn: boolean, format: ZonedFormat): Rout
 
 function Total({ label, value }: { label: string; value: string }) {
   return (
-    <View accessible className="flex-1 items-center">
+    <View accessible className="shrink grow items-center">
       <Text variant="title" weight="bold" isTabular className="text-center">
         {value}
       </Text>
