@@ -57,7 +57,9 @@ function OpportunityForm({ opportunity, customer }: OpportunityFormProps) {
   const customerField = form.bindField('customer_id');
 
   // The customer form returns a new customer in the route's parameters.
-  const selectCustomer = useEffectEvent(customerField.onChange);
+  const selectCustomer = useEffectEvent((id: string) => {
+    if (id !== customerField.value) customerField.onChange(id);
+  });
   useEffect(() => {
     if (customer) selectCustomer(customer.id);
   }, [customer]);

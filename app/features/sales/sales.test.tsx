@@ -56,6 +56,7 @@ test('a logged call shows in the activity log', async () => {
 test('losing an opportunity needs a reason', async () => {
   await createOpportunity();
   await pressButton('Mark as lost');
+  await screen.findByText('Mark as lost?');
 
   await pressButton('Mark as lost');
   await screen.findByText('Write a few words first');
