@@ -51,11 +51,15 @@ export function ChipRow<Value extends string>({ options, value, onChange }: Choi
               >
                 <View
                   className={clsx(
-                    'rounded-full border px-4 py-2',
+                    'max-w-64 rounded-full border px-4 py-2',
                     isSelected ? 'border-primary bg-primary' : 'border-border bg-surface',
                   )}
                 >
-                  <Text variant="label" color={isSelected ? 'white' : 'foreground'}>
+                  <Text
+                    variant="label"
+                    numberOfLines={1}
+                    color={isSelected ? 'white' : 'foreground'}
+                  >
                     {option.label}
                   </Text>
                 </View>

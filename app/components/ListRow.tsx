@@ -9,6 +9,8 @@ import { Text } from './Text';
 export interface ListRowProps {
   title: string;
   subtitle?: string;
+  /** Truncates a subtitle that holds users' text. By default it wraps without limit. */
+  maxSubtitleLines?: number;
   icon?: IconName;
   tone?: Tone;
   /** Replaces the icon, for example with an avatar. */
@@ -21,7 +23,16 @@ export interface ListRowProps {
 const ROW_CLASSES = 'min-h-14 flex-row items-center gap-3 py-3';
 
 /** A row of a `ListCard`, a `PagedList` or a sheet. Its parent supplies the side padding. */
-export function ListRow({ title, subtitle, icon, tone, leading, trailing, onPress }: ListRowProps) {
+export function ListRow({
+  title,
+  subtitle,
+  maxSubtitleLines,
+  icon,
+  tone,
+  leading,
+  trailing,
+  onPress,
+}: ListRowProps) {
   const content = (
     <>
       {leading ?? (icon && <IconCircle icon={icon} tone={tone} />)}
@@ -29,7 +40,11 @@ export function ListRow({ title, subtitle, icon, tone, leading, trailing, onPres
         <Text weight="semibold" numberOfLines={2}>
           {title}
         </Text>
-        {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+        {subtitle ? (
+          <Text variant="secondary" numberOfLines={maxSubtitleLines}>
+            {subtitle}
+          </Text>
+        ) : null}
       </View>
       {trailing ?? (onPress && <Icon name="chevron-forward" size={18} color="muted" />)}
     </>

@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 
-import { ListCard } from './Card';
+import { Card, ListCard } from './Card';
 
 /** A grey block in place of loading content. `className` gives its size and radius. */
 export function Skeleton({ className }: { className: string }) {
@@ -22,5 +22,20 @@ export function ListSkeleton({ rowCount = 4 }: { rowCount?: number }) {
         </View>
       ))}
     </ListCard>
+  );
+}
+
+/** The loading state of one record: a card with a heading and text, above a few rows. */
+export function DetailSkeleton() {
+  return (
+    <View className="gap-3">
+      <Card className="gap-3">
+        <Skeleton className="mb-1 h-5 w-2/3 rounded-full" />
+        <Skeleton className="h-3 rounded-full" />
+        <Skeleton className="h-3 w-5/6 rounded-full" />
+        <Skeleton className="h-3 w-1/2 rounded-full" />
+      </Card>
+      <ListSkeleton rowCount={2} />
+    </View>
   );
 }

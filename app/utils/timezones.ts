@@ -2,7 +2,7 @@ import { rawTimeZones } from '@vvo/tzdb';
 import { getCalendars } from 'expo-localization';
 
 /** The tzdb entry that covers `timezone` or one of its aliases. */
-export function findTimezone(timezone: string) {
+function findTimezone(timezone: string) {
   return (
     rawTimeZones.find(({ name }) => name === timezone) ??
     rawTimeZones.find(({ group }) => group.includes(timezone))

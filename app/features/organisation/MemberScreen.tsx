@@ -19,6 +19,7 @@ import { MemberCard } from './components/MemberCard';
 import { MemberInviteButton } from './components/MemberInviteButton';
 import { MemberLinks } from './components/MemberLinks';
 import { PermissionsField } from './components/PermissionsField';
+import { isAccountDeleted } from './describeMember';
 import { useMemberProfile } from './queries';
 
 function MemberForm({ member }: { member: Member }) {
@@ -27,6 +28,7 @@ function MemberForm({ member }: { member: Member }) {
   const isAdmin = useMember().role === 'admin';
   const { sessionStore } = useRuntime();
   const organisation = useOrganisation();
+  const isDeleted = isAccountDeleted(member);
   const { role, manager_id, is_field, permissions } = member;
   const form = useApiForm<AccessValues & Pick<Member, 'permissions'>, Member>({
     initialValues: { role, manager_id, is_field, permissions: [...permissions].sort() },
@@ -48,14 +50,17 @@ function MemberForm({ member }: { member: Member }) {
     >
       <MemberCard member={member} subtitle={member.email} />
       {member.active && member.user_id === null && <MemberInviteButton member={member} />}
-      <ListCard>
-        <ListRow
-          title="Edit details"
-          subtitle={describePosition(member)}
-          icon="id-card-outline"
-          onPress={() => navigation.navigate('PersonForm', { id: member.id })}
-        />
-      </ListCard>
+      {!isDeleted && (
+        <ListCard>
+          <ListRow
+            title="Edit details"
+            maxSubtitleLines={2}
+            subtitle={describePosition(member)}
+            icon="id-card-outline"
+            onPress={() => navigation.navigate('PersonForm', { id: member.id })}
+          />
+        </ListCard>
+      )}
       {member.active && !isAdmin && <FieldStaffSwitch {...form.bindField('is_field')} />}
       {member.active && isAdmin && (
         <AccessFields
@@ -76,7 +81,7 @@ function MemberForm({ member }: { member: Member }) {
       )}
       <SectionHeader title="Records" />
       <MemberLinks member={member} />
-      {isAdmin && (
+      {isAdmin && !isDeleted && (
         <>
           <SectionHeader title="Account" />
           <MemberAccount member={member} />

@@ -4,6 +4,7 @@ import type { Subscription } from '../../api/schema';
 import {
   Badge,
   Card,
+  DetailSkeleton,
   IconCircle,
   Notice,
   ProgressBar,
@@ -59,7 +60,7 @@ export function SubscriptionScreen() {
   const query = useSubscription();
   return (
     <Screen title="Subscription" onRefresh={query.refetch}>
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={<DetailSkeleton />}>
         {(subscription) => (
           <>
             {subscription.is_expired && <ReadOnlyNotice />}

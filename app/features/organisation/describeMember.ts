@@ -6,8 +6,14 @@ export function describeMember({ role, is_field }: Pick<Member, 'role' | 'is_fie
   return is_field ? `${ROLES[role].label} · Field staff` : ROLES[role].label;
 }
 
+/** Whether the member has deleted their account, which erases their email and cannot be undone. */
+export function isAccountDeleted({ active, email }: Member): boolean {
+  return !active && email === '';
+}
+
 /** The badge of a member who cannot sign in. Undefined for everyone else. */
-export function getMembershipStatus({ active, user_id }: Member): StatusStyle | undefined {
-  if (!active) return { label: 'Deactivated', tone: 'red' };
-  return user_id === null ? { label: 'Not joined', tone: 'amber' } : undefined;
+export function getMembershipStatus(member: Member): StatusStyle | undefined {
+  if (isAccountDeleted(member)) return { label: 'Account deleted', tone: 'grey' };
+  if (!member.active) return { label: 'Deactivated', tone: 'red' };
+  return member.user_id === null ? { label: 'Not joined', tone: 'amber' } : undefined;
 }

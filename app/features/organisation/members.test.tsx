@@ -200,3 +200,10 @@ test('stores the saved organisation in the session', async () => {
     expect(runtime.sessionStore.getState().organisation?.name).toBe('Acme Field'),
   );
 });
+
+test('offers no reactivation for a deleted account', async () => {
+  await renderMember({ active: false, email: '' });
+
+  expect(await screen.findByText('Account deleted')).toBeOnTheScreen();
+  expect(screen.queryByText('Reactivate member')).not.toBeOnTheScreen();
+});

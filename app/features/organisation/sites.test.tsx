@@ -97,6 +97,18 @@ test('archives a site', async () => {
   expect(await screen.findByText('No sites yet')).toBeOnTheScreen();
 });
 
+test('archiving a site does not ask about its unsaved input', async () => {
+  await renderSites(buildSite());
+  await pressButton(/Riverside Office/);
+  await enterText('Name', 'Renamed');
+
+  await pressButton('Archive site');
+  await pressButton('Archive');
+
+  await screen.findByText('Site archived');
+  expect(getCurrentScreenName()).toBe('Sites');
+});
+
 test('says why a site in use cannot be archived', async () => {
   const { server } = await renderSites(buildSite());
   server.fail('delete', '/sites/{id}', 409, {

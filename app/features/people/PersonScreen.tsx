@@ -5,6 +5,7 @@ import type { Member } from '../../api/schema';
 import {
   Badge,
   Card,
+  DetailSkeleton,
   Divider,
   IconButton,
   IconCircle,
@@ -19,7 +20,7 @@ import { useMember } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { formatDate } from '../../utils/dates';
 import { hasPermission } from '../../utils/permissions';
-import { getMembershipStatus } from '../organisation/describeMember';
+import { getMembershipStatus, isAccountDeleted } from '../organisation/describeMember';
 import { useMemberProfile } from '../organisation/queries';
 import { MemberAvatar } from './components/MemberAvatar';
 import { PersonRow } from './components/PersonRow';
@@ -125,11 +126,11 @@ export function PersonScreen({ route, navigation }: ScreenProps<'Person'>) {
 
   return (
     <Screen title="Profile" action={renderAction()} onRefresh={query.refetch}>
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={<DetailSkeleton />}>
         {(member) => (
           <>
             <SummaryCard member={member} />
-            <DetailsCard member={member} />
+            {!isAccountDeleted(member) && <DetailsCard member={member} />}
             {member.manager_id && (
               <>
                 <SectionHeader title="Reports to" />

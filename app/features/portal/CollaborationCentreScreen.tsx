@@ -13,7 +13,7 @@ export function CollaborationCentreScreen() {
 
   return (
     <Screen title="Collaboration centre" onRefresh={search ? results.refetch : attention.refetch}>
-      <SearchBar placeholder="Search people, work and messages" onSearch={setSearch} />
+      <SearchBar placeholder="Search people, work, chat" onSearch={setSearch} />
       {search ? (
         <QueryState query={results}>{(data) => <SearchSections results={data} />}</QueryState>
       ) : (

@@ -1,5 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
+import { View } from 'react-native';
 
 import { QueryState, Screen, Skeleton, Text } from '../../components';
 import { useMember, useRuntime } from '../../hooks';
@@ -11,12 +12,24 @@ import { HeroCard } from './components/HeroCard';
 import { OffDutyCard } from './components/OffDutyCard';
 import { OnDutyCard } from './components/OnDutyCard';
 import { PortalHeader } from './components/PortalHeader';
-import { PortalSections } from './components/PortalSections';
+import { PortalSections, PortalShortcuts } from './components/PortalSections';
 import { RefusedRecords } from './components/RefusedRecords';
 import { useDutyState, useMemberQueue, usePortal } from './queries';
 
 /** The Portal stays mounted under other screens, and refetches on return once it is this old. */
 const REFOCUS_STALE_MS = 60_000;
+
+function SectionsSkeleton() {
+  return (
+    <View className="gap-3">
+      <View className="flex-row gap-3">
+        <Skeleton className="h-16 flex-1 rounded-card" />
+        <Skeleton className="h-16 flex-1 rounded-card" />
+      </View>
+      <Skeleton className="h-48 rounded-card" />
+    </View>
+  );
+}
 
 /** The home screen: the shift, what needs attention, and the shortcuts. */
 export function PortalScreen() {
@@ -66,9 +79,11 @@ export function PortalScreen() {
       <RefusedRecords shifts={portal?.shifts ?? []} />
       {renderShiftCard()}
       {duty.status === 'on_duty' && member.is_field && <TrackingOffNotice />}
-      <QueryState query={query} skeleton={<Skeleton className="h-28 rounded-card" />}>
+      <QueryState query={query} skeleton={<SectionsSkeleton />}>
         {(data) => <PortalSections portal={data} />}
       </QueryState>
+      {/* The other modules stay reachable when the Portal's request fails. */}
+      {!portal && query.error && <PortalShortcuts keys={[]} />}
     </Screen>
   );
 }

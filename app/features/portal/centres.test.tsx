@@ -62,7 +62,7 @@ test('a search replaces what needs the member', async () => {
   await renderScreen(portalScreens, 'CollaborationCentre', { server });
   await screen.findByText('Nothing needs you');
 
-  await enterText('Search people, work and messages', 'Ben');
+  await enterText('Search people, work, chat', 'Ben');
 
   expect(await screen.findByText('Ben Kovac')).toBeOnTheScreen();
   expect(screen.queryByText('Nothing needs you')).toBeNull();

@@ -48,7 +48,7 @@ export const screens: ScreenDefinition[] = [
     name: 'search',
     login: 'admin',
     route: 'CollaborationCentre',
-    steps: (page) => page.getByLabel('Search people, work and messages').fill('har'),
+    steps: (page) => page.getByLabel('Search people, work, chat').fill('har'),
     text: 'Customers',
   },
   {

@@ -10,6 +10,14 @@ export const screens: ScreenDefinition[] = [
     params: { type },
     text: /per person|Nothing in this period/,
   })),
+  ...(['expenses', 'field', 'tasks', 'pipeline'] as const).map<ScreenDefinition>((type) => ({
+    name: `report-${type}-records`,
+    login: 'manager',
+    route: 'Reports',
+    params: { type },
+    steps: (page) => page.getByRole('button', { name: /^Ben Kovac/ }).click(),
+    text: /Ben/,
+  })),
   {
     name: 'report-rows',
     login: 'manager',

@@ -7,6 +7,7 @@ import {
   Badge,
   Button,
   Card,
+  DetailSkeleton,
   Divider,
   IconButton,
   isAccessDenied,
@@ -111,7 +112,7 @@ export function AnnouncementScreen({ navigation, route }: ScreenProps<'Announcem
         )
       }
     >
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={<DetailSkeleton />}>
         {(announcement) => (
           <>
             <Article announcement={announcement} />

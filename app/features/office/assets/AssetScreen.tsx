@@ -6,6 +6,7 @@ import {
   Button,
   Card,
   DetailRow,
+  DetailSkeleton,
   IconButton,
   isAccessDenied,
   QueryState,
@@ -134,7 +135,9 @@ export function AssetScreen({ navigation, route }: ScreenProps<'Asset'>) {
         ))
       }
     >
-      <QueryState query={query}>{(data) => <AssetDetails asset={data} />}</QueryState>
+      <QueryState query={query} skeleton={<DetailSkeleton />}>
+        {(data) => <AssetDetails asset={data} />}
+      </QueryState>
       {asset && !asset.holder && (
         <RemoveButton
           verb="Archive"

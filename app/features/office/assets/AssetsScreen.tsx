@@ -62,6 +62,7 @@ export function AssetsScreen({ navigation }: ScreenProps<'Assets'>) {
             tone={asset.holder ? 'blue' : 'green'}
             title={asset.name}
             subtitle={[asset.tag, isHr && asset.holder?.name].filter(Boolean).join(' · ')}
+            maxSubtitleLines={2}
             trailing={isHr ? <AssetBadge asset={asset} /> : undefined}
             onPress={() => navigation.navigate('Asset', { id: asset.id })}
           />

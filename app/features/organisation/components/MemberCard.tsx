@@ -13,9 +13,11 @@ export function MemberCard({ member, subtitle }: { member: Member; subtitle: str
       <MemberAvatar member={member} size={64} />
       <View className="flex-1">
         <Text variant="title">{member.name}</Text>
-        <Text variant="secondary" selectable>
-          {subtitle}
-        </Text>
+        {subtitle !== '' && (
+          <Text variant="secondary" selectable>
+            {subtitle}
+          </Text>
+        )}
         <View className="mt-1.5 flex-row">
           <Badge {...(getMembershipStatus(member) ?? ROLES[member.role])} />
         </View>

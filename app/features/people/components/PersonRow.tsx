@@ -22,6 +22,7 @@ export function PersonRow({ member, actions }: PersonRowProps) {
         <ListRow
           title={member.name}
           subtitle={describePosition(member)}
+          maxSubtitleLines={2}
           leading={<MemberAvatar member={member} />}
           trailing={actions === undefined ? undefined : false}
           // `navigate` would replace the profile that lists this row.

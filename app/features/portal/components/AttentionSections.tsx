@@ -23,7 +23,12 @@ export function AttentionSections({ attention }: { attention: Attention }) {
     <>
       <CollapsibleSection title="To approve">
         {attention.approvals.map((request) => (
-          <RequestRow key={request.id} request={request} trailing={undefined} />
+          <RequestRow
+            key={request.id}
+            request={request}
+            trailing={undefined}
+            maxSubtitleLines={2}
+          />
         ))}
       </CollapsibleSection>
       <CollapsibleSection title="Tasks due">

@@ -20,10 +20,14 @@ const ALL_SERVICES: CatalogueEntry = {
   tone: 'grey',
 };
 
+/** The shortcuts with `keys`, or the member's defaults, followed by "All". */
+export function PortalShortcuts({ keys }: { keys: string[] }) {
+  return <ShortcutGrid entries={[...getShortcuts(useMember(), keys), ALL_SERVICES]} />;
+}
+
 /** Everything below the shift card. */
 export function PortalSections({ portal }: { portal: Portal }) {
   const navigation = useNavigation();
-  const shortcuts = getShortcuts(useMember(), portal.shortcut_keys);
   const { pending_approval_count, unread_chat_count, setup, team } = portal;
 
   return (
@@ -32,7 +36,7 @@ export function PortalSections({ portal }: { portal: Portal }) {
       <CountCards approvalCount={pending_approval_count} chatCount={unread_chat_count} />
       {/* The permission is offered once there is something that it would have announced. */}
       {portal.unread_notification_count > 0 && <PushPermissionNotice isHiddenWhenBlocked />}
-      <ShortcutGrid entries={[...shortcuts, ALL_SERVICES]} />
+      <PortalShortcuts keys={portal.shortcut_keys} />
       {team && <TeamSummaryCard team={team} />}
       <RowSection
         title="My tasks"

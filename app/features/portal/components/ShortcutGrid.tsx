@@ -6,6 +6,25 @@ import type { CatalogueEntry } from '../catalogueGroups';
 
 /** Below this width in scaled points, four labels do not fit side by side. */
 const FOUR_COLUMN_WIDTH = 350;
+/** A word with more letters fills its column, and gets a smaller font. */
+const MAX_WORD_LENGTH = 12;
+
+/** Several words wrap. A single word shrinks, because it would otherwise break across lines. */
+function ShortcutLabel({ title }: { title: string }) {
+  const isSingleWord = !title.includes(' ');
+  return (
+    <Text
+      variant="badge"
+      weight="medium"
+      numberOfLines={isSingleWord ? 1 : 2}
+      adjustsFontSizeToFit
+      className={isSingleWord ? 'text-center' : 'px-1 text-center'}
+      style={isSingleWord && title.length > MAX_WORD_LENGTH ? { fontSize: 11 } : undefined}
+    >
+      {title}
+    </Text>
+  );
+}
 
 /** A card of icons, each of which opens its entry's screen. */
 export function ShortcutGrid({ entries }: { entries: CatalogueEntry[] }) {
@@ -25,17 +44,7 @@ export function ShortcutGrid({ entries }: { entries: CatalogueEntry[] }) {
           style={{ width: `${Math.floor(100 / columnCount)}%` }}
         >
           <IconCircle icon={icon} tone={tone} size={48} />
-          {/* A single word shrinks, because it would otherwise break across lines. */}
-          <Text
-            variant="badge"
-            weight="medium"
-            numberOfLines={title.includes(' ') ? 2 : 1}
-            adjustsFontSizeToFit
-            className="text-center"
-            style={{ letterSpacing: -0.3 }}
-          >
-            {title}
-          </Text>
+          <ShortcutLabel title={title} />
         </Pressable>
       ))}
     </Card>

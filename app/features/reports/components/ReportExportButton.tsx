@@ -34,7 +34,7 @@ export function ReportExportButton({
       subtitle: [organisation.name, formatPeriod(filter), scopeLabel].join(' · '),
     };
     return {
-      name: `${filter.type}-${filter.from}-${filter.to}.pdf`,
+      name: `${filter.type}-report-${filter.from}-to-${filter.to}.pdf`,
       contentType: 'application/pdf',
       bytes: await print.renderPdf(renderReportHtml(report, heading, units)),
     };
