@@ -25,7 +25,6 @@ function HolidayRow({ holiday: { id, name, date } }: { holiday: Holiday }) {
   return (
     <ListRow
       icon="flag-outline"
-      tone="green"
       title={name}
       subtitle={formatDate(date, 'long')}
       trailing={
@@ -67,7 +66,6 @@ export function HolidaysScreen({ navigation }: ScreenProps<'Holidays'>) {
         header={<YearStepper year={year} onChange={setYear} />}
         empty={{
           icon: 'flag-outline',
-          tone: 'green',
           title: `No holidays in ${year}`,
           message: 'Add the days off that everyone gets.',
         }}

@@ -45,7 +45,6 @@ export function LeaveSettingsScreen({ navigation }: ScreenProps<'LeaveSettings'>
         />
         <ListRow
           icon="flag-outline"
-          tone="green"
           title="Holidays"
           subtitle="Days off for everyone"
           onPress={() => navigation.navigate('Holidays')}

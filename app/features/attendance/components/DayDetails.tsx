@@ -98,7 +98,7 @@ export function DayDetails({ day }: { day: AttendanceDay }) {
   return (
     <>
       <Text>{explainStatus(day)}</Text>
-      {holiday_name ? <Notice icon="star-outline" message={`Holiday: ${holiday_name}`} /> : null}
+      {holiday_name ? <Notice icon="flag-outline" message={`Holiday: ${holiday_name}`} /> : null}
       {leave.map((dayLeave) => (
         <Notice
           key={dayLeave.request_id}

@@ -20,7 +20,7 @@ export function MonthCalendar({ days, ...grid }: MonthCalendarProps) {
     const { status, leave = [], holiday_name } = findDay(date) ?? {};
     if (status) return { ...ATTENDANCE_STATUSES[status], icon: STATUS_ICONS[status] };
     if (leave.length > 0) return { label: 'Half day', tone: 'violet', icon: 'contrast-outline' };
-    return holiday_name ? { label: holiday_name, tone: 'blue', icon: 'star' } : undefined;
+    return holiday_name ? { label: holiday_name, tone: 'blue', icon: 'flag' } : undefined;
   }
 
   return <MonthGrid {...grid} getMark={getMark} isSelectable={(date) => Boolean(findDay(date))} />;

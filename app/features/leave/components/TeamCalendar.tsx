@@ -20,7 +20,7 @@ import { AbsenceRow, getAbsenceKey } from './AbsenceRow';
 const MARKS = {
   away: { label: 'Away', tone: 'violet', icon: 'person' },
   pending: { label: 'Pending', tone: 'amber', icon: 'time' },
-  holiday: { label: 'Holiday', tone: 'green', icon: 'flag' },
+  holiday: { label: 'Holiday', tone: 'blue', icon: 'flag' },
 } satisfies Record<string, DayMark>;
 
 /** A month of absences and holidays, above who is away in that month or on a selected date. */
@@ -96,7 +96,6 @@ export function TeamCalendar() {
                 <ListRow
                   key={id}
                   icon="flag-outline"
-                  tone="green"
                   title={name}
                   subtitle={formatDate(date, 'long')}
                 />

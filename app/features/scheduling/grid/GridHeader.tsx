@@ -50,7 +50,7 @@ function DayHeading({ date, coverage }: { date: string; coverage?: DayCoverage }
         <GridText weight="bold" color={isToday ? 'blue' : 'foreground'} isTabular>
           {formatDate(date, 'day')}
         </GridText>
-        {coverage?.holiday_name ? <Icon name="star" size={10} color="amber" /> : null}
+        {coverage?.holiday_name ? <Icon name="flag" size={10} color="blue" /> : null}
       </View>
       <GridCaption weight="semibold" color={headcount?.color}>
         {headcount?.text ?? ' '}

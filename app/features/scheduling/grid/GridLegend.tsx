@@ -36,7 +36,7 @@ export function GridLegend({ schedule: { items, templates, coverage } }: { sched
       </View>
       {holidays.map(({ date, holiday_name }) => (
         <View key={date} className="max-w-full flex-row items-center gap-1">
-          <Icon name="star" size={12} color="amber" />
+          <Icon name="flag" size={12} color="blue" />
           <Text
             variant="secondary"
             className="shrink"
