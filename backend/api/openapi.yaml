@@ -486,7 +486,7 @@ paths:
         - { $ref: '#/components/parameters/Search' }
         - { name: week_start, in: query, required: true, description: A Monday., schema: { type: string, format: date } }
         - { name: site_id, in: query, description: Only members with a shift at this site., schema: { type: string, format: uuid } }
-        - { name: manager_id, in: query, description: Only this manager and their team., schema: { type: string, format: uuid } }
+        - { name: manager_id, in: query, description: Only this manager and their team. A manager may name their own manager., schema: { type: string, format: uuid } }
         - { name: member_id, in: query, description: Only this member., schema: { type: string, format: uuid } }
       responses:
         '200':

@@ -46,6 +46,15 @@ func TestGridFilters(t *testing.T) {
 	require.Empty(t, getSchedule(team.OtherManager, "&manager_id="+team.Manager.ID.String()).Items)
 }
 
+func TestManagerSeesTheirOwnManagersTeamOnRequest(t *testing.T) {
+	team := apitest.New(t).NewTeam()
+
+	schedule := getSchedule(team.Manager, "&manager_id="+team.Director.ID.String())
+
+	require.Equal(t, []string{"Cal Colleague", "Dina Director", "Max Manager", "Wen Worker"}, listRowNames(schedule))
+	require.False(t, schedule.Items[1].CanEdit)
+}
+
 func TestOnlyTheFirstGridPageHasCoverageAndItCountsEveryPage(t *testing.T) {
 	team := apitest.New(t).NewTeam()
 	runAutofill(team.Manager, nil)
