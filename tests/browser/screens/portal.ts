@@ -28,6 +28,14 @@ export const screens: ScreenDefinition[] = [
   },
   { name: 'service-centre', login: 'manager', route: 'ServiceCentre', text: 'Start a request' },
   {
+    name: 'service-centre-office',
+    login: 'employee',
+    route: 'ServiceCentre',
+    steps: (page) =>
+      page.getByText('People and office').evaluate((heading) => heading.scrollIntoView()),
+    text: 'Start a request',
+  },
+  {
     name: 'service-centre-search',
     login: 'admin',
     route: 'ServiceCentre',
