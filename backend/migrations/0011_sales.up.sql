@@ -10,12 +10,13 @@ CREATE TABLE customers (
     radius_m   integer,
     archived   boolean NOT NULL DEFAULT false,
     created_by uuid NOT NULL,
+    search_name text GENERATED ALWAYS AS (search_text(name)) STORED, -- folding each name costs more than matching it
     PRIMARY KEY (org_id, id),
     UNIQUE (org_id, archived, name, id),
     FOREIGN KEY (org_id, owner_id) REFERENCES members,
     FOREIGN KEY (org_id, created_by) REFERENCES members
 );
-CREATE INDEX customers_search_idx ON customers USING gin (search_text(name) gin_trgm_ops) WHERE NOT archived;
+CREATE INDEX customers_search_idx ON customers USING gin (search_name gin_trgm_ops) WHERE NOT archived;
 CREATE INDEX customers_owner_idx ON customers (org_id, owner_id);
 CREATE INDEX customers_position_idx ON customers (org_id, lat, lng) WHERE lat IS NOT NULL AND NOT archived;
 
@@ -41,7 +42,8 @@ JOIN members m ON m.org_id = cm.org_id AND m.id = cm.member_id;
 
 -- A customer as lists show it.
 CREATE VIEW customer_summaries AS
-SELECT c.org_id, c.id, c.name, c.address, c.lat, c.lng, c.radius_m, c.archived, c.owner_id, m.name AS owner_name, m.scope_ids
+SELECT c.org_id, c.id, c.name, c.address, c.lat, c.lng, c.radius_m, c.archived, c.owner_id, m.name AS owner_name, m.scope_ids,
+       c.search_name
 FROM customers c
 JOIN members m ON m.org_id = c.org_id AND m.id = c.owner_id;
 

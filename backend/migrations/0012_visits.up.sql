@@ -29,16 +29,18 @@ CREATE INDEX visits_retention_idx ON visits (arrived_at) WHERE lat IS NOT NULL;
 
 -- The work date whose route shows each session, by the rule of findWorkDate in the attendance package.
 CREATE VIEW track_session_dates AS
-SELECT s.org_id, s.id, coalesce((
-           SELECT shift.date FROM shifts shift
-           WHERE shift.org_id = s.org_id AND shift.member_id = s.member_id
-             AND shift.date BETWEEN s.started_at::date - 2 AND s.started_at::date + 2
-             AND s.started_at BETWEEN shift.starts_at - interval '4 hours' AND shift.ends_at
-           ORDER BY abs(extract(epoch FROM s.started_at - shift.starts_at)), shift.date
-           LIMIT 1
-       ), (s.started_at AT TIME ZONE o.timezone)::date)::date AS work_date
+SELECT s.org_id, s.id, s.member_id, s.started_at, s.ended_at, s.distance_m,
+       coalesce(nearest.date, (s.started_at AT TIME ZONE o.timezone)::date)::date AS work_date
 FROM track_sessions s
-JOIN organisations o ON o.id = s.org_id;
+JOIN organisations o ON o.id = s.org_id
+LEFT JOIN LATERAL (
+    SELECT shift.date FROM shifts shift
+    WHERE shift.org_id = s.org_id AND shift.member_id = s.member_id
+      AND shift.date BETWEEN s.started_at::date - 2 AND s.started_at::date + 2
+      AND s.started_at BETWEEN shift.starts_at - interval '4 hours' AND shift.ends_at
+    ORDER BY abs(extract(epoch FROM s.started_at - shift.starts_at)), shift.date
+    LIMIT 1
+) nearest ON true;
 
 CREATE TABLE route_views (
     org_id     uuid NOT NULL,

@@ -27,10 +27,10 @@ CREATE TABLE acknowledgements (
 
 -- The active members whom an announcement addresses, without its author.
 CREATE VIEW announcement_audiences AS
-SELECT a.org_id, a.id AS announcement_id, m.id AS member_id, m.name,
-       EXISTS (SELECT FROM acknowledgements k WHERE k.org_id = a.org_id AND k.announcement_id = a.id AND k.member_id = m.id) AS is_acknowledged
+SELECT a.org_id, a.id AS announcement_id, m.id AS member_id, m.name, (k.member_id IS NOT NULL)::boolean AS is_acknowledged
 FROM announcements a
 JOIN members m ON m.org_id = a.org_id
+LEFT JOIN acknowledgements k ON k.org_id = a.org_id AND k.announcement_id = a.id AND k.member_id = m.id
 WHERE m.active AND m.id <> a.created_by
   AND (a.department_id IS NULL OR a.department_id = m.department_id) AND (a.manager_id IS NULL OR a.manager_id = ANY (m.scope_ids));
 

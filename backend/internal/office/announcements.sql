@@ -9,7 +9,7 @@ LIMIT @row_limit::integer;
 SELECT * FROM announcement_details WHERE org_id = @org_id AND id = @id AND viewer_id = @viewer_id;
 
 -- name: CountAnnouncementAudiences :many
-SELECT announcement_id, count(*)::integer AS audience_count, (count(*) FILTER (WHERE is_acknowledged))::integer AS acknowledged_count
+SELECT /* custom_plan */ announcement_id, count(*)::integer AS audience_count, (count(*) FILTER (WHERE is_acknowledged))::integer AS acknowledged_count
 FROM announcement_audiences
 WHERE org_id = @org_id AND announcement_id = ANY (@announcement_ids::uuid[])
 GROUP BY announcement_id;
@@ -18,7 +18,7 @@ GROUP BY announcement_id;
 SELECT member_id FROM announcement_audiences WHERE org_id = @org_id AND announcement_id = @announcement_id;
 
 -- name: ListUnacknowledgedMembers :many
-SELECT member_id AS id, name FROM announcement_audiences
+SELECT /* custom_plan */ member_id AS id, name FROM announcement_audiences
 WHERE org_id = @org_id AND announcement_id = @announcement_id AND NOT is_acknowledged
   AND (name, member_id) > (@after_name::text, @after_id::uuid)
 ORDER BY name, member_id

@@ -16,9 +16,10 @@ UPDATE projects SET name = $3, description = $4, state = $5, owner_id = $6 WHERE
 SELECT * FROM project_details WHERE org_id = $1 AND id = $2;
 
 -- name: ListProjects :many
-SELECT p.* FROM project_details p
+SELECT /* custom_plan */ p.* FROM project_details p
 WHERE p.org_id = @org_id AND p.state = @state::text
-  AND EXISTS (SELECT FROM project_scopes v WHERE v.org_id = p.org_id AND v.project_id = p.id AND v.scope_ids @> ARRAY[@scope_id::uuid])
+  AND (@scope_id::uuid = @org_id::uuid OR p.id = ANY (ARRAY(
+      SELECT v.project_id FROM project_scopes v WHERE v.org_id = @org_id AND v.scope_ids @> ARRAY[@scope_id::uuid])))
   AND (@search::text = '' OR search_text(p.name) LIKE search_pattern(@search::text))
   AND (p.name, p.id) > (@after_name::text, @after_id::uuid)
 ORDER BY p.name, p.id

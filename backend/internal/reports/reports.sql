@@ -24,10 +24,9 @@ GROUP BY m.id, m.name, i.date, i.category;
 
 -- name: ListSessionsForReport :many
 -- A session starts within a day of its work date, so the bounds on started_at only narrow the index scan.
-SELECT /* custom_plan */ m.id AS member_id, m.name, d.work_date, s.distance_m, v.customer_visit_count, v.site_visit_count, v.visit_min
+SELECT /* custom_plan */ m.id AS member_id, m.name, s.work_date, s.distance_m, v.customer_visit_count, v.site_visit_count, v.visit_min
 FROM members m
-JOIN track_sessions s ON s.org_id = m.org_id AND s.member_id = m.id
-JOIN track_session_dates d ON d.org_id = s.org_id AND d.id = s.id
+JOIN track_session_dates s ON s.org_id = m.org_id AND s.member_id = m.id
 CROSS JOIN LATERAL (
     SELECT count(customer_id)::float8 AS customer_visit_count, (count(*) - count(customer_id))::float8 AS site_visit_count,
            coalesce(floor(sum(extract(epoch FROM departed_at - arrived_at)) / 60), 0)::float8 AS visit_min
@@ -35,7 +34,7 @@ CROSS JOIN LATERAL (
 ) v
 WHERE m.org_id = @org_id AND m.scope_ids @> sqlc.arg(scope_ids)::uuid[] AND s.ended_at IS NOT NULL
   AND s.started_at BETWEEN sqlc.arg(from_instant)::timestamptz - interval '1 day' AND sqlc.arg(to_instant)::timestamptz + interval '1 day'
-  AND d.work_date BETWEEN sqlc.arg(from_date)::date AND sqlc.arg(to_date)::date;
+  AND s.work_date BETWEEN sqlc.arg(from_date)::date AND sqlc.arg(to_date)::date;
 
 -- name: ListTasksForReport :many
 -- The open tasks and those done in the period, that the caller may open by the rule of filterVisibleTasks in projects.

@@ -41,7 +41,7 @@ ORDER BY c.name, c.id;
 
 -- name: SearchCustomers :many
 SELECT /* custom_plan */ c.* FROM customer_summaries c
-WHERE c.org_id = @org_id AND NOT c.archived AND search_text(c.name) LIKE search_pattern(@search::text)
+WHERE c.org_id = @org_id AND NOT c.archived AND c.search_name LIKE search_pattern(@search::text)
   AND (c.name, c.id) > (@after_name::text, @after_id::uuid)
   AND EXISTS (SELECT FROM customer_viewers w WHERE w.org_id = c.org_id AND w.customer_id = c.id AND @scope_id::uuid = ANY (w.scope_ids))
   AND (NOT @mine_only::boolean
