@@ -9,6 +9,7 @@ import (
 	"net"
 	"os"
 	"os/signal"
+	"runtime/debug"
 	"syscall"
 	"time"
 
@@ -83,6 +84,7 @@ func runServer(logger *slog.Logger) error {
 	if err != nil {
 		return err
 	}
+	debug.FreeOSMemory() // Parsing the OpenAPI file leaves several times the live heap as garbage.
 	listener, err := net.Listen("tcp", settings.HTTPAddr)
 	if err != nil {
 		return err
