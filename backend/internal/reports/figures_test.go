@@ -25,7 +25,9 @@ func TestAttendanceReportKeepsTheFiguresOfALockedPeriod(t *testing.T) {
 
 	report := getReport(team.Manager, "attendance")
 
-	require.Equal(t, api.ReportRow{MemberID: team.Worker.ID, Name: "Wen Worker", Values: []float64{450, 0, 1, 1, 1}}, report.Rows[0])
+	require.Equal(t, api.ReportRow{
+		MemberID: team.Worker.ID, Name: "Wen Worker", Values: []float64{450, 0, 1, 1, 1}, LastDate: &api.Date{Time: getTime(2, 0, 0)},
+	}, report.Rows[0])
 	require.Equal(t, map[string]float64{"Late": 1, "Absent": 1}, mapBreakdown(report))
 }
 

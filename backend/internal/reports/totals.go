@@ -42,7 +42,8 @@ func (t *totals) addValues(memberID uuid.UUID, name string, date time.Time, valu
 	addElements(row.Values, values)
 	if index, isInPeriod := t.dates.FindIndex(date); isInPeriod {
 		t.trendByDay[index] += values[0]
-		if row.LastDate == nil || date.After(row.LastDate.Time) {
+		hasRecord := slices.ContainsFunc(values, func(value float64) bool { return value != 0 })
+		if hasRecord && (row.LastDate == nil || date.After(row.LastDate.Time)) {
 			row.LastDate = &api.Date{Time: date}
 		}
 	}
