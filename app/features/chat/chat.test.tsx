@@ -74,6 +74,12 @@ const listRowRenders = () =>
     .getAllByLabelText(/^(Dara Singh|You), /)
     .map(({ props }): unknown => props.accessibilityActions);
 
+/** FlashList mounts its first rows over several frames. */
+async function waitForRows(rowCount: number) {
+  await waitFor(() => expect(listRowRenders()).toHaveLength(rowCount));
+  return listRowRenders();
+}
+
 const countRendersSince = (previous: unknown[]) =>
   listRowRenders().filter((render) => !previous.includes(render)).length;
 
@@ -218,7 +224,7 @@ describe('budgets', () => {
 
   test('typing renders no row', async () => {
     await openThread(createServer(5));
-    const renders = listRowRenders();
+    const renders = await waitForRows(5);
 
     await enterText('Message', 'a');
 
@@ -229,7 +235,7 @@ describe('budgets', () => {
     const server = createServer(5);
     const { sequence } = storeMessage(server.database, THREAD_ID, { body: 'Anyone?' });
     await openThread(server);
-    const renders = listRowRenders();
+    const renders = await waitForRows(6);
 
     receiveMessage(server, 'Here');
     Object.assign(server.database.threads[0]?.members?.[1] ?? {}, { read_sequence: sequence });
