@@ -67,7 +67,7 @@ export function MessageList({
         onStartReachedThreshold={1}
         onScroll={({ nativeEvent }) => setIsScrolledUp(isFarFromEnd(nativeEvent))}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        keyboardDismissMode="interactive"
         ListHeaderComponent={
           // The height is constant, because FlashList anchors the rows and not the header.
           <View className="h-12 items-center justify-center">
