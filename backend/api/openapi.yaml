@@ -2408,6 +2408,7 @@ paths:
     get:
       tags: [reports]
       operationId: getReport
+      x-long-running: true
       summary: 'A manager gets their team; hr everyone''s attendance and leave; finance everyone''s expenses; an admin all.'
       parameters:
         - { $ref: '#/components/parameters/From' }

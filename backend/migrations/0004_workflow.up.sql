@@ -54,6 +54,11 @@ CREATE TABLE requests (
     submitted_at  timestamptz,
     updated_at    timestamptz NOT NULL,
     paid_on       date,
+    -- Both leave out skipped steps, which alone have the key is_skipped.
+    step_number   integer NOT NULL GENERATED ALWAYS AS (step + 1 - jsonb_array_length(
+        jsonb_path_query_array(steps, '$[0 to $step - 1].is_skipped', ('{"step": ' || step::text || '}')::jsonb))) STORED,
+    step_count    integer NOT NULL GENERATED ALWAYS AS (jsonb_array_length(steps) - jsonb_array_length(
+        jsonb_path_query_array(steps, '$[*].is_skipped'))) STORED,
     claim_status  text GENERATED ALWAYS AS (
         CASE
             WHEN kind <> 'expense' THEN NULL
@@ -105,10 +110,7 @@ CREATE TABLE request_events (
 -- A request as lists show it.
 CREATE VIEW request_summaries AS
 SELECT r.org_id, r.id, r.member_id, m.name AS member_name, r.template_id, r.template_name, r.kind, r.title, r.state, r.step,
-       -- Only a skipped step has the key is_skipped.
-       (r.step + 1 - jsonb_array_length(jsonb_path_query_array(
-           r.steps, '$[0 to $step - 1].is_skipped', jsonb_build_object('step', r.step))))::integer AS step_number,
-       (jsonb_array_length(r.steps) - jsonb_array_length(jsonb_path_query_array(r.steps, '$[*].is_skipped')))::integer AS step_count,
+       r.step_number, r.step_count,
        coalesce(CASE WHEN r.state IN ('returned', 'rejected') THEN (
            SELECT e.comment FROM request_events e
            WHERE e.org_id = r.org_id AND e.request_id = r.id AND e.revision = r.revision AND e.type IN ('return', 'reject')
@@ -127,4 +129,4 @@ FROM requests r
 JOIN members m ON m.org_id = r.org_id AND m.id = r.member_id;
 
 CREATE FUNCTION contains_text(content text, search text) RETURNS boolean LANGUAGE sql STABLE
-AS $$ SELECT search = '' OR strpos(lower(unaccent(content)), lower(unaccent(search))) > 0 $$;
+AS $$ SELECT search = '' OR strpos(search_text(content), search_text(search)) > 0 $$;

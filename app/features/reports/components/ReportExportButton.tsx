@@ -6,7 +6,7 @@ import { useApi, useIsOffline, useOrganisation, useServices } from '../../../hoo
 import { useTheme } from '../../../theme';
 import { useFileExport } from '../../files';
 import { formatPeriod } from '../../timesheets/period';
-import type { ReportFilter } from '../queries';
+import { REPORT_TIMEOUT_MS, type ReportFilter } from '../queries';
 import { renderReportHtml } from '../reportHtml';
 import { REPORT_STYLES } from '../reportTypes';
 import { useReportUnits } from '../useReportUnits';
@@ -28,7 +28,10 @@ export function ReportExportButton({
   const [isOpen, setIsOpen] = useState(false);
 
   async function createPdf() {
-    const report = await api.get('/reports', { query: { ...filter, for_export: true } });
+    const report = await api.get('/reports', {
+      query: { ...filter, for_export: true },
+      timeoutMs: REPORT_TIMEOUT_MS,
+    });
     const heading = {
       title: `${REPORT_STYLES[filter.type].label} report`,
       subtitle: [organisation.name, formatPeriod(filter), scopeLabel].join(' · '),
