@@ -11,8 +11,7 @@ import {
   SubmitButton,
   TextField,
 } from '../../components';
-import { useApi, useApiForm } from '../../hooks';
-import { useMoney } from '../../hooks/useMoney';
+import { useApi, useApiForm, useMoney } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { createNameSchema } from '../../utils/validation';
 import { FlowPreview } from './components/FlowPreview';

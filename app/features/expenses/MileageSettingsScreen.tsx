@@ -10,8 +10,7 @@ import {
   SegmentedControl,
   SubmitButton,
 } from '../../components';
-import { useApi, useApiForm } from '../../hooks';
-import { useMoney } from '../../hooks/useMoney';
+import { useApi, useApiForm, useMoney } from '../../hooks';
 import { DISTANCE_UNITS, parseRate, toRateText } from './mileage';
 import { useMileageSettings } from './queries';
 

@@ -1,6 +1,5 @@
 import type { RequestKind } from '../../api/schema';
-import { useFormat } from '../../hooks';
-import { useMoney } from '../../hooks/useMoney';
+import { useFormat, useMoney } from '../../hooks';
 import { correctionKind, overtimeKind } from '../attendance/requestKinds';
 import { expenseKind } from '../expenses/kind';
 import { leaveKind } from '../leave/kind';

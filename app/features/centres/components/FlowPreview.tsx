@@ -2,8 +2,7 @@ import { useState } from 'react';
 
 import type { FlowPreviewInput } from '../../../api/schema';
 import { Card, Notice, QueryState } from '../../../components';
-import { useApi } from '../../../hooks';
-import { useMoney } from '../../../hooks/useMoney';
+import { useApi, useMoney } from '../../../hooks';
 import { MemberField } from '../../organisation/components/MemberField';
 import { ChainTimeline } from '../../workflow/components/ChainTimeline';
 import { usePreviewQuery } from '../../workflow/usePreviewQuery';

@@ -10,7 +10,7 @@ import {
   type FieldProps,
   type IconName,
 } from '../../../components';
-import { useMoney } from '../../../hooks/useMoney';
+import { useMoney } from '../../../hooks';
 import { MemberSheet } from '../../organisation/components/MemberSheet';
 import { STEP_ROLES } from '../../workflow/describeChain';
 import {

@@ -1,5 +1,5 @@
 import { MoneyField, TextField } from '../../../components';
-import { useMoney } from '../../../hooks/useMoney';
+import { useMoney } from '../../../hooks';
 import { parseThresholds, type Thresholds } from '../stepDrafts';
 
 interface ThresholdFieldsProps {

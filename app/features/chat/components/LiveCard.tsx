@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import type { Card, CardType } from '../../../api/schema';
 import { Badge, IconCircle, Text, type IconName } from '../../../components';
-import { useMoney } from '../../../hooks/useMoney';
+import { useMoney } from '../../../hooks';
 import {
   OPPORTUNITY_STAGES,
   REQUEST_STATES,

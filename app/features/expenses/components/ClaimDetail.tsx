@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { Button, DetailRow, ListCard, Notice, SectionHeader } from '../../../components';
-import { useMoney } from '../../../hooks/useMoney';
+import { useMoney } from '../../../hooks';
 import { formatDate } from '../../../utils/dates';
 import { formatCount } from '../../../utils/format';
 import { getText, type KindDetailProps } from '../../workflow/kindDefinition';

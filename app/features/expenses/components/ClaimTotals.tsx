@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import type { ClaimStatus, ClaimTotal } from '../../../api/schema';
 import { Card, Divider, Skeleton, Text, type QueryResult } from '../../../components';
-import { useMoney } from '../../../hooks/useMoney';
+import { useMoney } from '../../../hooks';
 import { formatCount } from '../../../utils/format';
 
 interface ClaimTotalsProps {

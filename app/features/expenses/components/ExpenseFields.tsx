@@ -9,7 +9,7 @@ import {
   SelectField,
   TextField,
 } from '../../../components';
-import { useMoney } from '../../../hooks/useMoney';
+import { useMoney } from '../../../hooks';
 import { PhotoField } from '../../files';
 import { getCategoryIcon } from '../categoryIcons';
 import { INVALID_AMOUNT_MINOR, type ItemErrors } from '../claimItems';

@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import type { ExpenseItemInput } from '../../../api/schema';
 import { FieldMessage, Icon, IconCircle, Text } from '../../../components';
-import { useMoney } from '../../../hooks/useMoney';
+import { useMoney } from '../../../hooks';
 import { formatDate } from '../../../utils/dates';
 import { PhotoThumbnail } from '../../files';
 import { getCategoryIcon } from '../categoryIcons';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import type { ExpenseItemInput, MileageSettings } from '../../../api/schema';
 import { DetailRow, Text, TextField } from '../../../components';
-import { useMoney } from '../../../hooks/useMoney';
+import { useMoney } from '../../../hooks';
 import { formatDate } from '../../../utils/dates';
 
 import { parseNumber } from '../../workflow/form/parseNumber';

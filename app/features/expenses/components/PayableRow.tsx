@@ -2,7 +2,7 @@ import { Pressable, View } from 'react-native';
 
 import type { Request } from '../../../api/schema';
 import { Icon } from '../../../components';
-import { useMoney } from '../../../hooks/useMoney';
+import { useMoney } from '../../../hooks';
 import { formatDate } from '../../../utils/dates';
 import { RequestRow } from '../../workflow/components/RequestRow';
 

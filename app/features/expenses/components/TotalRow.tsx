@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { Text } from '../../../components';
-import { useMoney } from '../../../hooks/useMoney';
+import { useMoney } from '../../../hooks';
 
 /** A sum in large figures, for a footer. */
 export function TotalRow({ label, totalMinor }: { label: string; totalMinor: number }) {

@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import type { Project } from '../../../api/schema';
 import { Avatar, Card, Icon, IconCircle, Text, type IconName } from '../../../components';
-import { useMoney } from '../../../hooks/useMoney';
+import { useMoney } from '../../../hooks';
 import type { Tone } from '../../../theme';
 import { abridgeNames } from '../../../utils/abridgeNames';
 import { ProjectProgress } from './ProjectProgress';

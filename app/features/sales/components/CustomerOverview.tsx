@@ -12,7 +12,7 @@ import {
   Text,
 } from '../../../components';
 import { MapPreview } from '../../../components/map/MapPreview';
-import { useMoney } from '../../../hooks/useMoney';
+import { useMoney } from '../../../hooks';
 import { abridgeNames } from '../../../utils/abridgeNames';
 import { getBounds } from '../../../utils/geo';
 import { joinParts } from '../../../utils/text';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { Opportunity } from '../../../api/schema';
 import { Avatar, Badge, ListRow, type ListRowProps } from '../../../components';
-import { useMoney } from '../../../hooks/useMoney';
+import { useMoney } from '../../../hooks';
 import { OPPORTUNITY_STAGES } from '../../../theme';
 import { joinParts } from '../../../utils/text';
 

@@ -3,8 +3,7 @@ import { View } from 'react-native';
 
 import type { Opportunity } from '../../../api/schema';
 import { Avatar, Badge, Card, ListCard, ListRow, Notice, Text } from '../../../components';
-import { useFormat } from '../../../hooks';
-import { useMoney } from '../../../hooks/useMoney';
+import { useFormat, useMoney } from '../../../hooks';
 import { OPPORTUNITY_STAGES } from '../../../theme';
 import { formatDate } from '../../../utils/dates';
 import { OPEN_STAGES } from '../stages';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { StageTotal } from '../../../api/schema';
 import { Card, ProgressBar, Text } from '../../../components';
-import { useMoney } from '../../../hooks/useMoney';
+import { useMoney } from '../../../hooks';
 import { OPPORTUNITY_STAGES } from '../../../theme';
 import { OPEN_STAGES, sumStages } from '../stages';
 
