@@ -33,7 +33,7 @@ export function HolidayFormScreen({ navigation }: ScreenProps<'HolidayForm'>) {
       <DateField
         {...form.bindField('date')}
         label="Date"
-        hint="Leave already requested keeps its number of days."
+        hint="Anyone with leave on that date gets the day back, unless they have a shift."
       />
     </Screen>
   );

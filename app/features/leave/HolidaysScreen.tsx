@@ -16,7 +16,7 @@ function HolidayRow({ holiday: { id, name, date } }: { holiday: Holiday }) {
     request: () => api.delete('/holidays/{id}', { path: { id } }),
     confirmation: {
       title: `Remove ${name}?`,
-      message: 'Leave already requested keeps its number of days.',
+      message: 'Anyone with leave on that date is charged the day, unless it is their day off.',
       confirmLabel: 'Remove',
       isDestructive: true,
     },
