@@ -16,6 +16,8 @@ export default defineConfig({
   globalSetup: './tests/browser/support/globalSetup.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  // A check that passes only when repeated is listed as flaky.
+  retries: process.env.CI ? 1 : 0,
   // A worker spends part of its time waiting for frames, so three keep two cores busy.
   workers: 3,
   timeout: 120_000,

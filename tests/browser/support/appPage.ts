@@ -107,7 +107,14 @@ function waitForIdleFrames(page: Page, isFetchingAllowed: boolean) {
       while (idleFrameCount < requiredFrameCount) {
         await new Promise(requestAnimationFrame);
         const isBusy = !isFetchingAllowed && daymarkDev.runtime.queryClient.isFetching() > 0;
-        idleFrameCount = isBusy ? 0 : idleFrameCount + 1;
+        // A CSS animation, such as a dialog's fade, changes no attribute. A spinner's never ends.
+        const isAnimating = document
+          .getAnimations()
+          .some(
+            ({ playState, effect }) =>
+              playState === 'running' && effect?.getTiming().iterations !== Infinity,
+          );
+        idleFrameCount = isBusy || isAnimating ? 0 : idleFrameCount + 1;
       }
       observer.disconnect();
     },
