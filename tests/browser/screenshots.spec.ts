@@ -1,24 +1,23 @@
-// Writes each screen to screenshots/. With VARIANT set, for example to `loading`, it writes that
-// state of each screen to screenshots/<variant>/.
+// Writes each screen to screenshots/<variant>/, for each state that VARIANT selects.
 import path from 'node:path';
 
 import { COLOR_SCHEMES, setColorScheme } from './support/appPage';
 import { testEachScreen } from './support/fixtures';
-import { getVariant } from './support/variants';
+import { resetVariant, selectVariants } from './support/variants';
 
-const variantName = process.env.VARIANT ?? '';
-const variant = variantName ? getVariant(variantName) : undefined;
+const variants = selectVariants(process.env.VARIANT ?? 'all');
 
 testEachScreen(async (page, screen) => {
-  async function captureScreen() {
-    for (const colorScheme of COLOR_SCHEMES) {
-      await setColorScheme(page, colorScheme);
-      await page.screenshot({
-        path: path.join('screenshots', variantName, `${screen.name}.${colorScheme}.png`),
-        animations: 'disabled',
-      });
-    }
+  for (const [variantName, showVariant] of variants) {
+    await showVariant(page, async () => {
+      for (const colorScheme of COLOR_SCHEMES) {
+        await setColorScheme(page, colorScheme);
+        await page.screenshot({
+          path: path.join('screenshots', variantName, `${screen.name}.${colorScheme}.png`),
+          animations: 'disabled',
+        });
+      }
+    });
+    await resetVariant(page);
   }
-
-  await (variant ? variant(page, captureScreen) : captureScreen());
 });

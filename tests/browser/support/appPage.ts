@@ -128,15 +128,20 @@ export const waitUntilIdle = (page: Page) => waitForIdleFrames(page, false);
 /** Resolves once the document's elements have stopped changing, even while a query is loading. */
 export const waitUntilStill = (page: Page) => waitForIdleFrames(page, true);
 
-/** Signs out, which unmounts every screen, sheet and dialog and clears the query cache. */
-export async function resetApp(page: Page) {
+/** Undoes a test's changes to the requests, the signal, the viewport and the colour scheme. */
+export async function resetEnvironment(page: Page) {
   await page.unrouteAll({ behavior: 'ignoreErrors' });
   await page.evaluate(() => daymarkDev.services.network.setOnline(true));
+  await resetPage(page);
+}
+
+/** Signs out, which unmounts every screen, sheet and dialog and clears the query cache. */
+export async function resetApp(page: Page) {
+  await resetEnvironment(page);
   const isSignedOut = await page.evaluate(() => !daymarkDev.runtime.sessionStore.getState().member);
   if (isSignedOut) await signIn(page, 'employee');
   await page.evaluate(() => daymarkDev.runtime.sessionStore.getState().signOut());
   await waitForRoute(page, 'SignIn');
-  await resetPage(page);
 }
 
 /** Brings the app from the Sign in screen to the state that `screen` defines. */

@@ -1,12 +1,13 @@
 import type { Page, Route } from '@playwright/test';
 
-import { NARROW_VIEWPORT, waitUntilIdle, waitUntilStill } from './appPage';
+import { NARROW_VIEWPORT, resetEnvironment, waitUntilIdle, waitUntilStill } from './appPage';
 
-/** Changes the screen that is showing, calls `capture`, and leaves `resetApp` the rest to undo. */
+/** Changes the screen that is showing and calls `capture`. `resetVariant` undoes the change. */
 type Variant = (page: Page, capture: () => Promise<void>) => Promise<void>;
 
 const NAME_KEY_PATTERN = /(^|_)(name|title)$/;
 const LONG_NAME_SUFFIX = ' Featherstonehaugh-Cholmondeley of Upper Northumberland';
+const LARGE_FONT_SCALE = 1.3;
 
 function interceptReads(page: Page, handleRead: (route: Route) => Promise<void>) {
   return page.route('**', (route) => {
@@ -56,9 +57,45 @@ function emptyLists(json: string): unknown {
   return body;
 }
 
+/** Scales every text but icons, since a browser has no system font scale. Returns the effects. */
+function scaleFonts(page: Page) {
+  return page.evaluateHandle((scale) => {
+    const scaleLength = (length: string) =>
+      length.endsWith('px') ? `${parseFloat(length) * scale}px` : length;
+    return Array.from(document.querySelectorAll('[dir="auto"], input, textarea'))
+      .map((element) => ({ element, style: getComputedStyle(element) }))
+      .filter(({ style }) => !/ionicons/i.test(style.fontFamily))
+      .map(({ element, style }) => ({
+        element,
+        keyframe: {
+          fontSize: scaleLength(style.fontSize),
+          lineHeight: scaleLength(style.lineHeight),
+        },
+      }))
+      .map(({ element, keyframe }) => element.animate(keyframe, { fill: 'forwards' }));
+  }, LARGE_FONT_SCALE);
+}
+
+/** The last three come last because they unmount a screen's forms and sheets. */
 const VARIANTS: Record<string, Variant> = {
+  data: (_page, capture) => capture(),
+
   async narrow(page, capture) {
     await page.setViewportSize(NARROW_VIEWPORT);
+    await waitUntilIdle(page);
+    await capture();
+  },
+
+  async 'large-text'(page, capture) {
+    const effects = await scaleFonts(page);
+    await waitUntilIdle(page);
+    await capture();
+    await effects.evaluate((animations) => animations.forEach((animation) => animation.cancel()));
+  },
+
+  async offline(page, capture) {
+    await page.evaluate(() => daymarkDev.services.network.setOnline(false));
+    await refetchQueries(page);
     await waitUntilIdle(page);
     await capture();
   },
@@ -83,18 +120,20 @@ const VARIANTS: Record<string, Variant> = {
     await waitUntilIdle(page);
     await capture();
   },
-
-  async offline(page, capture) {
-    await page.evaluate(() => daymarkDev.services.network.setOnline(false));
-    await refetchQueries(page);
-    await waitUntilIdle(page);
-    await capture();
-  },
 };
 
-/** Returns the variant called `name`. */
-export function getVariant(name: string): Variant {
-  const variant = VARIANTS[name];
-  if (variant) return variant;
-  throw new Error(`VARIANT is "${name}"; expected one of ${Object.keys(VARIANTS).join(', ')}`);
+/** Returns the variants that `selection` names: `all`, or names separated by commas. */
+export function selectVariants(selection: string): [string, Variant][] {
+  const knownNames = Object.keys(VARIANTS);
+  const names = selection === 'all' ? knownNames : selection.split(',');
+  if (names.some((name) => !knownNames.includes(name))) {
+    throw new Error(`VARIANT is "${selection}"; expected all, or any of ${knownNames.join(',')}`);
+  }
+  return Object.entries(VARIANTS).filter(([name]) => names.includes(name));
+}
+
+/** Prepares the screen that is showing for the next variant. */
+export async function resetVariant(page: Page) {
+  await resetEnvironment(page);
+  await waitUntilIdle(page);
 }
