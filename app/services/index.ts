@@ -1,6 +1,7 @@
 import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
 
+import type { ClipboardService } from './clipboard';
 import type { CrashReportService } from './crashReports';
 import type { DateTimePickerProps } from './dateTimePicker';
 import type { DocumentService } from './documents';
@@ -24,6 +25,7 @@ export interface Services {
   secureStorage: SecureStorage;
   network: NetworkService;
   crashReports: CrashReportService;
+  clipboard: ClipboardService;
   share: ShareService;
   photos: PhotoService;
   documents: DocumentService;

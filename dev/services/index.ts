@@ -23,6 +23,7 @@ export function createDevServices(
   const network = createFakeNetwork();
   const httpAdapter = network.wrapAdapter(adapter);
   const recordedErrors: Error[] = [];
+  const copiedTexts: string[] = [];
   const sharedMessages: string[] = [];
   const sharedFiles: DownloadedFile[] = [];
 
@@ -37,6 +38,7 @@ export function createDevServices(
     },
     network,
     crashReports: { recordError: (error) => void recordedErrors.push(error), setMemberId() {} },
+    clipboard: { copyText: async (text) => void copiedTexts.push(text) },
     share: {
       shareText: async (message) => void sharedMessages.push(message),
       shareFile: async (file) => void sharedFiles.push(file),
@@ -56,7 +58,7 @@ export function createDevServices(
     DateTimePicker,
   } satisfies Services;
 
-  return { ...services, recordedErrors, sharedMessages, sharedFiles };
+  return { ...services, recordedErrors, copiedTexts, sharedMessages, sharedFiles };
 }
 
 export type DevServices = ReturnType<typeof createDevServices>;

@@ -1,4 +1,5 @@
 import { getAdapter } from 'axios';
+import { setStringAsync } from 'expo-clipboard';
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import * as SecureStore from 'expo-secure-store';
 
@@ -47,6 +48,7 @@ export function createNativeServices(): Services {
     secureStorage,
     network,
     crashReports: createCrashReports(),
+    clipboard: { copyText: async (text) => void (await setStringAsync(text)) },
     share: nativeShare,
     photos: nativePhotos,
     documents: nativeDocuments,
