@@ -68,7 +68,11 @@ export function toApiError(error: unknown): ApiError {
     return new ApiError(isTimeout ? 'timeout' : 'offline');
   }
   const { status, data } = error.response;
-  const body = isErrorBody(data) ? data : undefined;
+  return createStatusError(status, isErrorBody(data) ? data : undefined);
+}
+
+/** The error for a response with `status`. */
+export function createStatusError(status: number, body?: ErrorBody): ApiError {
   // This 403 denies no access, so cached data stays visible.
   if (body?.code === 'subscription_expired') return new ApiError('read_only', status, body);
   const kind = KIND_BY_STATUS[status] ?? (status >= 400 && status < 500 ? 'refused' : 'server');

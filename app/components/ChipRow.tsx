@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
+import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
 export interface ChoiceProps<Value> {
@@ -11,8 +12,12 @@ export interface ChoiceProps<Value> {
   onChange: (value: Value) => void;
 }
 
+interface ChipRowProps<Value> extends ChoiceProps<Value> {
+  options: readonly { value: Value; label: string; icon?: IconName }[];
+}
+
 /** A scrolling row of filters, one of them selected. It extends over its parent's 16-point padding. */
-export function ChipRow<Value extends string>({ options, value, onChange }: ChoiceProps<Value>) {
+export function ChipRow<Value extends string>({ options, value, onChange }: ChipRowProps<Value>) {
   const scrollView = useRef<ScrollView>(null);
   const { width: windowWidth } = useWindowDimensions();
   const [centersByValue, setCentersByValue] = useState<Record<string, number>>({});
@@ -35,6 +40,7 @@ export function ChipRow<Value extends string>({ options, value, onChange }: Choi
         <View className="flex-row gap-2 px-4">
           {options.map((option) => {
             const isSelected = option.value === value;
+            const color = isSelected ? 'white' : 'foreground';
             return (
               <Pressable
                 key={option.value}
@@ -51,15 +57,12 @@ export function ChipRow<Value extends string>({ options, value, onChange }: Choi
               >
                 <View
                   className={clsx(
-                    'max-w-64 rounded-full border px-4 py-2',
+                    'max-w-64 flex-row items-center gap-1.5 rounded-full border px-4 py-2',
                     isSelected ? 'border-primary bg-primary' : 'border-border bg-surface',
                   )}
                 >
-                  <Text
-                    variant="label"
-                    numberOfLines={1}
-                    color={isSelected ? 'white' : 'foreground'}
-                  >
+                  {option.icon && <Icon name={option.icon} size={16} color={color} />}
+                  <Text variant="label" numberOfLines={1} color={color} className="shrink">
                     {option.label}
                   </Text>
                 </View>

@@ -27,6 +27,8 @@ interface PagedListProps<Item> {
   search?: SearchBarProps;
   /** Scrolls with the rows. */
   header?: ReactNode;
+  /** The shape of the first load. Defaults to a card of rows. */
+  skeleton?: ReactNode;
   /** In a bottom sheet, the result of `useBottomSheetScrollableCreator`. It turns off the card look. */
   sheetScrollable?: FlashListProps<Item>['renderScrollComponent'];
 }
@@ -46,6 +48,7 @@ export function PagedList<Item>({
   empty,
   search,
   header,
+  skeleton,
   sheetScrollable,
 }: PagedListProps<Item>) {
   const bottomInset = useBottomInset();
@@ -66,7 +69,7 @@ export function PagedList<Item>({
     <View className="flex-1">
       {search && (
         <View className="px-4 pb-3">
-          <SearchBar placeholder={search.placeholder} onSearch={handleSearch} />
+          <SearchBar {...search} onSearch={handleSearch} />
         </View>
       )}
       <FlashList
@@ -83,7 +86,7 @@ export function PagedList<Item>({
         ListHeaderComponent={
           <View className={clsx('gap-3', (header || query.error) && 'pb-3')}>
             {header}
-            <QueryState query={query}>
+            <QueryState query={query} skeleton={skeleton}>
               {({ length }) =>
                 length === 0 && <EmptyState {...(isSearching ? NO_MATCHES : empty)} />
               }

@@ -8,12 +8,13 @@ export interface SearchBarProps {
   placeholder: string;
   /** Receives the trimmed text once typing pauses. */
   onSearch: (search: string) => void;
+  autoFocus?: boolean;
 }
 
 const DEBOUNCE_MS = 250;
 
 /** A search box. It holds its own text, so a keystroke renders no rows. */
-export function SearchBar({ placeholder, onSearch }: SearchBarProps) {
+export function SearchBar({ placeholder, onSearch, autoFocus }: SearchBarProps) {
   const [text, setText] = useState('');
   const emitSearch = useDebouncedCallback(onSearch, DEBOUNCE_MS);
 
@@ -29,6 +30,7 @@ export function SearchBar({ placeholder, onSearch }: SearchBarProps) {
       placeholder={placeholder}
       value={text}
       onChangeText={handleChange}
+      autoFocus={autoFocus}
       maxLength={200}
       autoCapitalize="none"
       autoCorrect={false}

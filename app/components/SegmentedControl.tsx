@@ -9,9 +9,16 @@ export function SegmentedControl<Value extends string>({
   options,
   value,
   onChange,
-}: ChoiceProps<Value>) {
+  isDisabled,
+}: ChoiceProps<Value> & { isDisabled?: boolean }) {
   return (
-    <View role="radiogroup" className="flex-row rounded-control bg-border">
+    <View
+      role="radiogroup"
+      className={clsx(
+        'flex-row rounded-control bg-border',
+        isDisabled ? 'opacity-50' : 'opacity-100',
+      )}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -19,6 +26,7 @@ export function SegmentedControl<Value extends string>({
             key={option.value}
             role="radio"
             aria-checked={isSelected}
+            disabled={isDisabled}
             onPress={() => onChange(option.value)}
             className="min-h-11 flex-1 p-[3px] active:opacity-70"
           >

@@ -39,3 +39,17 @@ export function DetailSkeleton() {
     </View>
   );
 }
+
+/** The loading state of a form: labels above their inputs. */
+export function FormSkeleton() {
+  return (
+    <View className="gap-3">
+      {['w-1/4', 'w-1/3', 'w-1/5'].map((widthClass) => (
+        <View key={widthClass} className="gap-2.5 pt-1">
+          <Skeleton className={clsx('h-3 rounded-full', widthClass)} />
+          <Skeleton className="h-[52px] rounded-control" />
+        </View>
+      ))}
+    </View>
+  );
+}

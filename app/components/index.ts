@@ -11,6 +11,7 @@ export * from './Dialog';
 export * from './EmptyState';
 export * from './ErrorBoundary';
 export * from './fields/DateTimeFields';
+export * from './fields/ExportFormatField';
 export * from './fields/Field';
 export * from './fields/MoneyField';
 export * from './fields/OptionalDateField';

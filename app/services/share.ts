@@ -10,7 +10,10 @@ export interface RemoteFile extends Omit<DownloadedFile, 'bytes'> {
 export interface ShareService {
   shareText(message: string): Promise<void>;
   shareFile(file: DownloadedFile): Promise<void>;
-  /** Streams `file` to disk and shares it, for a file that may not fit in memory. */
+  /**
+   * Streams `file` to disk and shares it, for a file that may not fit in memory. Rejects with an
+   * `ApiError` for an error status, and with the platform's error for any other failure.
+   */
   shareRemoteFile(file: RemoteFile): Promise<void>;
   /** Deletes the copies that sharing wrote. */
   clearCache(): Promise<void>;

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { create as createAxios, getAdapter, type AxiosAdapter } from 'axios';
+import { create as createAxios, getAdapter, type AxiosAdapter, type AxiosError } from 'axios';
 
+import { toApiError } from '../../app/api/ApiError';
 import type { DownloadedFile } from '../../app/api/download';
 import type { Services } from '../../app/services';
 import { openWebSocket, type OpenSocket } from '../../app/services/socket';
@@ -44,7 +45,10 @@ export function createDevServices(
       shareFile: async (file) => void sharedFiles.push(file),
       async shareRemoteFile({ uri, headers, ...file }) {
         const http = createAxios({ adapter: httpAdapter, headers, responseType: 'arraybuffer' });
-        sharedFiles.push({ ...file, bytes: new Uint8Array((await http.get(uri)).data) });
+        const { data } = await http.get(uri).catch((error: AxiosError) => {
+          throw error.response ? toApiError(error) : error;
+        });
+        sharedFiles.push({ ...file, bytes: new Uint8Array(data) });
       },
       clearCache: async () => void sharedFiles.splice(0),
     },

@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import { useServices } from '../../hooks/useRuntime';
 import type { DateTimePickerProps } from '../../services/dateTimePicker';
-import { formatDate, formatTimeOfDay } from '../../utils/dates';
+import { formatDate, formatTimeOfDay, type DateStyle } from '../../utils/dates';
 import { PickerField, type FieldProps, type LabelProps } from './Field';
 
 type TimeFieldProps = FieldProps<string> & LabelProps;
@@ -65,14 +65,18 @@ function DateTimeField({
 }
 
 /** A `YYYY-MM-DD` date. An empty value opens the picker on today. */
-export function DateField({ value, ...props }: DateFieldProps) {
+export function DateField({
+  value,
+  dateStyle = 'full',
+  ...props
+}: DateFieldProps & { dateStyle?: DateStyle }) {
   const { getToday } = useFormat();
   return (
     <DateTimeField
       {...props}
       mode="date"
       value={value || getToday()}
-      valueLabel={value && formatDate(value, 'full')}
+      valueLabel={value && formatDate(value, dateStyle)}
     />
   );
 }

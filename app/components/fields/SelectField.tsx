@@ -8,6 +8,8 @@ interface SelectFieldProps<Value> extends FieldProps<Value>, LabelProps, OptionS
   /** The label of the initial value, in case `options` does not hold it. */
   valueLabel?: string;
   isDisabled?: boolean;
+  /** Called when the sheet opens, so that `query` can stay disabled until then. */
+  onOpen?: () => void;
 }
 
 /** One choice from a sheet. To offer "none", add an option whose value is null. */
@@ -18,6 +20,7 @@ export function SelectField<Value>({
   query,
   onSearch,
   valueLabel,
+  onOpen,
   ...field
 }: SelectFieldProps<Value>) {
   const [isOpen, setIsOpen] = useState(false);
@@ -26,6 +29,11 @@ export function SelectField<Value>({
   const selectedOption = [...options, chosenOption].find(
     (option) => option && option.value === value,
   );
+
+  function openSheet() {
+    onOpen?.();
+    setIsOpen(true);
+  }
 
   function handleSelect(option: SelectOption<Value>) {
     setChosenOption(option);
@@ -38,7 +46,7 @@ export function SelectField<Value>({
         {...field}
         icon="chevron-down"
         valueLabel={selectedOption?.label ?? valueLabel}
-        onPress={() => setIsOpen(true)}
+        onPress={openSheet}
       />
       <SelectSheet
         title={field.label}

@@ -2,9 +2,16 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
+import { createStatusError } from '../../api/ApiError';
 import type { ShareService } from '../share';
 
 const getExportDirectory = () => new Directory(Paths.cache, 'exports');
+
+/** expo-file-system reports an HTTP status only in its error's message. */
+function throwDownloadError(error: Error): never {
+  const status = /has status:? (\d{3})/.exec(error.message)?.[1];
+  throw status ? createStatusError(Number(status)) : error;
+}
 
 export const nativeShare: ShareService = {
   async shareText(message) {
@@ -23,7 +30,7 @@ export const nativeShare: ShareService = {
     const file = await File.downloadFileAsync(uri, new File(directory, name), {
       headers,
       idempotent: true,
-    });
+    }).catch(throwDownloadError);
     await shareAsync(file.uri, { mimeType: contentType, dialogTitle: name });
   },
   async clearCache() {
