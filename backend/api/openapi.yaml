@@ -142,7 +142,7 @@ paths:
     get:
       tags: [auth]
       operationId: listInvites
-      summary: Unused, unexpired invites, newest first. Admin only.
+      summary: Unused, unexpired invites, newest first. An admin gets all of them, and hr those that they issued by import or renewal.
       parameters: [{ $ref: '#/components/parameters/Cursor' }, { $ref: '#/components/parameters/Limit' }]
       responses:
         '200':
@@ -165,10 +165,24 @@ paths:
     delete:
       tags: [auth]
       operationId: revokeInvite
-      summary: Revokes an unused invite. Admin only.
+      summary: Revokes an unused invite that the caller may list.
       parameters: [{ $ref: '#/components/parameters/ID' }]
       responses:
         '204': { description: Revoked. }
+        default: { $ref: '#/components/responses/Error' }
+  /invites/lookup:
+    post:
+      tags: [auth]
+      operationId: lookUpInvite
+      summary: Describes what a code joins, without using it. A bad code is 422 on `code`. It is a POST so that no URL holds the code.
+      security: []
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/InviteLookupInput' } } }
+      responses:
+        '200':
+          description: The result.
+          content: { application/json: { schema: { $ref: '#/components/schemas/InviteLookup' } } }
         default: { $ref: '#/components/responses/Error' }
   /invites/accept:
     post:
@@ -1606,9 +1620,11 @@ paths:
     get:
       tags: [chat]
       operationId: listMessages
-      summary: Newest first.
+      summary: 'Consecutive messages, newest first. The first given of `around_id`, `after_sequence` and `cursor` selects the page; without one it is the latest.'
       parameters:
         - { $ref: '#/components/parameters/ID' }
+        - { name: around_id, in: query, description: The page is centred on this message., schema: { type: string, format: uuid } }
+        - { name: after_sequence, in: query, description: The page starts just after this sequence., schema: { type: integer }, x-oapi-codegen-extra-tags: { validate: 'omitempty,min=0' } }
         - { $ref: '#/components/parameters/Cursor' }
         - { $ref: '#/components/parameters/Limit' }
       responses:
@@ -2728,6 +2744,20 @@ components:
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Invite' } }
         next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    InviteLookupInput:
+      type: object
+      required: [code]
+      properties:
+        code: { $ref: '#/components/schemas/RequiredText' }
+    InviteLookup:
+      type: object
+      description: '`name` and `email` are present when the invite is bound to an imported member.'
+      required: [organisation_name, role]
+      properties:
+        organisation_name: { type: string }
+        role: { $ref: '#/components/schemas/Role' }
+        name: { type: string }
+        email: { type: string }
     AcceptInviteInput:
       type: object
       required: [code, email, password, name]
@@ -4228,10 +4258,12 @@ components:
         card: { $ref: '#/components/schemas/Card' }
     MessagePage:
       type: object
-      required: [items, next_cursor]
+      required: [items, next_cursor, has_newer, version]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Message' } }
         next_cursor: { $ref: '#/components/schemas/NextCursor' }
+        has_newer: { type: boolean, description: The thread has a message after this page. }
+        version: { type: integer, description: The items reflect every change up to this version of the thread. }
     MessageChanges:
       type: object
       required: [items, has_more]
@@ -4312,7 +4344,7 @@ components:
     Task:
       type: object
       description: '`thread_id` and `request_id` name its origin, and are present only when the caller may open them.'
-      required: [id, project_id, project_name, title, description, assignee_id, assignee_name, due, state, comment_count, can_delete]
+      required: [id, project_id, project_name, title, description, assignee_id, assignee_name, due, state, comment_count, can_delete, is_archived]
       properties:
         id: { type: string, format: uuid }
         project_id: { type: string, format: uuid, nullable: true }
@@ -4325,6 +4357,7 @@ components:
         state: { $ref: '#/components/schemas/TaskState' }
         comment_count: { type: integer }
         can_delete: { type: boolean }
+        is_archived: { type: boolean, description: 'Its project is archived, so the task is read-only.' }
         thread_id: { type: string, format: uuid }
         request_id: { type: string, format: uuid }
     TaskPage:

@@ -14,8 +14,18 @@ const buildMessage = (sequence: number, version = sequence) => ({
   mention_ids: [],
 });
 
-const LATEST = createHistory({ items: [buildMessage(6), buildMessage(5)], next_cursor: '5' });
-const OLDER_PAGE = { items: [buildMessage(4), buildMessage(3)], next_cursor: '3' };
+const LATEST = createHistory({
+  items: [buildMessage(6), buildMessage(5)],
+  next_cursor: '5',
+  has_newer: false,
+  version: 6,
+});
+const OLDER_PAGE = {
+  items: [buildMessage(4), buildMessage(3)],
+  next_cursor: '3',
+  has_newer: true,
+  version: 6,
+};
 
 describe('history', () => {
   test('a change before the loaded range adds no row', () => {

@@ -25,6 +25,7 @@ const buildTask = defineBuilder<Task>(() => ({
   state: 'todo',
   comment_count: 0,
   can_delete: true,
+  is_archived: false,
 }));
 
 function createServer() {

@@ -15,6 +15,7 @@ var chatRows = []row{
 	{"PUT /threads/$thread/mute", threadMembers | notFound, `{"is_muted":true}`},
 	{"PUT /threads/$thread/read", threadMembers | notFound, `{"sequence":1}`},
 	{"GET /threads/$thread/messages", threadMembers | notFound, ""},
+	{"GET /threads/$thread/messages?around_id=$message", threadMembers | notFound, ""},
 	{"POST /threads/$thread/messages", threadMembers | notFound, `{"body":"Thanks","reply_to_id":"$message"}`},
 	{"GET /threads/$thread/changes?after_version=0", threadMembers | notFound, ""},
 	{"DELETE /threads/$thread/messages/$message", owner | notFound, ""},

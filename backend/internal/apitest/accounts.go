@@ -53,6 +53,11 @@ func (c *Client) AddMember(name string, inviteFields JSON) *Client {
 	}))
 }
 
+// LookUpInvite looks code up without a token.
+func (e *Env) LookUpInvite(code string) *Response {
+	return e.NewAnonymousClient().Post("/invites/lookup", JSON{"code": code})
+}
+
 // PatchMember changes member as this client.
 func (c *Client) PatchMember(member *Client, patch JSON) *Response {
 	return c.Patch("/members/"+member.ID.String(), patch)

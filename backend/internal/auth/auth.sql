@@ -68,13 +68,21 @@ RETURNING *;
 -- name: ListUsableInvites :many
 SELECT sqlc.embed(i), m.name AS member_name FROM invites i
 LEFT JOIN members m ON m.org_id = i.org_id AND m.id = i.member_id
-WHERE i.org_id = @org_id AND i.used_by IS NULL AND i.expires_at > @now
+WHERE i.org_id = @org_id AND i.used_by IS NULL AND i.expires_at > @now AND (@is_admin::boolean OR i.created_by = @caller_id)
   AND (i.expires_at, i.id) < (@after_expires_at::timestamptz, @after_id::uuid)
 ORDER BY i.expires_at DESC, i.id DESC
 LIMIT @row_limit::integer;
 
 -- name: GetUsableInviteByCode :one
 SELECT * FROM invites WHERE code = @code AND used_by IS NULL AND expires_at > @now;
+
+-- name: LookUpInvite :one
+-- A bound member's role can change after the invite is issued.
+SELECT o.name AS organisation_name, coalesce(m.role, i.role) AS role, m.name, m.invited_email
+FROM invites i
+JOIN organisations o ON o.id = i.org_id
+LEFT JOIN members m ON m.org_id = i.org_id AND m.id = i.member_id
+WHERE i.code = @code AND i.used_by IS NULL AND i.expires_at > @now;
 
 -- name: GetInviteMail :one
 SELECT i.email, i.code, o.name AS organisation_name, m.name AS creator_name
@@ -87,7 +95,9 @@ WHERE i.org_id = $1 AND i.id = $2 AND i.used_by IS NULL;
 UPDATE invites SET used_by = $3 WHERE org_id = $1 AND id = $2 AND used_by IS NULL RETURNING id;
 
 -- name: DeleteUnusedInvite :one
-DELETE FROM invites WHERE org_id = $1 AND id = $2 AND used_by IS NULL RETURNING id;
+DELETE FROM invites
+WHERE org_id = @org_id AND id = @id AND used_by IS NULL AND (@is_admin::boolean OR created_by = @caller_id)
+RETURNING id;
 
 -- name: DeleteUnusedInvitesByCreator :exec
 DELETE FROM invites WHERE org_id = $1 AND created_by = $2 AND used_by IS NULL;

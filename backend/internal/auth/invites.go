@@ -88,9 +88,9 @@ func (s *Service) enqueueInviteMail(ctx context.Context, tx *postgres.Tx, invite
 	return s.queue.EnqueueMany(ctx, tx, argsList)
 }
 
-// ListInvites is for admins.
+// ListInvites is for admins, and for hr the invites that they created. revokeOutdatedInvites relies on that limit.
 func (s *Service) ListInvites(ctx context.Context, request api.ListInvitesRequestObject) (api.ListInvitesResponseObject, error) {
-	caller, err := organisation.RequireAdmin(ctx)
+	caller, err := organisation.RequirePermission(ctx, api.PermissionHr)
 	if err != nil {
 		return nil, err
 	}
@@ -99,7 +99,8 @@ func (s *Service) ListInvites(ctx context.Context, request api.ListInvitesReques
 		return nil, err
 	}
 	rows, err := s.database.ListUsableInvites(ctx, db.ListUsableInvitesParams{
-		OrgID: caller.OrgID, Now: s.now(), AfterExpiresAt: after.Key, AfterID: after.ID, RowLimit: after.RowLimit(),
+		OrgID: caller.OrgID, IsAdmin: caller.IsAdmin(), CallerID: caller.MemberID,
+		Now: s.now(), AfterExpiresAt: after.Key, AfterID: after.ID, RowLimit: after.RowLimit(),
 	})
 	if err != nil {
 		return nil, err
@@ -109,13 +110,15 @@ func (s *Service) ListInvites(ctx context.Context, request api.ListInvitesReques
 	return api.ListInvites200JSONResponse{Items: items, NextCursor: nextCursor}, nil
 }
 
-// RevokeInvite is for admins.
+// RevokeInvite is for those who may list the invite.
 func (s *Service) RevokeInvite(ctx context.Context, request api.RevokeInviteRequestObject) (api.RevokeInviteResponseObject, error) {
-	caller, err := organisation.RequireAdmin(ctx)
+	caller, err := organisation.RequirePermission(ctx, api.PermissionHr)
 	if err != nil {
 		return nil, err
 	}
-	_, err = s.database.DeleteUnusedInvite(ctx, caller.OrgID, request.ID)
+	_, err = s.database.DeleteUnusedInvite(ctx, db.DeleteUnusedInviteParams{
+		OrgID: caller.OrgID, ID: request.ID, IsAdmin: caller.IsAdmin(), CallerID: caller.MemberID,
+	})
 	return api.RevokeInvite204Response{}, err
 }
 

@@ -27,6 +27,15 @@ func (s *Service) Register(ctx context.Context, request api.RegisterRequestObjec
 	return api.Register201JSONResponse(session), err
 }
 
+// LookUpInvite is public.
+func (s *Service) LookUpInvite(ctx context.Context, request api.LookUpInviteRequestObject) (api.LookUpInviteResponseObject, error) {
+	row, err := s.database.LookUpInvite(ctx, normaliseCode(request.Body.Code), s.now())
+	if err != nil {
+		return nil, postgres.ReplaceNoRows(err, errInvalidInvite)
+	}
+	return api.LookUpInvite200JSONResponse{OrganisationName: row.OrganisationName, Role: row.Role, Name: row.Name, Email: row.InvitedEmail}, nil
+}
+
 // AcceptInvite is public.
 func (s *Service) AcceptInvite(ctx context.Context, request api.AcceptInviteRequestObject) (api.AcceptInviteResponseObject, error) {
 	input := request.Body

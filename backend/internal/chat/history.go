@@ -8,104 +8,81 @@ import (
 
 	"daymark/backend/internal/api"
 	"daymark/backend/internal/db"
-	"daymark/backend/internal/files"
 	"daymark/backend/internal/organisation"
-	"daymark/backend/internal/platform/optional"
+	"daymark/backend/internal/platform/apperror"
 	"daymark/backend/internal/platform/page"
 )
 
 const maxChangeCount = 200
 
-// ListMessages is for the thread's members.
+// sequenceRange is inclusive. Sequences start at 1 and have no gaps, so a page is such a range.
+type sequenceRange struct{ first, last int }
+
+// ListMessages is for the thread's members. The range ends at the last message that existed
+// when membership was read, so a member never gets a message sent after their removal.
 func (s *Service) ListMessages(ctx context.Context, request api.ListMessagesRequestObject) (api.ListMessagesResponseObject, error) {
 	caller, queries := organisation.GetCaller(ctx), s.database.Queries
-	before, err := page.Parse(request.Params.Cursor, request.Params.Limit, math.MaxInt32)
+	thread, err := queries.GetJoinedThreadCounters(ctx, caller.OrgID, request.ID, caller.MemberID)
+	if err != nil {
+		return nil, err
+	}
+	sequences, err := selectRange(ctx, queries, caller.OrgID, request, thread.LastSequence)
 	if err != nil {
 		return nil, err
 	}
 	rows, err := queries.ListMessages(ctx, db.ListMessagesParams{
-		OrgID: caller.OrgID, ThreadID: request.ID, BeforeSequence: max(before.Key, 0), RowLimit: before.RowLimit(),
+		OrgID: caller.OrgID, ThreadID: request.ID, FirstSequence: sequences.first, LastSequence: sequences.last,
 	})
 	if err != nil {
 		return nil, err
 	}
-	rows, nextCursor := page.Cut(rows, before, func(row db.MessageDetail) (int, uuid.UUID) { return row.Sequence, row.ID })
-	messages, err := s.buildThreadMessages(ctx, caller, request.ID, rows)
-	return api.ListMessages200JSONResponse{Items: messages, NextCursor: nextCursor}, err
+	result := api.MessagePage{HasNewer: sequences.last < thread.LastSequence, Version: thread.Version}
+	if sequences.first > 1 {
+		result.NextCursor = page.EncodeCursor(sequences.first, uuid.Nil)
+	}
+	result.Items, err = s.buildMessages(ctx, queries, caller, rows)
+	return api.ListMessages200JSONResponse(result), err
 }
 
-// ListMessageChanges is for the thread's members.
+// selectRange returns the page that request asks for, in a thread that ends at lastSequence.
+func selectRange(ctx context.Context, queries *db.Queries, orgID uuid.UUID, request api.ListMessagesRequestObject, lastSequence int) (sequenceRange, error) {
+	params := request.Params
+	before, err := page.Parse(params.Cursor, params.Limit, math.MaxInt)
+	if err != nil {
+		return sequenceRange{}, err
+	}
+	last := max(before.Key, 1) - 1
+	switch {
+	case params.AroundID != nil:
+		message, err := queries.GetMessage(ctx, orgID, *params.AroundID)
+		if err != nil {
+			return sequenceRange{}, err
+		}
+		if message.ThreadID != request.ID {
+			return sequenceRange{}, apperror.ErrNotFound
+		}
+		last = message.Sequence + before.Limit()/2
+	case params.AfterSequence != nil:
+		after := min(*params.AfterSequence, lastSequence)
+		return sequenceRange{first: after + 1, last: min(after+before.Limit(), lastSequence)}, nil
+	}
+	last = min(last, lastSequence)
+	return sequenceRange{first: last - before.Limit() + 1, last: last}, nil
+}
+
+// ListMessageChanges is for the thread's members. It checks membership after it has read the rows,
+// so a member never gets a message sent after their removal.
 func (s *Service) ListMessageChanges(ctx context.Context, request api.ListMessageChangesRequestObject) (api.ListMessageChangesResponseObject, error) {
-	caller := organisation.GetCaller(ctx)
-	rows, err := s.database.ListMessageChanges(ctx, db.ListMessageChangesParams{
+	caller, queries := organisation.GetCaller(ctx), s.database.Queries
+	rows, err := queries.ListMessageChanges(ctx, db.ListMessageChangesParams{
 		OrgID: caller.OrgID, ThreadID: request.ID, AfterVersion: request.Params.AfterVersion, RowLimit: maxChangeCount + 1,
 	})
 	if err != nil {
 		return nil, err
 	}
-	messages, err := s.buildThreadMessages(ctx, caller, request.ID, rows[:min(len(rows), maxChangeCount)])
+	if err := requireThreadMember(ctx, queries, caller, request.ID); err != nil {
+		return nil, err
+	}
+	messages, err := s.buildMessages(ctx, queries, caller, rows[:min(len(rows), maxChangeCount)])
 	return api.ListMessageChanges200JSONResponse{Items: messages, HasMore: len(rows) > maxChangeCount}, err
-}
-
-// buildThreadMessages checks membership after rows were read, so a member never gets a message sent after their removal.
-func (s *Service) buildThreadMessages(ctx context.Context, caller organisation.Caller, threadID uuid.UUID, rows []db.MessageDetail) ([]api.Message, error) {
-	if err := requireThreadMember(ctx, s.database.Queries, caller, threadID); err != nil {
-		return nil, err
-	}
-	return s.buildMessages(ctx, s.database.Queries, caller, rows)
-}
-
-// buildMessages converts rows, with one query for each kind of content that they refer to.
-func (s *Service) buildMessages(ctx context.Context, queries *db.Queries, caller organisation.Caller, rows []db.MessageDetail) ([]api.Message, error) {
-	messages := page.Map(rows, toMessage)
-	if err := addImages(ctx, queries, caller.OrgID, rows, messages); err != nil {
-		return nil, err
-	}
-	if err := addQuotes(ctx, queries, caller.OrgID, rows, messages); err != nil {
-		return nil, err
-	}
-	return messages, s.addCards(ctx, queries, caller, rows, messages)
-}
-
-func addImages(ctx context.Context, queries *db.Queries, orgID uuid.UUID, rows []db.MessageDetail, messages []api.Message) error {
-	fileIDs := CollectIDs(rows, func(row db.MessageDetail) *uuid.UUID { return row.ImageFileID })
-	if len(fileIDs) == 0 {
-		return nil
-	}
-	images, err := files.ListByID(ctx, queries, orgID, fileIDs)
-	for _, image := range images {
-		for index, row := range rows {
-			if optional.Get(row.ImageFileID, uuid.Nil) == image.ID {
-				messages[index].Image = &image
-			}
-		}
-	}
-	return err
-}
-
-// addQuotes reads each quote from the quoted message, so deleting that message erases it.
-func addQuotes(ctx context.Context, queries *db.Queries, orgID uuid.UUID, rows []db.MessageDetail, messages []api.Message) error {
-	quotedIDs := CollectIDs(rows, func(row db.MessageDetail) *uuid.UUID { return row.ReplyToID })
-	if len(quotedIDs) == 0 {
-		return nil
-	}
-	quotedRows, err := queries.ListMessagesByID(ctx, orgID, quotedIDs)
-	for _, quoted := range quotedRows {
-		quote := api.MessageQuote{
-			ID: quoted.ID, SenderName: quoted.SenderName, Body: quoted.Body, HasImage: quoted.ImageFileID != nil, IsDeleted: quoted.IsDeleted,
-		}
-		for index, row := range rows {
-			if optional.Get(row.ReplyToID, uuid.Nil) == quoted.ID {
-				messages[index].ReplyTo = &quote
-			}
-		}
-	}
-	return err
-}
-
-func toMessage(row db.MessageDetail) api.Message {
-	return api.Message{
-		ID: row.ID, ThreadID: row.ThreadID, Sequence: row.Sequence, Version: row.Version, At: row.At,
-		SenderID: row.SenderID, SenderName: row.SenderName, Body: row.Body, MentionIds: row.MentionIds, IsDeleted: row.IsDeleted,
-	}
 }

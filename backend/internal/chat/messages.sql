@@ -35,12 +35,9 @@ SELECT * FROM message_details WHERE org_id = $1 AND id = $2;
 SELECT * FROM message_details WHERE org_id = @org_id AND id = ANY (@message_ids::uuid[]);
 
 -- name: ListMessages :many
--- Sequences have no gaps, so a page is a closed range, and no plan reads more of the thread than that.
-SELECT m.* FROM message_details m
-WHERE m.org_id = @org_id AND m.thread_id = @thread_id AND m.sequence < @before_sequence::bigint
-  AND m.sequence >= (SELECT least(@before_sequence::bigint, t.last_sequence + 1) - @row_limit::integer
-                     FROM threads t WHERE t.org_id = @org_id AND t.id = @thread_id)
-ORDER BY m.sequence DESC;
+SELECT * FROM message_details
+WHERE org_id = @org_id AND thread_id = @thread_id AND sequence BETWEEN @first_sequence::bigint AND @last_sequence::bigint
+ORDER BY sequence DESC;
 
 -- name: ListMessageChanges :many
 SELECT * FROM message_details

@@ -12,6 +12,11 @@ WHERE org_id = @org_id
 -- name: LockThread :one
 SELECT * FROM threads WHERE org_id = $1 AND id = $2 FOR NO KEY UPDATE;
 
+-- name: GetJoinedThreadCounters :one
+SELECT t.last_sequence, t.version FROM thread_members own
+JOIN threads t ON t.org_id = own.org_id AND t.id = own.thread_id
+WHERE own.org_id = $1 AND own.thread_id = $2 AND own.member_id = $3;
+
 -- name: RenameThread :exec
 UPDATE threads SET title = $3 WHERE org_id = $1 AND id = $2;
 

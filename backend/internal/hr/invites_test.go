@@ -75,6 +75,40 @@ func TestPromotionEndsTheCodeThatHRKnows(t *testing.T) {
 	require.Len(t, apitest.Decode[api.InvitePage](admin.Get("/invites")).Items, 1)
 }
 
+func TestLookupOfABoundCodeNamesTheMemberAndTheirCurrentRole(t *testing.T) {
+	admin := apitest.New(t).Register()
+	imported := importMember(admin, "employee")
+	invite := apitest.Decode[api.Invite](renewInvite(admin, imported))
+	admin.PatchMember(imported, JSON{"role": "manager"}).RequireSuccess()
+
+	actual := apitest.Decode[api.InviteLookup](admin.Env.LookUpInvite(invite.Code))
+
+	require.Equal(t, api.InviteLookup{OrganisationName: "Acme", Role: api.RoleManager, Name: &imported.Name, Email: &imported.Email}, actual)
+}
+
+func TestHRListsOnlyTheirOwnCodesOfUnprivilegedMembers(t *testing.T) {
+	admin := apitest.New(t).Register()
+	hr := admin.AddHRMember()
+	admin.Post("/invites", JSON{"role": "admin"}).RequireSuccess()
+	importMember(admin, "employee")
+	admin.PatchMember(importMember(hr, "employee"), JSON{"permissions": []string{"finance"}}).RequireSuccess()
+	expected := importMember(hr, "employee")
+
+	invites := apitest.Decode[api.InvitePage](hr.Get("/invites")).Items
+
+	require.Len(t, invites, 1)
+	require.Equal(t, &expected.Email, invites[0].Email)
+}
+
+func TestHRRevokesTheirOwnCode(t *testing.T) {
+	hr := apitest.New(t).Register().AddHRMember()
+	invite := apitest.Decode[api.Invite](renewInvite(hr, importMember(hr, "employee")))
+
+	hr.Delete("/invites/" + invite.ID.String()).RequireSuccess()
+
+	hr.Env.LookUpInvite(invite.Code).RequireFieldError("code")
+}
+
 func TestDeactivationEndsABoundCode(t *testing.T) {
 	admin := apitest.New(t).Register()
 	imported := importMember(admin, "employee")

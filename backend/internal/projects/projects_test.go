@@ -75,6 +75,17 @@ func TestArchivedProjectIsReadOnlyAndLeavesOwnTasks(t *testing.T) {
 	require.Len(t, apitest.Decode[api.ProjectPage](admin.Get("/projects?state=archived")).Items, 1)
 }
 
+func TestTaskSaysThatItsProjectIsArchived(t *testing.T) {
+	admin := apitest.New(t).Register()
+	project := admin.CreateProject()
+	task := admin.CreateTask(JSON{"project_id": project.ID})
+	require.False(t, task.IsArchived)
+
+	admin.Patch(buildProjectPath(project), JSON{"state": "archived"}).RequireSuccess()
+
+	require.True(t, apitest.Decode[api.Task](admin.Get(buildTaskPath(task))).IsArchived)
+}
+
 func TestRemovedMemberLosesTheProjectAndItsOpenTasks(t *testing.T) {
 	team := apitest.New(t).NewTeam()
 	project := team.Worker.CreateProject()

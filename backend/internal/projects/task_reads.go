@@ -151,7 +151,7 @@ func (s *Service) buildTasks(ctx context.Context, queries *db.Queries, caller or
 		task := api.Task{
 			ID: row.ID, ProjectID: row.ProjectID, ProjectName: row.ProjectName, Title: row.Title, Description: row.Description,
 			AssigneeID: row.AssigneeID, AssigneeName: row.AssigneeName, State: api.TaskState(row.State),
-			CommentCount: row.CommentCount, CanDelete: canDeleteTask(caller, row) && !row.IsArchived,
+			CommentCount: row.CommentCount, CanDelete: canDeleteTask(caller, row) && !row.IsArchived, IsArchived: row.IsArchived,
 			ThreadID: keepListedID(row.ThreadID, threadIDs), RequestID: keepListedID(row.RequestID, requestIDs),
 		}
 		task.Due = optional.ToDate(row.Due)

@@ -23,6 +23,7 @@ var countsSuccessByOperation = map[string]bool{
 	"Register":             true,
 	"RequestPasswordReset": true,
 	"Login":                false,
+	"LookUpInvite":         false,
 	"AcceptInvite":         false,
 	"ResetPassword":        false,
 	"DeleteAccount":        false,

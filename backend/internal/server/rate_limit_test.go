@@ -52,6 +52,17 @@ func TestInviteGuessesAreLimited(t *testing.T) {
 	client.Post("/invites/accept", guess).RequireStatus(http.StatusTooManyRequests)
 }
 
+func TestInviteLookupsShareTheLimitOfGuesses(t *testing.T) {
+	client := apitest.New(t, limitAttempts).NewAnonymousClient()
+	guess := JSON{"code": "ABCDEFGH", "email": apitest.GenerateEmail(), "password": apitest.Password, "name": "Eve"}
+	for range attemptLimit {
+		client.Post("/invites/lookup", guess).RequireFieldError("code")
+	}
+
+	client.Post("/invites/lookup", guess).RequireStatus(http.StatusTooManyRequests)
+	client.Post("/invites/accept", guess).RequireStatus(http.StatusTooManyRequests)
+}
+
 func TestResetRequestsAreLimited(t *testing.T) {
 	client := apitest.New(t, limitAttempts).NewAnonymousClient()
 	for range attemptLimit {

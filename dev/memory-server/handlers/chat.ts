@@ -55,11 +55,15 @@ export function addChatHandlers({ handle }: Router, database: Database) {
     findRow(members, database.member.id).read_sequence = body.sequence;
   });
   handle('get', '/threads/{id}/messages', ({ path, query }) => {
-    const older = listMessages(database, path.id).filter(
-      ({ sequence }) => sequence < Number(query?.cursor ?? Infinity),
-    );
+    const messages = listMessages(database, path.id);
+    const older = messages.filter(({ sequence }) => sequence < Number(query?.cursor ?? Infinity));
     const items = older.slice(-PAGE_SIZE).reverse();
-    return { items, next_cursor: older.length > PAGE_SIZE ? String(items.at(-1)?.sequence) : null };
+    return {
+      items,
+      next_cursor: older.length > PAGE_SIZE ? String(items.at(-1)?.sequence) : null,
+      has_newer: messages.length > older.length,
+      version: Math.max(0, ...messages.map(({ version }) => version)),
+    };
   });
   handle('get', '/threads/{id}/changes', ({ path, query }) => ({
     items: listMessages(database, path.id)

@@ -40,6 +40,11 @@ func Parse[K any](cursor *string, limit *int, startKey K) (Request[K], error) {
 	return request, nil
 }
 
+// Limit is the size of the page.
+func (r Request[K]) Limit() int {
+	return r.limit
+}
+
 // RowLimit is the LIMIT of the query. The one extra row shows whether another page follows.
 func (r Request[K]) RowLimit() int {
 	return r.limit + 1
@@ -51,9 +56,13 @@ func Cut[Row, K any](rows []Row, request Request[K], getKey func(Row) (K, uuid.U
 		return rows, nil
 	}
 	rows = rows[:request.limit]
-	request.Key, request.ID = getKey(rows[len(rows)-1])
-	encoded, _ := json.Marshal(request) // Stored strings, numbers and times always marshal.
-	return rows, new(base64.RawURLEncoding.EncodeToString(encoded))
+	return rows, EncodeCursor(getKey(rows[len(rows)-1]))
+}
+
+// EncodeCursor returns the cursor of the rows that follow (key, id).
+func EncodeCursor[K any](key K, id uuid.UUID) *string {
+	encoded, _ := json.Marshal(Request[K]{Key: key, ID: id}) // Stored strings, numbers and times always marshal.
+	return new(base64.RawURLEncoding.EncodeToString(encoded))
 }
 
 // Map converts rows to response items. The result is never nil, so it is encoded as [].
