@@ -7,9 +7,11 @@ import (
 
 	"github.com/google/uuid"
 
+	"daymark/backend/internal/api"
 	"daymark/backend/internal/db"
 	"daymark/backend/internal/organisation"
 	"daymark/backend/internal/platform/calendar"
+	"daymark/backend/internal/platform/postgres"
 	"daymark/backend/internal/scheduling"
 )
 
@@ -41,7 +43,7 @@ func LoadTimeline(ctx context.Context, queries *db.Queries, caller organisation.
 	return *timelines[memberID], nil
 }
 
-// LoadClockTimeline is LoadTimeline without leave, holidays and overtime. It saves a round trip for a caller that reads only records.
+// LoadClockTimeline is LoadTimeline without leave, holidays and overtime. It saves a query for a caller that reads only records.
 func LoadClockTimeline(ctx context.Context, queries *db.Queries, caller organisation.Caller, memberID uuid.UUID, dates calendar.Range, now time.Time) (Timeline, error) {
 	timelines, err := loadClockTimelines(ctx, queries, caller, []uuid.UUID{memberID}, dates, now)
 	if err != nil {
@@ -59,15 +61,21 @@ func GetCurrentDates(now time.Time, location *time.Location) calendar.Range {
 	}
 }
 
-// LoadTimelines is LoadTimeline for several members, in the same three round trips.
+// LoadTimelines is LoadTimeline for several members, in the same one round trip.
 func LoadTimelines(
 	ctx context.Context, queries *db.Queries, caller organisation.Caller, memberIDs []uuid.UUID, dates calendar.Range, now time.Time,
 ) (map[uuid.UUID]*Timeline, error) {
-	timelines, err := loadClockTimelines(ctx, queries, caller, memberIDs, dates, now)
-	if err != nil {
-		return nil, err
-	}
-	stored, err := loadAnnotations(ctx, queries, caller.OrgID, memberIDs, dates)
+	var timelines map[uuid.UUID]*Timeline
+	var stored annotations
+	err := postgres.RunPipelined(ctx, queries,
+		func(queries *db.Queries) (err error) {
+			timelines, err = loadClockTimelines(ctx, queries, caller, memberIDs, dates, now)
+			return err
+		},
+		func(queries *db.Queries) (err error) {
+			stored, err = loadAnnotations(ctx, queries, caller.OrgID, memberIDs, dates)
+			return err
+		})
 	if err != nil {
 		return nil, err
 	}
@@ -89,13 +97,19 @@ func loadClockTimelines(
 	ctx context.Context, queries *db.Queries, caller organisation.Caller, memberIDs []uuid.UUID, dates calendar.Range, now time.Time,
 ) (map[uuid.UUID]*Timeline, error) {
 	window := newLoadWindow(dates, caller.Location)
-	shifts, err := scheduling.LoadShifts(ctx, queries, caller.OrgID, memberIDs, window.shiftDates)
-	if err != nil {
-		return nil, err
-	}
-	rows, err := queries.ListClockRecords(ctx, db.ListClockRecordsParams{
-		OrgID: caller.OrgID, MemberIDs: memberIDs, FromInstant: window.recordsFrom, ToInstant: window.recordsTo,
-	})
+	var shifts []api.Shift
+	var rows []db.ListClockRecordsRow
+	err := postgres.RunPipelined(ctx, queries,
+		func(queries *db.Queries) (err error) {
+			shifts, err = scheduling.LoadShifts(ctx, queries, caller.OrgID, memberIDs, window.shiftDates)
+			return err
+		},
+		func(queries *db.Queries) (err error) {
+			rows, err = queries.ListClockRecords(ctx, db.ListClockRecordsParams{
+				OrgID: caller.OrgID, MemberIDs: memberIDs, FromInstant: window.recordsFrom, ToInstant: window.recordsTo,
+			})
+			return err
+		})
 	if err != nil {
 		return nil, err
 	}

@@ -74,7 +74,7 @@ func (s *Service) evaluateLeave(ctx context.Context, queries *db.Queries, conten
 	}
 	evaluation.DayCount = new(daysPerDate * float64(len(chargedDates)))
 	evaluation.OnSubmit = func(ctx context.Context, tx *postgres.Tx, _ organisation.Caller, request workflow.Request) error {
-		return tx.ReserveLeave(ctx, db.ReserveLeaveParams{
+		return tx.Deferred.ReserveLeave(ctx, db.ReserveLeaveParams{
 			OrgID: request.OrgID, MemberID: request.MemberID, RequestID: request.ID, LeaveTypeID: account.leaveType.ID,
 			FromDate: dates.From, ToDate: dates.To, Periods: input.periods, ChargedDates: chargedDates,
 			HolidayDependentDates: filterDates(dates, pattern.dependsOnHoliday), At: s.now(),

@@ -40,7 +40,7 @@ func (s *Service) NotifyEach(ctx context.Context, tx *postgres.Tx, orgID uuid.UU
 	for index := range ids {
 		ids[index] = uuid.Must(uuid.NewV7())
 	}
-	err = tx.CreateNotifications(ctx, db.CreateNotificationsParams{
+	err = tx.Deferred.CreateNotifications(ctx, db.CreateNotificationsParams{
 		OrgID: orgID, At: s.now(), Ids: ids,
 		MemberIDs: batch.memberIDs, Kinds: batch.kinds, Titles: batch.titles, Bodies: batch.bodies, Links: batch.links,
 	})

@@ -72,8 +72,7 @@ func Handle[Args river.JobArgs](queue *Queue, handler func(context.Context, Args
 
 // Enqueue inserts a job that runs if and when tx commits.
 func (q *Queue) Enqueue(ctx context.Context, tx *postgres.Tx, args river.JobArgs) error {
-	_, err := q.client.InsertTx(ctx, tx.Conn, args, nil)
-	return err
+	return q.EnqueueMany(ctx, tx, []river.JobArgs{args})
 }
 
 // EnqueueMany is Enqueue for several jobs in one statement.
@@ -85,7 +84,11 @@ func (q *Queue) EnqueueMany(ctx context.Context, tx *postgres.Tx, argsList []riv
 	for index, args := range argsList {
 		params[index].Args = args
 	}
-	_, err := q.client.InsertManyTx(ctx, tx.Conn, params)
+	driverTx, err := tx.GetDriverTx(ctx)
+	if err != nil {
+		return err
+	}
+	_, err = q.client.InsertManyTx(ctx, driverTx, params)
 	return err
 }
 

@@ -45,7 +45,10 @@ func Open(ctx context.Context, url string) (*Database, error) {
 		pool.Close()
 		return nil, fmt.Errorf("connect to PostgreSQL: %w", err)
 	}
-	return &Database{Queries: newQueries(pool), Pool: pool}, nil
+	send := func(ctx context.Context, statements ...*pgx.QueuedQuery) (pgx.BatchResults, error) {
+		return pool.SendBatch(ctx, &pgx.Batch{QueuedQueries: statements}), nil
+	}
+	return &Database{Queries: newQueries(send), Pool: pool}, nil
 }
 
 // Close closes the pool.

@@ -4,6 +4,7 @@ import (
 	"context"
 
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgconn"
 
 	"daymark/backend/internal/db"
 )
@@ -11,7 +12,15 @@ import (
 // Tx runs the generated queries in a transaction.
 type Tx struct {
 	*db.Queries
-	Conn        pgx.Tx
+	// Deferred takes :exec queries only. It sends each with the transaction's next statement or its commit,
+	// which saves a round trip and returns the query's error there.
+	Deferred *db.Queries
+
+	conn *pgx.Conn
+	// pending holds BEGIN and the deferred statements until they are sent.
+	pending     *pgx.Batch
+	pendingErr  error
+	driverTx    pgx.Tx
 	afterCommit []func()
 }
 
@@ -20,21 +29,88 @@ func (tx *Tx) AfterCommit(callback func()) {
 	tx.afterCommit = append(tx.afterCommit, callback)
 }
 
+// GetDriverTx sends the pending statements and returns the transaction for a library that takes a pgx.Tx.
+func (tx *Tx) GetDriverTx(ctx context.Context) (pgx.Tx, error) {
+	results, err := tx.send(ctx)
+	if err != nil {
+		return nil, err
+	}
+	return tx.driverTx, results.Close()
+}
+
+// send is a sender that puts the pending statements first.
+func (tx *Tx) send(ctx context.Context, statements ...*pgx.QueuedQuery) (pgx.BatchResults, error) {
+	if tx.pendingErr != nil {
+		return nil, tx.pendingErr
+	}
+	batch, pendingCount := tx.pending, tx.pending.Len()
+	tx.pending = &pgx.Batch{}
+	batch.QueuedQueries = append(batch.QueuedQueries, statements...)
+	results := tx.conn.SendBatch(ctx, batch)
+	if tx.driverTx == nil {
+		tx.driverTx = results.Tx()
+	}
+	for range pendingCount {
+		if _, tx.pendingErr = results.Exec(); tx.pendingErr != nil {
+			_ = results.Close() // It repeats the error.
+			return nil, tx.pendingErr
+		}
+	}
+	return results, nil
+}
+
+// deferredConn has no DBTX to embed, so a query that returns rows panics.
+type deferredConn struct {
+	db.DBTX
+	tx *Tx
+}
+
+func (c deferredConn) Exec(_ context.Context, sql string, args ...any) (pgconn.CommandTag, error) {
+	c.tx.pending.Queue(sql, args...)
+	return pgconn.CommandTag{}, nil
+}
+
 // RunInTx commits when run returns nil, and rolls back otherwise.
 // run must query through tx alone: waiting for a second connection can deadlock the pool.
 func (d *Database) RunInTx(ctx context.Context, run func(tx *Tx) error) error {
-	var tx Tx
-	err := pgx.BeginFunc(ctx, d.Pool, func(conn pgx.Tx) error {
-		tx = Tx{Queries: newQueries(conn), Conn: conn}
-		return run(&tx)
-	})
-	if err != nil {
+	tx := &Tx{pending: &pgx.Batch{}}
+	tx.pending.BeginTx(pgx.TxOptions{})
+	tx.Queries, tx.Deferred = newQueries(tx.send), db.New(deferredConn{tx: tx})
+	if err := d.runAndCommit(ctx, tx, run); err != nil {
 		return err
 	}
 	for _, callback := range tx.afterCommit {
 		callback()
 	}
 	return nil
+}
+
+func (d *Database) runAndCommit(ctx context.Context, tx *Tx, run func(tx *Tx) error) error {
+	conn, err := d.Pool.Acquire(ctx)
+	if err != nil {
+		return err
+	}
+	defer conn.Release() // It closes a connection that is still in a transaction.
+	tx.conn = conn.Conn()
+
+	if err = run(tx); err == nil {
+		err = tx.commit(ctx)
+	}
+	if err != nil && tx.conn.PgConn().TxStatus() != idleStatus {
+		_, _ = tx.conn.Exec(ctx, "ROLLBACK")
+	}
+	return err
+}
+
+// idleStatus is the transaction status of a connection outside a transaction.
+const idleStatus = 'I'
+
+func (tx *Tx) commit(ctx context.Context) error {
+	tag, err := tx.GetConn().Exec(ctx, "COMMIT")
+	if tag.String() == "ROLLBACK" {
+		return pgx.ErrTxCommitRollback
+	}
+	return err
 }
 
 // QueryInTx is RunInTx for a function with a result.
