@@ -2,6 +2,7 @@ import { addDays, addMonths, format, parseISO, startOfISOWeek } from 'date-fns';
 import { formatInTimeZone } from 'date-fns-tz';
 import { getCalendars, getLocales } from 'expo-localization';
 
+import { memoise } from './memoise';
 import { resolveTimezone } from './timezones';
 
 /** An RFC 3339 string, epoch milliseconds or a Date. A calendar date is a `YYYY-MM-DD` string. */
@@ -29,19 +30,10 @@ const DATE_STYLES = {
 
 export type DateStyle = keyof typeof DATE_STYLES;
 
-// Constructing an Intl formatter is slow on Hermes, and lists format in every row.
-const formatters = new Map<string, Intl.DateTimeFormat>();
-
-function getFormatter(style: DateStyle | 'time', timeZone: string): Intl.DateTimeFormat {
-  const key = `${style} ${timeZone}`;
-  let formatter = formatters.get(key);
-  if (!formatter) {
-    const options = style === 'time' ? getTimeOptions() : DATE_STYLES[style];
-    formatter = new Intl.DateTimeFormat(getLocales()[0].languageTag, { ...options, timeZone });
-    formatters.set(key, formatter);
-  }
-  return formatter;
-}
+const getFormatter = memoise((style: DateStyle | 'time', timeZone: string) => {
+  const options = style === 'time' ? getTimeOptions() : DATE_STYLES[style];
+  return new Intl.DateTimeFormat(getLocales()[0].languageTag, { ...options, timeZone });
+});
 
 function getTimeOptions(): Intl.DateTimeFormatOptions {
   const { uses24hourClock } = getCalendars()[0];

@@ -1,6 +1,7 @@
 import { getLocales } from 'expo-localization';
 
 import type { Instant } from './dates';
+import { memoise } from './memoise';
 
 const MINUTES_PER_DAY = 24 * 60;
 
@@ -23,16 +24,14 @@ export function formatAge(instant: Instant, now: number): string {
   return `${formatCount(Math.floor(minutes / MINUTES_PER_DAY), 'day')} ago`;
 }
 
-// `toLocaleString` constructs an Intl formatter at every call, which is slow on Hermes.
-const formattersByDigitCount = new Map<number, Intl.NumberFormat>();
+const getFormatter = memoise(
+  (maximumFractionDigits: number) =>
+    new Intl.NumberFormat(getLocales()[0].languageTag, { maximumFractionDigits }),
+);
 
 /** A number with the phone's separators. */
 export function formatNumber(value: number, maximumFractionDigits = 0): string {
-  const formatter =
-    formattersByDigitCount.get(maximumFractionDigits) ??
-    new Intl.NumberFormat(getLocales()[0].languageTag, { maximumFractionDigits });
-  formattersByDigitCount.set(maximumFractionDigits, formatter);
-  return formatter.format(value);
+  return getFormatter(maximumFractionDigits).format(value);
 }
 
 /** "38 m" or "18.4 km". */

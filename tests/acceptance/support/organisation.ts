@@ -4,7 +4,7 @@ import type { Coordinates } from '../../../app/utils/geo';
 import { createClient, TEST_DATE } from './server';
 
 export const PASSWORD = 'correct horse battery';
-export const SITE = { name: 'Depot', lat: 51.5072, lng: -0.1276, radius_m: 150 };
+const SITE = { name: 'Depot', lat: 51.5072, lng: -0.1276, radius_m: 150 };
 
 const METRES_PER_DEGREE_OF_LATITUDE = 111_195;
 

@@ -10,7 +10,7 @@ import { renderApp } from '../../support/renderApp';
 import { getPositionFromSite, PASSWORD } from './organisation';
 import { advanceTime, createPhoneServices } from './server';
 
-export type Phone = Awaited<ReturnType<typeof renderApp>>;
+type Phone = Awaited<ReturnType<typeof renderApp>>;
 
 const FIX_INTERVAL_MS = 5_000;
 const FIX_SPACING_M = 10;
