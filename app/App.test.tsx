@@ -5,6 +5,7 @@ import { Linking } from 'react-native';
 import { createDevServices } from '../dev/services';
 import { createMemoryServer, fillForm, getCurrentScreenName, pressButton } from '../tests/support';
 import { renderApp } from '../tests/support/renderApp';
+import { showToast } from './components';
 import { createInviteLink } from './navigation/linking';
 import { navigationRef } from './navigation/NavigationRoot';
 
@@ -26,6 +27,15 @@ test('returns to Sign in after a 401', async () => {
 
   expect(await screen.findByText('Welcome back')).toBeOnTheScreen();
   expect(services.recordedErrors).toEqual([]);
+});
+
+test('discards a toast at sign-out', async () => {
+  const { runtime } = await renderApp();
+  await act(async () => showToast('Payment to Ana Ortiz recorded'));
+
+  await act(() => runtime.signOut());
+
+  expect(screen.queryByText(/^Payment/)).not.toBeOnTheScreen();
 });
 
 test('shows the cached Portal and the Offline banner after a restart without a network', async () => {

@@ -15,6 +15,7 @@ import { ThemeScope } from './theme';
 /** The contexts that every screen needs, apart from navigation. */
 export function Providers({ runtime, children }: PropsWithChildren<{ runtime: Runtime }>) {
   const preference = useStore(runtime.preferencesStore, (state) => state.theme);
+  const memberId = useStore(runtime.sessionStore, (state) => state.member?.id);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = preference === 'system' ? systemScheme : preference;
 
@@ -29,7 +30,8 @@ export function Providers({ runtime, children }: PropsWithChildren<{ runtime: Ru
                 <ErrorBoundary onError={runtime.services.crashReports.recordError}>
                   {children}
                 </ErrorBoundary>
-                <ToastHost />
+                {/* The key discards the previous member's toast. */}
+                <ToastHost key={memberId} />
               </ThemeScope>
             </KeyboardProvider>
           </SafeAreaProvider>

@@ -2,7 +2,7 @@ import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig } from 'react-native-toast-message';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import { FILLS } from '../theme';
 import { Icon } from './Icon';
@@ -32,10 +32,12 @@ export function showErrorToast(message: string) {
   presentToast('error', message, NotificationFeedbackType.Error);
 }
 
-function ToastBody({ message, isError }: { message?: string; isError?: boolean }) {
+function ToastBody({ text1: message, type, isVisible }: ToastConfigParams<unknown>) {
   if (!message) return null;
+  const isError = type === 'error';
   return (
-    <View className="w-full px-4">
+    // A hidden toast stays mounted off the screen, where a screen reader would find it.
+    <View aria-hidden={!isVisible} className="w-full px-4">
       <View className="flex-row items-center gap-3 rounded-control bg-foreground px-4 py-3">
         <View
           className="rounded-full p-1"
@@ -52,8 +54,8 @@ function ToastBody({ message, isError }: { message?: string; isError?: boolean }
 }
 
 const CONFIG: ToastConfig = {
-  success: ({ text1 }) => <ToastBody message={text1} />,
-  error: ({ text1 }) => <ToastBody message={text1} isError />,
+  success: (params) => <ToastBody {...params} />,
+  error: (params) => <ToastBody {...params} />,
 };
 
 /** Draws toasts. It is mounted once, above the navigator. */

@@ -91,8 +91,9 @@ export function useApiForm<Values extends FormikValues, Result>(
       try {
         const result = await mutation.mutateAsync(values);
         phase.current = 'finished';
-        if (options.successMessage) showToast(options.successMessage);
         await options.onSuccess?.(result, values);
+        // `onSuccess` can end the session, which would discard an earlier toast.
+        if (options.successMessage) showToast(options.successMessage);
         resetForm({ values });
         setId(createId());
       } catch (cause) {
