@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 import type { Tone } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { IconCircle } from './IconCircle';
-import { Text } from './Text';
+import { JoinedText } from './JoinedText';
 
 export interface ListRowProps {
   title: string;
@@ -37,13 +37,13 @@ export function ListRow({
     <>
       {leading ?? (icon && <IconCircle icon={icon} tone={tone} />)}
       <View className="flex-1">
-        <Text weight="semibold" numberOfLines={2}>
+        <JoinedText weight="semibold" numberOfLines={2}>
           {title}
-        </Text>
+        </JoinedText>
         {subtitle ? (
-          <Text variant="secondary" numberOfLines={maxSubtitleLines}>
+          <JoinedText variant="secondary" numberOfLines={maxSubtitleLines}>
             {subtitle}
-          </Text>
+          </JoinedText>
         ) : null}
       </View>
       {trailing ?? (onPress && <Icon name="chevron-forward" size={18} color="muted" />)}

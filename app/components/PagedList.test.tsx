@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import {
   buildMember,
@@ -10,7 +11,9 @@ import {
   renderTab,
 } from '../../tests/support';
 import { useApi, usePagedQuery } from '../hooks';
-import { ListRow, PagedList, Screen } from '.';
+import { ListCell, ListRow, PagedList, Screen } from '.';
+
+const renderRow = jest.fn(({ name }: { name: string }) => <ListRow title={name} />);
 
 function MemberList() {
   const api = useApi();
@@ -24,7 +27,7 @@ function MemberList() {
         query={query}
         search={{ placeholder: 'Search', onSearch: setSearch }}
         getKey={({ id }) => id}
-        renderItem={({ name }) => <ListRow title={name} />}
+        renderItem={(member) => renderRow(member)}
         empty={{ icon: 'people-outline', title: 'No members', message: 'Invite your team.' }}
       />
     </Screen>
@@ -71,6 +74,39 @@ test('loads the next page at the end of the list', async () => {
   fireEvent(await screen.findByText('Ana Ortiz'), 'endReached');
 
   expect(await screen.findByText('Ben Kovac')).toBeOnTheScreen();
+});
+
+test('mounts at most 60 rows of 500', async () => {
+  const server = createMemoryServer();
+  const members = Array.from({ length: 500 }, (_, index) =>
+    buildMember({ id: `member-${index}`, name: `Member ${index}` }),
+  );
+  server.handle('get', '/members', () => buildPage(members));
+
+  await renderList(server);
+
+  expect((await screen.findAllByText(/^Member \d/)).length).toBeLessThanOrEqual(60);
+});
+
+test('renders no row for a typed character', async () => {
+  await renderList();
+  await screen.findByText('Ana Ortiz');
+  renderRow.mockClear();
+
+  fireEvent.changeText(screen.getByLabelText('Search'), 'a');
+
+  expect(renderRow).not.toHaveBeenCalled();
+});
+
+test('ignores a layout event that arrives after its row was removed', async () => {
+  await renderList();
+  await screen.findByText('Ana Ortiz');
+  const { onLayout } = screen.UNSAFE_getAllByType(ListCell)[0]!.findByType(View).props;
+
+  await enterText('Search', 'zzz');
+  await screen.findByText('No matches');
+
+  expect(() => onLayout({ nativeEvent: { layout: { width: 100, height: 100 } } })).not.toThrow();
 });
 
 test('offers a retry after a timeout', async () => {

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useRefresh } from '../hooks/useRefresh';
 import { Divider } from './Card';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
+import { ListCell } from './ListCell';
 import { isAccessDenied, QueryState, type QueryResult } from './QueryState';
 import { useBottomInset } from './Screen';
 import { SearchBar, type SearchBarProps } from './SearchBar';
@@ -76,6 +77,7 @@ export function PagedList<Item>({
         {...(sheetScrollable ? { renderScrollComponent: sheetScrollable } : refresh)}
         data={items}
         keyExtractor={getKey}
+        CellRendererComponent={ListCell}
         onEndReached={handleEndReached}
         onEndReachedThreshold={1}
         // The default would keep a new first row out of view.

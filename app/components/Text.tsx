@@ -14,6 +14,8 @@ const VARIANTS = {
   badge: { fontSize: 12, lineHeight: 16, fontFamily: FONTS.semibold },
 };
 
+const MAX_FONT_SCALE = 2;
+
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS;
   /** Defaults to `muted` for the secondary variant and to `foreground` for the others. */
@@ -23,12 +25,17 @@ export interface TextProps extends NativeTextProps {
   isTabular?: boolean;
 }
 
+/** The height of one line of `variant` at the system's `fontScale`. */
+export function getLineHeight(variant: TextProps['variant'] = 'body', fontScale: number): number {
+  return VARIANTS[variant].lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
+}
+
 /** All text. Size, weight and colour are props; `className` is for layout and alignment. */
 export function Text({ variant = 'body', color, weight, isTabular, style, ...props }: TextProps) {
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
       style={[
         VARIANTS[variant],

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { Tone } from '../theme';
 import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
-import { Text } from './Text';
+import { JoinedText } from './JoinedText';
 
 export interface TimelineItem {
   id: string;
@@ -29,8 +29,8 @@ export function Timeline({ items }: { items: TimelineItem[] }) {
               {!isLast && <View className="w-0.5 flex-1 bg-border" />}
             </View>
             <View className={isLast ? 'flex-1' : 'flex-1 pb-3'}>
-              <Text weight="semibold">{item.title}</Text>
-              {item.subtitle ? <Text variant="secondary">{item.subtitle}</Text> : null}
+              <JoinedText weight="semibold">{item.title}</JoinedText>
+              {item.subtitle ? <JoinedText variant="secondary">{item.subtitle}</JoinedText> : null}
               {item.detail}
             </View>
           </View>

@@ -25,6 +25,8 @@ export * from './Icon';
 export * from './IconButton';
 export * from './IconCircle';
 export * from './Input';
+export * from './JoinedText';
+export * from './ListCell';
 export * from './ListRow';
 export * from './MonthGrid';
 export * from './Notice';

@@ -7,9 +7,11 @@ export function getInitials(name: string): string {
   return [letters[0], letters.length > 1 ? letters.at(-1) : ''].join('').toUpperCase();
 }
 
+export const PART_SEPARATOR = ' · ';
+
 /** Joins the parts that are present with middle dots. */
 export function joinParts(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
+  return parts.filter(Boolean).join(PART_SEPARATOR);
 }
 
 function normaliseText(text: string): string {

@@ -2,7 +2,15 @@ import { screen } from '@testing-library/react-native';
 
 import { enterText, pressButton, renderTab } from '../../../tests/support';
 import { useApi, useApiForm } from '../../hooks';
-import { DateField, Screen, SelectField, StepperField, SubmitButton, TimeField } from '..';
+import {
+  DateField,
+  Screen,
+  SelectField,
+  StepperField,
+  SubmitButton,
+  TimeField,
+  TimezoneField,
+} from '..';
 
 const SITE_OPTIONS = [
   { value: null, label: 'Any site' },
@@ -73,6 +81,14 @@ test('submits the selected option', async () => {
   await pressButton('Save');
 
   expect(server.database.shiftTemplates).toMatchObject([{ site_id: 'harbour' }]);
+});
+
+test('mounts at most 60 options of every timezone', async () => {
+  await renderTab(() => <TimezoneField value="Europe/London" onChange={jest.fn()} />, {});
+
+  await pressButton(/^Timezone/);
+
+  expect((await screen.findAllByText(/ · UTC/)).length).toBeLessThanOrEqual(60);
 });
 
 test('repeats the client id on a retry, and takes a new one after a success', async () => {
