@@ -4429,7 +4429,7 @@ components:
         position: { $ref: '#/components/schemas/CustomerPosition' }
     Customer:
       type: object
-      required: [id, name, address, owner_id, owner_name, can_manage]
+      required: [id, name, address, owner_id, owner_name, can_manage, is_archived]
       properties:
         id: { type: string, format: uuid }
         name: { type: string }
@@ -4438,6 +4438,7 @@ components:
         owner_name: { type: string }
         position: { $ref: '#/components/schemas/CustomerPosition' }
         can_manage: { type: boolean }
+        is_archived: { type: boolean }
         contacts: { type: array, items: { $ref: '#/components/schemas/Contact' } }
         members: { type: array, items: { $ref: '#/components/schemas/MemberRef' } }
     CustomerPage:
@@ -4475,7 +4476,7 @@ components:
         lost_reason: { $ref: '#/components/schemas/NoteText' }
     Opportunity:
       type: object
-      required: [id, customer_id, customer_name, title, stage, amount_minor, owner_id, owner_name, expected_close_date, follow_up_date, lost_reason, has_project, updated_at]
+      required: [id, customer_id, customer_name, title, stage, amount_minor, owner_id, owner_name, expected_close_date, follow_up_date, lost_reason, has_project, is_archived, updated_at]
       properties:
         id: { type: string, format: uuid }
         customer_id: { type: string, format: uuid }
@@ -4489,6 +4490,7 @@ components:
         follow_up_date: { type: string, format: date, nullable: true }
         lost_reason: { type: string, nullable: true }
         has_project: { type: boolean }
+        is_archived: { type: boolean, description: 'Its customer is archived, so it is read-only.' }
         updated_at: { type: string, format: date-time }
         project_id: { type: string, format: uuid, description: Present when the caller may open the project. }
     OpportunityPage:

@@ -116,6 +116,7 @@ func canManage(caller organisation.Caller, customer db.CustomerSummary) bool {
 func toCustomer(row db.CustomerSummary, caller organisation.Caller) api.Customer {
 	customer := api.Customer{
 		ID: row.ID, Name: row.Name, Address: row.Address, OwnerID: row.OwnerID, OwnerName: row.OwnerName, CanManage: canManage(caller, row),
+		IsArchived: row.Archived,
 	}
 	if row.RadiusM != nil {
 		customer.Position = &api.CustomerPosition{Lat: row.Lat, Lng: row.Lng, RadiusM: *row.RadiusM}

@@ -81,6 +81,17 @@ func TestArchivedCustomerLeavesListsAndIsReadOnly(t *testing.T) {
 	team.Worker.Put(getCustomerPath(customer), JSON{"name": "Birch"}).RequireError(http.StatusConflict, "customer_archived")
 }
 
+func TestArchivedCustomerAndItsOpportunitySaySo(t *testing.T) {
+	admin := apitest.New(t).Register()
+	customer := addCustomer(admin, "Alder")
+	opportunity := addOpportunity(admin, customer)
+
+	admin.Delete(getCustomerPath(customer)).RequireSuccess()
+
+	require.True(t, apitest.Decode[api.Customer](admin.Get(getCustomerPath(customer))).IsArchived)
+	require.True(t, apitest.Decode[api.Opportunity](admin.Get(getOpportunityPath(opportunity))).IsArchived)
+}
+
 func TestDeactivationHandsCustomersAndOpportunitiesToManager(t *testing.T) {
 	team := apitest.New(t).NewTeam()
 	opportunity := addOpportunity(team.Worker, addCustomer(team.Worker, "Alder"))

@@ -127,6 +127,7 @@ func toOpportunities(ctx context.Context, queries *db.Queries, caller organisati
 			ID: row.ID, CustomerID: row.CustomerID, CustomerName: row.CustomerName, Title: row.Title, Stage: api.OpportunityStage(row.Stage),
 			AmountMinor: row.AmountMinor, OwnerID: row.OwnerID, OwnerName: row.OwnerName, LostReason: row.LostReason, UpdatedAt: row.UpdatedAt,
 			ExpectedCloseDate: optional.ToDate(row.ExpectedCloseDate), FollowUpDate: optional.ToDate(row.FollowUpDate), HasProject: row.ProjectID != nil,
+			IsArchived: row.Archived,
 		}
 		if row.ProjectID != nil && slices.Contains(openableIDs, *row.ProjectID) {
 			opportunity.ProjectID = row.ProjectID

@@ -13,7 +13,14 @@ export function addSalesHandlers({ handle }: Router, { member }: Database) {
 
   handle('get', '/customers', () => buildPage(customers));
   handle('post', '/customers', ({ body }) =>
-    insertRow(customers, { id: createId(), address: '', can_manage: true, ...owner, ...body }),
+    insertRow(customers, {
+      id: createId(),
+      address: '',
+      can_manage: true,
+      is_archived: false,
+      ...owner,
+      ...body,
+    }),
   );
   handle('get', '/customers/{id}', ({ path }) => findRow(customers, path.id));
   handle('get', '/customers/{id}/activities', () => buildPage(activities));
@@ -32,6 +39,7 @@ export function addSalesHandlers({ handle }: Router, { member }: Database) {
       follow_up_date: null,
       lost_reason: null,
       has_project: false,
+      is_archived: false,
       updated_at: new Date().toISOString(),
       ...owner,
       ...body,
