@@ -20,14 +20,6 @@ UPDATE users SET password_hash = $2 WHERE id = $1;
 SELECT members.* FROM members JOIN users ON users.id = members.user_id
 WHERE users.email = $1 AND members.active;
 
--- name: GetCaller :one
-SELECT s.member_id, s.expires_at, m.name, m.role, m.permissions, m.is_field, o.timezone, sub.paid_through
-FROM auth_sessions s
-JOIN members m ON m.org_id = s.org_id AND m.id = s.member_id
-JOIN organisations o ON o.id = s.org_id
-LEFT JOIN subscriptions sub ON sub.org_id = s.org_id
-WHERE s.org_id = @org_id AND s.id = @id AND s.expires_at > @now AND m.active;
-
 -- name: CreateAuthSession :exec
 INSERT INTO auth_sessions (org_id, id, member_id, expires_at) VALUES ($1, $2, $3, $4);
 

@@ -5,6 +5,7 @@ import (
 	"strings"
 	"time"
 
+	"daymark/backend/internal/db"
 	"daymark/backend/internal/organisation"
 	"daymark/backend/internal/platform/jobs"
 	"daymark/backend/internal/platform/mail"
@@ -28,11 +29,13 @@ type Service struct {
 	hub           *realtime.Hub
 	organisations *organisation.Service
 	options       Options
+	callers       *postgres.Coalescer[sessionKey, db.ListCallersRow]
 }
 
 // NewService returns the service and registers its jobs.
 func NewService(database *postgres.Database, now func() time.Time, queue *jobs.Queue, hub *realtime.Hub, organisations *organisation.Service, options Options) *Service {
 	service := &Service{database: database, now: now, queue: queue, hub: hub, organisations: organisations, options: options}
+	service.callers = postgres.NewCoalescer(service.loadCallers)
 	if options.SendMail != nil {
 		jobs.Handle(queue, service.sendInviteMail)
 		jobs.Handle(queue, service.sendResetMail)

@@ -24,44 +24,7 @@ const (
 var (
 	errWrongCredentials = apperror.New(http.StatusUnauthorized, "wrong_credentials", "That email and password don’t match.")
 	errDeactivated      = apperror.New(http.StatusUnauthorized, "deactivated", "Your account has been deactivated. Ask your admin for help.")
-
-	tokenParser = jwt.NewParser(jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Name}))
 )
-
-// tokenClaims only names a session. Expiry, role and the active flag are read from the database.
-type tokenClaims struct {
-	jwt.RegisteredClaims
-	OrgID     uuid.UUID `json:"org"`
-	SessionID uuid.UUID `json:"sid"`
-}
-
-// Authenticate returns the active member that token belongs to, or a 401.
-func (s *Service) Authenticate(ctx context.Context, token string) (organisation.Caller, error) {
-	var claims tokenClaims
-	getKey := func(*jwt.Token) (any, error) { return s.options.JWTSecret, nil }
-	if _, err := tokenParser.ParseWithClaims(token, &claims, getKey); err != nil {
-		return organisation.Caller{}, apperror.ErrUnauthenticated
-	}
-	now := s.now()
-	row, err := s.database.GetCaller(ctx, claims.OrgID, claims.SessionID, now)
-	if err != nil {
-		return organisation.Caller{}, postgres.ReplaceNoRows(err, apperror.ErrUnauthenticated)
-	}
-	if expiresAt := now.Add(sessionLifetime); expiresAt.Sub(row.ExpiresAt) > renewalInterval {
-		if err := s.database.ExtendAuthSession(ctx, claims.OrgID, claims.SessionID, expiresAt); err != nil {
-			return organisation.Caller{}, err
-		}
-	}
-	location, err := organisation.LoadLocation(row.Timezone)
-	if err != nil {
-		return organisation.Caller{}, err
-	}
-	return organisation.Caller{
-		OrgID: claims.OrgID, MemberID: row.MemberID, AuthSessionID: claims.SessionID,
-		Name: row.Name, Role: row.Role, Permissions: row.Permissions, IsField: row.IsField, Location: location,
-		IsReadOnly: organisation.IsExpired(row.PaidThrough, now, location),
-	}, nil
-}
 
 // Login is public.
 func (s *Service) Login(ctx context.Context, request api.LoginRequestObject) (api.LoginResponseObject, error) {
@@ -117,7 +80,7 @@ func (s *Service) revokeCredentials(ctx context.Context, tx *postgres.Tx, orgID,
 }
 
 func (s *Service) startSession(ctx context.Context, tx *postgres.Tx, member db.Member) (api.AuthSession, error) {
-	claims := tokenClaims{OrgID: member.OrgID, SessionID: uuid.New()}
+	claims := tokenClaims{sessionKey: sessionKey{OrgID: member.OrgID, SessionID: uuid.New()}}
 	err := tx.CreateAuthSession(ctx, db.CreateAuthSessionParams{
 		OrgID: member.OrgID, ID: claims.SessionID, MemberID: member.ID, ExpiresAt: s.now().Add(sessionLifetime),
 	})

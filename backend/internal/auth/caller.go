@@ -1,0 +1,67 @@
+package auth
+
+import (
+	"context"
+
+	"github.com/golang-jwt/jwt/v5"
+	"github.com/google/uuid"
+
+	"daymark/backend/internal/db"
+	"daymark/backend/internal/organisation"
+	"daymark/backend/internal/platform/apperror"
+	"daymark/backend/internal/platform/postgres"
+)
+
+var tokenParser = jwt.NewParser(jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Name}))
+
+// tokenClaims only names a session. Expiry, role and the active flag are read from the database.
+type tokenClaims struct {
+	jwt.RegisteredClaims
+	sessionKey
+}
+
+type sessionKey struct {
+	OrgID     uuid.UUID `json:"org"`
+	SessionID uuid.UUID `json:"sid"`
+}
+
+// Authenticate returns the active member that token belongs to, or a 401.
+func (s *Service) Authenticate(ctx context.Context, token string) (organisation.Caller, error) {
+	var claims tokenClaims
+	getKey := func(*jwt.Token) (any, error) { return s.options.JWTSecret, nil }
+	if _, err := tokenParser.ParseWithClaims(token, &claims, getKey); err != nil {
+		return organisation.Caller{}, apperror.ErrUnauthenticated
+	}
+	now := s.now()
+	row, err := s.callers.GetRow(ctx, claims.sessionKey)
+	if err != nil {
+		return organisation.Caller{}, postgres.ReplaceNoRows(err, apperror.ErrUnauthenticated)
+	}
+	if expiresAt := now.Add(sessionLifetime); expiresAt.Sub(row.ExpiresAt) > renewalInterval {
+		if err := s.database.ExtendAuthSession(ctx, claims.OrgID, claims.SessionID, expiresAt); err != nil {
+			return organisation.Caller{}, err
+		}
+	}
+	location, err := organisation.LoadLocation(row.Timezone)
+	if err != nil {
+		return organisation.Caller{}, err
+	}
+	return organisation.Caller{
+		OrgID: claims.OrgID, MemberID: row.MemberID, AuthSessionID: claims.SessionID,
+		Name: row.Name, Role: row.Role, Permissions: row.Permissions, IsField: row.IsField, Location: location,
+		IsReadOnly: organisation.IsExpired(row.PaidThrough, now, location),
+	}, nil
+}
+
+func (s *Service) loadCallers(ctx context.Context, keys []sessionKey) (map[sessionKey]db.ListCallersRow, error) {
+	orgIDs, sessionIDs := make([]uuid.UUID, len(keys)), make([]uuid.UUID, len(keys))
+	for index, key := range keys {
+		orgIDs[index], sessionIDs[index] = key.OrgID, key.SessionID
+	}
+	rows, err := s.database.ListCallers(ctx, orgIDs, sessionIDs, s.now())
+	rowsByKey := make(map[sessionKey]db.ListCallersRow, len(rows))
+	for _, row := range rows {
+		rowsByKey[sessionKey{OrgID: row.OrgID, SessionID: row.SessionID}] = row
+	}
+	return rowsByKey, err
+}
