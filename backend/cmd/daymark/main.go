@@ -9,6 +9,7 @@ import (
 	"net"
 	"os"
 	"os/signal"
+	"runtime"
 	"runtime/debug"
 	"syscall"
 	"time"
@@ -28,6 +29,8 @@ const usage = `usage: daymark serve
        daymark org show ORG_ID
        daymark org set ORG_ID [--plan NAME] [--seats COUNT|none] [--paid-through YYYY-MM-DD|none]
        daymark org clear ORG_ID`
+
+const heapBallastBytes = 24 << 20
 
 func main() {
 	var err error
@@ -56,6 +59,11 @@ func main() {
 func runServer(logger *slog.Logger) error {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
+
+	// The live heap is about 5 MiB, so the collector would run hundreds of times a second under load.
+	// A higher GOGC would also multiply the memory of open WebSockets. Untouched pages are not resident.
+	heapBallast := make([]byte, heapBallastBytes)
+	defer runtime.KeepAlive(heapBallast)
 
 	settings, err := config.Parse(env.ToMap(os.Environ()))
 	if err != nil {

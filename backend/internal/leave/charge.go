@@ -4,7 +4,6 @@ import (
 	"slices"
 	"time"
 
-	"daymark/backend/internal/platform/calendar"
 	"daymark/backend/internal/scheduling"
 )
 
@@ -31,26 +30,4 @@ func (p workPattern) dependsOnHoliday(date time.Time) bool {
 		return isInWeek
 	})
 	return !hasShiftInWeek && slices.Contains(p.weekdays, dayIndex+1)
-}
-
-func filterDates(dates calendar.Range, isIncluded func(time.Time) bool) []time.Time {
-	includedDates := []time.Time{} // A nil slice would reach SQL as NULL.
-	for date := dates.From; !date.After(dates.To); date = calendar.AddDays(date, 1) {
-		if isIncluded(date) {
-			includedDates = append(includedDates, date)
-		}
-	}
-	return includedDates
-}
-
-// totalByYear charges daysPerDate for each of chargedDates, which are in order, to its own year.
-func totalByYear(chargedDates []time.Time, daysPerDate float64) []yearTotal {
-	var totals []yearTotal
-	for _, date := range chargedDates {
-		if len(totals) == 0 || totals[len(totals)-1].Year != date.Year() {
-			totals = append(totals, yearTotal{Year: date.Year()})
-		}
-		totals[len(totals)-1].PendingDays += daysPerDate
-	}
-	return totals
 }

@@ -66,19 +66,15 @@ func (s *Service) evaluateLeave(ctx context.Context, queries *db.Queries, conten
 	}
 
 	pattern := workPattern{weekdays: stored.Weekdays, holidayDates: stored.HolidayDates, shiftDates: stored.ShiftDates}
-	chargedDates, daysPerDate := filterDates(dates, pattern.isCharged), halfDay*float64(len(input.periods))
+	reserved := reservation{leaveTypeID: account.leaveType.ID, dates: dates, periods: input.periods, pattern: pattern}
 	if stored.HasOverlap {
 		values.AddError(startDateKey, "You already have leave on these dates.")
-	} else if message := account.describeOverdraft(totalByYear(chargedDates, daysPerDate)); message != "" {
+	} else if message := account.describeOverdraft(reserved.totalByYear()); message != "" {
 		values.AddError(endDateKey, message)
 	}
-	evaluation.DayCount = new(daysPerDate * float64(len(chargedDates)))
+	evaluation.DayCount = new(reserved.countDays())
 	evaluation.OnSubmit = func(ctx context.Context, tx *postgres.Tx, _ organisation.Caller, request workflow.Request) error {
-		return tx.Deferred.ReserveLeave(ctx, db.ReserveLeaveParams{
-			OrgID: request.OrgID, MemberID: request.MemberID, RequestID: request.ID, LeaveTypeID: account.leaveType.ID,
-			FromDate: dates.From, ToDate: dates.To, Periods: input.periods, ChargedDates: chargedDates,
-			HolidayDependentDates: filterDates(dates, pattern.dependsOnHoliday), At: s.now(),
-		})
+		return reserved.store(ctx, tx, request, s.now())
 	}
 	return evaluation, nil
 }

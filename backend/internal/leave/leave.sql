@@ -78,20 +78,14 @@ JOIN working_days w ON w.org_id = a.org_id
 WHERE a.org_id = @org_id AND a.member_id = @member_id AND NOT a.archived
   AND coalesce(a.leave_type_id = sqlc.narg(leave_type_id)::uuid, a.is_default);
 
--- name: ReserveLeave :exec
-WITH reserved AS (
-    INSERT INTO leave_half_days (org_id, member_id, date, period, request_id, leave_type_id, is_approved, is_charged, depends_on_holiday)
-    SELECT @org_id::uuid, @member_id::uuid, sqlc.arg(from_date)::date + day_index, period, @request_id::uuid, @leave_type_id::uuid, false,
-           sqlc.arg(from_date)::date + day_index = ANY ((SELECT @charged_dates::date[])::date[]),
-           sqlc.arg(from_date)::date + day_index = ANY ((SELECT @holiday_dependent_dates::date[])::date[])
-    FROM generate_series(0, (SELECT sqlc.arg(to_date)::date - sqlc.arg(from_date)::date)::integer) day_index, unnest((SELECT @periods::text[])::text[]) period
-    RETURNING date, is_charged
-)
+-- name: InsertLeaveHalfDays :exec
+INSERT INTO leave_half_days (org_id, member_id, request_id, leave_type_id, is_approved, date, period, is_charged, depends_on_holiday)
+SELECT @org_id, @member_id, @request_id, @leave_type_id, false, unnest((SELECT @dates::date[])::date[]), unnest(@periods::text[]),
+       unnest(@charged_flags::boolean[]), unnest(@holiday_dependent_flags::boolean[]);
+
+-- name: InsertLeaveReservation :exec
 INSERT INTO leave_entries (org_id, member_id, id, leave_type_id, year, type, days, request_id, start_date, end_date, created_by, at)
-SELECT @org_id::uuid, @member_id::uuid, gen_random_uuid(), @leave_type_id::uuid, date_part('year', date), 'reserve', count(*) * -0.5,
-       @request_id::uuid, sqlc.arg(from_date)::date, sqlc.arg(to_date)::date, @member_id::uuid, @at::timestamptz
-FROM reserved WHERE is_charged
-GROUP BY date_part('year', date);
+VALUES (@org_id, @member_id, @id, @leave_type_id, @year, 'reserve', @days, @request_id, @start_date, @end_date, @member_id, @at);
 
 -- name: ApproveLeave :exec
 UPDATE leave_half_days SET is_approved = true WHERE org_id = @org_id AND member_id = @member_id AND request_id = @request_id;

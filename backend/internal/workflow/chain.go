@@ -34,6 +34,8 @@ type route struct {
 	submitterID uuid.UUID
 	managerID   *uuid.UUID
 	steps       []step
+	// activeManagerName is set if the manager is known to be active, which saves a query for a step that names them.
+	activeManagerName *string
 }
 
 type candidate = db.ListApproverCandidatesRow
@@ -86,6 +88,11 @@ func countAppliedSteps(steps []step) int {
 		}
 	}
 	return stepCount
+}
+
+// getStepNumber returns the position from 1 of the step at index, among those that are not skipped.
+func (r route) getStepNumber(index int) int {
+	return countAppliedSteps(r.steps[:index]) + 1
 }
 
 // getTarget returns the one member, or else the role or permission, that the step at index names.
@@ -153,10 +160,17 @@ func loadCandidates(ctx context.Context, queries *db.Queries, orgID uuid.UUID, r
 
 // startStep assigns the step at index, and records its fallback in r.steps.
 func (r route) startStep(ctx context.Context, queries *db.Queries, orgID uuid.UUID, index int) (assignment, error) {
-	candidates, err := loadCandidates(ctx, queries, orgID, r)
+	candidates, err := r.loadStepCandidates(ctx, queries, orgID, index)
 	assigned := r.assignStep(index, candidates)
 	r.steps[index].Fallback = assigned.fallback
 	return assigned, err
+}
+
+func (r route) loadStepCandidates(ctx context.Context, queries *db.Queries, orgID uuid.UUID, index int) ([]candidate, error) {
+	if memberID, _ := r.getTarget(index); r.activeManagerName != nil && memberID == *r.managerID {
+		return []candidate{{ID: memberID, Name: *r.activeManagerName}}, nil
+	}
+	return loadCandidates(ctx, queries, orgID, r)
 }
 
 // loadChain returns each step as skipped or waiting, with the members who would approve it now.

@@ -14,14 +14,14 @@ import (
 	"daymark/backend/internal/platform/optional"
 )
 
-// form is a template with the flow and the manager that apply to one submitter.
-type form = db.LockFormForSubmitterRow
+// form is a template with the flow and the manager that apply to one submitter, and the state of their request if it is stored.
+type form = db.GetFormForSubmitterRow
 
 // evaluated is content that both the engine and its kind have checked. Evaluation has its defaults filled in.
 type evaluated struct {
 	Content
 	Evaluation
-	template       db.FormTemplate
+	form           form
 	labels         map[string]string
 	photoIDsByPath map[string]uuid.UUID
 	route          route
@@ -31,48 +31,49 @@ func newContent(submitter organisation.Caller, requestID uuid.UUID, data *map[st
 	return Content{Submitter: submitter, RequestID: requestID, Data: NewValues(optional.Get(data, nil)), Items: optional.Get(items, nil)}
 }
 
+func loadForm(ctx context.Context, queries *db.Queries, templateID uuid.UUID, content Content) (form, error) {
+	return queries.GetFormForSubmitter(ctx, db.GetFormForSubmitterParams{
+		OrgID: content.Submitter.OrgID, MemberID: content.Submitter.MemberID, TemplateID: templateID, RequestID: content.RequestID,
+	})
+}
+
 // evaluate writes nothing. It drops the keys that the form does not have, and leaves field errors in Data.Errors.
 func (s *Service) evaluate(ctx context.Context, queries *db.Queries, form form, content Content) (result evaluated, err error) {
-	template := form.FormTemplate
-	kind := s.kinds[template.Kind]
+	kind := s.kinds[form.Kind]
 	maps.DeleteFunc(content.Data.data, func(key string, _ any) bool {
-		isCustom := slices.ContainsFunc(template.Fields, func(field api.FormField) bool { return field.Key == key })
+		isCustom := slices.ContainsFunc(form.Fields, func(field api.FormField) bool { return field.Key == key })
 		return !isCustom && !slices.Contains(kind.BuiltInKeys, key)
 	})
-	result = evaluated{Content: content, template: template}
+	result = evaluated{Content: content, form: form}
 	if kind.Evaluate != nil {
 		if result.Evaluation, err = kind.Evaluate(ctx, queries, content); err != nil {
 			return evaluated{}, err
 		}
 	}
-	summary := checkFields(template.Fields, content.Data)
-	result.Title = cmp.Or(result.Title, summary.firstText, template.Name)
+	summary := checkFields(form.Fields, content.Data)
+	result.Title = cmp.Or(result.Title, summary.firstText, form.Name)
 	result.TotalMinor = cmp.Or(result.TotalMinor, &summary.totalMinor)
 	result.photoIDsByPath = summary.photoIDsByPath
 	if result.Dates == nil && summary.dates != nil {
 		result.Dates, result.DayCount = summary.dates, new(float64(summary.dates.CountDays()))
 	}
 	result.route = route{
-		submitterID: content.Submitter.MemberID, managerID: form.ManagerID,
+		submitterID: content.Submitter.MemberID, managerID: form.ManagerID, activeManagerName: form.ActiveManagerName,
 		steps: planSteps(form.Steps, *result.TotalMinor, result.DayCount, result.LeadingApproverID),
 	}
-	result.labels, err = s.lookUpLabels(ctx, queries, template.Fields, content)
+	result.labels, err = s.lookUpLabels(ctx, queries, form.Fields, content)
 	return result, err
 }
 
 // PreviewRequest is open to every member.
 func (s *Service) PreviewRequest(ctx context.Context, request api.PreviewRequestRequestObject) (api.PreviewRequestResponseObject, error) {
 	caller, input, queries := organisation.GetCaller(ctx), request.Body, s.database.Queries
-	row, err := queries.GetFormTemplate(ctx, caller.OrgID, input.TemplateID)
-	if err != nil {
-		return nil, err
-	}
-	submitter, err := queries.GetMember(ctx, caller.OrgID, caller.MemberID)
-	if err != nil {
-		return nil, err
-	}
 	content := newContent(caller, optional.GetID(input.ID), input.Data, input.Items)
-	result, err := s.evaluate(ctx, queries, form{FormTemplate: row.FormTemplate, Steps: row.ApprovalFlow.Steps, ManagerID: submitter.ManagerID}, content)
+	form, err := loadForm(ctx, queries, input.TemplateID, content)
+	if err != nil {
+		return nil, err
+	}
+	result, err := s.evaluate(ctx, queries, form, content)
 	if err != nil {
 		return nil, err
 	}

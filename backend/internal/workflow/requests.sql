@@ -1,15 +1,9 @@
 -- Locks are taken in one order: the submitter's member row, which serialises every change to their requests,
 -- and then the organisation's approver lock. A change to a request shares that lock; a change to a member holds it alone.
 
--- name: LockFormForSubmitter :one
-WITH submitter AS (
-    SELECT m.org_id, m.manager_id FROM members m WHERE m.org_id = @org_id AND m.id = @member_id FOR NO KEY UPDATE
-)
-SELECT sqlc.embed(t), f.steps, submitter.manager_id
-FROM submitter
-JOIN form_templates t ON t.org_id = submitter.org_id AND t.id = @template_id
-JOIN approval_flows f ON f.org_id = t.org_id AND f.id = t.flow_id
-WHERE pg_advisory_xact_lock_shared(uuid_hash_extended(submitter.org_id, 0)) IS NOT NULL;
+-- name: LockSubmitter :exec
+WITH submitter AS (SELECT m.org_id FROM members m WHERE m.org_id = @org_id AND m.id = @member_id FOR NO KEY UPDATE)
+SELECT pg_advisory_xact_lock_shared(uuid_hash_extended(submitter.org_id, 0)) FROM submitter;
 
 -- name: LockRequest :exec
 WITH submitter AS (
@@ -21,6 +15,15 @@ SELECT pg_advisory_xact_lock_shared(uuid_hash_extended(submitter.org_id, 0)) FRO
 
 -- name: LockApprovers :exec
 SELECT pg_advisory_xact_lock(uuid_hash_extended(@org_id::uuid, 0));
+
+-- name: GetFormForSubmitter :one
+SELECT t.id, t.name, t.kind, t.fields, t.archived, f.steps, m.manager_id, manager.name AS active_manager_name,
+       coalesce((SELECT r.state FROM requests r WHERE r.org_id = @org_id AND r.id = @request_id), '')::text AS stored_state
+FROM form_templates t
+JOIN approval_flows f ON f.org_id = t.org_id AND f.id = t.flow_id
+JOIN members m ON m.org_id = t.org_id AND m.id = @member_id
+LEFT JOIN members manager ON manager.org_id = m.org_id AND manager.id = m.manager_id AND manager.active
+WHERE t.org_id = @org_id AND t.id = @template_id;
 
 -- name: ListMemberCandidates :many
 -- ListApproverCandidates for steps that name no role. The subquery hides the array's length from the planner,
@@ -43,35 +46,27 @@ SELECT m.id, m.name, m.role, m.permissions FROM members m
 WHERE m.org_id = @org_id AND m.active AND m.permissions <> '{}' AND m.permissions && @refs::text[]
 ORDER BY name, id;
 
--- name: StoreRequest :one
--- Stores a draft or a submission, with its approvers and its event.
--- It returns no row when the id exists and is not the member's request in replaced_state.
-WITH stored AS (
-    INSERT INTO requests (
-        org_id, id, member_id, template_id, template_name, kind, title, fields, steps, data, labels, state, step, revision,
-        total_minor, day_count, start_date, end_date, waiting_since, remind_at, submitted_at, updated_at
-    ) VALUES (
-        @org_id, @id, @member_id, @template_id, @template_name, @kind, @title, @fields, @steps, @data, @labels, @state, @step,
-        @revision_increment, @total_minor, @day_count, @start_date, @end_date, @submitted_at, @remind_at, @submitted_at, @updated_at
-    )
-    ON CONFLICT (org_id, id) DO UPDATE
-    SET template_id = excluded.template_id, template_name = excluded.template_name, title = excluded.title, fields = excluded.fields,
-        steps = excluded.steps, data = excluded.data, labels = excluded.labels, state = excluded.state, step = excluded.step,
-        revision = requests.revision + excluded.revision, total_minor = excluded.total_minor, day_count = excluded.day_count,
-        start_date = excluded.start_date, end_date = excluded.end_date, waiting_since = excluded.waiting_since,
-        remind_at = excluded.remind_at, submitted_at = excluded.submitted_at, updated_at = excluded.updated_at
-    WHERE requests.member_id = excluded.member_id AND requests.kind = excluded.kind AND requests.state = @replaced_state
-    RETURNING org_id, id, member_id, state, revision, step, updated_at
-), approvers AS (
-    INSERT INTO request_approvers (org_id, request_id, member_id, is_current)
-    SELECT stored.org_id, stored.id, unnest(@approver_ids::uuid[]), true FROM stored
-    ON CONFLICT (org_id, request_id, member_id) DO UPDATE SET is_current = true
-), event AS (
-    INSERT INTO request_events (org_id, request_id, id, actor_id, type, revision, step, at)
-    SELECT stored.org_id, stored.id, gen_random_uuid(), stored.member_id, 'submit', stored.revision, stored.step, stored.updated_at
-    FROM stored WHERE stored.state = 'pending'
-)
-SELECT stored.revision, EXISTS (SELECT FROM requests old WHERE old.org_id = stored.org_id AND old.id = stored.id) AS is_replacement FROM stored;
+-- name: InsertRequest :exec
+INSERT INTO requests (
+    org_id, id, member_id, kind, template_id, template_name, title, fields, steps, data, labels, state, step, step_number, step_count,
+    revision, total_minor, day_count, start_date, end_date, submitted_at, waiting_since, remind_at, updated_at
+) VALUES (
+    $1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18, $19, $20, $21, $21, $22, $23
+);
+
+-- name: ReplaceRequest :one
+-- Takes the parameters of InsertRequest, with revision as an increment. It returns no row for a request of another member or kind.
+UPDATE requests
+SET template_id = $5, template_name = $6, title = $7, fields = $8, steps = $9, data = $10, labels = $11, state = $12, step = $13,
+    step_number = $14, step_count = $15, revision = revision + $16, total_minor = $17, day_count = $18, start_date = $19, end_date = $20,
+    submitted_at = $21, waiting_since = $21, remind_at = $22, updated_at = $23
+WHERE org_id = $1 AND id = $2 AND member_id = $3 AND kind = $4
+RETURNING revision;
+
+-- name: AddCurrentApprovers :exec
+INSERT INTO request_approvers (org_id, request_id, member_id, is_current)
+SELECT @org_id, @request_id, unnest((SELECT @member_ids::uuid[])::uuid[]), true
+ON CONFLICT (org_id, request_id, member_id) DO UPDATE SET is_current = true;
 
 -- name: DeleteDraftRequest :one
 DELETE FROM requests WHERE org_id = $1 AND id = $2 AND member_id = $3 AND state = 'draft' RETURNING id;
@@ -93,17 +88,14 @@ JOIN members m ON m.org_id = r.org_id AND m.id = r.member_id
 WHERE r.org_id = $1 AND r.state = 'pending';
 
 -- name: UpdateRequestProgress :exec
--- Also makes approver_ids the current approvers, and keeps the others as past ones.
+-- Current approvers other than approver_ids become past ones.
 WITH ended AS (
     UPDATE request_approvers a SET is_current = false
     WHERE a.org_id = @org_id AND a.request_id = @id AND a.is_current AND a.member_id <> ALL (@approver_ids::uuid[])
-), started AS (
-    INSERT INTO request_approvers (org_id, request_id, member_id, is_current)
-    SELECT @org_id, @id, unnest(@approver_ids::uuid[]), true
-    ON CONFLICT (org_id, request_id, member_id) DO UPDATE SET is_current = true
 )
 UPDATE requests r
-SET state = @state, step = @step, steps = @steps, waiting_since = @waiting_since, remind_at = @remind_at, updated_at = @updated_at
+SET state = @state, step = @step, step_number = @step_number, steps = @steps,
+    waiting_since = @waiting_since, remind_at = @remind_at, updated_at = @updated_at
 WHERE r.org_id = @org_id AND r.id = @id;
 
 -- name: MarkApproverActed :exec

@@ -2,9 +2,9 @@ package workflow
 
 import (
 	"context"
-	"encoding/json"
-	"errors"
 	"time"
+
+	"github.com/google/uuid"
 
 	"daymark/backend/internal/api"
 	"daymark/backend/internal/db"
@@ -26,23 +26,46 @@ func (s *Service) SubmitRequest(ctx context.Context, request api.SubmitRequestRe
 	caller, input := organisation.GetCaller(ctx), request.Body
 	content := newContent(caller, optional.GetID(input.ID), input.Data, input.Items)
 	submitted, err := postgres.QueryInTx(ctx, s.database, func(tx *postgres.Tx) (api.Request, error) {
-		form, err := tx.LockFormForSubmitter(ctx, input.TemplateID, caller.OrgID, caller.MemberID)
-		if err != nil {
+		switch form, err := lockForm(ctx, tx, input.TemplateID, content); {
+		case err != nil:
 			return api.Request{}, err
-		}
-		if form.FormTemplate.Archived {
+		case isSubmitted(form):
+			return loadRepeatedSubmission(ctx, tx.Queries, content)
+		case form.Archived:
 			return api.Request{}, errFormArchived
+		default:
+			return s.submit(ctx, tx, form, content)
 		}
-		return s.submit(ctx, tx, form, content, api.RequestStateDraft)
 	})
-	// A repeated id always ends in a refusal. Looking for it only here saves every first submission a query.
-	if _, isRefusal := errors.AsType[*apperror.Error](err); isRefusal {
-		stored, lookupErr := loadSummary(ctx, s.database.Queries, caller.OrgID, content.RequestID)
-		if lookupErr == nil && stored.MemberID == caller.MemberID && stored.State != api.RequestStateDraft {
-			return api.SubmitRequest201JSONResponse(stored), nil
-		}
+	return api.SubmitRequest201JSONResponse(submitted), replaceTakenID(err, apperror.ErrIDConflict)
+}
+
+// lockForm takes the submitter's lock first, so the stored state that it returns holds until tx ends.
+func lockForm(ctx context.Context, tx *postgres.Tx, templateID uuid.UUID, content Content) (form, error) {
+	if err := tx.Deferred.LockSubmitter(ctx, content.Submitter.OrgID, content.Submitter.MemberID); err != nil {
+		return form{}, err
 	}
-	return api.SubmitRequest201JSONResponse(submitted), err
+	return loadForm(ctx, tx.Queries, templateID, content)
+}
+
+func isSubmitted(form form) bool {
+	return form.StoredState != "" && api.RequestState(form.StoredState) != api.RequestStateDraft
+}
+
+func loadRepeatedSubmission(ctx context.Context, queries *db.Queries, content Content) (api.Request, error) {
+	stored, err := loadSummary(ctx, queries, content.Submitter.OrgID, content.RequestID)
+	if err == nil && stored.MemberID != content.Submitter.MemberID {
+		return api.Request{}, apperror.ErrIDConflict
+	}
+	return stored, err
+}
+
+// replaceTakenID returns replacement when another member has stored a request with the same id concurrently.
+func replaceTakenID(err, replacement error) error {
+	if postgres.IsViolation(err, "requests_pkey") {
+		return replacement
+	}
+	return err
 }
 
 // ResubmitRequest is for the submitter. An archived form still serves, so that returned content is never stranded.
@@ -55,11 +78,12 @@ func (s *Service) ResubmitRequest(ctx context.Context, request api.ResubmitReque
 		if stored.State != api.RequestStateReturned {
 			return errNotReturned
 		}
-		form, err := tx.LockFormForSubmitter(ctx, stored.TemplateID, caller.OrgID, caller.MemberID)
+		content := newContent(caller, stored.ID, input.Data, input.Items)
+		form, err := loadForm(ctx, tx.Queries, stored.TemplateID, content)
 		if err != nil {
 			return err
 		}
-		_, err = s.submit(ctx, tx, form, newContent(caller, stored.ID, input.Data, input.Items), api.RequestStateReturned)
+		_, err = s.submit(ctx, tx, form, content)
 		return err
 	})
 	return api.ResubmitRequest200JSONResponse(resubmitted), err
@@ -68,25 +92,27 @@ func (s *Service) ResubmitRequest(ctx context.Context, request api.ResubmitReque
 // SaveDraft is open to every member, for their own drafts.
 func (s *Service) SaveDraft(ctx context.Context, request api.SaveDraftRequestObject) (api.SaveDraftResponseObject, error) {
 	caller, input := organisation.GetCaller(ctx), request.Body
+	content := newContent(caller, request.ID, input.Data, input.Items)
 	draft, err := postgres.QueryInTx(ctx, s.database, func(tx *postgres.Tx) (api.Request, error) {
-		form, err := tx.LockFormForSubmitter(ctx, input.TemplateID, caller.OrgID, caller.MemberID)
+		form, err := lockForm(ctx, tx, input.TemplateID, content)
 		if err != nil {
 			return api.Request{}, err
 		}
-		result, err := s.evaluate(ctx, tx.Queries, form, newContent(caller, request.ID, input.Data, input.Items))
+		if isSubmitted(form) {
+			return api.Request{}, errNotDraft
+		}
+		result, err := s.evaluate(ctx, tx.Queries, form, content)
 		if err != nil {
 			return api.Request{}, err
 		}
-		_, err = storeContent(ctx, tx, result, result.OnSaveDraft, db.StoreRequestParams{
-			State: api.RequestStateDraft, ReplacedState: api.RequestStateDraft, UpdatedAt: s.now(),
-		})
+		_, err = storeContent(ctx, tx, result, result.OnSaveDraft, db.InsertRequestParams{State: api.RequestStateDraft, UpdatedAt: s.now()})
 		if err != nil {
 			return api.Request{}, postgres.ReplaceNoRows(err, errNotDraft)
 		}
 		s.publishChange(tx, caller.OrgID, request.ID, caller.MemberID)
 		return loadSummary(ctx, tx.Queries, caller.OrgID, request.ID)
 	})
-	return api.SaveDraft200JSONResponse(draft), err
+	return api.SaveDraft200JSONResponse(draft), replaceTakenID(err, errNotDraft)
 }
 
 // DeleteDraft is for the draft's author.
@@ -102,8 +128,8 @@ func (s *Service) DeleteDraft(ctx context.Context, request api.DeleteDraftReques
 	return api.DeleteDraft204Response{}, err
 }
 
-// submit stores content as a pending request: a new one, or in place of the submitter's request in replacedState.
-func (s *Service) submit(ctx context.Context, tx *postgres.Tx, form form, content Content, replacedState api.RequestState) (api.Request, error) {
+// submit stores content as a pending request: a new one, or in place of the submitter's draft or returned request.
+func (s *Service) submit(ctx context.Context, tx *postgres.Tx, form form, content Content) (api.Request, error) {
 	result, err := s.evaluate(ctx, tx.Queries, form, content)
 	if err != nil {
 		return api.Request{}, err
@@ -117,12 +143,21 @@ func (s *Service) submit(ctx context.Context, tx *postgres.Tx, form form, conten
 	if err != nil {
 		return api.Request{}, err
 	}
-	summary, err := storeContent(ctx, tx, result, result.OnSubmit, db.StoreRequestParams{
-		State: api.RequestStatePending, ReplacedState: replacedState, Step: firstStep, RevisionIncrement: 1,
-		ApproverIds: assigned.listIDs(), SubmittedAt: &now, RemindAt: new(now.Add(reminderDelay)), UpdatedAt: now,
+	summary, err := storeContent(ctx, tx, result, result.OnSubmit, db.InsertRequestParams{
+		State: api.RequestStatePending, Step: firstStep, Revision: 1, SubmittedAt: &now, RemindAt: new(now.Add(reminderDelay)), UpdatedAt: now,
 	})
 	if err != nil {
 		return api.Request{}, postgres.ReplaceNoRows(err, apperror.ErrIDConflict)
+	}
+	if err := tx.Deferred.AddCurrentApprovers(ctx, orgID, summary.ID, assigned.listIDs()); err != nil {
+		return api.Request{}, err
+	}
+	_, err = tx.Deferred.CreateRequestEvent(ctx, db.CreateRequestEventParams{
+		OrgID: orgID, RequestID: summary.ID, ID: uuid.New(), ActorID: summary.MemberID, Type: api.RequestEventTypeSubmit,
+		Revision: summary.Revision, Step: firstStep, At: now,
+	})
+	if err != nil {
+		return api.Request{}, err
 	}
 	for _, approver := range assigned.approvers[:min(len(assigned.approvers), maxSummaryApprovers)] {
 		summary.ApproverNames = append(summary.ApproverNames, approver.Name)
@@ -133,40 +168,4 @@ func (s *Service) submit(ctx context.Context, tx *postgres.Tx, form form, conten
 		templateName: summary.TemplateName, title: summary.Title, dates: result.Dates, dayCount: summary.DayCount, totalMinor: summary.TotalMinor,
 	}
 	return ToRequest(summary), s.notifyApprovers(ctx, tx, submitted, assigned.listIDs())
-}
-
-// storeContent writes the request with the progress that params gives, attaches its files and runs afterStore.
-// It builds the summary from what it wrote, without approver names, which saves reading it back.
-func storeContent(ctx context.Context, tx *postgres.Tx, result evaluated, afterStore Hook, params db.StoreRequestParams) (db.RequestSummary, error) {
-	submitter, template := result.Submitter, result.template
-	params.OrgID, params.ID, params.MemberID = submitter.OrgID, result.RequestID, submitter.MemberID
-	params.TemplateID, params.TemplateName, params.Kind, params.Fields = template.ID, template.Name, template.Kind, template.Fields
-	params.Title, params.TotalMinor, params.DayCount = result.Title, *result.TotalMinor, result.DayCount
-	params.Steps, params.Data, params.Labels = encodeJSON(result.route.steps), encodeJSON(result.Data.data), encodeJSON(result.labels)
-	if result.Dates != nil {
-		params.StartDate, params.EndDate = &result.Dates.From, &result.Dates.To
-	}
-	stored, err := tx.StoreRequest(ctx, params)
-	if err != nil {
-		return db.RequestSummary{}, err
-	}
-	if err := attachFiles(ctx, tx, result, stored.IsReplacement); err != nil {
-		return db.RequestSummary{}, err
-	}
-	err = afterStore.run(ctx, tx, submitter, Request{
-		OrgID: params.OrgID, ID: params.ID, MemberID: params.MemberID, TemplateID: template.ID, Fields: template.Fields,
-		State: params.State, Title: params.Title, Data: result.Data, Dates: result.Dates,
-	})
-	return db.RequestSummary{
-		ID: params.ID, MemberID: params.MemberID, MemberName: submitter.Name, TemplateID: template.ID, TemplateName: template.Name,
-		Kind: string(template.Kind), Title: params.Title, State: string(params.State),
-		Step: params.Step, StepNumber: countAppliedSteps(result.route.steps[:params.Step]) + 1, StepCount: countAppliedSteps(result.route.steps),
-		Revision: stored.Revision, TotalMinor: params.TotalMinor, DayCount: params.DayCount, StartDate: params.StartDate, EndDate: params.EndDate,
-		WaitingSince: params.SubmittedAt, SubmittedAt: params.SubmittedAt, UpdatedAt: params.UpdatedAt,
-	}, err
-}
-
-func encodeJSON(value any) []byte {
-	encoded, _ := json.Marshal(value) // Steps, labels and decoded JSON always marshal.
-	return encoded
 }

@@ -12,8 +12,8 @@ import (
 // Tx runs the generated queries in a transaction.
 type Tx struct {
 	*db.Queries
-	// Deferred takes :exec queries only. It sends each with the transaction's next statement or its commit,
-	// which saves a round trip and returns the query's error there.
+	// Deferred takes queries whose rows and row count nobody reads. It saves a round trip by sending each
+	// with the transaction's next statement or its commit, which then returns the query's error.
 	Deferred *db.Queries
 
 	conn *pgx.Conn
