@@ -8,6 +8,7 @@ test.each([
   ['Mileage · £12.40', 42, 'Mileage · £12.40'],
   ['Mileage · £12.40', 84, 'Mileage\n£12.40'],
   ['Late 2 · Early 1 · Absent 1', 84, 'Late 2, Early 1, Absent 1'],
+  ['Late by 5 min', 42, 'Late by 5\u00a0min'],
 ])('shows %j at a height of %i as %j', (text, height, expectedText) => {
   render(
     <ThemeScope scheme="light">

@@ -6,6 +6,9 @@ import { getLineHeight, Text, type TextProps } from './Text';
 
 type JoinedTextProps = TextProps & { children: string };
 
+/** Joins each number to the word after it, as in "5 min", with a no-break space. */
+const bindUnits = (text: string) => text.replace(/(\d) (?=[a-z])/gi, '$1\u00a0');
+
 function MeasuredText({ children, numberOfLines, ...props }: JoinedTextProps) {
   const { fontScale } = useWindowDimensions();
   const [isWrapped, setIsWrapped] = useState(false);
@@ -35,10 +38,15 @@ function MeasuredText({ children, numberOfLines, ...props }: JoinedTextProps) {
  * Text that may come from `joinParts`. If it needs more than one line, it drops the dots, so that
  * none ends a line: two parts get a line each, and more are separated by commas.
  */
-export function JoinedText(props: JoinedTextProps) {
+export function JoinedText({ children, ...props }: JoinedTextProps) {
   const { width } = useWindowDimensions();
-  if (props.numberOfLines === 1 || !props.children.includes(PART_SEPARATOR))
-    return <Text {...props} />;
+  const text = bindUnits(children);
+  if (props.numberOfLines === 1 || !text.includes(PART_SEPARATOR))
+    return <Text {...props}>{text}</Text>;
   // A recycled row with the same height gets no layout event, so new text mounts a new element.
-  return <MeasuredText key={`${width} ${props.children}`} {...props} />;
+  return (
+    <MeasuredText key={`${width} ${text}`} {...props}>
+      {text}
+    </MeasuredText>
+  );
 }

@@ -56,6 +56,8 @@ export function PagedList<Item>({
   const refresh = useRefresh(query.refetch);
   const [isSearching, setIsSearching] = useState(false);
   const items = isAccessDenied(query.error) ? [] : (query.data ?? []);
+  const hasStaleNotice = query.error !== null && query.error.kind !== 'offline';
+  const isInSheet = sheetScrollable !== undefined;
 
   function handleSearch(text: string) {
     setIsSearching(text !== '');
@@ -86,9 +88,9 @@ export function PagedList<Item>({
         keyboardDismissMode="on-drag"
         contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: bottomInset + 16 }}
         ListHeaderComponent={
-          <View className={clsx('gap-3', (header || query.error) && 'pb-3')}>
+          <View className={clsx('gap-3', (header || hasStaleNotice) && 'pb-3')}>
             {header}
-            <QueryState query={query} skeleton={skeleton}>
+            <QueryState query={query} skeleton={skeleton ?? <ListSkeleton isPlain={isInSheet} />}>
               {({ length }) =>
                 length === 0 && <EmptyState {...(isSearching ? NO_MATCHES : empty)} />
               }
@@ -98,7 +100,7 @@ export function PagedList<Item>({
         ListFooterComponent={
           query.isFetchingNextPage ? (
             <View className="pt-3">
-              <ListSkeleton rowCount={1} />
+              <ListSkeleton rowCount={1} isPlain={isInSheet} />
             </View>
           ) : null
         }
@@ -106,7 +108,7 @@ export function PagedList<Item>({
           <View
             className={clsx(
               'bg-surface',
-              !sheetScrollable && 'px-4',
+              !isInSheet && 'px-4',
               index === 0 && 'rounded-t-card',
               index === items.length - 1 && 'rounded-b-card',
             )}

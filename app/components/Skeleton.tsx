@@ -8,10 +8,11 @@ export function Skeleton({ className }: { className: string }) {
   return <View className={clsx('bg-border', className)} />;
 }
 
-/** A card of loading rows. */
-export function ListSkeleton({ rowCount = 4 }: { rowCount?: number }) {
+/** A card of loading rows. `isPlain` omits the card, for rows in a sheet. */
+export function ListSkeleton({ rowCount = 4, isPlain }: { rowCount?: number; isPlain?: boolean }) {
+  const Container = isPlain ? View : ListCard;
   return (
-    <ListCard>
+    <Container>
       {Array.from({ length: rowCount }, (_, index) => (
         <View key={index} className="flex-row items-center gap-3 py-3">
           <Skeleton className="h-10 w-10 rounded-full" />
@@ -21,7 +22,7 @@ export function ListSkeleton({ rowCount = 4 }: { rowCount?: number }) {
           </View>
         </View>
       ))}
-    </ListCard>
+    </Container>
   );
 }
 

@@ -10,7 +10,7 @@ export function TotalTiles({ totals }: { totals: (StatusStyle & { count: number 
   return (
     <View className="flex-row gap-2">
       {totals.map(({ label, tone, count }) => (
-        <View key={label} className={clsx('grow rounded-control px-3 py-2', TINT_CLASSES[tone])}>
+        <View key={label} className={clsx('flex-1 rounded-control px-3 py-2', TINT_CLASSES[tone])}>
           <Text variant="heading" color={tone} isTabular>
             {formatNumber(count)}
           </Text>

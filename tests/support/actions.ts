@@ -23,3 +23,9 @@ export async function pressRadio(name: string | RegExp) {
   const radio = await screen.findByRole('radio', { name });
   await act(async () => fireEvent.press(radio));
 }
+
+/** Turns the switch labelled `label` on or off. */
+export async function setSwitch(label: string, value: boolean) {
+  const control = await screen.findByLabelText(label);
+  await act(async () => fireEvent(control, 'valueChange', value));
+}

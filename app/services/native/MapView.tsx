@@ -155,7 +155,7 @@ export function MapView(props: MapViewProps) {
         className="flex-1 items-center justify-center bg-raised px-8"
         style={{ paddingBottom: props.padding?.bottom }}
       >
-        <Text className="text-center text-muted">
+        <Text color="muted" className="text-center">
           The map is not available in this version of Daymark.
         </Text>
       </View>

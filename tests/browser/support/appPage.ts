@@ -144,6 +144,13 @@ export async function resetApp(page: Page) {
   await waitForRoute(page, 'SignIn');
 }
 
+/** Waits until `text` is visible. As in a string, a space in a pattern matches any white space. */
+export function waitForText(page: Page, text: string | RegExp) {
+  const matcher =
+    typeof text === 'string' ? text : new RegExp(text.source.replaceAll(' ', '\\s'), text.flags);
+  return expect(page.getByText(matcher).filter({ visible: true }).first()).toBeVisible();
+}
+
 /** Brings the app from the Sign in screen to the state that `screen` defines. */
 export async function showScreen(page: Page, screen: ScreenDefinition) {
   await page.clock.setSystemTime(DEMO_TIME);
@@ -157,7 +164,7 @@ export async function showScreen(page: Page, screen: ScreenDefinition) {
     );
   }
   await screen.steps?.(page);
-  await expect(page.getByText(screen.text).filter({ visible: true }).first()).toBeVisible();
+  await waitForText(page, screen.text);
   await waitUntilIdle(page);
 }
 
