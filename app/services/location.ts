@@ -1,4 +1,5 @@
 import type { Coordinates } from '../utils/geo';
+import type { PermissionStatus } from './permission';
 
 /** One position reported by the phone. */
 export interface LocationFix extends Coordinates {
@@ -10,9 +11,6 @@ export interface LocationFix extends Coordinates {
   speed: number | null;
   isMock: boolean;
 }
-
-/** `requestable` can show the system prompt; `blocked` can be changed only in the phone's settings. */
-export type PermissionStatus = 'granted' | 'requestable' | 'blocked';
 
 export interface LocationAccess {
   /** The phone's system-wide location switch. */

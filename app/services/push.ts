@@ -1,4 +1,4 @@
-import type { PermissionStatus } from './location';
+import type { PermissionStatus } from './permission';
 
 export interface PushMessage {
   title: string;

@@ -1,32 +1,18 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { Portal } from '../../app/api/schema';
-import {
-  Button,
-  Field,
-  IconButton,
-  SegmentedControl,
-  Sheet,
-  SwitchField,
-} from '../../app/components';
+import { Button, Field, IconButton, Sheet, SwitchField } from '../../app/components';
 import { useRuntime } from '../../app/hooks';
-import type { LocationAccess, PermissionStatus } from '../../app/services/location';
 import { applyOffset, type Coordinates } from '../../app/utils/geo';
 import { DEFAULT_POSITION, type FakeLocation } from '../services/location';
 import type { FakeNetwork } from '../services/network';
 import type { FakePush } from '../services/push';
+import { LocationAccessFields } from './LocationAccessFields';
 import { ReceivedPushes } from './ReceivedPushes';
+import { usePushPolling } from './usePushPolling';
 import { useRoutePlayback } from './useRoutePlayback';
-
-const PERMISSION_OPTIONS: { value: PermissionStatus; label: string }[] = [
-  { value: 'requestable', label: 'Not asked' },
-  { value: 'granted', label: 'Allowed' },
-  { value: 'blocked', label: 'Denied' },
-];
-
-const PUSH_POLL_INTERVAL_MS = 3_000;
 
 interface DevPanelProps {
   location: FakeLocation;
@@ -36,31 +22,11 @@ interface DevPanelProps {
 
 /** Controls the stand-ins: position, route playback, permissions, connectivity and pushes. */
 export function DevPanel({ location, network, push }: DevPanelProps) {
-  const { duty, queryClient } = useRuntime();
+  const { queryClient } = useRuntime();
   const { isOnline } = useStore(network.store);
   const { isPlaying, togglePlayback } = useRoutePlayback(location);
   const [isOpen, setIsOpen] = useState(false);
-  const [access, setAccess] = useState<LocationAccess>();
-
-  useEffect(() => {
-    if (!isOnline) return;
-    const timer = setInterval(
-      () => push.fetchNotifications().catch(() => undefined),
-      PUSH_POLL_INTERVAL_MS,
-    );
-    return () => clearInterval(timer);
-  }, [isOnline, push]);
-
-  async function openPanel() {
-    setAccess(await location.getAccess());
-    setIsOpen(true);
-  }
-
-  async function changeAccess(changes: Partial<LocationAccess>) {
-    location.setAccess(changes);
-    setAccess(await location.getAccess());
-    await duty.synchronise();
-  }
+  usePushPolling(push, isOnline);
 
   /** The site of today's shift, or else the first site. */
   function findSitePosition(): Coordinates {
@@ -89,7 +55,7 @@ export function DevPanel({ location, network, push }: DevPanelProps) {
           icon="construct-outline"
           label="Open the dev panel"
           variant="floating"
-          onPress={openPanel}
+          onPress={() => setIsOpen(true)}
         />
       </View>
       <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title="Dev panel">
@@ -106,34 +72,7 @@ export function DevPanel({ location, network, push }: DevPanelProps) {
           onPress={togglePlayback}
         />
         <SwitchField label="Online" value={isOnline} onChange={network.setOnline} />
-        {access && (
-          <>
-            <SwitchField
-              label="Location services"
-              value={access.isServiceEnabled}
-              onChange={(isServiceEnabled) => changeAccess({ isServiceEnabled })}
-            />
-            <SwitchField
-              label="Precise location"
-              value={access.isPrecise}
-              onChange={(isPrecise) => changeAccess({ isPrecise })}
-            />
-            <Field label="Location while using the app">
-              <SegmentedControl
-                options={PERMISSION_OPTIONS}
-                value={access.foreground}
-                onChange={(foreground) => changeAccess({ foreground })}
-              />
-            </Field>
-            <Field label="Location all the time">
-              <SegmentedControl
-                options={PERMISSION_OPTIONS}
-                value={access.background}
-                onChange={(background) => changeAccess({ background })}
-              />
-            </Field>
-          </>
-        )}
+        <LocationAccessFields location={location} />
         <ReceivedPushes
           push={push}
           onTap={(notification) => {

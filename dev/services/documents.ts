@@ -1,4 +1,5 @@
 import type { DocumentService, PickedDocument } from '../../app/services/documents';
+import { createFormFile } from './formFile';
 
 interface FakeDocument {
   name: string;
@@ -14,12 +15,8 @@ const DEFAULT_DOCUMENT: FakeDocument = {
 
 function toPickedDocument({ name, type, text }: FakeDocument): PickedDocument {
   const bytes = new TextEncoder().encode(text);
-  const details = { name, sizeBytes: bytes.length };
-  // React Native's FormData takes a URI, and its File cannot hold bytes.
-  if (!('getParts' in FormData.prototype))
-    return { ...details, formPart: new File([bytes], name, { type }) };
   const base64 = btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
-  return { ...details, formPart: { uri: `data:${type};base64,${base64}`, name, type } };
+  return { name, sizeBytes: bytes.length, formPart: createFormFile(base64, name, type) };
 }
 
 /** A file picker that returns a small PDF until `setDocument` replaces it. Null cancels. */

@@ -3,8 +3,8 @@ import type {
   LocationFix,
   LocationService,
   LocationTaskHandler,
-  PermissionStatus,
 } from '../../app/services/location';
+import type { PermissionStatus } from '../../app/services/permission';
 import type { Coordinates } from '../../app/utils/geo';
 
 /** Omitted fields describe an accurate fix taken now. */

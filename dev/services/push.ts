@@ -1,7 +1,7 @@
 import { createStore } from 'zustand';
 
 import type { Link } from '../../app/api/schema';
-import type { PermissionStatus } from '../../app/services/location';
+import type { PermissionStatus } from '../../app/services/permission';
 import type { PushDevice, PushMessage } from '../../app/services/push';
 import { createId } from '../../app/utils/createId';
 

@@ -1,6 +1,6 @@
 import type { PermissionResponse } from 'expo';
 
-import type { PermissionStatus } from '../location';
+import type { PermissionStatus } from '../permission';
 
 /** Converts the permission response of any Expo module. */
 export function toPermissionStatus({ granted, canAskAgain }: PermissionResponse): PermissionStatus {
