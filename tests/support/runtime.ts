@@ -36,3 +36,11 @@ export async function startRuntime({
   }
   return { runtime, services, server };
 }
+
+export type Launch = Awaited<ReturnType<typeof startRuntime>>;
+
+/** Ends `launch` and starts another on the same storage, stand-ins and server. */
+export function restartRuntime(launch: Launch) {
+  launch.runtime.dispose();
+  return startRuntime({ ...launch, shouldSignIn: false });
+}
