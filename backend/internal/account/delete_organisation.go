@@ -83,10 +83,12 @@ func (s *Service) closeOrganisation(ctx context.Context, tx *postgres.Tx, orgID 
 	if err != nil {
 		return err
 	}
-	userIDs := make([]uuid.UUID, len(members))
+	memberIDs, userIDs := make([]uuid.UUID, len(members)), make([]uuid.UUID, len(members))
 	for index, member := range members {
-		userIDs[index] = *member.UserID
-		s.dependencies.Hub.Reauthenticate(tx, orgID, member.ID)
+		memberIDs[index], userIDs[index] = member.ID, *member.UserID
+	}
+	if err := s.dependencies.Hub.Reauthenticate(ctx, tx, orgID, memberIDs...); err != nil {
+		return err
 	}
 	if err := tx.DeleteUsersWithoutMembership(ctx, userIDs); err != nil {
 		return err

@@ -53,8 +53,10 @@ func (s *Service) Login(ctx context.Context, request api.LoginRequestObject) (ap
 func (s *Service) Logout(ctx context.Context, _ api.LogoutRequestObject) (api.LogoutResponseObject, error) {
 	caller := organisation.GetCaller(ctx)
 	return api.Logout204Response{}, s.database.RunInTx(ctx, func(tx *postgres.Tx) error {
-		s.hub.Reauthenticate(tx, caller.OrgID, caller.MemberID)
-		return tx.DeleteAuthSession(ctx, caller.OrgID, caller.AuthSessionID)
+		if err := tx.DeleteAuthSession(ctx, caller.OrgID, caller.AuthSessionID); err != nil {
+			return err
+		}
+		return s.hub.Reauthenticate(ctx, tx, caller.OrgID, caller.MemberID)
 	})
 }
 
@@ -72,7 +74,9 @@ func (s *Service) RevokeDeactivatedMember(ctx context.Context, tx *postgres.Tx, 
 
 // revokeCredentials deletes the member's reset code, and every session but keptSessionID.
 func (s *Service) revokeCredentials(ctx context.Context, tx *postgres.Tx, orgID, memberID, keptSessionID uuid.UUID) error {
-	s.hub.Reauthenticate(tx, orgID, memberID)
+	if err := s.hub.Reauthenticate(ctx, tx, orgID, memberID); err != nil {
+		return err
+	}
 	if err := tx.DeleteResetCode(ctx, orgID, memberID); err != nil {
 		return err
 	}

@@ -5,7 +5,6 @@ package realtime
 import (
 	"context"
 	"log/slog"
-	"slices"
 	"sync"
 
 	"github.com/google/uuid"
@@ -33,9 +32,7 @@ func NewHub(database *postgres.Database, logger *slog.Logger) *Hub {
 
 // Publish sends event to the connections of memberIDs once tx has committed. It never blocks or fails.
 func (h *Hub) Publish(tx *postgres.Tx, orgID uuid.UUID, memberIDs []uuid.UUID, event api.LiveEvent) {
-	for chunk := range slices.Chunk(slices.Clone(memberIDs), maxMembersPerMessage) {
-		h.sendAfterCommit(tx, message{Type: typeEvent, OrgID: orgID, MemberIDs: chunk, Event: event})
-	}
+	h.sendAfterCommit(tx, splitByMembers(message{Type: typeEvent, OrgID: orgID, Event: event}, memberIDs)...)
 }
 
 // PublishToOrganisation is Publish for every member of an organisation.
@@ -43,13 +40,15 @@ func (h *Hub) PublishToOrganisation(tx *postgres.Tx, orgID uuid.UUID, event api.
 	h.sendAfterCommit(tx, message{Type: typeEvent, OrgID: orgID, Event: event})
 }
 
-// Reauthenticate closes the member's connections whose token is no longer valid once tx has committed.
-func (h *Hub) Reauthenticate(tx *postgres.Tx, orgID, memberID uuid.UUID) {
-	h.sendAfterCommit(tx, message{Type: typeReauthenticate, OrgID: orgID, MemberIDs: []uuid.UUID{memberID}})
+// Reauthenticate closes the connections of memberIDs whose token is no longer valid once tx has committed.
+// Its NOTIFY is part of tx, so it is delivered even if this replica stops just after the commit.
+func (h *Hub) Reauthenticate(ctx context.Context, tx *postgres.Tx, orgID uuid.UUID, memberIDs ...uuid.UUID) error {
+	_, err := tx.GetConn().Exec(ctx, notifySQL, channelName, encodePayloads(splitByMembers(message{Type: typeReauthenticate, OrgID: orgID}, memberIDs)))
+	return err
 }
 
-func (h *Hub) sendAfterCommit(tx *postgres.Tx, outgoing message) {
-	tx.AfterCommit(func() { h.outbox.add(outgoing) })
+func (h *Hub) sendAfterCommit(tx *postgres.Tx, messages ...message) {
+	tx.AfterCommit(func() { h.outbox.add(messages...) })
 }
 
 // Start returns once the hub listens, or when ctx ends. The hub then runs until Stop.

@@ -2,6 +2,7 @@ package realtime
 
 import (
 	"encoding/json"
+	"slices"
 	"strings"
 
 	"github.com/google/uuid"
@@ -11,6 +12,7 @@ import (
 
 const (
 	channelName = "daymark_live"
+	notifySQL   = "SELECT pg_notify($1, unnest($2::text[]))"
 	// PostgreSQL requires a NOTIFY payload to be shorter than 8,000 bytes.
 	maxPayloadBytes = 7999
 	// A member id takes 39 bytes of JSON, so a message of this many fits one payload.
@@ -33,6 +35,15 @@ type message struct {
 	// MemberIDs is empty for the whole organisation.
 	MemberIDs []uuid.UUID   `json:"member_ids,omitempty"`
 	Event     api.LiveEvent `json:"event,omitzero"`
+}
+
+// splitByMembers addresses copies of template to memberIDs, so that each copy fits one payload.
+func splitByMembers(template message, memberIDs []uuid.UUID) []message {
+	var messages []message
+	for template.MemberIDs = range slices.Chunk(slices.Clone(memberIDs), maxMembersPerMessage) {
+		messages = append(messages, template)
+	}
+	return messages
 }
 
 // encodePayloads packs messages into NOTIFY payloads, one message a line, and leaves out duplicates.

@@ -85,7 +85,7 @@ func (h *Hub) flushOutbox() error {
 	}
 	ctx, cancel := context.WithTimeout(context.Background(), flushTimeout)
 	defer cancel()
-	_, err := h.database.Pool.Exec(ctx, "SELECT pg_notify($1, unnest($2::text[]))", channelName, encodePayloads(messages))
+	_, err := h.database.Pool.Exec(ctx, notifySQL, channelName, encodePayloads(messages))
 	if err != nil {
 		h.outbox.add(messages...)
 	}
