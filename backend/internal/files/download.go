@@ -4,7 +4,9 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"io"
 	"mime"
+	"os"
 
 	"daymark/backend/internal/api"
 	"daymark/backend/internal/db"
@@ -44,6 +46,11 @@ func (s *Service) DownloadFile(ctx context.Context, request api.DownloadFileRequ
 		Body: content, ContentType: file.ContentType, ContentLength: size,
 		Headers: api.DownloadResponseHeaders{ContentDisposition: formatDisposition(file)},
 	}}, nil
+}
+
+// OpenContent opens the content of file. It checks no access.
+func (s *Service) OpenContent(file db.File) (io.ReadCloser, error) {
+	return os.Open(s.storage.getPath(file.OrgID, file.StorageID))
 }
 
 func (s *Service) canDownload(ctx context.Context, caller organisation.Caller, file db.File) (bool, error) {

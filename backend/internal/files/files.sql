@@ -25,12 +25,12 @@ WHERE org_id = @org_id AND owner_type = @owner_type::text AND owner_id = @owner_
 DELETE FROM files
 WHERE (org_id, id) IN (SELECT f.org_id, f.id FROM files f WHERE f.owner_id IS NULL AND f.created_at < @cutoff
                        LIMIT @row_limit::integer FOR UPDATE SKIP LOCKED)
-RETURNING org_id, storage_id;
+RETURNING *;
 
 -- name: DeletePersonalFiles :many
 DELETE FROM files
 WHERE org_id = @org_id AND created_by = @member_id AND (owner_id IS NULL OR owner_id = @member_id AND owner_type = 'member')
-RETURNING storage_id;
+RETURNING *;
 
 -- name: DeleteOwnedFiles :many
-DELETE FROM files WHERE org_id = @org_id AND owner_type = @owner_type::text AND owner_id = @owner_id::uuid RETURNING storage_id;
+DELETE FROM files WHERE org_id = @org_id AND owner_type = @owner_type::text AND owner_id = @owner_id::uuid RETURNING *;

@@ -2,20 +2,12 @@
 package files
 
 import (
-	"context"
-	"errors"
 	"time"
 
 	"golang.org/x/sync/semaphore"
 
 	"daymark/backend/internal/platform/jobs"
 	"daymark/backend/internal/platform/postgres"
-)
-
-const (
-	// unownedRetention is how long after its upload a file without an owner is kept, for a draft on a phone.
-	unownedRetention = 30 * 24 * time.Hour
-	sweepBatchSize   = 500
 )
 
 // Service implements the operations tagged `files`.
@@ -38,17 +30,4 @@ func NewService(database *postgres.Database, now func() time.Time, queue *jobs.Q
 	jobs.Handle(queue, service.removeContent)
 	queue.Schedule("delete_unowned_files", "@daily", service.deleteUnownedFiles)
 	return service
-}
-
-// deleteUnownedFiles deletes each row before its content, so no row is ever without content.
-func (s *Service) deleteUnownedFiles(ctx context.Context) error {
-	for {
-		rows, err := s.database.DeleteUnownedFiles(ctx, s.now().Add(-unownedRetention), sweepBatchSize)
-		for _, row := range rows {
-			err = errors.Join(err, s.storage.remove(row.OrgID, row.StorageID))
-		}
-		if err != nil || len(rows) < sweepBatchSize {
-			return err
-		}
-	}
 }

@@ -24,8 +24,12 @@ type storage struct {
 	directory string
 }
 
+func (s storage) getDirectory(orgID uuid.UUID) string {
+	return filepath.Join(s.directory, orgID.String())
+}
+
 func (s storage) getPath(orgID, storageID uuid.UUID) string {
-	return filepath.Join(s.directory, orgID.String(), storageID.String())
+	return filepath.Join(s.getDirectory(orgID), storageID.String())
 }
 
 // write returns once the content, its thumbnail and their directory entries are on disk.

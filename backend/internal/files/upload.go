@@ -40,6 +40,9 @@ func (s *Service) UploadFile(ctx context.Context, request api.UploadFileRequestO
 // storeFile writes the content before the row. It returns the earlier row when form.id is taken.
 func (s *Service) storeFile(ctx context.Context, caller organisation.Caller, form uploadForm, upload content) (db.File, error) {
 	storageID := uuid.New()
+	if err := s.scheduleOrphanCheck(ctx, caller.OrgID, form.id, storageID); err != nil {
+		return db.File{}, err
+	}
 	if err := s.storage.write(caller.OrgID, storageID, upload); err != nil {
 		return db.File{}, errors.Join(errStorageUnavailable, err)
 	}
@@ -49,7 +52,7 @@ func (s *Service) storeFile(ctx context.Context, caller organisation.Caller, for
 		CreatedBy: caller.MemberID, CreatedAt: s.now(),
 	})
 	if err != nil {
-		return db.File{}, err // The content stays, because the insert may have committed.
+		return db.File{}, err // The insert may have committed, so the orphan check decides.
 	}
 	if file.StorageID != storageID {
 		if err := s.storage.remove(caller.OrgID, storageID); err != nil {
