@@ -77,7 +77,7 @@ LEFT JOIN members m ON m.org_id = i.org_id AND m.id = i.member_id
 WHERE i.code = @code AND i.used_by IS NULL AND i.expires_at > @now;
 
 -- name: GetInviteMail :one
-SELECT i.email, i.code, o.name AS organisation_name, m.name AS creator_name
+SELECT i.email, i.code, i.member_id, o.name AS organisation_name, m.name AS creator_name
 FROM invites i
 JOIN organisations o ON o.id = i.org_id
 JOIN members m ON m.org_id = i.org_id AND m.id = i.created_by

@@ -21,6 +21,17 @@ import (
 
 const inviteLifetime = 7 * 24 * time.Hour
 
+const inviteMailBody = `%[1]s has invited you to %[2]s.
+
+Open Daymark, choose “Join with an invite code” and enter:
+
+%[3]s
+
+Or open this link on a phone that has Daymark: daymark://join/%[3]s
+
+%[4]s
+`
+
 type inviteMailArgs struct {
 	OrgID    uuid.UUID `json:"org_id"`
 	InviteID uuid.UUID `json:"invite_id"`
@@ -127,11 +138,14 @@ func (s *Service) sendInviteMail(ctx context.Context, args inviteMailArgs) error
 	if err != nil {
 		return postgres.ReplaceNoRows(err, nil) // The invite has been used or revoked.
 	}
+	conditions := "The code works once, for 7 days."
+	if invite.MemberID != nil {
+		conditions = fmt.Sprintf("The code works once, for 7 days, and only with %s.", *invite.Email)
+	}
 	return s.options.SendMail(ctx, mail.Message{
 		To:      *invite.Email,
 		Subject: fmt.Sprintf("Join %s on Daymark", invite.OrganisationName),
-		Body: fmt.Sprintf("%s has invited you to %s.\n\nOpen Daymark, choose “Join with an invite code” and enter:\n\n%s\n\n"+
-			"The code works once, for 7 days.\n", invite.CreatorName, invite.OrganisationName, invite.Code),
+		Body:    fmt.Sprintf(inviteMailBody, invite.CreatorName, invite.OrganisationName, invite.Code, conditions),
 	})
 }
 

@@ -141,5 +141,5 @@ func TestInviteWithEmailIsMailed(t *testing.T) {
 	message := waitForMail(env)
 
 	require.Equal(t, "ben@acme.test", message.To)
-	require.Contains(t, message.Body, invite.Code)
+	require.Contains(t, message.Body, "daymark://join/"+invite.Code)
 }

@@ -34,6 +34,7 @@ func TestMailedCodeJoinsAsTheImportedMemberWithTheirShifts(t *testing.T) {
 	env.StartJobs()
 	env.WaitUntil(func() bool { return len(env.Mail.ListMessages()) == 1 })
 	require.Contains(t, env.Mail.ListMessages()[0].Body, invite.Code)
+	require.Contains(t, env.Mail.ListMessages()[0].Body, imported.Email)
 
 	joined := env.NewClient(acceptInvite(env, invite.Code, imported.Email))
 
