@@ -4629,7 +4629,7 @@ components:
         manager_id: { type: string, format: uuid }
     Announcement:
       type: object
-      description: The counts are present for those who may edit it.
+      description: The counts are present for those who may edit it, and never in a list.
       required: [id, title, body, at, author, is_pinned, is_acknowledged, can_edit]
       properties:
         id: { type: string, format: uuid }

@@ -60,6 +60,7 @@ CREATE TABLE members (
     photo_file_id      uuid,
     opening_leave_days double precision, -- the last imported value, which makes a repeated import a no-op
     shortcut_keys      text[] NOT NULL DEFAULT '{}',
+    search_profile     text NOT NULL, -- set by members_search_trigger
     PRIMARY KEY (org_id, id),
     FOREIGN KEY (org_id, manager_id) REFERENCES members,
     FOREIGN KEY (org_id, department_id) REFERENCES departments,
@@ -68,15 +69,29 @@ CREATE TABLE members (
 CREATE UNIQUE INDEX members_active_user_key ON members (user_id) WHERE active;
 CREATE INDEX members_user_idx ON members (user_id);
 CREATE UNIQUE INDEX members_invited_email_key ON members (org_id, invited_email) WHERE invited_email IS NOT NULL;
-CREATE INDEX members_department_idx ON members (org_id, department_id);
+CREATE INDEX members_department_idx ON members (org_id, department_id, active);
 CREATE INDEX members_name_idx ON members (org_id, name, id);
-CREATE INDEX members_manager_idx ON members (org_id, manager_id);
+CREATE INDEX members_manager_name_idx ON members (org_id, name, id) WHERE role <> 'employee';
+CREATE INDEX members_manager_idx ON members (org_id, manager_id, active);
 CREATE INDEX members_scope_idx ON members USING gin (scope_ids) WITH (fastupdate = off);
+CREATE INDEX members_search_idx ON members USING gin (search_profile gin_trgm_ops) WITH (fastupdate = off);
+
+-- A generated column cannot read other tables. A user's email never changes; renaming a department updates its members.
+CREATE FUNCTION set_search_profile() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    NEW.search_profile := search_text(concat_ws(' ',
+        NEW.name, coalesce((SELECT email FROM users WHERE id = NEW.user_id), NEW.invited_email), NEW.title,
+        (SELECT name FROM departments WHERE org_id = NEW.org_id AND id = NEW.department_id), NEW.employee_number));
+    RETURN NEW;
+END $$;
+CREATE TRIGGER members_search_trigger BEFORE INSERT OR UPDATE OF name, user_id, invited_email, title, department_id, employee_number
+ON members FOR EACH ROW EXECUTE FUNCTION set_search_profile();
 
 CREATE VIEW member_profiles AS
 SELECT m.org_id, m.id, m.user_id, m.name, coalesce(u.email, m.invited_email, '')::text AS email, m.role, m.permissions,
        m.manager_id, manager.name AS manager_name, m.scope_ids, m.is_field, m.active,
        m.title, m.phone, m.employee_number, m.department_id, d.name AS department_name, m.hire_date, m.photo_file_id, m.shortcut_keys,
+       m.search_profile,
        (SELECT count(*) FROM members r WHERE r.org_id = m.org_id AND r.manager_id = m.id AND r.active)::integer AS report_count
 FROM members m
 LEFT JOIN users u ON u.id = m.user_id

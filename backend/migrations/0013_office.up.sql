@@ -74,13 +74,14 @@ CREATE TABLE bookings (
 CREATE INDEX bookings_end_idx ON bookings (org_id, ends_at);
 
 CREATE TABLE assets (
-    org_id     uuid NOT NULL,
-    id         uuid NOT NULL,
-    name       text NOT NULL,
-    tag        text NOT NULL,
-    note       text NOT NULL,
-    archived   boolean NOT NULL DEFAULT false,
-    created_by uuid NOT NULL,
+    org_id      uuid NOT NULL,
+    id          uuid NOT NULL,
+    name        text NOT NULL,
+    tag         text NOT NULL,
+    search_name text GENERATED ALWAYS AS (search_text(name || ' ' || tag)) STORED,
+    note        text NOT NULL,
+    archived    boolean NOT NULL DEFAULT false,
+    created_by  uuid NOT NULL,
     PRIMARY KEY (org_id, id),
     FOREIGN KEY (org_id, created_by) REFERENCES members
 );
@@ -103,7 +104,7 @@ CREATE INDEX asset_loans_member_idx ON asset_loans (org_id, member_id) WHERE ret
 CREATE UNIQUE INDEX asset_loans_open_key ON asset_loans (org_id, asset_id) WHERE returned_at IS NULL;
 
 CREATE VIEW asset_details AS
-SELECT a.org_id, a.id, a.name, a.tag, a.note, l.member_id AS holder_id, m.name AS holder_name, l.issued_at
+SELECT a.org_id, a.id, a.name, a.tag, a.note, l.member_id AS holder_id, m.name AS holder_name, l.issued_at, a.search_name
 FROM assets a
 LEFT JOIN asset_loans l ON l.org_id = a.org_id AND l.asset_id = a.id AND l.returned_at IS NULL
 LEFT JOIN members m ON m.org_id = l.org_id AND m.id = l.member_id

@@ -16,7 +16,7 @@ var wholeTables = []string{
 	"expense_categories", "expense_items", "claim_payments", "claim_targets", "mileage_settings", "mileage_lines",
 	"projects", "project_members", "tasks", "task_comments",
 	"customer_members", "opportunities", "activities",
-	"announcements", "acknowledgements", "resources", "bookings", "assets", "asset_loans", "documents",
+	"announcements", "acknowledgements", "resources", "bookings", "asset_loans", "documents",
 	"notification_settings",
 }
 
@@ -25,9 +25,10 @@ const ownThreadIDs = "(SELECT thread_id FROM thread_members WHERE org_id = @org_
 // filteredTables maps a table to a query for the JSON of the rows and columns that the caller may take.
 var filteredTables = map[string]string{
 	"organisations": "SELECT to_jsonb(t) FROM organisations t WHERE id = @org_id",
-	"members": `SELECT to_jsonb(t) || jsonb_build_object('email', coalesce(u.email, t.invited_email))
+	"members": `SELECT to_jsonb(t) - 'search_profile' || jsonb_build_object('email', coalesce(u.email, t.invited_email))
 		FROM members t LEFT JOIN users u ON u.id = t.user_id WHERE t.org_id = @org_id`,
 	"customers":    "SELECT to_jsonb(t) - 'search_name' FROM customers t WHERE org_id = @org_id",
+	"assets":       "SELECT to_jsonb(t) - 'search_name' FROM assets t WHERE org_id = @org_id",
 	"invites":      "SELECT to_jsonb(t) - 'code' FROM invites t WHERE org_id = @org_id",
 	"files":        "SELECT to_jsonb(t) - 'storage_id' FROM files t WHERE org_id = @org_id AND id = ANY (@file_ids)",
 	"track_points": "SELECT to_jsonb(t) FROM track_points t WHERE org_id = @org_id AND at >= @location_cutoff",

@@ -2,7 +2,6 @@ package office
 
 import (
 	"context"
-	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -38,8 +37,7 @@ func (s *Service) ListAnnouncements(ctx context.Context, request api.ListAnnounc
 	rows, nextCursor := page.Cut(rows, before, func(row db.AnnouncementDetail) (announcementKey, uuid.UUID) {
 		return announcementKey{IsPinned: row.IsPinned, At: row.At}, row.ID
 	})
-	items, err := describeAnnouncements(ctx, s.database.Queries, caller, rows...)
-	return api.ListAnnouncements200JSONResponse{Items: items, NextCursor: nextCursor}, err
+	return api.ListAnnouncements200JSONResponse{Items: toAnnouncements(caller, rows), NextCursor: nextCursor}, nil
 }
 
 // LoadFirstAnnouncements returns up to limit announcements that address caller or that caller wrote, in list order.
@@ -48,10 +46,7 @@ func LoadFirstAnnouncements(ctx context.Context, queries *db.Queries, caller org
 		OrgID: caller.OrgID, ViewerID: caller.MemberID,
 		BeforeIsPinned: firstAnnouncementKey.IsPinned, BeforeAt: firstAnnouncementKey.At, RowLimit: limit,
 	})
-	if err != nil {
-		return nil, err
-	}
-	return describeAnnouncements(ctx, queries, caller, rows...)
+	return toAnnouncements(caller, rows), err
 }
 
 // GetAnnouncement is for its audience, its author, hr and admins.
@@ -109,29 +104,17 @@ func loadAnnouncement(ctx context.Context, queries *db.Queries, caller organisat
 	if !row.IsAddressed && !canEditAnnouncement(caller, row.CreatedBy) {
 		return api.Announcement{}, apperror.ErrForbidden
 	}
-	announcements, err := describeAnnouncements(ctx, queries, caller, row)
-	return announcements[0], err
+	announcement := toAnnouncement(caller, row)
+	if !announcement.CanEdit {
+		return announcement, nil
+	}
+	counts, err := queries.CountAnnouncementAudience(ctx, caller.OrgID, id)
+	announcement.AudienceCount, announcement.AcknowledgedCount = &counts.AudienceCount, &counts.AcknowledgedCount
+	return announcement, err
 }
 
-// describeAnnouncements converts rows to responses, with the counts of those that caller may edit.
-func describeAnnouncements(ctx context.Context, queries *db.Queries, caller organisation.Caller, rows ...db.AnnouncementDetail) ([]api.Announcement, error) {
-	announcements := page.Map(rows, func(row db.AnnouncementDetail) api.Announcement { return toAnnouncement(caller, row) })
-	var editableIDs []uuid.UUID
-	for index := range announcements {
-		if announcement := &announcements[index]; announcement.CanEdit {
-			announcement.AudienceCount, announcement.AcknowledgedCount = new(0), new(0)
-			editableIDs = append(editableIDs, announcement.ID)
-		}
-	}
-	if len(editableIDs) == 0 {
-		return announcements, nil
-	}
-	counts, err := queries.CountAnnouncementAudiences(ctx, caller.OrgID, editableIDs)
-	for _, count := range counts {
-		index := slices.IndexFunc(announcements, func(announcement api.Announcement) bool { return announcement.ID == count.AnnouncementID })
-		announcements[index].AudienceCount, announcements[index].AcknowledgedCount = &count.AudienceCount, &count.AcknowledgedCount
-	}
-	return announcements, err
+func toAnnouncements(caller organisation.Caller, rows []db.AnnouncementDetail) []api.Announcement {
+	return page.Map(rows, func(row db.AnnouncementDetail) api.Announcement { return toAnnouncement(caller, row) })
 }
 
 // toAnnouncement asks no acknowledgement of a caller outside the audience, such as the author.

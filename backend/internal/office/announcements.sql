@@ -8,11 +8,10 @@ LIMIT @row_limit::integer;
 -- name: GetAnnouncement :one
 SELECT * FROM announcement_details WHERE org_id = @org_id AND id = @id AND viewer_id = @viewer_id;
 
--- name: CountAnnouncementAudiences :many
-SELECT /* custom_plan */ announcement_id, count(*)::integer AS audience_count, (count(*) FILTER (WHERE is_acknowledged))::integer AS acknowledged_count
+-- name: CountAnnouncementAudience :one
+SELECT count(*)::integer AS audience_count, (count(*) FILTER (WHERE is_acknowledged))::integer AS acknowledged_count
 FROM announcement_audiences
-WHERE org_id = @org_id AND announcement_id = ANY (@announcement_ids::uuid[])
-GROUP BY announcement_id;
+WHERE org_id = @org_id AND announcement_id = @announcement_id;
 
 -- name: ListAnnouncementAudienceIDs :many
 SELECT member_id FROM announcement_audiences WHERE org_id = @org_id AND announcement_id = @announcement_id;

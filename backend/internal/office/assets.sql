@@ -1,10 +1,14 @@
 -- name: ListAssets :many
-SELECT /* custom_plan */ * FROM asset_details
-WHERE org_id = @org_id AND (name, id) > (@after_name::text, @after_id::uuid)
-  AND (sqlc.narg(holder_id)::uuid IS NULL OR holder_id = sqlc.narg(holder_id)::uuid)
-  AND (sqlc.narg(is_issued)::boolean IS NULL OR (holder_id IS NOT NULL) = sqlc.narg(is_issued)::boolean)
-  AND contains_text(concat_ws(' ', name, tag, holder_name), @search::text)
-ORDER BY name, id
+-- The condition on search_profile only selects its index.
+SELECT /* custom_plan */ a.* FROM asset_details a
+WHERE a.org_id = @org_id AND (a.name, a.id) > (@after_name::text, @after_id::uuid)
+  AND (sqlc.narg(holder_id)::uuid IS NULL OR a.holder_id = sqlc.narg(holder_id)::uuid)
+  AND (sqlc.narg(is_issued)::boolean IS NULL OR (a.holder_id IS NOT NULL) = sqlc.narg(is_issued)::boolean)
+  AND (@search::text = '' OR a.search_name LIKE search_pattern(@search::text) OR a.id IN (
+      SELECT l.asset_id FROM members m
+      JOIN asset_loans l ON l.org_id = m.org_id AND l.member_id = m.id AND l.returned_at IS NULL
+      WHERE m.org_id = @org_id AND m.search_profile LIKE search_pattern(@search::text) AND contains_text(m.name, @search::text)))
+ORDER BY a.name, a.id
 LIMIT @row_limit::integer;
 
 -- name: GetAsset :one

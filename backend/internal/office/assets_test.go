@@ -55,6 +55,15 @@ func TestAssetsAreFilteredByTagAndAvailability(t *testing.T) {
 	require.Len(t, listAssets(admin, "?is_issued=false"), 1)
 }
 
+func TestAssetsAreFoundByTheirHoldersNameAlone(t *testing.T) {
+	admin := apitest.New(t).Register()
+	holder := admin.AddMember("Zoë", nil)
+	issueLaptop(admin, holder)
+
+	require.Len(t, listAssets(admin, "?q=zoe"), 1)
+	require.Empty(t, listAssets(admin, "?q="+holder.Email))
+}
+
 func TestDuplicateAssetTagIsAFieldError(t *testing.T) {
 	admin := apitest.New(t).Register()
 	issueLaptop(admin, admin)

@@ -50,7 +50,10 @@ func (s *Service) CreateDepartment(ctx context.Context, request api.CreateDepart
 // UpdateDepartment is for hr and admins.
 func (s *Service) UpdateDepartment(ctx context.Context, request api.UpdateDepartmentRequestObject) (api.UpdateDepartmentResponseObject, error) {
 	department, err := s.saveDepartment(ctx, request.ID, func(tx *postgres.Tx, caller Caller) error {
-		return tx.RenameDepartment(ctx, caller.OrgID, request.ID, strings.TrimSpace(request.Body.Name))
+		if err := tx.RenameDepartment(ctx, caller.OrgID, request.ID, strings.TrimSpace(request.Body.Name)); err != nil {
+			return err
+		}
+		return tx.RefreshDepartmentSearch(ctx, caller.OrgID, &request.ID)
 	})
 	return api.UpdateDepartment200JSONResponse(department), err
 }

@@ -21,6 +21,10 @@ RETURNING id;
 -- name: RenameDepartment :exec
 UPDATE departments SET name = $3 WHERE org_id = $1 AND id = $2 AND NOT archived;
 
+-- name: RefreshDepartmentSearch :exec
+-- Fires members_search_trigger, which copies the department's name.
+UPDATE members SET department_id = department_id WHERE org_id = $1 AND department_id = $2;
+
 -- name: ArchiveDepartment :one
 UPDATE departments SET archived = true WHERE org_id = $1 AND id = $2 RETURNING id;
 

@@ -133,6 +133,28 @@ func TestSearchIgnoresCaseAndAccents(t *testing.T) {
 	require.Equal(t, []string{"Zoë Müller"}, listNames(admin, "q=MULLER"))
 }
 
+func TestSearchFollowsAProfileChange(t *testing.T) {
+	admin := apitest.New(t).Register()
+	ben := admin.AddMember("Ben", nil)
+
+	admin.PatchMember(ben, JSON{"name": "Benedict", "title": "Fitter", "employee_number": "N-17"}).RequireSuccess()
+
+	for _, term := range []string{"benedict", "fitter", "n-17", ben.Email} {
+		require.Equal(t, []string{"Benedict"}, listNames(admin, "q="+term), term)
+	}
+}
+
+func TestSearchFollowsADepartmentsName(t *testing.T) {
+	admin := apitest.New(t).Register()
+	department := apitest.Decode[api.Department](admin.Post("/departments", JSON{"name": "Depot"}))
+	admin.PatchMember(admin.AddMember("Ben", nil), JSON{"department_id": department.ID}).RequireSuccess()
+
+	admin.Put("/departments/"+department.ID.String(), JSON{"name": "Stores"}).RequireSuccess()
+
+	require.Equal(t, []string{"Ben"}, listNames(admin, "q=stores"))
+	require.Empty(t, listNames(admin, "q=depot"))
+}
+
 func TestSearchTreatsWildcardsAsText(t *testing.T) {
 	require.Empty(t, listNames(apitest.New(t).Register(), "q=%25"))
 }

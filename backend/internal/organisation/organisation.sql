@@ -8,6 +8,10 @@ SELECT * FROM organisations WHERE id = $1;
 -- name: LockOrganisation :one
 SELECT * FROM organisations WHERE id = $1 FOR NO KEY UPDATE;
 
+-- name: ShareOrganisationLock :exec
+-- Waits for a deactivation or a change of currency in progress, and holds back new ones.
+SELECT FROM organisations WHERE id = $1 FOR SHARE;
+
 -- name: UpdateOrganisation :one
 UPDATE organisations SET name = $2, timezone = $3, currency = $4, currency_exponent = $5
 WHERE id = $1
@@ -35,7 +39,7 @@ WHERE org_id = @org_id
   AND active = @active
   AND scope_ids @> ARRAY[@scope_id::uuid]
   AND (NOT @managers_only::boolean OR role <> 'employee')
-  AND (@search::text = '' OR search_text(concat_ws(' ', name, email, title, department_name, employee_number)) LIKE search_pattern(@search::text))
+  AND (@search::text = '' OR search_profile LIKE search_pattern(@search::text))
   AND (sqlc.narg(department_id)::uuid IS NULL OR department_id = sqlc.narg(department_id)::uuid)
   AND (sqlc.narg(manager_id)::uuid IS NULL OR manager_id = sqlc.narg(manager_id)::uuid)
   AND (NOT @top_level_only::boolean OR manager_id IS NULL)

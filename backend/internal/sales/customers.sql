@@ -1,7 +1,3 @@
--- name: ShareOrganisationLock :exec
--- Waits for a deactivation or a change of currency in progress, and holds back new ones.
-SELECT FROM organisations WHERE id = $1 FOR SHARE;
-
 -- name: ListAllCustomers :many
 SELECT c.* FROM customer_summaries c
 WHERE c.org_id = @org_id AND c.archived = false AND (c.name, c.id) > (@after_name::text, @after_id::uuid)
