@@ -87,6 +87,26 @@ test('marks the entries of a tapped push read', async () => {
   );
 });
 
+test('marks the entries of a record read when a screen opens it', async () => {
+  const server = createMemoryServer();
+  const link = { type: 'request', id: crypto.randomUUID() } as const;
+  server.database.notifications.push({
+    id: crypto.randomUUID(),
+    kind: 'approval',
+    title: 'Approval needed',
+    body: '',
+    at: new Date().toISOString(),
+    is_read: false,
+    link,
+  });
+  await renderApp({ server });
+  await screen.findByLabelText('Inbox, 1 unread');
+
+  await act(async () => navigationRef.navigate('RequestDetail', { id: link.id }));
+
+  await waitFor(() => expect(server.database.notifications).toMatchObject([{ is_read: true }]));
+});
+
 test('opens the Inbox for a tapped push that links to no record', async () => {
   const { services } = await renderApp();
 

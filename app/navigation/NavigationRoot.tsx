@@ -1,21 +1,18 @@
-import { BottomSheetModalProvider, useBottomSheetModal } from '@gorhom/bottom-sheet';
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import {
-  CommonActions,
   createNavigationContainerRef,
   DefaultTheme,
   NavigationContainer,
 } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
-import { useEffect, useState, type PropsWithChildren } from 'react';
+import { useState, type PropsWithChildren } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
-import type { Link } from '../api/schema';
 import { ConfirmProvider } from '../components';
-import { useApi, useRuntime } from '../hooks';
+import { useRuntime } from '../hooks';
 import { useTheme } from '../theme';
 import { SIGNED_IN_LINKING, SIGNED_OUT_LINKING } from './linking';
-import { createLinkAction, parseLink } from './notificationLinks';
+import { PushTapHandler, RecordReadHandler } from './notificationHandlers';
 import { Stack } from './Stack';
 import type { RootParams } from './types';
 
@@ -25,29 +22,6 @@ export const navigationRef = createNavigationContainerRef<RootParams>();
 /** The signed-in member's id, or undefined when signed out. */
 export function useSessionMemberId() {
   return useStore(useRuntime().sessionStore, (state) => state.member?.id);
-}
-
-/** Opens the record of a tapped push, or else the Inbox. Mount it once the navigator is ready. */
-function PushTapHandler() {
-  const { tapStore } = useRuntime().push;
-  const message = useStore(tapStore, (state) => state.message);
-  const { dismissAll } = useBottomSheetModal();
-  const api = useApi();
-  // If this fails, the entry stays unread in the Inbox.
-  const { mutate: markRead } = useMutation({
-    mutationFn: (link: Link) => api.post('/notifications/read', { body: { link } }),
-  });
-
-  useEffect(() => {
-    if (!message) return;
-    tapStore.setState({ message: null });
-    dismissAll();
-    navigationRef.dispatch(createLinkAction(message.data) ?? CommonActions.navigate('Inbox'));
-    const link = parseLink(message.data);
-    if (link) markRead(link);
-  }, [message, tapStore, dismissAll, markRead]);
-
-  return null;
 }
 
 /** The stack of `children`, which are its screens, with the hosts of sheets and dialogs. */
@@ -93,7 +67,12 @@ export function NavigationRoot({ children }: PropsWithChildren) {
           >
             {children}
           </Stack.Navigator>
-          {memberId && memberId === readyMemberId && <PushTapHandler />}
+          {memberId && memberId === readyMemberId && (
+            <>
+              <PushTapHandler navigationRef={navigationRef} />
+              <RecordReadHandler navigationRef={navigationRef} />
+            </>
+          )}
         </BottomSheetModalProvider>
       </ConfirmProvider>
     </NavigationContainer>

@@ -21,6 +21,17 @@ const ROUTES_BY_LINK_TYPE: Record<LinkType, (link: Omit<Link, 'type'>) => Route 
   assets: () => ({ name: 'Assets' }),
 };
 
+/** The type of link that opens each screen of a single record. */
+const LINK_TYPES_BY_SCREEN: Partial<Record<string, LinkType>> = {
+  RequestDetail: 'request',
+  Thread: 'thread',
+  Task: 'task',
+  Project: 'project',
+  Customer: 'customer',
+  Opportunity: 'opportunity',
+  Announcement: 'announcement',
+} satisfies Partial<Record<ScreenName, LinkType>>;
+
 const linkSchema = object({
   type: string().required(),
   id: string(),
@@ -45,4 +56,9 @@ export function createLinkAction(data: unknown) {
   const route = link && ROUTES_BY_LINK_TYPE[link.type](link);
   // `navigate` would reuse an open screen of the same name, with another record's typed input.
   return route && StackActions.push(route.name, route.params);
+}
+
+/** The link to the record that `route` shows, or undefined when it shows no single record. */
+export function findRecordLink(route?: { name: string; params?: object }): Link | undefined {
+  return route && parseLink({ ...route.params, type: LINK_TYPES_BY_SCREEN[route.name] });
 }
