@@ -3444,7 +3444,7 @@ components:
       x-oapi-codegen-extra-tags: { validate: 'omitnil,enum' }
     LiveEvent:
       type: object
-      description: 'A message of the WebSocket at /live, whose client first sends {"token": "..."}. It is only a hint to refetch. `ready` follows authentication and any gap in delivery. Close code 4401 means that the token has ended.'
+      description: 'A message of the WebSocket at /live, whose client first sends {"token": "..."}. It is only a hint to refetch. `ready` follows authentication, any gap in delivery, and a change of the member''s access. Close code 4401 means that the token has ended.'
       required: [topic]
       properties:
         topic: { $ref: '#/components/schemas/LiveTopic' }
@@ -3875,7 +3875,7 @@ components:
         balances:
           type: array
           items: { $ref: '#/components/schemas/LeaveBalance' }
-          description: 'One for each year that the leave touches, with this request counted while it holds days.'
+          description: 'One for each year that the leave touches, with this request counted while it holds days. A preview counts it unless it would be refused.'
         shifts: { type: array, items: { $ref: '#/components/schemas/Shift' } }
         others_away: { type: array, items: { $ref: '#/components/schemas/Absence' } }
 
@@ -4881,13 +4881,14 @@ components:
         has_shift: { type: boolean }
     TeamSummary:
       type: object
-      required: [member_count, in_count, late_count, absent_count, leave_count]
+      required: [member_count, in_count, late_count, absent_count, leave_count, leave_names]
       properties:
         member_count: { type: integer }
         in_count: { type: integer }
         late_count: { type: integer }
         absent_count: { type: integer, description: Members whose presence is `missing` or `absent`. }
         leave_count: { type: integer }
+        leave_names: { type: array, items: { type: string }, description: 'The first 3 members on leave, by name.' }
     Portal:
       type: object
       required: [member, organisation, rule, sites, shifts, today, distance_m, distance_unit, pending_approval_count, unread_notification_count, unread_chat_count, tasks, announcements, shortcut_keys, is_read_only]

@@ -174,7 +174,14 @@ test('says that the organisation is read-only, and still offers the clock', asyn
 });
 
 test('the team card names those on approved leave, without peers', async () => {
-  const team = { member_count: 4, in_count: 3, late_count: 0, absent_count: 0, leave_count: 1 };
+  const team = {
+    member_count: 4,
+    in_count: 3,
+    late_count: 0,
+    absent_count: 0,
+    leave_count: 1,
+    leave_names: ['Lena Ortiz'],
+  };
   const { server, runtime } = await renderPortal({ team }, { role: 'manager' });
   const absence = { start_date: '2027-01-21', end_date: '2027-01-21', is_pending: false };
   server.handle('get', '/leave/absences', () =>

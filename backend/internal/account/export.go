@@ -11,7 +11,6 @@ import (
 	"net/http"
 	"path"
 	"slices"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -21,9 +20,8 @@ import (
 	"daymark/backend/internal/db"
 	"daymark/backend/internal/organisation"
 	"daymark/backend/internal/platform/page"
+	"daymark/backend/internal/tracking"
 )
-
-const locationRetention = 90 * 24 * time.Hour
 
 const exportReadme = `Daymark export
 
@@ -73,7 +71,7 @@ func (s *Service) writeArchive(ctx context.Context, archive *zip.Writer, caller 
 			return err
 		}
 		return s.writeRecords(ctx, archive, tx, pgx.NamedArgs{
-			"org_id": caller.OrgID, "member_id": caller.MemberID, "location_cutoff": s.now().Add(-locationRetention),
+			"org_id": caller.OrgID, "member_id": caller.MemberID, "location_cutoff": tracking.GetRetentionCutoff(s.now()),
 			"file_ids": page.Map(uploads, func(file db.File) uuid.UUID { return file.ID }),
 		})
 	})

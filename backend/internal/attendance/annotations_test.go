@@ -44,7 +44,7 @@ func TestTeamViewsShowWhoIsOnLeave(t *testing.T) {
 	team.Manager.GrantLeave(team.Worker, "2027-03-01", "2027-03-01")
 
 	require.Equal(t, presenceByName{"Wen Worker": "leave", "Cal Colleague": "off"}, listPresence(team.Manager, ""))
-	require.Equal(t, api.TeamSummary{MemberCount: 2, LeaveCount: 1}, *apitest.Decode[api.Portal](team.Manager.Get("/portal")).Team)
+	require.Equal(t, api.TeamSummary{MemberCount: 2, LeaveCount: 1, LeaveNames: []string{team.Worker.Name}}, *apitest.Decode[api.Portal](team.Manager.Get("/portal")).Team)
 }
 
 func TestHRSeesAttendanceWithoutCoordinates(t *testing.T) {

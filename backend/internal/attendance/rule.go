@@ -19,7 +19,7 @@ const presetGraceMin = 5
 
 var (
 	errGeofenceWithoutSite = apperror.NewInvalidField("require_geofence", "Add a site before you require the geofence.")
-	errLastGeofenceSite    = apperror.NewConflict("site_in_use", "This is your only site, and the attendance rule requires a geofence. Turn that off first.")
+	errLastGeofenceSite    = apperror.NewConflict("site_in_use", "This is your only site. Turn off “Clock in on site only” in the attendance rule first.")
 	errTimezoneFixed       = apperror.NewInvalidField("timezone", "The timezone can’t change once someone has clocked in.")
 )
 

@@ -14,6 +14,8 @@ import (
 	"daymark/backend/internal/platform/page"
 )
 
+const maxLeaveNameCount = 3
+
 // ListTeamAttendance is for managers and admins. hr gets everyone, with coordinates only for their own team.
 func (s *Service) ListTeamAttendance(ctx context.Context, request api.ListTeamAttendanceRequestObject) (api.ListTeamAttendanceResponseObject, error) {
 	caller := organisation.GetCaller(ctx)
@@ -48,7 +50,7 @@ func SummariseTeam(ctx context.Context, queries *db.Queries, caller organisation
 	if err != nil {
 		return nil, err
 	}
-	summary := &api.TeamSummary{MemberCount: len(items)}
+	summary := &api.TeamSummary{MemberCount: len(items), LeaveNames: []string{}}
 	for _, item := range items {
 		if item.Presence == api.PresenceIn {
 			summary.InCount++
@@ -58,6 +60,9 @@ func SummariseTeam(ctx context.Context, queries *db.Queries, caller organisation
 		}
 		if item.Presence == api.PresenceLeave {
 			summary.LeaveCount++
+			if len(summary.LeaveNames) < maxLeaveNameCount {
+				summary.LeaveNames = append(summary.LeaveNames, item.Name)
+			}
 		}
 		if item.Day.LateMin > 0 {
 			summary.LateCount++

@@ -2,10 +2,12 @@ package auth
 
 import (
 	"context"
+	"slices"
 
 	"github.com/golang-jwt/jwt/v5"
 	"github.com/google/uuid"
 
+	"daymark/backend/internal/api"
 	"daymark/backend/internal/db"
 	"daymark/backend/internal/organisation"
 	"daymark/backend/internal/platform/apperror"
@@ -51,6 +53,15 @@ func (s *Service) Authenticate(ctx context.Context, token string) (organisation.
 		Name: row.Name, Role: row.Role, Permissions: row.Permissions, IsField: row.IsField, Location: location,
 		IsReadOnly: organisation.IsExpired(row.PaidThrough, now, location),
 	}, nil
+}
+
+// PublishAccessChange makes the open apps of a member refetch everything when what the member may do has changed.
+func (s *Service) PublishAccessChange(_ context.Context, tx *postgres.Tx, change organisation.MemberChange) error {
+	before, after := change.Before, change.After
+	if before.Role != after.Role || before.IsField != after.IsField || !slices.Equal(before.Permissions, after.Permissions) {
+		s.hub.Publish(tx, after.OrgID, []uuid.UUID{after.ID}, api.LiveEvent{Topic: api.LiveTopicReady})
+	}
+	return nil
 }
 
 func (s *Service) loadCallers(ctx context.Context, keys []sessionKey) (map[sessionKey]db.ListCallersRow, error) {

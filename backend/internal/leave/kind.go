@@ -71,6 +71,9 @@ func (s *Service) evaluateLeave(ctx context.Context, queries *db.Queries, conten
 		values.AddError(startDateKey, "You already have leave on these dates.")
 	} else if message := account.describeOverdraft(reserved.totalByYear()); message != "" {
 		values.AddError(endDateKey, message)
+	} else {
+		// AddPreview then shows the balances as they would be after submitting.
+		account.Totals = append(account.Totals, reserved.totalByYear()...)
 	}
 	evaluation.DayCount = new(reserved.countDays())
 	evaluation.OnSubmit = func(ctx context.Context, tx *postgres.Tx, _ organisation.Caller, request workflow.Request) error {

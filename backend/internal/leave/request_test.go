@@ -164,3 +164,14 @@ func TestAbsencesFollowTheCallersScope(t *testing.T) {
 		{MemberID: team.Worker.ID, MemberName: "Wen Worker", StartDate: date, EndDate: date, HalfDayPeriod: new(api.HalfDayPeriodPm)},
 	}, listAbsences(team.Colleague))
 }
+
+func TestPreviewShowsEachYearsBalanceAfterTheLeave(t *testing.T) {
+	team := apitest.New(t).NewTeam()
+
+	preview := apitest.Decode[api.RequestPreview](team.Worker.Post("/request-previews", JSON{
+		"template_id": team.Worker.FindForm(api.RequestKindLeave).ID, "data": JSON{"start_date": "2027-12-30", "end_date": "2028-01-03"},
+	}))
+
+	require.Equal(t, 18.0, *preview.Leave.Balances[0].RemainingDays)
+	require.Equal(t, 19.0, *preview.Leave.Balances[1].RemainingDays)
+}

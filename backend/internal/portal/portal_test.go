@@ -99,7 +99,7 @@ func TestTeamSummaryCountsTheCallersTeam(t *testing.T) {
 	team.Manager.ClockAt("in", getTime(1, 9, 0))
 	team.Worker.ClockAt("in", getTime(1, 9, 30))
 
-	require.Equal(t, &api.TeamSummary{MemberCount: 3, InCount: 2, LateCount: 1, AbsentCount: 1}, getPortal(team.Director).Team)
+	require.Equal(t, &api.TeamSummary{MemberCount: 3, InCount: 2, LateCount: 1, AbsentCount: 1, LeaveNames: []string{}}, getPortal(team.Director).Team)
 }
 
 func TestPortalHasTheOrganisationsDistanceUnit(t *testing.T) {

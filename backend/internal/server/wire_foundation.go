@@ -19,5 +19,5 @@ func (s *services) wireFoundation() {
 	s.notificationsService = notifications.NewService(options.Database, options.Now, s.queue, s.hub, options.SendPush)
 
 	hooks := &s.Hooks
-	hooks.OnMemberUpdate = append(hooks.OnMemberUpdate, s.RevokeDeactivatedMember)
+	hooks.OnMemberUpdate = append(hooks.OnMemberUpdate, s.RevokeDeactivatedMember, s.PublishAccessChange)
 }

@@ -33,7 +33,7 @@ func (s *Service) DeleteExpiredPoints(ctx context.Context) error {
 	if err := s.EndOverdueSessions(ctx); err != nil {
 		return err
 	}
-	cutoff := getRetentionCutoff(s.now())
+	cutoff := GetRetentionCutoff(s.now())
 	if err := s.database.EraseExpiredVisitPositions(ctx, cutoff); err != nil {
 		return err
 	}

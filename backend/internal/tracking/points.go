@@ -17,8 +17,8 @@ const (
 	unknownSpeed = -1
 )
 
-// getRetentionCutoff returns the instant before which points have expired.
-func getRetentionCutoff(now time.Time) time.Time {
+// GetRetentionCutoff returns the instant before which points have expired.
+func GetRetentionCutoff(now time.Time) time.Time {
 	return now.Add(-retentionDuration)
 }
 
@@ -40,7 +40,7 @@ func filterPoints(session db.TrackSession, points []api.TrackPointInput, clockOf
 	columns := db.InsertTrackPointsParams{
 		OrgID: session.OrgID, SessionID: session.ID, EndedAt: session.EndedAt, UnknownSpeed: unknownSpeed,
 	}
-	deadline, cutoff, futureLimit := getDeadline(session), getRetentionCutoff(now), now.Add(attendance.MaxFutureDuration)
+	deadline, cutoff, futureLimit := getDeadline(session), GetRetentionCutoff(now), now.Add(attendance.MaxFutureDuration)
 	for _, point := range points {
 		at := point.At.Add(clockOffset).Truncate(time.Microsecond)
 		if !isUsableFix(point) || at.Before(session.StartedAt) || at.After(deadline) || at.Before(cutoff) || at.After(futureLimit) {

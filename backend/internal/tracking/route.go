@@ -42,12 +42,6 @@ func (s *Service) GetRoute(ctx context.Context, request api.GetRouteRequestObjec
 	return api.GetRoute200JSONResponse(route), err
 }
 
-// track is a session with its points.
-type track struct {
-	session db.TrackSession
-	points  []api.RoutePoint
-}
-
 func canClaimMileage(ctx context.Context, queries *db.Queries, orgID uuid.UUID, tracks []track) (bool, error) {
 	var endedIDs []uuid.UUID
 	for _, track := range tracks {
@@ -69,53 +63,27 @@ func LoadRoute(ctx context.Context, queries *db.Queries, orgID uuid.UUID, timeli
 }
 
 func loadRouteWithTracks(ctx context.Context, queries *db.Queries, orgID uuid.UUID, timeline attendance.Timeline, day api.AttendanceDay) (api.Route, []track, error) {
-	sessions, err := loadSessions(ctx, queries, orgID, day)
+	tracks, err := loadTracks(ctx, queries, orgID, day)
 	if err != nil {
 		return api.Route{}, nil, err
 	}
 	route := api.Route{
 		Date: day.Date, Records: slices.Clone(day.Records), Points: []api.RoutePoint{}, Sessions: []api.TrackSession{}, Visits: []api.Visit{},
-		TrackingStatus: computeTrackingStatus(sessions, timeline, day),
+		TrackingStatus: computeTrackingStatus(tracks, timeline, day),
 	}
-	tracks := make([]track, len(sessions))
-	for index, session := range sessions {
-		points, err := loadPoints(ctx, queries, session, getDeadline(session))
-		if err != nil {
-			return api.Route{}, nil, err
-		}
-		tracks[index] = track{session: session, points: points}
-		addSession(&route, session, points, timeline.Now)
+	for _, track := range tracks {
+		addSession(&route, track.session, track.points, timeline.Now)
 	}
-	removeExpiredPositions(&route, getRetentionCutoff(timeline.Now))
+	removeExpiredPositions(&route, GetRetentionCutoff(timeline.Now))
 	return route, tracks, nil
 }
 
-// ListSessionIDs returns the ids that the track sessions of day can have: those of its clock-ins.
-func ListSessionIDs(day api.AttendanceDay) []uuid.UUID {
-	var clockInIDs []uuid.UUID
-	// A clock-in that a correction has replaced keeps its session.
-	for _, record := range slices.Concat(day.Records, optional.Get(day.ReplacedRecords, nil)) {
-		if record.Type == api.ClockTypeIn {
-			clockInIDs = append(clockInIDs, record.ID)
-		}
-	}
-	return clockInIDs
-}
-
-func loadSessions(ctx context.Context, queries *db.Queries, orgID uuid.UUID, day api.AttendanceDay) ([]db.TrackSession, error) {
-	clockInIDs := ListSessionIDs(day)
-	if len(clockInIDs) == 0 {
-		return nil, nil
-	}
-	return queries.ListTrackSessions(ctx, orgID, clockInIDs)
-}
-
 // computeTrackingStatus describes the open clock-in while the member is on duty, and the whole day afterwards.
-func computeTrackingStatus(sessions []db.TrackSession, timeline attendance.Timeline, day api.AttendanceDay) api.TrackingStatus {
-	if len(sessions) == 0 {
+func computeTrackingStatus(tracks []track, timeline attendance.Timeline, day api.AttendanceDay) api.TrackingStatus {
+	if len(tracks) == 0 {
 		return api.TrackingStatusOff
 	}
-	latest := sessions[len(sessions)-1]
+	latest := tracks[len(tracks)-1].session
 	switch {
 	case timeline.ComputePresence(day) != api.PresenceIn:
 		return api.TrackingStatusEnded

@@ -125,7 +125,7 @@ func (s *Service) endSession(ctx context.Context, tx *postgres.Tx, session db.Tr
 // storeSummary stores the distance and the visits of a locked session up to endedAt.
 // A stored total is final once its first points have expired, because retention may have deleted them.
 func (s *Service) storeSummary(ctx context.Context, tx *postgres.Tx, session db.TrackSession, endedAt time.Time) error {
-	if session.EndedAt != nil && session.StartedAt.Before(getRetentionCutoff(s.now())) {
+	if session.EndedAt != nil && session.StartedAt.Before(GetRetentionCutoff(s.now())) {
 		return nil
 	}
 	points, err := loadPoints(ctx, tx.Queries, session, endedAt)
@@ -144,20 +144,4 @@ func (s *Service) insertClockFix(ctx context.Context, tx *postgres.Tx, session d
 	// record.At is already corrected, so no offset applies.
 	_, err := tx.InsertTrackPoints(ctx, filterPoints(session, []api.TrackPointInput{fix}, 0, s.now()))
 	return err
-}
-
-// loadPoints returns the points of session up to endedAt, expired ones included, with outliers marked.
-func loadPoints(ctx context.Context, queries *db.Queries, session db.TrackSession, endedAt time.Time) ([]api.RoutePoint, error) {
-	rows, err := queries.ListTrackPoints(ctx, db.ListTrackPointsParams{
-		OrgID: session.OrgID, MemberID: session.MemberID, FromInstant: session.StartedAt, ToInstant: endedAt,
-	})
-	if err != nil {
-		return nil, err
-	}
-	points := make([]api.RoutePoint, len(rows))
-	for index, row := range rows {
-		points[index] = api.RoutePoint{At: row.At, Lat: row.Lat, Lng: row.Lng, AccuracyM: row.AccuracyM}
-	}
-	markOutliers(points)
-	return points, nil
 }

@@ -77,7 +77,7 @@ func toVisit(row db.ListSessionVisitsRow, now time.Time) api.Visit {
 		ID: stored.ID, Type: api.VisitTypeStop, ArrivedAt: stored.ArrivedAt, DepartedAt: stored.DepartedAt,
 		DurationS: int(stored.DepartedAt.Sub(stored.ArrivedAt).Seconds()), Note: stored.Note,
 	}
-	if !stored.ArrivedAt.Before(getRetentionCutoff(now)) {
+	if !stored.ArrivedAt.Before(GetRetentionCutoff(now)) {
 		visit.Lat, visit.Lng = stored.Lat, stored.Lng
 	}
 	switch {
