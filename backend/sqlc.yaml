@@ -56,8 +56,11 @@ sql:
           - { column: '*.fields', go_type: { import: daymark/backend/internal/api, type: FormField, slice: true } }
           - { column: notifications.link, go_type: { import: daymark/backend/internal/api, type: Link, pointer: true } }
           - { column: projects.state, go_type: daymark/backend/internal/api.ProjectState }
+          - { column: project_details.state, go_type: daymark/backend/internal/api.ProjectState }
           - { column: tasks.state, go_type: daymark/backend/internal/api.TaskState }
+          - { column: task_details.state, go_type: daymark/backend/internal/api.TaskState }
           - { column: opportunities.stage, go_type: daymark/backend/internal/api.OpportunityStage }
+          - { column: opportunity_summaries.stage, go_type: daymark/backend/internal/api.OpportunityStage }
           - { column: activities.type, go_type: daymark/backend/internal/api.ActivityType }
           - { column: resources.type, go_type: daymark/backend/internal/api.ResourceType }
           - { column: audit_entries.category, go_type: daymark/backend/internal/api.AuditCategory }

@@ -3,7 +3,6 @@ CREATE TABLE schedule_settings (
     org_id         uuid PRIMARY KEY REFERENCES organisations,
     min_rest_hours integer NOT NULL
 );
-INSERT INTO schedule_settings SELECT id, 11 FROM organisations;
 
 -- One run of auto-fill or of copying a week.
 CREATE TABLE schedule_batches (
@@ -20,6 +19,7 @@ CREATE TABLE schedule_batches (
 
 -- Reassigning or swapping a shift clears batch_id, so that undoing the batch keeps the shift.
 ALTER TABLE shifts ADD COLUMN batch_id uuid, ADD FOREIGN KEY (org_id, batch_id) REFERENCES schedule_batches;
+CREATE INDEX shifts_template_idx ON shifts (org_id, template_id, date);
 
 -- The changes that a member has not been told about yet.
 CREATE TABLE schedule_changes (

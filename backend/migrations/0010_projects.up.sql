@@ -25,13 +25,22 @@ CREATE TABLE project_members (
     FOREIGN KEY (org_id, project_id) REFERENCES projects,
     FOREIGN KEY (org_id, member_id) REFERENCES members
 );
-CREATE INDEX project_members_member_idx ON project_members (org_id, member_id);
+CREATE INDEX project_members_member_idx ON project_members (org_id, member_id, project_id);
 
 -- A caller may see a project when one of its rows here contains the caller's scope id.
 CREATE VIEW project_scopes AS
 SELECT p.org_id, p.project_id, m.scope_ids
 FROM project_members p
 JOIN members m ON m.org_id = p.org_id AND m.id = p.member_id;
+
+-- The same rule for a list: it starts from the members in the caller's scope.
+CREATE FUNCTION list_visible_project_ids(caller_org_id uuid, caller_scope_id uuid) RETURNS SETOF uuid
+LANGUAGE sql STABLE PARALLEL SAFE
+AS $$
+    SELECT DISTINCT p.project_id FROM project_members p
+    WHERE p.org_id = caller_org_id
+      AND p.member_id = ANY (ARRAY(SELECT m.id FROM members m WHERE m.org_id = caller_org_id AND m.scope_ids @> ARRAY[caller_scope_id]))
+$$;
 
 CREATE VIEW project_details AS
 SELECT p.org_id, p.id, p.name, p.description, p.state, p.owner_id, m.name AS owner_name, m.scope_ids AS owner_scope_ids,
@@ -66,7 +75,8 @@ CREATE TABLE tasks (
 );
 CREATE INDEX tasks_assignee_idx ON tasks (org_id, assignee_id, sort_key, id);
 CREATE INDEX tasks_project_idx ON tasks (org_id, project_id, sort_key, id);
-CREATE INDEX tasks_done_idx ON tasks (org_id, done_at);
+CREATE INDEX tasks_count_idx ON tasks (org_id, project_id, state, due);
+CREATE INDEX tasks_done_idx ON tasks (org_id, assignee_id, done_at);
 CREATE INDEX tasks_reminder_idx ON tasks (due) WHERE NOT is_reminded AND state <> 'done';
 CREATE UNIQUE INDEX tasks_request_key ON tasks (org_id, request_id) WHERE request_id IS NOT NULL;
 CREATE INDEX tasks_search_idx ON tasks USING gin (search_text(title || ' ' || description) gin_trgm_ops);

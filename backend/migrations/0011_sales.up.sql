@@ -10,9 +10,10 @@ CREATE TABLE customers (
     radius_m   integer,
     archived   boolean NOT NULL DEFAULT false,
     created_by uuid NOT NULL,
+    has_opportunity boolean NOT NULL DEFAULT false,
     search_name text GENERATED ALWAYS AS (search_text(name)) STORED, -- folding each name costs more than matching it
     PRIMARY KEY (org_id, id),
-    UNIQUE (org_id, archived, name, id),
+    UNIQUE (org_id, archived, name, id, has_opportunity),
     FOREIGN KEY (org_id, owner_id) REFERENCES members,
     FOREIGN KEY (org_id, created_by) REFERENCES members
 );
@@ -21,18 +22,21 @@ CREATE INDEX customers_owner_idx ON customers (org_id, owner_id);
 CREATE INDEX customers_position_idx ON customers (org_id, lat, lng) WHERE lat IS NOT NULL AND NOT archived;
 
 -- The members that a customer is shared with. The owner has a row too.
--- archived and name follow the customer through the foreign key, so that a member's list is one index range.
+-- The last three columns follow the customer through the foreign key, so that each list of a member is one index range.
 CREATE TABLE customer_members (
-    org_id      uuid NOT NULL,
-    customer_id uuid NOT NULL,
-    member_id   uuid NOT NULL,
-    archived    boolean NOT NULL,
-    name        text NOT NULL,
+    org_id          uuid NOT NULL,
+    customer_id     uuid NOT NULL,
+    member_id       uuid NOT NULL,
+    archived        boolean NOT NULL,
+    name            text NOT NULL,
+    has_opportunity boolean NOT NULL,
     PRIMARY KEY (org_id, customer_id, member_id),
-    FOREIGN KEY (org_id, archived, name, customer_id) REFERENCES customers (org_id, archived, name, id) ON UPDATE CASCADE,
+    FOREIGN KEY (org_id, archived, name, customer_id, has_opportunity)
+        REFERENCES customers (org_id, archived, name, id, has_opportunity) ON UPDATE CASCADE,
     FOREIGN KEY (org_id, member_id) REFERENCES members
 );
 CREATE INDEX customer_members_list_idx ON customer_members (org_id, member_id, archived, name, customer_id);
+CREATE INDEX customer_members_opportunity_idx ON customer_members (org_id, member_id, customer_id) WHERE has_opportunity;
 
 -- A caller may open a customer when one of its rows here contains the caller's scope id.
 CREATE VIEW customer_viewers AS
@@ -47,10 +51,14 @@ SELECT c.org_id, c.id, c.name, c.address, c.lat, c.lng, c.radius_m, c.archived, 
 FROM customers c
 JOIN members m ON m.org_id = c.org_id AND m.id = c.owner_id;
 
+-- customer_name and archived follow the customer through the foreign key, so that lists, search and sums read this table alone.
 CREATE TABLE opportunities (
     org_id              uuid NOT NULL,
     id                  uuid NOT NULL,
     customer_id         uuid NOT NULL,
+    customer_name       text NOT NULL,
+    archived            boolean NOT NULL DEFAULT false,
+    has_opportunity     boolean NOT NULL DEFAULT true CHECK (has_opportunity), -- makes the foreign key require the customer's flag
     title               text NOT NULL,
     stage               text NOT NULL CHECK (stage IN ('lead', 'qualified', 'proposal', 'won', 'lost')),
     amount_minor        bigint NOT NULL,
@@ -63,35 +71,42 @@ CREATE TABLE opportunities (
     project_id          uuid,
     created_by          uuid NOT NULL,
     updated_at          timestamptz NOT NULL,
+    search_title        text GENERATED ALWAYS AS (search_text(title || ' ' || customer_name)) STORED,
     PRIMARY KEY (org_id, id),
-    FOREIGN KEY (org_id, customer_id) REFERENCES customers,
+    FOREIGN KEY (org_id, archived, customer_name, customer_id, has_opportunity)
+        REFERENCES customers (org_id, archived, name, id, has_opportunity) ON UPDATE CASCADE,
     FOREIGN KEY (org_id, owner_id) REFERENCES members,
     FOREIGN KEY (org_id, project_id) REFERENCES projects,
     FOREIGN KEY (org_id, created_by) REFERENCES members
 );
 CREATE INDEX opportunities_list_idx ON opportunities (org_id, updated_at, id);
+CREATE INDEX opportunities_stage_idx ON opportunities (org_id, stage, updated_at, id) INCLUDE (amount_minor) WHERE NOT archived;
+CREATE INDEX opportunities_search_idx ON opportunities USING gin (search_title gin_trgm_ops);
 CREATE INDEX opportunities_customer_idx ON opportunities (org_id, customer_id);
-CREATE INDEX opportunities_owner_idx ON opportunities (org_id, owner_id, follow_up_date);
-CREATE INDEX opportunities_closed_idx ON opportunities (org_id, closed_at);
+CREATE INDEX opportunities_owner_idx ON opportunities (org_id, owner_id, closed_at);
+CREATE INDEX opportunities_follow_up_idx ON opportunities (org_id, owner_id, follow_up_date) WHERE follow_up_date IS NOT NULL;
 CREATE INDEX opportunities_reminder_idx ON opportunities (follow_up_date) WHERE follow_up_date IS NOT NULL AND NOT is_reminded;
 CREATE UNIQUE INDEX opportunities_project_key ON opportunities (org_id, project_id) WHERE project_id IS NOT NULL;
 
--- A caller may open an opportunity when one of its rows here contains the caller's scope id.
-CREATE VIEW opportunity_viewers AS
-SELECT o.org_id, o.id AS opportunity_id, o.customer_id, m.scope_ids
-FROM opportunities o
-JOIN members m ON m.org_id = o.org_id AND m.id = o.owner_id
-UNION ALL
-SELECT o.org_id, o.id, o.customer_id, w.scope_ids
-FROM opportunities o
-JOIN customer_viewers w ON w.org_id = o.org_id AND w.customer_id = o.customer_id;
+-- The opportunities that a caller may open: those whose owner, or a member of whose customer, is in the caller's scope.
+CREATE FUNCTION list_visible_opportunities(caller_org_id uuid, caller_scope_id uuid) RETURNS SETOF opportunities
+LANGUAGE sql STABLE PARALLEL SAFE
+AS $$
+    SELECT * FROM opportunities o
+    WHERE o.org_id = caller_org_id AND (
+        caller_scope_id = caller_org_id
+        OR o.owner_id = ANY (ARRAY(SELECT m.id FROM members m WHERE m.org_id = caller_org_id AND m.scope_ids @> ARRAY[caller_scope_id]))
+        OR o.customer_id = ANY (ARRAY(
+            SELECT cm.customer_id FROM customer_members cm
+            WHERE cm.org_id = caller_org_id AND cm.has_opportunity
+              AND cm.member_id = ANY (ARRAY(SELECT m.id FROM members m WHERE m.org_id = caller_org_id AND m.scope_ids @> ARRAY[caller_scope_id])))))
+$$;
 
 -- An opportunity as lists show it. scope_ids are its owner's.
 CREATE VIEW opportunity_summaries AS
-SELECT o.org_id, o.id, o.customer_id, c.name AS customer_name, c.archived, o.title, o.stage, o.amount_minor, o.owner_id,
+SELECT o.org_id, o.id, o.customer_id, o.customer_name, o.archived, o.title, o.stage, o.amount_minor, o.owner_id,
        m.name AS owner_name, m.scope_ids, o.expected_close_date, o.follow_up_date, o.lost_reason, o.project_id, o.updated_at
 FROM opportunities o
-JOIN customers c ON c.org_id = o.org_id AND c.id = o.customer_id
 JOIN members m ON m.org_id = o.org_id AND m.id = o.owner_id;
 
 -- Visits are listed with these activities, but stored in visits.

@@ -38,7 +38,7 @@ LEFT JOIN LATERAL (
     WHERE shift.org_id = s.org_id AND shift.member_id = s.member_id
       AND shift.date BETWEEN s.started_at::date - 2 AND s.started_at::date + 2
       AND s.started_at BETWEEN shift.starts_at - interval '4 hours' AND shift.ends_at
-    ORDER BY abs(extract(epoch FROM s.started_at - shift.starts_at)), shift.date
+    ORDER BY abs(date_part('epoch', s.started_at - shift.starts_at)), shift.date
     LIMIT 1
 ) nearest ON true;
 

@@ -15,7 +15,7 @@ var wholeTables = []string{
 	"leave_types", "past_leave_policies", "working_days", "holidays", "leave_half_days", "leave_entries",
 	"expense_categories", "expense_items", "claim_payments", "claim_targets", "mileage_settings", "mileage_lines",
 	"projects", "project_members", "tasks", "task_comments",
-	"customer_members", "opportunities", "activities",
+	"customer_members", "activities",
 	"announcements", "acknowledgements", "resources", "bookings", "asset_loans", "documents",
 	"notification_settings",
 }
@@ -27,11 +27,12 @@ var filteredTables = map[string]string{
 	"organisations": "SELECT to_jsonb(t) FROM organisations t WHERE id = @org_id",
 	"members": `SELECT to_jsonb(t) - 'search_profile' || jsonb_build_object('email', coalesce(u.email, t.invited_email))
 		FROM members t LEFT JOIN users u ON u.id = t.user_id WHERE t.org_id = @org_id`,
-	"customers":    "SELECT to_jsonb(t) - 'search_name' FROM customers t WHERE org_id = @org_id",
-	"assets":       "SELECT to_jsonb(t) - 'search_name' FROM assets t WHERE org_id = @org_id",
-	"invites":      "SELECT to_jsonb(t) - 'code' FROM invites t WHERE org_id = @org_id",
-	"files":        "SELECT to_jsonb(t) - 'storage_id' FROM files t WHERE org_id = @org_id AND id = ANY (@file_ids)",
-	"track_points": "SELECT to_jsonb(t) FROM track_points t WHERE org_id = @org_id AND at >= @location_cutoff",
+	"customers":     "SELECT to_jsonb(t) - 'search_name' FROM customers t WHERE org_id = @org_id",
+	"assets":        "SELECT to_jsonb(t) - 'search_name' FROM assets t WHERE org_id = @org_id",
+	"opportunities": "SELECT to_jsonb(t) - 'search_title' FROM opportunities t WHERE org_id = @org_id",
+	"invites":       "SELECT to_jsonb(t) - 'code' FROM invites t WHERE org_id = @org_id",
+	"files":         "SELECT to_jsonb(t) - 'storage_id' FROM files t WHERE org_id = @org_id AND id = ANY (@file_ids)",
+	"track_points":  "SELECT to_jsonb(t) FROM track_points t WHERE org_id = @org_id AND at >= @location_cutoff",
 	"visits": `SELECT to_jsonb(t) || CASE WHEN arrived_at < @location_cutoff THEN '{"lat": null, "lng": null}'::jsonb ELSE '{}' END
 		FROM visits t WHERE org_id = @org_id`,
 	"threads":        "SELECT to_jsonb(t) FROM threads t WHERE org_id = @org_id AND id IN " + ownThreadIDs,

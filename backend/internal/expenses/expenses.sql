@@ -74,10 +74,12 @@ WHERE org_id = @org_id AND member_id = @member_id AND claim_status IS NOT NULL
 GROUP BY claim_status;
 
 -- name: SumSubmittedClaims :many
-SELECT claim_status::text AS status, count(*)::integer AS claim_count, sum(total_minor)::bigint AS total_minor FROM requests
-WHERE org_id = @org_id
-  AND (claim_status IN ('pending', 'returned', 'to_pay') OR paid_on BETWEEN @year_start::date AND @year_end::date)
-GROUP BY claim_status;
+SELECT r.claim_status::text AS status, count(*)::integer AS claim_count, sum(r.total_minor)::bigint AS total_minor FROM requests r
+WHERE r.org_id = @org_id AND r.claim_status IN ('pending', 'returned', 'to_pay')
+GROUP BY r.claim_status
+UNION ALL
+SELECT 'paid', count(*)::integer, coalesce(sum(r.total_minor), 0)::bigint FROM requests r
+WHERE r.org_id = @org_id AND r.paid_on BETWEEN @year_start::date AND @year_end::date;
 
 -- name: ListClaimLinesForExport :many
 -- The lines of the next row_limit claims. A paid claim is dated by its payment, and any other by its submission.

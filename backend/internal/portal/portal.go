@@ -8,11 +8,14 @@ import (
 
 	"daymark/backend/internal/api"
 	"daymark/backend/internal/attendance"
+	"daymark/backend/internal/db"
 	"daymark/backend/internal/expenses"
 	"daymark/backend/internal/office"
 	"daymark/backend/internal/organisation"
 	"daymark/backend/internal/platform/calendar"
 	"daymark/backend/internal/platform/page"
+	"daymark/backend/internal/platform/postgres"
+	"daymark/backend/internal/projects"
 	"daymark/backend/internal/scheduling"
 	"daymark/backend/internal/tracking"
 )
@@ -23,89 +26,101 @@ const (
 	announcementCount = 3
 )
 
+// portalLoader fills a Portal. Each load method sets its own fields and is one step of a pipeline.
+type portalLoader struct {
+	caller   organisation.Caller
+	now      time.Time
+	projects *projects.Service
+	portal   api.Portal
+}
+
 // GetPortal is open to every member. Each part reads a fixed range of dates or open records, so its cost does not grow with history.
 func (s *Service) GetPortal(ctx context.Context, _ api.GetPortalRequestObject) (api.GetPortalResponseObject, error) {
-	caller, now := organisation.GetCaller(ctx), s.now()
-	portal := api.Portal{IsReadOnly: caller.IsReadOnly}
-	for _, addPart := range []func(context.Context, *api.Portal, organisation.Caller, time.Time) error{
-		s.addOrganisation, s.addShifts, s.addToday, s.addDistanceUnit, s.addTeam, s.addSetup, s.addCounts, s.addTasks, s.addAnnouncements,
-	} {
-		if err := addPart(ctx, &portal, caller, now); err != nil {
-			return nil, err
-		}
+	caller := organisation.GetCaller(ctx)
+	l := &portalLoader{caller: caller, now: s.now(), projects: s.domains.Projects, portal: api.Portal{IsReadOnly: caller.IsReadOnly}}
+	parts := []func(context.Context, *db.Queries) error{
+		l.loadMe, l.loadRule, l.loadSites, l.loadShifts, l.loadToday, l.loadDistanceUnit, l.loadCounts, l.loadTasks, l.loadAnnouncements,
 	}
-	return api.GetPortal200JSONResponse(portal), nil
-}
-
-func (s *Service) addOrganisation(ctx context.Context, portal *api.Portal, caller organisation.Caller, _ time.Time) error {
-	me, shortcutKeys, err := organisation.LoadMeWithShortcuts(ctx, s.database.Queries, caller.OrgID, caller.MemberID)
-	if err != nil {
-		return err
-	}
-	rule, err := s.database.GetAttendanceRule(ctx, caller.OrgID)
-	if err != nil {
-		return err
-	}
-	sites, err := s.database.ListPortalSites(ctx, caller.OrgID)
-	portal.Member, portal.Organisation, portal.ShortcutKeys = me.Member, me.Organisation, shortcutKeys
-	portal.Rule, portal.Sites = attendance.ToRule(rule), page.Map(sites, organisation.ToSite)
-	return err
-}
-
-func (s *Service) addShifts(ctx context.Context, portal *api.Portal, caller organisation.Caller, now time.Time) (err error) {
-	today := calendar.GetDate(now, caller.Location)
-	dates := calendar.Range{From: calendar.AddDays(today, -1), To: calendar.AddDays(today, upcomingShiftDays)}
-	portal.Shifts, err = scheduling.LoadShifts(ctx, s.database.Queries, caller.OrgID, []uuid.UUID{caller.MemberID}, dates)
-	return err
-}
-
-func (s *Service) addToday(ctx context.Context, portal *api.Portal, caller organisation.Caller, now time.Time) error {
-	dates := attendance.GetCurrentDates(now, caller.Location)
-	timeline, err := attendance.LoadTimeline(ctx, s.database.Queries, caller, caller.MemberID, dates, now)
-	if err != nil {
-		return err
-	}
-	portal.Today, portal.LastRecord = timeline.ComputeCurrentDay(), timeline.FindLastRecord()
-	route, err := tracking.LoadRoute(ctx, s.database.Queries, caller.OrgID, timeline, portal.Today)
-	portal.DistanceM = route.DistanceM
-	return err
-}
-
-func (s *Service) addDistanceUnit(ctx context.Context, portal *api.Portal, caller organisation.Caller, _ time.Time) error {
-	settings, err := expenses.LoadMileageSettings(ctx, s.database.Queries, caller.OrgID)
-	portal.DistanceUnit = settings.Unit
-	return err
-}
-
-func (s *Service) addTeam(ctx context.Context, portal *api.Portal, caller organisation.Caller, now time.Time) (err error) {
 	if caller.IsManager() {
-		portal.Team, err = attendance.SummariseTeam(ctx, s.database.Queries, caller, now)
+		parts = append(parts, l.loadTeam)
 	}
-	return err
-}
-
-func (s *Service) addSetup(ctx context.Context, portal *api.Portal, caller organisation.Caller, _ time.Time) error {
-	if !caller.IsAdmin() {
-		return nil
+	if caller.IsAdmin() {
+		parts = append(parts, l.loadSetup)
 	}
-	row, err := s.database.GetSetupProgress(ctx, caller.OrgID, caller.MemberID)
-	portal.Setup = &api.SetupProgress{HasSite: row.HasSite, HasTeam: row.HasTeam, HasShift: row.HasShift}
+	steps := page.Map(parts, func(loadPart func(context.Context, *db.Queries) error) postgres.Step {
+		return func(queries *db.Queries) error { return loadPart(ctx, queries) }
+	})
+	err := postgres.RunPipelined(ctx, s.database.Queries, steps...)
+	return api.GetPortal200JSONResponse(l.portal), err
+}
+
+func (l *portalLoader) loadMe(ctx context.Context, queries *db.Queries) error {
+	me, shortcutKeys, err := organisation.LoadMeWithShortcuts(ctx, queries, l.caller.OrgID, l.caller.MemberID)
+	l.portal.Member, l.portal.Organisation, l.portal.ShortcutKeys = me.Member, me.Organisation, shortcutKeys
 	return err
 }
 
-func (s *Service) addCounts(ctx context.Context, portal *api.Portal, caller organisation.Caller, _ time.Time) error {
-	row, err := s.database.GetPortalCounts(ctx, caller.OrgID, caller.MemberID)
-	portal.PendingApprovalCount, portal.UnreadNotificationCount = row.PendingApprovalCount, row.UnreadNotificationCount
-	portal.UnreadChatCount = row.UnreadChatCount
+func (l *portalLoader) loadRule(ctx context.Context, queries *db.Queries) error {
+	rule, err := queries.GetAttendanceRule(ctx, l.caller.OrgID)
+	l.portal.Rule = attendance.ToRule(rule)
 	return err
 }
 
-func (s *Service) addTasks(ctx context.Context, portal *api.Portal, caller organisation.Caller, _ time.Time) (err error) {
-	portal.Tasks, err = s.domains.Projects.ListUrgentTasks(ctx, s.database.Queries, caller, urgentTaskCount)
+func (l *portalLoader) loadSites(ctx context.Context, queries *db.Queries) error {
+	sites, err := queries.ListPortalSites(ctx, l.caller.OrgID)
+	l.portal.Sites = page.Map(sites, organisation.ToSite)
 	return err
 }
 
-func (s *Service) addAnnouncements(ctx context.Context, portal *api.Portal, caller organisation.Caller, _ time.Time) (err error) {
-	portal.Announcements, err = office.LoadFirstAnnouncements(ctx, s.database.Queries, caller, announcementCount)
+func (l *portalLoader) loadShifts(ctx context.Context, queries *db.Queries) (err error) {
+	today := calendar.GetDate(l.now, l.caller.Location)
+	dates := calendar.Range{From: calendar.AddDays(today, -1), To: calendar.AddDays(today, upcomingShiftDays)}
+	l.portal.Shifts, err = scheduling.LoadShifts(ctx, queries, l.caller.OrgID, []uuid.UUID{l.caller.MemberID}, dates)
+	return err
+}
+
+func (l *portalLoader) loadToday(ctx context.Context, queries *db.Queries) error {
+	dates := attendance.GetCurrentDates(l.now, l.caller.Location)
+	timeline, err := attendance.LoadTimeline(ctx, queries, l.caller, l.caller.MemberID, dates, l.now)
+	if err != nil {
+		return err
+	}
+	l.portal.Today, l.portal.LastRecord = timeline.ComputeCurrentDay(), timeline.FindLastRecord()
+	route, err := tracking.LoadRoute(ctx, queries, l.caller.OrgID, timeline, l.portal.Today)
+	l.portal.DistanceM = route.DistanceM
+	return err
+}
+
+func (l *portalLoader) loadDistanceUnit(ctx context.Context, queries *db.Queries) error {
+	settings, err := expenses.LoadMileageSettings(ctx, queries, l.caller.OrgID)
+	l.portal.DistanceUnit = settings.Unit
+	return err
+}
+
+func (l *portalLoader) loadCounts(ctx context.Context, queries *db.Queries) error {
+	row, err := queries.GetPortalCounts(ctx, l.caller.OrgID, l.caller.MemberID)
+	l.portal.PendingApprovalCount, l.portal.UnreadNotificationCount = row.PendingApprovalCount, row.UnreadNotificationCount
+	l.portal.UnreadChatCount = row.UnreadChatCount
+	return err
+}
+
+func (l *portalLoader) loadTasks(ctx context.Context, queries *db.Queries) (err error) {
+	l.portal.Tasks, err = l.projects.ListUrgentTasks(ctx, queries, l.caller, urgentTaskCount)
+	return err
+}
+
+func (l *portalLoader) loadAnnouncements(ctx context.Context, queries *db.Queries) (err error) {
+	l.portal.Announcements, err = office.LoadFirstAnnouncements(ctx, queries, l.caller, announcementCount)
+	return err
+}
+
+func (l *portalLoader) loadTeam(ctx context.Context, queries *db.Queries) (err error) {
+	l.portal.Team, err = attendance.SummariseTeam(ctx, queries, l.caller, l.now)
+	return err
+}
+
+func (l *portalLoader) loadSetup(ctx context.Context, queries *db.Queries) error {
+	row, err := queries.GetSetupProgress(ctx, l.caller.OrgID, l.caller.MemberID)
+	l.portal.Setup = &api.SetupProgress{HasSite: row.HasSite, HasTeam: row.HasTeam, HasShift: row.HasShift}
 	return err
 }

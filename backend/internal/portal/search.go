@@ -7,6 +7,7 @@ import (
 	"daymark/backend/internal/api"
 	"daymark/backend/internal/db"
 	"daymark/backend/internal/organisation"
+	"daymark/backend/internal/platform/postgres"
 	"daymark/backend/internal/sales"
 )
 
@@ -15,26 +16,30 @@ const maxSearchMatches = 10
 // Search is open to every member. Each domain returns only what the caller may open.
 func (s *Service) Search(ctx context.Context, request api.SearchRequestObject) (api.SearchResponseObject, error) {
 	caller, term := organisation.GetCaller(ctx), strings.TrimSpace(request.Params.Q)
-	results, err := s.searchRecords(ctx, s.database.Queries, caller, term)
+	var results api.SearchResults
+	err := postgres.RunPipelined(ctx, s.database.Queries,
+		func(queries *db.Queries) (err error) {
+			results.Requests, err = s.domains.Workflow.SearchRequests(ctx, queries, caller, term, maxSearchMatches)
+			return err
+		},
+		func(queries *db.Queries) (err error) {
+			results.Tasks, err = s.domains.Projects.SearchTasks(ctx, queries, caller, term, maxSearchMatches)
+			return err
+		},
+		func(queries *db.Queries) (err error) {
+			results.Customers, err = sales.SearchCustomers(ctx, queries, caller, term, maxSearchMatches)
+			return err
+		},
+		func(queries *db.Queries) (err error) {
+			results.Messages, err = s.domains.Chat.SearchMessages(ctx, queries, caller, term, maxSearchMatches)
+			return err
+		},
+	)
 	if err != nil {
 		return nil, err
 	}
 	results.Members, err = s.searchMembers(ctx, term)
 	return api.Search200JSONResponse(results), err
-}
-
-func (s *Service) searchRecords(ctx context.Context, queries *db.Queries, caller organisation.Caller, term string) (results api.SearchResults, err error) {
-	if results.Requests, err = s.domains.Workflow.SearchRequests(ctx, queries, caller, term, maxSearchMatches); err != nil {
-		return results, err
-	}
-	if results.Tasks, err = s.domains.Projects.SearchTasks(ctx, queries, caller, term, maxSearchMatches); err != nil {
-		return results, err
-	}
-	if results.Customers, err = sales.SearchCustomers(ctx, queries, caller, term, maxSearchMatches); err != nil {
-		return results, err
-	}
-	results.Messages, err = s.domains.Chat.SearchMessages(ctx, queries, caller, term, maxSearchMatches)
-	return results, err
 }
 
 // searchMembers goes through the directory's operation, so both show a caller the same members and fields.

@@ -75,7 +75,7 @@ func (s *Service) buildProjects(ctx context.Context, queries *db.Queries, caller
 	}
 	items := page.Map(rows, func(row db.ProjectDetail) api.Project {
 		return api.Project{
-			ID: row.ID, Name: row.Name, Description: row.Description, State: api.ProjectState(row.State),
+			ID: row.ID, Name: row.Name, Description: row.Description, State: row.State,
 			OwnerID: row.OwnerID, OwnerName: row.OwnerName, CanEdit: canEditProject(caller, row.OwnerScopeIds),
 			ThreadID: keepListedID(row.ThreadID, threadIDs), OpportunityID: keepListedID(row.OpportunityID, opportunityIDs),
 		}
@@ -83,7 +83,7 @@ func (s *Service) buildProjects(ctx context.Context, queries *db.Queries, caller
 	projectIDs := page.Map(rows, func(row db.ProjectDetail) uuid.UUID { return row.ID })
 	countRows, err := queries.CountProjectTasks(ctx, calendar.GetDate(s.now(), caller.Location), caller.OrgID, projectIDs)
 	for _, counts := range countRows {
-		item := &items[slices.Index(projectIDs, *counts.ProjectID)]
+		item := &items[slices.Index(projectIDs, counts.ID)]
 		item.TodoCount, item.DoingCount, item.DoneCount, item.OverdueCount = counts.TodoCount, counts.DoingCount, counts.DoneCount, counts.OverdueCount
 	}
 	return items, err

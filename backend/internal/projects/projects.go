@@ -127,7 +127,7 @@ func (s *Service) patchProject(ctx context.Context, tx *postgres.Tx, caller orga
 		return err
 	}
 	err = tx.UpdateProject(ctx, db.UpdateProjectParams{
-		OrgID: caller.OrgID, ID: stored.ID, OwnerID: ownerID, State: optional.Get(patch.State, api.ProjectState(stored.State)),
+		OrgID: caller.OrgID, ID: stored.ID, OwnerID: ownerID, State: optional.Get(patch.State, stored.State),
 		Name: strings.TrimSpace(optional.Get(patch.Name, stored.Name)), Description: strings.TrimSpace(optional.Get(patch.Description, stored.Description)),
 	})
 	if err != nil {

@@ -18,8 +18,7 @@ SELECT * FROM project_details WHERE org_id = $1 AND id = $2;
 -- name: ListProjects :many
 SELECT /* custom_plan */ p.* FROM project_details p
 WHERE p.org_id = @org_id AND p.state = @state::text
-  AND (@scope_id::uuid = @org_id::uuid OR p.id = ANY (ARRAY(
-      SELECT v.project_id FROM project_scopes v WHERE v.org_id = @org_id AND v.scope_ids @> ARRAY[@scope_id::uuid])))
+  AND (@scope_id::uuid = @org_id::uuid OR p.id = ANY (ARRAY(SELECT * FROM list_visible_project_ids(@org_id, @scope_id::uuid))))
   AND (@search::text = '' OR search_text(p.name) LIKE search_pattern(@search::text))
   AND (p.name, p.id) > (@after_name::text, @after_id::uuid)
 ORDER BY p.name, p.id
@@ -27,18 +26,19 @@ LIMIT @row_limit::integer;
 
 -- name: ListVisibleProjects :many
 SELECT p.id, p.name, p.state FROM projects p
-WHERE p.org_id = @org_id AND p.id = ANY (@project_ids::uuid[])
+WHERE p.org_id = @org_id AND p.id = ANY ((SELECT @project_ids::uuid[])::uuid[])
   AND EXISTS (SELECT FROM project_scopes v WHERE v.org_id = p.org_id AND v.project_id = p.id AND v.scope_ids @> ARRAY[@scope_id::uuid]);
 
 -- name: CountProjectTasks :many
-SELECT project_id,
-       count(*) FILTER (WHERE state = 'todo')::integer AS todo_count,
-       count(*) FILTER (WHERE state = 'doing')::integer AS doing_count,
-       count(*) FILTER (WHERE state = 'done')::integer AS done_count,
-       count(*) FILTER (WHERE state <> 'done' AND due < @today::date)::integer AS overdue_count
-FROM tasks
-WHERE org_id = @org_id AND project_id = ANY (@project_ids::uuid[])
-GROUP BY project_id;
+-- Each count is one range of tasks_count_idx.
+SELECT p.id,
+       (SELECT count(*) FROM tasks t WHERE t.org_id = p.org_id AND t.project_id = p.id AND t.state = 'todo')::integer AS todo_count,
+       (SELECT count(*) FROM tasks t WHERE t.org_id = p.org_id AND t.project_id = p.id AND t.state = 'doing')::integer AS doing_count,
+       (SELECT count(*) FROM tasks t WHERE t.org_id = p.org_id AND t.project_id = p.id AND t.state = 'done')::integer AS done_count,
+       (SELECT count(*) FROM tasks t
+        WHERE t.org_id = p.org_id AND t.project_id = p.id AND t.state IN ('todo', 'doing') AND t.due < @today::date)::integer AS overdue_count
+FROM projects p
+WHERE p.org_id = @org_id AND p.id = ANY ((SELECT @project_ids::uuid[])::uuid[]);
 
 -- name: ListProjectMembers :many
 SELECT m.id, m.name FROM project_members p

@@ -48,7 +48,7 @@ func LoadRequestTask(ctx context.Context, queries *db.Queries, caller organisati
 	if err != nil {
 		return nil, postgres.ReplaceNoRows(err, nil)
 	}
-	summary := &api.TaskSummary{State: api.TaskState(task.State), AssigneeName: task.AssigneeName}
+	summary := &api.TaskSummary{State: task.State, AssigneeName: task.AssigneeName}
 	visibleTasks, err := filterVisibleTasks(ctx, queries, caller, []db.TaskDetail{task})
 	if len(visibleTasks) > 0 {
 		summary.ID = &task.ID

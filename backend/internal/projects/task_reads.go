@@ -126,7 +126,7 @@ func LoadTaskCards(ctx context.Context, queries *db.Queries, caller organisation
 		if row.ProjectName != nil {
 			subtitle = *row.ProjectName + " · " + subtitle
 		}
-		cards[row.ID] = api.Card{Title: &row.Title, Subtitle: &subtitle, TaskState: new(api.TaskState(row.State))}
+		cards[row.ID] = api.Card{Title: &row.Title, Subtitle: &subtitle, TaskState: &row.State}
 	}
 	return cards, err
 }
@@ -150,7 +150,7 @@ func (s *Service) buildTasks(ctx context.Context, queries *db.Queries, caller or
 	return page.Map(rows, func(row db.TaskDetail) api.Task {
 		task := api.Task{
 			ID: row.ID, ProjectID: row.ProjectID, ProjectName: row.ProjectName, Title: row.Title, Description: row.Description,
-			AssigneeID: row.AssigneeID, AssigneeName: row.AssigneeName, State: api.TaskState(row.State),
+			AssigneeID: row.AssigneeID, AssigneeName: row.AssigneeName, State: row.State,
 			CommentCount: row.CommentCount, CanDelete: canDeleteTask(caller, row) && !row.IsArchived, IsArchived: row.IsArchived,
 			ThreadID: keepListedID(row.ThreadID, threadIDs), RequestID: keepListedID(row.RequestID, requestIDs),
 		}

@@ -6,7 +6,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/oapi-codegen/runtime/types"
 
 	"daymark/backend/internal/api"
 	"daymark/backend/internal/chat"
@@ -78,7 +77,7 @@ func checkNewTask(ctx context.Context, tx *postgres.Tx, caller organisation.Call
 		if err != nil {
 			return err
 		}
-		if api.ProjectState(project.State) == api.ProjectStateArchived {
+		if project.State == api.ProjectStateArchived {
 			return errArchivedProject
 		}
 	}
@@ -115,9 +114,9 @@ func checkReassignment(ctx context.Context, queries *db.Queries, caller organisa
 }
 
 // checkDue validates the due date of a patch, whose nullable type cannot carry a validate tag.
-func checkDue(due *types.Date) error {
+func checkDue(due *api.Date) error {
 	return validation.ValidateRequest(struct {
-		Due *types.Date `json:"due" validate:"omitnil,calendar_date"`
+		Due *api.Date `json:"due" validate:"omitnil,calendar_date"`
 	}{due})
 }
 
@@ -143,7 +142,7 @@ func (s *Service) UpdateTask(ctx context.Context, request api.UpdateTaskRequestO
 
 func (s *Service) patchTask(ctx context.Context, tx *postgres.Tx, caller organisation.Caller, stored db.TaskDetail, patch api.TaskPatch) (db.TaskDetail, error) {
 	params := db.UpdateTaskParams{
-		OrgID: caller.OrgID, ID: stored.ID, Due: stored.Due, State: optional.Get(patch.State, api.TaskState(stored.State)),
+		OrgID: caller.OrgID, ID: stored.ID, Due: stored.Due, State: optional.Get(patch.State, stored.State),
 		Title: strings.TrimSpace(optional.Get(patch.Title, stored.Title)), Description: strings.TrimSpace(optional.Get(patch.Description, stored.Description)),
 		AssigneeID: optional.Apply(patch.AssigneeID, stored.AssigneeID),
 	}

@@ -52,7 +52,7 @@ LIMIT @row_limit::integer;
 SELECT /* custom_plan */ t.* FROM task_details t
 WHERE t.org_id = @org_id AND search_text(t.title || ' ' || t.description) LIKE search_pattern(@search::text)
   AND (t.created_by = @member_id OR t.assignee_id = @member_id OR t.org_id = @scope_id::uuid
-       OR t.project_id IN (SELECT v.project_id FROM project_scopes v WHERE v.org_id = @org_id AND v.scope_ids @> ARRAY[@scope_id::uuid]))
+       OR t.project_id IN (SELECT * FROM list_visible_project_ids(@org_id, @scope_id::uuid)))
 ORDER BY t.sort_key, t.id
 LIMIT @row_limit::integer;
 

@@ -39,10 +39,11 @@ func listAttendanceMetrics(sums []float64) []api.ReportMetric {
 
 func collectAttendance(ctx context.Context, queries *db.Queries, selected selection, result *totals) error {
 	addMember := func(member api.MemberRef, days []api.TimesheetDay) {
+		result.namesByMember[member.ID] = member.Name
 		for _, day := range days {
 			status, figures := optional.Get(day.Status, ""), day.Figures
 			isPresent := status == api.AttendanceStatusNormal || status == api.AttendanceStatusLate || status == api.AttendanceStatusEarly
-			result.addValues(member.ID, member.Name, day.Date.Time,
+			result.addValues(member.ID, day.Date.Time,
 				float64(figures.WorkedMin), float64(figures.OvertimeMin), countIf(isPresent), countIf(status == api.AttendanceStatusLate), figures.AbsentDayCount)
 			result.addToBreakdown(statusLabels[status], countIf(isPresent))
 			result.addToBreakdown(statusLabels[api.AttendanceStatusAbsent], figures.AbsentDayCount)

@@ -3,6 +3,8 @@ package reports
 import (
 	"context"
 
+	"github.com/google/uuid"
+
 	"daymark/backend/internal/api"
 	"daymark/backend/internal/db"
 )
@@ -16,16 +18,16 @@ var expensesReport = definition{
 		{Label: "Awaiting approval", Unit: api.ReportUnitMoney},
 	},
 	trendTitle: "Approved spending", breakdownTitle: "By category", breakdownUnit: api.ReportUnitMoney,
-	collect: collectExpenses,
+	collect: collectInBatches(collectExpenses),
 }
 
-func collectExpenses(ctx context.Context, queries *db.Queries, selected selection, result *totals) error {
+func collectExpenses(ctx context.Context, queries *db.Queries, selected selection, memberIDs []uuid.UUID, result *totals) error {
 	rows, err := queries.SumExpensesForReport(ctx, db.SumExpensesForReportParams{
-		OrgID: selected.caller.OrgID, ScopeIDs: selected.scopeIDs, FromDate: selected.dates.From, ToDate: selected.dates.To,
+		OrgID: selected.caller.OrgID, MemberIDs: memberIDs, FromDate: selected.dates.From, ToDate: selected.dates.To,
 	})
 	for _, row := range rows {
 		approvedMinor := row.PaidMinor + row.ToPayMinor
-		result.addValues(row.MemberID, row.Name, row.Date, approvedMinor, row.PaidMinor, row.ToPayMinor, row.PendingMinor)
+		result.addValues(row.MemberID, row.Date, approvedMinor, row.PaidMinor, row.ToPayMinor, row.PendingMinor)
 		result.addToBreakdown(row.Category, approvedMinor)
 	}
 	return err

@@ -4,6 +4,8 @@ import (
 	"context"
 	"math"
 
+	"github.com/google/uuid"
+
 	"daymark/backend/internal/api"
 	"daymark/backend/internal/db"
 )
@@ -16,16 +18,16 @@ var fieldReport = definition{
 		{Label: "Routes", Unit: api.ReportUnitCount},
 	},
 	trendTitle: "Distance", breakdownTitle: "Visits by place", breakdownUnit: api.ReportUnitCount,
-	collect: collectField,
+	collect: collectInBatches(collectField),
 }
 
-func collectField(ctx context.Context, queries *db.Queries, selected selection, result *totals) error {
+func collectField(ctx context.Context, queries *db.Queries, selected selection, memberIDs []uuid.UUID, result *totals) error {
 	rows, err := queries.ListSessionsForReport(ctx, db.ListSessionsForReportParams{
-		OrgID: selected.caller.OrgID, ScopeIDs: selected.scopeIDs, FromDate: selected.dates.From, ToDate: selected.dates.To,
+		OrgID: selected.caller.OrgID, MemberIDs: memberIDs, FromDate: selected.dates.From, ToDate: selected.dates.To,
 		FromInstant: selected.fromInstant, ToInstant: selected.toInstant,
 	})
 	for _, row := range rows {
-		result.addValues(row.MemberID, row.Name, row.WorkDate, math.Round(row.DistanceM), row.CustomerVisitCount+row.SiteVisitCount, row.VisitMin, 1)
+		result.addValues(row.MemberID, row.WorkDate, math.Round(row.DistanceM), row.CustomerVisitCount+row.SiteVisitCount, row.VisitMin, 1)
 		result.addToBreakdown("Customers", row.CustomerVisitCount)
 		result.addToBreakdown("Sites", row.SiteVisitCount)
 	}

@@ -3,6 +3,8 @@ package reports
 import (
 	"context"
 
+	"github.com/google/uuid"
+
 	"daymark/backend/internal/api"
 	"daymark/backend/internal/db"
 )
@@ -11,15 +13,15 @@ var leaveReport = definition{
 	permission: api.PermissionHr,
 	columns:    []api.ReportColumn{{Label: "Approved", Unit: api.ReportUnitDays}, {Label: "Awaiting approval", Unit: api.ReportUnitDays}},
 	trendTitle: "Approved leave", breakdownTitle: "By leave type", breakdownUnit: api.ReportUnitDays,
-	collect: collectLeave,
+	collect: collectInBatches(collectLeave),
 }
 
-func collectLeave(ctx context.Context, queries *db.Queries, selected selection, result *totals) error {
+func collectLeave(ctx context.Context, queries *db.Queries, selected selection, memberIDs []uuid.UUID, result *totals) error {
 	rows, err := queries.SumLeaveForReport(ctx, db.SumLeaveForReportParams{
-		OrgID: selected.caller.OrgID, ScopeIDs: selected.scopeIDs, FromDate: selected.dates.From, ToDate: selected.dates.To,
+		OrgID: selected.caller.OrgID, MemberIDs: memberIDs, FromDate: selected.dates.From, ToDate: selected.dates.To,
 	})
 	for _, row := range rows {
-		result.addValues(row.MemberID, row.Name, row.Date, row.ApprovedDays, row.PendingDays)
+		result.addValues(row.MemberID, row.Date, row.ApprovedDays, row.PendingDays)
 		result.addToBreakdown(row.LeaveTypeName, row.ApprovedDays)
 	}
 	return err

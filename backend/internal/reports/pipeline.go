@@ -3,6 +3,8 @@ package reports
 import (
 	"context"
 
+	"github.com/google/uuid"
+
 	"daymark/backend/internal/api"
 	"daymark/backend/internal/db"
 	"daymark/backend/internal/platform/calendar"
@@ -23,7 +25,7 @@ var pipelineReport = definition{
 	},
 	trendTitle: "Value won", breakdownTitle: "By stage", breakdownUnit: api.ReportUnitMoney,
 	breakdownOrder: []string{"Lead", "Qualified", "Proposal", "Won", "Lost"},
-	listMetrics:    listPipelineMetrics, collect: collectPipeline,
+	listMetrics:    listPipelineMetrics, collect: collectInBatches(collectPipeline),
 }
 
 func listPipelineMetrics(sums []float64) []api.ReportMetric {
@@ -35,14 +37,14 @@ func listPipelineMetrics(sums []float64) []api.ReportMetric {
 	}, "Win rate", wonCount, wonCount+lostCount)
 }
 
-func collectPipeline(ctx context.Context, queries *db.Queries, selected selection, result *totals) error {
+func collectPipeline(ctx context.Context, queries *db.Queries, selected selection, memberIDs []uuid.UUID, result *totals) error {
 	rows, err := queries.ListOpportunitiesForReport(ctx, db.ListOpportunitiesForReportParams{
-		OrgID: selected.caller.OrgID, ScopeIDs: selected.scopeIDs, FromInstant: selected.fromInstant, ToInstant: selected.toInstant,
+		OrgID: selected.caller.OrgID, MemberIDs: memberIDs, FromInstant: selected.fromInstant, ToInstant: selected.toInstant,
 	})
 	for _, row := range rows {
 		date, amountMinor := calendar.GetDate(optional.Get(row.ClosedAt, selected.now), selected.caller.Location), float64(row.AmountMinor)
 		wonCount, lostCount := countIf(row.Stage == api.OpportunityStageWon), countIf(row.Stage == api.OpportunityStageLost)
-		result.addValues(row.MemberID, row.Name, date, wonCount*amountMinor, countIf(row.ClosedAt == nil)*amountMinor, wonCount, lostCount)
+		result.addValues(row.MemberID, date, wonCount*amountMinor, countIf(row.ClosedAt == nil)*amountMinor, wonCount, lostCount)
 		result.addToBreakdown(stageLabels[row.Stage], amountMinor)
 	}
 	return err

@@ -3,6 +3,8 @@ package reports
 import (
 	"context"
 
+	"github.com/google/uuid"
+
 	"daymark/backend/internal/api"
 	"daymark/backend/internal/db"
 	"daymark/backend/internal/platform/calendar"
@@ -20,19 +22,19 @@ var tasksReport = definition{
 	},
 	trendTitle: "Tasks done", breakdownTitle: "By status", breakdownUnit: api.ReportUnitCount,
 	breakdownOrder: []string{"To do", "Doing", "Done"},
-	collect:        collectTasks,
+	collect:        collectInBatches(collectTasks),
 }
 
-func collectTasks(ctx context.Context, queries *db.Queries, selected selection, result *totals) error {
+func collectTasks(ctx context.Context, queries *db.Queries, selected selection, memberIDs []uuid.UUID, result *totals) error {
 	caller := selected.caller
 	rows, err := queries.ListTasksForReport(ctx, db.ListTasksForReportParams{
-		OrgID: caller.OrgID, ScopeIDs: selected.scopeIDs, CallerID: caller.MemberID, CallerScopeID: caller.ScopeID(),
+		OrgID: caller.OrgID, MemberIDs: memberIDs, CallerID: caller.MemberID, CallerScopeID: caller.ScopeID(),
 		FromInstant: selected.fromInstant, ToInstant: selected.toInstant,
 	})
 	for _, row := range rows {
 		date := calendar.GetDate(optional.Get(row.DoneAt, selected.now), caller.Location)
 		isDone, isPastDue := row.State == api.TaskStateDone, row.Due != nil && row.Due.Before(date)
-		result.addValues(row.MemberID, row.Name, date, countIf(isDone), countIf(isDone && isPastDue), countIf(!isDone), countIf(!isDone && isPastDue))
+		result.addValues(row.MemberID, date, countIf(isDone), countIf(isDone && isPastDue), countIf(!isDone), countIf(!isDone && isPastDue))
 		result.addToBreakdown(taskStateLabels[row.State], 1)
 	}
 	return err

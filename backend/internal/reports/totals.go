@@ -21,6 +21,7 @@ const maxDailyPoints = 62
 // totals accumulates one report.
 type totals struct {
 	dates         calendar.Range
+	namesByMember map[uuid.UUID]string
 	rowsByMember  map[uuid.UUID]api.ReportRow
 	trendByDay    []float64
 	valuesByLabel map[string]float64
@@ -28,16 +29,16 @@ type totals struct {
 
 func newTotals(dates calendar.Range) *totals {
 	return &totals{
-		dates: dates, rowsByMember: map[uuid.UUID]api.ReportRow{},
+		dates: dates, namesByMember: map[uuid.UUID]string{}, rowsByMember: map[uuid.UUID]api.ReportRow{},
 		trendByDay: make([]float64, dates.CountDays()), valuesByLabel: map[string]float64{},
 	}
 }
 
 // addValues adds one value for each column to the member's row, and the first to the trend when date is in the period.
-func (t *totals) addValues(memberID uuid.UUID, name string, date time.Time, values ...float64) {
+func (t *totals) addValues(memberID uuid.UUID, date time.Time, values ...float64) {
 	row, isListed := t.rowsByMember[memberID]
 	if !isListed {
-		row = api.ReportRow{MemberID: memberID, Name: name, Values: make([]float64, len(values))}
+		row = api.ReportRow{MemberID: memberID, Name: t.namesByMember[memberID], Values: make([]float64, len(values))}
 	}
 	addElements(row.Values, values)
 	if index, isInPeriod := t.dates.FindIndex(date); isInPeriod {

@@ -85,8 +85,9 @@ ORDER BY m.name, m.id;
 WITH deleted AS (
     DELETE FROM customer_members cm WHERE cm.org_id = @org_id AND cm.customer_id = @customer_id AND cm.member_id <> ALL (@member_ids::uuid[])
 )
-INSERT INTO customer_members (org_id, customer_id, member_id, archived, name)
-SELECT c.org_id, c.id, unnest(@member_ids::uuid[]), c.archived, c.name FROM customers c WHERE c.org_id = @org_id AND c.id = @customer_id
+INSERT INTO customer_members (org_id, customer_id, member_id, archived, name, has_opportunity)
+SELECT c.org_id, c.id, unnest(@member_ids::uuid[]), c.archived, c.name, c.has_opportunity
+FROM customers c WHERE c.org_id = @org_id AND c.id = @customer_id
 ON CONFLICT DO NOTHING;
 
 -- name: ListCustomerAudience :many
@@ -100,10 +101,10 @@ SELECT unnest(o.scope_ids[2:]) FROM opportunity_summaries o WHERE o.org_id = @or
 -- name: HandOverCustomers :execrows
 WITH handed AS (
     UPDATE customers c SET owner_id = @successor_id WHERE c.org_id = @org_id AND c.owner_id = @member_id
-    RETURNING c.org_id, c.id, c.archived, c.name
+    RETURNING c.org_id, c.id, c.archived, c.name, c.has_opportunity
 ), unshared AS (
     DELETE FROM customer_members cm WHERE cm.org_id = @org_id AND cm.member_id = @member_id
 )
-INSERT INTO customer_members (org_id, customer_id, member_id, archived, name)
-SELECT handed.org_id, handed.id, @successor_id, handed.archived, handed.name FROM handed
+INSERT INTO customer_members (org_id, customer_id, member_id, archived, name, has_opportunity)
+SELECT handed.org_id, handed.id, @successor_id, handed.archived, handed.name, handed.has_opportunity FROM handed
 ON CONFLICT (org_id, customer_id, member_id) DO UPDATE SET name = excluded.name;

@@ -51,3 +51,7 @@ func listCustomerNames(client *apitest.Client, query string) []string {
 func listActivities(client *apitest.Client, customer api.Customer) []api.Activity {
 	return apitest.Decode[api.ActivityPage](client.Get(getCustomerPath(customer) + "/activities")).Items
 }
+
+func listOpportunities(client *apitest.Client, query string) []api.Opportunity {
+	return apitest.Decode[api.OpportunityPage](client.Get("/opportunities?" + query)).Items
+}

@@ -1,7 +1,6 @@
 package sales
 
 import (
-	"cmp"
 	"context"
 	"slices"
 	"strings"
@@ -32,7 +31,7 @@ func (s *Service) ListOpportunities(ctx context.Context, request api.ListOpportu
 		return nil, err
 	}
 	rows, err := queries.ListOpportunities(ctx, db.ListOpportunitiesParams{
-		OrgID: caller.OrgID, ScopeID: caller.ScopeID(), CustomerID: params.CustomerID, OwnerID: cmp.Or(params.MemberID, getOwnerFilter(caller, params.MineOnly)),
+		OrgID: caller.OrgID, ScopeID: caller.ScopeID(), CustomerID: params.CustomerID, OwnerID: getOwnerFilter(caller, params.MemberID, params.MineOnly),
 		Stages: page.Map(optional.Get(params.Stages, nil), func(stage api.OpportunityStage) string { return string(stage) }),
 		Search: strings.TrimSpace(optional.Get(params.Q, "")), AfterAt: after.Key, AfterID: after.ID, RowLimit: after.RowLimit(),
 	})
@@ -58,11 +57,11 @@ func (s *Service) GetOpportunity(ctx context.Context, request api.GetOpportunity
 // GetPipeline is open to every member, for the opportunities that they see.
 func (s *Service) GetPipeline(ctx context.Context, request api.GetPipelineRequestObject) (api.GetPipelineResponseObject, error) {
 	caller := organisation.GetCaller(ctx)
-	ownerID := cmp.Or(request.Params.MemberID, getOwnerFilter(caller, request.Params.MineOnly))
-	rows, err := s.database.SumOpportunitiesByStage(ctx, caller.OrgID, ownerID, caller.ScopeID())
+	ownerID := getOwnerFilter(caller, request.Params.MemberID, request.Params.MineOnly)
+	rows, err := s.database.SumOpportunitiesByStage(ctx, caller.OrgID, caller.ScopeID(), ownerID)
 	totals := page.Map(pipelineStages, func(stage api.OpportunityStage) api.StageTotal {
 		total := api.StageTotal{Stage: stage}
-		if index := slices.IndexFunc(rows, func(row db.SumOpportunitiesByStageRow) bool { return row.Stage == string(stage) }); index >= 0 {
+		if index := slices.IndexFunc(rows, func(row db.SumOpportunitiesByStageRow) bool { return row.Stage == stage }); index >= 0 {
 			total.OpportunityCount, total.TotalMinor = rows[index].OpportunityCount, rows[index].TotalMinor
 		}
 		return total
@@ -89,18 +88,19 @@ func LoadOpportunityCards(ctx context.Context, queries *db.Queries, reader organ
 		if opportunity := row.OpportunitySummary; row.IsVisible {
 			cards[opportunity.ID] = api.Card{
 				Title: &opportunity.Title, Subtitle: &opportunity.CustomerName,
-				AmountMinor: &opportunity.AmountMinor, Stage: new(api.OpportunityStage(opportunity.Stage)),
+				AmountMinor: &opportunity.AmountMinor, Stage: &opportunity.Stage,
 			}
 		}
 	}
 	return cards, err
 }
 
-func getOwnerFilter(caller organisation.Caller, isMineOnly *bool) *uuid.UUID {
-	if optional.Get(isMineOnly, false) {
+// getOwnerFilter returns the owner that the parameters member_id and mine_only select, or nil for every owner.
+func getOwnerFilter(caller organisation.Caller, memberID *uuid.UUID, isMineOnly *bool) *uuid.UUID {
+	if memberID == nil && optional.Get(isMineOnly, false) {
 		return &caller.MemberID
 	}
-	return nil
+	return memberID
 }
 
 // loadVisibleOpportunity returns a 403 for an opportunity that caller does not see.
@@ -124,7 +124,7 @@ func toOpportunities(ctx context.Context, queries *db.Queries, caller organisati
 	openableIDs, err := projects.FilterVisibleProjects(ctx, queries, caller, projectIDs)
 	return page.Map(rows, func(row db.OpportunitySummary) api.Opportunity {
 		opportunity := api.Opportunity{
-			ID: row.ID, CustomerID: row.CustomerID, CustomerName: row.CustomerName, Title: row.Title, Stage: api.OpportunityStage(row.Stage),
+			ID: row.ID, CustomerID: row.CustomerID, CustomerName: row.CustomerName, Title: row.Title, Stage: row.Stage,
 			AmountMinor: row.AmountMinor, OwnerID: row.OwnerID, OwnerName: row.OwnerName, LostReason: row.LostReason, UpdatedAt: row.UpdatedAt,
 			ExpectedCloseDate: optional.ToDate(row.ExpectedCloseDate), FollowUpDate: optional.ToDate(row.FollowUpDate), HasProject: row.ProjectID != nil,
 			IsArchived: row.Archived,

@@ -1,30 +1,31 @@
 -- name: ListOpportunities :many
-SELECT /* custom_plan */ o.* FROM opportunity_summaries o
-WHERE o.org_id = @org_id AND (o.customer_id = sqlc.narg(customer_id)::uuid OR sqlc.narg(customer_id)::uuid IS NULL AND NOT o.archived)
-  AND (sqlc.narg(owner_id)::uuid IS NULL OR o.owner_id = sqlc.narg(owner_id)::uuid)
-  AND (cardinality(@stages::text[]) = 0 OR o.stage = ANY (@stages::text[]))
-  AND contains_text(o.title || ' ' || o.customer_name, @search::text)
-  AND (@scope_id::uuid = @org_id::uuid OR o.id = ANY (ARRAY(
-      SELECT w.opportunity_id FROM opportunity_viewers w
-      WHERE w.org_id = @org_id AND w.scope_ids @> ARRAY[@scope_id::uuid]
-        AND (sqlc.narg(customer_id)::uuid IS NULL OR w.customer_id = sqlc.narg(customer_id)::uuid))))
-  AND (o.updated_at, o.id) < (@after_at::timestamptz, @after_id::uuid)
-ORDER BY o.updated_at DESC, o.id DESC
-LIMIT @row_limit::integer;
+-- The array joins owners to the page alone. The equality with stages[1] lets opportunities_stage_idx supply the order.
+SELECT /* custom_plan */ s.* FROM opportunity_summaries s
+WHERE s.org_id = @org_id AND s.id = ANY (ARRAY(
+    SELECT o.id FROM list_visible_opportunities(@org_id, @scope_id::uuid) o
+    WHERE (o.customer_id = sqlc.narg(customer_id)::uuid OR sqlc.narg(customer_id)::uuid IS NULL AND NOT o.archived)
+      AND (sqlc.narg(owner_id)::uuid IS NULL OR o.owner_id = sqlc.narg(owner_id)::uuid)
+      AND CASE cardinality(@stages::text[]) WHEN 0 THEN true WHEN 1 THEN o.stage = (@stages::text[])[1] ELSE o.stage = ANY (@stages::text[]) END
+      AND (@search::text = '' OR o.search_title LIKE search_pattern(@search::text))
+      AND (o.updated_at, o.id) < (@after_at::timestamptz, @after_id::uuid)
+    ORDER BY o.updated_at DESC, o.id DESC
+    LIMIT @row_limit::integer
+))
+ORDER BY s.updated_at DESC, s.id DESC;
 
 -- name: SumOpportunitiesByStage :many
-SELECT /* custom_plan */ o.stage, count(*)::integer AS opportunity_count, sum(o.amount_minor)::bigint AS total_minor FROM opportunity_summaries o
-WHERE o.org_id = @org_id AND NOT o.archived AND (sqlc.narg(owner_id)::uuid IS NULL OR o.owner_id = sqlc.narg(owner_id)::uuid)
-  AND (@scope_id::uuid = @org_id::uuid OR o.id = ANY (ARRAY(
-      SELECT w.opportunity_id FROM opportunity_viewers w WHERE w.org_id = @org_id AND w.scope_ids @> ARRAY[@scope_id::uuid])))
+SELECT /* custom_plan */ o.stage, count(*)::integer AS opportunity_count, sum(o.amount_minor)::bigint AS total_minor
+FROM list_visible_opportunities(@org_id, @scope_id::uuid) o
+WHERE NOT o.archived AND (sqlc.narg(owner_id)::uuid IS NULL OR o.owner_id = sqlc.narg(owner_id)::uuid)
 GROUP BY o.stage;
 
 -- name: ListOpportunitiesByID :many
-SELECT sqlc.embed(o), EXISTS (
-    SELECT FROM opportunity_viewers w WHERE w.org_id = o.org_id AND w.opportunity_id = o.id AND @scope_id::uuid = ANY (w.scope_ids)
-) AS is_visible
+-- is_visible applies the rule of list_visible_opportunities to one row, without reading the caller's team.
+SELECT sqlc.embed(o), (@scope_id::uuid = ANY (o.scope_ids) OR EXISTS (
+    SELECT FROM customer_viewers w WHERE w.org_id = o.org_id AND w.customer_id = o.customer_id AND @scope_id::uuid = ANY (w.scope_ids)
+))::boolean AS is_visible
 FROM opportunity_summaries o
-WHERE o.org_id = @org_id AND o.id = ANY (@ids::uuid[]);
+WHERE o.org_id = @org_id AND o.id = ANY ((SELECT @ids::uuid[])::uuid[]);
 
 -- name: ListDueFollowUps :many
 SELECT o.* FROM opportunity_summaries o
@@ -36,10 +37,13 @@ LIMIT @row_limit::integer;
 SELECT * FROM opportunities WHERE org_id = $1 AND id = $2 FOR NO KEY UPDATE;
 
 -- name: CreateOpportunity :execrows
-INSERT INTO opportunities (org_id, id, customer_id, title, stage, amount_minor, owner_id, expected_close_date, follow_up_date,
+INSERT INTO opportunities (org_id, id, customer_id, customer_name, title, stage, amount_minor, owner_id, expected_close_date, follow_up_date,
                            lost_reason, closed_at, created_by, updated_at)
-VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13)
+VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14)
 ON CONFLICT DO NOTHING;
+
+-- name: MarkCustomerWithOpportunity :exec
+UPDATE customers SET has_opportunity = true WHERE org_id = $1 AND id = $2 AND NOT has_opportunity;
 
 -- name: UpdateOpportunity :exec
 UPDATE opportunities
@@ -63,8 +67,8 @@ SELECT (EXISTS (SELECT FROM opportunities o WHERE o.org_id = @org_id)
 -- name: ClaimDueFollowUpReminders :many
 -- A follow-up is due from 09:00 on its date, in the organisation's timezone.
 UPDATE opportunities o SET is_reminded = true
-FROM organisations org, customers c
-WHERE org.id = o.org_id AND c.org_id = o.org_id AND c.id = o.customer_id AND NOT c.archived AND NOT o.is_reminded
+FROM organisations org
+WHERE org.id = o.org_id AND NOT o.archived AND NOT o.is_reminded
   AND o.follow_up_date <= (sqlc.arg(now)::timestamptz)::date + 2
   AND o.follow_up_date + time '09:00' <= timezone(org.timezone, sqlc.arg(now)::timestamptz)
-RETURNING o.org_id, o.id, o.owner_id, o.title, c.name AS customer_name;
+RETURNING o.org_id, o.id, o.owner_id, o.title, o.customer_name;

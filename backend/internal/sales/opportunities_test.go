@@ -4,6 +4,7 @@ import (
 	"net/http"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"daymark/backend/internal/api"
@@ -34,8 +35,8 @@ func TestPipelineAndListHoldOnlyVisibleOpportunities(t *testing.T) {
 	}
 	require.Equal(t, api.StageTotal{Stage: api.OpportunityStageLead, OpportunityCount: 2, TotalMinor: 5700}, getLeads(""))
 	require.Equal(t, 700, getLeads("mine_only=true").TotalMinor)
-	require.Len(t, apitest.Decode[api.OpportunityPage](team.Manager.Get("/opportunities")).Items, 2)
-	require.Len(t, apitest.Decode[api.OpportunityPage](team.Manager.Get("/opportunities?stages=lead&q=birch")).Items, 1)
+	require.Len(t, listOpportunities(team.Manager, ""), 2)
+	require.Len(t, listOpportunities(team.Manager, "stages=lead&q=birch"), 1)
 	team.Manager.Patch(getOpportunityPath(hidden), JSON{"title": "Other"}).RequireStatus(http.StatusForbidden)
 }
 
@@ -98,7 +99,40 @@ func TestOpportunitiesAreFilteredByOwner(t *testing.T) {
 	expected := addOpportunity(team.Worker, addCustomer(team.Worker, "Harbour"))
 	addOpportunity(team.Colleague, addCustomer(team.Colleague, "Orchard"))
 
-	items := apitest.Decode[api.OpportunityPage](team.Manager.Get("/opportunities?member_id=" + team.Worker.ID.String())).Items
+	items := listOpportunities(team.Manager, "member_id="+team.Worker.ID.String())
 
 	require.Equal(t, []api.Opportunity{expected}, items)
+}
+
+func TestOpportunityIsListedForTheMembersOfItsCustomer(t *testing.T) {
+	team := apitest.New(t).NewTeam()
+	sharedBefore := addCustomer(team.OtherManager, "Alder", JSON{"member_ids": []uuid.UUID{team.Worker.ID}})
+	sharedAfter := addCustomer(team.OtherManager, "Birch")
+	expected := []api.Opportunity{addOpportunity(team.OtherManager, sharedBefore), addOpportunity(team.OtherManager, sharedAfter)}
+	team.OtherManager.Put(getCustomerPath(sharedAfter), JSON{"name": "Birch", "member_ids": []uuid.UUID{team.Worker.ID}}).RequireSuccess()
+
+	require.ElementsMatch(t, expected, listOpportunities(team.Worker, ""))
+	require.ElementsMatch(t, expected, listOpportunities(team.Manager, ""))
+	require.Empty(t, listOpportunities(team.Colleague, ""))
+}
+
+func TestOpportunityIsFoundByTheNewNameOfItsCustomer(t *testing.T) {
+	worker := apitest.New(t).NewTeam().Worker
+	customer := addCustomer(worker, "Alder")
+	addOpportunity(worker, customer)
+
+	worker.Put(getCustomerPath(customer), JSON{"name": "Birch"}).RequireSuccess()
+
+	require.Len(t, listOpportunities(worker, "q=birch"), 1)
+	require.Empty(t, listOpportunities(worker, "q=alder"))
+}
+
+func TestOpportunitiesAreFilteredByStages(t *testing.T) {
+	worker := apitest.New(t).NewTeam().Worker
+	customer := addCustomer(worker, "Alder")
+	lead, won := addOpportunity(worker, customer), addOpportunity(worker, customer, JSON{"stage": "won"})
+	addOpportunity(worker, customer, JSON{"stage": "proposal"})
+
+	require.Equal(t, []api.Opportunity{won}, listOpportunities(worker, "stages=won"))
+	require.ElementsMatch(t, []api.Opportunity{lead, won}, listOpportunities(worker, "stages=lead&stages=won"))
 }

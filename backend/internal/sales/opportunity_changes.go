@@ -52,6 +52,10 @@ func storeOpportunity(ctx context.Context, tx *postgres.Tx, caller organisation.
 	if err := chat.RequireActiveMembers(ctx, tx.Queries, caller.OrgID, "owner_id", params.OwnerID); err != nil {
 		return err
 	}
+	if err := tx.MarkCustomerWithOpportunity(ctx, caller.OrgID, params.CustomerID); err != nil {
+		return err
+	}
+	params.CustomerName = customer.CustomerSummary.Name
 	rowCount, err := tx.CreateOpportunity(ctx, params)
 	if err != nil || rowCount > 0 {
 		return err

@@ -35,12 +35,6 @@ var unfilledReasons = map[planner.Reason]struct {
 	planner.ReasonNoMembers:        {api.UnfilledReasonNoMembers, "Nobody to schedule"},
 }
 
-// slotKey identifies one template on one day of a week.
-type slotKey struct {
-	day        int
-	templateID uuid.UUID
-}
-
 // AutofillSchedule is for managers, for their team and themselves, and for admins.
 func (s *Service) AutofillSchedule(ctx context.Context, request api.AutofillScheduleRequestObject) (api.AutofillScheduleResponseObject, error) {
 	body := request.Body
@@ -49,7 +43,7 @@ func (s *Service) AutofillSchedule(ctx context.Context, request api.AutofillSche
 		if err := d.chooseTemplates(body.TemplateIds); err != nil {
 			return err
 		}
-		staffedCounts, err := countStaffedShifts(ctx, tx.Queries, d.caller.OrgID, d.week, nil)
+		staffedCounts, err := countStaffedShifts(ctx, tx.Queries, d.caller.OrgID, d.week, shiftFilter{})
 		if err != nil {
 			return err
 		}

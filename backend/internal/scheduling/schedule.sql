@@ -24,19 +24,18 @@ ORDER BY t.start_min, t.id;
 SELECT late_grace_min, early_grace_min FROM attendance_rules WHERE org_id = @org_id FOR SHARE;
 
 -- name: ListScheduleMembers :many
--- Returns every match, because coverage counts them all. The page starts at the first that follows the cursor.
-SELECT /* custom_plan */ m.id, m.name, (m.scope_ids @> ARRAY[@caller_scope_id::uuid])::boolean AS is_in_caller_scope,
-       ((m.name, m.id) > (@after_name::text, @after_id::uuid))::boolean AS is_after_cursor
+SELECT /* custom_plan */ m.id, m.name, (m.scope_ids @> ARRAY[@caller_scope_id::uuid])::boolean AS is_in_caller_scope
 FROM members m
-WHERE m.org_id = @org_id AND m.active
+WHERE m.org_id = @org_id AND m.active AND (m.name, m.id) > (@after_name::text, @after_id::uuid)
   AND (m.scope_ids @> ARRAY[@scope_id::uuid] OR (@includes_unmanaged::boolean AND m.manager_id IS NULL))
   AND (sqlc.narg(manager_id)::uuid IS NULL OR sqlc.narg(manager_id)::uuid = ANY (m.scope_ids))
   AND (sqlc.narg(member_id)::uuid IS NULL OR m.id = sqlc.narg(member_id)::uuid)
-  AND (@search::text = '' OR strpos(lower(unaccent(m.name)), lower(unaccent(@search::text))) > 0)
+  AND contains_text(m.name, @search::text)
   AND (sqlc.narg(site_id)::uuid IS NULL OR m.id IN (
       SELECT s.member_id FROM shifts s
       WHERE s.org_id = @org_id AND s.date BETWEEN @from_date AND @to_date AND s.site_id = sqlc.narg(site_id)::uuid))
-ORDER BY m.name, m.id;
+ORDER BY m.name, m.id
+LIMIT sqlc.narg(row_limit)::integer;
 
 -- name: ListSchedulableMembers :many
 SELECT id, name FROM members
@@ -45,31 +44,23 @@ ORDER BY name, id;
 
 -- name: ListApprovedLeaveDates :many
 SELECT DISTINCT member_id, date FROM leave_half_days
-WHERE org_id = @org_id AND member_id = ANY (@member_ids::uuid[]) AND date BETWEEN @from_date AND @to_date AND is_approved
+WHERE org_id = @org_id AND member_id = ANY ((SELECT @member_ids::uuid[])::uuid[]) AND date BETWEEN @from_date AND @to_date AND is_approved
 ORDER BY member_id, date;
 
 -- name: ListScheduleHolidays :many
 SELECT date, name FROM holidays WHERE org_id = @org_id AND date BETWEEN @from_date AND @to_date;
 
 -- name: CountStaffedShifts :many
--- A shift on approved leave needs cover, so it staffs nothing.
+-- A null array selects every member or template. A shift on approved leave needs cover, so it staffs nothing.
 SELECT /* custom_plan */ s.date, s.template_id, count(*)::integer AS staffed_count
 FROM shifts s
 WHERE s.org_id = @org_id AND s.date BETWEEN @from_date AND @to_date
+  AND (@member_ids::uuid[] IS NULL OR s.member_id = ANY (@member_ids::uuid[]))
+  AND (@template_ids::uuid[] IS NULL OR s.template_id = ANY (@template_ids::uuid[]))
   AND (sqlc.narg(site_id)::uuid IS NULL OR s.site_id = sqlc.narg(site_id)::uuid)
   AND NOT EXISTS (SELECT FROM leave_half_days l
                   WHERE l.org_id = s.org_id AND l.member_id = s.member_id AND l.date = s.date AND l.is_approved
                     AND l.date BETWEEN @from_date AND @to_date)
-GROUP BY s.date, s.template_id;
-
--- name: CountMemberShifts :many
--- CountStaffedShifts for the shifts of member_ids alone.
-SELECT /* custom_plan */ s.date, s.template_id, count(*)::integer AS staffed_count
-FROM shifts s
-WHERE s.org_id = @org_id AND s.member_id = ANY (@member_ids::uuid[]) AND s.date BETWEEN @from_date AND @to_date
-  AND (sqlc.narg(site_id)::uuid IS NULL OR s.site_id = sqlc.narg(site_id)::uuid)
-  AND NOT EXISTS (SELECT FROM leave_half_days l
-                  WHERE l.org_id = s.org_id AND l.member_id = s.member_id AND l.date = s.date AND l.is_approved)
 GROUP BY s.date, s.template_id;
 
 -- name: GetScheduleBatch :one

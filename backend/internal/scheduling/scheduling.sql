@@ -52,8 +52,7 @@ LIMIT @row_limit::integer;
 -- name: ListTeamShifts :many
 SELECT /* custom_plan */ s.* FROM shift_details s
 WHERE s.org_id = @org_id
-  AND (@scope_id::uuid = @org_id::uuid OR s.member_id = ANY (ARRAY(
-      SELECT m.id FROM members m WHERE m.org_id = @org_id AND m.scope_ids @> ARRAY[@scope_id::uuid])))
+  AND s.member_id = ANY (ARRAY(SELECT m.id FROM members m WHERE m.org_id = @org_id AND m.scope_ids @> ARRAY[@scope_id::uuid]))
   AND s.date BETWEEN @from_date AND @to_date AND (s.date, s.member_id) > (@after_date::date, @after_member_id::uuid)
 ORDER BY s.date, s.member_id
 LIMIT @row_limit::integer;

@@ -12,6 +12,7 @@ import (
 	"daymark/backend/internal/organisation"
 	"daymark/backend/internal/platform/apperror"
 	"daymark/backend/internal/platform/calendar"
+	"daymark/backend/internal/platform/postgres"
 	"daymark/backend/internal/scheduling/planner"
 	"daymark/backend/internal/workflow"
 )
@@ -57,13 +58,7 @@ func GetWeek(date time.Time) calendar.Range {
 func loadPlannerMembers(
 	ctx context.Context, queries *db.Queries, caller organisation.Caller, memberIDs []uuid.UUID, week calendar.Range, ignoredIDs ...uuid.UUID,
 ) ([]planner.Member, error) {
-	shifts, err := LoadShifts(ctx, queries, caller.OrgID, memberIDs, week.Extend(restMarginDays))
-	if err != nil {
-		return nil, err
-	}
-	leaveDates, err := queries.ListApprovedLeaveDates(ctx, db.ListApprovedLeaveDatesParams{
-		OrgID: caller.OrgID, MemberIDs: memberIDs, FromDate: week.From, ToDate: week.To,
-	})
+	shifts, leaveDates, err := loadShiftsAndLeave(ctx, queries, caller.OrgID, memberIDs, week.Extend(restMarginDays), week)
 	if err != nil {
 		return nil, err
 	}
@@ -78,6 +73,25 @@ func loadPlannerMembers(
 		members[indexesByID[leave.MemberID]].IsOnLeave[day] = true
 	}
 	return members, nil
+}
+
+// loadShiftsAndLeave returns the shifts of memberIDs on shiftDates, and their dates of approved leave in week.
+func loadShiftsAndLeave(
+	ctx context.Context, queries *db.Queries, orgID uuid.UUID, memberIDs []uuid.UUID, shiftDates, week calendar.Range,
+) (shifts []api.Shift, leaveDates []db.ListApprovedLeaveDatesRow, err error) {
+	err = postgres.RunPipelined(ctx, queries,
+		func(queries *db.Queries) (err error) {
+			shifts, err = LoadShifts(ctx, queries, orgID, memberIDs, shiftDates)
+			return err
+		},
+		func(queries *db.Queries) (err error) {
+			leaveDates, err = queries.ListApprovedLeaveDates(ctx, db.ListApprovedLeaveDatesParams{
+				OrgID: orgID, MemberIDs: memberIDs, FromDate: week.From, ToDate: week.To,
+			})
+			return err
+		},
+	)
+	return shifts, leaveDates, err
 }
 
 func toPlannerShift(shift api.Shift, week calendar.Range, location *time.Location) planner.Shift {
