@@ -2,7 +2,6 @@ package tracking
 
 import (
 	"cmp"
-	"math"
 	"slices"
 	"time"
 
@@ -31,8 +30,7 @@ type geofence struct {
 }
 
 func (g geofence) contains(position geo.Point) bool {
-	// The latitude rules out most geofences without trigonometry.
-	return math.Abs(position.Lat-g.centre.Lat) <= geo.ConvertToLatitudeSpan(g.radiusM) && geo.MeasureDistance(g.centre, position) <= g.radiusM
+	return geo.IsWithinDistance(g.centre, position, g.radiusM)
 }
 
 // findGeofence returns the smallest geofence that contains position, the nearest of equal ones, or nil.

@@ -38,7 +38,7 @@ func isOutlier(previous, point *api.RoutePoint, following []api.RoutePoint) bool
 }
 
 func isReachable(from, to *api.RoutePoint) bool {
-	return measureLeg(from, to)-from.AccuracyM-to.AccuracyM <= maxSpeedMPerS*to.At.Sub(from.At).Seconds()
+	return geo.IsWithinDistance(toPosition(from), toPosition(to), from.AccuracyM+to.AccuracyM+maxSpeedMPerS*to.At.Sub(from.At).Seconds())
 }
 
 // measureRoute returns the length in metres of points, which markOutliers has marked.
@@ -53,7 +53,7 @@ func measureRoute(points []api.RoutePoint) float64 {
 		}
 		if lastCounted == nil {
 			lastCounted = point
-		} else if legM := measureLeg(lastCounted, point); legM > max(lastCounted.AccuracyM+point.AccuracyM, minMovementM) {
+		} else if legM := geo.MeasureDistance(toPosition(lastCounted), toPosition(point)); legM > max(lastCounted.AccuracyM+point.AccuracyM, minMovementM) {
 			totalM += legM
 			lastCounted = point
 		}
@@ -61,6 +61,6 @@ func measureRoute(points []api.RoutePoint) float64 {
 	return totalM
 }
 
-func measureLeg(from, to *api.RoutePoint) float64 {
-	return geo.MeasureDistance(geo.Point{Lat: from.Lat, Lng: from.Lng}, geo.Point{Lat: to.Lat, Lng: to.Lng})
+func toPosition(point *api.RoutePoint) geo.Point {
+	return geo.Point{Lat: point.Lat, Lng: point.Lng}
 }

@@ -33,7 +33,7 @@ func (s *Service) ListTeamLocations(ctx context.Context, request api.ListTeamLoc
 	rows, err := s.database.ListTeamLocations(ctx, db.ListTeamLocationsParams{
 		OrgID: caller.OrgID, ScopeID: caller.ScopeID(), CallerID: caller.MemberID,
 		AfterName: after.Key, AfterID: after.ID, RowLimit: after.RowLimit(),
-		ClockedSince: now.Add(-attendance.MaxDutyDuration), Cutoff: GetRetentionCutoff(now),
+		ClockedSince: now.Add(-attendance.MaxDutyDuration), CurrentSince: now.Add(-maxCurrentPointAge), Cutoff: GetRetentionCutoff(now),
 	})
 	if err != nil {
 		return nil, err

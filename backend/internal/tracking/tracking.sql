@@ -117,8 +117,12 @@ LEFT JOIN LATERAL (
     ORDER BY s.started_at DESC LIMIT 1
 ) session ON true
 LEFT JOIN LATERAL (
-    SELECT p.at, p.lat, p.lng, p.accuracy_m FROM track_points p
-    WHERE m.is_field AND p.org_id = @org_id AND p.member_id = m.id AND p.at >= @cutoff
-    ORDER BY p.at DESC LIMIT 1
+    -- A scan reads every match on its index page, so the narrow range goes first. The wide one runs only if that is empty.
+    (SELECT p.at, p.lat, p.lng, p.accuracy_m FROM track_points p
+     WHERE m.is_field AND p.org_id = @org_id AND p.member_id = m.id AND p.at >= @current_since ORDER BY p.at DESC LIMIT 1)
+    UNION ALL
+    (SELECT p.at, p.lat, p.lng, p.accuracy_m FROM track_points p
+     WHERE m.is_field AND p.org_id = @org_id AND p.member_id = m.id AND p.at >= @cutoff ORDER BY p.at DESC LIMIT 1)
+    LIMIT 1
 ) point ON true
 ORDER BY m.name, m.id;

@@ -6,6 +6,7 @@ import "math"
 const (
 	earthRadiusM     = 6_371_000
 	radiansPerDegree = math.Pi / 180
+	metresPerDegree  = earthRadiusM * radiansPerDegree
 )
 
 // Point is a position in degrees.
@@ -27,7 +28,13 @@ func MeasureDistance(a, b Point) float64 {
 	return 2 * earthRadiusM * math.Asin(math.Sqrt(min(haversine, 1)))
 }
 
+// IsWithinDistance reports whether MeasureDistance(a, b) is at most distanceM. Most calls need no trigonometry.
+func IsWithinDistance(a, b Point, distanceM float64) bool {
+	northSouthM, maxEastWestM := math.Abs(b.Lat-a.Lat)*metresPerDegree, math.Abs(b.Lng-a.Lng)*metresPerDegree
+	return northSouthM <= distanceM && (northSouthM+maxEastWestM <= distanceM || MeasureDistance(a, b) <= distanceM)
+}
+
 // ConvertToLatitudeSpan returns the degrees of latitude that distanceM covers along a meridian.
 func ConvertToLatitudeSpan(distanceM float64) float64 {
-	return distanceM / earthRadiusM / radiansPerDegree
+	return distanceM / metresPerDegree
 }

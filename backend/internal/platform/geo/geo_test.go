@@ -4,6 +4,7 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"pgregory.net/rapid"
 )
 
 func TestMeasureDistance(t *testing.T) {
@@ -32,4 +33,15 @@ func TestIsValid(t *testing.T) {
 	assert.True(t, Point{-90, 180}.IsValid())
 	assert.False(t, Point{91, 0}.IsValid())
 	assert.False(t, Point{0, -180.1}.IsValid())
+}
+
+func TestIsWithinDistanceAgreesWithMeasureDistance(t *testing.T) {
+	rapid.Check(t, func(t *rapid.T) {
+		a := Point{rapid.Float64Range(-89, 89).Draw(t, "lat"), rapid.Float64Range(-179, 179).Draw(t, "lng")}
+		b := Point{a.Lat + rapid.Float64Range(-0.01, 0.01).Draw(t, "latOffset"), a.Lng + rapid.Float64Range(-0.01, 0.01).Draw(t, "lngOffset")}
+		distanceM := MeasureDistance(a, b)
+
+		assert.True(t, IsWithinDistance(a, b, distanceM+0.01))
+		assert.False(t, IsWithinDistance(a, b, distanceM-0.01))
+	})
 }
