@@ -46,7 +46,7 @@ export function Button({
       onPress={onPress}
       className={clsx(
         'flex-row items-center justify-center gap-2 py-2 active:opacity-70',
-        isCompact ? 'min-h-11 rounded-full' : 'min-h-[52px] rounded-control',
+        isCompact ? 'min-h-11 min-w-11 rounded-full' : 'min-h-[52px] rounded-control',
         variant === 'text' ? 'px-1' : 'px-4',
         background,
         isDisabled ? 'opacity-50' : 'opacity-100',

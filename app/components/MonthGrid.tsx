@@ -24,7 +24,8 @@ interface MonthGridProps {
 
 const MONDAY = 1;
 const THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
-const STYLE = { paddingLeft: 0, paddingRight: 0 };
+/** The margin keeps the days of a 320-point screen apart. */
+const STYLE = { paddingLeft: 0, paddingRight: 0, marginHorizontal: -10 };
 /** Seven columns leave no room for larger text. */
 const MAX_FONT_SCALE = 1.3;
 

@@ -33,8 +33,8 @@ export function ScreenHeader({ title, hasLargeTitle, action, secondaryAction }: 
   return (
     <View className="min-h-11 flex-row items-center gap-2">
       {!hasLargeTitle && <BackButton />}
-      {/* As wide as `secondaryAction`, which centres the title. */}
-      {secondaryAction && !hasLargeTitle ? <View className="w-11 shrink-[999]" /> : null}
+      {/* Centres the title by taking the width of `secondaryAction`, if the title leaves it. */}
+      {secondaryAction && !hasLargeTitle ? <View className="max-w-11 grow-[999] basis-0" /> : null}
       <View className="shrink grow">
         {title ? (
           <Text

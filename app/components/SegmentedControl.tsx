@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 import type { ChoiceProps } from './ChipRow';
 import { Text } from './Text';
 
-/** Two to four exclusive options, side by side. */
+/** Two to four exclusive options, side by side. A longer label gets a wider segment. */
 export function SegmentedControl<Value extends string>({
   options,
   value,
@@ -28,17 +28,17 @@ export function SegmentedControl<Value extends string>({
             aria-checked={isSelected}
             disabled={isDisabled}
             onPress={() => onChange(option.value)}
-            className="min-h-11 flex-1 p-[3px] active:opacity-70"
+            className="min-h-11 flex-auto p-[3px] active:opacity-70"
           >
             <View
               className={clsx(
-                'grow items-center justify-center rounded-[9px] p-1',
-                isSelected ? 'bg-surface' : 'bg-transparent',
+                'grow items-center justify-center rounded-[9px] px-2 py-1',
+                isSelected ? 'bg-thumb' : 'bg-transparent',
               )}
             >
               <Text
                 variant="label"
-                weight={isSelected ? 'semibold' : 'medium'}
+                weight="semibold"
                 color={isSelected ? 'foreground' : 'muted'}
                 className="text-center"
               >

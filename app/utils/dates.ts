@@ -24,6 +24,8 @@ const DATE_STYLES = {
   month: { month: 'long', year: 'numeric' },
   /** Thu */
   weekday: { weekday: 'short' },
+  /** Thursday */
+  fullWeekday: { weekday: 'long' },
   /** 21 */
   day: { day: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;

@@ -8,12 +8,14 @@ type RegionFieldProps = FieldProps<string> & { hint?: string; isDisabled?: boole
 
 const getCityName = (timezone: string) => timezone.replace(/^.*\//, '').replaceAll('_', ' ');
 
-const TIMEZONE_OPTIONS = rawTimeZones.map((zone) => ({
-  value: zone.name,
-  label: `${getCityName(zone.name)}, ${zone.countryName}`,
-  description: `${zone.alternativeName} · UTC${zone.rawFormat.slice(0, '+00:00'.length)}`,
-  keywords: [...zone.mainCities, ...zone.group, zone.abbreviation].join(' '),
-}));
+const TIMEZONE_OPTIONS = rawTimeZones
+  .map((zone) => ({
+    value: zone.name,
+    label: `${getCityName(zone.name)}, ${zone.countryName}`,
+    description: `${zone.alternativeName} · UTC${zone.rawFormat.slice(0, '+00:00'.length)}`,
+    keywords: [...zone.mainCities, ...zone.group, zone.abbreviation].join(' '),
+  }))
+  .sort((first, second) => (first.label < second.label ? -1 : 1));
 
 const CURRENCY_OPTIONS = CURRENCIES.map(({ code, currency, countries }) => ({
   value: code,
