@@ -14,6 +14,7 @@ import { AssetScreen } from './assets/AssetScreen';
 import { AssetsScreen } from './assets/AssetsScreen';
 import { BookingFormScreen } from './bookings/BookingFormScreen';
 import { BookingsScreen } from './bookings/BookingsScreen';
+import type { Span } from './bookings/bookingTimes';
 import { ResourceFormScreen } from './bookings/ResourceFormScreen';
 import { ResourcesScreen } from './bookings/ResourcesScreen';
 import { DocumentFormScreen } from './documents/DocumentFormScreen';
@@ -26,8 +27,7 @@ export type OfficeParams = {
   AnnouncementForm: { announcement: Announcement } | undefined;
   AnnouncementUnread: { id: string };
   Bookings: { date?: string; resourceId?: string } | undefined;
-  /** `start` and `end` are epoch milliseconds. */
-  BookingForm: { resourceId: string; start: number; end: number };
+  BookingForm: { resource: Resource; span: Span };
   Resources: undefined;
   ResourceForm: { resource: Resource } | undefined;
   Assets: undefined;

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 
-import { ChipRow, IconButton, PagedList, Screen } from '../../components';
+import { IconButton, PagedList, Screen } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { useMembers } from '../organisation/queries';
 import { PersonRow } from './components/PersonRow';
+import { DepartmentFilter } from './departments/DepartmentFilter';
 import { useDepartments } from './queries';
 import { useContactActions } from './useContactActions';
 
@@ -13,11 +14,7 @@ export function DirectoryScreen({ navigation }: ScreenProps<'Directory'>) {
   const [departmentId, setDepartmentId] = useState('');
   const { data: departments = [] } = useDepartments();
   const members = useMembers({ q: search || undefined, department_id: departmentId || undefined });
-  const getContactActions = useContactActions();
-  const departmentOptions = [
-    { value: '', label: 'Everyone' },
-    ...departments.map(({ id, name }) => ({ value: id, label: name })),
-  ];
+  const listContactActions = useContactActions();
 
   return (
     <Screen
@@ -36,14 +33,18 @@ export function DirectoryScreen({ navigation }: ScreenProps<'Directory'>) {
         search={{ placeholder: 'Search people', onSearch: setSearch }}
         header={
           departments.length > 0 && (
-            <ChipRow options={departmentOptions} value={departmentId} onChange={setDepartmentId} />
+            <DepartmentFilter
+              departments={departments}
+              value={departmentId}
+              onChange={setDepartmentId}
+            />
           )
         }
         getKey={(member) => member.id}
         renderItem={(member) => (
           <PersonRow
             member={member}
-            actions={getContactActions(member)
+            actions={listContactActions(member)
               .filter(({ label }) => label !== 'Email')
               .map(({ label, ...action }) => (
                 <IconButton

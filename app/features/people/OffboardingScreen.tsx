@@ -107,8 +107,12 @@ export function OffboardingScreen({ route, navigation }: ScreenProps<'Offboardin
               filter={{ managers_only: holdings.report_count > 0 }}
               excludedIds={[id]}
             />
-            <HoldingSection title="Handed over" types={TRANSFERRED_TYPES} holdings={holdings} />
-            <HoldingSection title="Cancelled" types={RELEASED_TYPES} holdings={holdings} />
+            <HoldingSection
+              title="Will be handed over"
+              types={TRANSFERRED_TYPES}
+              holdings={holdings}
+            />
+            <HoldingSection title="Will be cancelled" types={RELEASED_TYPES} holdings={holdings} />
             <Notice
               tone="amber"
               message="They are signed out at once and their history stays. Reactivating them does not undo the handover."

@@ -2,20 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { object } from 'yup';
 
 import type { Member } from '../../api/schema';
-import {
-  OptionalDateField,
-  QueryScreen,
-  Screen,
-  SelectField,
-  SubmitButton,
-  TextField,
-} from '../../components';
+import { OptionalDateField, QueryScreen, Screen, SubmitButton, TextField } from '../../components';
 import { useApiForm, useOrganisation, useRuntime } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { createNameSchema } from '../../utils/validation';
 import { useMemberProfile } from '../organisation/queries';
 import { PhoneField } from './components/PhoneField';
-import { useDepartments } from './queries';
+import { DepartmentField } from './departments/DepartmentField';
 
 const SCHEMA = object({ name: createNameSchema('Enter their name') });
 const MAX_TITLE_LENGTH = 200;
@@ -25,7 +18,6 @@ function PersonForm({ member }: { member: Member }) {
   const navigation = useNavigation();
   const { api, sessionStore } = useRuntime();
   const organisation = useOrganisation();
-  const departments = useDepartments();
   const { id, name, title, department_id, employee_number, phone } = member;
   const form = useApiForm({
     initialValues: {
@@ -44,13 +36,6 @@ function PersonForm({ member }: { member: Member }) {
       navigation.goBack();
     },
   });
-  const departmentOptions = [
-    { value: null, label: 'No department' },
-    ...(departments.data ?? []).map((department) => ({
-      value: department.id,
-      label: department.name,
-    })),
-  ];
 
   return (
     <Screen title="Edit details" footer={<SubmitButton form={form} label="Save details" />}>
@@ -60,12 +45,10 @@ function PersonForm({ member }: { member: Member }) {
         label="Job title (optional)"
         maxLength={MAX_TITLE_LENGTH}
       />
-      <SelectField<string | null>
+      <DepartmentField
         {...form.bindField('department_id')}
-        label="Department"
-        options={departmentOptions}
-        query={departments}
-        valueLabel={member.department_name ?? undefined}
+        noneLabel="No department"
+        valueLabel={member.department_name}
       />
       <TextField
         {...form.bindField('employee_number')}

@@ -1,66 +1,32 @@
-import { Fragment } from 'react';
-import { Pressable, View } from 'react-native';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 
 import type { Member } from '../../api/schema';
 import {
-  Badge,
+  Avatar,
   Card,
-  DetailSkeleton,
-  Divider,
   IconButton,
-  IconCircle,
   ListCard,
+  ListRow,
   ListSkeleton,
   QueryState,
   Screen,
   SectionHeader,
   Text,
+  type QueryResult,
 } from '../../components';
 import { useMember } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { formatDate } from '../../utils/dates';
+import { formatNumber } from '../../utils/format';
 import { hasPermission } from '../../utils/permissions';
-import { getMembershipStatus, isAccountDeleted } from '../organisation/describeMember';
-import { useMemberProfile } from '../organisation/queries';
-import { MemberAvatar } from './components/MemberAvatar';
+import { isAccountDeleted } from '../organisation/describeMember';
+import { useMemberProfile, useMembers } from '../organisation/queries';
 import { PersonRow } from './components/PersonRow';
-import { ReportList } from './components/ReportList';
-import { describePosition } from './describePosition';
-import { useContactActions } from './useContactActions';
+import { ProfileCard, ProfileCardSkeleton } from './components/ProfileCard';
 
-function SummaryCard({ member }: { member: Member }) {
-  const actions = useContactActions()(member);
-  const status = getMembershipStatus(member);
-  return (
-    <Card className="items-center gap-1 pt-6">
-      <MemberAvatar member={member} size={88} />
-      <Text variant="heading" role="heading" className="mt-2 text-center">
-        {member.name}
-      </Text>
-      <Text color="muted" className="text-center">
-        {describePosition(member)}
-      </Text>
-      {status && <Badge {...status} />}
-      <View className="mt-2 flex-row justify-center gap-4">
-        {actions.map(({ label, icon, isDisabled, onPress }) => (
-          <Pressable
-            key={label}
-            role="button"
-            aria-label={label}
-            disabled={isDisabled}
-            onPress={onPress}
-            className="min-w-16 items-center gap-1.5 pt-1 active:opacity-60"
-          >
-            <IconCircle icon={icon} tone={isDisabled ? 'grey' : 'blue'} size={48} />
-            <Text variant="badge" weight="medium">
-              {label}
-            </Text>
-          </Pressable>
-        ))}
-      </View>
-    </Card>
-  );
-}
+/** The reporting tree lists the rest. */
+const MAX_LISTED_REPORTS = 5;
 
 function DetailsCard({ member }: { member: Member }) {
   const details = {
@@ -85,74 +51,99 @@ function DetailsCard({ member }: { member: Member }) {
   );
 }
 
-function ManagerCard({ managerId }: { managerId: string }) {
+function ManagerSection({ member: { manager_id, manager_name } }: { member: Member }) {
+  const navigation = useNavigation();
+  if (!manager_id || !manager_name) return null;
   return (
-    <QueryState query={useMemberProfile(managerId)} skeleton={<ListSkeleton rowCount={1} />}>
-      {(manager) => (
-        <ListCard>
-          <PersonRow member={manager} />
-        </ListCard>
-      )}
-    </QueryState>
+    <>
+      <SectionHeader title="Reports to" />
+      <ListCard>
+        <ListRow
+          title={manager_name}
+          leading={<Avatar name={manager_name} />}
+          onPress={() => navigation.dispatch(StackActions.push('Person', { id: manager_id }))}
+        />
+      </ListCard>
+    </>
+  );
+}
+
+function ReportsSection({ member, reports }: { member: Member; reports: QueryResult<Member[]> }) {
+  const navigation = useNavigation();
+  const { id, report_count } = member;
+  if (report_count === 0) return null;
+  const seeAll = {
+    label: `See all ${formatNumber(report_count)}`,
+    onPress: () => navigation.navigate('ReportingTree', { managerId: id }),
+  };
+  return (
+    <>
+      <SectionHeader
+        title="Direct reports"
+        action={report_count > MAX_LISTED_REPORTS ? seeAll : undefined}
+      />
+      <QueryState query={reports} skeleton={<ListSkeleton rowCount={2} />}>
+        {(members) => (
+          <ListCard>
+            {members.slice(0, MAX_LISTED_REPORTS).map((report) => (
+              <PersonRow key={report.id} member={report} />
+            ))}
+          </ListCard>
+        )}
+      </QueryState>
+    </>
+  );
+}
+
+function EditButton({ memberId }: { memberId: string }) {
+  const navigation = useNavigation();
+  const viewer = useMember();
+  if (hasPermission(viewer, 'hr')) {
+    return (
+      <IconButton
+        icon="options-outline"
+        label="Manage member"
+        onPress={() => navigation.navigate('Member', { memberId })}
+      />
+    );
+  }
+  if (memberId !== viewer.id) return null;
+  return (
+    <IconButton
+      icon="create-outline"
+      label="Edit profile"
+      onPress={() => navigation.navigate('Profile')}
+    />
   );
 }
 
 /** A colleague's profile, with their manager and direct reports. */
-export function PersonScreen({ route, navigation }: ScreenProps<'Person'>) {
+export function PersonScreen({ route }: ScreenProps<'Person'>) {
   const { id } = route.params;
-  const viewer = useMember();
-  const query = useMemberProfile(id);
-
-  function renderAction() {
-    if (hasPermission(viewer, 'hr')) {
-      return (
-        <IconButton
-          icon="options-outline"
-          label="Manage member"
-          onPress={() => navigation.navigate('Member', { memberId: id })}
-        />
-      );
-    }
-    return (
-      id === viewer.id && (
-        <IconButton
-          icon="create-outline"
-          label="Edit profile"
-          onPress={() => navigation.navigate('Profile')}
-        />
-      )
-    );
-  }
+  const profile = useMemberProfile(id);
+  const reports = useMembers({ manager_id: id });
 
   return (
-    <Screen title="Profile" action={renderAction()} onRefresh={query.refetch}>
-      <QueryState query={query} skeleton={<DetailSkeleton />}>
+    <Screen
+      title="Profile"
+      action={<EditButton memberId={id} />}
+      onRefresh={() => Promise.all([profile.refetch(), reports.refetch()])}
+    >
+      <QueryState
+        query={profile}
+        skeleton={
+          <>
+            <ProfileCardSkeleton />
+            <ListSkeleton rowCount={2} />
+          </>
+        }
+      >
         {(member) => (
           <>
-            <SummaryCard member={member} />
+            <ProfileCard member={member} />
             {!isAccountDeleted(member) && <DetailsCard member={member} />}
-            {member.manager_id && (
-              <>
-                <SectionHeader title="Reports to" />
-                <ManagerCard managerId={member.manager_id} />
-              </>
-            )}
-            {member.report_count > 0 && (
-              <>
-                <SectionHeader title="Direct reports" />
-                <View className="rounded-card bg-surface px-4">
-                  <ReportList
-                    managerId={id}
-                    renderMember={(report, index) => (
-                      <Fragment key={report.id}>
-                        {index > 0 && <Divider />}
-                        <PersonRow member={report} />
-                      </Fragment>
-                    )}
-                  />
-                </View>
-              </>
-            )}
+            <ManagerSection member={member} />
+            <ReportsSection member={member} reports={reports} />
           </>
         )}
       </QueryState>

@@ -1,69 +1,114 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 
 import type { Member } from '../../api/schema';
-import { Icon, Screen, Text } from '../../components';
+import { Icon, ListCard, ListRow, ListSkeleton, PagedList, Screen, Text } from '../../components';
+import { useMember } from '../../hooks';
+import type { ScreenProps } from '../../navigation/types';
 import { formatCount, formatNumber } from '../../utils/format';
+import { useMemberProfile, useMembers } from '../organisation/queries';
 import { PersonRow } from './components/PersonRow';
-import { ReportList } from './components/ReportList';
 
-/** Deeper levels get a narrow indent, so that names keep their room. */
-const MAX_WIDE_INDENT_DEPTH = 2;
+/** Shows the team of `managerId`, or with null the members who have no manager. */
+type SelectLevel = (managerId: string | null) => void;
 
-function TreeNode({ member, depth }: { member: Member; depth: number }) {
-  const [isExpanded, setIsExpanded] = useState(depth === 0 && member.report_count > 0);
+/** A vertical line under the centre of the avatar above it. */
+function Connector({ label }: { label?: string }) {
   return (
-    <View>
-      <PersonRow
-        member={member}
-        actions={
-          member.report_count > 0 && (
-            <Pressable
-              role="button"
-              aria-label={`${formatCount(member.report_count, 'report')} of ${member.name}`}
-              aria-expanded={isExpanded}
-              onPress={() => setIsExpanded(!isExpanded)}
-              className="min-h-11 min-w-11 flex-row items-center gap-1 px-2 active:opacity-60"
-            >
-              <Text variant="label" color="blue" isTabular>
-                {formatNumber(member.report_count)}
-              </Text>
-              <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="blue" />
-            </Pressable>
-          )
-        }
-      />
-      {isExpanded && (
-        <View
-          className={`border-l-2 border-border ${depth < MAX_WIDE_INDENT_DEPTH ? 'ml-[19px] pl-3' : 'pl-1.5'}`}
-        >
-          <ReportList
-            managerId={member.id}
-            renderMember={(report) => (
-              <TreeNode key={report.id} member={report} depth={depth + 1} />
-            )}
-          />
-        </View>
-      )}
+    <View className="ml-[35px] min-h-4 justify-center border-l-2 border-primary pl-3">
+      {label ? (
+        <Text variant="label" color="muted" role="heading" className="py-2.5">
+          {label}
+        </Text>
+      ) : null}
     </View>
   );
 }
 
-/** Who reports to whom. A level is requested when it is expanded. */
-export function ReportingTreeScreen() {
-  const queryClient = useQueryClient();
+function ManagerChain({ managerId, onSelect }: { managerId: string; onSelect: SelectLevel }) {
+  const { data: manager, isPending } = useMemberProfile(managerId);
+  if (!manager) return isPending && <ListSkeleton rowCount={2} />;
   return (
-    <Screen
-      title="Reporting tree"
-      onRefresh={() => queryClient.invalidateQueries({ queryKey: ['members'] })}
-    >
-      <View className="rounded-card bg-surface px-4 py-1">
-        <ReportList
-          managerId={null}
-          renderMember={(member) => <TreeNode key={member.id} member={member} depth={0} />}
+    <View className="-mb-3">
+      <ListCard>
+        <ListRow
+          icon="arrow-up"
+          tone="grey"
+          title={manager.manager_name ?? 'Top level'}
+          subtitle={manager.manager_id ? 'One level up' : 'Everyone without a manager'}
+          onPress={() => onSelect(manager.manager_id)}
         />
+      </ListCard>
+      <Connector />
+      <View className="rounded-card border-2 border-primary bg-surface px-3.5">
+        <PersonRow member={manager} />
       </View>
+      <Connector label={formatCount(manager.report_count, 'direct report')} />
+    </View>
+  );
+}
+
+function TeamButton({ member, onPress }: { member: Member; onPress: () => void }) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${formatCount(member.report_count, 'report')} of ${member.name}`}
+      onPress={onPress}
+      className="min-h-11 justify-center px-2 active:opacity-60"
+    >
+      <View className="flex-row items-center gap-1 rounded-full bg-blue-tint py-1.5 pl-2.5 pr-1.5">
+        <Icon name="people-outline" size={16} color="blue" />
+        <Text variant="label" weight="semibold" color="blue" isTabular>
+          {formatNumber(member.report_count)}
+        </Text>
+        <Icon name="chevron-forward" size={14} color="blue" />
+      </View>
+    </Pressable>
+  );
+}
+
+function TreeLevel({ managerId, onSelect }: { managerId: string | null; onSelect: SelectLevel }) {
+  const members = useMembers(managerId ? { manager_id: managerId } : { top_level_only: true });
+  return (
+    <PagedList
+      query={members}
+      header={
+        managerId ? (
+          <ManagerChain managerId={managerId} onSelect={onSelect} />
+        ) : (
+          <Text color="muted">These people have no manager.</Text>
+        )
+      }
+      getKey={({ id }) => id}
+      renderItem={(member) => (
+        <PersonRow
+          member={member}
+          actions={
+            member.report_count > 0 ? (
+              <TeamButton member={member} onPress={() => onSelect(member.id)} />
+            ) : undefined
+          }
+        />
+      )}
+      empty={{
+        icon: 'git-network-outline',
+        title: 'No direct reports',
+        message: 'An admin sets who each person reports to.',
+      }}
+    />
+  );
+}
+
+/** Who reports to whom, one team at a time. It opens on the member's own team. */
+export function ReportingTreeScreen({ route }: ScreenProps<'ReportingTree'>) {
+  const { id, manager_id, report_count } = useMember();
+  const [managerId, setManagerId] = useState(
+    route.params?.managerId ?? (report_count > 0 ? id : manager_id),
+  );
+  return (
+    <Screen title="Reporting tree" isScrollable={false}>
+      {/* The key resets the scroll offset at each level. */}
+      <TreeLevel key={managerId} managerId={managerId} onSelect={setManagerId} />
     </Screen>
   );
 }

@@ -1,10 +1,11 @@
+import type { Department } from '../../api/schema';
 import type { Screens } from '../../navigation/types';
 import { restrictToAdmins } from '../organisation/restrictToAdmins';
 import { restrictToPermission } from '../organisation/restrictToPermission';
-import { DepartmentFormScreen } from './DepartmentFormScreen';
-import { DepartmentsScreen } from './DepartmentsScreen';
+import { DepartmentScreen } from './departments/DepartmentScreen';
+import { DepartmentsScreen } from './departments/DepartmentsScreen';
 import { DirectoryScreen } from './DirectoryScreen';
-import { MemberImportScreen } from './MemberImportScreen';
+import { MemberImportScreen } from './import/MemberImportScreen';
 import { OffboardingScreen } from './OffboardingScreen';
 import { PersonFormScreen } from './PersonFormScreen';
 import { PersonScreen } from './PersonScreen';
@@ -14,10 +15,9 @@ export type PeopleParams = {
   Directory: undefined;
   Person: { id: string };
   PersonForm: { id: string };
-  ReportingTree: undefined;
+  ReportingTree: { managerId: string } | undefined;
   Departments: undefined;
-  /** Edits the department with `id`, or creates one. */
-  DepartmentForm: { id: string } | undefined;
+  Department: { department: Department };
   Offboarding: { id: string; name: string };
   MemberImport: undefined;
 };
@@ -28,7 +28,7 @@ export const peopleScreens: Screens<PeopleParams> = {
   PersonForm: restrictToPermission('hr', PersonFormScreen),
   ReportingTree: ReportingTreeScreen,
   Departments: restrictToPermission('hr', DepartmentsScreen),
-  DepartmentForm: restrictToPermission('hr', DepartmentFormScreen),
+  Department: restrictToPermission('hr', DepartmentScreen),
   Offboarding: restrictToAdmins(OffboardingScreen),
   MemberImport: restrictToPermission('hr', MemberImportScreen),
 };

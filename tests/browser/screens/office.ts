@@ -41,6 +41,16 @@ export const screens: ScreenDefinition[] = [
     steps: clickButtons(/^Book \d/),
     text: 'What is it for?',
   },
+  {
+    name: 'booking-form-conflict',
+    login: 'employee',
+    route: 'Bookings',
+    async steps(page) {
+      await clickButtons(/^Book \d/)(page);
+      await page.getByRole('switch', { name: 'Ends on a later day' }).click();
+    },
+    text: 'has it for',
+  },
   { name: 'resources', login: 'admin', route: 'Resources', text: 'Add a room or vehicle' },
   { name: 'resource-form', login: 'admin', route: 'ResourceForm', text: 'Save room' },
   { name: 'assets', login: 'admin', route: 'Assets', text: 'Add an asset' },

@@ -6,19 +6,16 @@ import {
   ListCard,
   Screen,
   SegmentedControl,
-  SelectField,
   SubmitButton,
   SwitchField,
   TextField,
-  type FieldProps,
-  type LabelProps,
 } from '../../../components';
 import { useApi, useApiForm, useMember } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/types';
 import { hasPermission } from '../../../utils/permissions';
 import { createNameSchema } from '../../../utils/validation';
 import { MemberField } from '../../organisation/components/MemberField';
-import { useDepartments } from '../../people/queries';
+import { DepartmentField } from '../../people/departments/DepartmentField';
 
 const AUDIENCES = [
   { value: 'everyone', label: 'Everyone' },
@@ -43,12 +40,6 @@ const SCHEMA = object({
 function getAudience(announcement?: Announcement): Audience {
   if (announcement?.department_id) return 'department';
   return announcement?.manager_id ? 'team' : 'everyone';
-}
-
-function DepartmentField(field: FieldProps<string | null> & LabelProps) {
-  const query = useDepartments();
-  const options = (query.data ?? []).map(({ id, name }) => ({ value: id, label: name }));
-  return <SelectField {...field} query={query} options={options} />;
 }
 
 /** Publishes or edits an announcement. A manager without the hr permission addresses a team. */
@@ -86,15 +77,25 @@ export function AnnouncementFormScreen({ navigation, route }: ScreenProps<'Annou
       title={announcement ? 'Edit announcement' : 'New announcement'}
       footer={<SubmitButton form={form} label={announcement ? 'Save announcement' : 'Publish'} />}
     >
-      <TextField {...form.bindField('title')} label="Title" />
-      <TextField {...form.bindField('body')} label="Message" multiline maxLength={4000} />
+      <TextField
+        {...form.bindField('title')}
+        label="Title"
+        placeholder="Car park closed on Friday"
+      />
+      <TextField
+        {...form.bindField('body')}
+        label="Message"
+        placeholder="What do people need to know?"
+        multiline
+        maxLength={4000}
+      />
       {isHr && (
         <Field label="Audience">
           <SegmentedControl {...form.bindField('audience')} options={AUDIENCES} />
         </Field>
       )}
       {form.values.audience === 'department' && (
-        <DepartmentField {...form.bindField('department_id')} label="Department" />
+        <DepartmentField {...form.bindField('department_id')} />
       )}
       {form.values.audience === 'team' && (
         <MemberField
@@ -111,7 +112,7 @@ export function AnnouncementFormScreen({ navigation, route }: ScreenProps<'Annou
           icon="pin-outline"
           tone="violet"
           label="Pin to the top"
-          hint="It stays above newer announcements."
+          hint="Stays above newer ones"
         />
       </ListCard>
     </Screen>

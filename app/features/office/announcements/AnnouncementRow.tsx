@@ -2,13 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { Pressable, View } from 'react-native';
 
 import type { Announcement } from '../../../api/schema';
-import { Badge, Icon, IconCircle, Text } from '../../../components';
+import { Badge, IconCircle, Text } from '../../../components';
 import { useTimeValue } from '../../../hooks';
 import { formatAge } from '../../../utils/format';
+import { joinParts } from '../../../utils/text';
 
 const AGE_TICK_MS = 60_000;
 
-/** An announcement's title, first line and age. It opens the announcement. */
+/** An announcement's title, first lines and age. It opens the announcement. */
 export function AnnouncementRow({ announcement }: { announcement: Announcement }) {
   const { id, title, body, at, is_pinned, is_acknowledged } = announcement;
   const navigation = useNavigation();
@@ -17,23 +18,21 @@ export function AnnouncementRow({ announcement }: { announcement: Announcement }
     <Pressable
       role="button"
       onPress={() => navigation.navigate('Announcement', { id })}
-      className="min-h-14 flex-row items-center gap-3 py-3 active:opacity-60"
+      className="min-h-14 flex-row gap-3 py-3 active:opacity-60"
     >
       <IconCircle icon="megaphone-outline" tone="violet" />
       <View className="flex-1">
         <Text weight="semibold" numberOfLines={2}>
           {title}
         </Text>
-        <Text variant="secondary" numberOfLines={1}>
+        <Text variant="secondary" numberOfLines={2}>
           {body.replace(/\s+/g, ' ')}
         </Text>
-        <Text variant="secondary">{is_pinned ? `Pinned · ${age}` : age}</Text>
+        <View className="mt-0.5 flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text variant="secondary">{joinParts(is_pinned && 'Pinned', age)}</Text>
+          {!is_acknowledged && <Badge label="New" tone="blue" />}
+        </View>
       </View>
-      {is_acknowledged ? (
-        <Icon name="chevron-forward" size={18} color="muted" />
-      ) : (
-        <Badge label="New" tone="blue" />
-      )}
     </Pressable>
   );
 }

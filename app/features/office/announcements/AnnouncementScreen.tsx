@@ -22,6 +22,7 @@ import {
 import { useApi, useApiAction, useFormat, useIsOffline } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/types';
 import { formatCount, formatNumber } from '../../../utils/format';
+import { joinParts } from '../../../utils/text';
 import { useAnnouncement } from '../queries';
 
 function Article({ announcement }: { announcement: Announcement }) {
@@ -40,7 +41,7 @@ function Article({ announcement }: { announcement: Announcement }) {
       <ListRow
         leading={<Avatar name={author.name} />}
         title={author.name}
-        subtitle={`${formatDateTime(at)} · ${audience_name ?? 'Everyone'}`}
+        subtitle={joinParts(formatDateTime(at), `To ${audience_name ?? 'everyone'}`)}
       />
       <Divider />
       <Text selectable className="mt-3">

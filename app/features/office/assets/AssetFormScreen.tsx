@@ -27,7 +27,7 @@ export function AssetFormScreen({ navigation, route }: ScreenProps<'AssetForm'>)
       title={asset ? 'Edit asset' : 'New asset'}
       footer={<SubmitButton form={form} label="Save asset" />}
     >
-      <TextField {...form.bindField('name')} label="Name" />
+      <TextField {...form.bindField('name')} label="Name" placeholder="Laptop, 14 inch" />
       <TextField
         {...form.bindField('tag')}
         label="Tag (optional)"

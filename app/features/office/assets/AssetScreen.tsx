@@ -21,6 +21,7 @@ import { useApi, useApiAction, useFormat, useIsOffline, useMember } from '../../
 import type { ScreenProps } from '../../../navigation/types';
 import { formatDate, type ZonedFormat } from '../../../utils/dates';
 import { hasPermission } from '../../../utils/permissions';
+import { joinParts } from '../../../utils/text';
 import { MemberSheet } from '../../organisation/components/MemberSheet';
 import { useAsset } from '../queries';
 import { AssetBadge } from './AssetBadge';
@@ -33,9 +34,10 @@ function toTimelineItem(loan: AssetLoan, { toDate }: ZonedFormat): TimelineItem 
     icon: returned_at ? 'return-down-back-outline' : 'person-outline',
     tone: returned_at ? 'grey' : 'blue',
     title: member.name,
-    subtitle: returned_at
-      ? `${formatDay(issued_at)} – ${formatDay(returned_at)}`
-      : `Since ${formatDay(issued_at)}`,
+    subtitle: joinParts(
+      `Issued ${formatDay(issued_at)}`,
+      returned_at && `Returned ${formatDay(returned_at)}`,
+    ),
     detail: return_note ? <Text>{return_note}</Text> : undefined,
   };
 }

@@ -4,6 +4,7 @@ import { Button, ChipRow, ListRow, PagedList, Screen } from '../../../components
 import { useMember } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/types';
 import { hasPermission } from '../../../utils/permissions';
+import { joinParts } from '../../../utils/text';
 import { useAssets } from '../queries';
 import { AssetBadge } from './AssetBadge';
 
@@ -20,7 +21,10 @@ const EMPTY_TEXTS: Record<Filter, { title: string; message: string }> = {
   all: { title: 'No assets yet', message: 'Add laptops, keys and tools to see who holds each.' },
   issued: { title: 'Nothing is issued', message: 'Open an asset to issue it to someone.' },
   available: { title: 'Nothing is available', message: 'Returned assets show here.' },
-  mine: { title: 'You hold nothing', message: 'Equipment that is issued to you shows here.' },
+  mine: {
+    title: 'Nothing is issued to you',
+    message: 'Laptops, keys and tools that you hold show here.',
+  },
 };
 
 /** The register for hr and admins. Other members see what they hold. */
@@ -29,13 +33,13 @@ export function AssetsScreen({ navigation }: ScreenProps<'Assets'>) {
   const isHr = hasPermission(member, 'hr');
   const [filter, setFilter] = useState<Filter>(isHr ? 'all' : 'mine');
   const [search, setSearch] = useState('');
-  const queries = {
+  const parametersByFilter = {
     all: {},
     issued: { is_issued: true },
     available: { is_issued: false },
     mine: { holder_id: member.id },
   };
-  const assets = useAssets({ ...queries[filter], q: search || undefined });
+  const assets = useAssets({ ...parametersByFilter[filter], q: search || undefined });
 
   return (
     <Screen
@@ -61,7 +65,7 @@ export function AssetsScreen({ navigation }: ScreenProps<'Assets'>) {
             icon="cube-outline"
             tone={asset.holder ? 'blue' : 'green'}
             title={asset.name}
-            subtitle={[asset.tag, isHr && asset.holder?.name].filter(Boolean).join(' · ')}
+            subtitle={joinParts(asset.tag, isHr && asset.holder?.name)}
             maxSubtitleLines={2}
             trailing={isHr ? <AssetBadge asset={asset} /> : undefined}
             onPress={() => navigation.navigate('Asset', { id: asset.id })}

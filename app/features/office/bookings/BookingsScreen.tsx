@@ -1,59 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { View } from 'react-native';
 
 import type { Booking, Resource } from '../../../api/schema';
 import {
-  ChipRow,
   EmptyState,
   IconButton,
   ListCard,
-  PeriodStepper,
+  ListSkeleton,
   QueryState,
   Screen,
 } from '../../../components';
-import { useFormat, useMember, useServices, useTimeValue } from '../../../hooks';
+import { useFormat, useMember, useTimeValue } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/types';
-import { addDaysToDate, formatDate } from '../../../utils/dates';
 import { useBookings, useResources } from '../queries';
-import { DayTimeline } from './DayTimeline';
-import { ResourceRow } from './ResourceRow';
+import { DayPicker } from './DayPicker';
+import { DayTimeline, DayTimelineSkeleton } from './DayTimeline';
+import { ResourcePicker } from './ResourcePicker';
 import { buildSlots, getEarliestStart, HOUR_MS, type Slot } from './slots';
 
 const TICK_MS = 30_000;
-
-function DayPicker({ date, onChange }: { date: string; onChange: (date: string) => void }) {
-  const { DateTimePicker } = useServices();
-  const [isOpen, setIsOpen] = useState(false);
-  const isToday = date === useFormat().getToday();
-
-  function handleConfirm(nextDate: string) {
-    setIsOpen(false);
-    onChange(nextDate);
-  }
-
-  return (
-    <View className="flex-row items-center gap-2">
-      <View className="flex-1 rounded-full bg-surface">
-        <PeriodStepper
-          unit="day"
-          label={isToday ? `Today, ${formatDate(date, 'short')}` : formatDate(date)}
-          onStep={(offset) => onChange(addDaysToDate(date, offset))}
-        />
-      </View>
-      <IconButton icon="calendar-outline" label="Choose a date" onPress={() => setIsOpen(true)} />
-      {isOpen && (
-        <DateTimePicker
-          mode="date"
-          title="Choose a date"
-          value={date}
-          onConfirm={handleConfirm}
-          onCancel={() => setIsOpen(false)}
-        />
-      )}
-    </View>
-  );
-}
 
 function ResourceDay({
   resource,
@@ -72,9 +36,8 @@ function ResourceDay({
 
   function handleBook({ start, end }: Slot) {
     navigation.navigate('BookingForm', {
-      resourceId: resource.id,
-      start,
-      end: Math.min(end, start + HOUR_MS),
+      resource,
+      span: { start, end: Math.min(end, start + HOUR_MS) },
     });
   }
 
@@ -113,23 +76,30 @@ export function BookingsScreen({ navigation, route }: ScreenProps<'Bookings'>) {
         )
       }
     >
-      <QueryState query={resources}>
+      <QueryState
+        query={resources}
+        skeleton={
+          <>
+            <ListSkeleton rowCount={1} />
+            <DayTimelineSkeleton />
+          </>
+        }
+      >
         {(allResources) =>
           resource ? (
             <>
+              <ListCard>
+                <ResourcePicker
+                  resources={allResources}
+                  resource={resource}
+                  onChange={(id) => navigation.setParams({ resourceId: id })}
+                />
+              </ListCard>
               <DayPicker
                 date={date}
                 onChange={(nextDate) => navigation.setParams({ date: nextDate })}
               />
-              <ChipRow
-                options={allResources.map(({ id, name }) => ({ value: id, label: name }))}
-                value={resource.id}
-                onChange={(id) => navigation.setParams({ resourceId: id })}
-              />
-              <ListCard>
-                <ResourceRow resource={resource} />
-              </ListCard>
-              <QueryState query={bookings}>
+              <QueryState query={bookings} skeleton={<DayTimelineSkeleton />}>
                 {(dayBookings) => (
                   <ResourceDay resource={resource} date={date} bookings={dayBookings} />
                 )}

@@ -2,8 +2,9 @@ import { clsx } from 'clsx';
 import { Pressable, View } from 'react-native';
 
 import type { Booking } from '../../../api/schema';
-import { Card, Icon, IconButton, Text } from '../../../components';
+import { Card, Icon, IconButton, JoinedText, Skeleton, Text } from '../../../components';
 import { useApi, useApiAction, useFormat, useIsOffline, useMember } from '../../../hooks';
+import { joinParts } from '../../../utils/text';
 import { formatBookingTimes, HOUR_MS, type Slot } from './slots';
 
 const HOUR_HEIGHT = 52;
@@ -38,9 +39,9 @@ function BookingBlock({ booking, durationMs }: { booking: Booking; durationMs: n
         <Text weight="semibold" numberOfLines={2}>
           {booking.title}
         </Text>
-        <Text variant="secondary" color={isOwn ? 'blue' : 'grey'}>
-          {times} · {isOwn ? 'You' : booking.member.name}
-        </Text>
+        <JoinedText variant="secondary" color={isOwn ? 'blue' : 'grey'} numberOfLines={2}>
+          {joinParts(times, isOwn ? 'You' : booking.member.name)}
+        </JoinedText>
       </View>
       {booking.can_cancel && (
         <IconButton
@@ -92,6 +93,20 @@ export function DayTimeline({ slots, onBook }: { slots: Slot[]; onBook: (slot: S
               <FreeSlot slot={slot} onPress={() => onBook(slot)} />
             )}
           </View>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+/** The loading state of a `DayTimeline`. */
+export function DayTimelineSkeleton() {
+  return (
+    <Card className="gap-3">
+      {Array.from({ length: 6 }, (_, index) => (
+        <View key={index} className="flex-row gap-5">
+          <Skeleton className="h-3 w-10 rounded-full" />
+          <Skeleton className="h-10 flex-1 rounded-control" />
         </View>
       ))}
     </Card>

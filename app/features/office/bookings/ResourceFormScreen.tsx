@@ -5,6 +5,7 @@ import {
   RemoveButton,
   Screen,
   SegmentedControl,
+  showToast,
   SubmitButton,
   TextField,
 } from '../../../components';
@@ -32,8 +33,10 @@ export function ResourceFormScreen({ navigation, route }: ScreenProps<'ResourceF
       resource
         ? api.put('/resources/{id}', { path: { id: resource.id }, body })
         : api.post('/resources', { body: { ...body, id } }),
-    successMessage: 'Room or vehicle saved',
-    onSuccess: () => navigation.goBack(),
+    onSuccess: (_, { type }) => {
+      showToast(`${RESOURCE_TYPES[type].label} saved`);
+      navigation.goBack();
+    },
   });
   const typeName = RESOURCE_TYPES[form.values.type].label.toLowerCase();
 
@@ -43,7 +46,12 @@ export function ResourceFormScreen({ navigation, route }: ScreenProps<'ResourceF
       footer={<SubmitButton form={form} label={`Save ${typeName}`} />}
     >
       <SegmentedControl {...form.bindField('type')} options={TYPE_OPTIONS} />
-      <TextField {...form.bindField('name')} label="Name" autoCapitalize="words" />
+      <TextField
+        {...form.bindField('name')}
+        label="Name"
+        placeholder={form.values.type === 'room' ? 'Boardroom' : 'Van 1'}
+        autoCapitalize="words"
+      />
       <TextField
         {...form.bindField('description')}
         label="Description (optional)"

@@ -1,9 +1,11 @@
 import type { Resource } from '../../../api/schema';
-import { ListRow } from '../../../components';
+import { ListRow, type ListRowProps } from '../../../components';
 import { RESOURCE_TYPES } from './resourceTypes';
 
+type ResourceRowProps = { resource: Resource } & Pick<ListRowProps, 'trailing' | 'onPress'>;
+
 /** A room or vehicle with its description. */
-export function ResourceRow({ resource, onPress }: { resource: Resource; onPress?: () => void }) {
+export function ResourceRow({ resource, ...row }: ResourceRowProps) {
   const { icon, tone, label } = RESOURCE_TYPES[resource.type];
   return (
     <ListRow
@@ -11,7 +13,7 @@ export function ResourceRow({ resource, onPress }: { resource: Resource; onPress
       tone={tone}
       title={resource.name}
       subtitle={resource.description || label}
-      onPress={onPress}
+      {...row}
     />
   );
 }

@@ -1,17 +1,17 @@
 import type { Booking } from '../../../api/schema';
 import { addDaysToDate, type ZonedFormat } from '../../../utils/dates';
+import type { Span } from './bookingTimes';
 
-/** A span of one day in epoch milliseconds, `end` excluded. It is free without a `booking`. */
-export interface Slot {
-  start: number;
-  end: number;
+/** A part of one day. It is free without a `booking`. */
+export interface Slot extends Span {
   booking?: Booking;
 }
 
-export const HOUR_MS = 3_600_000;
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
 const START_STEP_MS = HOUR_MS / 4;
 /** The server's minimum duration. */
-const MIN_SLOT_MS = 5 * 60_000;
+const MIN_SLOT_MS = 5 * MINUTE_MS;
 /** 07:00 to 20:00. Free time outside these hours is one slot at each end of the day. */
 const BOUNDARY_TIMES = Array.from(
   { length: 14 },

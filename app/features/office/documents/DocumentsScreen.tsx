@@ -9,6 +9,7 @@ import type { ScreenProps } from '../../../navigation/types';
 import { useTheme } from '../../../theme';
 import { formatDate } from '../../../utils/dates';
 import { hasPermission } from '../../../utils/permissions';
+import { joinParts } from '../../../utils/text';
 import { formatFileSize, useFileExport } from '../../files';
 import { useDocuments } from '../queries';
 
@@ -27,7 +28,10 @@ function DocumentRow({ document, canEdit }: { document: Document; canEdit: boole
           icon="document-text-outline"
           tone="amber"
           title={title}
-          subtitle={`${formatDate(toDate(updated_at), 'full')} · ${formatFileSize(file.size_bytes)}`}
+          subtitle={joinParts(
+            formatDate(toDate(updated_at), 'full'),
+            formatFileSize(file.size_bytes),
+          )}
           trailing={
             open.isPending ? (
               <ActivityIndicator aria-label="Opening" color={colors.blue} />

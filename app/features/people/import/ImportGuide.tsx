@@ -1,9 +1,10 @@
-import { View } from 'react-native';
+import { useState } from 'react';
 
 import type { ExportFormat } from '../../../api/schema';
 import {
   Button,
   Card,
+  ExportFormatField,
   SectionHeader,
   Text,
   Timeline,
@@ -36,45 +37,39 @@ const STEPS: TimelineItem[] = [
   },
 ];
 
-const FORMAT_LABELS: Record<ExportFormat, string> = { xlsx: 'Excel', csv: 'CSV' };
-
-function ExportButton({ format, isTemplate }: { format: ExportFormat; isTemplate: boolean }) {
-  const api = useApi();
-  const { run, isPending } = useFileExport(() =>
-    api.download('/member-exports', { query: { format, template_only: isTemplate } }),
-  );
-  return (
-    <Button
-      label={`${FORMAT_LABELS[format]} ${isTemplate ? 'template' : 'export'}`}
-      variant="secondary"
-      isLoading={isPending}
-      isDisabled={useIsOffline()}
-      className="flex-1"
-      onPress={() => run()}
-    />
-  );
-}
-
-function ExportButtons({ isTemplate }: { isTemplate: boolean }) {
-  return (
-    <View className="flex-row gap-2">
-      <ExportButton format="xlsx" isTemplate={isTemplate} />
-      <ExportButton format="csv" isTemplate={isTemplate} />
-    </View>
-  );
-}
-
 /** How an import works, with the template and the export of current members. */
 export function ImportGuide() {
+  const api = useApi();
+  const isOffline = useIsOffline();
+  const [format, setFormat] = useState<ExportFormat>('xlsx');
+  const downloadMembers = (isTemplate: boolean) =>
+    api.download('/member-exports', { query: { format, template_only: isTemplate } });
+  const template = useFileExport(() => downloadMembers(true));
+  const members = useFileExport(() => downloadMembers(false));
+
   return (
     <>
       <Card>
         <Timeline items={STEPS} />
       </Card>
-      <SectionHeader title="Start from a template" />
-      <ExportButtons isTemplate />
-      <SectionHeader title="Export your members" />
-      <ExportButtons isTemplate={false} />
+      <SectionHeader title="Get a spreadsheet" />
+      <ExportFormatField value={format} onChange={setFormat} />
+      <Button
+        label="Blank template"
+        icon="grid-outline"
+        variant="secondary"
+        isLoading={template.isPending}
+        isDisabled={isOffline}
+        onPress={() => template.run()}
+      />
+      <Button
+        label="Export members"
+        icon="share-outline"
+        variant="secondary"
+        isLoading={members.isPending}
+        isDisabled={isOffline}
+        onPress={() => members.run()}
+      />
       <Text variant="secondary">To change many people at once, edit the export and import it.</Text>
     </>
   );

@@ -11,6 +11,7 @@ import {
 } from '../../../components';
 import type { StatusStyle } from '../../../theme';
 import { formatCount, formatNumber } from '../../../utils/format';
+import { joinParts } from '../../../utils/text';
 import type { ImportState } from './useMemberImport';
 
 const ACTIONS: Record<ImportAction, StatusStyle> = {
@@ -26,9 +27,7 @@ const createListQuery = <Item,>(data: Item[]) => ({
 });
 
 function describeLocation({ row_number, column }: ImportProblem): string {
-  return (
-    [row_number && `Row ${row_number}`, column].filter(Boolean).join(' · ') || 'The whole file'
-  );
+  return joinParts(row_number ? `Row ${row_number}` : null, column) || 'The whole file';
 }
 
 function ImportTotals({ result }: { result: MemberImport }) {

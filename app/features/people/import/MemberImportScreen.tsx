@@ -1,12 +1,12 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 
-import type { MemberImport } from '../../api/schema';
-import { Button, EmptyState, Notice, Screen } from '../../components';
-import { useIsOffline, useMember } from '../../hooks';
-import { formatCount, formatNumber } from '../../utils/format';
-import { ImportGuide } from './import/ImportGuide';
-import { ImportPreview } from './import/ImportPreview';
-import { useMemberImport } from './import/useMemberImport';
+import type { MemberImport } from '../../../api/schema';
+import { Button, EmptyState, Notice, Screen } from '../../../components';
+import { useIsOffline } from '../../../hooks';
+import { formatCount, formatNumber } from '../../../utils/format';
+import { ImportGuide } from './ImportGuide';
+import { ImportPreview } from './ImportPreview';
+import { useMemberImport } from './useMemberImport';
 
 const TITLE = 'Import and export';
 
@@ -19,18 +19,16 @@ function describeImport({ created_count, updated_count }: MemberImport): string 
 }
 
 function ImportCompletion({ result }: { result: MemberImport }) {
-  const { created_count } = result;
   const navigation = useNavigation();
-  // Only an admin can list the invites.
-  const canListInvites = useMember().role === 'admin' && created_count > 0;
+  const hasInvites = result.created_count > 0;
   return (
     <Screen
       title={TITLE}
       footer={
         <Button
-          label={canListInvites ? 'Share invite codes' : 'Open members'}
+          label={hasInvites ? 'Share invite codes' : 'Open members'}
           onPress={() =>
-            navigation.dispatch(StackActions.replace(canListInvites ? 'Invites' : 'Members'))
+            navigation.dispatch(StackActions.replace(hasInvites ? 'Invites' : 'Members'))
           }
         />
       }
@@ -41,7 +39,7 @@ function ImportCompletion({ result }: { result: MemberImport }) {
         title="Import complete"
         message={describeImport(result)}
       />
-      {created_count > 0 && (
+      {hasInvites && (
         <Notice message="Each new person joins with a code of their own. To share a new code later, open the person in Members." />
       )}
     </Screen>
