@@ -10,15 +10,16 @@ import {
   SectionHeader,
   Text,
 } from '../../components';
-import { useFormat, useMember } from '../../hooks';
+import { useFormat, useMember, useMoney } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { formatNumber } from '../../utils/format';
+import { usePortal } from '../portal/queries';
 import { PeriodPicker } from '../timesheets/components/PeriodPicker';
 import { getRelativeMonthPeriod } from '../timesheets/period';
 import { hasOrganisationScope, listReportTypes } from './access';
 import { MemberRow } from './components/MemberRow';
 import { ReportExportButton } from './components/ReportExportButton';
-import { ReportSummary } from './components/ReportSummary';
+import { ReportSummary, ReportSummarySkeleton } from './components/ReportSummary';
 import { TeamFilter } from './components/TeamFilter';
 import { useReport } from './queries';
 import { REPORT_STYLES } from './reportTypes';
@@ -36,6 +37,7 @@ function Dashboard({ type, onTypeChange }: DashboardProps) {
   const [manager, setManager] = useState<MemberRef>();
   const filter = { ...period, type, manager_id: manager?.id };
   const query = useReport(filter);
+  const units = { money: useMoney(), distanceUnit: usePortal().data?.distance_unit ?? 'km' };
   const openRecords = useOpenRecords(type);
   const report = isAccessDenied(query.error) ? undefined : query.data;
   const { label, icon, tone } = REPORT_STYLES[type];
@@ -47,20 +49,26 @@ function Dashboard({ type, onTypeChange }: DashboardProps) {
     <Screen
       title={`${label} report`}
       isScrollable={false}
-      action={<ReportExportButton filter={filter} scopeLabel={scopeLabel} />}
+      action={<ReportExportButton filter={filter} scopeLabel={scopeLabel} units={units} />}
     >
       <PagedList
         query={{ ...query, data: report?.rows }}
+        skeleton={<ReportSummarySkeleton />}
         getKey={(row) => row.member_id}
         renderItem={(row) => (
-          <MemberRow row={row} columns={report?.columns ?? []} onPress={() => openRecords(row)} />
+          <MemberRow
+            row={row}
+            columns={report?.columns ?? []}
+            units={units}
+            onPress={() => openRecords(row)}
+          />
         )}
         header={
           <>
             <ChipRow
               options={listReportTypes(member).map((value) => ({
                 value,
-                label: REPORT_STYLES[value].label,
+                ...REPORT_STYLES[value],
               }))}
               value={type}
               onChange={onTypeChange}
@@ -75,7 +83,12 @@ function Dashboard({ type, onTypeChange }: DashboardProps) {
             />
             {report && report.rows.length > 0 && (
               <>
-                <ReportSummary key={JSON.stringify(filter)} report={report} tone={tone} />
+                <ReportSummary
+                  key={JSON.stringify(filter)}
+                  report={report}
+                  tone={tone}
+                  units={units}
+                />
                 <SectionHeader title={`${report.columns[0]?.label} per person`} />
                 {report.row_count > report.rows.length && (
                   <Text variant="secondary">

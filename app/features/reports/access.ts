@@ -4,8 +4,8 @@ import { hasPermission } from '../../utils/permissions';
 const REPORT_TYPES: ReportType[] = [
   'attendance',
   'leave',
-  'expenses',
   'field',
+  'expenses',
   'tasks',
   'pipeline',
 ];

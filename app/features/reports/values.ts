@@ -1,4 +1,10 @@
-import type { DistanceUnit, ReportChart, ReportPoint, ReportUnit } from '../../api/schema';
+import type {
+  DistanceUnit,
+  ReportChart,
+  ReportMetric,
+  ReportPoint,
+  ReportUnit,
+} from '../../api/schema';
 import { formatDayCount } from '../../utils/dateRange';
 import { formatDate } from '../../utils/dates';
 import { formatDuration, formatNumber } from '../../utils/format';
@@ -10,6 +16,8 @@ export interface ReportUnits {
   money: Money;
   distanceUnit: DistanceUnit;
 }
+
+const MIN_ROUNDED_MINUTES = 100 * 60;
 
 const FORMATTERS: Record<ReportUnit, (value: number, units: ReportUnits) => string> = {
   count: (value) => formatNumber(value),
@@ -23,6 +31,12 @@ const FORMATTERS: Record<ReportUnit, (value: number, units: ReportUnits) => stri
 /** `value` with its unit. Money is in minor units. */
 export function formatValue(value: number, unit: ReportUnit, units: ReportUnits): string {
   return FORMATTERS[unit](value, units);
+}
+
+/** `formatValue` for a total in a narrow tile: from 100 hours, it rounds to the hour. */
+export function formatMetric({ value, unit }: ReportMetric, units: ReportUnits): string {
+  const isRounded = unit === 'minutes' && value >= MIN_ROUNDED_MINUTES;
+  return formatValue(isRounded ? Math.round(value / 60) * 60 : value, unit, units);
 }
 
 /** The unit of a chart's axis. Dividing by `divisor` puts its ticks on round numbers. */

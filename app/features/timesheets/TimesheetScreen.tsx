@@ -5,6 +5,7 @@ import type { TimesheetDay } from '../../api/schema';
 import {
   Badge,
   DateLabel,
+  DetailSkeleton,
   isAccessDenied,
   ListRow,
   Notice,
@@ -75,6 +76,7 @@ export function TimesheetScreen({ navigation, route }: ScreenProps<'Timesheet'>)
             </>
           )
         }
+        skeleton={<DetailSkeleton />}
         getKey={(day) => day.date}
         renderItem={(day) => (
           <ListRow

@@ -9,7 +9,7 @@ import {
   Notice,
   Screen,
 } from '../../components';
-import { useFormat, useMember } from '../../hooks';
+import { useFormat, useMember, useOrganisation } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { hasPermission } from '../../utils/permissions';
 import { AdjustmentList } from './components/AdjustmentList';
@@ -19,7 +19,7 @@ import { LockButton } from './components/LockButton';
 import { MemberList } from './components/MemberList';
 import { PeriodPicker } from './components/PeriodPicker';
 import { describeLock } from './describeLock';
-import { formatPeriod, getRelativeMonthPeriod, hasOverlap } from './period';
+import { formatPeriod, getPayrollPeriod, hasOverlap } from './period';
 import { useExceptions, useLocks } from './queries';
 
 const TITLE = 'Timesheets';
@@ -31,7 +31,8 @@ export function TimesheetsScreen({ navigation }: ScreenProps<'Timesheets'>) {
   const format = useFormat();
   const today = format.getToday();
   const isHr = hasPermission(useMember(), 'hr');
-  const [period, setPeriod] = useState(() => getRelativeMonthPeriod(today, -1));
+  const createdOn = format.toDate(useOrganisation().created_at);
+  const [period, setPeriod] = useState(() => getPayrollPeriod(today, createdOn));
   const [view, setView] = useState<TimesheetView>('members');
   const exceptions = useExceptions(period);
   const allLocks = useLocks().data;

@@ -3,7 +3,7 @@ import { formatDayCount } from '../../utils/dateRange';
 import { formatDuration } from '../../utils/format';
 
 /** One figure of a timesheet, ready to show. */
-export interface Figure {
+interface Figure {
   /** The field's name, or the id of a leave type. */
   key: string;
   label: string;

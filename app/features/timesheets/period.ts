@@ -1,5 +1,5 @@
 import { formatDateRange } from '../../utils/dateRange';
-import { addDaysToDate, addMonthsToMonth, formatDate } from '../../utils/dates';
+import { addDaysToDate, addMonthsToMonth, formatDate, getWeekStart } from '../../utils/dates';
 
 /** Calendar dates, both included. */
 export interface Period {
@@ -18,6 +18,23 @@ export function getMonthPeriod(month: string): Period {
 /** The month that is `offset` months after the month of `date`. */
 export function getRelativeMonthPeriod(date: string, offset: number): Period {
   return getMonthPeriod(addMonthsToMonth(date.slice(0, 7), offset));
+}
+
+/** The month before `today`, or the current one for an organisation that is newer than that. */
+export function getPayrollPeriod(today: string, createdOn: string): Period {
+  const lastMonth = getRelativeMonthPeriod(today, -1);
+  return createdOn > lastMonth.to ? getRelativeMonthPeriod(today, 0) : lastMonth;
+}
+
+/** The periods that are chosen most often, apart from whole months. */
+export function listPresetPeriods(today: string): (Period & { label: string })[] {
+  const weekStart = getWeekStart(today);
+  return [
+    { label: 'This week', from: weekStart, to: addDaysToDate(weekStart, 6) },
+    { label: 'Last week', from: addDaysToDate(weekStart, -7), to: addDaysToDate(weekStart, -1) },
+    { label: 'Last 30 days', from: addDaysToDate(today, -29), to: today },
+    { label: 'This year', from: `${today.slice(0, 4)}-01-01`, to: today },
+  ];
 }
 
 /** "January 2027" for a whole month, otherwise "4 – 17 Jan 2027". */

@@ -27,6 +27,13 @@ export const screens: ScreenDefinition[] = [
     text: 'Worked per person',
   },
   {
+    name: 'report-dates',
+    login: 'manager',
+    route: 'Reports',
+    steps: (page) => page.getByRole('button', { name: 'Choose dates' }).click(),
+    text: 'Last 30 days',
+  },
+  {
     name: 'report-export',
     login: 'manager',
     route: 'Reports',

@@ -1,17 +1,16 @@
 import type { ReportColumn, ReportRow } from '../../../api/schema';
 import { Avatar, ListRow, Text } from '../../../components';
-import { useReportUnits } from '../useReportUnits';
-import { formatValue } from '../values';
+import { formatValue, type ReportUnits } from '../values';
 
 interface MemberRowProps {
   row: ReportRow;
   columns: ReportColumn[];
+  units: ReportUnits;
   onPress: () => void;
 }
 
 /** A member's first figure, beside their other figures that are not 0. */
-export function MemberRow({ row, columns, onPress }: MemberRowProps) {
-  const units = useReportUnits();
+export function MemberRow({ row, columns, units, onPress }: MemberRowProps) {
   const [mainFigure, ...otherFigures] = columns.map(({ label, unit }, index) => {
     const value = row.values[index] ?? 0;
     return { label, value, text: formatValue(value, unit, units) };

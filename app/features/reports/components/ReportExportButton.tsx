@@ -4,23 +4,23 @@ import { ActivityIndicator, View } from 'react-native';
 import { IconButton, ListRow, Sheet } from '../../../components';
 import { useApi, useIsOffline, useOrganisation, useServices } from '../../../hooks';
 import { useTheme } from '../../../theme';
+import { joinParts } from '../../../utils/text';
 import { useFileExport } from '../../files';
 import { formatPeriod } from '../../timesheets/period';
 import { REPORT_TIMEOUT_MS, type ReportFilter } from '../queries';
 import { renderReportHtml } from '../reportHtml';
 import { REPORT_STYLES } from '../reportTypes';
-import { useReportUnits } from '../useReportUnits';
+import type { ReportUnits } from '../values';
 
-/** Shares the whole report for `filter`, as a PDF printed on the phone or as the server's XLSX. */
-export function ReportExportButton({
-  filter,
-  scopeLabel,
-}: {
+interface ReportExportButtonProps {
   filter: ReportFilter;
   scopeLabel: string;
-}) {
+  units: ReportUnits;
+}
+
+/** Shares the whole report for `filter`, as a PDF printed on the phone or as the server's XLSX. */
+export function ReportExportButton({ filter, scopeLabel, units }: ReportExportButtonProps) {
   const api = useApi();
-  const units = useReportUnits();
   const organisation = useOrganisation();
   const { print } = useServices();
   const { colors } = useTheme();
@@ -34,7 +34,7 @@ export function ReportExportButton({
     });
     const heading = {
       title: `${REPORT_STYLES[filter.type].label} report`,
-      subtitle: [organisation.name, formatPeriod(filter), scopeLabel].join(' · '),
+      subtitle: joinParts(organisation.name, formatPeriod(filter), scopeLabel),
     };
     return {
       name: `${filter.type}-report-${filter.from}-to-${filter.to}.pdf`,

@@ -1,30 +1,30 @@
 import { View } from 'react-native';
 
-import type { Report, ReportChart, ReportMetric } from '../../../api/schema';
-import { Card, Text } from '../../../components';
+import type { Report, ReportMetric } from '../../../api/schema';
+import { Card, Skeleton, Text } from '../../../components';
 import { ACCENTS, type Tone } from '../../../theme';
-import { useReportUnits } from '../useReportUnits';
-import { formatValue, getMaxValue, getPointLabel } from '../values';
-import { TrendChart } from './TrendChart';
+import { formatMetric, formatValue, getMaxValue, getPointLabel, type ReportUnits } from '../values';
+import { TrendChart, type ChartProps } from './TrendChart';
 
-function Metrics({ metrics }: { metrics: ReportMetric[] }) {
-  const units = useReportUnits();
+/** Two to a row. */
+const METRIC_CLASSES = 'min-w-[40%] grow basis-0 py-3';
+
+function Metrics({ metrics, units }: { metrics: ReportMetric[]; units: ReportUnits }) {
   return (
-    <Card className="flex-row flex-wrap gap-y-3">
-      {metrics.map(({ label, value, unit }) => (
-        <View key={label} accessible className="w-1/2 pr-2">
-          <Text variant="secondary">{label}</Text>
+    <View className="flex-row flex-wrap gap-3">
+      {metrics.map((metric) => (
+        <Card key={metric.label} accessible className={METRIC_CLASSES}>
+          <Text variant="secondary">{metric.label}</Text>
           <Text variant="title" weight="bold" isTabular>
-            {formatValue(value, unit, units)}
+            {formatMetric(metric, units)}
           </Text>
-        </View>
+        </Card>
       ))}
-    </Card>
+    </View>
   );
 }
 
-function Breakdown({ chart, tone }: { chart: ReportChart; tone: Tone }) {
-  const units = useReportUnits();
+function Breakdown({ chart, tone, units }: ChartProps) {
   const maxValue = getMaxValue(chart);
   return chart.points.map((point) => (
     <View key={point.label} accessible className="gap-1.5">
@@ -46,11 +46,17 @@ function Breakdown({ chart, tone }: { chart: ReportChart; tone: Tone }) {
   ));
 }
 
+interface ReportSummaryProps {
+  report: Report;
+  tone: Tone;
+  units: ReportUnits;
+}
+
 /** A report's headline figures, and each of its charts that has a value above 0. */
-export function ReportSummary({ report, tone }: { report: Report; tone: Tone }) {
+export function ReportSummary({ report, tone, units }: ReportSummaryProps) {
   return (
     <>
-      <Metrics metrics={report.metrics} />
+      <Metrics metrics={report.metrics} units={units} />
       {report.charts
         .filter((chart) => getMaxValue(chart) > 0)
         .map((chart) => (
@@ -59,12 +65,32 @@ export function ReportSummary({ report, tone }: { report: Report; tone: Tone }) 
               {chart.title}
             </Text>
             {chart.type === 'trend' ? (
-              <TrendChart chart={chart} tone={tone} />
+              <TrendChart chart={chart} tone={tone} units={units} />
             ) : (
-              <Breakdown chart={chart} tone={tone} />
+              <Breakdown chart={chart} tone={tone} units={units} />
             )}
           </Card>
         ))}
+    </>
+  );
+}
+
+/** The loading state of a `ReportSummary`. */
+export function ReportSummarySkeleton() {
+  return (
+    <>
+      <View className="flex-row flex-wrap gap-3">
+        {Array.from({ length: 4 }, (_, index) => (
+          <Card key={index} className={`${METRIC_CLASSES} gap-3`}>
+            <Skeleton className="h-3 w-1/2 rounded-full" />
+            <Skeleton className="h-4 w-3/4 rounded-full" />
+          </Card>
+        ))}
+      </View>
+      <Card className="gap-4">
+        <Skeleton className="h-4 w-1/2 rounded-full" />
+        <Skeleton className="h-44 rounded-control" />
+      </Card>
     </>
   );
 }

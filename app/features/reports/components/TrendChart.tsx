@@ -6,14 +6,24 @@ import type { ReportChart } from '../../../api/schema';
 import { Text } from '../../../components';
 import { ACCENTS, FONTS, useTheme, type Tone } from '../../../theme';
 import { formatNumber } from '../../../utils/format';
-import { useReportUnits } from '../useReportUnits';
-import { formatValue, getAxisUnit, getPointLabel, summariseTrend } from '../values';
+import {
+  formatValue,
+  getAxisUnit,
+  getPointLabel,
+  summariseTrend,
+  type ReportUnits,
+} from '../values';
 
 const CHART_HEIGHT = 180;
 
+export interface ChartProps {
+  chart: ReportChart;
+  tone: Tone;
+  units: ReportUnits;
+}
+
 /** Bars over time. The caption names the highest bar, or the one that was tapped. */
-export function TrendChart({ chart, tone }: { chart: ReportChart; tone: Tone }) {
-  const units = useReportUnits();
+export function TrendChart({ chart, tone, units }: ChartProps) {
   const { scheme, colors } = useTheme();
   const [width, setWidth] = useState(0);
   const [selectedIndex, setSelectedIndex] = useState<number>();

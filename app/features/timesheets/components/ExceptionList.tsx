@@ -6,6 +6,7 @@ import { ListRow, PagedList, type IconName, type ListQuery } from '../../../comp
 import { useMember } from '../../../hooks';
 import type { StatusStyle } from '../../../theme';
 import { formatDate } from '../../../utils/dates';
+import { joinParts } from '../../../utils/text';
 
 const EXCEPTION_STYLES: Record<ExceptionType, StatusStyle & { icon: IconName }> = {
   missing_clock_out: { label: 'No clock-out', tone: 'amber', icon: 'log-out-outline' },
@@ -46,7 +47,7 @@ export function ExceptionList({ query, header }: ExceptionListProps) {
         return (
           <ListRow
             title={exception.name}
-            subtitle={`${formatDate(exception.date)} · ${label}`}
+            subtitle={joinParts(formatDate(exception.date), label)}
             icon={icon}
             tone={tone}
             onPress={() => openException(exception)}

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 
 import type { ExportFormat } from '../../../api/schema';
-import { Button, Field, SegmentedControl, Sheet } from '../../../components';
-import { ExportFormatField } from '../../../components/fields/ExportFormatField';
+import { Button, ExportFormatField, Field, SegmentedControl, Sheet } from '../../../components';
 import { useApi, useIsOffline } from '../../../hooks';
 import { useFileExport } from '../../files';
 import { formatPeriod, type Period } from '../period';

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { PERIOD_SCAN_TIMEOUT_MS } from '../queries';
 
 import type { TimesheetLock } from '../../../api/schema';
 import { Button } from '../../../components';
 import { useApi, useApiAction, useIsOffline } from '../../../hooks';
 import { createId } from '../../../utils/createId';
 import { formatPeriod, type Period } from '../period';
+import { PERIOD_SCAN_TIMEOUT_MS } from '../queries';
 
 interface LockButtonProps {
   period: Period;

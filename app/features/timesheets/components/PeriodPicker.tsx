@@ -1,9 +1,15 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Button, DateField, IconButton, PeriodStepper, Sheet } from '../../../components';
+import { Button, ChipRow, DateField, IconButton, PeriodStepper, Sheet } from '../../../components';
 import { useFormat } from '../../../hooks';
-import { formatPeriod, getRelativeMonthPeriod, validatePeriod, type Period } from '../period';
+import {
+  formatPeriod,
+  getRelativeMonthPeriod,
+  listPresetPeriods,
+  validatePeriod,
+  type Period,
+} from '../period';
 
 interface PeriodPickerProps {
   period: Period;
@@ -13,8 +19,21 @@ interface PeriodPickerProps {
 function RangeFields({ period, onChange }: PeriodPickerProps) {
   const [draft, setDraft] = useState(period);
   const error = validatePeriod(draft);
+  const presets = listPresetPeriods(useFormat().getToday());
+  const draftPreset = presets.find(({ from, to }) => from === draft.from && to === draft.to);
+
+  function handlePresetChange(label: string) {
+    const preset = presets.find((candidate) => candidate.label === label);
+    if (preset) setDraft({ from: preset.from, to: preset.to });
+  }
+
   return (
     <>
+      <ChipRow
+        options={presets.map(({ label }) => ({ value: label, label }))}
+        value={draftPreset?.label ?? ''}
+        onChange={handlePresetChange}
+      />
       <DateField
         label="First day"
         value={draft.from}
