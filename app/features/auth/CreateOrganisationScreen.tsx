@@ -14,7 +14,7 @@ import { getPhoneTimezone } from '../../utils/timezones';
 import { createNameSchema } from '../../utils/validation';
 import { AccountFields, accountSchemas, EMPTY_ACCOUNT } from './components/AccountFields';
 
-const schema = object({
+const SCHEMA = object({
   ...accountSchemas,
   organisation: object({
     name: createNameSchema('Enter your organisation’s name'),
@@ -31,7 +31,7 @@ export function CreateOrganisationScreen() {
       ...EMPTY_ACCOUNT,
       organisation: { name: '', timezone: getPhoneTimezone(), currency: getPhoneCurrency() },
     },
-    schema,
+    schema: SCHEMA,
     submit: (body) => api.post('/auth/register', { body }),
     onSuccess: sessionStore.getState().signIn,
   });

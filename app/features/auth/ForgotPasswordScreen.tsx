@@ -8,14 +8,13 @@ import {
   Screen,
   Skeleton,
   SubmitButton,
-  Text,
 } from '../../components';
 import { useApi, useApiForm } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { emailSchema } from '../../utils/validation';
 import { useServerInfo } from '../organisation/queries';
 
-const schema = object({ email: emailSchema });
+const SCHEMA = object({ email: emailSchema });
 
 /** Mails a reset code, or points to an admin when the server sends no mail. */
 export function ForgotPasswordScreen({ navigation, route }: ScreenProps<'ForgotPassword'>) {
@@ -23,7 +22,7 @@ export function ForgotPasswordScreen({ navigation, route }: ScreenProps<'ForgotP
   const serverInfo = useServerInfo();
   const form = useApiForm({
     initialValues: { email: route.params?.email ?? '' },
-    schema,
+    schema: SCHEMA,
     submit: (body) => api.post('/auth/password-reset', { body }),
     onSuccess: (_, { email }) =>
       navigation.navigate('ResetPassword', { email, isCodeMailed: true }),
@@ -33,16 +32,23 @@ export function ForgotPasswordScreen({ navigation, route }: ScreenProps<'ForgotP
     label: 'I have a code',
     onPress: () => navigation.navigate('ResetPassword', { ...form.values, isCodeMailed: false }),
   };
+  const canSendMail = serverInfo.data?.email_enabled;
 
   return (
-    <Screen title="Forgot password">
+    <Screen
+      title="Forgot password"
+      footer={canSendMail && <SubmitButton form={form} label="Email me a code" />}
+    >
       <QueryState query={serverInfo} skeleton={<Skeleton className="h-48 rounded-card" />}>
-        {({ email_enabled }) =>
-          email_enabled ? (
+        {() =>
+          canSendMail ? (
             <>
-              <Text color="muted">We’ll email you a code to set a new password.</Text>
+              <EmptyState
+                icon="mail-unread-outline"
+                title="Reset it by email"
+                message="We’ll send you a code to set a new password."
+              />
               <EmailField label="Work email" onSubmit={form.submit} {...form.bindField('email')} />
-              <SubmitButton form={form} label="Email me a code" />
               <Button {...enterCode} variant="text" />
             </>
           ) : (

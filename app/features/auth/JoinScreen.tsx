@@ -1,16 +1,33 @@
 import { useEffect, useEffectEvent } from 'react';
 import { object, string } from 'yup';
 
-import { Screen, SubmitButton, Text } from '../../components';
+import type { InviteLookup } from '../../api/schema';
+import { ListCard, ListRow, Screen, SubmitButton, Text } from '../../components';
 import { useApiForm, useRuntime } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
+import { ROLES } from '../../theme';
 import { AccountFields, accountSchemas, EMPTY_ACCOUNT } from './components/AccountFields';
 import { CodeField } from './components/CodeField';
+import { useInviteLookup } from './queries';
 
-const schema = object({
+const SCHEMA = object({
   ...accountSchemas,
   code: string().trim().required('Enter your invite code'),
 });
+
+function InviteCard({ organisation_name, role, name }: InviteLookup) {
+  const roleName = ROLES[role].label.toLowerCase();
+  return (
+    <ListCard>
+      <ListRow
+        icon="checkmark"
+        tone="green"
+        title={organisation_name}
+        subtitle={`Invites ${name ?? 'you'} to join as ${role === 'manager' ? 'a' : 'an'} ${roleName}`}
+      />
+    </ListCard>
+  );
+}
 
 /** Registers with an invite code, typed or taken from an invite link. */
 export function JoinScreen({ route }: ScreenProps<'Join'>) {
@@ -18,26 +35,36 @@ export function JoinScreen({ route }: ScreenProps<'Join'>) {
   const linkCode = route.params?.code;
   const form = useApiForm({
     initialValues: { ...EMPTY_ACCOUNT, code: linkCode ?? '' },
-    schema,
+    schema: SCHEMA,
     submit: (body) => api.post('/invites/accept', { body }),
     onSuccess: sessionStore.getState().signIn,
   });
+  const codeField = form.bindField('code');
+  const { data: invite, error: lookupError } = useInviteLookup(codeField.value);
+  const setValue = useEffectEvent((path: 'code' | 'name' | 'email', value?: string) => {
+    if (value) form.bindField(path).onChange(value);
+  });
 
   // A link can arrive while this screen is open.
-  const setCode = useEffectEvent((code: string) => form.bindField('code').onChange(code));
+  useEffect(() => setValue('code', linkCode), [linkCode]);
+
+  // The invite of an imported member has their name and email.
   useEffect(() => {
-    if (linkCode) setCode(linkCode);
-  }, [linkCode]);
+    setValue('name', invite?.name);
+    setValue('email', invite?.email);
+  }, [invite]);
 
   return (
     <Screen title="Join your team" footer={<SubmitButton form={form} label="Join" />}>
-      <Text color="muted">Enter the code that your admin sent you.</Text>
+      <Text color="muted">Enter the code that your organisation sent you.</Text>
       <CodeField
+        {...codeField}
         label="Invite code"
-        hint="8 letters and digits. It works once, for 7 days."
-        {...form.bindField('code')}
+        hint={invite ? undefined : '8 letters and digits. It works once, for 7 days.'}
+        error={codeField.error ?? lookupError?.fields.code}
       />
-      <AccountFields form={form} />
+      {invite && <InviteCard {...invite} />}
+      <AccountFields form={form} isImported={Boolean(invite?.name && invite.email)} />
     </Screen>
   );
 }

@@ -6,7 +6,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { emailSchema, newPasswordSchema } from '../../utils/validation';
 import { CodeField } from './components/CodeField';
 
-const schema = object({
+const SCHEMA = object({
   email: emailSchema,
   code: string().trim().required('Enter your reset code'),
   password: newPasswordSchema,
@@ -18,7 +18,7 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>) {
   const { email, isCodeMailed } = route.params;
   const form = useApiForm({
     initialValues: { email, code: '', password: '' },
-    schema,
+    schema: SCHEMA,
     submit: (body) => api.post('/auth/password-reset/confirm', { body }),
     successMessage: 'Password changed',
     onSuccess: sessionStore.getState().signIn,

@@ -9,7 +9,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { useTheme, WELCOME_GRADIENTS } from '../../theme';
 import { emailSchema } from '../../utils/validation';
 
-const schema = object({ email: emailSchema, password: string().required('Enter your password') });
+const SCHEMA = object({ email: emailSchema, password: string().required('Enter your password') });
 
 /** The first screen of a signed-out user. */
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
@@ -17,7 +17,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { scheme } = useTheme();
   const form = useApiForm({
     initialValues: { email: '', password: '' },
-    schema,
+    schema: SCHEMA,
     submit: (body) => api.post('/auth/login', { body }),
     onSuccess: sessionStore.getState().signIn,
     shouldConfirmLeave: false,

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import {
+  createMemoryServer,
   enterText,
   fillForm,
   getCurrentScreenName,
@@ -79,8 +80,12 @@ describe('Create an organisation', () => {
 });
 
 describe('Join', () => {
-  const renderJoin = () =>
-    renderScreen(authScreens, 'Join', { shouldSignIn: false, params: { code: 'K7QM4XPD' } });
+  const renderJoin = (server = createMemoryServer()) =>
+    renderScreen(authScreens, 'Join', {
+      server,
+      shouldSignIn: false,
+      params: { code: 'K7QM4XPD' },
+    });
 
   test('joins with the code of an invite link', async () => {
     const { server } = await renderJoin();
@@ -90,6 +95,47 @@ describe('Join', () => {
 
     expect(await screen.findByText('Signed in')).toBeOnTheScreen();
     expect(server.getRequests('post', '/invites/accept')[0]?.body.code).toBe('K7QM4XPD');
+  });
+
+  test('an imported member enters only a password', async () => {
+    const server = createMemoryServer();
+    const imported = { name: 'Fay Field', email: 'fay@acme.test' };
+    server.handle('post', '/invites/lookup', () => ({
+      organisation_name: 'Acme',
+      role: 'employee' as const,
+      ...imported,
+    }));
+    await renderJoin(server);
+    await screen.findByText('Invites Fay Field to join as an employee');
+
+    await enterText('Password', 'correct horse');
+    await pressButton('Join');
+
+    await screen.findByText('Signed in');
+    expect(server.getRequests('post', '/invites/accept')).toMatchObject([{ body: imported }]);
+  });
+
+  test('looks up a code once, when it is complete', async () => {
+    const { server } = await renderScreen(authScreens, 'Join', { shouldSignIn: false });
+
+    await enterText('Invite code', 'k7qm');
+    await fillForm({ 'Invite code': 'k7qm-4xpd', ...ACCOUNT });
+    await pressButton('Join');
+
+    await screen.findByText('Signed in');
+    expect(server.getRequests('post', '/invites/lookup')).toMatchObject([
+      { body: { code: 'K7QM4XPD' } },
+    ]);
+  });
+
+  test('reports an unknown code before the form is filled in', async () => {
+    const server = createMemoryServer();
+    const fields = { code: 'This code has expired.' };
+    server.fail('post', '/invites/lookup', 422, { code: 'invalid', message: 'Invalid.', fields });
+
+    await renderJoin(server);
+
+    expect(await screen.findByText('This code has expired.')).toBeOnTheScreen();
   });
 
   test('shows why a code is refused', async () => {

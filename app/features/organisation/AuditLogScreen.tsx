@@ -2,10 +2,19 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import type { AuditCategory, AuditEntry } from '../../api/schema';
-import { ChipRow, IconCircle, PagedList, Screen, Text, type IconName } from '../../components';
+import {
+  ChipRow,
+  IconCircle,
+  JoinedText,
+  PagedList,
+  Screen,
+  Text,
+  type IconName,
+} from '../../components';
 import { useFormat } from '../../hooks';
 import type { Tone } from '../../theme';
 import { formatDate } from '../../utils/dates';
+import { joinParts } from '../../utils/text';
 import { useAuditEntries } from './queries';
 
 const CATEGORIES: { value: AuditCategory; label: string; icon: IconName; tone: Tone }[] = [
@@ -18,7 +27,10 @@ const CATEGORIES: { value: AuditCategory; label: string; icon: IconName; tone: T
   { value: 'exports', label: 'Exports', icon: 'download-outline', tone: 'blue' },
 ];
 
-const FILTER_OPTIONS = [{ value: 'all', label: 'All' } as const, ...CATEGORIES];
+const FILTER_OPTIONS = [
+  { value: 'all', label: 'All' } as const,
+  ...CATEGORIES.map(({ value, label }) => ({ value, label })),
+];
 
 function AuditRow({ entry }: { entry: AuditEntry }) {
   const { toDate, formatTime } = useFormat();
@@ -30,9 +42,12 @@ function AuditRow({ entry }: { entry: AuditEntry }) {
         <Text weight="medium" selectable>
           {entry.summary}
         </Text>
-        <Text variant="secondary">
-          {`${entry.actor_name} · ${formatDate(toDate(entry.at), 'full')}, ${formatTime(entry.at)}`}
-        </Text>
+        <JoinedText variant="secondary">
+          {joinParts(
+            entry.actor_name,
+            `${formatDate(toDate(entry.at), 'full')}, ${formatTime(entry.at)}`,
+          )}
+        </JoinedText>
       </View>
     </View>
   );

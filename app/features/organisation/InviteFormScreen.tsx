@@ -87,12 +87,7 @@ export function InviteFormScreen({ navigation }: ScreenProps<'InviteForm'>) {
   return (
     <Screen
       title="Invite someone"
-      footer={
-        <>
-          <Button label="Done" variant="secondary" onPress={() => navigation.goBack()} />
-          <Button label="Invite someone else" variant="text" onPress={() => setInvite(undefined)} />
-        </>
-      }
+      footer={<Button label="Done" variant="secondary" onPress={() => navigation.goBack()} />}
     >
       <Card className="items-center gap-1 pt-6">
         <IconCircle icon="checkmark" tone="green" size={64} />
@@ -109,6 +104,7 @@ export function InviteFormScreen({ navigation }: ScreenProps<'InviteForm'>) {
         </Text>
         <InviteCode invite={invite} />
       </Card>
+      <Button label="Invite someone else" variant="text" onPress={() => setInvite(undefined)} />
     </Screen>
   );
 }

@@ -1,10 +1,11 @@
 import { useState } from 'react';
 
 import type { Invite } from '../../api/schema';
-import { Button, ListRow, PagedList, Screen, Sheet, Text } from '../../components';
-import { useApi, useApiAction, useFormat, useIsOffline } from '../../hooks';
+import { Button, JoinedText, ListRow, PagedList, Screen, Sheet } from '../../components';
+import { useApi, useApiAction, useFormat, useIsOffline, useMember } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { formatDate } from '../../utils/dates';
+import { joinParts } from '../../utils/text';
 import { InviteCode } from './components/InviteCode';
 import { describeMember } from './describeMember';
 import { useInvites } from './queries';
@@ -26,9 +27,9 @@ function InviteDetails({ invite, onRevoked }: { invite: Invite; onRevoked: () =>
 
   return (
     <>
-      <Text color="muted">
-        {[invite.member_name, describeMember(invite), invite.email].filter(Boolean).join(' · ')}
-      </Text>
+      <JoinedText color="muted">
+        {joinParts(invite.member_name, describeMember(invite), invite.email)}
+      </JoinedText>
       <InviteCode invite={invite} />
       <Button
         label="Revoke invite"
@@ -41,9 +42,10 @@ function InviteDetails({ invite, onRevoked }: { invite: Invite; onRevoked: () =>
   );
 }
 
-/** The invites that can still be used. A row opens its code. */
+/** The invites that can still be used. HR sees those that they issued. A row opens its code. */
 export function InvitesScreen({ navigation }: ScreenProps<'Invites'>) {
   const { toDate } = useFormat();
+  const isAdmin = useMember().role === 'admin';
   const invites = useInvites();
   const [selectedInvite, setSelectedInvite] = useState<Invite>();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -60,9 +62,9 @@ export function InvitesScreen({ navigation }: ScreenProps<'Invites'>) {
       isScrollable={false}
       footer={
         <Button
-          label="Invite someone"
+          label={isAdmin ? 'Invite someone' : 'Import people'}
           icon="add"
-          onPress={() => navigation.navigate('InviteForm')}
+          onPress={() => navigation.navigate(isAdmin ? 'InviteForm' : 'MemberImport')}
         />
       }
     >
@@ -72,7 +74,10 @@ export function InvitesScreen({ navigation }: ScreenProps<'Invites'>) {
         renderItem={(invite) => (
           <ListRow
             title={invite.member_name ?? invite.email ?? invite.code}
-            subtitle={`${describeMember(invite)} · until ${formatDate(toDate(invite.expires_at), 'short')}`}
+            subtitle={joinParts(
+              describeMember(invite),
+              `Until ${formatDate(toDate(invite.expires_at), 'short')}`,
+            )}
             icon={invite.email ? 'mail-outline' : 'ticket-outline'}
             tone="violet"
             onPress={() => handleSelect(invite)}
@@ -82,7 +87,9 @@ export function InvitesScreen({ navigation }: ScreenProps<'Invites'>) {
           icon: 'person-add-outline',
           tone: 'violet',
           title: 'No open invites',
-          message: 'Create a code for each person who should join.',
+          message: isAdmin
+            ? 'Create a code for each person who should join.'
+            : 'The codes of the people you import show here.',
         }}
       />
       <Sheet title="Invite" isOpen={isSheetOpen} onClose={closeSheet}>

@@ -2,8 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { Member } from '../../api/schema';
 import {
+  FormSkeleton,
   ListCard,
   ListRow,
+  ListSkeleton,
   Notice,
   QueryScreen,
   Screen,
@@ -95,7 +97,16 @@ function MemberForm({ member }: { member: Member }) {
 export function MemberScreen({ route }: ScreenProps<'Member'>) {
   const profile = useMemberProfile(route.params.memberId);
   return (
-    <QueryScreen title="Member" query={profile}>
+    <QueryScreen
+      title="Member"
+      query={profile}
+      skeleton={
+        <>
+          <ListSkeleton rowCount={2} />
+          <FormSkeleton />
+        </>
+      }
+    >
       {(member) => (
         // The key resets the form when a refetch replaces the cached values.
         <MemberForm

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { Member } from '../../api/schema';
 import {
   Badge,
-  IconButton,
+  Button,
   ListRow,
   PagedList,
   Screen,
@@ -54,14 +54,24 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>) {
     <Screen
       title="Members"
       isScrollable={false}
-      action={
-        isAdmin && (
-          <IconButton
-            icon="person-add-outline"
-            label="Invite someone"
-            onPress={() => navigation.navigate('InviteForm')}
+      footer={
+        <View className="flex-row gap-2">
+          <Button
+            label="Import"
+            icon="swap-vertical-outline"
+            variant={isAdmin ? 'secondary' : 'primary'}
+            className="flex-1"
+            onPress={() => navigation.navigate('MemberImport')}
           />
-        )
+          {isAdmin && (
+            <Button
+              label="Invite"
+              icon="person-add-outline"
+              className="flex-1"
+              onPress={() => navigation.navigate('InviteForm')}
+            />
+          )}
+        </View>
       }
     >
       <View className="px-4 pb-3">

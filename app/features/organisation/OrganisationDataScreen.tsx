@@ -1,19 +1,12 @@
-import { Button, Card, IconCircle, Screen, Text } from '../../components';
-import { useApiAction, useIsOffline, useServices } from '../../hooks';
+import { Button, Card, IconCircle, Notice, Screen, Text } from '../../components';
+import { useIsOffline } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
-import { useRemoteSource } from '../files';
-
-const ARCHIVE = { name: 'daymark-export.zip', contentType: 'application/zip' };
+import { useOrganisationExport } from './useOrganisationExport';
 
 /** Exports everything that the organisation has stored, or leads to its deletion. */
 export function OrganisationDataScreen({ navigation }: ScreenProps<'OrganisationData'>) {
-  const { share } = useServices();
   const isOffline = useIsOffline();
-  // The archive holds every upload, so it is streamed to disk.
-  const source = useRemoteSource('/organisation/export');
-  const exportData = useApiAction({
-    request: () => share.shareRemoteFile({ ...ARCHIVE, ...source }),
-  });
+  const exportData = useOrganisationExport();
 
   return (
     <Screen title="Your data">
@@ -26,8 +19,9 @@ export function OrganisationDataScreen({ navigation }: ScreenProps<'Organisation
           One ZIP file of every record and upload. It leaves out passwords, and chats that you are
           not in. It can take a few minutes, so keep Daymark open.
         </Text>
+        {exportData.error ? <Notice tone="red" message={exportData.error} /> : null}
         <Button
-          label="Export all data"
+          label={exportData.isPending ? 'Exporting…' : 'Export all data'}
           className="mt-2"
           isLoading={exportData.isPending}
           isDisabled={isOffline}

@@ -14,10 +14,8 @@ import { useApi, useApiForm } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { createNameSchema } from '../../utils/validation';
 import { PositionField } from './components/PositionField';
+import { DEFAULT_RADIUS_M, RADIUS_M } from './geofence';
 import { useSites } from './queries';
-
-const RADIUS_M = { min: 50, max: 1000, step: 50 };
-const DEFAULT_RADIUS_M = 150;
 
 const SCHEMA = object({
   name: createNameSchema('Enter a name for the site'),

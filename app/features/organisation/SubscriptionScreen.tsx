@@ -4,7 +4,8 @@ import type { Subscription } from '../../api/schema';
 import {
   Badge,
   Card,
-  DetailSkeleton,
+  ListSkeleton,
+  Skeleton,
   IconCircle,
   Notice,
   ProgressBar,
@@ -60,7 +61,15 @@ export function SubscriptionScreen() {
   const query = useSubscription();
   return (
     <Screen title="Subscription" onRefresh={query.refetch}>
-      <QueryState query={query} skeleton={<DetailSkeleton />}>
+      <QueryState
+        query={query}
+        skeleton={
+          <>
+            <ListSkeleton rowCount={1} />
+            <Skeleton className="h-28 rounded-card" />
+          </>
+        }
+      >
         {(subscription) => (
           <>
             {subscription.is_expired && <ReadOnlyNotice />}

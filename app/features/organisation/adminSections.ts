@@ -23,7 +23,7 @@ const ADMIN_SECTIONS: { title: string; rows: AdminRow[] }[] = [
       {
         screen: 'Members',
         title: 'Members',
-        subtitle: 'Details, access and offboarding',
+        subtitle: 'Everyone’s details and records',
         icon: 'people-outline',
         tone: 'blue',
         permission: 'hr',
@@ -34,6 +34,7 @@ const ADMIN_SECTIONS: { title: string; rows: AdminRow[] }[] = [
         subtitle: 'Codes for new people',
         icon: 'person-add-outline',
         tone: 'violet',
+        permission: 'hr',
       },
       {
         screen: 'Departments',

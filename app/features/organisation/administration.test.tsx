@@ -1,7 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
-  buildMember,
+  enterText,
+  getCurrentScreenName,
   buildPage,
   createMemoryServer,
   fillForm,
@@ -9,18 +10,10 @@ import {
   pressRadio,
   renderScreen,
 } from '../../../tests/support';
+import { ApiError } from '../../api/ApiError';
 import { organisationScreens } from './routes';
 
 const createServer = () => createMemoryServer({ role: 'admin' });
-
-async function renderMemberAsHr() {
-  const server = createMemoryServer({ permissions: ['hr'] });
-  const member = buildMember({ name: 'Ben Kovac' });
-  server.database.members.push(member);
-  await renderScreen(organisationScreens, 'Member', { server, params: { memberId: member.id } });
-  await screen.findByText('Edit details');
-  return server;
-}
 
 async function deleteOrganisation(name: string) {
   const server = createServer();
@@ -30,37 +23,6 @@ async function deleteOrganisation(name: string) {
   await pressButton('Delete for everyone');
   return server;
 }
-
-test('HR gets no access, route or account controls', async () => {
-  await renderMemberAsHr();
-
-  expect(
-    screen.queryByText(/^(Role|Reports to|Extra access|Route|Reset password|Deactivate member)$/),
-  ).toBeNull();
-});
-
-test('HR sends only the field flag', async () => {
-  const server = await renderMemberAsHr();
-
-  await act(async () => fireEvent(screen.getByLabelText('Field staff'), 'valueChange', true));
-  await pressButton('Save changes');
-
-  await screen.findByText('Member saved');
-  expect(server.getRequests('patch', '/members/{id}')[0]?.body).toEqual({ is_field: true });
-});
-
-test.each([
-  { code: 'subscription_expired', message: 'The subscription has ended.' },
-  { code: 'seat_limit', message: 'All 25 seats are taken.' },
-])('shows the reason of a 403 $code', async (body) => {
-  const server = createServer();
-  server.fail('post', '/invites', 403, body);
-  await renderScreen(organisationScreens, 'InviteForm', { server });
-
-  await pressButton('Create invite');
-
-  expect(await screen.findByText(body.message)).toBeOnTheScreen();
-});
 
 test('filters the audit log on the server', async () => {
   const server = createServer();
@@ -87,4 +49,49 @@ test('signs out after deleting the organisation', async () => {
   await deleteOrganisation('Acme');
 
   expect(await screen.findByText('Signed out')).toBeOnTheScreen();
+});
+
+test('opens a section from the Admin screen', async () => {
+  await renderScreen(organisationScreens, 'Admin', { server: createServer() });
+
+  await pressButton(/^Members/);
+
+  expect(getCurrentScreenName()).toBe('Members');
+});
+
+test('the Admin screen shows a member with finance only their own rows', async () => {
+  await renderScreen(organisationScreens, 'Admin', {
+    server: createMemoryServer({ permissions: ['finance'] }),
+  });
+
+  expect(await screen.findByText('To pay')).toBeOnTheScreen();
+  expect(screen.queryByText(/^(Members|Leave settings|Model centre)$/)).not.toBeOnTheScreen();
+});
+
+test('stores the saved organisation in the session', async () => {
+  const { runtime } = await renderScreen(organisationScreens, 'Organisation', {
+    server: createServer(),
+  });
+
+  await enterText('Name', 'Acme Field');
+  await pressButton('Save organisation');
+
+  await waitFor(() =>
+    expect(runtime.sessionStore.getState().organisation?.name).toBe('Acme Field'),
+  );
+});
+
+test.each([
+  [new Error('No space left on device'), /stopped before it finished/],
+  [new ApiError('forbidden', 403), /Only an admin/],
+  [new ApiError('server', 500), /couldn’t prepare the export/],
+])('explains an export that fails with %s', async (error, expectedMessage) => {
+  const { services } = await renderScreen(organisationScreens, 'OrganisationData', {
+    server: createServer(),
+  });
+  jest.spyOn(services.share, 'shareRemoteFile').mockRejectedValue(error);
+
+  await pressButton('Export all data');
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });

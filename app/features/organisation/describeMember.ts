@@ -1,9 +1,17 @@
-import type { Member } from '../../api/schema';
+import type { Member, Permission } from '../../api/schema';
 import { ROLES, type StatusStyle } from '../../theme';
+import { joinParts } from '../../utils/text';
 
-/** "Manager" or "Employee · Field staff". */
-export function describeMember({ role, is_field }: Pick<Member, 'role' | 'is_field'>): string {
-  return is_field ? `${ROLES[role].label} · Field staff` : ROLES[role].label;
+export const PERMISSION_LABELS: Record<Permission, string> = { hr: 'HR', finance: 'Finance' };
+
+/** "Manager" or "Employee · HR · Field staff". */
+export function describeMember({
+  role,
+  is_field,
+  permissions = [],
+}: Pick<Member, 'role' | 'is_field'> & { permissions?: Permission[] }): string {
+  const labels = role === 'admin' ? [] : permissions.map((name) => PERMISSION_LABELS[name]);
+  return joinParts(ROLES[role].label, ...labels, is_field && 'Field staff');
 }
 
 /** Whether the member has deleted their account, which erases their email and cannot be undone. */

@@ -67,3 +67,34 @@ test('removes a revoked invite from the list', async () => {
 
   expect(await screen.findByText('No open invites')).toBeOnTheScreen();
 });
+
+test.each([
+  { code: 'subscription_expired', message: 'The subscription has ended.' },
+  { code: 'seat_limit', message: 'All 25 seats are taken.' },
+])('shows the reason of a 403 $code', async (body) => {
+  const server = createMemoryServer({ role: 'admin' });
+  server.fail('post', '/invites', 403, body);
+  await renderInviteForm(server);
+
+  await pressButton('Create invite');
+
+  expect(await screen.findByText(body.message)).toBeOnTheScreen();
+});
+
+test('copies the code', async () => {
+  const { services } = await renderInviteForm();
+
+  await pressButton('Create invite');
+  await pressButton('Copy code');
+
+  expect(services.copiedTexts).toEqual(['K7QM4XPD']);
+});
+
+test('HR lists invites but cannot create an open code', async () => {
+  const server = createMemoryServer({ permissions: ['hr'] });
+  server.database.invites.push(buildInvite({ member_name: 'Fay Field' }));
+  await renderScreen(organisationScreens, 'Invites', { server });
+
+  expect(await screen.findByText('Fay Field')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Invite someone' })).toBeNull();
+});

@@ -34,7 +34,7 @@ export const organisationScreens: Screens<OrganisationParams> = {
   Organisation: restrictToAdmins(OrganisationScreen),
   Members: restrictToPermission('hr', MembersScreen),
   Member: restrictToPermission('hr', MemberScreen),
-  Invites: restrictToAdmins(InvitesScreen),
+  Invites: restrictToPermission('hr', InvitesScreen),
   InviteForm: restrictToAdmins(InviteFormScreen),
   Sites: restrictToAdmins(SitesScreen),
   SiteForm: restrictToAdmins(SiteFormScreen),

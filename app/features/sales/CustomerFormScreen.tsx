@@ -21,7 +21,7 @@ import { PositionField } from '../organisation/components/PositionField';
 import { useSites } from '../organisation/queries';
 import { ContactFields } from './components/ContactFields';
 import { isContactInvalid, toContact, toContactDraft } from './contactDrafts';
-import { DEFAULT_RADIUS_M, RADIUS_M } from './geofence';
+import { DEFAULT_RADIUS_M, RADIUS_M } from '../organisation/geofence';
 import { useCustomer } from './queries';
 
 const SCHEMA = object({ name: createNameSchema('Enter the customer’s name') });

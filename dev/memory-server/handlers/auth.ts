@@ -14,6 +14,10 @@ export function addAuthHandlers({ handle }: Router, database: Database) {
     Object.assign(organisation, body.organisation);
     return createSession();
   });
+  handle('post', '/invites/lookup', () => ({
+    organisation_name: organisation.name,
+    role: member.role,
+  }));
   handle('post', '/invites/accept', ({ body }) => {
     Object.assign(member, { name: body.name, email: body.email });
     return createSession();

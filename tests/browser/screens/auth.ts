@@ -1,4 +1,13 @@
+import type { Page } from '@playwright/test';
+
+import type { InviteLookup } from '../../../app/api/schema';
 import type { ScreenDefinition } from '../support/screenDefinition';
+
+const JOIN = { route: 'Join', params: { code: 'K7M2QX9D' } } as const;
+const INVITE: InviteLookup = { organisation_name: 'Northwind Facilities', role: 'employee' };
+
+const interceptLookup = (json: InviteLookup) => (page: Page) =>
+  page.route('**/invites/lookup', (route) => route.fulfill({ json }));
 
 export const screens: ScreenDefinition[] = [
   { name: 'sign-in', route: 'SignIn', text: 'Welcome back' },
@@ -14,7 +23,13 @@ export const screens: ScreenDefinition[] = [
     steps: (page) => page.getByRole('button', { name: /^Timezone/ }).click(),
     text: 'Pago Pago',
   },
-  { name: 'join', route: 'Join', params: { code: 'K7M2QX9D' }, text: 'Join your team' },
+  { ...JOIN, name: 'join', arrange: interceptLookup(INVITE), text: 'Invites you' },
+  {
+    ...JOIN,
+    name: 'join-imported',
+    arrange: interceptLookup({ ...INVITE, name: 'Theo Lindqvist', email: 'theo@northwind.test' }),
+    text: 'Invites Theo',
+  },
   { name: 'forgot-password', route: 'ForgotPassword', text: 'I have a code' },
   {
     name: 'reset-password',

@@ -42,6 +42,15 @@ export const screens: ScreenDefinition[] = [
   { ...ADMIN, name: 'organisation-data', route: 'OrganisationData', text: 'Take a copy' },
   {
     ...ADMIN,
+    name: 'organisation-export-refused',
+    route: 'OrganisationData',
+    arrange: (page) =>
+      page.route('**/organisation/export', (route) => route.fulfill({ status: 403 })),
+    steps: (page) => clickButtons(page, 'Export all data'),
+    text: 'Only an admin',
+  },
+  {
+    ...ADMIN,
     name: 'delete-organisation',
     route: 'DeleteOrganisation',
     text: 'Delete for everyone',

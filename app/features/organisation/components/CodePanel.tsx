@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { Button, showErrorToast, Text } from '../../../components';
+import { Button, showErrorToast, showToast, Text } from '../../../components';
 import { useFormat, useServices } from '../../../hooks';
 
 interface CodePanelProps {
@@ -12,11 +12,18 @@ interface CodePanelProps {
 
 /** A single-use code, large enough to read out, with its expiry and a share button. */
 export function CodePanel({ code, expiresAt, shareMessage }: CodePanelProps) {
-  const { share } = useServices();
+  const { share, clipboard } = useServices();
   const { formatDateTime } = useFormat();
 
   function handleShare() {
     share.shareText(shareMessage).catch(() => showErrorToast('Sharing didn’t open. Try again.'));
+  }
+
+  function handleCopy() {
+    clipboard.copyText(code).then(
+      () => showToast('Code copied'),
+      () => showErrorToast('The code wasn’t copied. Try again.'),
+    );
   }
 
   return (
@@ -35,6 +42,14 @@ export function CodePanel({ code, expiresAt, shareMessage }: CodePanelProps) {
         <Text variant="secondary" className="text-center">
           {`Works once, until ${formatDateTime(expiresAt)}`}
         </Text>
+        <Button
+          label="Copy code"
+          icon="copy-outline"
+          variant="text"
+          isCompact
+          className="-mb-3"
+          onPress={handleCopy}
+        />
       </View>
       <Button label="Share code" icon="share-outline" onPress={handleShare} />
     </View>

@@ -17,7 +17,7 @@ export function MemberLinks({ member }: { member: Member }) {
         tone="green"
         onPress={() => navigation.navigate('Attendance', params)}
       />
-      {isAdmin && (
+      {isAdmin && (member.is_field || !member.active) && (
         <ListRow
           title="Route"
           icon="navigate-outline"

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { Member } from '../../../api/schema';
 import { Button, Icon, ListRow, PagedList, Sheet, useBottomInset } from '../../../components';
 import { MemberAvatar } from '../../people/components/MemberAvatar';
-import { describeMember } from '../describeMember';
+import { describePosition } from '../../people/describePosition';
 import { useMembers, type MemberFilter } from '../queries';
 
 /** Which members a picker offers. */
@@ -72,7 +72,8 @@ function MemberOptions({
       renderItem={(member) => (
         <ListRow
           title={member.name}
-          subtitle={describeMember(member)}
+          subtitle={describePosition(member)}
+          maxSubtitleLines={1}
           leading={<MemberAvatar member={member} />}
           trailing={<SelectionMark isSelected={selectedIds.includes(member.id)} />}
           onPress={() => onSelect(member)}

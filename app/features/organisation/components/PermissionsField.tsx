@@ -1,17 +1,16 @@
 import type { Permission } from '../../../api/schema';
 import { Field, ListCard, SwitchField, type FieldProps } from '../../../components';
+import { PERMISSION_LABELS } from '../describeMember';
 
 const SWITCHES = [
   {
     permission: 'hr',
-    label: 'HR',
     hint: 'Manages people, leave and timesheets for everyone',
     icon: 'id-card-outline',
     tone: 'violet',
   },
   {
     permission: 'finance',
-    label: 'Finance',
     hint: 'Sees every expense claim and marks claims paid',
     icon: 'wallet-outline',
     tone: 'amber',
@@ -32,6 +31,7 @@ export function PermissionsField({ value, onChange, error }: FieldProps<Permissi
           <SwitchField
             key={permission}
             {...row}
+            label={PERMISSION_LABELS[permission]}
             value={value.includes(permission)}
             onChange={(isGranted) => setPermission(permission, isGranted)}
           />

@@ -5,7 +5,7 @@ import type { Customer } from '../../../api/schema';
 import { Button, IconCircle, SelectSheet, useConfirm } from '../../../components';
 import { useApi, useApiAction, useIsOffline } from '../../../hooks';
 import type { Coordinates } from '../../../utils/geo';
-import { DEFAULT_RADIUS_M } from '../geofence';
+import { DEFAULT_RADIUS_M } from '../../organisation/geofence';
 import { useCustomerOptions } from './CustomerField';
 
 const NEW_CUSTOMER = { value: '', label: 'New customer', leading: <IconCircle icon="add" /> };
