@@ -77,9 +77,9 @@ WITH renamed_notifications AS (
 ), renamed_events AS (
     UPDATE request_events e SET comment = regexp_replace(e.comment, @name_pattern::text, @neutral_name::text, 'g')
     WHERE e.org_id = @org_id AND e.type = 'reassign' AND e.comment ~ @name_pattern::text
-), renamed_swaps AS (
+), renamed_titles AS (
     UPDATE requests r SET title = regexp_replace(r.title, @name_pattern::text, @neutral_name::text, 'g')
-    WHERE r.org_id = @org_id AND r.kind = 'swap' AND r.title ~ @name_pattern::text
+    WHERE r.org_id = @org_id AND r.kind IN ('swap', 'correction') AND r.title ~ @name_pattern::text
 )
 UPDATE tasks t
 SET title = regexp_replace(t.title, @name_pattern::text, @neutral_name::text, 'g'),

@@ -17,6 +17,7 @@ const (
 	clockInKey     = "clock_in_at"
 	clockOutKey    = "clock_out_at"
 	replacedIDsKey = "replaced_record_ids"
+	memberIDKey    = "member_id"
 	reasonKey      = "reason"
 	minutesKey     = "minutes"
 )

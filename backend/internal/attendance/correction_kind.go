@@ -3,11 +3,14 @@ package attendance
 import (
 	"context"
 
+	"github.com/google/uuid"
+
 	"daymark/backend/internal/api"
 	"daymark/backend/internal/db"
 	"daymark/backend/internal/organisation"
 	"daymark/backend/internal/platform/apperror"
 	"daymark/backend/internal/platform/calendar"
+	"daymark/backend/internal/platform/optional"
 	"daymark/backend/internal/platform/postgres"
 	"daymark/backend/internal/workflow"
 )
@@ -23,10 +26,10 @@ func (s *Service) NewCorrectionKind() workflow.Kind {
 		Name:         api.RequestKindCorrection,
 		Presets:      []workflow.Preset{{Name: "Clock correction", Fields: []api.FormField{}}},
 		IsPresetOnly: true,
-		BuiltInKeys:  []string{dateKey, clockInKey, clockOutKey, replacedIDsKey, reasonKey},
+		BuiltInKeys:  []string{dateKey, clockInKey, clockOutKey, replacedIDsKey, memberIDKey, reasonKey},
 		Evaluate:     s.evaluateCorrection,
 		OnApprove:    s.applyCorrection,
-		AddDetail:    s.addDayDetail,
+		AddDetail:    s.addCorrectionDetail,
 	}
 }
 
@@ -36,33 +39,61 @@ func (s *Service) evaluateCorrection(ctx context.Context, queries *db.Queries, c
 		return workflow.Evaluation{}, nil
 	}
 	dates := calendar.NewDayRange(change.date)
-	timeline, err := LoadClockTimeline(ctx, queries, content.Submitter, content.Submitter.MemberID, dates, s.now())
+	memberID, evaluation := content.Submitter.MemberID, workflow.Evaluation{Title: "Clock correction", Dates: &dates}
+	if content.Data.Has(memberIDKey) {
+		member, err := findDeactivatedMember(ctx, queries, content)
+		if member == nil {
+			return workflow.Evaluation{}, err
+		}
+		// It has no dates, which would mark the submitter's own timesheet.
+		memberID, evaluation = member.ID, workflow.Evaluation{Title: "Clock correction for " + member.Name}
+	}
+	timeline, err := LoadClockTimeline(ctx, queries, content.Submitter, memberID, dates, s.now())
 	if err != nil {
 		return workflow.Evaluation{}, err
 	}
 	change.check(timeline, content.Data)
-	return workflow.Evaluation{Title: "Clock correction", Dates: &dates}, nil
+	return evaluation, nil
+}
+
+// findDeactivatedMember returns the member that content names, or nil and a field error. An active member corrects their own days.
+func findDeactivatedMember(ctx context.Context, queries *db.Queries, content workflow.Content) (*db.Member, error) {
+	memberID := content.Data.GetID(memberIDKey)
+	if memberID == nil || !content.Submitter.HasPermission(api.PermissionHr) {
+		content.Data.AddError(memberIDKey, "Only HR or an admin can correct someone else’s day.")
+		return nil, nil
+	}
+	member, err := queries.GetMember(ctx, content.Submitter.OrgID, *memberID)
+	if err != nil || member.Active {
+		content.Data.AddError(memberIDKey, "Choose someone who has left. Everyone else corrects their own days.")
+		return nil, postgres.ReplaceNoRows(err, nil)
+	}
+	return &member, nil
+}
+
+func getCorrectedMemberID(request workflow.Request) uuid.UUID {
+	return optional.Get(request.Data.GetID(memberIDKey), request.MemberID)
 }
 
 // applyCorrection checks the request again, because records may have arrived since it was submitted.
 func (s *Service) applyCorrection(ctx context.Context, tx *postgres.Tx, approver organisation.Caller, request workflow.Request) error {
+	memberID, change := getCorrectedMemberID(request), readCorrection(request.Data)
 	// Reading the sequence number first makes the insert fail if a record arrives after the timeline is read.
-	sequenceNumber, err := tx.GetLastClockSequenceNumber(ctx, request.OrgID, request.MemberID)
+	sequenceNumber, err := tx.GetLastClockSequenceNumber(ctx, request.OrgID, memberID)
 	if err != nil {
 		return err
 	}
-	timeline, err := LoadClockTimeline(ctx, tx.Queries, approver, request.MemberID, *request.Dates, s.now())
+	timeline, err := LoadClockTimeline(ctx, tx.Queries, approver, memberID, calendar.NewDayRange(change.date), s.now())
 	if err != nil {
 		return err
 	}
-	change := readCorrection(request.Data)
 	if change.check(timeline, request.Data); len(request.Data.Errors) > 0 {
 		return errOutdatedCorrection
 	}
 
 	for index, record := range change.addedRecords {
 		rowCount, err := tx.InsertCorrectedRecord(ctx, db.InsertCorrectedRecordParams{
-			OrgID: request.OrgID, ID: record.ID, MemberID: request.MemberID, SequenceNumber: sequenceNumber + 1 + index,
+			OrgID: request.OrgID, ID: record.ID, MemberID: memberID, SequenceNumber: sequenceNumber + 1 + index,
 			Type: record.Type, At: record.At, CorrectionID: &request.ID, ApprovedBy: &approver.MemberID, ApprovedAt: timeline.Now,
 		})
 		if err != nil {
@@ -81,12 +112,22 @@ func (s *Service) applyCorrection(ctx context.Context, tx *postgres.Tx, approver
 // endCorrectedTracking reports each end to the hook as a clock-out without a fix, which can only shorten a session.
 func (s *Service) endCorrectedTracking(ctx context.Context, tx *postgres.Tx, request workflow.Request, change correction, timeline Timeline) error {
 	for clockInID, endsAt := range change.listTrackingEnds(timeline) {
-		clockOut := db.ClockRecord{OrgID: request.OrgID, MemberID: request.MemberID, Type: api.ClockTypeOut, At: endsAt}
+		clockOut := db.ClockRecord{OrgID: request.OrgID, MemberID: getCorrectedMemberID(request), Type: api.ClockTypeOut, At: endsAt}
 		if err := s.clockHook(ctx, tx, ClockEvent{Record: clockOut, OpenClockInID: &clockInID}); err != nil {
 			return err
 		}
 	}
 	return nil
+}
+
+// addCorrectionDetail adds the corrected day. A draft is unchecked, so one that names another member gets none.
+func (s *Service) addCorrectionDetail(
+	ctx context.Context, queries *db.Queries, caller organisation.Caller, request workflow.Request, detail *api.RequestDetail,
+) error {
+	if request.Data.Has(memberIDKey) && request.State != api.RequestStateDraft {
+		request.MemberID, request.Dates = getCorrectedMemberID(request), new(calendar.NewDayRange(readCorrection(request.Data).date))
+	}
+	return s.addDayDetail(ctx, queries, caller, request, detail)
 }
 
 // addDayDetail adds the work date without coordinates, because an approver need not be in the manager chain.

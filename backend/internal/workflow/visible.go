@@ -18,7 +18,10 @@ func (s *Service) LoadRequestCards(ctx context.Context, queries *db.Queries, cal
 	})
 	cards := make(map[uuid.UUID]api.Card, len(rows))
 	for _, request := range page.Map(rows, ToRequest) {
-		card := api.Card{Title: &request.Title, Subtitle: new(request.TemplateName + " · " + request.MemberName), RequestState: &request.State}
+		card := api.Card{Title: &request.Title, Subtitle: &request.MemberName, RequestState: &request.State}
+		if request.TemplateName != request.Title {
+			card.Subtitle = new(request.TemplateName + " · " + request.MemberName)
+		}
 		if request.TotalMinor != 0 {
 			card.AmountMinor = &request.TotalMinor
 		}
