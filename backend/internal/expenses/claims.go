@@ -41,13 +41,17 @@ func (s *Service) ListClaims(ctx context.Context, request api.ListClaimsRequestO
 			OrgID: caller.OrgID, MemberID: *claimantID, IncludesDrafts: *claimantID == caller.MemberID,
 			Status: status, Search: search, AfterAt: after.Key, AfterID: after.ID, RowLimit: after.RowLimit(),
 		})
+	case search != "":
+		rows, err = s.database.SearchSubmittedClaims(ctx, db.SearchSubmittedClaimsParams{
+			OrgID: caller.OrgID, Status: status, Search: search, AfterAt: after.Key, AfterID: after.ID, RowLimit: after.RowLimit(),
+		})
 	case status == "":
 		rows, err = s.database.ListSubmittedClaims(ctx, db.ListSubmittedClaimsParams{
-			OrgID: caller.OrgID, Search: search, AfterAt: after.Key, AfterID: after.ID, RowLimit: after.RowLimit(),
+			OrgID: caller.OrgID, AfterAt: after.Key, AfterID: after.ID, RowLimit: after.RowLimit(),
 		})
 	default:
 		rows, err = s.database.ListSubmittedClaimsByStatus(ctx, db.ListSubmittedClaimsByStatusParams{
-			OrgID: caller.OrgID, Status: status, Search: search, AfterAt: after.Key, AfterID: after.ID, RowLimit: after.RowLimit(),
+			OrgID: caller.OrgID, Status: status, AfterAt: after.Key, AfterID: after.ID, RowLimit: after.RowLimit(),
 		})
 	}
 	rows, nextCursor := page.Cut(rows, after, func(row db.RequestSummary) (time.Time, uuid.UUID) { return row.UpdatedAt, row.ID })

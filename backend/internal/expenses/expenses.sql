@@ -113,7 +113,6 @@ LIMIT @row_limit::integer;
 -- name: ListSubmittedClaims :many
 SELECT s.* FROM request_summaries s
 WHERE s.org_id = @org_id AND s.claim_status <> 'draft'
-  AND contains_text(s.title || ' ' || s.member_name, @search::text)
   AND (s.updated_at, s.id) < (@after_at::timestamptz, @after_id::uuid)
 ORDER BY s.updated_at DESC, s.id DESC
 LIMIT @row_limit::integer;
@@ -121,7 +120,18 @@ LIMIT @row_limit::integer;
 -- name: ListSubmittedClaimsByStatus :many
 SELECT s.* FROM request_summaries s
 WHERE s.org_id = @org_id AND s.claim_status = @status::text AND s.claim_status <> 'draft'
-  AND contains_text(s.title || ' ' || s.member_name, @search::text)
+  AND (s.updated_at, s.id) < (@after_at::timestamptz, @after_id::uuid)
+ORDER BY s.updated_at DESC, s.id DESC
+LIMIT @row_limit::integer;
+
+-- name: SearchSubmittedClaims :many
+-- Matches the title or the claimant's name. Each LIKE is there for its index.
+SELECT /* custom_plan */ s.* FROM request_summaries s
+WHERE s.org_id = @org_id AND s.claim_status <> 'draft' AND (@status::text = '' OR s.claim_status = @status::text)
+  AND (search_text(s.title || ' ' || s.template_name) LIKE search_pattern(@search::text) AND contains_text(s.title, @search::text)
+       OR s.member_id = ANY (ARRAY(
+           SELECT m.id FROM members m
+           WHERE m.org_id = @org_id AND m.search_profile LIKE search_pattern(@search::text) AND contains_text(m.name, @search::text))))
   AND (s.updated_at, s.id) < (@after_at::timestamptz, @after_id::uuid)
 ORDER BY s.updated_at DESC, s.id DESC
 LIMIT @row_limit::integer;

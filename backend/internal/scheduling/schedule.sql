@@ -24,13 +24,14 @@ ORDER BY t.start_min, t.id;
 SELECT late_grace_min, early_grace_min FROM attendance_rules WHERE org_id = @org_id FOR SHARE;
 
 -- name: ListScheduleMembers :many
+-- search_profile starts with the name, so its index narrows a search.
 SELECT /* custom_plan */ m.id, m.name, (m.scope_ids @> ARRAY[@caller_scope_id::uuid])::boolean AS is_in_caller_scope
 FROM members m
 WHERE m.org_id = @org_id AND m.active AND (m.name, m.id) > (@after_name::text, @after_id::uuid)
   AND (m.scope_ids @> ARRAY[@scope_id::uuid] OR (@includes_unmanaged::boolean AND m.manager_id IS NULL))
   AND (sqlc.narg(manager_id)::uuid IS NULL OR sqlc.narg(manager_id)::uuid = ANY (m.scope_ids))
   AND (sqlc.narg(member_id)::uuid IS NULL OR m.id = sqlc.narg(member_id)::uuid)
-  AND contains_text(m.name, @search::text)
+  AND (@search::text = '' OR m.search_profile LIKE search_pattern(@search::text) AND contains_text(m.name, @search::text))
   AND (sqlc.narg(site_id)::uuid IS NULL OR m.id IN (
       SELECT s.member_id FROM shifts s
       WHERE s.org_id = @org_id AND s.date BETWEEN @from_date AND @to_date AND s.site_id = sqlc.narg(site_id)::uuid))

@@ -27,7 +27,7 @@ type exportLayout struct {
 // ExportTimesheets is for managers, for their team and themselves, and for hr and admins.
 func (s *Service) ExportTimesheets(ctx context.Context, request api.ExportTimesheetsRequestObject) (api.ExportTimesheetsResponseObject, error) {
 	params := request.Params
-	period, err := s.openPeriod(ctx, params.From, params.To)
+	period, err := s.loadReviewPeriod(ctx, params.From, params.To)
 	if err != nil {
 		return nil, err
 	}
@@ -35,7 +35,8 @@ func (s *Service) ExportTimesheets(ctx context.Context, request api.ExportTimesh
 	if err != nil {
 		return nil, err
 	}
-	if err := period.recordAudit(ctx, api.AuditCategoryExports, "Exported timesheets for "+audit.DescribeDates(period.dates)); err != nil {
+	summary := "Exported timesheets for " + audit.DescribeDates(period.dates)
+	if err := audit.Record(ctx, s.database.Queries, audit.NewEntry(period.caller, period.now, api.AuditCategoryExports, summary)); err != nil {
 		return nil, err
 	}
 	layout := exportLayout{leaveTypes: leaveTypes}

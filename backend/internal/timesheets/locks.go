@@ -82,7 +82,7 @@ func (s *Service) LockTimesheets(ctx context.Context, request api.LockTimesheets
 	return api.LockTimesheets201JSONResponse(toLock(row)), err
 }
 
-// insertLock stores nothing when id exists. The queries of source are a transaction.
+// insertLock stores nothing when id exists. The queries of source are a transaction, and it has no locks, so its days are live.
 func insertLock(ctx context.Context, id uuid.UUID, source period) error {
 	if err := checkPeriodEnded(ctx, source); err != nil {
 		return err
@@ -106,7 +106,8 @@ func insertLock(ctx context.Context, id uuid.UUID, source period) error {
 			return err
 		}
 	}
-	return source.recordAudit(ctx, api.AuditCategoryLocks, "Locked "+audit.DescribeDates(source.dates))
+	summary := "Locked " + audit.DescribeDates(source.dates)
+	return audit.Record(ctx, source.queries, audit.NewEntry(source.caller, source.now, api.AuditCategoryLocks, summary))
 }
 
 func checkPeriodEnded(ctx context.Context, source period) error {
@@ -121,13 +122,13 @@ func checkPeriodEnded(ctx context.Context, source period) error {
 }
 
 func insertSnapshots(ctx context.Context, source period, lockID uuid.UUID, sheets []sheet) error {
-	daysByMember := map[uuid.UUID][]api.TimesheetDay{}
+	snapshotDays := daysByMember{}
 	for _, memberSheet := range sheets {
-		if days := slices.DeleteFunc(memberSheet.liveDays, isEmptyDay); len(days) > 0 {
-			daysByMember[memberSheet.member.ID] = days
+		if days := slices.DeleteFunc(memberSheet.days, isEmptyDay); len(days) > 0 {
+			snapshotDays[memberSheet.member.ID] = days
 		}
 	}
-	encoded, err := json.Marshal(daysByMember)
+	encoded, err := json.Marshal(snapshotDays)
 	if err != nil {
 		return fmt.Errorf("encode snapshots of lock %s: %w", lockID, err)
 	}
@@ -155,8 +156,8 @@ func (s *Service) UnlockTimesheets(ctx context.Context, request api.UnlockTimesh
 		if rowCount == 0 {
 			return row, errAlreadyUnlocked
 		}
-		source := period{queries: tx.Queries, caller: caller, dates: calendar.Range{From: row.FromDate, To: row.ToDate}, now: s.now()}
-		return row, source.recordAudit(ctx, api.AuditCategoryLocks, fmt.Sprintf("Unlocked %s. Reason: %s", audit.DescribeDates(source.dates), reason))
+		summary := fmt.Sprintf("Unlocked %s. Reason: %s", audit.DescribeDates(calendar.Range{From: row.FromDate, To: row.ToDate}), reason)
+		return row, audit.Record(ctx, tx.Queries, audit.NewEntry(caller, s.now(), api.AuditCategoryLocks, summary))
 	})
 	return api.UnlockTimesheets200JSONResponse(toLock(row)), err
 }

@@ -18,7 +18,7 @@ func VisitMemberDays(
 	ctx context.Context, queries *db.Queries, caller organisation.Caller, dates calendar.Range, managerID *uuid.UUID, now time.Time,
 	visit func(api.MemberRef, []api.TimesheetDay),
 ) error {
-	source, err := loadPeriod(ctx, queries, caller, api.Date{Time: dates.From}, api.Date{Time: dates.To}, now)
+	source, err := loadPeriod(ctx, queries, caller, dates.From, dates.To, now)
 	if err != nil {
 		return err
 	}

@@ -31,11 +31,11 @@ func requireReviewer(ctx context.Context) (organisation.Caller, error) {
 	return caller, nil
 }
 
-// openPeriod reads the locks of the dates from and to for a manager, hr or an admin.
-func (s *Service) openPeriod(ctx context.Context, from, to api.Date) (period, error) {
+// loadReviewPeriod reads the locks of the dates from and to for a manager, hr or an admin.
+func (s *Service) loadReviewPeriod(ctx context.Context, from, to api.Date) (period, error) {
 	caller, err := requireReviewer(ctx)
 	if err != nil {
 		return period{}, err
 	}
-	return loadPeriod(ctx, s.database.Queries, caller, from, to, s.now())
+	return loadPeriod(ctx, s.database.Queries, caller, from.Time, to.Time, s.now())
 }

@@ -7,7 +7,6 @@ import (
 	"github.com/google/uuid"
 
 	"daymark/backend/internal/api"
-	"daymark/backend/internal/db"
 	"daymark/backend/internal/organisation"
 	"daymark/backend/internal/platform/optional"
 	"daymark/backend/internal/platform/page"
@@ -16,7 +15,7 @@ import (
 // ListTimesheets is for managers, for their team and themselves, and for hr and admins.
 func (s *Service) ListTimesheets(ctx context.Context, request api.ListTimesheetsRequestObject) (api.ListTimesheetsResponseObject, error) {
 	params := request.Params
-	period, err := s.openPeriod(ctx, params.From, params.To)
+	period, err := s.loadReviewPeriod(ctx, params.From, params.To)
 	if err != nil {
 		return nil, err
 	}
@@ -29,7 +28,7 @@ func (s *Service) ListTimesheets(ctx context.Context, request api.ListTimesheets
 	if err != nil {
 		return nil, err
 	}
-	members, nextCursor := page.Cut(members, after, func(row db.ListTimesheetMembersRow) (string, uuid.UUID) { return row.Name, row.ID })
+	members, nextCursor := page.Cut(members, after, func(row member) (string, uuid.UUID) { return row.Name, row.ID })
 	sheets, err := period.loadSheets(ctx, members)
 	return api.ListTimesheets200JSONResponse{Items: page.Map(sheets, toTimesheet), NextCursor: nextCursor}, err
 }
@@ -40,15 +39,15 @@ func (s *Service) GetTimesheet(ctx context.Context, request api.GetTimesheetRequ
 	if err := organisation.RequireInScopeWith(ctx, queries, caller, api.PermissionHr, request.ID); err != nil {
 		return nil, err
 	}
-	member, err := queries.GetMember(ctx, caller.OrgID, request.ID)
+	row, err := queries.GetMember(ctx, caller.OrgID, request.ID)
 	if err != nil {
 		return nil, err
 	}
-	period, err := loadPeriod(ctx, queries, caller, request.Params.From, request.Params.To, s.now())
+	period, err := loadPeriod(ctx, queries, caller, request.Params.From.Time, request.Params.To.Time, s.now())
 	if err != nil {
 		return nil, err
 	}
-	sheets, err := period.loadSheets(ctx, []db.ListTimesheetMembersRow{{ID: member.ID, Name: member.Name}})
+	sheets, err := period.loadSheets(ctx, []member{{ID: row.ID, Name: row.Name}})
 	if err != nil {
 		return nil, err
 	}

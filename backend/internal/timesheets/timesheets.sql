@@ -1,10 +1,11 @@
 -- name: ListTimesheetMembers :many
 -- Starts at (first_name, first_id) and leaves out skipped_id. A deactivated member is listed only with time in the period.
+-- search_profile starts with the name, so its index narrows a search.
 SELECT /* custom_plan */ m.id, m.name, m.email FROM member_profiles m
 WHERE m.org_id = @org_id AND m.scope_ids @> ARRAY[@scope_id::uuid]
   AND (m.name, m.id) >= (@first_name::text, @first_id::uuid) AND m.id <> @skipped_id
   AND (sqlc.narg(manager_id)::uuid IS NULL OR sqlc.narg(manager_id)::uuid = ANY (m.scope_ids))
-  AND contains_text(m.name, @search::text)
+  AND (@search::text = '' OR m.search_profile LIKE search_pattern(@search::text) AND contains_text(m.name, @search::text))
   AND (m.active OR (
       SELECT true FROM shifts s WHERE s.org_id = m.org_id AND s.member_id = m.id AND s.date BETWEEN @from_date AND @to_date
       UNION ALL
@@ -24,7 +25,7 @@ LIMIT @row_limit::integer;
 
 -- name: ListPendingTimeRequests :many
 SELECT id, member_id, start_date::date AS start_date, end_date::date AS end_date FROM requests
-WHERE org_id = @org_id AND member_id = ANY (@member_ids::uuid[]) AND state = 'pending'
+WHERE org_id = @org_id AND member_id = ANY ((SELECT @member_ids::uuid[])::uuid[]) AND state = 'pending'
   AND kind IN ('leave', 'correction', 'overtime', 'swap') AND end_date >= @from_date::date AND start_date <= @to_date::date;
 
 -- name: ListTimesheetLeaveTypes :many
