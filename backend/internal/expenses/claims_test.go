@@ -151,3 +151,15 @@ func TestAnotherManagerCannotListAMembersClaims(t *testing.T) {
 	team.OtherManager.Get("/claims?member_id=" + team.Worker.ID.String()).RequireStatus(403)
 	team.OtherManager.Get("/claims/totals?member_id=" + team.Worker.ID.String()).RequireStatus(403)
 }
+
+func TestEveryonesClaimsAreSearchedByTitleAndClaimant(t *testing.T) {
+	team := newTeam(t)
+	submitClaim(team.Worker, buildItem(100))
+	body := buildClaim(team.Colleague, buildItem(200))
+	body["data"] = JSON{"title": "Café with Wen"}
+	team.Colleague.Post("/requests", body).RequireSuccess()
+
+	require.Equal(t, []int{200}, listAmounts(team.Admin, "everyone=true&q=cafe"))
+	require.ElementsMatch(t, []int{100, 200}, listAmounts(team.Admin, "everyone=true&q=wen"))
+	require.Empty(t, listAmounts(team.Admin, "everyone=true&q=wen&status=paid"))
+}

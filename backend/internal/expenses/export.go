@@ -7,8 +7,6 @@ import (
 	"strings"
 	"time"
 
-	"github.com/oapi-codegen/runtime/types"
-
 	"daymark/backend/internal/api"
 	"daymark/backend/internal/audit"
 	"daymark/backend/internal/db"
@@ -23,6 +21,7 @@ const exportBatchSize = 500
 
 var exportHeader = []string{
 	"Claim ID", "Claim", "Member", "Email", "Submitted", "Date", "Category", "Amount", "Currency", "Note", "Receipt", "Paid on", "Reference",
+	"Project", "Customer",
 }
 
 // ExportClaims is for finance and admins.
@@ -32,7 +31,7 @@ func (s *Service) ExportClaims(ctx context.Context, request api.ExportClaimsRequ
 		return nil, err
 	}
 	params := request.Params
-	from, to := optional.Get(params.From, types.Date{}).Time, optional.Get(params.To, types.Date{Time: page.MaxTime}).Time
+	from, to := optional.Get(params.From, api.Date{}).Time, optional.Get(params.To, api.Date{Time: page.MaxTime}).Time
 	if params.From != nil && params.To != nil {
 		if _, err := calendar.NewRange(from, to); err != nil {
 			return nil, err
@@ -46,20 +45,19 @@ func (s *Service) ExportClaims(ctx context.Context, request api.ExportClaimsRequ
 	if err := audit.Record(ctx, s.database.Queries, audit.NewEntry(caller, s.now(), api.AuditCategoryExports, summary)); err != nil {
 		return nil, err
 	}
-	lines := s.readLines(ctx, db.ListClaimLinesForExportParams{
+	rows := s.iterateRows(ctx, db.ListClaimLinesForExportParams{
 		OrgID: caller.OrgID, Status: string(params.Status), FromDate: from, ToDate: to, RowLimit: exportBatchSize,
 		FromAt: calendar.ResolveLocalTime(from, 0, caller.Location), UntilAt: calendar.ResolveLocalTime(calendar.AddDays(to, 1), 0, caller.Location),
 	}, func(line db.ListClaimLinesForExportRow) []spreadsheet.Cell {
 		return toCells(line, org, caller.Location)
 	})
-	download, err := spreadsheet.Export(params.Format, spreadsheet.Table{
-		FileName: fmt.Sprintf("claims-%s-%s", params.Status, s.now().In(caller.Location).Format(time.DateOnly)), Header: exportHeader, Rows: lines,
-	})
+	fileName := fmt.Sprintf("claims-%s-%s", strings.ReplaceAll(string(params.Status), "_", "-"), s.now().In(caller.Location).Format(time.DateOnly))
+	download, err := spreadsheet.Export(params.Format, spreadsheet.Table{FileName: fileName, Header: exportHeader, Rows: rows})
 	return api.ExportClaims200AsteriskResponse{DownloadAsteriskResponse: download}, err
 }
 
-// readLines reads exportBatchSize claims at a time, so memory does not grow with the export.
-func (s *Service) readLines(ctx context.Context, params db.ListClaimLinesForExportParams, convert func(db.ListClaimLinesForExportRow) []spreadsheet.Cell) iter.Seq2[[]spreadsheet.Cell, error] {
+// iterateRows reads exportBatchSize claims at a time, so memory does not grow with the export.
+func (s *Service) iterateRows(ctx context.Context, params db.ListClaimLinesForExportParams, convert func(db.ListClaimLinesForExportRow) []spreadsheet.Cell) iter.Seq2[[]spreadsheet.Cell, error] {
 	return func(yield func([]spreadsheet.Cell, error) bool) {
 		for {
 			lines, err := s.database.ListClaimLinesForExport(ctx, params)
@@ -93,5 +91,6 @@ func toCells(line db.ListClaimLinesForExportRow, org db.Organisation, location *
 		spreadsheet.Date(line.SubmittedAt.In(location)), spreadsheet.Date(line.Date), spreadsheet.Text(line.Category),
 		spreadsheet.Decimal(line.AmountMinor, org.CurrencyExponent), spreadsheet.Text(org.Currency),
 		spreadsheet.Text(optional.Get(line.Note, "")), spreadsheet.Text(receipt), paidOn, spreadsheet.Text(optional.Get(line.Reference, "")),
+		spreadsheet.Text(optional.Get(line.ProjectName, "")), spreadsheet.Text(optional.Get(line.CustomerName, "")),
 	}
 }

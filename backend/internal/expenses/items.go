@@ -10,7 +10,6 @@ import (
 
 	"github.com/bojanz/currency"
 	"github.com/google/uuid"
-	"github.com/oapi-codegen/runtime/types"
 
 	"daymark/backend/internal/api"
 	"daymark/backend/internal/db"
@@ -125,6 +124,6 @@ func findDuplicateIndexes(ctx context.Context, queries *db.Queries, orgID, membe
 
 func toItem(row db.ExpenseItem) api.ExpenseItem {
 	return api.ExpenseItem{
-		Category: row.Category, AmountMinor: row.AmountMinor, Date: types.Date{Time: row.Date}, Note: row.Note, ReceiptFileID: row.ReceiptFileID,
+		Category: row.Category, AmountMinor: row.AmountMinor, Date: api.Date{Time: row.Date}, Note: row.Note, ReceiptFileID: row.ReceiptFileID,
 	}
 }

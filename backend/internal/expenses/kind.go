@@ -4,7 +4,6 @@ import (
 	"context"
 
 	"github.com/google/uuid"
-	"github.com/oapi-codegen/runtime/types"
 
 	"daymark/backend/internal/api"
 	"daymark/backend/internal/db"
@@ -107,7 +106,7 @@ func addClaimDetail(ctx context.Context, queries *db.Queries, caller organisatio
 	}
 	payment, err := queries.GetClaimPayment(ctx, claim.OrgID, claim.ID)
 	if err == nil {
-		detail.Payment = &api.Payment{PaidOn: types.Date{Time: *payment.PaidOn}, Reference: payment.Reference, PaidByName: payment.PaidByName}
+		detail.Payment = &api.Payment{PaidOn: api.Date{Time: *payment.PaidOn}, Reference: payment.Reference, PaidByName: payment.PaidByName}
 	} else if caller.HasPermission(api.PermissionFinance) {
 		detail.AllowedOperations = append(detail.AllowedOperations, api.RequestOperationPay)
 	}

@@ -117,7 +117,7 @@ func (s *Service) notifyClaimants(ctx context.Context, tx *postgres.Tx, orgID uu
 			Body: fmt.Sprintf("%s paid on %s. Reference: %s", subject, payment.PaidOn.Format("2 Jan 2006"), payment.Reference),
 		}
 	}
-	if err := s.notifications.NotifyEach(ctx, tx, orgID, messagesByMember); err != nil {
+	if err := s.notifier.NotifyEach(ctx, tx, orgID, messagesByMember); err != nil {
 		return err
 	}
 	return s.publishToFinance(ctx, tx, orgID, slices.Collect(maps.Keys(messagesByMember))...)

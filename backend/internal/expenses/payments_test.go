@@ -63,7 +63,7 @@ func TestExportHasOneRowPerLine(t *testing.T) {
 	rows := readExport(t, team.Colleague, "status=to_pay&from=2027-03-01&to=2027-03-01")
 	require.Len(t, rows, 2)
 	require.Equal(t, []string{
-		claim.ID.String(), "Expense claim", "Wen Worker", team.Worker.Email, "2027-03-01", "2027-02-26", "Meals", "0.29", "USD", "午餐", "No", "", "",
+		claim.ID.String(), "Expense claim", "Wen Worker", team.Worker.Email, "2027-03-01", "2027-02-26", "Meals", "0.29", "USD", "午餐", "No", "", "", "", "",
 	}, rows[0])
 }
 
@@ -72,4 +72,17 @@ func TestExportDatesPaidClaimsByPayment(t *testing.T) {
 	team.Colleague.Post("/claims/payments", buildPayment("2027-03-05", approveClaim(team, 100))).RequireSuccess()
 	require.Len(t, readExport(t, team.Colleague, "status=paid"), 1)
 	require.Empty(t, readExport(t, team.Colleague, "status=paid&to=2027-03-04"))
+}
+
+func TestExportNamesTheProjectAndTheCustomer(t *testing.T) {
+	team := newTeam(t)
+	project := team.Worker.CreateProject()
+	customer := apitest.Decode[api.Customer](team.Worker.Post("/customers", JSON{"name": "Alder"}))
+	body := buildClaim(team.Worker, buildItem(100))
+	body["data"] = JSON{"project_id": project.ID, "customer_id": customer.ID}
+	team.Worker.Post("/requests", body).RequireSuccess()
+
+	row := readExport(t, team.Colleague, "status=pending")[0]
+
+	require.Equal(t, []string{project.Name, "Alder"}, row[len(row)-2:])
 }

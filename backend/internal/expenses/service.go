@@ -15,11 +15,11 @@ type Service struct {
 	database      *postgres.Database
 	now           func() time.Time
 	hub           *realtime.Hub
-	notifications *notifications.Service
+	notifier      *notifications.Service
 	targetLookups map[TargetKey]workflow.Lookup
 }
 
 // NewService returns the service.
 func NewService(database *postgres.Database, now func() time.Time, hub *realtime.Hub, notifier *notifications.Service) *Service {
-	return &Service{database: database, now: now, hub: hub, notifications: notifier, targetLookups: map[TargetKey]workflow.Lookup{}}
+	return &Service{database: database, now: now, hub: hub, notifier: notifier, targetLookups: map[TargetKey]workflow.Lookup{}}
 }

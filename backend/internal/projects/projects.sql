@@ -41,7 +41,7 @@ FROM projects p
 WHERE p.org_id = @org_id AND p.id = ANY ((SELECT @project_ids::uuid[])::uuid[]);
 
 -- name: ListProjectMembers :many
-SELECT m.id, m.name FROM project_members p
+SELECT m.id, m.name, m.active FROM project_members p
 JOIN members m ON m.org_id = p.org_id AND m.id = p.member_id
 WHERE p.org_id = $1 AND p.project_id = $2
 ORDER BY m.name, m.id;

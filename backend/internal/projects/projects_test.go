@@ -121,6 +121,16 @@ func TestDeactivationHandsOverProjectsAndOpenTasks(t *testing.T) {
 	require.Equal(t, []string{"Open"}, listTaskTitles(team.Manager, "states=todo&states=done"))
 }
 
+func TestProjectOmitsDeactivatedMembers(t *testing.T) {
+	team := apitest.New(t).NewTeam()
+	project := team.Worker.CreateProject()
+
+	team.Admin.PatchMember(team.Worker, JSON{"active": false}).RequireSuccess()
+
+	members := apitest.Decode[api.Project](team.Manager.Get(buildProjectPath(project))).Members
+	require.Equal(t, &[]api.MemberRef{{ID: team.Manager.ID, Name: team.Manager.Name}}, members)
+}
+
 // createProjectWithThread calls the service as another domain does.
 func createProjectWithThread(owner *apitest.Client) api.Project {
 	env, caller := owner.Env, owner.GetCaller()

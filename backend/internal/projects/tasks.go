@@ -2,8 +2,9 @@ package projects
 
 import (
 	"context"
+	"math"
+	"slices"
 	"strings"
-	"time"
 
 	"github.com/google/uuid"
 
@@ -11,202 +12,149 @@ import (
 	"daymark/backend/internal/chat"
 	"daymark/backend/internal/db"
 	"daymark/backend/internal/organisation"
-	"daymark/backend/internal/platform/apperror"
+	"daymark/backend/internal/platform/calendar"
 	"daymark/backend/internal/platform/optional"
-	"daymark/backend/internal/platform/postgres"
-	"daymark/backend/internal/platform/validation"
+	"daymark/backend/internal/platform/page"
 )
 
-var (
-	errArchivedProject = apperror.NewConflict("project_archived", "This project is archived. Restore it to change its tasks.")
-	errMissingAssignee = apperror.NewInvalidField("assignee_id", "A task outside a project needs an assignee.")
-	errInvalidThread   = apperror.NewInvalidField("thread_id", "You’re no longer in that chat.")
-)
+// maxOpenSortKey separates the tasks.sort_key values of open tasks from the higher ones of done tasks.
+const maxOpenSortKey = 0
 
-// CreateTask is for those who may open the project. Any member may create a task without one, by default for themselves.
-func (s *Service) CreateTask(ctx context.Context, request api.CreateTaskRequestObject) (api.CreateTaskResponseObject, error) {
-	caller, input := organisation.GetCaller(ctx), request.Body
-	params := db.CreateTaskParams{
-		OrgID: caller.OrgID, ID: optional.GetID(input.ID), ProjectID: input.ProjectID, ThreadID: input.ThreadID,
-		Title: strings.TrimSpace(input.Title), Description: strings.TrimSpace(optional.Get(input.Description, "")),
-		AssigneeID: input.AssigneeID, Due: optional.FromDate(input.Due), State: optional.Get(input.State, api.TaskStateTodo),
-		CreatedBy: caller.MemberID, CreatedAt: s.now(),
-	}
-	params.DoneAt = s.resolveDoneAt(params.State, nil)
-	if params.ProjectID == nil && params.AssigneeID == nil {
-		params.AssigneeID = &caller.MemberID
-	}
-	task, err := runAssignment(ctx, s.database, func(tx *postgres.Tx) (api.Task, error) {
-		row, err := tx.GetTask(ctx, caller.OrgID, params.ID)
-		if postgres.IsNoRows(err) {
-			row, err = s.storeTask(ctx, tx, caller, params)
-		}
-		if err != nil {
-			return api.Task{}, err
-		}
-		if row.CreatedBy != caller.MemberID {
-			return api.Task{}, apperror.ErrIDConflict
-		}
-		return s.buildTask(ctx, tx.Queries, caller, row)
-	})
-	return api.CreateTask201JSONResponse(task), err
-}
+var openStates = []api.TaskState{api.TaskStateTodo, api.TaskStateDoing}
 
-// storeTask returns the new task, or the one that a concurrent request stored under the same id.
-func (s *Service) storeTask(ctx context.Context, tx *postgres.Tx, caller organisation.Caller, params db.CreateTaskParams) (db.TaskDetail, error) {
-	if err := checkNewTask(ctx, tx, caller, params); err != nil {
-		return db.TaskDetail{}, err
+// ListTasks lists a project's tasks for those who may open it, or else a member's own outside archived projects,
+// as far as the caller sees them.
+func (s *Service) ListTasks(ctx context.Context, request api.ListTasksRequestObject) (api.ListTasksResponseObject, error) {
+	caller, params, queries := organisation.GetCaller(ctx), request.Params, s.database.Queries
+	query := buildTaskQuery(caller, optional.Get(params.States, openStates))
+	query.ParentID = optional.Get(params.MemberID, caller.MemberID)
+	if err := organisation.RequireInScope(ctx, queries, caller, query.ParentID); err != nil {
+		return nil, err
 	}
-	rowCount, err := tx.CreateTask(ctx, params)
+	after, err := page.Parse(params.Cursor, params.Limit, query.AfterKey)
 	if err != nil {
-		return db.TaskDetail{}, err
+		return nil, err
 	}
-	task, err := tx.GetTask(ctx, caller.OrgID, params.ID)
-	if err != nil || rowCount == 0 {
-		return task, err
+	query.Search, query.AfterKey, query.AfterID, query.RowLimit = strings.TrimSpace(optional.Get(params.Q, "")), after.Key, after.ID, after.RowLimit()
+	rows, err := queryTasks(ctx, queries, caller, params.ProjectID, query)
+	if err != nil {
+		return nil, err
 	}
-	if err := s.applyAssignment(ctx, tx, caller, task); err != nil {
-		return task, err
+	rows, nextCursor := page.Cut(rows, after, func(row db.TaskDetail) (int, uuid.UUID) { return row.SortKey, row.ID })
+	if query.ParentID != caller.MemberID {
+		if rows, err = filterVisibleTasks(ctx, queries, caller, rows); err != nil {
+			return nil, err
+		}
 	}
-	return task, s.publishTaskChange(ctx, tx, task)
+	tasks, err := s.buildTasks(ctx, queries, caller, rows)
+	return api.ListTasks200JSONResponse{Items: tasks, NextCursor: nextCursor}, err
 }
 
-func checkNewTask(ctx context.Context, tx *postgres.Tx, caller organisation.Caller, params db.CreateTaskParams) error {
-	if params.ProjectID != nil {
-		project, err := lockVisibleProject(ctx, tx, caller, *params.ProjectID)
-		if err != nil {
-			return err
-		}
-		if project.State == api.ProjectStateArchived {
-			return errArchivedProject
-		}
+// buildTaskQuery selects caller's tasks. Its key range keeps a list of open tasks from reading the done ones.
+func buildTaskQuery(caller organisation.Caller, states []api.TaskState) db.ListAssignedTasksParams {
+	query := db.ListAssignedTasksParams{
+		OrgID: caller.OrgID, ParentID: caller.MemberID, AfterKey: math.MinInt, MaxKey: maxOpenSortKey,
+		States: page.Map(states, func(state api.TaskState) string { return string(state) }),
 	}
-	if params.ThreadID != nil {
-		isMember, err := chat.IsThreadMember(ctx, tx.Queries, caller, *params.ThreadID)
-		if err != nil {
-			return err
-		}
-		if !isMember {
-			return errInvalidThread
-		}
+	if slices.Contains(states, api.TaskStateDone) {
+		query.MaxKey = math.MaxInt
 	}
-	return checkAssignee(ctx, tx.Queries, caller.OrgID, params.ProjectID, params.AssigneeID)
+	return query
 }
 
-func checkAssignee(ctx context.Context, queries *db.Queries, orgID uuid.UUID, projectID, assigneeID *uuid.UUID) error {
-	if assigneeID != nil {
-		return chat.RequireActiveMembers(ctx, queries, orgID, "assignee_id", *assigneeID)
-	}
+func queryTasks(ctx context.Context, queries *db.Queries, caller organisation.Caller, projectID *uuid.UUID, query db.ListAssignedTasksParams) ([]db.TaskDetail, error) {
 	if projectID == nil {
-		return errMissingAssignee
+		return queries.ListAssignedTasks(ctx, query)
 	}
-	return nil
-}
-
-// checkReassignment refuses a caller who has left the project, because the new assignee would join it.
-func checkReassignment(ctx context.Context, queries *db.Queries, caller organisation.Caller, projectID, assigneeID *uuid.UUID) error {
-	if projectID != nil {
-		if err := RequireProject(ctx, queries, caller, *projectID); err != nil {
-			return err
-		}
+	if err := RequireProject(ctx, queries, caller, *projectID); err != nil {
+		return nil, err
 	}
-	return checkAssignee(ctx, queries, caller.OrgID, projectID, assigneeID)
+	query.ParentID = *projectID
+	return queries.ListProjectTasks(ctx, db.ListProjectTasksParams(query))
 }
 
-// checkDue validates the due date of a patch, whose nullable type cannot carry a validate tag.
-func checkDue(due *api.Date) error {
-	return validation.ValidateRequest(struct {
-		Due *api.Date `json:"due" validate:"omitnil,calendar_date"`
-	}{due})
-}
-
-// UpdateTask is for those who may open the task. Reassigning a project's task is for those who may open the project.
-func (s *Service) UpdateTask(ctx context.Context, request api.UpdateTaskRequestObject) (api.UpdateTaskResponseObject, error) {
+// GetTask is for its author, its assignee, admins and those who may open its project.
+func (s *Service) GetTask(ctx context.Context, request api.GetTaskRequestObject) (api.GetTaskResponseObject, error) {
 	caller := organisation.GetCaller(ctx)
-	task, err := runAssignment(ctx, s.database, func(tx *postgres.Tx) (api.Task, error) {
-		stored, err := lockWritableTask(ctx, tx, caller, request.ID)
-		if err != nil {
-			return api.Task{}, err
-		}
-		updated, err := s.patchTask(ctx, tx, caller, stored, *request.Body)
-		if err != nil {
-			return api.Task{}, err
-		}
-		if err := s.publishTaskChange(ctx, tx, updated, listParticipantIDs(stored)...); err != nil {
-			return api.Task{}, err
-		}
-		return s.buildTask(ctx, tx.Queries, caller, updated)
+	row, err := loadVisibleTask(ctx, s.database.Queries, caller, request.ID)
+	if err != nil {
+		return nil, err
+	}
+	task, err := s.buildTask(ctx, s.database.Queries, caller, row)
+	return api.GetTask200JSONResponse(task), err
+}
+
+// ListUrgentTasks returns caller's open tasks by due date, undated last.
+func (s *Service) ListUrgentTasks(ctx context.Context, queries *db.Queries, caller organisation.Caller, limit int) ([]api.Task, error) {
+	query := buildTaskQuery(caller, openStates)
+	query.RowLimit = limit
+	rows, err := queries.ListAssignedTasks(ctx, query)
+	if err != nil {
+		return nil, err
+	}
+	return s.buildTasks(ctx, queries, caller, rows)
+}
+
+// ListDueTasks returns caller's open tasks that are due today or overdue, oldest first.
+func (s *Service) ListDueTasks(ctx context.Context, queries *db.Queries, caller organisation.Caller, limit int) ([]api.Task, error) {
+	today := calendar.GetDate(s.now(), caller.Location)
+	tasks, err := s.ListUrgentTasks(ctx, queries, caller, limit)
+	return slices.DeleteFunc(tasks, func(task api.Task) bool { return task.Due == nil || task.Due.After(today) }), err
+}
+
+// SearchTasks returns the tasks that caller may open and whose title or description contains term, open ones first.
+func (s *Service) SearchTasks(ctx context.Context, queries *db.Queries, caller organisation.Caller, term string, limit int) ([]api.Task, error) {
+	rows, err := queries.SearchTasks(ctx, db.SearchTasksParams{
+		OrgID: caller.OrgID, MemberID: caller.MemberID, ScopeID: caller.ScopeID(), Search: term, RowLimit: limit,
 	})
-	return api.UpdateTask200JSONResponse(task), err
+	if err != nil {
+		return nil, err
+	}
+	return s.buildTasks(ctx, queries, caller, rows)
 }
 
-func (s *Service) patchTask(ctx context.Context, tx *postgres.Tx, caller organisation.Caller, stored db.TaskDetail, patch api.TaskPatch) (db.TaskDetail, error) {
-	params := db.UpdateTaskParams{
-		OrgID: caller.OrgID, ID: stored.ID, Due: stored.Due, State: optional.Get(patch.State, stored.State),
-		Title: strings.TrimSpace(optional.Get(patch.Title, stored.Title)), Description: strings.TrimSpace(optional.Get(patch.Description, stored.Description)),
-		AssigneeID: optional.Apply(patch.AssigneeID, stored.AssigneeID),
+// LoadTaskCards is the chat.CardLoader of tasks.
+func LoadTaskCards(ctx context.Context, queries *db.Queries, caller organisation.Caller, taskIDs []uuid.UUID) (map[uuid.UUID]api.Card, error) {
+	rows, err := queries.ListTasksByID(ctx, caller.OrgID, taskIDs)
+	if err != nil {
+		return nil, err
 	}
-	params.DoneAt = s.resolveDoneAt(params.State, stored.DoneAt)
-	if patch.Due.IsSpecified() {
-		due := optional.Apply(patch.Due, nil)
-		if err := checkDue(due); err != nil {
-			return stored, err
+	rows, err = filterVisibleTasks(ctx, queries, caller, rows)
+	cards := make(map[uuid.UUID]api.Card, len(rows))
+	for _, row := range rows {
+		subtitle := optional.Get(row.AssigneeName, "Unassigned")
+		if row.ProjectName != nil {
+			subtitle = *row.ProjectName + " · " + subtitle
 		}
-		params.Due = optional.FromDate(due)
+		cards[row.ID] = api.Card{Title: &row.Title, Subtitle: &subtitle, TaskState: &row.State}
 	}
-	isReassigned := !optional.IsEqual(params.AssigneeID, stored.AssigneeID)
-	if isReassigned {
-		if err := checkReassignment(ctx, tx.Queries, caller, stored.ProjectID, params.AssigneeID); err != nil {
-			return stored, err
-		}
-	}
-	if err := tx.UpdateTask(ctx, params); err != nil {
-		return stored, err
-	}
-	updated, err := tx.GetTask(ctx, caller.OrgID, stored.ID)
-	if err != nil || !isReassigned {
-		return updated, err
-	}
-	return updated, s.applyAssignment(ctx, tx, caller, updated)
+	return cards, err
 }
 
-// DeleteTask is for its author and those who may change its project, which includes admins.
-func (s *Service) DeleteTask(ctx context.Context, request api.DeleteTaskRequestObject) (api.DeleteTaskResponseObject, error) {
-	caller := organisation.GetCaller(ctx)
-	err := s.database.RunInTx(ctx, func(tx *postgres.Tx) error {
-		task, err := lockWritableTask(ctx, tx, caller, request.ID)
-		if err != nil {
-			return err
-		}
-		if !canDeleteTask(caller, task) {
-			return apperror.ErrForbidden
-		}
-		if err := tx.DeleteTask(ctx, caller.OrgID, task.ID); err != nil {
-			return err
-		}
-		return s.publishTaskChange(ctx, tx, task)
-	})
-	return api.DeleteTask204Response{}, err
+func (s *Service) buildTask(ctx context.Context, queries *db.Queries, caller organisation.Caller, row db.TaskDetail) (api.Task, error) {
+	tasks, err := s.buildTasks(ctx, queries, caller, []db.TaskDetail{row})
+	if err != nil {
+		return api.Task{}, err
+	}
+	return tasks[0], nil
 }
 
-// lockWritableTask locks a task that caller may open, and its project. It returns a 409 in an archived project.
-func lockWritableTask(ctx context.Context, tx *postgres.Tx, caller organisation.Caller, taskID uuid.UUID) (db.TaskDetail, error) {
-	if err := tx.LockProjectOfTask(ctx, caller.OrgID, taskID); err != nil {
-		return db.TaskDetail{}, err
+// buildTasks converts rows, and keeps the origins that caller may open. It runs no query for tasks without an origin.
+func (s *Service) buildTasks(ctx context.Context, queries *db.Queries, caller organisation.Caller, rows []db.TaskDetail) ([]api.Task, error) {
+	threadIDs, err := chat.FilterJoinedThreads(ctx, queries, caller, chat.CollectIDs(rows, func(row db.TaskDetail) *uuid.UUID { return row.ThreadID }))
+	if err != nil {
+		return nil, err
 	}
-	if err := tx.LockTask(ctx, caller.OrgID, taskID); err != nil {
-		return db.TaskDetail{}, err
-	}
-	task, err := loadVisibleTask(ctx, tx.Queries, caller, taskID)
-	if err == nil && task.IsArchived {
-		err = errArchivedProject
-	}
-	return task, err
-}
-
-func (s *Service) resolveDoneAt(state api.TaskState, storedDoneAt *time.Time) *time.Time {
-	if state != api.TaskStateDone {
-		return nil
-	}
-	return new(optional.Get(storedDoneAt, s.now()))
+	requestIDs, err := s.filterOpenableRecords(ctx, queries, caller, api.CardTypeRequest,
+		chat.CollectIDs(rows, func(row db.TaskDetail) *uuid.UUID { return row.RequestID }))
+	return page.Map(rows, func(row db.TaskDetail) api.Task {
+		task := api.Task{
+			ID: row.ID, ProjectID: row.ProjectID, ProjectName: row.ProjectName, Title: row.Title, Description: row.Description,
+			AssigneeID: row.AssigneeID, AssigneeName: row.AssigneeName, State: row.State,
+			CommentCount: row.CommentCount, CanDelete: canDeleteTask(caller, row) && !row.IsArchived, IsArchived: row.IsArchived,
+			ThreadID: keepListedID(row.ThreadID, threadIDs), RequestID: keepListedID(row.RequestID, requestIDs),
+		}
+		task.Due = optional.ToDate(row.Due)
+		return task
+	}), err
 }

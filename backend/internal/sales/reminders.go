@@ -57,5 +57,5 @@ func (s *Service) notifyMember(ctx context.Context, tx *postgres.Tx, orgID, memb
 	message.Kind = api.NotificationKindSales
 	memberIDs := []uuid.UUID{memberID}
 	s.hub.Publish(tx, orgID, memberIDs, api.LiveEvent{Topic: api.LiveTopicSales})
-	return s.notifications.Notify(ctx, tx, orgID, memberIDs, message)
+	return s.notifier.Notify(ctx, tx, orgID, memberIDs, message)
 }

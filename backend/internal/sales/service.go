@@ -16,16 +16,16 @@ import (
 
 // Service implements the operations tagged `sales`, and the costs of a project.
 type Service struct {
-	database      *postgres.Database
-	now           func() time.Time
-	hub           *realtime.Hub
-	notifications *notifications.Service
-	projects      *projects.Service
+	database *postgres.Database
+	now      func() time.Time
+	hub      *realtime.Hub
+	notifier *notifications.Service
+	projects *projects.Service
 }
 
 // NewService returns the service.
 func NewService(database *postgres.Database, now func() time.Time, hub *realtime.Hub, notifier *notifications.Service, projectsService *projects.Service) *Service {
-	return &Service{database: database, now: now, hub: hub, notifications: notifier, projects: projectsService}
+	return &Service{database: database, now: now, hub: hub, notifier: notifier, projects: projectsService}
 }
 
 // publishChange tells everyone who sees the customer or one of its opportunities at this point of tx.

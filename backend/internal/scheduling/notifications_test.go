@@ -89,7 +89,7 @@ func TestShiftIsAnnouncedOnce(t *testing.T) {
 	admin.AddShift(worker, "2027-03-02", getDayTemplate(admin))
 
 	require.Empty(t, sendReminders(worker, 8, 25))
-	require.Equal(t, []string{"Your shift starts at 09:00 | Day"}, sendReminders(worker, 8, 30))
+	require.Equal(t, []string{"Your shift starts at 09:00 | Day, 09:00–18:00"}, sendReminders(worker, 8, 30))
 	require.Len(t, sendReminders(worker, 8, 35), 1)
 }
 

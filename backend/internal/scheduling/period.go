@@ -4,6 +4,7 @@ import (
 	"fmt"
 	"time"
 
+	"daymark/backend/internal/api"
 	"daymark/backend/internal/db"
 	"daymark/backend/internal/platform/calendar"
 )
@@ -34,4 +35,14 @@ func parseTimeOfDay(value string) (int, error) {
 
 func formatTimeOfDay(minuteOfDay int) string {
 	return fmt.Sprintf("%02d:%02d", minuteOfDay/60, minuteOfDay%60)
+}
+
+// buildShift returns the shift that a template gives on date, without an id, a member or the grace.
+func buildShift(row db.ListActiveShiftTemplatesRow, date time.Time, location *time.Location) api.Shift {
+	template := row.ShiftTemplate
+	startsAt, endsAt := computePeriod(template, date, location)
+	return api.Shift{
+		Date: api.Date{Time: date}, TemplateID: template.ID, Name: template.Name, StartsAt: startsAt, EndsAt: endsAt,
+		SiteID: template.SiteID, SiteName: row.SiteName,
+	}
 }

@@ -73,7 +73,8 @@ func buildReminder(clockType api.ClockType, row db.ClaimShiftRemindersRow) (noti
 	dueTime := row.DueAt.In(location).Format(timeLayout)
 	message := notifications.Message{Kind: api.NotificationKindReminder, Link: &api.Link{Type: api.LinkTypeClock}}
 	if clockType == api.ClockTypeIn {
-		message.Title, message.Body = "Your shift starts at "+dueTime, row.Name+describeSite(row.SiteName)
+		shift := api.Shift{Name: row.Name, StartsAt: row.StartsAt, EndsAt: row.EndsAt, SiteName: row.SiteName}
+		message.Title, message.Body = "Your shift starts at "+dueTime, describeWork(shift, location)
 	} else {
 		message.Title, message.Body = "Still at work?", fmt.Sprintf("Your shift ended at %s and you haven’t clocked out.", dueTime)
 	}

@@ -50,7 +50,7 @@ WITH due AS (
     ON CONFLICT DO NOTHING
     RETURNING org_id, member_id, due_at
 )
-SELECT due.org_id, due.member_id, due.name, due.site_name, due.timezone, due.due_at
+SELECT due.org_id, due.member_id, due.name, due.starts_at, due.ends_at, due.site_name, due.timezone, due.due_at
 FROM due
 JOIN claimed ON claimed.org_id = due.org_id AND claimed.member_id = due.member_id AND claimed.due_at = due.due_at;
 

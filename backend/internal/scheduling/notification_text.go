@@ -89,13 +89,14 @@ func describeCounts(changes []shiftChange) string {
 
 // describeShift returns text such as "Tue 2 Mar: Day, 09:00–18:00 at Depot".
 func describeShift(date time.Time, shift api.Shift, location *time.Location) string {
-	return fmt.Sprintf("%s: %s, %s–%s%s", date.Format(dateLayout), shift.Name,
-		shift.StartsAt.In(location).Format(timeLayout), shift.EndsAt.In(location).Format(timeLayout), describeSite(shift.SiteName))
+	return date.Format(dateLayout) + ": " + describeWork(shift, location)
 }
 
-func describeSite(siteName *string) string {
-	if siteName == nil {
-		return ""
+// describeWork returns text such as "Day, 09:00–18:00 at Depot".
+func describeWork(shift api.Shift, location *time.Location) string {
+	text := fmt.Sprintf("%s, %s–%s", shift.Name, shift.StartsAt.In(location).Format(timeLayout), shift.EndsAt.In(location).Format(timeLayout))
+	if shift.SiteName != nil {
+		text += " at " + *shift.SiteName
 	}
-	return " at " + *siteName
+	return text
 }
