@@ -28,7 +28,12 @@ import { useApprovalFlows } from './queries';
 import { describeSteps } from './stepDrafts';
 
 /** The other kinds have only their preset form. */
-const CREATABLE_KINDS: RequestKind[] = ['general', 'service', 'leave', 'expense'];
+const CREATABLE_KINDS: { value: RequestKind; description: string }[] = [
+  { value: 'general', description: 'Only the fields that you add' },
+  { value: 'service', description: 'Becomes a task when it is approved' },
+  { value: 'leave', description: 'Has dates and uses a leave balance' },
+  { value: 'expense', description: 'Has items and is paid by finance' },
+];
 
 const MODES = [
   { value: 'edit', label: 'Edit' },
@@ -70,7 +75,8 @@ function FormBuilder({ template, flows }: { template?: FormTemplate; flows: Appr
     successMessage: 'Form saved',
     onSuccess: () => navigation.goBack(),
   });
-  const { kind, fields } = form.values;
+  const { kind, fields, flow_id } = form.values;
+  const flow = flows.find(({ id }) => id === flow_id);
 
   function saveForm() {
     // Errors show beside the inputs, which the preview hides.
@@ -93,12 +99,16 @@ function FormBuilder({ template, flows }: { template?: FormTemplate; flows: Appr
             <SelectField
               {...form.bindField('kind')}
               label="Kind"
-              options={CREATABLE_KINDS.map((value) => ({ value, label: KINDS[value].label }))}
+              options={CREATABLE_KINDS.map((option) => ({
+                ...option,
+                label: KINDS[option.value].label,
+              }))}
             />
           )}
           <SelectField
             {...form.bindField('flow_id')}
             label="Approval flow"
+            hint={flow && `Goes to ${describeSteps(flow.steps)}`}
             options={flows.map(({ id, name, steps }) => ({
               value: id,
               label: name,
@@ -123,7 +133,7 @@ function FormBuilder({ template, flows }: { template?: FormTemplate; flows: Appr
             kind={kind}
             shouldShowErrors={form.hasFieldErrors}
           />
-          {template && CREATABLE_KINDS.includes(kind) && (
+          {template && CREATABLE_KINDS.some(({ value }) => value === kind) && (
             <RemoveButton
               verb="Archive"
               noun="form"

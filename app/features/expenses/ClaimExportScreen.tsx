@@ -1,12 +1,20 @@
 import { useState } from 'react';
 
 import type { ExportFormat } from '../../api/schema';
-import { Button, DateField, Field, Screen, SegmentedControl, Text } from '../../components';
-import { ExportFormatField } from '../../components/fields/ExportFormatField';
+import {
+  Button,
+  DateField,
+  ExportFormatField,
+  Field,
+  Screen,
+  SegmentedControl,
+  Text,
+} from '../../components';
 import { useApi, useFormat, useIsOffline } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { useFileExport } from '../files';
 import { PAYMENT_STATUS_OPTIONS } from './paymentStatuses';
+import { useClaimTotals } from './queries';
 
 /** Shares a spreadsheet of the claims to pay, or of those paid in a period. */
 export function ClaimExportScreen({ route }: ScreenProps<'ClaimExport'>) {
@@ -17,6 +25,11 @@ export function ClaimExportScreen({ route }: ScreenProps<'ClaimExport'>) {
   const [format, setFormat] = useState<ExportFormat>('xlsx');
   const [from, setFrom] = useState(`${today.slice(0, 7)}-01`);
   const [to, setTo] = useState(today);
+  const totals = useClaimTotals({ everyone: true }).data;
+  const hasPayableClaims = totals?.some(
+    (total) => total.status === 'to_pay' && total.claim_count > 0,
+  );
+  const isExportEmpty = status === 'to_pay' && hasPayableClaims === false;
   const exportFile = useFileExport(() =>
     api.download('/claims/export', {
       query: { format, status, ...(status === 'paid' && { from, to }) },
@@ -31,13 +44,16 @@ export function ClaimExportScreen({ route }: ScreenProps<'ClaimExport'>) {
           label="Export"
           icon="share-outline"
           isLoading={exportFile.isPending}
-          isDisabled={isOffline}
+          isDisabled={isOffline || isExportEmpty}
           onPress={() => exportFile.run()}
         />
       }
     >
       <Text color="muted">The file has one row for each item of a claim.</Text>
-      <Field label="Claims">
+      <Field
+        label="Claims"
+        hint={isExportEmpty ? 'There is nothing to pay, so nothing to export.' : undefined}
+      >
         <SegmentedControl options={PAYMENT_STATUS_OPTIONS} value={status} onChange={setStatus} />
       </Field>
       {status === 'paid' && (

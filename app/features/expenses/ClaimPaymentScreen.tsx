@@ -29,7 +29,7 @@ export function ClaimPaymentScreen({ navigation, route }: ScreenProps<'ClaimPaym
       <Card>
         <TotalRow label={claimCount} totalMinor={totalMinor} />
       </Card>
-      <DateField {...form.bindField('paid_on')} label="Paid on" />
+      <DateField {...form.bindField('paid_on')} label="Paid on" maximumDate={today} />
       <TextField
         {...form.bindField('reference')}
         label="Reference"

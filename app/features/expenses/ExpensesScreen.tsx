@@ -4,18 +4,21 @@ import type { ClaimStatus } from '../../api/schema';
 import { Button, ChipRow, PagedList, Screen } from '../../components';
 import { useMember } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
-import { CLAIM_STATUSES } from '../../theme';
 import { joinParts } from '../../utils/text';
-import { ClaimRow } from './components/ClaimRow';
+import { RequestRow } from '../workflow/components/RequestRow';
 import { ClaimTotals } from './components/ClaimTotals';
 import { useClaims, useClaimTotals } from './queries';
 
 type Filter = ClaimStatus | 'all';
 
-const STATUSES: ClaimStatus[] = ['pending', 'to_pay', 'paid', 'returned', 'draft', 'closed'];
 const FILTERS: { value: Filter; label: string }[] = [
   { value: 'all', label: 'All' },
-  ...STATUSES.map((value) => ({ value, label: CLAIM_STATUSES[value].label })),
+  { value: 'pending', label: 'Pending' },
+  { value: 'to_pay', label: 'Approved' },
+  { value: 'paid', label: 'Paid' },
+  { value: 'returned', label: 'Returned' },
+  { value: 'draft', label: 'Drafts' },
+  { value: 'closed', label: 'Closed' },
 ];
 
 /** The claims of the caller or of another member, with their totals by status. */
@@ -52,7 +55,7 @@ export function ExpensesScreen({ navigation, route }: ScreenProps<'Expenses'>) {
         query={{ ...claims, refetch: () => Promise.all([claims.refetch(), totals.refetch()]) }}
         search={{ placeholder: 'Search claims', onSearch: setSearch }}
         getKey={(claim) => claim.id}
-        renderItem={(claim) => <ClaimRow claim={claim} />}
+        renderItem={(claim) => <RequestRow request={claim} />}
         header={
           <>
             {!search && (
@@ -68,6 +71,8 @@ export function ExpensesScreen({ navigation, route }: ScreenProps<'Expenses'>) {
           message: isOwn
             ? 'Claim what you spent for work, with a photo of each receipt.'
             : 'Claims show here once they are submitted.',
+          action:
+            filter === 'all' ? undefined : { label: 'Show all', onPress: () => setFilter('all') },
         }}
       />
     </Screen>

@@ -37,7 +37,7 @@ function MileageSettingsForm({ settings }: { settings: MileageSettings }) {
       api.put('/mileage/settings', {
         body: { unit, rate_minor: parseRate(rate_minor, exponent).rateMinor },
       }),
-    successMessage: 'Mileage saved',
+    successMessage: 'Mileage settings saved',
     onSuccess: () => navigation.goBack(),
   });
 

@@ -54,9 +54,10 @@ export function ToPayScreen({ navigation }: ScreenProps<'ToPay'>) {
     else if (requestIds.length < MAX_SELECTED_CLAIMS) setSelectedIds([...selectedIds, id]);
   }
 
-  function selectAll() {
-    setSelectedIds(payableClaims.slice(0, MAX_SELECTED_CLAIMS).map(({ id }) => id));
-  }
+  const selectableClaims = payableClaims.slice(0, MAX_SELECTED_CLAIMS);
+  const isListPartial = claims.hasNextPage || selectableClaims.length < payableClaims.length;
+  const selectAllLabel = isListPartial ? `Select first ${selectableClaims.length}` : 'Select all';
+  const selectAll = () => setSelectedIds(selectableClaims.map(({ id }) => id));
 
   return (
     <Screen
@@ -73,7 +74,11 @@ export function ToPayScreen({ navigation }: ScreenProps<'ToPay'>) {
         payableClaims.length > 0 && (
           <>
             <TotalRow
-              label={`${formatCount(requestIds.length, 'claim')} selected`}
+              label={
+                hasSelection
+                  ? `${formatCount(requestIds.length, 'claim')} selected`
+                  : 'Select the claims to pay'
+              }
               totalMinor={totalMinor}
             />
             <Button
@@ -111,7 +116,7 @@ export function ToPayScreen({ navigation }: ScreenProps<'ToPay'>) {
                 action={
                   hasSelection
                     ? { label: 'Clear selection', onPress: () => setSelectedIds([]) }
-                    : { label: 'Select all', onPress: selectAll }
+                    : { label: selectAllLabel, onPress: selectAll }
                 }
               />
             )}

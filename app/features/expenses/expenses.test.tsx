@@ -1,37 +1,27 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
+  buildFormTemplate,
   buildPage,
+  buildRequest,
   createMemoryServer,
   enterText,
   pressButton,
   renderScreen,
 } from '../../../tests/support';
-import type { ExpenseItemInput, Request, RequestPreview } from '../../api/schema';
+import type { ExpenseItemInput, RequestPreview } from '../../api/schema';
 import { workflowScreens } from '../workflow/routes';
+import * as categoryIcons from './categoryIcons';
 import { expensesScreens } from './routes';
+
+// The preview's debounce timer would otherwise fire outside act().
+beforeEach(() => jest.useFakeTimers());
 
 const MEALS = { category: 'Meals', amount_minor: 1250, date: '2027-01-20' };
 const TRANSPORT = { category: 'Transport', amount_minor: 725, date: '2027-01-20' };
 
-function buildClaim(id: string, member_name: string, total_minor: number): Request {
-  return {
-    id,
-    member_name,
-    total_minor,
-    member_id: id,
-    template_id: 'claim',
-    template_name: 'Expense claim',
-    kind: 'expense',
-    title: 'Client visit',
-    state: 'approved',
-    step: 0,
-    step_number: 1,
-    step_count: 1,
-    revision: 1,
-    approver_names: [],
-    updated_at: '2027-01-21T09:00:00Z',
-  };
+function buildClaim(id: string, member_name: string, total_minor: number) {
+  return buildRequest({ id, member_name, total_minor, kind: 'expense', state: 'approved' });
 }
 
 async function renderClaimForm(
@@ -39,19 +29,7 @@ async function renderClaimForm(
   preview?: Partial<RequestPreview>,
 ) {
   const server = createMemoryServer();
-  server.handle('get', '/form-templates', () =>
-    buildPage([
-      {
-        id: 'claim',
-        name: 'Expense claim',
-        kind: 'expense',
-        flow_id: 'flow',
-        flow_name: 'Manager',
-        fields: [],
-        archived: false,
-      },
-    ]),
-  );
+  server.database.formTemplates.push(buildFormTemplate({ kind: 'expense' }));
   server.handle('post', '/request-previews', () => ({
     chain: [],
     total_minor: 0,
@@ -59,8 +37,6 @@ async function renderClaimForm(
     fields: {},
     ...preview,
   }));
-  server.handle('post', '/requests', () => buildClaim('1', 'Ana Ortiz', 0));
-  server.hang('get', '/requests/{id}');
   await renderScreen(workflowScreens, 'RequestForm', {
     server,
     params: { kind: 'expense', initialItems },
@@ -77,13 +53,21 @@ async function fillItem(category: string, amount: string) {
 }
 
 describe('New claim', () => {
-  test('totals and submits the item that is still open', async () => {
+  test('totals the item that is still open', async () => {
+    await renderClaimForm([MEALS]);
+
+    await pressButton('Add item');
+    await enterText('Amount', '7,25');
+
+    expect(screen.getByText('£19.75')).toBeOnTheScreen();
+  });
+
+  test('submits the item that is still open', async () => {
     const { getSubmittedItems } = await renderClaimForm();
 
     await fillItem('Meals', '12.50');
     await pressButton('Add item');
     await fillItem('Transport', '7,25');
-    expect(screen.getByText('£19.75')).toBeOnTheScreen();
     await pressButton('Submit claim');
 
     await waitFor(() =>
@@ -132,9 +116,22 @@ describe('New claim', () => {
 
     await waitFor(() =>
       expect(screen.getByRole('button', { name: /Transport/ })).toHaveTextContent(
-        /Same date, category and amount/,
+        /Possible duplicate/,
       ),
     );
+  });
+
+  test('typing in an item renders no other item', async () => {
+    // A row calls this function each time it renders.
+    const getCategoryIcon = jest.spyOn(categoryIcons, 'getCategoryIcon');
+    await renderClaimForm([{ ...MEALS, category: 'Tolls' }]);
+    await pressButton('Add item');
+    expect(getCategoryIcon).toHaveBeenCalledWith('Tolls');
+    getCategoryIcon.mockClear();
+
+    await enterText('Amount', '7');
+
+    expect(getCategoryIcon).not.toHaveBeenCalledWith('Tolls');
   });
 
   test('offers no 51st item', async () => {
@@ -164,6 +161,15 @@ describe('Payments', () => {
         { body: { request_ids: ['2'], reference: 'BACS 1' } },
       ]),
     );
+  });
+
+  test('offers no export while there is nothing to pay', async () => {
+    const server = createMemoryServer({ permissions: ['finance'] });
+    await renderScreen(expensesScreens, 'ClaimExport', { server, params: { status: 'to_pay' } });
+
+    await screen.findByText(/nothing to export/);
+
+    expect(screen.getByRole('button', { name: 'Export' })).toBeDisabled();
   });
 
   test('is not available without the finance permission', async () => {

@@ -1,8 +1,14 @@
 import { useState } from 'react';
 
 import type { Request } from '../../api/schema';
-import { Card, QueryScreen, QueryState, Screen, SectionHeader } from '../../components';
-import { CommentInput } from '../../components/CommentInput';
+import {
+  Card,
+  CommentInput,
+  QueryScreen,
+  QueryState,
+  Screen,
+  SectionHeader,
+} from '../../components';
 import { useApi, useIsOffline } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { ShareToChatButton } from '../chat/components/ShareToChatButton';
@@ -12,9 +18,10 @@ import { ReassignSheet } from './components/ReassignSheet';
 import { CommentSheet, type CommentAction } from './detail/CommentSheet';
 import { DetailActions, hasActions } from './detail/DetailActions';
 import { History } from './detail/History';
+import { RequestSkeleton } from './detail/RequestSkeleton';
 import { SummaryCard } from './detail/SummaryCard';
 import type { KindDetailProps } from './kindDefinition';
-import { isCustomKind, KINDS } from './kinds';
+import { KINDS } from './kinds';
 import { useRequest } from './queries';
 
 function SubmittedSections({ request, detail }: KindDetailProps) {
@@ -40,7 +47,7 @@ function SubmittedSections({ request, detail }: KindDetailProps) {
       <Card>
         <ChainTimeline chain={detail.chain} request={request} />
       </Card>
-      <History events={detail.history} />
+      <History detail={detail} />
       <CommentInput submit={postComment} />
       <ReassignSheet request={reassignedRequest} onClose={() => setReassignedRequest(undefined)} />
     </>
@@ -58,10 +65,12 @@ export function RequestDetailScreen({ route }: ScreenProps<'RequestDetail'>) {
 
   function renderDetail(props: KindDetailProps) {
     const { request } = props;
+    // A leave title names the type. Any other can be long, and the summary card covers it.
+    const title = request.kind === 'leave' ? request.title : request.template_name;
     return (
       <Screen
         key={request.id}
-        title={isCustomKind(request.kind) ? request.template_name : request.title}
+        title={title}
         action={
           request.state !== 'draft' && (
             <ShareToChatButton card={{ type: 'request', id: request.id }} />
@@ -88,7 +97,7 @@ export function RequestDetailScreen({ route }: ScreenProps<'RequestDetail'>) {
   }
 
   return (
-    <QueryScreen title="Request" query={query}>
+    <QueryScreen title="Request" query={query} skeleton={<RequestSkeleton />}>
       {(request) => request.detail && renderDetail({ request, detail: request.detail })}
     </QueryScreen>
   );

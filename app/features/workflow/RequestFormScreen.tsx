@@ -8,6 +8,7 @@ import { RequestForm } from './form/RequestForm';
 import { useFormTemplate, useFormTemplates, useRequest } from './queries';
 import type { WorkflowParams } from './routes';
 
+const NEW_TITLE = 'New request';
 const EDIT_TITLE = 'Edit request';
 
 function NewRequestForm({
@@ -36,9 +37,13 @@ function NewRequestForm({
     );
   }
   return (
-    <Screen title="New request" isScrollable={false}>
-      <TemplateList query={{ ...query, data: candidates }} onSelect={setTemplate} />
-    </Screen>
+    <QueryScreen title={NEW_TITLE} query={query}>
+      {() => (
+        <Screen title={NEW_TITLE} isScrollable={false}>
+          <TemplateList query={{ ...query, data: candidates }} onSelect={setTemplate} />
+        </Screen>
+      )}
+    </QueryScreen>
   );
 }
 

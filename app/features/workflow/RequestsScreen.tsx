@@ -99,7 +99,11 @@ export function RequestsScreen() {
       <PagedList
         key={String(isSearchOpen)}
         query={query}
-        search={isSearchOpen ? { placeholder: 'Search requests', onSearch: setSearch } : undefined}
+        search={
+          isSearchOpen
+            ? { placeholder: 'Search requests', onSearch: setSearch, autoFocus: true }
+            : undefined
+        }
         getKey={(request) => request.id}
         // Every request to approve is pending, so its badge would only take room.
         renderItem={(request) => (

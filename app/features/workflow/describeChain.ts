@@ -34,7 +34,7 @@ export function describeApprovers({ approvers, approver_count }: ChainStep, view
 }
 
 /** "Goes to Ana Ortiz, then Finance" */
-export function describeRoute(chain: ChainStep[], viewerId: string): string {
+export function describeChain(chain: ChainStep[], viewerId: string): string {
   const targets = chain
     .filter(({ state }) => state !== 'skipped')
     .map((step) =>

@@ -1,4 +1,5 @@
 import type { Request } from '../../api/schema';
+import { CLAIM_STATUSES, REQUEST_STATES, type StatusStyle } from '../../theme';
 import { formatDateRange } from '../../utils/dateRange';
 import { formatAge } from '../../utils/format';
 import { joinParts } from '../../utils/text';
@@ -9,8 +10,13 @@ function summariseCustomFields({ template_name, title, start_date, end_date }: R
   return { title, subtitle: dates || (title === template_name ? undefined : template_name) };
 }
 
+/** The badge of `request`. A paid claim stays approved, and shows as paid. */
+export function getRequestStatus({ state, paid_on }: Request): StatusStyle {
+  return paid_on ? CLAIM_STATUSES.paid : REQUEST_STATES[state];
+}
+
 /** "With Ana Ortiz · step 1 of 2" */
-export function describeProgress({ approver_names, step_number, step_count }: Request): string {
+function describeProgress({ approver_names, step_number, step_count }: Request): string {
   return joinParts(
     approver_names.length > 0 && `With ${approver_names.join(', ')}`,
     step_count > 1 && `step ${step_number} of ${step_count}`,
@@ -32,8 +38,8 @@ export function describeRequest(request: Request, viewerId: string) {
   return { title, subtitle: request.decision_comment ? `“${request.decision_comment}”` : summary };
 }
 
-/** "Waiting for 36 min" or "Waiting for 3 days". */
-export function describeWait({ waiting_since, updated_at }: Request): string {
+/** "36 min" or "3 days" at the current step. Undefined during the first minute. */
+export function formatWaitTime({ waiting_since, updated_at }: Request): string | undefined {
   const age = formatAge(waiting_since ?? updated_at, Date.now());
-  return age.endsWith(' ago') ? `Waiting for ${age.replace(' ago', '')}` : 'Waiting';
+  return age.endsWith(' ago') ? age.replace(' ago', '') : undefined;
 }

@@ -24,7 +24,7 @@ export const KINDS: Record<RequestKind, KindDefinition> = {
   swap: swapKind,
 };
 
-/** What the forms of a kind are for. Other forms are described by their fields. */
+/** What the forms of a kind are for. The forms of a custom kind differ in purpose. */
 export const KIND_DESCRIPTIONS: Partial<Record<RequestKind, string>> = {
   leave: 'Take time off',
   expense: 'Get back what you spent',

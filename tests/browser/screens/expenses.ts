@@ -1,4 +1,5 @@
 import type { ScreenDefinition } from '../support/screenDefinition';
+import { pressButton, pressRadio } from '../support/steps';
 
 const ITEMS = [
   { category: 'Meals', amount_minor: 1250, date: '2027-01-11' },
@@ -19,7 +20,7 @@ export const screens: ScreenDefinition[] = [
     login: 'field',
     route: 'RequestForm',
     params: { kind: 'expense', initialData: { title: 'Client visit' }, initialItems: ITEMS },
-    text: 'Same date, category and amount',
+    text: 'Possible duplicate',
   },
   {
     name: 'claim-duplicate',
@@ -27,18 +28,18 @@ export const screens: ScreenDefinition[] = [
     route: 'RequestForm',
     params: { kind: 'expense', initialItems: ITEMS },
     steps: async (page) => {
-      await page.getByRole('button', { name: /^Transport/ }).click();
+      await pressButton(page, /^Transport/);
       await page.getByLabel('Amount').fill('8,40');
-      await page.getByRole('button', { name: 'Submit claim' }).click();
+      await pressButton(page, 'Submit claim');
     },
-    text: '1 item may have been claimed before.',
+    text: '1 item may have been claimed before',
     isIsolated: true,
   },
   {
     name: 'claim-paid',
     login: 'field',
     route: 'Expenses',
-    steps: (page) => page.getByRole('button', { name: /Gas safety course/ }).click(),
+    steps: (page) => pressButton(page, /Gas safety course/),
     text: 'BACS 20417',
   },
   {
@@ -53,8 +54,8 @@ export const screens: ScreenDefinition[] = [
     login: 'admin',
     route: 'ToPay',
     steps: async (page) => {
-      await page.getByRole('button', { name: 'Select all' }).click();
-      await page.getByRole('button', { name: 'Mark as paid' }).click();
+      await pressButton(page, 'Select all');
+      await pressButton(page, 'Mark as paid');
     },
     text: 'Record payment',
   },
@@ -64,12 +65,12 @@ export const screens: ScreenDefinition[] = [
     route: 'ToPay',
     steps: async (page) => {
       await page.getByRole('checkbox', { name: /Office supplies/ }).click();
-      await page.getByRole('button', { name: 'Mark as paid' }).click();
+      await pressButton(page, 'Mark as paid');
       await page.getByLabel('Reference').fill('BACS 20502');
-      await page.getByRole('button', { name: 'Record payment' }).click();
-      await page.getByRole('radio', { name: 'Paid' }).click();
+      await pressButton(page, 'Record payment');
+      await pressRadio(page, 'Paid');
     },
-    text: 'Office supplies · paid 13 Jan',
+    text: 'paid 13 Jan',
     isIsolated: true,
   },
   {
@@ -84,7 +85,7 @@ export const screens: ScreenDefinition[] = [
     name: 'expense-category-form',
     login: 'admin',
     route: 'ExpenseCategories',
-    steps: (page) => page.getByRole('button', { name: /Lodging/ }).click(),
+    steps: (page) => pressButton(page, /Lodging/),
     text: 'Archive category',
   },
 ];

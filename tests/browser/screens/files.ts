@@ -1,14 +1,13 @@
 import type { Page } from '@playwright/test';
 
 import type { ScreenDefinition } from '../support/screenDefinition';
+import { pressButton } from '../support/steps';
 
 const CLAIM_FORM = {
   login: 'employee',
   route: 'RequestForm',
   params: { kind: 'expense' },
 } as const;
-
-const clickButton = (page: Page, name: RegExp) => page.getByRole('button', { name }).click();
 
 /** Waits for an image that was downloaded with the token. */
 const waitForStoredImage = (page: Page, index: number) =>
@@ -19,7 +18,7 @@ export const screens: ScreenDefinition[] = [
     ...CLAIM_FORM,
     name: 'photo-attached',
     async steps(page) {
-      await clickButton(page, /^Camera/);
+      await pressButton(page, /^Camera/);
       await waitForStoredImage(page, 0);
     },
     text: 'Photo attached',
@@ -29,7 +28,7 @@ export const screens: ScreenDefinition[] = [
     name: 'photo-failed',
     async steps(page) {
       await page.evaluate(() => daymarkDev.services.network.setOnline(false));
-      await clickButton(page, /^Camera/);
+      await pressButton(page, /^Camera/);
       await page.getByRole('button', { name: 'Remove item' }).scrollIntoViewIfNeeded();
     },
     text: 'Not uploaded',
@@ -39,8 +38,8 @@ export const screens: ScreenDefinition[] = [
     ...CLAIM_FORM,
     name: 'photo-viewer',
     async steps(page) {
-      await clickButton(page, /^Camera/);
-      await clickButton(page, /^View Receipt/);
+      await pressButton(page, /^Camera/);
+      await pressButton(page, /^View Receipt/);
       await waitForStoredImage(page, 1);
     },
     text: 'Photo attached',

@@ -28,7 +28,7 @@ export const screens: ScreenDefinition[] = [
     name: 'request-form',
     login: 'field',
     route: 'NewRequest',
-    steps: (page) => pressButton(page, /Purchase.*What to buy/),
+    steps: (page) => pressButton(page, /Purchase.*before you buy/),
     text: /Goes to/,
   },
   {

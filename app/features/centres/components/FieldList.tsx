@@ -2,8 +2,6 @@ import { useState } from 'react';
 
 import type { FieldType, RequestKind } from '../../../api/schema';
 import {
-  Button,
-  FieldMessage,
   IconCircle,
   SelectField,
   SelectSheet,
@@ -111,31 +109,19 @@ export function FieldList({
   return (
     <>
       <OrderedList
-        items={fields}
+        value={fields}
         onChange={onChange}
-        noun="field"
-        describeItem={({ label, type, required }) => ({
-          title: label.trim() || 'New field',
-          subtitle: joinParts(FIELD_TYPES[type].label, required && 'required'),
-          icon: FIELD_TYPES[type].icon,
-        })}
-        isInvalid={(field) => shouldShowErrors && isFieldInvalid(field)}
-        renderEditor={renderEditor}
-      />
-      <Button
-        label="Add a field"
-        icon="add"
-        variant="secondary"
-        isDisabled={fields.length >= MAX_FIELD_COUNT}
-        onPress={() => setIsChoosingType(true)}
-      />
-      <FieldMessage
         error={error}
-        hint={
-          fields.length >= MAX_FIELD_COUNT
-            ? `A form holds up to ${MAX_FIELD_COUNT} fields.`
-            : undefined
-        }
+        noun="field"
+        maxCount={MAX_FIELD_COUNT}
+        describeItem={(field) => ({
+          title: field.label.trim() || 'New field',
+          subtitle: joinParts(FIELD_TYPES[field.type].label, field.required && 'required'),
+          icon: FIELD_TYPES[field.type].icon,
+          isInvalid: shouldShowErrors && isFieldInvalid(field),
+        })}
+        renderEditor={renderEditor}
+        onAdd={() => setIsChoosingType(true)}
       />
       <SelectSheet
         title="Type of field"

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import type { FlowPreviewInput } from '../../../api/schema';
-import { Card, Notice, QueryState } from '../../../components';
+import { Card, ListSkeleton, Notice, QueryState } from '../../../components';
 import { useApi, useMoney } from '../../../hooks';
 import { MemberField } from '../../organisation/components/MemberField';
 import { ChainTimeline } from '../../workflow/components/ChainTimeline';
@@ -17,7 +17,7 @@ function PreviewChain({ input }: { input: FlowPreviewInput }) {
   const [refusal] = Object.values(query.error?.fields ?? {});
   if (refusal) return <Notice tone="amber" message={`A step can’t be used. ${refusal}`} />;
   return (
-    <QueryState query={query}>
+    <QueryState query={query} skeleton={<ListSkeleton rowCount={input.steps.length} />}>
       {({ chain }) => (
         <Card>
           <ChainTimeline chain={chain} />
@@ -52,7 +52,6 @@ export function FlowPreview({ steps }: { steps: StepDraft[] }) {
           onChange={(changes) => setThresholds({ ...thresholds, ...changes })}
           amountLabel="Amount"
           daysLabel="Days"
-          placeholder="None"
           shouldShowErrors
         />
       )}

@@ -2,34 +2,34 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import {
-  Badge,
   Button,
-  Icon,
+  FieldMessage,
   IconButton,
   ListCard,
-  ListRow,
   useConfirm,
-  type ListRowProps,
+  type FieldProps,
 } from '../../../components';
+import { ExpandableRow, type RowSummary } from './ExpandableRow';
 
-interface OrderedListProps<Item> {
-  items: Item[];
-  onChange: (items: Item[]) => void;
+interface OrderedListProps<Item> extends FieldProps<Item[]> {
   /** "field" or "step". */
   noun: string;
-  describeItem: (item: Item, index: number) => ListRowProps;
-  isInvalid: (item: Item) => boolean;
+  maxCount: number;
+  describeItem: (item: Item, index: number) => RowSummary;
   renderEditor: (item: Item, update: (changes: Partial<Item>) => void) => ReactNode;
+  onAdd: () => void;
 }
 
 /** Rows that open in place to be edited, moved or removed. An appended item opens by itself. */
 export function OrderedList<Item extends { id: string }>({
-  items,
+  value: items,
   onChange,
+  error,
   noun,
+  maxCount,
   describeItem,
-  isInvalid,
   renderEditor,
+  onAdd,
 }: OrderedListProps<Item>) {
   const confirm = useConfirm();
   const [openId, setOpenId] = useState<string>();
@@ -58,56 +58,66 @@ export function OrderedList<Item extends { id: string }>({
     if (isConfirmed) onChange(items.filter((other) => other !== item));
   }
 
-  if (items.length === 0) return null;
-  return (
-    <ListCard>
-      {items.map((item, index) => {
-        const isOpen = item.id === openId;
-        return (
-          <View key={item.id}>
-            <ListRow
-              {...describeItem(item, index)}
-              trailing={
-                isInvalid(item) && !isOpen ? (
-                  <Badge label="Check" tone="red" />
-                ) : (
-                  <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={18} color="muted" />
-                )
-              }
-              onPress={() => setOpenId(isOpen ? undefined : item.id)}
-            />
-            {isOpen && (
-              <View className="gap-3 pb-3">
-                {renderEditor(item, (changes) => updateItem(item, changes))}
-                <View className="flex-row items-center">
-                  <IconButton
-                    icon="arrow-up"
-                    label="Move up"
-                    variant="plain"
-                    isDisabled={index === 0}
-                    onPress={() => moveItem(item, index - 1)}
-                  />
-                  <IconButton
-                    icon="arrow-down"
-                    label="Move down"
-                    variant="plain"
-                    isDisabled={index === items.length - 1}
-                    onPress={() => moveItem(item, index + 1)}
-                  />
-                  <View className="flex-1 items-end">
-                    <Button
-                      label={`Remove ${noun}`}
-                      variant="danger"
-                      isCompact
-                      onPress={() => removeItem(item)}
-                    />
-                  </View>
-                </View>
+  function renderItem(item: Item, index: number) {
+    const isOpen = item.id === openId;
+    return (
+      <View key={item.id}>
+        <ExpandableRow
+          {...describeItem(item, index)}
+          id={item.id}
+          isOpen={isOpen}
+          onOpenIdChange={setOpenId}
+        />
+        {isOpen && (
+          <View className="gap-3 pb-3">
+            {renderEditor(item, (changes) => updateItem(item, changes))}
+            <View className="flex-row items-center">
+              <IconButton
+                icon="arrow-up"
+                label="Move up"
+                variant="plain"
+                isDisabled={index === 0}
+                onPress={() => moveItem(item, index - 1)}
+              />
+              <IconButton
+                icon="arrow-down"
+                label="Move down"
+                variant="plain"
+                isDisabled={index === items.length - 1}
+                onPress={() => moveItem(item, index + 1)}
+              />
+              <View className="flex-1 items-end">
+                <Button
+                  label={`Remove ${noun}`}
+                  variant="danger"
+                  isCompact
+                  onPress={() => removeItem(item)}
+                />
               </View>
-            )}
+            </View>
           </View>
-        );
-      })}
-    </ListCard>
+        )}
+      </View>
+    );
+  }
+
+  // An invalid row carries its own mark.
+  const hasInvalidRow = items.some((item, index) => describeItem(item, index).isInvalid);
+  const isFull = items.length >= maxCount;
+  return (
+    <>
+      {items.length > 0 && <ListCard>{items.map(renderItem)}</ListCard>}
+      <Button
+        label={`Add a ${noun}`}
+        icon="add"
+        variant="secondary"
+        isDisabled={isFull}
+        onPress={onAdd}
+      />
+      <FieldMessage
+        error={hasInvalidRow ? undefined : error}
+        hint={isFull ? `You can have up to ${maxCount} ${noun}s.` : undefined}
+      />
+    </>
   );
 }

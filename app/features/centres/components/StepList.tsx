@@ -2,7 +2,6 @@ import { useState } from 'react';
 
 import type { StepType } from '../../../api/schema';
 import {
-  Button,
   FieldMessage,
   PickerField,
   SegmentedControl,
@@ -76,11 +75,11 @@ function StepEditor({ step, update, shouldShowErrors }: StepEditorProps) {
       <ThresholdFields
         value={step}
         onChange={update}
-        amountLabel="Only from this amount"
-        daysLabel="Or from this many days"
-        placeholder="No condition"
+        amountLabel="Minimum amount"
+        daysLabel="Minimum days"
         shouldShowErrors={shouldShowErrors}
       />
+      <FieldMessage hint="With a minimum, only requests that reach it get this step. With both, reaching either is enough." />
       <MemberSheet
         title="Approver"
         isOpen={isChoosingMember}
@@ -97,41 +96,26 @@ function StepEditor({ step, update, shouldShowErrors }: StepEditorProps) {
 
 /** Adds, edits, reorders and removes the steps of a flow. */
 export function StepList({
-  value: steps,
-  onChange,
-  error,
   shouldShowErrors,
+  ...field
 }: FieldProps<StepDraft[]> & { shouldShowErrors: boolean }) {
   const money = useMoney();
-  const isFull = steps.length >= MAX_STEP_COUNT;
   return (
-    <>
-      <OrderedList
-        items={steps}
-        onChange={onChange}
-        noun="step"
-        describeItem={(step, index) => ({
-          title: `${index + 1}. ${describeApprover(step)}`,
-          subtitle: describeCondition(toFlowStep(step, money), money),
-          icon: STEP_TYPES.find(({ value }) => value === step.type)?.icon,
-          tone: 'violet',
-        })}
-        isInvalid={(step) => shouldShowErrors && isStepInvalid(step, money)}
-        renderEditor={(step, update) => (
-          <StepEditor step={step} update={update} shouldShowErrors={shouldShowErrors} />
-        )}
-      />
-      <Button
-        label="Add a step"
-        icon="add"
-        variant="secondary"
-        isDisabled={isFull}
-        onPress={() => onChange([...steps, toStepDraft({ type: 'role' }, money)])}
-      />
-      <FieldMessage
-        error={error}
-        hint={isFull ? `A flow holds up to ${MAX_STEP_COUNT} steps.` : undefined}
-      />
-    </>
+    <OrderedList
+      {...field}
+      noun="step"
+      maxCount={MAX_STEP_COUNT}
+      describeItem={(step, index) => ({
+        title: `${index + 1}. ${describeApprover(step)}`,
+        subtitle: describeCondition(toFlowStep(step, money), money),
+        icon: STEP_TYPES.find(({ value }) => value === step.type)?.icon,
+        tone: 'violet',
+        isInvalid: shouldShowErrors && isStepInvalid(step, money),
+      })}
+      renderEditor={(step, update) => (
+        <StepEditor step={step} update={update} shouldShowErrors={shouldShowErrors} />
+      )}
+      onAdd={() => field.onChange([...field.value, toStepDraft({ type: 'role' }, money)])}
+    />
   );
 }

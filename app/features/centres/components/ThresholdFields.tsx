@@ -1,5 +1,6 @@
 import { MoneyField, TextField } from '../../../components';
 import { useMoney } from '../../../hooks';
+import { FieldPair } from '../../workflow/components/FieldPair';
 import { parseThresholds, type Thresholds } from '../stepDrafts';
 
 interface ThresholdFieldsProps {
@@ -7,7 +8,6 @@ interface ThresholdFieldsProps {
   onChange: (changes: Partial<Thresholds>) => void;
   amountLabel: string;
   daysLabel: string;
-  placeholder: string;
   shouldShowErrors: boolean;
 }
 
@@ -17,27 +17,26 @@ export function ThresholdFields({
   onChange,
   amountLabel,
   daysLabel,
-  placeholder,
   shouldShowErrors,
 }: ThresholdFieldsProps) {
   const { amount, dayCount } = parseThresholds(value, useMoney());
   return (
-    <>
+    <FieldPair>
       <MoneyField
         label={amountLabel}
-        placeholder={placeholder}
+        placeholder="None"
         value={value.amountText}
         error={shouldShowErrors ? amount.error : undefined}
         onChange={(amountText) => onChange({ amountText })}
       />
       <TextField
         label={daysLabel}
-        placeholder={placeholder}
+        placeholder="None"
         inputMode="decimal"
         value={value.daysText}
         error={shouldShowErrors ? dayCount.error : undefined}
         onChange={(daysText) => onChange({ daysText })}
       />
-    </>
+    </FieldPair>
   );
 }

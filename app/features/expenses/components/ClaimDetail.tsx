@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Button, DetailRow, ListCard, Notice, SectionHeader } from '../../../components';
+import { Button, DetailRow, ListCard, Notice, SectionHeader, Text } from '../../../components';
 import { useMoney } from '../../../hooks';
 import { formatDate } from '../../../utils/dates';
 import { formatCount } from '../../../utils/format';
@@ -16,7 +16,14 @@ export function ClaimDetailRows({ request, detail: { data, labels, payment } }: 
   return (
     <>
       {request.title !== request.template_name && <DetailRow label="Title" value={request.title} />}
-      <DetailRow label="Total" value={money.format(request.total_minor)} />
+      <DetailRow
+        label="Total"
+        value={
+          <Text variant="title" isTabular selectable>
+            {money.format(request.total_minor)}
+          </Text>
+        }
+      />
       {customerName && <DetailRow label="Customer" value={customerName} />}
       {projectName && <DetailRow label="Project" value={projectName} />}
       {request.state === 'approved' && !payment && (
@@ -37,7 +44,7 @@ export function ClaimDetailRows({ request, detail: { data, labels, payment } }: 
 export function ClaimDetailSection({ request, detail: { items } }: KindDetailProps) {
   if (items.length === 0) return null;
   const duplicateCount = items.filter((item) => item.is_duplicate).length;
-  const routeDates = new Set(
+  const [firstRouteDate, ...otherRouteDates] = new Set(
     items.filter(({ mileage }) => mileage?.can_view_route).map(({ date }) => date),
   );
   return (
@@ -46,7 +53,7 @@ export function ClaimDetailSection({ request, detail: { items } }: KindDetailPro
         <Notice
           tone="amber"
           icon="copy-outline"
-          message={`${formatCount(duplicateCount, 'item')} may have been claimed before.`}
+          message={`${formatCount(duplicateCount, 'item')} may have been claimed before, with the same date, category and amount.`}
         />
       )}
       <SectionHeader title="Items" />
@@ -55,9 +62,13 @@ export function ClaimDetailSection({ request, detail: { items } }: KindDetailPro
           <ItemRow key={index} item={item} index={index} isDuplicate={item.is_duplicate} />
         ))}
       </ListCard>
-      {[...routeDates].map((date) => (
-        <ClaimedRoute key={date} request={request} date={date} />
-      ))}
+      {firstRouteDate !== undefined && (
+        <ClaimedRoute
+          key={request.revision}
+          request={request}
+          dates={[firstRouteDate, ...otherRouteDates]}
+        />
+      )}
     </>
   );
 }

@@ -12,6 +12,7 @@ import {
 } from '../../../components';
 import { useFormat, useMoney, usePendingUpload } from '../../../hooks';
 import { formatCount } from '../../../utils/format';
+import { joinParts } from '../../../utils/text';
 import { ProjectField } from '../../projects/components/ProjectField';
 import { CustomerField } from '../../sales/components/CustomerField';
 import type { KindFormProps } from '../../workflow/kindDefinition';
@@ -151,6 +152,9 @@ export function ClaimFields({ preview, labels, bindText, bindValue, bindItems }:
 export function ClaimFooter({ content }: KindFormProps) {
   const items = trimItems(content.items);
   return (
-    <TotalRow label={`Total · ${formatCount(items.length, 'item')}`} totalMinor={sumItems(items)} />
+    <TotalRow
+      label={joinParts('Total', items.length > 0 && formatCount(items.length, 'item'))}
+      totalMinor={sumItems(items)}
+    />
   );
 }

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
 import type { Request, Route } from '../../../api/schema';
-import { Card, QueryState, SectionHeader, Text } from '../../../components';
+import { Card, ChipRow, QueryState, SectionHeader, Skeleton, Text } from '../../../components';
 import { MapPreview } from '../../../components/map/MapPreview';
 import { formatDate } from '../../../utils/dates';
 import { formatCount } from '../../../utils/format';
+import { joinParts } from '../../../utils/text';
 import { useRouteQuery } from '../../tracking/queries';
 import { getRouteShapes } from '../../tracking/routeShapes';
 import { useDistanceFormat } from '../useDistanceFormat';
@@ -20,7 +21,10 @@ function RouteCard({ route }: { route: Route }) {
     <Card className="gap-3">
       {shapes.bounds && <MapPreview {...shapes} accessibilityLabel="Map of the claimed route" />}
       <Text weight="semibold">
-        {`${formatDistance(route.distance_m)} recorded · ${formatCount(route.visits.length, 'stop')}`}
+        {joinParts(
+          `${formatDistance(route.distance_m)} recorded`,
+          formatCount(route.visits.length, 'stop'),
+        )}
       </Text>
       {customerNames.length > 0 && (
         <Text variant="secondary" className="-mt-2">
@@ -31,18 +35,32 @@ function RouteCard({ route }: { route: Route }) {
   );
 }
 
-/** The route of `date`, behind a claim's mileage. Loading it counts as a view of the route. */
-export function ClaimedRoute({ request, date }: { request: Request; date: string }) {
+/**
+ * The routes behind a claim's mileage, one of `dates` at a time, because loading a route counts as
+ * a view of it.
+ */
+export function ClaimedRoute({
+  request,
+  dates,
+}: {
+  request: Request;
+  dates: [string, ...string[]];
+}) {
   const navigation = useNavigation();
+  const [date, setDate] = useState(dates[0]);
   const query = useRouteQuery(request.member_id, date);
   const params = { memberId: request.member_id, memberName: request.member_name, date };
+  const options = dates.map((value) => ({ value, label: formatDate(value) }));
   return (
     <>
       <SectionHeader
         title={`Route on ${formatDate(date, 'short')}`}
         action={{ label: 'Open route', onPress: () => navigation.navigate('Route', params) }}
       />
-      <QueryState query={query}>{(route) => <RouteCard route={route} />}</QueryState>
+      {dates.length > 1 && <ChipRow options={options} value={date} onChange={setDate} />}
+      <QueryState query={query} skeleton={<Skeleton className="h-60 rounded-card" />}>
+        {(route) => <RouteCard route={route} />}
+      </QueryState>
     </>
   );
 }

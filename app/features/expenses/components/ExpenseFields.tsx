@@ -9,8 +9,9 @@ import {
   SelectField,
   TextField,
 } from '../../../components';
-import { useMoney } from '../../../hooks';
+import { useFormat, useMoney } from '../../../hooks';
 import { PhotoField } from '../../files';
+import { FieldPair } from '../../workflow/components/FieldPair';
 import { getCategoryIcon } from '../categoryIcons';
 import { INVALID_AMOUNT_MINOR, type ItemErrors } from '../claimItems';
 import { useExpenseCategories } from '../queries';
@@ -25,6 +26,7 @@ export interface ExpenseFieldsProps {
 /** The fields of an item whose amount is typed. */
 export function ExpenseFields({ item, errors, isDuplicate, onChange }: ExpenseFieldsProps) {
   const money = useMoney();
+  const { getToday } = useFormat();
   const categories = useExpenseCategories();
   const [amountText, setAmountText] = useState(() =>
     item.amount_minor > 0 ? money.toInputText(item.amount_minor) : '',
@@ -56,21 +58,25 @@ export function ExpenseFields({ item, errors, isDuplicate, onChange }: ExpenseFi
         }))}
         onChange={(category) => onChange({ ...item, category })}
       />
-      <MoneyField
-        label="Amount"
-        value={amountText}
-        error={
-          isAmountTouched || errors.amount_minor ? (parseError ?? errors.amount_minor) : undefined
-        }
-        onChange={handleAmountChange}
-        onBlur={() => setIsAmountTouched(true)}
-      />
-      <DateField
-        label="Date"
-        value={item.date}
-        error={errors.date}
-        onChange={(date) => onChange({ ...item, date })}
-      />
+      <FieldPair>
+        <MoneyField
+          label="Amount"
+          value={amountText}
+          error={
+            isAmountTouched || errors.amount_minor ? (parseError ?? errors.amount_minor) : undefined
+          }
+          onChange={handleAmountChange}
+          onBlur={() => setIsAmountTouched(true)}
+        />
+        <DateField
+          label="Date"
+          dateStyle="medium"
+          maximumDate={getToday()}
+          value={item.date}
+          error={errors.date}
+          onChange={(date) => onChange({ ...item, date })}
+        />
+      </FieldPair>
       {isDuplicate && (
         <Notice
           tone="amber"
@@ -78,6 +84,12 @@ export function ExpenseFields({ item, errors, isDuplicate, onChange }: ExpenseFi
           message="Another of your claims has the same date, category and amount. Your approver will see this too."
         />
       )}
+      <PhotoField
+        label={requiresReceipt ? 'Receipt' : 'Receipt (optional)'}
+        value={item.receipt_file_id ?? null}
+        error={errors.receipt_file_id}
+        onChange={(fileId) => onChange({ ...item, receipt_file_id: fileId ?? undefined })}
+      />
       <TextField
         label="Note (optional)"
         value={item.note ?? ''}
@@ -85,12 +97,6 @@ export function ExpenseFields({ item, errors, isDuplicate, onChange }: ExpenseFi
         returnKeyType="done"
         submitBehavior="blurAndSubmit"
         onChange={(note) => onChange({ ...item, note })}
-      />
-      <PhotoField
-        label={requiresReceipt ? 'Receipt' : 'Receipt (optional)'}
-        value={item.receipt_file_id ?? null}
-        error={errors.receipt_file_id}
-        onChange={(fileId) => onChange({ ...item, receipt_file_id: fileId ?? undefined })}
       />
     </>
   );

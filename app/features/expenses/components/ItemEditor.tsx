@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { Button, QueryState } from '../../../components';
+import { Button, FormSkeleton, QueryState } from '../../../components';
 import type { MileageDraft } from '../mileage';
 import { useMileageSettings } from '../queries';
 import { ExpenseFields, type ExpenseFieldsProps } from './ExpenseFields';
@@ -15,7 +15,7 @@ interface ItemEditorProps extends ExpenseFieldsProps {
 
 function MileageEditor(props: ExpenseFieldsProps & { mileage: MileageDraft }) {
   return (
-    <QueryState query={useMileageSettings()}>
+    <QueryState query={useMileageSettings()} skeleton={<FormSkeleton />}>
       {(settings) => <MileageFields {...props} settings={settings} />}
     </QueryState>
   );
@@ -27,7 +27,7 @@ export function ItemEditor({ isLocked, onRemove, onDone, ...fields }: ItemEditor
   return (
     <View className="gap-3 py-4">
       {mileage ? <MileageEditor {...fields} mileage={mileage} /> : <ExpenseFields {...fields} />}
-      <View className="flex-row justify-between">
+      <View className="flex-row flex-wrap justify-between gap-2">
         <Button
           label="Remove item"
           variant="danger"

@@ -2,9 +2,10 @@ import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 
 import type { ExpenseItemInput } from '../../../api/schema';
-import { FieldMessage, Icon, IconCircle, Text } from '../../../components';
+import { Badge, FieldMessage, Icon, IconCircle, JoinedText, Text } from '../../../components';
 import { useMoney } from '../../../hooks';
 import { formatDate } from '../../../utils/dates';
+import { joinParts } from '../../../utils/text';
 import { PhotoThumbnail } from '../../files';
 import { getCategoryIcon } from '../categoryIcons';
 import { formatDistanceInUnit, type MileageDraft } from '../mileage';
@@ -33,33 +34,33 @@ export const ItemRow = memo(function ItemRow({
   const evidence = mileage ? formatDistanceInUnit(mileage.distance_m, mileage.unit) : receiptLabel;
 
   const content = (
-    <>
-      <View className="flex-1">
-        <Text weight="semibold" numberOfLines={2}>
+    <View className="flex-1">
+      <View className="flex-row gap-2">
+        <Text weight="semibold" numberOfLines={2} className="flex-1">
           {category || 'No category'}
         </Text>
-        <Text variant="secondary">
-          {date ? `${formatDate(date, 'short')} · ${evidence}` : evidence}
-        </Text>
-        {mileage && <MileageNote mileage={mileage} />}
-        {note ? (
-          <Text variant="secondary" numberOfLines={onEdit ? 1 : undefined}>
-            {note}
-          </Text>
-        ) : null}
-        {isDuplicate && (
-          <Text variant="secondary" weight="medium" color="amber">
-            Same date, category and amount as on another claim
+        {amount_minor > 0 && (
+          <Text weight="semibold" isTabular>
+            {money.format(amount_minor)}
           </Text>
         )}
-        <FieldMessage error={error} />
       </View>
-      {amount_minor > 0 && (
-        <Text weight="semibold" isTabular>
-          {money.format(amount_minor)}
+      <JoinedText variant="secondary">
+        {joinParts(date && formatDate(date, 'short'), evidence)}
+      </JoinedText>
+      {mileage && <MileageNote mileage={mileage} />}
+      {note ? (
+        <Text variant="secondary" numberOfLines={onEdit ? 1 : undefined}>
+          {note}
         </Text>
+      ) : null}
+      {isDuplicate && (
+        <View className="mt-1 items-start">
+          <Badge label="Possible duplicate" tone="amber" icon="copy-outline" />
+        </View>
       )}
-    </>
+      <FieldMessage error={error} />
+    </View>
   );
 
   return (
@@ -74,13 +75,13 @@ export const ItemRow = memo(function ItemRow({
           role="button"
           accessibilityHint="Edits this item"
           onPress={() => onEdit(index)}
-          className="flex-1 flex-row items-center gap-2 py-3 active:opacity-60"
+          className="flex-1 flex-row items-start gap-2 py-3 active:opacity-60"
         >
           {content}
-          <Icon name="chevron-down" size={18} color="muted" />
+          <Icon name="chevron-down" size={20} color="muted" />
         </Pressable>
       ) : (
-        <View className="flex-1 flex-row items-center gap-2 py-3">{content}</View>
+        <View className="flex-1 flex-row py-3">{content}</View>
       )}
     </View>
   );

@@ -5,7 +5,6 @@ import type { ExpenseItemInput, MileageSettings } from '../../../api/schema';
 import { DetailRow, Text, TextField } from '../../../components';
 import { useMoney } from '../../../hooks';
 import { formatDate } from '../../../utils/dates';
-
 import { parseNumber } from '../../workflow/form/parseNumber';
 import type { ItemErrors } from '../claimItems';
 import {

@@ -4,6 +4,7 @@ import type { Request } from '../../../api/schema';
 import { Icon } from '../../../components';
 import { useMoney } from '../../../hooks';
 import { formatDate } from '../../../utils/dates';
+import { joinParts } from '../../../utils/text';
 import { RequestRow } from '../../workflow/components/RequestRow';
 
 interface PayableRowProps {
@@ -38,7 +39,7 @@ export function PayableRow({ claim, isSelected, onToggle }: PayableRowProps) {
           request={claim}
           icon={undefined}
           title={member_name}
-          subtitle={paid_on ? `${title} · paid ${formatDate(paid_on, 'short')}` : title}
+          subtitle={joinParts(title, paid_on && `paid ${formatDate(paid_on, 'short')}`)}
           status={null}
         />
       </View>

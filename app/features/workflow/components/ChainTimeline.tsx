@@ -4,7 +4,7 @@ import { useFormat, useMember } from '../../../hooks';
 import { CHAIN_STEP_STATES } from '../../../theme';
 import { joinParts } from '../../../utils/text';
 import { describeApprovers, FALLBACK_EXPLANATIONS, getStepRole } from '../describeChain';
-import { describeWait } from '../describeRequest';
+import { formatWaitTime } from '../describeRequest';
 
 const STEP_ICONS: Record<ChainStepState, IconName> = {
   approved: 'checkmark',
@@ -15,17 +15,26 @@ const STEP_ICONS: Record<ChainStepState, IconName> = {
   skipped: 'play-skip-forward-outline',
 };
 
+/** The first step of a shift swap is the colleague's answer. */
+const OFFER_LABELS: Partial<Record<ChainStepState, string>> = {
+  approved: 'Accepted',
+  rejected: 'Declined',
+};
+
 /** The steps of an approval chain: those of `request`, or of a preview without one. */
 export function ChainTimeline({ chain, request }: { chain: ChainStep[]; request?: Request }) {
   const { id: viewerId } = useMember();
   const { formatDateTime } = useFormat();
+  const firstActiveIndex = chain.findIndex(({ state }) => state !== 'skipped');
 
-  function describeState({ state, acted_at }: ChainStep) {
-    const { label } = CHAIN_STEP_STATES[state];
-    if (state === 'skipped') return joinParts(label, 'its condition is not met');
-    if (!request) return undefined;
-    if (state === 'current') return describeWait(request);
+  function describeState({ state, acted_at }: ChainStep, index: number) {
+    if (state === 'skipped') return 'Not needed for this request';
+    if (!request) return index === firstActiveIndex ? 'Decides first' : 'Decides next';
+    const waitTime = state === 'current' && formatWaitTime(request);
+    if (waitTime) return `Waiting for ${waitTime}`;
     if (state === 'waiting' && request.state !== 'pending') return 'Not reached';
+    const isOffer = index === 0 && request.detail?.swap !== undefined;
+    const label = (isOffer && OFFER_LABELS[state]) || CHAIN_STEP_STATES[state].label;
     return joinParts(label, acted_at && formatDateTime(acted_at));
   }
 
@@ -38,7 +47,7 @@ export function ChainTimeline({ chain, request }: { chain: ChainStep[]; request?
       icon: STEP_ICONS[step.state],
       tone: CHAIN_STEP_STATES[step.state].tone,
       title: (isSkipped && role) || joinParts(role, describeApprovers(step, role && viewerId)),
-      subtitle: describeState(step),
+      subtitle: describeState(step, index),
       detail: explanation && <Text variant="secondary">{explanation}</Text>,
     };
   });

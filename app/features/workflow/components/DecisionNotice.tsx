@@ -1,10 +1,11 @@
 import type { Request } from '../../../api/schema';
 import { Notice } from '../../../components';
+import { describeEvent } from '../describeEvent';
 
 /** Who returned or rejected `request`, and why. It renders nothing in any other state. */
 export function DecisionNotice({ request: { state, detail } }: { request: Request }) {
-  if (state !== 'returned' && state !== 'rejected') return null;
-  const decision = detail?.history
+  if (!detail || (state !== 'returned' && state !== 'rejected')) return null;
+  const decision = detail.history
     .filter(({ type }) => type === 'return' || type === 'reject')
     .at(-1);
   if (!decision?.comment) return null;
@@ -12,7 +13,7 @@ export function DecisionNotice({ request: { state, detail } }: { request: Reques
     <Notice
       tone={state === 'returned' ? 'orange' : 'red'}
       icon="chatbubble-outline"
-      message={`${decision.actor.name} ${state} this: “${decision.comment}”`}
+      message={`${describeEvent(decision, detail)} this: “${decision.comment}”`}
     />
   );
 }

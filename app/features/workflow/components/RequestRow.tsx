@@ -3,15 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { Request } from '../../../api/schema';
 import { ListRow, type ListRowProps } from '../../../components';
 import { useMember } from '../../../hooks';
-import { CLAIM_STATUSES, REQUEST_STATES, type StatusStyle } from '../../../theme';
-import { describeRequest } from '../describeRequest';
-import { getFormIcon } from '../formIcons';
+import type { StatusStyle } from '../../../theme';
+import { getFormIcon } from '../describeForm';
+import { describeRequest, getRequestStatus } from '../describeRequest';
 import { AmountStatus } from './AmountStatus';
-
-/** The badge of `request`. A paid claim stays approved, and shows as paid. */
-export function getRequestStatus(request: Request): StatusStyle {
-  return request.paid_on ? CLAIM_STATUSES.paid : REQUEST_STATES[request.state];
-}
 
 interface RequestRowProps extends Partial<ListRowProps> {
   request: Request;
@@ -37,6 +32,7 @@ export function RequestRow({
     <ListRow
       {...describeRequest(request, member.id)}
       {...getFormIcon(request.kind, request.template_name)}
+      maxSubtitleLines={2}
       trailing={
         status || request.total_minor > 0 ? (
           <AmountStatus amountMinor={request.total_minor} status={status} />

@@ -1,11 +1,12 @@
 import type { FormTemplate } from '../../../api/schema';
 import { ListRow, PagedList, type ListQuery } from '../../../components';
 import { useNameSearch } from '../../../hooks';
-import { getFormIcon } from '../formIcons';
-import { KIND_DESCRIPTIONS, KINDS } from '../kinds';
+import { describeForm, getFormIcon } from '../describeForm';
+import { KINDS } from '../kinds';
 
 interface TemplateListProps {
   query: ListQuery<FormTemplate>;
+  /** Defaults to what the form is for. */
   getSubtitle?: (template: FormTemplate) => string;
   onSelect: (template: FormTemplate) => void;
 }
@@ -16,17 +17,8 @@ function compareKinds(first: FormTemplate, second: FormTemplate): number {
   return KIND_ORDER.indexOf(first.kind) - KIND_ORDER.indexOf(second.kind);
 }
 
-function describeQuestions({ kind, fields }: FormTemplate): string {
-  const labels = fields.slice(0, 3).map(({ label }) => label);
-  return KIND_DESCRIPTIONS[kind] ?? labels.join(', ');
-}
-
 /** A searchable list of forms, grouped by kind. Its `Screen` is not scrollable. */
-export function TemplateList({
-  query,
-  getSubtitle = describeQuestions,
-  onSelect,
-}: TemplateListProps) {
+export function TemplateList({ query, getSubtitle = describeForm, onSelect }: TemplateListProps) {
   const sortedQuery = { ...query, data: query.data && [...query.data].sort(compareKinds) };
   return (
     <PagedList
@@ -43,7 +35,7 @@ export function TemplateList({
       empty={{
         icon: 'document-text-outline',
         title: 'No forms yet',
-        message: 'An admin adds forms in the model centre.',
+        message: 'Forms show here once they are added in the model centre.',
       }}
     />
   );

@@ -10,14 +10,14 @@ const ACTIONS = {
   reject: {
     operation: 'reject',
     title: 'Reject this request?',
-    hint: 'This ends the request. Say why.',
+    hint: 'Say why. A rejected request can’t be resubmitted.',
     buttonLabel: 'Reject request',
     successMessage: 'Request rejected',
   },
   decline: {
     operation: 'reject',
     title: 'Decline this offer?',
-    hint: 'The shifts stay as they are. Say why.',
+    hint: 'Say why. The shifts stay as they are.',
     buttonLabel: 'Decline offer',
     successMessage: 'Offer declined',
   },

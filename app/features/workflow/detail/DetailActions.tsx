@@ -109,7 +109,7 @@ export function DetailActions({ request, detail, onAskComment }: DetailActionsPr
         />
       )}
       {actions?.hasActions(detail) && <actions.Buttons request={request} detail={detail} />}
-      {isOffline && (
+      {isOffline && !isAllowed('edit') && (
         <Text variant="secondary" className="text-center">
           Reconnect to act on this request.
         </Text>

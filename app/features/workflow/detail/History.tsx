@@ -1,16 +1,17 @@
-import type { RequestEvent, RequestEventType } from '../../../api/schema';
+import type { RequestDetail, RequestEvent, RequestEventType } from '../../../api/schema';
 import { Card, SectionHeader, Text, Timeline, type TimelineItem } from '../../../components';
 import { useFormat } from '../../../hooks';
+import { describeEvent } from '../describeEvent';
 
-const EVENTS: Record<RequestEventType, Pick<TimelineItem, 'icon' | 'tone'> & { verb: string }> = {
-  submit: { verb: 'submitted', icon: 'paper-plane-outline', tone: 'blue' },
-  approve: { verb: 'approved', icon: 'checkmark', tone: 'green' },
-  reject: { verb: 'rejected', icon: 'close', tone: 'red' },
-  return: { verb: 'returned', icon: 'arrow-undo-outline', tone: 'orange' },
-  withdraw: { verb: 'withdrew', icon: 'remove-outline', tone: 'grey' },
-  cancel: { verb: 'cancelled', icon: 'ban-outline', tone: 'grey' },
-  reassign: { verb: 'reassigned', icon: 'swap-horizontal-outline', tone: 'violet' },
-  comment: { verb: 'commented', icon: 'chatbubble-outline', tone: 'blue' },
+const EVENT_STYLES: Record<RequestEventType, Pick<TimelineItem, 'icon' | 'tone'>> = {
+  submit: { icon: 'paper-plane-outline', tone: 'blue' },
+  approve: { icon: 'checkmark', tone: 'green' },
+  reject: { icon: 'close', tone: 'red' },
+  return: { icon: 'arrow-undo-outline', tone: 'orange' },
+  withdraw: { icon: 'remove-outline', tone: 'grey' },
+  cancel: { icon: 'ban-outline', tone: 'grey' },
+  reassign: { icon: 'arrow-redo-outline', tone: 'violet' },
+  comment: { icon: 'chatbubble-outline', tone: 'blue' },
 };
 
 function isShownInChain({ type, comment }: RequestEvent): boolean {
@@ -18,22 +19,18 @@ function isShownInChain({ type, comment }: RequestEvent): boolean {
 }
 
 /** Every action and comment, oldest first. It renders nothing while the chain says it all. */
-export function History({ events }: { events: RequestEvent[] }) {
+export function History({ detail }: { detail: RequestDetail }) {
   const { formatDateTime } = useFormat();
-  if (events.every(isShownInChain)) return null;
+  if (detail.history.every(isShownInChain)) return null;
 
-  const firstSubmission = events.find(({ type }) => type === 'submit');
-  const getVerb = (id: string, type: RequestEventType) =>
-    type === 'submit' && id !== firstSubmission?.id ? 'resubmitted' : EVENTS[type].verb;
-
-  const items = events.map(({ id, type, actor, comment, at }) => ({
-    ...EVENTS[type],
-    id,
-    title: `${actor.name} ${getVerb(id, type)}`,
-    subtitle: formatDateTime(at),
-    detail: comment ? (
+  const items = detail.history.map((event) => ({
+    ...EVENT_STYLES[event.type],
+    id: event.id,
+    title: describeEvent(event, detail),
+    subtitle: formatDateTime(event.at),
+    detail: event.comment ? (
       <Text selectable className="mt-1">
-        {comment}
+        {event.comment}
       </Text>
     ) : undefined,
   }));

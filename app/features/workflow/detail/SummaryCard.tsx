@@ -1,11 +1,26 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Avatar, Badge, Card, DetailRow, Divider, Text } from '../../../components';
-import { getRequestStatus } from '../components/RequestRow';
+import { getRequestStatus } from '../describeRequest';
 import { isBlank } from '../form/content';
 import { FIELD_TYPES } from '../form/fieldTypes';
 import type { KindDetailProps } from '../kindDefinition';
 import { KINDS, useKindContext } from '../kinds';
+
+/** Longer text gets the card's full width. */
+const MAX_INLINE_LENGTH = 80;
+
+function FieldValue({ label, value }: { label: string; value: ReactNode }) {
+  if (typeof value !== 'string' || value.length <= MAX_INLINE_LENGTH)
+    return <DetailRow label={label} value={value} />;
+  return (
+    <View className="gap-1">
+      <Text variant="secondary">{label}</Text>
+      <Text selectable>{value}</Text>
+    </View>
+  );
+}
 
 /** Who asked, the state, and the value of every field that was filled in. */
 export function SummaryCard({ request, detail }: KindDetailProps) {
@@ -20,15 +35,17 @@ export function SummaryCard({ request, detail }: KindDetailProps) {
       <View className="flex-row items-center gap-3">
         <Avatar name={request.member_name} />
         <View className="flex-1">
-          <Text weight="semibold" numberOfLines={2}>
-            {request.member_name}
-          </Text>
+          <View className="flex-row items-center gap-2">
+            <Text weight="semibold" numberOfLines={2} className="flex-1">
+              {request.member_name}
+            </Text>
+            <Badge {...getRequestStatus(request)} />
+          </View>
           <Text variant="secondary">
             {isDraft ? 'Edited' : 'Submitted'}{' '}
             {context.format.formatDateTime(request.submitted_at ?? request.updated_at)}
           </Text>
         </View>
-        <Badge {...getRequestStatus(request)} />
       </View>
       {!isDraft && (DetailRows || fields.length > 0) && (
         <>
@@ -37,7 +54,7 @@ export function SummaryCard({ request, detail }: KindDetailProps) {
           {fields.map(({ key, label, type }) => {
             const value = detail.data[key];
             const description = FIELD_TYPES[type].describe?.(value, context, detail.labels);
-            return <DetailRow key={key} label={label} value={description ?? String(value)} />;
+            return <FieldValue key={key} label={label} value={description ?? String(value)} />;
           })}
         </>
       )}

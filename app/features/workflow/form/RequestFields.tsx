@@ -1,31 +1,37 @@
+import { useStableCallback } from '../../../hooks';
 import type { KindFormProps } from '../kindDefinition';
 import { KINDS } from '../kinds';
 import type { FormShape } from './content';
-import { FIELD_TYPES } from './fieldTypes';
+import { CustomField } from './CustomField';
 
 interface RequestFieldsProps {
   shape: FormShape;
   bindings: KindFormProps;
-  /** The names of stored ids. */
-  labels?: Record<string, string>;
 }
 
 /** The built-in fields of the form's kind, then its custom fields. */
-export function RequestFields({ shape, bindings, labels = {} }: RequestFieldsProps) {
+export function RequestFields({ shape, bindings }: RequestFieldsProps) {
   const { Fields } = KINDS[shape.kind];
+  const { bindValue, labels } = bindings;
+  const handleChange = useStableCallback((key: string, value: unknown) =>
+    bindValue(key).onChange(value),
+  );
+  const handleBlur = useStableCallback((key: string) => bindValue(key).onBlur?.());
+
   return (
     <>
-      {Fields && <Fields {...bindings} labels={labels} />}
-      {shape.fields.map(({ key, label, type, required, options = [] }) => {
-        const { Input } = FIELD_TYPES[type];
+      {Fields && <Fields {...bindings} />}
+      {shape.fields.map((field) => {
+        const { value, error } = bindValue(field.key);
         return (
-          <Input
-            key={key}
-            {...bindings.bindValue(key)}
-            label={required ? label : `${label} (optional)`}
-            isRequired={required}
-            options={options}
-            labels={labels}
+          <CustomField
+            key={field.key}
+            field={field}
+            value={value}
+            valueLabel={typeof value === 'string' ? labels?.[value] : undefined}
+            error={error}
+            onChange={handleChange}
+            onBlur={handleBlur}
           />
         );
       })}

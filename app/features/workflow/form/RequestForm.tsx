@@ -7,12 +7,13 @@ import { Button, Icon, Screen, SubmitButton, Text } from '../../../components';
 import { useApi, useApiAction, useIsOffline, useMember, usePendingUpload } from '../../../hooks';
 import { createId } from '../../../utils/createId';
 import { DecisionNotice } from '../components/DecisionNotice';
-import { describeRoute } from '../describeChain';
+import { describeChain } from '../describeChain';
 import type { RequestContent } from '../kindDefinition';
 import { KINDS } from '../kinds';
+import { DiscardDialog } from './DiscardDialog';
 import { RequestFields } from './RequestFields';
 import { useContentForm } from './useContentForm';
-import { DiscardDialog, useDiscardGuard } from './useDiscardGuard';
+import { useDiscardGuard } from './useDiscardGuard';
 import { useRequestPreview } from './useRequestPreview';
 
 interface RequestFormProps {
@@ -52,7 +53,7 @@ export function RequestForm({ template, initialContent, labels, request }: Reque
   const guard = useDiscardGuard(form.isDirty || pendingUpload !== undefined);
 
   function closeForm({ shouldShowDetail = false } = {}) {
-    guard.allowLeaving();
+    guard.allowLeave();
     if (shouldShowDetail) navigation.dispatch(StackActions.replace('RequestDetail', { id }));
     else navigation.goBack();
   }
@@ -90,17 +91,17 @@ export function RequestForm({ template, initialContent, labels, request }: Reque
       }
     >
       {request && <DecisionNotice request={request} />}
-      <RequestFields shape={template} bindings={{ ...bindings, preview }} labels={labels} />
+      <RequestFields shape={template} bindings={{ ...bindings, preview, labels }} />
       {preview && (
         <View className="flex-row gap-2 px-1">
-          <Icon name="git-commit-outline" size={18} color="muted" />
+          <Icon name="paper-plane-outline" size={18} color="muted" />
           <Text variant="secondary" className="flex-1">
-            {describeRoute(preview.chain, member.id)}
+            {describeChain(preview.chain, member.id)}
           </Text>
         </View>
       )}
       {!isReturned && (
-        <View className="flex-row justify-center gap-3">
+        <View className="flex-row flex-wrap justify-center gap-3">
           <Button
             label="Save draft"
             variant="secondary"

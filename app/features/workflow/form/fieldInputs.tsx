@@ -1,4 +1,4 @@
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 
 import {
   Field,
@@ -18,8 +18,8 @@ import { CustomerField } from '../../sales/components/CustomerField';
 export interface FieldInputProps extends FieldProps<unknown>, LabelProps {
   options: string[];
   isRequired: boolean;
-  /** The names of stored ids. */
-  labels: Record<string, string>;
+  /** The name of `value`, if that is a stored id. */
+  valueLabel?: string;
 }
 
 const NO_ANSWER = { value: '', label: 'No answer' };
@@ -66,9 +66,7 @@ export function MultipleChoiceInput({ value, onChange, options, ...field }: Fiel
               size={22}
               color={isChecked(option) ? 'blue' : 'muted'}
             />
-            <View className="flex-1">
-              <Text>{option}</Text>
-            </View>
+            <Text className="flex-1">{option}</Text>
           </Pressable>
         ))}
       </ListCard>
@@ -91,11 +89,10 @@ export function YesNoInput({ value, onChange, isRequired, ...field }: FieldInput
 
 /** A customer that the member may open. */
 export function CustomerInput(props: FieldInputProps) {
-  const field = toTextProps(props);
   return (
     <CustomerField
-      {...field}
-      valueLabel={props.labels[field.value]}
+      {...toTextProps(props)}
+      valueLabel={props.valueLabel}
       noneLabel={props.isRequired ? undefined : 'No customer'}
     />
   );
@@ -103,11 +100,10 @@ export function CustomerInput(props: FieldInputProps) {
 
 /** A project that the member may open. */
 export function ProjectInput(props: FieldInputProps) {
-  const field = toTextProps(props);
   return (
     <ProjectField
-      {...field}
-      valueLabel={props.labels[field.value]}
+      {...toTextProps(props)}
+      valueLabel={props.valueLabel}
       noneLabel={props.isRequired ? undefined : 'No project'}
     />
   );
@@ -115,11 +111,10 @@ export function ProjectInput(props: FieldInputProps) {
 
 /** An active member. */
 export function MemberInput(props: FieldInputProps) {
-  const field = toTextProps(props);
   return (
     <MemberField
-      {...field}
-      valueLabel={props.labels[field.value]}
+      {...toTextProps(props)}
+      valueLabel={props.valueLabel}
       noneLabel={props.isRequired ? undefined : 'Nobody'}
     />
   );

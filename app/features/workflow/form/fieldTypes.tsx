@@ -1,5 +1,5 @@
 import { isMatch } from 'date-fns';
-import type { ComponentType, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import type { FieldType } from '../../../api/schema';
 import { DateField, MoneyField, TextField, TimeField, type IconName } from '../../../components';
@@ -30,7 +30,9 @@ interface FieldTypeDefinition {
   label: string;
   icon: IconName;
   hasOptions?: boolean;
-  Input: ComponentType<FieldInputProps>;
+  /** Set when `Input` itself cannot return to a blank value. */
+  needsRemoveButton?: boolean;
+  Input: (props: FieldInputProps) => ReactNode;
   /** Checks and converts text that is not blank. Without it, the value is sent as it is. */
   parse?: (text: string, context: KindContext) => ParsedText;
   /** The text to edit, for a type that stores a number. */
@@ -90,6 +92,7 @@ export const FIELD_TYPES: Record<FieldType, FieldTypeDefinition> = {
   date: {
     label: 'Date',
     icon: 'calendar-outline',
+    needsRemoveButton: true,
     Input: (props) => <DateField {...toTextProps(props)} />,
     parse: (text) => (isMatch(text, 'yyyy-MM-dd') ? { value: text } : { error: 'Choose a date' }),
     describe: (value) => formatDate(String(value), 'full'),
@@ -97,6 +100,7 @@ export const FIELD_TYPES: Record<FieldType, FieldTypeDefinition> = {
   time: {
     label: 'Time',
     icon: 'time-outline',
+    needsRemoveButton: true,
     Input: (props) => <TimeField {...toTextProps(props)} />,
     describe: (value) => formatTimeOfDay(String(value)),
   },

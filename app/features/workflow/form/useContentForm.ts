@@ -26,7 +26,7 @@ export function useContentForm<Result>({
 }: ContentFormOptions<Result>) {
   const context = useKindContext();
   const [initialValues] = useState(() => toFormContent(shape, initialContent, context));
-  const [blurredKeys, setBlurredKeys] = useState<string[]>([]);
+  const [isBlurredByKey, setIsBlurredByKey] = useState<Record<string, boolean>>({});
   const form = useApiForm<RequestContent, Result>({
     ...options,
     initialValues,
@@ -39,13 +39,16 @@ export function useContentForm<Result>({
   const errors = validateContent(shape, content, context);
 
   function getError(key: string) {
-    return form.hasFieldErrors || blurredKeys.includes(key) ? errors[key] : undefined;
+    return form.hasFieldErrors || isBlurredByKey[key] ? errors[key] : undefined;
   }
 
   function bindValue(key: string) {
     const { onChange, error } = form.bindField(`data.${key}`);
     const value = content.data[key];
-    const onBlur = () => void (!isBlank(value) && setBlurredKeys((keys) => [...keys, key]));
+    const onBlur = () => {
+      // A blank field is reported at submit, not when the focus passes through it.
+      if (!isBlank(value)) setIsBlurredByKey((current) => ({ ...current, [key]: true }));
+    };
     return { value, onChange, onBlur, error: getError(key) ?? error };
   }
 
