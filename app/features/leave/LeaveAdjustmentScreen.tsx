@@ -4,9 +4,10 @@ import { Card, Screen, SegmentedControl, SubmitButton, Text, TextField } from '.
 import { useApi, useApiForm } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { formatDayCount } from '../../utils/dateRange';
-import { BalanceSummary } from './components/Balances';
+import { joinParts } from '../../utils/text';
+import { BalanceSkeleton, BalanceSummary } from './components/BalanceSummary';
 import { dayCountSchema, parseDayCount } from './days';
-import { useLeaveBalances } from './queries';
+import { useLeaveBalance } from './queries';
 
 const DIRECTIONS = [
   { value: 'add', label: 'Add days' },
@@ -28,9 +29,7 @@ function getSignedDays({ direction, days }: { direction: string; days: string })
 export function LeaveAdjustmentScreen({ navigation, route }: ScreenProps<'LeaveAdjustment'>) {
   const { memberId, memberName, leaveTypeId, year } = route.params;
   const api = useApi();
-  const balance = useLeaveBalances(memberId, year).data?.find(
-    ({ leave_type }) => leave_type.id === leaveTypeId,
-  );
+  const { data: balance, isPending } = useLeaveBalance(route.params);
   const form = useApiForm({
     initialValues: { direction: 'add', days: '', note: '' },
     schema: SCHEMA,
@@ -52,9 +51,10 @@ export function LeaveAdjustmentScreen({ navigation, route }: ScreenProps<'LeaveA
 
   return (
     <Screen title="Adjust balance" footer={<SubmitButton form={form} label="Save adjustment" />}>
+      {isPending && <BalanceSkeleton />}
       {balance && (
         <Card className="gap-1">
-          <Text variant="secondary">{`${memberName ?? 'Your balance'} · ${year}`}</Text>
+          <Text variant="secondary">{joinParts(memberName ?? 'Your balance', String(year))}</Text>
           <BalanceSummary balance={balance} />
         </Card>
       )}
@@ -66,7 +66,7 @@ export function LeaveAdjustmentScreen({ navigation, route }: ScreenProps<'LeaveA
         hint={
           Number.isNaN(resultingDays)
             ? 'Whole or half days'
-            : `Leaves ${formatDayCount(resultingDays)}`
+            : `Balance after: ${formatDayCount(resultingDays)}`
         }
       />
       <TextField

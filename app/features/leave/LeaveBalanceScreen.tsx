@@ -17,9 +17,10 @@ import { useFormat, useMember } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { formatDateRange, formatDayCount } from '../../utils/dateRange';
 import { hasPermission } from '../../utils/permissions';
-import { BalanceSummary } from './components/Balances';
+import { joinParts } from '../../utils/text';
+import { BalanceSkeleton, BalanceSummary } from './components/BalanceSummary';
 import { formatDayChange } from './describeLeave';
-import { useLeaveBalances, useLeaveEntries } from './queries';
+import { useLeaveBalance, useLeaveEntries } from './queries';
 
 const ENTRY_STYLES: Record<LeaveEntryType, ListRowProps> = {
   reserve: { title: 'Requested', icon: 'sunny-outline', tone: 'violet' },
@@ -31,11 +32,13 @@ function EntryRow({ entry }: { entry: LeaveEntry }) {
   const navigation = useNavigation();
   const { formatDateTime } = useFormat();
   const { type, days, request_id, start_date, end_date, note, actor_name, at } = entry;
-  const subject = note ?? (start_date && end_date && formatDateRange(start_date, end_date));
+  const dates = start_date && end_date && formatDateRange(start_date, end_date);
+  const { title, ...icon } = ENTRY_STYLES[type];
   return (
     <ListRow
-      {...ENTRY_STYLES[type]}
-      subtitle={[subject, `${actor_name} · ${formatDateTime(at)}`].filter(Boolean).join('\n')}
+      {...icon}
+      title={joinParts(title, dates)}
+      subtitle={joinParts(note, `${actor_name}, ${formatDateTime(at)}`)}
       trailing={
         <Text variant="section" color={days > 0 ? 'green' : 'foreground'} isTabular>
           {formatDayChange(days)}
@@ -48,10 +51,15 @@ function EntryRow({ entry }: { entry: LeaveEntry }) {
   );
 }
 
-function BalanceCard({ balance }: { balance: LeaveBalance }) {
+function BalanceCard({ balance, memberName }: { balance: LeaveBalance; memberName?: string }) {
   const { allowance_days, carried_over_days, adjusted_days } = balance;
   return (
     <Card className="gap-3">
+      {memberName !== undefined && (
+        <Text variant="secondary" className="-mb-2">
+          {memberName}
+        </Text>
+      )}
       <BalanceSummary balance={balance} />
       {allowance_days !== null && (
         <>
@@ -68,14 +76,14 @@ function BalanceCard({ balance }: { balance: LeaveBalance }) {
 /** How one balance is made up, and every change to it. */
 export function LeaveBalanceScreen({ navigation, route: { params } }: ScreenProps<'LeaveBalance'>) {
   const member = useMember();
-  const balances = useLeaveBalances(params.memberId, params.year);
+  const balanceQuery = useLeaveBalance(params);
   const entries = useLeaveEntries(params);
-  const balance = balances.data?.find(({ leave_type }) => leave_type.id === params.leaveTypeId);
+  const balance = balanceQuery.data;
   const canAdjust = hasPermission(member, 'hr') && balance && balance.remaining_days !== null;
 
   return (
     <Screen
-      title={`${params.memberName ?? 'Balance'} · ${params.year}`}
+      title={`Balance in ${params.year}`}
       isScrollable={false}
       footer={
         canAdjust && (
@@ -87,18 +95,22 @@ export function LeaveBalanceScreen({ navigation, route: { params } }: ScreenProp
       }
     >
       <PagedList
-        query={{ ...entries, refetch: () => Promise.all([entries.refetch(), balances.refetch()]) }}
+        query={{
+          ...entries,
+          refetch: () => Promise.all([entries.refetch(), balanceQuery.refetch()]),
+        }}
         getKey={(entry) => entry.id}
         renderItem={(entry) => <EntryRow entry={entry} />}
         empty={{
           icon: 'list-outline',
           tone: 'violet',
-          title: 'No changes',
-          message: 'Requests and adjustments for this year show here.',
+          title: 'No changes yet',
+          message: 'Requests and adjustments show here.',
         }}
         header={
           <>
-            {balance && <BalanceCard balance={balance} />}
+            {balanceQuery.isPending && <BalanceSkeleton />}
+            {balance && <BalanceCard balance={balance} memberName={params.memberName} />}
             <SectionHeader title="History" />
           </>
         }

@@ -40,7 +40,9 @@ export function LeaveSettingsScreen({ navigation }: ScreenProps<'LeaveSettings'>
         <ListRow
           icon="calendar-outline"
           title="Working days"
-          subtitle={workingDays.data?.weekdays.map(formatWeekday).join(', ')}
+          subtitle={workingDays.data?.weekdays
+            .map((weekday) => formatWeekday(weekday, 'weekday'))
+            .join(', ')}
           onPress={() => navigation.navigate('WorkingDays')}
         />
         <ListRow

@@ -5,6 +5,7 @@ import type { WorkingDays } from '../../api/schema';
 import {
   FieldMessage,
   ListCard,
+  ListSkeleton,
   QueryScreen,
   Screen,
   SubmitButton,
@@ -37,14 +38,14 @@ function WorkingDaysForm({ workingDays }: { workingDays: WorkingDays }) {
   return (
     <Screen title={TITLE} footer={<SubmitButton form={form} label="Save working days" />}>
       <Text color="muted">
-        These days count as leave. In a week where someone has shifts, their shift days count
+        Leave is charged on these days. In a week with shifts, it is charged on the shift days
         instead.
       </Text>
       <ListCard>
         {WEEKDAYS.map((weekday) => (
           <SwitchField
             key={weekday}
-            label={formatWeekday(weekday)}
+            label={formatWeekday(weekday, 'fullWeekday')}
             value={value.includes(weekday)}
             onChange={(isWorking) => setWorking(weekday, isWorking)}
           />
@@ -58,7 +59,11 @@ function WorkingDaysForm({ workingDays }: { workingDays: WorkingDays }) {
 /** The weekdays that count as leave in a week without shifts. */
 export function WorkingDaysScreen() {
   return (
-    <QueryScreen title={TITLE} query={useWorkingDays()}>
+    <QueryScreen
+      title={TITLE}
+      query={useWorkingDays()}
+      skeleton={<ListSkeleton rowCount={WEEKDAYS.length} />}
+    >
       {(workingDays) => <WorkingDaysForm workingDays={workingDays} />}
     </QueryScreen>
   );

@@ -1,7 +1,7 @@
 import { string } from 'yup';
 
 import { addDaysToDate, formatDate } from '../../utils/dates';
-import { parseDecimal } from '../../utils/decimal';
+import { parseNumber } from '../workflow/form/parseNumber';
 
 const MAX_DAY_COUNT = 366;
 const REFERENCE_MONDAY = '2024-01-01';
@@ -14,17 +14,15 @@ export function getYear(date: string): number {
   return Number(date.slice(0, 4));
 }
 
-/** The short name of an ISO `weekday` in the phone's locale. */
-export function formatWeekday(weekday: number): string {
-  return formatDate(addDaysToDate(REFERENCE_MONDAY, weekday - 1), 'weekday');
+/** The name of an ISO `weekday` in the phone's locale. */
+export function formatWeekday(weekday: number, style: 'weekday' | 'fullWeekday'): string {
+  return formatDate(addDaysToDate(REFERENCE_MONDAY, weekday - 1), style);
 }
 
 /** The number in `text`, or NaN unless it is a non-negative multiple of 0.5. */
 export function parseDayCount(text: string): number {
-  const decimal = parseDecimal(text);
-  if (!decimal || decimal.error !== undefined || decimal.isNegative) return NaN;
-  const dayCount = Number(`${decimal.whole}.${decimal.fraction}`);
-  return Number.isInteger(dayCount * 2) ? dayCount : NaN;
+  const { value = NaN } = parseNumber(text);
+  return value >= 0 && Number.isInteger(value * 2) ? value : NaN;
 }
 
 /** Validates an optional number of days as typed. */

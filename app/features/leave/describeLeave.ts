@@ -10,11 +10,16 @@ export function getEntitledDays({ remaining_days, taken_days, pending_days }: Le
   return remaining_days === null ? null : remaining_days + taken_days + pending_days;
 }
 
-/** "14 of 20 days" or "No limit", after a further `chargedDays`. */
-export function describeRemaining(balance: LeaveBalance, chargedDays = 0): string {
+/** "14 of 20 days" or "No limit". */
+export function describeRemaining(balance: LeaveBalance): string {
   const entitledDays = getEntitledDays(balance);
   if (entitledDays === null || balance.remaining_days === null) return 'No limit';
-  return `${formatNumber(balance.remaining_days - chargedDays, 1)} of ${formatDayCount(entitledDays)}`;
+  return `${formatNumber(balance.remaining_days, 1)} of ${formatDayCount(entitledDays)}`;
+}
+
+/** "14 days left in 2027" or "No limit". */
+export function describeDaysLeft({ remaining_days, year }: LeaveBalance): string {
+  return remaining_days === null ? 'No limit' : `${formatDayCount(remaining_days)} left in ${year}`;
 }
 
 /** "3 days taken · 2 pending" */
@@ -23,7 +28,7 @@ export function describeUsage({ taken_days, pending_days }: LeaveBalance): strin
   return pending_days > 0 ? `${taken} · ${formatNumber(pending_days, 1)} pending` : taken;
 }
 
-/** "20 days a year · 5 carry over" */
+/** "20 days a year · up to 5 carried over" */
 export function describeAllowance({ allowance_days, carry_over_cap_days }: LeaveType): string {
   if (allowance_days === null) return 'No limit';
   const allowance = `${formatDayCount(allowance_days)} a year`;

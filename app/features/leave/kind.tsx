@@ -1,4 +1,5 @@
 import { formatDateRange, formatDayCount } from '../../utils/dateRange';
+import { joinParts } from '../../utils/text';
 import { getText, type KindDefinition } from '../workflow/kindDefinition';
 import { LeaveDetailRows, LeaveDetailSection } from './components/LeaveDetail';
 import { LeaveFields } from './components/LeaveFields';
@@ -10,7 +11,7 @@ export const leaveKind: KindDefinition = {
   tone: 'violet',
   submitLabel: 'Request leave',
   summarise: ({ title, day_count, start_date, end_date }) => ({
-    title: day_count === undefined ? title : `${title} · ${formatDayCount(day_count)}`,
+    title: joinParts(title, day_count !== undefined && formatDayCount(day_count)),
     subtitle: start_date && end_date && formatDateRange(start_date, end_date),
   }),
   validate: ({ data }) => ({

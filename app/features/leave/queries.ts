@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useAllPagesQuery, useApi, usePagedQuery } from '../../hooks';
 
 /** The first and the last date of a period, both included. */
-export interface DateRange {
+interface DateRange {
   from: string;
   to: string;
 }
@@ -22,13 +22,24 @@ export function useLeaveTypes() {
 }
 
 /** One balance for each leave type. */
-export function useLeaveBalances(memberId: string, year: number) {
+export function useLeaveBalances(memberId: string, year: number, { enabled = true } = {}) {
   const api = useApi();
   return useQuery({
+    enabled,
     queryKey: ['requests', 'leave-balances', memberId, year],
     queryFn: () => api.get('/leave/balances', { query: { member_id: memberId, year } }),
     select: ({ balances }) => balances,
   });
+}
+
+/** One balance. `data` is undefined while it loads, and for a type that the year does not list. */
+export function useLeaveBalance({ memberId, leaveTypeId, year }: BalanceKey) {
+  const { data, isPending, refetch } = useLeaveBalances(memberId, year);
+  return {
+    data: data?.find(({ leave_type }) => leave_type.id === leaveTypeId),
+    isPending,
+    refetch,
+  };
 }
 
 /** The ledger of one balance, newest first. */

@@ -1,9 +1,5 @@
-import type { Page } from '@playwright/test';
-
 import type { ScreenDefinition } from '../support/screenDefinition';
-
-const clickButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name }).first().click();
+import { pressButton, pressRadio } from '../support/steps';
 
 export const screens: ScreenDefinition[] = [
   { name: 'leave', login: 'field', route: 'Leave', text: /days left/ },
@@ -11,7 +7,7 @@ export const screens: ScreenDefinition[] = [
     name: 'leave-calendar',
     login: 'manager',
     route: 'Leave',
-    steps: (page) => page.getByRole('radio', { name: 'Team calendar' }).click(),
+    steps: (page) => pressRadio(page, 'Team calendar'),
     text: 'Aisha Rahman',
   },
   {
@@ -22,10 +18,17 @@ export const screens: ScreenDefinition[] = [
     text: 'Balance after',
   },
   {
+    name: 'leave-two-years',
+    login: 'field',
+    route: 'RequestForm',
+    params: { kind: 'leave', initialData: { start_date: '2027-12-30', end_date: '2028-01-03' } },
+    text: /days in 2028/,
+  },
+  {
     name: 'leave-detail',
     login: 'field',
     route: 'Leave',
-    steps: (page) => clickButton(page, /Annual leave · 3 days.*Pending/),
+    steps: (page) => pressButton(page, /Annual leave.*3 days.*Pending/),
     text: 'Balance after',
   },
   {
@@ -40,7 +43,7 @@ export const screens: ScreenDefinition[] = [
     login: 'field',
     route: 'RequestForm',
     params: { kind: 'leave', initialData: { start_date: '2027-01-14', end_date: '2027-01-15' } },
-    steps: (page) => clickButton(page, 'Request leave'),
+    steps: (page) => pressButton(page, 'Request leave'),
     text: /^Affects \d shifts?/,
     isIsolated: true,
   },
@@ -48,7 +51,7 @@ export const screens: ScreenDefinition[] = [
     name: 'leave-balance',
     login: 'field',
     route: 'Leave',
-    steps: (page) => clickButton(page, /days left/),
+    steps: (page) => pressButton(page, /days left/),
     text: 'Given back',
   },
   {
@@ -56,10 +59,10 @@ export const screens: ScreenDefinition[] = [
     login: 'admin',
     route: 'Leave',
     steps: async (page) => {
-      await clickButton(page, 'Members’ balances');
+      await pressButton(page, 'Members’ balances');
       await page.getByText('Aisha Rahman').click();
-      await clickButton(page, /days left/);
-      await clickButton(page, 'Adjust balance');
+      await pressButton(page, /days left/);
+      await pressButton(page, 'Adjust balance');
     },
     text: 'Whole or half days',
   },
@@ -68,10 +71,15 @@ export const screens: ScreenDefinition[] = [
     name: 'leave-type-form',
     login: 'admin',
     route: 'LeaveSettings',
-    steps: (page) => clickButton(page, /Annual/),
+    steps: (page) => pressButton(page, /Annual/),
     text: 'Days that can carry over',
   },
-  { name: 'working-days', login: 'admin', route: 'WorkingDays', text: 'These days count as leave' },
+  {
+    name: 'working-days',
+    login: 'admin',
+    route: 'WorkingDays',
+    text: 'Leave is charged on these days',
+  },
   { name: 'holidays', login: 'admin', route: 'Holidays', text: 'Boxing Day' },
   { name: 'holiday-form', login: 'admin', route: 'HolidayForm', text: 'New holiday' },
 ];

@@ -2,42 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 
-import type { LeaveBalance } from '../../../api/schema';
-import { Icon, ListCard, ProgressBar, QueryState, Text } from '../../../components';
+import { Icon, ListCard, QueryState } from '../../../components';
 import { useFormat } from '../../../hooks';
-import { formatDayCount } from '../../../utils/dateRange';
-import { formatNumber } from '../../../utils/format';
 import { getYear } from '../days';
-import { describeUsage, getEntitledDays } from '../describeLeave';
 import { useLeaveBalances } from '../queries';
+import { BalanceSkeleton, BalanceSummary } from './BalanceSummary';
 import { YearStepper } from './YearStepper';
-
-/** The days left of one balance as a large figure and a bar, or its usage if it has no limit. */
-export function BalanceSummary({ balance }: { balance: LeaveBalance }) {
-  const { leave_type, remaining_days } = balance;
-  const entitledDays = getEntitledDays(balance);
-  if (remaining_days === null || entitledDays === null) {
-    return (
-      <View>
-        <Text weight="semibold">{leave_type.name}</Text>
-        <Text variant="secondary">{`${describeUsage(balance)} · no limit`}</Text>
-      </View>
-    );
-  }
-  return (
-    <View className="gap-1.5">
-      <Text weight="semibold">{leave_type.name}</Text>
-      <Text color="muted">
-        <Text variant="hero" isTabular>
-          {formatNumber(remaining_days, 1)}
-        </Text>
-        {` of ${formatDayCount(entitledDays)} left`}
-      </Text>
-      <ProgressBar progress={remaining_days / entitledDays} label={`${leave_type.name} left`} />
-      <Text variant="secondary">{describeUsage(balance)}</Text>
-    </View>
-  );
-}
 
 /** A member's balances in a chosen year. Each opens its history. */
 export function Balances({ memberId, memberName }: { memberId: string; memberName?: string }) {
@@ -53,7 +23,7 @@ export function Balances({ memberId, memberName }: { memberId: string; memberNam
   return (
     <>
       <YearStepper year={year} onChange={setYear} />
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={<BalanceSkeleton />}>
         {(balances) => (
           <ListCard>
             {balances.map((balance) => (

@@ -4,8 +4,9 @@ import { formatDateRange, formatDayCount } from '../../../utils/dateRange';
 import { formatDate } from '../../../utils/dates';
 import { formatCount } from '../../../utils/format';
 import type { KindDetailProps } from '../../workflow/kindDefinition';
-import { describeRemaining, PERIOD_LABELS } from '../describeLeave';
+import { PERIOD_LABELS } from '../describeLeave';
 import { AbsenceRow, getAbsenceKey } from './AbsenceRow';
+import { BalanceRow } from './BalanceRow';
 
 const MAX_LISTED_SHIFTS = 5;
 
@@ -17,14 +18,13 @@ function describeShifts(shifts: Shift[]): string {
   if (shifts.length === 0) return 'No shifts are scheduled on these days.';
   const summary = `Affects ${formatCount(shifts.length, 'shift')}`;
   if (shifts.length > MAX_LISTED_SHIFTS) return `${summary}.`;
-  return `${summary}: ${shifts.map(({ date, name }) => `${formatDate(date, 'short')} (${name})`).join(', ')}.`;
+  return `${summary}: ${shifts.map(({ date }) => formatDate(date, 'short')).join(', ')}.`;
 }
 
 /** The dates of a leave request and the balance of each year that it touches. */
 export function LeaveDetailRows({ request, detail }: KindDetailProps) {
   const { start_date, end_date, day_count } = request;
   const period = detail.data.half_day_period;
-  const balances = detail.leave?.balances ?? [];
   const balanceLabel = request.state === 'pending' ? 'Balance after' : 'Balance';
 
   return (
@@ -32,19 +32,11 @@ export function LeaveDetailRows({ request, detail }: KindDetailProps) {
       {start_date && end_date ? (
         <DetailRow label="Dates" value={formatDateRange(start_date, end_date)} />
       ) : null}
-      {day_count !== undefined && (
-        <DetailRow label="Working days" value={formatDayCount(day_count)} />
-      )}
+      {day_count !== undefined && <DetailRow label="Counts as" value={formatDayCount(day_count)} />}
       {(period === 'am' || period === 'pm') && (
         <DetailRow label="Half day" value={PERIOD_LABELS[period]} />
       )}
-      {balances.map((balance) => (
-        <DetailRow
-          key={balance.year}
-          label={balances.length > 1 ? `${balanceLabel}, ${balance.year}` : balanceLabel}
-          value={describeRemaining(balance)}
-        />
-      ))}
+      <BalanceRow label={balanceLabel} balances={detail.leave?.balances ?? []} />
     </>
   );
 }

@@ -6,11 +6,12 @@ import {
   Card,
   ListCard,
   ListRow,
+  MonthGrid,
   PagedList,
   PeriodStepper,
   SectionHeader,
+  type DayMark,
 } from '../../../components';
-import { MonthGrid, type DayMark } from '../../../components/MonthGrid';
 import { useFormat } from '../../../hooks';
 import { addMonthsToMonth, formatDate } from '../../../utils/dates';
 import { getMonthPeriod } from '../../timesheets/period';
@@ -23,11 +24,15 @@ const MARKS = {
   holiday: { label: 'Holiday', tone: 'blue', icon: 'flag' },
 } satisfies Record<string, DayMark>;
 
+interface TeamCalendarProps {
+  selectedDate?: string;
+  onSelectDate: (date?: string) => void;
+}
+
 /** A month of absences and holidays, above who is away in that month or on a selected date. */
-export function TeamCalendar() {
+export function TeamCalendar({ selectedDate, onSelectDate }: TeamCalendarProps) {
   const today = useFormat().getToday();
-  const [month, setMonth] = useState(today.slice(0, 7));
-  const [selectedDate, setSelectedDate] = useState<string>();
+  const [month, setMonth] = useState((selectedDate ?? today).slice(0, 7));
   const range = getMonthPeriod(month);
   const absences = useAbsences(range);
   const holidays = useHolidays(range);
@@ -47,7 +52,7 @@ export function TeamCalendar() {
 
   function handleStep(offset: number) {
     setMonth(addMonthsToMonth(month, offset));
-    setSelectedDate(undefined);
+    onSelectDate(undefined);
   }
 
   return (
@@ -74,7 +79,7 @@ export function TeamCalendar() {
               today={today}
               selectedDate={selectedDate}
               getMark={getMark}
-              onSelect={setSelectedDate}
+              onSelect={onSelectDate}
             />
             <View className="flex-row flex-wrap justify-center gap-1 pt-2">
               {Object.values(MARKS).map((mark) => (
@@ -83,10 +88,10 @@ export function TeamCalendar() {
             </View>
           </Card>
           <SectionHeader
-            title={selectedDate ? formatDate(selectedDate, 'long') : 'Away this month'}
+            title={selectedDate ? formatDate(selectedDate, 'long') : 'Days off this month'}
             action={
               selectedDate
-                ? { label: 'Whole month', onPress: () => setSelectedDate(undefined) }
+                ? { label: 'Whole month', onPress: () => onSelectDate(undefined) }
                 : undefined
             }
           />
