@@ -22,9 +22,9 @@ import { useSchedule } from './queries';
 import { DAYS_PER_WEEK, formatWeek } from './week';
 
 const NO_MATCHES: EmptyStateProps = {
-  icon: 'filter-outline',
+  icon: 'search-outline',
   tone: 'grey',
-  title: 'Nobody here',
+  title: 'No matches',
   message: 'Try another name, filter or week.',
 };
 
@@ -59,6 +59,13 @@ export function ScheduleScreen({ navigation, route }: ScreenProps<'Schedule'>) {
     <Screen
       title="Schedule"
       isScrollable={false}
+      secondaryAction={
+        <IconButton
+          icon={isSearchShown ? 'close' : 'search-outline'}
+          label={isSearchShown ? 'Close search' : 'Search'}
+          onPress={() => setSearch(isSearchShown ? undefined : '')}
+        />
+      }
       action={<ScheduleMenu weekStart={weekStart} schedule={query.data} onShowDate={showDate} />}
       footer={
         isManager ? (
@@ -95,15 +102,6 @@ export function ScheduleScreen({ navigation, route }: ScreenProps<'Schedule'>) {
         weekStart={weekStart}
         query={query}
         empty={NO_MATCHES}
-        corner={
-          <IconButton
-            icon={isSearchShown ? 'close' : 'search-outline'}
-            label={isSearchShown ? 'Close search' : 'Search'}
-            variant="plain"
-            color="muted"
-            onPress={() => setSearch(isSearchShown ? undefined : '')}
-          />
-        }
         isLoadingMore={query.isFetchingNextPage}
         onEndReached={handleEndReached}
         onSelect={handleSelect}

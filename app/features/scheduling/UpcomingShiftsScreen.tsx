@@ -16,7 +16,7 @@ export function UpcomingShiftsScreen({ navigation }: ScreenProps<'UpcomingShifts
   }
 
   return (
-    <Screen title="My shifts" isScrollable={false}>
+    <Screen title="My upcoming shifts" isScrollable={false}>
       <PagedList
         query={query}
         getKey={(shift) => shift.id}

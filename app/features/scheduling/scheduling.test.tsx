@@ -75,7 +75,7 @@ describe('Schedule', () => {
     }));
     await renderSchedule(context);
 
-    expect((await screen.findAllByTestId('schedule-row')).length).toBeLessThanOrEqual(60);
+    expect((await screen.findAllByLabelText(/, Monday.*No shift$/)).length).toBeLessThanOrEqual(60);
   });
 
   test('shows a shift on leave as needing cover, and the day as short', async () => {

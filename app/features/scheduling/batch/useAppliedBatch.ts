@@ -1,19 +1,24 @@
-import { createStore, useStore } from 'zustand';
+import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { useMember } from '../../../hooks';
+import { useTimeValue } from '../../../hooks';
 
 /** A saved run of auto-fill or of copying a week. */
-export interface AppliedBatch {
+interface AppliedBatch {
   id: string;
   shiftCount: number;
 }
 
-/** By member id and week. It is in memory, so Undo is offered until the app restarts. */
-const store = createStore<Record<string, AppliedBatch | undefined>>(() => ({}));
+const UNDO_PERIOD_MS = 24 * 60 * 60_000;
 
-/** The caller's latest batch in the week of `weekStart`, and its setter. */
+/**
+ * The batch that this phone applied to the week of `weekStart` within UNDO_PERIOD_MS, and its
+ * setter. It is held in the query cache, so it survives a restart and not a sign-out.
+ */
 export function useAppliedBatch(weekStart: string) {
-  const key = `${useMember().id}/${weekStart}`;
-  const batch = useStore(store, (batches) => batches[key]);
-  return [batch, (nextBatch?: AppliedBatch) => store.setState({ [key]: nextBatch })] as const;
+  const queryClient = useQueryClient();
+  const queryKey = ['applied-batch', weekStart];
+  const { data, dataUpdatedAt } = useQuery<AppliedBatch | null>({ queryKey, queryFn: skipToken });
+  const isRecent = useTimeValue((now) => now - dataUpdatedAt < UNDO_PERIOD_MS, 60_000);
+  const setBatch = (batch: AppliedBatch | null) => void queryClient.setQueryData(queryKey, batch);
+  return [isRecent ? data : null, setBatch] as const;
 }

@@ -16,7 +16,7 @@ interface GridCellProps {
   onPress?: () => void;
 }
 
-const CELL_CLASSES = 'min-h-[54px] flex-1 p-px';
+const CELL_CLASSES = 'min-h-[50px] flex-1 p-px';
 
 function getFaceClasses({ shiftStyle, isOnLeave, isProposed, onPress }: GridCellProps): string {
   if (shiftStyle) {

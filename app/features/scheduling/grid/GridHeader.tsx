@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { DayCoverage } from '../../../api/schema';
@@ -6,14 +5,13 @@ import { Icon } from '../../../components';
 import { useFormat } from '../../../hooks';
 import type { ColorName } from '../../../theme';
 import { formatDate } from '../../../utils/dates';
+import { GridLine } from './GridLine';
 import { GridCaption, GridText } from './GridText';
 
 interface GridHeaderProps {
   dates: string[];
   /** Empty while the week loads. */
   coverage: DayCoverage[];
-  /** Fills the corner above the names. */
-  corner?: ReactNode;
 }
 
 function describeCoverage({ assigned_count, required_count }: DayCoverage) {
@@ -60,13 +58,14 @@ function DayHeading({ date, coverage }: { date: string; coverage?: DayCoverage }
 }
 
 /** The days of the week, each with its headcount against the required one. */
-export function GridHeader({ dates, coverage, corner }: GridHeaderProps) {
+export function GridHeader({ dates, coverage }: GridHeaderProps) {
   return (
-    <View className="flex-row rounded-t-card bg-surface px-1 pb-1 pt-2">
-      <View className="w-12 items-center justify-center">{corner}</View>
-      {dates.map((date) => (
-        <DayHeading key={date} date={date} coverage={coverage.find((day) => day.date === date)} />
-      ))}
+    <View className="rounded-t-card bg-surface pt-3">
+      <GridLine>
+        {dates.map((date) => (
+          <DayHeading key={date} date={date} coverage={coverage.find((day) => day.date === date)} />
+        ))}
+      </GridLine>
     </View>
   );
 }

@@ -1,11 +1,12 @@
 import { memo } from 'react';
-import { View } from 'react-native';
 
 import type { ScheduleRow, Shift } from '../../../api/schema';
-import { Avatar } from '../../../components';
+import { Avatar, Text } from '../../../components';
 import { GridCell } from './GridCell';
+import { GridLine } from './GridLine';
 import { GridCaption } from './GridText';
 import type { ShiftStyle } from './shiftStyles';
+import { useIsNarrowGrid } from './useIsNarrowGrid';
 
 /** One member on one date. */
 export interface ScheduleCell {
@@ -22,6 +23,24 @@ interface GridRowProps {
   onSelect?: (cell: ScheduleCell) => void;
 }
 
+function MemberHeading({ name }: { name: string }) {
+  const isNarrow = useIsNarrowGrid();
+  return (
+    <>
+      <Avatar name={name} size={isNarrow ? 22 : 28} />
+      {isNarrow ? (
+        <Text variant="badge" numberOfLines={1} className="flex-1">
+          {name}
+        </Text>
+      ) : (
+        <GridCaption adjustsFontSizeToFit={false} className="max-w-full">
+          {name.split(' ')[0]}
+        </GridCaption>
+      )}
+    </>
+  );
+}
+
 /** One member's week. */
 export const GridRow = memo(function GridRow({
   row,
@@ -31,13 +50,7 @@ export const GridRow = memo(function GridRow({
   onSelect,
 }: GridRowProps) {
   return (
-    <View testID="schedule-row" className="flex-row bg-surface px-1 py-px">
-      <View aria-hidden className="w-12 items-center justify-center gap-0.5">
-        <Avatar name={row.name} size={28} />
-        <GridCaption adjustsFontSizeToFit={false} className="max-w-full">
-          {row.name.split(' ')[0]}
-        </GridCaption>
-      </View>
+    <GridLine heading={<MemberHeading name={row.name} />}>
       {columns.map(({ date, label }) => {
         const shift = row.shifts.find((candidate) => candidate.date === date);
         const shiftStyle = shift && getShiftStyle(shift);
@@ -62,6 +75,6 @@ export const GridRow = memo(function GridRow({
           />
         );
       })}
-    </View>
+    </GridLine>
   );
 });

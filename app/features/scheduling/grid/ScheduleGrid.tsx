@@ -1,12 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactNode } from 'react';
+import { clsx } from 'clsx';
+import { useMemo } from 'react';
 import { View } from 'react-native';
 
 import {
   EmptyState,
   isAccessDenied,
   QueryState,
-  Skeleton,
   type EmptyStateProps,
   type QueryResult,
 } from '../../../components';
@@ -17,13 +17,14 @@ import { listWeekDates } from '../week';
 import { GridHeader } from './GridHeader';
 import { GridLegend } from './GridLegend';
 import { GridRow, type ScheduleCell } from './GridRow';
+import { GridSkeleton } from './GridSkeleton';
 import { createShiftStyleLookup } from './shiftStyles';
+import { useIsNarrowGrid } from './useIsNarrowGrid';
 
 interface ScheduleGridProps {
   weekStart: string;
   query: QueryResult<Schedule>;
   empty: EmptyStateProps;
-  corner?: ReactNode;
   proposedShiftIds?: ReadonlySet<string>;
   isLoadingMore?: boolean;
   onEndReached?: () => void;
@@ -33,33 +34,18 @@ interface ScheduleGridProps {
 
 const SKELETON_ROW_COUNT = 6;
 
-function SkeletonRows({ dates, rowCount }: { dates: string[]; rowCount: number }) {
-  return (
-    <View className="bg-surface px-1">
-      {Array.from({ length: rowCount }, (_, index) => (
-        <View key={index} className="flex-row items-center gap-0.5 py-0.5">
-          <Skeleton className="mx-2.5 h-7 w-7 rounded-full" />
-          {dates.map((date) => (
-            <Skeleton key={date} className="h-[52px] flex-1 rounded-lg" />
-          ))}
-        </View>
-      ))}
-    </View>
-  );
-}
-
 /** A virtualised week of members by days, under a fixed row of dates. */
 export function ScheduleGrid({
   weekStart,
   query,
   empty,
-  corner,
   proposedShiftIds,
   isLoadingMore,
   onEndReached,
   onSelect,
 }: ScheduleGridProps) {
   const format = useFormat();
+  const isNarrow = useIsNarrowGrid();
   const refresh = useRefresh(query.refetch);
   const schedule = isAccessDenied(query.error) ? undefined : query.data;
   const templates = schedule?.templates;
@@ -74,8 +60,8 @@ export function ScheduleGrid({
   );
 
   return (
-    <View className="flex-1 px-3">
-      <GridHeader dates={dates} coverage={schedule?.coverage ?? []} corner={corner} />
+    <View className={clsx('flex-1', isNarrow ? 'px-1' : 'px-3')}>
+      <GridHeader dates={dates} coverage={schedule?.coverage ?? []} />
       <FlashList
         {...refresh}
         data={schedule?.items}
@@ -87,10 +73,7 @@ export function ScheduleGrid({
         keyboardDismissMode="on-drag"
         ListHeaderComponent={
           <View className="bg-surface">
-            <QueryState
-              query={query}
-              skeleton={<SkeletonRows dates={dates} rowCount={SKELETON_ROW_COUNT} />}
-            >
+            <QueryState query={query} skeleton={<GridSkeleton rowCount={SKELETON_ROW_COUNT} />}>
               {({ items }) => items.length === 0 && <EmptyState {...empty} />}
             </QueryState>
           </View>
@@ -106,9 +89,9 @@ export function ScheduleGrid({
         )}
         ListFooterComponent={
           <View className="pb-4">
-            {isLoadingMore && <SkeletonRows dates={dates} rowCount={1} />}
+            {isLoadingMore && <GridSkeleton rowCount={1} />}
             <View className="mb-3 h-3 rounded-b-card bg-surface" />
-            {schedule && <GridLegend schedule={schedule} />}
+            {schedule && schedule.items.length > 0 && <GridLegend schedule={schedule} />}
           </View>
         }
       />
