@@ -65,7 +65,7 @@ function CustomerForm({ customer, stopPosition, isForOpportunity }: CustomerForm
         ? api.put('/customers/{id}', { path: { id: customer.id }, body })
         : api.post('/customers', { body: { ...body, id } });
     },
-    successMessage: 'Customer saved',
+    successMessage: customer ? 'Customer saved' : 'Customer created',
     onSuccess: ({ id, name }) => {
       if (isForOpportunity)
         navigation.dispatch(StackActions.popTo('OpportunityForm', { customer: { id, name } }));
@@ -79,7 +79,7 @@ function CustomerForm({ customer, stopPosition, isForOpportunity }: CustomerForm
   return (
     <Screen
       title={customer ? 'Edit customer' : 'New customer'}
-      footer={<SubmitButton form={form} label="Save customer" />}
+      footer={<SubmitButton form={form} label={customer ? 'Save customer' : 'Create customer'} />}
     >
       <TextField {...form.bindField('name')} label="Name" autoCapitalize="words" />
       <TextField {...form.bindField('address')} label="Address (optional)" autoCapitalize="words" />
@@ -129,7 +129,7 @@ function CustomerForm({ customer, stopPosition, isForOpportunity }: CustomerForm
   );
 }
 
-function StoredCustomerForm({ id }: { id: string }) {
+function CustomerEditor({ id }: { id: string }) {
   const query = useCustomer(id);
   // Saving replaces the whole customer, so the form does not start from a cached one.
   const data = query.isFetchedAfterMount ? query.data : undefined;
@@ -142,6 +142,6 @@ function StoredCustomerForm({ id }: { id: string }) {
 
 /** Edits the customer with `id`, or creates one. */
 export function CustomerFormScreen({ route: { params } }: ScreenProps<'CustomerForm'>) {
-  if (params?.id) return <StoredCustomerForm id={params.id} />;
+  if (params?.id) return <CustomerEditor id={params.id} />;
   return <CustomerForm {...params} />;
 }

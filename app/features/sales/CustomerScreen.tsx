@@ -21,7 +21,7 @@ const VIEWS = [
   { value: 'overview', label: 'Overview' },
   { value: 'activity', label: 'Activity' },
   { value: 'costs', label: 'Costs' },
-];
+] as const;
 
 /** One customer: its details, its activity log and its approved claims. */
 export function CustomerScreen({ navigation, route }: ScreenProps<'Customer'>) {
@@ -29,7 +29,7 @@ export function CustomerScreen({ navigation, route }: ScreenProps<'Customer'>) {
   const api = useApi();
   const queryClient = useQueryClient();
   const query = useCustomer(id);
-  const [view, setView] = useState('overview');
+  const [view, setView] = useState<(typeof VIEWS)[number]['value']>('overview');
   const editButton = (
     <IconButton
       icon="create-outline"

@@ -1,14 +1,22 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { object, string } from 'yup';
 
 import type { CustomerRef, Opportunity } from '../../api/schema';
-import { Button, MoneyField, QueryScreen, Screen, SubmitButton, TextField } from '../../components';
-import { OptionalDateField } from '../../components/fields/OptionalDateField';
+import {
+  Button,
+  MoneyField,
+  OptionalDateField,
+  QueryScreen,
+  Screen,
+  SubmitButton,
+  TextField,
+} from '../../components';
 import { useApi, useApiForm, useMember, useMoney } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { createNameSchema } from '../../utils/validation';
 import { MemberField } from '../organisation/components/MemberField';
+import { pickChanges } from '../projects/pickChanges';
 import { CustomerField } from './components/CustomerField';
 import { useOpportunity } from './queries';
 
@@ -22,31 +30,38 @@ function OpportunityForm({ opportunity, customer }: OpportunityFormProps) {
   const navigation = useNavigation();
   const member = useMember();
   const money = useMoney();
+  const [initialValues] = useState({
+    title: opportunity?.title ?? '',
+    customer_id: opportunity?.customer_id ?? customer?.id ?? '',
+    amount_minor: opportunity?.amount_minor ? money.toInputText(opportunity.amount_minor) : '',
+    owner_id: opportunity?.owner_id ?? member.id,
+    expected_close_date: opportunity?.expected_close_date ?? null,
+    follow_up_date: opportunity?.follow_up_date ?? null,
+  });
+  const toBody = (values: typeof initialValues) => ({
+    ...values,
+    amount_minor: money.parse(values.amount_minor).amountMinor ?? 0,
+  });
   const form = useApiForm({
-    initialValues: {
-      title: opportunity?.title ?? '',
-      customer_id: opportunity?.customer_id ?? customer?.id ?? '',
-      amount_minor: opportunity?.amount_minor ? money.toInputText(opportunity.amount_minor) : '',
-      owner_id: opportunity?.owner_id ?? member.id,
-      expected_close_date: opportunity?.expected_close_date ?? null,
-      follow_up_date: opportunity?.follow_up_date ?? null,
-    },
+    initialValues,
     schema: object({
       title: createNameSchema('Enter a title'),
       customer_id: string().required('Choose a customer'),
       amount_minor: money.createSchema(),
     }),
-    submit: ({ customer_id, ...values }, id) => {
-      const body = { ...values, amount_minor: money.parse(values.amount_minor).amountMinor ?? 0 };
-      if (opportunity)
-        return api.patch('/opportunities/{id}', { path: { id: opportunity.id }, body });
+    submit: (values, id) => {
+      const body = toBody(values);
+      if (opportunity) {
+        const changes = pickChanges(body, toBody(initialValues));
+        return api.patch('/opportunities/{id}', { path: { id: opportunity.id }, body: changes });
+      }
       const dates = {
         expected_close_date: body.expected_close_date ?? undefined,
         follow_up_date: body.follow_up_date ?? undefined,
       };
-      return api.post('/opportunities', { body: { ...body, ...dates, id, customer_id } });
+      return api.post('/opportunities', { body: { ...body, ...dates, id } });
     },
-    successMessage: 'Opportunity saved',
+    successMessage: opportunity ? 'Opportunity saved' : 'Opportunity created',
     onSuccess: ({ id }) =>
       opportunity
         ? navigation.goBack()
@@ -66,7 +81,9 @@ function OpportunityForm({ opportunity, customer }: OpportunityFormProps) {
   return (
     <Screen
       title={opportunity ? 'Edit opportunity' : 'New opportunity'}
-      footer={<SubmitButton form={form} label="Save opportunity" />}
+      footer={
+        <SubmitButton form={form} label={opportunity ? 'Save opportunity' : 'Create opportunity'} />
+      }
     >
       <TextField {...form.bindField('title')} label="Title" placeholder="Annual maintenance" />
       {!opportunity && (
@@ -99,12 +116,9 @@ function OpportunityForm({ opportunity, customer }: OpportunityFormProps) {
   );
 }
 
-function StoredOpportunityForm({ id }: { id: string }) {
-  const query = useOpportunity(id);
-  // Saving sends every field, so the form does not start from a cached opportunity.
-  const data = query.isFetchedAfterMount ? query.data : undefined;
+function OpportunityEditor({ id }: { id: string }) {
   return (
-    <QueryScreen title="Edit opportunity" query={{ ...query, data }}>
+    <QueryScreen title="Edit opportunity" query={useOpportunity(id)}>
       {(opportunity) => <OpportunityForm opportunity={opportunity} />}
     </QueryScreen>
   );
@@ -112,6 +126,6 @@ function StoredOpportunityForm({ id }: { id: string }) {
 
 /** Edits the opportunity with `id`, or creates one. */
 export function OpportunityFormScreen({ route: { params } }: ScreenProps<'OpportunityForm'>) {
-  if (params?.id) return <StoredOpportunityForm id={params.id} />;
+  if (params?.id) return <OpportunityEditor id={params.id} />;
   return <OpportunityForm customer={params?.customer} />;
 }

@@ -56,7 +56,6 @@ export function OpportunityScreen({ navigation, route }: ScreenProps<'Opportunit
             header={
               <>
                 <OpportunitySummary opportunity={opportunity} />
-
                 <SectionHeader title="Activity" />
               </>
             }

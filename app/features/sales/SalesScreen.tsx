@@ -6,25 +6,39 @@ import type { ScreenProps } from '../../navigation/types';
 import { joinParts } from '../../utils/text';
 import { CustomerList } from './components/CustomerList';
 import { OpportunityList } from './components/OpportunityList';
+import { OpportunitySearch } from './components/OpportunitySearch';
 
 const VIEWS = [
   { value: 'opportunities', label: 'Opportunities' },
   { value: 'customers', label: 'Customers' },
-];
+] as const;
 
 /** The opportunities and customers that the caller may see, or one member's opportunities. */
 export function SalesScreen({ navigation, route }: ScreenProps<'Sales'>) {
-  const [view, setView] = useState('opportunities');
-  const isCustomerView = view === 'customers';
-  const createLabel = isCustomerView ? 'New customer' : 'New opportunity';
-  const openForm = () => navigation.navigate(isCustomerView ? 'CustomerForm' : 'OpportunityForm');
-  const List = isCustomerView ? CustomerList : OpportunityList;
   const { memberId, memberName } = route.params ?? {};
+  const [view, setView] = useState<(typeof VIEWS)[number]['value']>('opportunities');
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
+  const isCustomerView = view === 'customers';
+  const createAction = isCustomerView
+    ? { label: 'New customer', onPress: () => navigation.navigate('CustomerForm') }
+    : { label: 'New opportunity', onPress: () => navigation.navigate('OpportunityForm') };
+  const searchButton = (
+    <IconButton
+      icon={isSearchOpen ? 'close' : 'search-outline'}
+      label={isSearchOpen ? 'Close search' : 'Search'}
+      onPress={() => setIsSearchOpen(!isSearchOpen)}
+    />
+  );
+  const opportunities = isSearchOpen ? (
+    <OpportunitySearch memberId={memberId} />
+  ) : (
+    <OpportunityList memberId={memberId} createAction={memberId ? undefined : createAction} />
+  );
 
   if (memberId) {
     return (
-      <Screen title={joinParts('Sales', memberName)} isScrollable={false}>
-        <OpportunityList memberId={memberId} />
+      <Screen title={joinParts('Sales', memberName)} isScrollable={false} action={searchButton}>
+        {opportunities}
       </Screen>
     );
   }
@@ -32,12 +46,13 @@ export function SalesScreen({ navigation, route }: ScreenProps<'Sales'>) {
     <Screen
       title="Sales"
       isScrollable={false}
-      action={<IconButton icon="add" label={createLabel} onPress={openForm} />}
+      secondaryAction={!isCustomerView && searchButton}
+      action={<IconButton icon="add" {...createAction} />}
     >
       <View className="px-4 pb-3">
         <SegmentedControl options={VIEWS} value={view} onChange={setView} />
       </View>
-      <List createAction={{ label: createLabel, onPress: openForm }} />
+      {isCustomerView ? <CustomerList createAction={createAction} /> : opportunities}
     </Screen>
   );
 }

@@ -13,14 +13,14 @@ async function createCustomer() {
     'Phone (optional)': '+44 (0)20 7946 0112',
     'Email (optional)': 'helen@harbour.test',
   });
-  await pressButton('Save customer');
+  await pressButton('Create customer');
 }
 
 async function createOpportunity() {
   await createCustomer();
   await pressButton('New opportunity');
   await fillForm({ Title: 'Annual maintenance', 'Amount (optional)': '28000' });
-  await pressButton('Save opportunity');
+  await pressButton('Create opportunity');
 }
 
 test('a contact is called and emailed in one tap', async () => {
@@ -38,7 +38,7 @@ test('a contact without a name blocks saving the customer', async () => {
   await enterText('Name', 'Harbour Mall');
   await pressButton('Add contact');
 
-  await pressButton('Save customer');
+  await pressButton('Create customer');
 
   expect(await screen.findByText('Enter the contact’s name')).toBeOnTheScreen();
 });
@@ -79,10 +79,10 @@ test('a customer that is created from a new opportunity becomes its customer', a
 
   await pressButton('New customer');
   await enterText('Name', 'Harbour Mall');
-  await pressButton('Save customer');
+  await pressButton('Create customer');
   await screen.findByRole('button', { name: 'Customer, Harbour Mall' });
   await enterText('Title', 'Annual maintenance');
-  await pressButton('Save opportunity');
+  await pressButton('Create opportunity');
 
-  expect(await screen.findByText('Opportunity saved')).toBeOnTheScreen();
+  expect(await screen.findByText('Opportunity created')).toBeOnTheScreen();
 });

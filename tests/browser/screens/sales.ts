@@ -34,7 +34,12 @@ export const screens: ScreenDefinition[] = [
     steps: (page) => pressButton(page, /Boiler plant/),
     text: 'Expected close',
   },
-  { name: 'opportunity-form', login: 'field', route: 'OpportunityForm', text: 'Save opportunity' },
+  {
+    name: 'opportunity-form',
+    login: 'field',
+    route: 'OpportunityForm',
+    text: 'Create opportunity',
+  },
   { name: 'route-views', login: 'field', route: 'RouteViews', text: /^Route of/ },
   { name: 'mileage-settings', login: 'admin', route: 'MileageSettings', text: 'Rate per mile' },
   {

@@ -35,7 +35,7 @@ export function ActivityList({ customerId, opportunityId, header, onRefresh }: A
         empty={{
           icon: 'time-outline',
           title: 'No activity yet',
-          message: 'Log a call or add a note to keep the story in one place.',
+          message: 'Log a call or add a note to record what happened.',
         }}
       />
       {prompt && (

@@ -24,7 +24,7 @@ function getTitle({ type, stage, duration_s }: Activity): string {
 interface ActivityRowProps {
   activity: Activity;
   shouldNameOpportunity: boolean;
-  onEditVisitNote: (activity: Activity) => void;
+  onEditVisitNote: () => void;
 }
 
 /** A call, note, visit or stage change. A visit links to its route. */
@@ -60,7 +60,7 @@ export function ActivityRow({
                 label={body ? 'Edit note' : 'Add a note'}
                 variant="text"
                 isCompact
-                onPress={() => onEditVisitNote(activity)}
+                onPress={onEditVisitNote}
               />
             )}
             <Button

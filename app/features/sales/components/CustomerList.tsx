@@ -6,12 +6,12 @@ import { CustomerRow } from './CustomerRow';
 
 const SCOPES = [
   { value: 'all', label: 'All' },
-  { value: 'mine', label: 'Mine' },
-];
+  { value: 'mine', label: 'Only mine' },
+] as const;
 
 /** The searchable list of customers. */
 export function CustomerList({ createAction }: { createAction: ButtonProps }) {
-  const [scope, setScope] = useState('all');
+  const [scope, setScope] = useState<(typeof SCOPES)[number]['value']>('all');
   const [search, setSearch] = useState('');
   const customers = useCustomers({ q: search || undefined, mine_only: scope === 'mine' });
 

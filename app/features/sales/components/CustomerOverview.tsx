@@ -12,10 +12,8 @@ import {
   Text,
 } from '../../../components';
 import { MapPreview } from '../../../components/map/MapPreview';
-import { useMoney } from '../../../hooks';
 import { abridgeNames } from '../../../utils/abridgeNames';
 import { getBounds } from '../../../utils/geo';
-import { joinParts } from '../../../utils/text';
 import { useOpportunities } from '../queries';
 import { ContactRow } from './ContactRow';
 import { OpportunityRow } from './OpportunityRow';
@@ -34,7 +32,6 @@ function CustomerMap({ position }: { position: CustomerPosition }) {
 }
 
 function CustomerOpportunities({ customerId }: { customerId: string }) {
-  const money = useMoney();
   const query = useOpportunities({ customer_id: customerId });
   return (
     <>
@@ -47,15 +44,7 @@ function CustomerOpportunities({ customerId }: { customerId: string }) {
           ) : (
             <ListCard>
               {opportunities.map((opportunity) => (
-                <OpportunityRow
-                  key={opportunity.id}
-                  opportunity={opportunity}
-                  leading={undefined}
-                  subtitle={joinParts(
-                    opportunity.owner_name,
-                    opportunity.amount_minor > 0 && money.formatShort(opportunity.amount_minor),
-                  )}
-                />
+                <OpportunityRow key={opportunity.id} opportunity={opportunity} isInCustomer />
               ))}
             </ListCard>
           )

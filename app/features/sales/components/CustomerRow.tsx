@@ -1,13 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 
 import type { Customer } from '../../../api/schema';
-import { Avatar, ListRow, type ListRowProps } from '../../../components';
+import { Avatar, ListRow } from '../../../components';
 
-/** A customer in a list. It opens the customer. Other props override its own. */
-export function CustomerRow({
-  customer,
-  ...overrides
-}: { customer: Customer } & Partial<ListRowProps>) {
+/** A customer in a list. It opens the customer. */
+export function CustomerRow({ customer }: { customer: Customer }) {
   const navigation = useNavigation();
   return (
     <ListRow
@@ -15,7 +12,6 @@ export function CustomerRow({
       title={customer.name}
       subtitle={customer.address || customer.owner_name}
       onPress={() => navigation.navigate('Customer', { id: customer.id })}
-      {...overrides}
     />
   );
 }

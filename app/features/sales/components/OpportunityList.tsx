@@ -1,25 +1,18 @@
 import { useState } from 'react';
 
 import type { OpportunityStage } from '../../../api/schema';
-import {
-  ChipRow,
-  PagedList,
-  SegmentedControl,
-  Skeleton,
-  type ButtonProps,
-} from '../../../components';
-import { useMember } from '../../../hooks';
+import { ChipRow, PagedList, type ButtonProps } from '../../../components';
 import { OPPORTUNITY_STAGES } from '../../../theme';
 import { formatNumber } from '../../../utils/format';
 import { useOpportunities, usePipeline } from '../queries';
 import { OPEN_STAGES, sumStages } from '../stages';
 import { OpportunityRow } from './OpportunityRow';
-import { PipelineCard } from './PipelineCard';
+import { OwnerPicker } from './OwnerPicker';
+import { PipelineCard, PipelineSkeleton } from './PipelineCard';
 
 type Filter = OpportunityStage | 'open';
 
 const FILTERS: Filter[] = ['open', 'won', 'lost', ...OPEN_STAGES];
-const WIDE_SCOPE_LABELS = { employee: 'Mine and shared', manager: 'My team', admin: 'Everyone' };
 
 const getStages = (filter: Filter) => (filter === 'open' ? OPEN_STAGES : [filter]);
 
@@ -29,23 +22,14 @@ interface OpportunityListProps {
   createAction?: ButtonProps;
 }
 
-/** The pipeline, above the searchable list of opportunities. */
+/** The pipeline, above the list of opportunities. */
 export function OpportunityList({ memberId, createAction }: OpportunityListProps) {
-  const { role } = useMember();
-  const [scope, setScope] = useState('all');
+  const [isMineOnly, setIsMineOnly] = useState(false);
   const [filter, setFilter] = useState<Filter>('open');
-  const [search, setSearch] = useState('');
-  const owner = { member_id: memberId, mine_only: scope === 'mine' };
+  const owner = { member_id: memberId, mine_only: isMineOnly };
   const pipeline = usePipeline(owner);
-  // A search hides the filters, so it covers every opportunity.
-  const opportunities = useOpportunities(
-    search ? { q: search, member_id: memberId } : { ...owner, stages: getStages(filter) },
-  );
+  const opportunities = useOpportunities({ ...owner, stages: getStages(filter) });
 
-  const scopeOptions = [
-    { value: 'all', label: WIDE_SCOPE_LABELS[role] },
-    { value: 'mine', label: 'Mine' },
-  ];
   const filterOptions = FILTERS.map((value) => {
     const label = value === 'open' ? 'Open' : OPPORTUNITY_STAGES[value].label;
     if (!pipeline.data) return { value, label };
@@ -59,21 +43,17 @@ export function OpportunityList({ memberId, createAction }: OpportunityListProps
         ...opportunities,
         refetch: () => Promise.all([opportunities.refetch(), pipeline.refetch()]),
       }}
-      search={{ placeholder: 'Search opportunities', onSearch: setSearch }}
       header={
-        !search && (
-          <>
-            {pipeline.isPending && <Skeleton className="h-52 rounded-card" />}
-            {pipeline.data && (
-              <PipelineCard totals={pipeline.data}>
-                {!memberId && (
-                  <SegmentedControl options={scopeOptions} value={scope} onChange={setScope} />
-                )}
-              </PipelineCard>
-            )}
-            <ChipRow options={filterOptions} value={filter} onChange={setFilter} />
-          </>
-        )
+        <>
+          {pipeline.isPending && <PipelineSkeleton />}
+          {pipeline.data && (
+            <PipelineCard
+              totals={pipeline.data}
+              action={!memberId && <OwnerPicker isMineOnly={isMineOnly} onChange={setIsMineOnly} />}
+            />
+          )}
+          <ChipRow options={filterOptions} value={filter} onChange={setFilter} />
+        </>
       }
       getKey={({ id }) => id}
       renderItem={(opportunity) => <OpportunityRow opportunity={opportunity} />}
