@@ -12,14 +12,6 @@ import {
 import { TaskFormScreen } from '../projects/TaskFormScreen';
 import { ThreadScreen } from './ThreadScreen';
 
-// Jest has no layout, and FlashList needs sizes to choose the rows that it mounts.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
-  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 50 }),
-}));
-
 const THREAD_ID = 'thread';
 const DARA = { id: 'dara', name: 'Dara Singh', active: true, read_sequence: 0 };
 

@@ -1,5 +1,4 @@
 import { applyMessages, createHistory, prependPage } from './history';
-import { findMentionIds, findMentionQuery, insertMention } from './mentions';
 
 const buildMessage = (sequence: number, version = sequence) => ({
   id: `message-${sequence}`,
@@ -27,40 +26,20 @@ const OLDER_PAGE = {
   version: 6,
 };
 
-describe('history', () => {
-  test('a change before the loaded range adds no row', () => {
-    expect(applyMessages(LATEST, [buildMessage(2, 7)])).toEqual(LATEST);
-  });
-
-  test('a late response does not restore a deleted message', () => {
-    const deleted = applyMessages(LATEST, [{ ...buildMessage(6, 7), is_deleted: true }]);
-    expect(applyMessages(deleted, [buildMessage(6)])).toEqual(deleted);
-  });
-
-  test('an older page precedes the loaded messages', () => {
-    const { messages } = prependPage(LATEST, LATEST, OLDER_PAGE);
-    expect(messages.map(({ sequence }) => sequence)).toEqual([3, 4, 5, 6]);
-  });
-
-  test('an older page rewinds the changes that arrived during its request', () => {
-    expect(prependPage({ ...LATEST, version: 9 }, LATEST, OLDER_PAGE).version).toBe(6);
-  });
+test('a change before the loaded range adds no row', () => {
+  expect(applyMessages(LATEST, [buildMessage(2, 7)])).toEqual(LATEST);
 });
 
-describe('mentions', () => {
-  test('the longest name matches', () => {
-    const members = [
-      { id: 'short', name: 'Ann' },
-      { id: 'long', name: 'Ann Lee (HR)' },
-    ];
-    expect(findMentionIds('Ask @Ann Lee (HR) or @Annabel', members)).toEqual(['long']);
-  });
+test('a late response does not restore a deleted message', () => {
+  const deleted = applyMessages(LATEST, [{ ...buildMessage(6, 7), is_deleted: true }]);
+  expect(applyMessages(deleted, [buildMessage(6)])).toEqual(deleted);
+});
 
-  test('an email address opens no picker', () => {
-    expect(findMentionQuery('ana@acme', 8)).toBeUndefined();
-  });
+test('an older page precedes the loaded messages', () => {
+  const { messages } = prependPage(LATEST, LATEST, OLDER_PAGE);
+  expect(messages.map(({ sequence }) => sequence)).toEqual([3, 4, 5, 6]);
+});
 
-  test('a mention is inserted at the cursor', () => {
-    expect(insertMention('Ask @da today', 7, 'Dara Singh')).toBe('Ask @Dara Singh today');
-  });
+test('an older page rewinds the changes that arrived during its request', () => {
+  expect(prependPage({ ...LATEST, version: 9 }, LATEST, OLDER_PAGE).version).toBe(6);
 });

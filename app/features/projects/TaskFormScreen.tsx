@@ -3,8 +3,14 @@ import { useState } from 'react';
 import { object } from 'yup';
 
 import type { Task } from '../../api/schema';
-import { Button, QueryScreen, Screen, SubmitButton, TextField } from '../../components';
-import { OptionalDateField } from '../../components/fields/OptionalDateField';
+import {
+  Button,
+  OptionalDateField,
+  QueryScreen,
+  Screen,
+  SubmitButton,
+  TextField,
+} from '../../components';
 import { useApi, useApiAction, useApiForm, useIsOffline, useMember } from '../../hooks';
 import type { RootParams, ScreenProps } from '../../navigation/types';
 import { createNameSchema } from '../../utils/validation';

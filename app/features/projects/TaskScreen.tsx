@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { TaskComment } from '../../api/schema';
 import {
   Avatar,
+  CommentInput,
   IconButton,
   PagedList,
   QueryScreen,
@@ -10,7 +11,6 @@ import {
   SectionHeader,
   Text,
 } from '../../components';
-import { CommentInput } from '../../components/CommentInput';
 import { useApi, useFormat } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { ShareToChatButton } from '../chat/components/ShareToChatButton';

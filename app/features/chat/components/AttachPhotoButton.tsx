@@ -1,7 +1,12 @@
 import { useState } from 'react';
 
-import { Icon, IconButton, SelectSheet, showErrorToast } from '../../../components';
-import type { SelectOption } from '../../../components';
+import {
+  Icon,
+  IconButton,
+  SelectSheet,
+  showErrorToast,
+  type SelectOption,
+} from '../../../components';
 import { useServices } from '../../../hooks';
 import type { PhotoSource } from '../../../services/photos';
 import { createId } from '../../../utils/createId';

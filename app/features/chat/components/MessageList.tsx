@@ -4,10 +4,11 @@ import { View, type NativeScrollEvent } from 'react-native';
 
 import type { Thread } from '../../../api/schema';
 import { Button, IconButton } from '../../../components';
-import { useStableCallback } from '../../../hooks/useStableCallback';
+import { useStableCallback } from '../../../hooks';
 import { PhotoViewer } from '../../files';
-import { listActions, useMessageActions, type MessageCommand } from '../messageActions';
+import { listActions, type MessageCommand } from '../messageActions';
 import type { MessageItem } from '../messageItems';
+import { useMessageActions } from '../useMessageActions';
 import { MessageMenu } from './MessageMenu';
 import { MessageRow } from './MessageRow';
 

@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import type { Task } from '../../../api/schema';
 import { Badge, Icon, Text } from '../../../components';
 import { useFormat, useIsOffline } from '../../../hooks';
+import { TASK_STATES } from '../../../theme';
 import { formatCount } from '../../../utils/format';
 import { joinParts } from '../../../utils/text';
 import { getDueStatus } from '../dueStatus';
@@ -23,10 +24,12 @@ export function TaskRow({ task, isInProject, isReadOnly }: TaskRowProps) {
   const [state, setState] = useTaskState(task);
   const isDone = state === 'done';
   const dueStatus = getDueStatus({ ...task, state }, useFormat().getToday());
-  const subtitle = joinParts(
-    isInProject ? (task.assignee_name ?? 'Unassigned') : task.project_name,
-    isInProject && task.comment_count > 0 && formatCount(task.comment_count, 'comment'),
-  );
+  const subtitle = isInProject
+    ? joinParts(
+        task.assignee_name ?? 'Unassigned',
+        task.comment_count > 0 && formatCount(task.comment_count, 'comment'),
+      )
+    : joinParts(state === 'doing' && TASK_STATES.doing.label, task.project_name);
 
   return (
     <View className="flex-row items-center">
