@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { Member, Thread } from '../../api/schema';
 import {
   Avatar,
+  DetailSkeleton,
   ListCard,
   ListRow,
   PagedList,
@@ -125,7 +126,7 @@ function ThreadDetails({ thread, query }: { thread: Thread; query: QueryResult<T
 export function ThreadDetailsScreen({ route }: ScreenProps<'ThreadDetails'>) {
   const query = useThread(route.params.id);
   return (
-    <QueryScreen title="Chat details" query={query}>
+    <QueryScreen title="Chat details" query={query} skeleton={<DetailSkeleton />}>
       {(thread) => <ThreadDetails thread={thread} query={query} />}
     </QueryScreen>
   );

@@ -1,26 +1,22 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import type { Thread } from '../../api/schema';
 import {
-  Avatar,
-  BackButton,
   EmptyState,
-  Icon,
   QueryScreen,
   QueryState,
   Screen,
   Skeleton,
-  Text,
   useBottomInset,
 } from '../../components';
 import { useFormat, useMember, useRuntime } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { Composer } from './components/Composer';
 import { MessageList } from './components/MessageList';
-import { describeThread } from './describeMessage';
+import { ThreadHeader } from './components/ThreadHeader';
+import { getLastSequence, type History } from './history';
 import { buildMessageItems } from './messageItems';
 import { useThread } from './queries';
 import { useHistory } from './useHistory';
@@ -35,45 +31,30 @@ const SKELETON = (
   </>
 );
 
-function ThreadHeader({ thread }: { thread: Thread }) {
-  const navigation = useNavigation();
-  return (
-    <View className="flex-row items-center gap-3">
-      <BackButton />
-      <Pressable
-        role="button"
-        aria-label={`${thread.name}, details`}
-        onPress={() => navigation.navigate('ThreadDetails', { id: thread.id })}
-        className="min-h-11 flex-1 flex-row items-center gap-3 active:opacity-60"
-      >
-        <Avatar name={thread.name} />
-        <View className="flex-1">
-          <Text variant="section" numberOfLines={1}>
-            {thread.name}
-          </Text>
-          <Text variant="secondary" numberOfLines={1}>
-            {describeThread(thread) + (thread.is_muted ? ' · Muted' : '')}
-          </Text>
-        </View>
-        <Icon name="information-circle-outline" size={24} color="muted" />
-      </Pressable>
-    </View>
-  );
-}
+const EMPTY_HISTORY: History = { messages: [], version: 0, olderCursor: null, hasNewer: false };
 
 interface ConversationProps extends ReturnType<typeof useHistory> {
   thread: Thread;
+  highlightedId?: string;
+  onShowLatest: () => void;
 }
 
-function Conversation({ thread, query, loadOlder, isLoadingOlder }: ConversationProps) {
+function Conversation({
+  thread,
+  highlightedId,
+  onShowLatest,
+  query,
+  loadPage,
+  loadingDirection,
+}: ConversationProps) {
   const { outbox } = useRuntime();
   const { id: memberId } = useMember();
   const format = useFormat();
   const bottomInset = useBottomInset();
   const entries = useOutboxEntries(thread.id);
-  const history = query.data ?? { messages: [], version: 0, olderCursor: null };
-  const items = buildMessageItems({ thread, history, entries, memberId, format });
-  useReadMarker(thread, history.messages.at(-1)?.sequence);
+  const history = query.data ?? EMPTY_HISTORY;
+  const items = buildMessageItems({ thread, history, entries, memberId, highlightedId, format });
+  useReadMarker(thread, getLastSequence(history));
 
   // A request can fail after the server has stored its message.
   const deliveredId = entries.find(({ message }) =>
@@ -107,33 +88,39 @@ function Conversation({ thread, query, loadOlder, isLoadingOlder }: Conversation
         <View className="flex-1">
           {items.length > 0 && (
             <MessageList
-              // FlashList starts at the end only when it mounts.
-              key={query.data ? 'history' : 'outbox'}
+              // FlashList takes its initial position only when it mounts.
+              key={query.data ? (highlightedId ?? 'latest') : 'outbox'}
               thread={thread}
               items={items}
-              hasOlder={history.olderCursor !== null}
-              isLoadingOlder={isLoadingOlder}
-              onLoadOlder={loadOlder}
+              history={history}
+              loadingDirection={loadingDirection}
+              onLoadPage={loadPage}
+              onShowLatest={onShowLatest}
             />
           )}
         </View>
-        <Composer thread={thread} />
+        <Composer thread={thread} onSend={history.hasNewer ? onShowLatest : undefined} />
       </Screen>
     </KeyboardAvoidingView>
   );
 }
 
-function ThreadLoader({ id }: { id: string }) {
+/** One thread: its messages above the composer. */
+export function ThreadScreen({ navigation, route }: ScreenProps<'Thread'>) {
+  const { id, messageId } = route.params;
   const threadQuery = useThread(id);
-  const history = useHistory(id);
+  const history = useHistory(id, messageId);
   return (
-    <QueryScreen title="Chat" query={threadQuery}>
-      {(thread) => <Conversation thread={thread} {...history} />}
+    <QueryScreen title="Chat" query={threadQuery} skeleton={SKELETON}>
+      {(thread) => (
+        <Conversation
+          {...history}
+          key={id}
+          thread={thread}
+          highlightedId={messageId}
+          onShowLatest={() => navigation.setParams({ messageId: undefined })}
+        />
+      )}
     </QueryScreen>
   );
-}
-
-/** One thread: its messages above the composer. */
-export function ThreadScreen({ route }: ScreenProps<'Thread'>) {
-  return <ThreadLoader key={route.params.id} id={route.params.id} />;
 }

@@ -30,9 +30,12 @@ function createServer(messageCount = 1) {
   return server;
 }
 
-async function openThread(server = createServer()) {
+async function openThread(server = createServer(), messageId?: string) {
   const screens = { Thread: ThreadScreen, TaskForm: TaskFormScreen };
-  const context = await renderScreen(screens, 'Thread', { server, params: { id: THREAD_ID } });
+  const context = await renderScreen(screens, 'Thread', {
+    server,
+    params: { id: THREAD_ID, messageId },
+  });
   stopLiveUpdates = context.runtime.live.start();
   await screen.findAllByText(/^Note/);
   return context;
@@ -183,7 +186,44 @@ describe('receiving', () => {
   });
 });
 
+describe('opening at a message', () => {
+  function openAtOldMessage() {
+    const server = createServer(120);
+    return openThread(server, server.database.messages[29]?.id);
+  }
+
+  test('highlights the message', async () => {
+    await openAtOldMessage();
+
+    expect(await screen.findByLabelText(/Note 30, .*highlighted$/)).toBeOnTheScreen();
+  });
+
+  test('offers a way to the latest message', async () => {
+    await openAtOldMessage();
+
+    await pressButton('Go to the latest message');
+
+    expect(await screen.findByText('Note 120')).toBeOnTheScreen();
+  });
+
+  test('sending returns to the latest message', async () => {
+    await openAtOldMessage();
+
+    await sendMessage('Found it');
+
+    expect(await screen.findByLabelText(/^You, Found it, .*Sent$/)).toBeOnTheScreen();
+  });
+});
+
 describe('actions', () => {
+  test('"Copy text" copies the body', async () => {
+    const { services } = await openThread();
+
+    await runAction(/Note 1/, 'copy');
+
+    expect(services.copiedTexts).toEqual(['Note 1']);
+  });
+
   test('deleting an own message leaves a marker', async () => {
     await openThread();
     await sendMessage('Wrong chat');
@@ -223,7 +263,7 @@ describe('budgets', () => {
     expect(countRendersSince(renders)).toBe(0);
   });
 
-  test('an incoming message renders itself and the read state alone', async () => {
+  test('an incoming message renders 2 rows: itself and the read state', async () => {
     const server = createServer(5);
     const { sequence } = storeMessage(server.database, THREAD_ID, { body: 'Anyone?' });
     await openThread(server);

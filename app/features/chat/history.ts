@@ -1,6 +1,6 @@
 import type { Message, MessagePage } from '../../api/schema';
 
-/** The loaded part of a thread, which always reaches its latest message. */
+/** The loaded part of a thread: consecutive messages. */
 export interface History {
   /** Oldest first. */
   messages: Message[];
@@ -8,9 +8,13 @@ export interface History {
   version: number;
   /** The cursor of the previous page. Null when the thread's first message is loaded. */
   olderCursor: string | null;
+  /** The thread has messages after the loaded ones. */
+  hasNewer: boolean;
 }
 
-/** The query key of a thread's `History`. */
+export type PageDirection = 'older' | 'newer';
+
+/** The prefix of the query keys of a thread's histories. */
 export function getHistoryKey(threadId: string) {
   return ['chat', 'history', threadId];
 }
@@ -25,32 +29,48 @@ function mergeMessages(stored: Message[], received: Message[]): Message[] {
   return [...messagesById.values()].sort((first, second) => first.sequence - second.sequence);
 }
 
-/** The history that holds a thread's latest page alone. */
-export function createHistory({ items, next_cursor }: MessagePage): History {
+/** The history that holds one page. */
+export function createHistory({ items, version, next_cursor, has_newer }: MessagePage): History {
   return {
     messages: mergeMessages([], items),
-    version: Math.max(0, ...items.map(({ version }) => version)),
+    version,
     olderCursor: next_cursor,
+    hasNewer: has_newer,
   };
 }
 
-/** Adds or replaces `messages`. One that precedes the loaded range is left to its page. */
+/** The sequence of the newest loaded message, or 0 when there is none. */
+export function getLastSequence({ messages }: History): number {
+  return messages.at(-1)?.sequence ?? 0;
+}
+
+/** Adds or replaces `messages`. One outside the loaded range is left to its page. */
 export function applyMessages(history: History, messages: Message[]): History {
-  const firstSequence = history.olderCursor ? (history.messages[0]?.sequence ?? 0) : 0;
-  const inRange = messages.filter(({ sequence }) => sequence >= firstSequence);
+  const minSequence = history.olderCursor ? (history.messages[0]?.sequence ?? 0) : 0;
+  const maxSequence = history.hasNewer ? getLastSequence(history) : Infinity;
+  const inRange = messages.filter(
+    ({ sequence }) => sequence >= minSequence && sequence <= maxSequence,
+  );
   return { ...history, messages: mergeMessages(history.messages, inRange) };
 }
 
+/** The query parameters of the page next to `history`, or undefined at that end of the thread. */
+export function getPageQuery(history: History, direction: PageDirection) {
+  if (direction === 'older')
+    return history.olderCursor ? { cursor: history.olderCursor } : undefined;
+  return history.hasNewer ? { after_sequence: getLastSequence(history) } : undefined;
+}
+
 /**
- * Adds `page`, which was requested when the history was `requested`. The version is rewound,
- * because a change that arrived in between skipped the messages of `page`.
+ * Adds an adjacent `page`. The version is rewound to the page's, because a change that arrived
+ * during the page's request skipped its messages.
  */
-export function prependPage(history: History, requested: History, page: MessagePage): History {
-  if (history.olderCursor !== requested.olderCursor) return history;
+export function addPage(history: History, direction: PageDirection, page: MessagePage): History {
   return {
     messages: mergeMessages(history.messages, page.items),
-    version: Math.min(history.version, requested.version),
-    olderCursor: page.next_cursor,
+    version: Math.min(history.version, page.version),
+    olderCursor: direction === 'older' ? page.next_cursor : history.olderCursor,
+    hasNewer: direction === 'newer' ? page.has_newer : history.hasNewer,
   };
 }
 

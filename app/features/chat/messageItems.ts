@@ -18,6 +18,7 @@ export interface MessageItem {
   /** False for a message that closely follows one of the same sender. */
   isGroupStart: boolean;
   hasSenderName: boolean;
+  isHighlighted: boolean;
   mentionPattern?: string;
   /** The read state, on the member's latest message only. */
   receipt?: string;
@@ -28,6 +29,7 @@ interface ItemSources {
   history: History;
   entries: OutboxEntry[];
   memberId: string;
+  highlightedId?: string;
   format: ZonedFormat;
 }
 
@@ -52,14 +54,16 @@ function getMessageDate(message: Message, format: ZonedFormat): string {
   return date;
 }
 
-/** The rows of a thread, oldest first, followed by the unconfirmed messages. */
+/** The rows of a thread, oldest first. The unconfirmed messages follow its latest message. */
 export function buildMessageItems(sources: ItemSources): MessageItem[] {
-  const { thread, history, entries, memberId, format } = sources;
+  const { thread, history, entries, memberId, highlightedId, format } = sources;
   const today = format.getToday();
-  const latestOwn = history.messages.filter(({ sender_id }) => sender_id === memberId).at(-1);
+  const latestOwn = history.hasNewer
+    ? undefined
+    : history.messages.filter(({ sender_id }) => sender_id === memberId).at(-1);
   const rows = [
     ...history.messages.map((message) => ({ message, entry: undefined })),
-    ...entries
+    ...(history.hasNewer ? [] : entries)
       .filter((entry) => !history.messages.some(({ id }) => id === entry.message.id))
       .map((entry) => ({ message: entry.message, entry })),
   ];
@@ -81,6 +85,7 @@ export function buildMessageItems(sources: ItemSources): MessageItem[] {
       dayLabel: isDayStart ? formatDay(date, today) : undefined,
       isGroupStart,
       hasSenderName: isGroupStart && !isOwn && !thread.is_direct,
+      isHighlighted: message.id === highlightedId,
       mentionPattern: buildMentionPattern(mentioned),
       receipt:
         message === latestOwn && !message.is_deleted ? describeReceipt(thread, message) : undefined,

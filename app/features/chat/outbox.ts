@@ -100,8 +100,8 @@ export function createOutbox({ api, sessionStore, queryClient }: OutboxDependenc
 
   function cacheMessage(message: Message) {
     requireSender(message);
-    queryClient.setQueryData<History>(
-      getHistoryKey(message.thread_id),
+    queryClient.setQueriesData<History>(
+      { queryKey: getHistoryKey(message.thread_id) },
       (history) => history && applyMessages(history, [message]),
     );
     void queryClient.invalidateQueries({ queryKey: ['chat'] });

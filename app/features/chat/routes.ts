@@ -4,7 +4,8 @@ import { ThreadDetailsScreen } from './ThreadDetailsScreen';
 import { ThreadScreen } from './ThreadScreen';
 
 export type ChatParams = {
-  Thread: { id: string };
+  /** Opens at the message with `messageId`, or at the latest. */
+  Thread: { id: string; messageId?: string };
   ThreadDetails: { id: string };
   NewGroup: undefined;
 };

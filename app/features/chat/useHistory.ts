@@ -1,16 +1,19 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { shallow } from 'zustand/shallow';
 
 import type { Api } from '../../api/client';
 import type { LiveTopic, Message } from '../../api/schema';
 import { useRuntime } from '../../hooks';
 import {
+  addPage,
   applyMessages,
   createHistory,
   getHistoryKey,
-  prependPage,
+  getPageQuery,
   rewindToCards,
   type History,
+  type PageDirection,
 } from './history';
 
 /** The topics after which a card can be out of date. */
@@ -33,32 +36,37 @@ async function fetchChanges(api: Api, id: string, afterVersion: number) {
 }
 
 /**
- * A thread's messages. The first fetch of a mount loads the latest page. Each later one, after a
- * live event or a reconnect, applies the changes since the cached version.
+ * A thread's messages. The first fetch of a mount loads the page around `anchorId`, or the latest.
+ * Each later one, after a live event or a reconnect, applies the changes since the cached version.
  */
-export function useHistory(id: string) {
+export function useHistory(id: string, anchorId?: string) {
   const { api, live, queryClient } = useRuntime();
-  const hasLatestPage = useRef(false);
-  const [isLoadingOlder, setIsLoadingOlder] = useState(false);
-  const readCache = () => queryClient.getQueryData<History>(getHistoryKey(id));
+  const queryKey = useMemo(() => [...getHistoryKey(id), anchorId ?? 'latest'], [id, anchorId]);
+  const fetchedKey = useRef<unknown>(undefined);
+  const [loadingDirection, setLoadingDirection] = useState<PageDirection>();
+  const readCache = () => queryClient.getQueryData<History>(queryKey);
 
   const query = useQuery({
-    queryKey: getHistoryKey(id),
+    queryKey,
     queryFn: async (): Promise<History> => {
       const cached = readCache();
-      if (cached && hasLatestPage.current) {
+      if (cached && fetchedKey.current === queryKey) {
         const { messages, version } = await fetchChanges(api, id, cached.version);
-        // An older page or a sent message can reach the cache during the request.
+        // Another page or a sent message can reach the cache during the request.
         return { ...applyMessages(readCache() ?? cached, messages), version };
       }
-      const page = await api.get('/threads/{id}/messages', { path: { id } });
-      hasLatestPage.current = true;
+      const page = await api.get('/threads/{id}/messages', {
+        path: { id },
+        query: { around_id: anchorId },
+      });
+      fetchedKey.current = queryKey;
       return createHistory(page);
     },
+    // Only the latest messages are kept for the next visit.
+    gcTime: anchorId ? 0 : Infinity,
   });
 
   useEffect(() => {
-    const queryKey = getHistoryKey(id);
     return live.subscribe((event) => {
       const history = queryClient.getQueryData<History>(queryKey);
       const hasCards = history?.messages.some(({ card }) => card);
@@ -70,22 +78,25 @@ export function useHistory(id: string) {
         void queryClient.invalidateQueries({ queryKey });
       }
     });
-  }, [id, live, queryClient]);
+  }, [id, queryKey, live, queryClient]);
 
-  async function loadOlder() {
+  async function loadPage(direction: PageDirection) {
     const requested = readCache();
-    if (!requested?.olderCursor || isLoadingOlder) return;
-    setIsLoadingOlder(true);
-    // After a failure, the list's header offers the page again.
+    const pageQuery = requested && getPageQuery(requested, direction);
+    if (!pageQuery || loadingDirection) return;
+    setLoadingDirection(direction);
+    // After a failure, the list's button offers the page again.
     const page = await api
-      .get('/threads/{id}/messages', { path: { id }, query: { cursor: requested.olderCursor } })
+      .get('/threads/{id}/messages', { path: { id }, query: pageQuery })
       .catch(() => undefined);
-    setIsLoadingOlder(false);
+    setLoadingDirection(undefined);
     const current = readCache();
     if (!page || !current) return;
-    queryClient.setQueryData(getHistoryKey(id), prependPage(current, requested, page));
-    if (current.version !== requested.version) await query.refetch();
+    // A first fetch can replace the history during the request.
+    if (!shallow(getPageQuery(current, direction), pageQuery)) return;
+    queryClient.setQueryData(queryKey, addPage(current, direction, page));
+    if (page.version < current.version) await query.refetch();
   }
 
-  return { query, loadOlder, isLoadingOlder };
+  return { query, loadPage, loadingDirection };
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import type { Card, Message, MessageQuote } from '../../api/schema';
-import { useConfirm } from '../../components';
+import { showErrorToast, showToast, useConfirm } from '../../components';
 import { useApi, useApiAction, useRuntime } from '../../hooks';
 import type { MessageAction } from './messageActions';
 import type { MessageItem } from './messageItems';
@@ -30,7 +30,7 @@ export function useMessageActions(threadId: string) {
   const api = useApi();
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const { outbox } = useRuntime();
+  const { outbox, services } = useRuntime();
   const { updateDraft } = useDraftWriter(threadId);
   const deletion = useApiAction({
     request: (message_id: string) =>
@@ -42,6 +42,13 @@ export function useMessageActions(threadId: string) {
       isDestructive: true,
     },
   });
+
+  function copyText(text: string) {
+    return services.clipboard.copyText(text).then(
+      () => showToast('Copied'),
+      () => showErrorToast('That couldn’t be copied. Try again.'),
+    );
+  }
 
   async function discardMessage(id: string) {
     const isConfirmed = await confirm({
@@ -55,6 +62,7 @@ export function useMessageActions(threadId: string) {
 
   const handlers: Record<MessageAction, (item: MessageItem) => unknown> = {
     reply: ({ message }) => updateDraft({ replyTo: toQuote(message) }),
+    copy: ({ message }) => copyText(message.body),
     makeTask: ({ message }) =>
       navigation.navigate('TaskForm', { threadId, ...toTaskText(message) }),
     delete: ({ message }) => deletion.run(message.id),

@@ -5,7 +5,7 @@ import type { Thread } from '../../api/schema';
 import { useIsOffline, useMember, useRuntime } from '../../hooks';
 
 /** Marks `thread` read up to `sequence` while its screen is on top. */
-export function useReadMarker({ id, members }: Thread, sequence = 0) {
+export function useReadMarker({ id, members }: Thread, sequence: number) {
   const { api, live } = useRuntime();
   const member = useMember();
   const isFocused = useIsFocused();

@@ -38,7 +38,7 @@ function Attachment({
 }
 
 /** Edits and sends the thread's draft. Only this component renders on a keystroke. */
-export function Composer({ thread }: { thread: Thread }) {
+export function Composer({ thread, onSend }: { thread: Thread; onSend?: () => void }) {
   const member = useMember();
   const { outbox } = useRuntime();
   const { colors, scheme } = useTheme();
@@ -83,6 +83,7 @@ export function Composer({ thread }: { thread: Thread }) {
       mention_ids: findMentionIds(draft.text, otherMembers),
     };
     void outbox.sendEntry({ message, photo: draft.photo });
+    onSend?.();
   }
 
   return (

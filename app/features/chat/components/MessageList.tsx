@@ -6,6 +6,7 @@ import type { Thread } from '../../../api/schema';
 import { Button, IconButton } from '../../../components';
 import { useStableCallback } from '../../../hooks';
 import { PhotoViewer } from '../../files';
+import type { History, PageDirection } from '../history';
 import { listActions, type MessageCommand } from '../messageActions';
 import type { MessageItem } from '../messageItems';
 import { useMessageActions } from '../useMessageActions';
@@ -15,24 +16,28 @@ import { MessageRow } from './MessageRow';
 interface MessageListProps {
   thread: Thread;
   items: MessageItem[];
-  hasOlder: boolean;
-  isLoadingOlder: boolean;
-  onLoadOlder: () => void;
+  history: History;
+  loadingDirection?: PageDirection;
+  onLoadPage: (direction: PageDirection) => void;
+  /** Replaces a history that does not reach the latest message with one that does. */
+  onShowLatest: () => void;
 }
 
-const SCROLL_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
+/** The distance from the end, in list heights, within which the list follows a new message. */
+const FOLLOW_THRESHOLD = 0.2;
 
 function isFarFromEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
   return contentSize.height - contentOffset.y > 2 * layoutMeasurement.height;
 }
 
-/** A thread's rows. It starts at the latest, follows new ones, and pages upward in position. */
+/** A thread's rows. It starts at the highlighted one or the latest, and pages in position. */
 export function MessageList({
   thread,
   items,
-  hasOlder,
-  isLoadingOlder,
-  onLoadOlder,
+  history: { olderCursor, hasNewer },
+  loadingDirection,
+  onLoadPage,
+  onShowLatest,
 }: MessageListProps) {
   const list = useRef<FlashListRef<MessageItem>>(null);
   const [menu, setMenu] = useState<{ item: MessageItem; isOpen: boolean }>();
@@ -56,6 +61,17 @@ export function MessageList({
     if (sendingId) list.current?.scrollToEnd();
   }, [sendingId]);
 
+  const highlightedIndex = items.findIndex(({ isHighlighted }) => isHighlighted);
+  const renderPageButton = (direction: PageDirection, label: string) => (
+    <Button
+      label={label}
+      variant="text"
+      isCompact
+      isLoading={loadingDirection === direction}
+      onPress={() => onLoadPage(direction)}
+    />
+  );
+
   return (
     <View className="flex-1">
       <FlashList
@@ -63,35 +79,37 @@ export function MessageList({
         data={items}
         keyExtractor={({ message }) => message.id}
         renderItem={({ item }) => <MessageRow {...item} onCommand={handleCommand} />}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
-        onStartReached={onLoadOlder}
+        initialScrollIndex={highlightedIndex < 0 ? undefined : highlightedIndex}
+        maintainVisibleContentPosition={{
+          startRenderingFromBottom: true,
+          autoscrollToBottomThreshold: hasNewer ? undefined : FOLLOW_THRESHOLD,
+        }}
+        onStartReached={() => onLoadPage('older')}
         onStartReachedThreshold={1}
+        onEndReached={() => onLoadPage('newer')}
+        onEndReachedThreshold={1}
         onScroll={({ nativeEvent }) => setIsScrolledUp(isFarFromEnd(nativeEvent))}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         ListHeaderComponent={
           // The height is constant, because FlashList anchors the rows and not the header.
           <View className="h-12 items-center justify-center">
-            {hasOlder && (
-              <Button
-                label="Earlier messages"
-                variant="text"
-                isCompact
-                isLoading={isLoadingOlder}
-                onPress={onLoadOlder}
-              />
-            )}
+            {olderCursor !== null && renderPageButton('older', 'Earlier messages')}
           </View>
         }
-        ListFooterComponent={<View className="h-3" />}
+        ListFooterComponent={
+          <View className="min-h-3 items-center">
+            {hasNewer && renderPageButton('newer', 'Later messages')}
+          </View>
+        }
       />
-      {isScrolledUp && (
+      {(isScrolledUp || hasNewer) && (
         <View className="absolute bottom-3 right-4">
           <IconButton
             icon="chevron-down"
             label="Go to the latest message"
             variant="floating"
-            onPress={() => list.current?.scrollToEnd()}
+            onPress={hasNewer ? onShowLatest : () => list.current?.scrollToEnd()}
           />
         </View>
       )}

@@ -43,7 +43,10 @@ function MessageBody({ item, isInverted }: { item: MessageItem; isInverted: bool
   );
 }
 
-function describeForScreenReader({ message, isOwn }: MessageItem, footer: string): string {
+function describeForScreenReader(
+  { message, isOwn, isHighlighted }: MessageItem,
+  footer: string,
+): string {
   const { reply_to, card, image, body } = message;
   const parts = [
     isOwn ? 'You' : message.sender_name,
@@ -52,6 +55,7 @@ function describeForScreenReader({ message, isOwn }: MessageItem, footer: string
     summariseMessage(message),
     card && (getCardStatus(card)?.label ?? 'Not available'),
     footer,
+    isHighlighted && 'highlighted',
   ];
   return parts.filter(Boolean).join(', ');
 }
@@ -71,68 +75,75 @@ export const MessageRow = memo(function MessageRow({ onCommand, ...item }: Messa
   const canOpen = Boolean(message.image ?? message.card?.is_available);
 
   return (
-    <View className={clsx('px-4', item.isGroupStart ? 'pt-2' : 'pt-0.5')}>
+    <View className={item.isGroupStart ? 'pt-1.5' : 'pt-0'}>
       {dayLabel && (
         <Text variant="secondary" role="heading" className="pb-2 pt-2 text-center">
           {dayLabel}
         </Text>
       )}
-      <Pressable
-        role="button"
-        aria-label={describeForScreenReader(item, footer)}
-        accessibilityActions={actions.map((name) => ({ name, label: MESSAGE_ACTIONS[name].label }))}
-        onAccessibilityAction={({ nativeEvent }) => {
-          const action = actions.find((name) => name === nativeEvent.actionName);
-          if (action) onCommand(action, item);
-        }}
-        onPress={() => onCommand(canOpen ? 'open' : 'showMenu', item)}
-        onLongPress={() => onCommand('showMenu', item)}
-        className={clsx(
-          'min-h-11 rounded-card p-1 active:opacity-80',
-          message.card ? 'max-w-[92%]' : 'max-w-[80%]',
-          isOwn ? 'self-end rounded-br' : 'self-start rounded-bl',
-          isInverted ? 'bg-primary' : 'bg-surface',
-        )}
+      <View
+        className={clsx('px-4', item.isHighlighted ? 'bg-amber-tint py-2' : 'bg-transparent py-px')}
       >
-        {item.hasSenderName && (
-          <Text
-            variant="secondary"
-            weight="medium"
-            color="blue"
-            numberOfLines={1}
-            className={clsx('px-2 pt-1', hasPhoto || message.reply_to ? 'pb-1' : '-mb-0.5')}
-          >
-            {message.sender_name}
-          </Text>
-        )}
-        {message.reply_to && <Quote quote={message.reply_to} isInverted={isInverted} />}
-        {message.image && (
-          <StoredImage
-            fileId={message.image.id}
-            label="Photo"
-            isThumbnail
-            style={getPhotoStyle(message.image)}
-          />
-        )}
-        {entry?.photo && (
-          <Image source={entry.photo.uri} accessibilityLabel="" style={getPhotoStyle()} />
-        )}
-        <View className="px-2 pb-0.5 pt-1" style={hasPhoto ? { width: PHOTO_WIDTH } : undefined}>
-          {message.card && <LiveCard card={message.card} />}
-          <MessageBody item={item} isInverted={isInverted} />
-          <Text
-            variant="badge"
-            weight="regular"
-            color={isInverted ? 'white' : 'muted'}
-            isTabular
-            className="text-right"
-          >
-            {footer}
-          </Text>
-        </View>
-      </Pressable>
+        <Pressable
+          role="button"
+          aria-label={describeForScreenReader(item, footer)}
+          accessibilityActions={actions.map((name) => ({
+            name,
+            label: MESSAGE_ACTIONS[name].label,
+          }))}
+          onAccessibilityAction={({ nativeEvent }) => {
+            const action = actions.find((name) => name === nativeEvent.actionName);
+            if (action) onCommand(action, item);
+          }}
+          onPress={() => onCommand(canOpen ? 'open' : 'showMenu', item)}
+          onLongPress={() => onCommand('showMenu', item)}
+          className={clsx(
+            'min-h-11 rounded-card p-1 active:opacity-80',
+            message.card ? 'max-w-[92%]' : 'max-w-[80%]',
+            isOwn ? 'self-end rounded-br' : 'self-start rounded-bl',
+            isInverted ? 'bg-primary' : 'bg-surface',
+          )}
+        >
+          {item.hasSenderName && (
+            <Text
+              variant="secondary"
+              weight="medium"
+              color="blue"
+              numberOfLines={1}
+              className={clsx('px-2 pt-1', hasPhoto || message.reply_to ? 'pb-1' : '-mb-0.5')}
+            >
+              {message.sender_name}
+            </Text>
+          )}
+          {message.reply_to && <Quote quote={message.reply_to} isInverted={isInverted} />}
+          {message.image && (
+            <StoredImage
+              fileId={message.image.id}
+              label="Photo"
+              isThumbnail
+              style={getPhotoStyle(message.image)}
+            />
+          )}
+          {entry?.photo && (
+            <Image source={entry.photo.uri} accessibilityLabel="" style={getPhotoStyle()} />
+          )}
+          <View className="px-2 pb-0.5 pt-1" style={hasPhoto ? { width: PHOTO_WIDTH } : undefined}>
+            {message.card && <LiveCard card={message.card} />}
+            <MessageBody item={item} isInverted={isInverted} />
+            <Text
+              variant="badge"
+              weight="regular"
+              color={isInverted ? 'white' : 'muted'}
+              isTabular
+              className="text-right"
+            >
+              {footer}
+            </Text>
+          </View>
+        </Pressable>
+      </View>
       {entry?.status === 'failed' && (
-        <View className="flex-row items-center justify-end gap-2">
+        <View className="flex-row items-center justify-end gap-2 px-4">
           <Text variant="secondary" color="red" role="alert" className="shrink text-right">
             {entry.refusal ?? 'Couldn’t send this.'}
           </Text>

@@ -6,14 +6,16 @@ import { Avatar, Text } from '../../../components';
 import { useFormat } from '../../../hooks';
 import { formatActivityTime, summariseMessage } from '../../chat/describeMessage';
 
-/** A chat message outside its thread. It opens the thread. */
+/** A chat message outside its thread. It opens the thread at the message. */
 export function MessageMatchRow({ match: { message, thread_name } }: { match: MessageMatch }) {
   const navigation = useNavigation();
   const format = useFormat();
   return (
     <Pressable
       role="button"
-      onPress={() => navigation.navigate('Thread', { id: message.thread_id })}
+      onPress={() =>
+        navigation.navigate('Thread', { id: message.thread_id, messageId: message.id })
+      }
       className="flex-row gap-3 py-3 active:opacity-60"
     >
       <Avatar name={message.sender_name} />
