@@ -27,8 +27,10 @@ function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
 export function usePagedQuery<Item>(
   queryKey: QueryKey,
   fetchPage: FetchPage<Item>,
+  options: { enabled?: boolean } = {},
 ): PagedQuery<Item> {
   return useInfiniteQuery({
+    ...options,
     queryKey: [...queryKey, 'paged'],
     queryFn: ({ pageParam }) => fetchPage(pageParam),
     initialPageParam: FIRST_PAGE,

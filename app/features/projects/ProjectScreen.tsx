@@ -4,6 +4,7 @@ import type { Project, TaskState } from '../../api/schema';
 import {
   Button,
   ChipRow,
+  DetailSkeleton,
   Notice,
   PagedList,
   QueryScreen,
@@ -73,7 +74,7 @@ export function ProjectScreen({ route, navigation }: ScreenProps<'Project'>) {
             </>
           }
           getKey={(task) => task.id}
-          renderItem={(task) => <TaskRow task={task} isInProject isReadOnly={isArchived} />}
+          renderItem={(task) => <TaskRow task={task} isInProject />}
           empty={EMPTY_STATES[state]}
         />
       </Screen>
@@ -81,7 +82,7 @@ export function ProjectScreen({ route, navigation }: ScreenProps<'Project'>) {
   }
 
   return (
-    <QueryScreen title="Project" query={query}>
+    <QueryScreen title="Project" query={query} skeleton={<DetailSkeleton />}>
       {renderProject}
     </QueryScreen>
   );

@@ -4,6 +4,7 @@ import type { TaskComment } from '../../api/schema';
 import {
   Avatar,
   CommentInput,
+  DetailSkeleton,
   IconButton,
   PagedList,
   QueryScreen,
@@ -46,21 +47,23 @@ export function TaskScreen({ route, navigation }: ScreenProps<'Task'>) {
     api.post('/tasks/{id}/comments', { path: { id }, body: { id: commentId, body } });
 
   return (
-    <QueryScreen title="Task" query={query}>
+    <QueryScreen title="Task" query={query} skeleton={<DetailSkeleton />}>
       {(task) => (
         <Screen
           key={id}
           title="Task"
           secondaryAction={<ShareToChatButton card={{ type: 'task', id }} />}
           action={
-            <IconButton
-              icon="create-outline"
-              label="Edit task"
-              onPress={() => navigation.navigate('TaskForm', { id })}
-            />
+            !task.is_archived && (
+              <IconButton
+                icon="create-outline"
+                label="Edit task"
+                onPress={() => navigation.navigate('TaskForm', { id })}
+              />
+            )
           }
           isScrollable={false}
-          footer={<CommentInput submit={postComment} />}
+          footer={!task.is_archived && <CommentInput submit={postComment} />}
         >
           <PagedList
             query={{
@@ -78,8 +81,10 @@ export function TaskScreen({ route, navigation }: ScreenProps<'Task'>) {
             renderItem={(comment) => <CommentRow comment={comment} />}
             empty={{
               icon: 'chatbubble-outline',
-              title: 'No comments yet',
-              message: 'Ask a question or leave an update.',
+              title: 'No comments',
+              message: task.is_archived
+                ? 'Nobody commented on this task.'
+                : 'Ask a question or leave an update.',
             }}
           />
         </Screen>

@@ -28,9 +28,8 @@ const buildTask = defineBuilder<Task>(() => ({
   is_archived: false,
 }));
 
-function createServer() {
+function createServer(task = buildTask()) {
   const server = createMemoryServer();
-  const task = buildTask();
   server.handle('get', '/tasks', () => buildPage([task]));
   server.handle('get', '/tasks/{id}', () => task);
   server.handle('patch', '/tasks/{id}', ({ body }) => Object.assign(task, body));
@@ -74,6 +73,14 @@ test('the checkbox reverts when the server refuses', async () => {
 
   await screen.findByText('Archived.');
   expect(screen.getByRole('checkbox')).not.toBeChecked();
+});
+
+test('a task of an archived project offers no change', async () => {
+  await openTask('Task', createServer(buildTask({ is_archived: true })));
+
+  await screen.findByText(/Its project is archived/);
+  expect(screen.getByRole('radio', { name: 'Done' })).toBeDisabled();
+  expect(screen.queryByLabelText(/Edit task|Add a comment/)).toBeNull();
 });
 
 test('an edit sends only the changed fields', async () => {

@@ -17,10 +17,12 @@ export interface CostOwner {
 const FIRST_PAGE: { cursor?: string } = {};
 
 /** The projects in `state` whose name contains `search`, page by page. */
-export function useProjects(state: ProjectState, search: string) {
+export function useProjects(state: ProjectState, search: string, options?: { enabled: boolean }) {
   const api = useApi();
-  return usePagedQuery(['tasks', 'projects', state, search], (page) =>
-    api.get('/projects', { query: { state, q: search || undefined, ...page } }),
+  return usePagedQuery(
+    ['tasks', 'projects', state, search],
+    (page) => api.get('/projects', { query: { state, q: search || undefined, ...page } }),
+    options,
   );
 }
 

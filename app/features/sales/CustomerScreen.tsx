@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import {
+  DetailSkeleton,
   IconButton,
   QueryScreen,
   RemoveButton,
@@ -39,22 +40,26 @@ export function CustomerScreen({ navigation, route }: ScreenProps<'Customer'>) {
   );
 
   return (
-    <QueryScreen title="Customer" query={query}>
+    <QueryScreen title="Customer" query={query} skeleton={<DetailSkeleton />}>
       {(customer) => (
         <Screen
           key={id}
           header={
             <>
-              <ScreenHeader title={customer.name} action={editButton} />
+              <ScreenHeader title={customer.name} action={!customer.is_archived && editButton} />
               <SegmentedControl options={VIEWS} value={view} onChange={setView} />
             </>
           }
           isScrollable={view === 'overview'}
           onRefresh={() => queryClient.refetchQueries({ queryKey: ['sales'], type: 'active' })}
-          footer={<ActivityButtons customerId={id} onSaved={() => setView('activity')} />}
+          footer={
+            !customer.is_archived && (
+              <ActivityButtons customerId={id} onSaved={() => setView('activity')} />
+            )
+          }
         >
           {view === 'overview' && <CustomerOverview customer={customer} />}
-          {view === 'overview' && customer.can_manage && (
+          {view === 'overview' && customer.can_manage && !customer.is_archived && (
             <RemoveButton
               verb="Archive"
               noun="customer"

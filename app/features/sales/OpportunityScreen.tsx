@@ -1,4 +1,11 @@
-import { Button, IconButton, QueryScreen, Screen, SectionHeader } from '../../components';
+import {
+  Button,
+  DetailSkeleton,
+  IconButton,
+  QueryScreen,
+  Screen,
+  SectionHeader,
+} from '../../components';
 import { useApi, useApiAction, useIsOffline } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { ShareToChatButton } from '../chat/components/ShareToChatButton';
@@ -20,7 +27,7 @@ export function OpportunityScreen({ navigation, route }: ScreenProps<'Opportunit
   });
 
   return (
-    <QueryScreen title="Opportunity" query={query}>
+    <QueryScreen title="Opportunity" query={query} skeleton={<DetailSkeleton />}>
       {(opportunity) => (
         <Screen
           key={id}
@@ -28,25 +35,29 @@ export function OpportunityScreen({ navigation, route }: ScreenProps<'Opportunit
           isScrollable={false}
           secondaryAction={<ShareToChatButton card={{ type: 'opportunity', id }} />}
           action={
-            <IconButton
-              icon="create-outline"
-              label="Edit opportunity"
-              onPress={() => navigation.navigate('OpportunityForm', { id })}
-            />
+            !opportunity.is_archived && (
+              <IconButton
+                icon="create-outline"
+                label="Edit opportunity"
+                onPress={() => navigation.navigate('OpportunityForm', { id })}
+              />
+            )
           }
           footer={
-            <>
-              <ActivityButtons customerId={opportunity.customer_id} opportunityId={id} />
-              {opportunity.stage === 'won' && !opportunity.has_project && (
-                <Button
-                  label="Create project"
-                  icon="briefcase-outline"
-                  isLoading={createProject.isPending}
-                  isDisabled={isOffline}
-                  onPress={() => createProject.run()}
-                />
-              )}
-            </>
+            !opportunity.is_archived && (
+              <>
+                <ActivityButtons customerId={opportunity.customer_id} opportunityId={id} />
+                {opportunity.stage === 'won' && !opportunity.has_project && (
+                  <Button
+                    label="Create project"
+                    icon="briefcase-outline"
+                    isLoading={createProject.isPending}
+                    isDisabled={isOffline}
+                    onPress={() => createProject.run()}
+                  />
+                )}
+              </>
+            )
           }
         >
           <ActivityList

@@ -21,10 +21,12 @@ interface OpportunityFilter extends OwnerFilter {
 }
 
 /** The customers that match `filter`, by name. */
-export function useCustomers(filter: CustomerFilter) {
+export function useCustomers(filter: CustomerFilter, options?: { enabled: boolean }) {
   const api = useApi();
-  return usePagedQuery(['sales', 'customers', filter], (page) =>
-    api.get('/customers', { query: { ...filter, ...page } }),
+  return usePagedQuery(
+    ['sales', 'customers', filter],
+    (page) => api.get('/customers', { query: { ...filter, ...page } }),
+    options,
   );
 }
 

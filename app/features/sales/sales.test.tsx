@@ -5,7 +5,7 @@ import { enterText, fillForm, pressButton, pressRadio, renderScreen } from '../.
 import { salesScreens } from './routes';
 
 async function createCustomer() {
-  await renderScreen(salesScreens, 'CustomerForm');
+  const context = await renderScreen(salesScreens, 'CustomerForm');
   await enterText('Name', 'Harbour Mall');
   await pressButton('Add contact');
   await fillForm({
@@ -14,13 +14,15 @@ async function createCustomer() {
     'Email (optional)': 'helen@harbour.test',
   });
   await pressButton('Create customer');
+  return context;
 }
 
 async function createOpportunity() {
-  await createCustomer();
+  const context = await createCustomer();
   await pressButton('New opportunity');
   await fillForm({ Title: 'Annual maintenance', 'Amount (optional)': '28000' });
   await pressButton('Create opportunity');
+  return context;
 }
 
 test('a contact is called and emailed in one tap', async () => {
@@ -72,6 +74,19 @@ test('winning an opportunity offers to create its project', async () => {
   await pressRadio('Won');
 
   expect(await screen.findByRole('button', { name: 'Create project' })).toBeOnTheScreen();
+});
+
+test('an edit of an opportunity sends only the changed fields', async () => {
+  const { server } = await createOpportunity();
+
+  await pressButton('Edit opportunity');
+  await enterText('Amount (optional)', '30000');
+  await pressButton('Save opportunity');
+
+  await screen.findByText('Opportunity saved');
+  expect(server.getRequests('patch', '/opportunities/{id}')[0]?.body).toEqual({
+    amount_minor: 3_000_000,
+  });
 });
 
 test('a customer that is created from a new opportunity becomes its customer', async () => {

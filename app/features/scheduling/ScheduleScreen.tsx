@@ -95,7 +95,7 @@ export function ScheduleScreen({ navigation, route }: ScreenProps<'Schedule'>) {
           memberName={query.data?.items[0]?.name}
           onChange={setScope}
         />
-        {isSearchShown && <SearchBar placeholder="Search by name" onSearch={setSearch} />}
+        {isSearchShown && <SearchBar placeholder="Search by name" onSearch={setSearch} autoFocus />}
         <UndoNotice weekStart={weekStart} />
       </View>
       <ScheduleGrid

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { getToday } from '../../../dev/memory-server/database';
 import {
@@ -198,16 +199,16 @@ describe('auto-fill', () => {
       members: [ben],
     }));
     server.handle('delete', '/schedule/batches/{id}', () => ({ removed_count: 1, kept_count: 0 }));
-    await renderSchedule(context);
+    const { runtime } = await renderSchedule(context);
     await pressButton('Auto-fill');
     await screen.findByText('Night');
     await pressButton('Preview');
     await screen.findByLabelText(/^Ben Kovac, Monday.*New/);
-    return server;
+    return { ...context, runtime };
   }
 
   test('previews without saving', async () => {
-    const server = await openPreview();
+    const { server } = await openPreview();
 
     expect(server.getRequests('post', '/schedule/autofill')).toMatchObject([
       { body: { dry_run: true } },
@@ -224,10 +225,11 @@ describe('auto-fill', () => {
   });
 
   test('undoes the batch that it applied', async () => {
-    const server = await openPreview();
+    const { server } = await openPreview();
 
     await pressButton('Apply');
     await pressButton('Undo');
+    await pressButton('Remove');
 
     const applied = server
       .getRequests('post', '/schedule/autofill')
@@ -236,6 +238,24 @@ describe('auto-fill', () => {
     expect(
       server.getRequests('delete', '/schedule/batches/{id}').map(({ path }) => path.id),
     ).toEqual(applied.map(({ body }) => body.id));
+  });
+
+  test('still offers Undo after a restart', async () => {
+    const { server, monday, runtime } = await openPreview();
+    await pressButton('Apply');
+    await waitFor(async () =>
+      expect(await AsyncStorage.getItem('daymark.cache')).toContain('shiftCount'),
+    );
+
+    screen.unmount();
+    runtime.dispose();
+    await renderScreen(schedulingScreens, 'Schedule', {
+      server,
+      params: { date: monday },
+      shouldSignIn: false,
+    });
+
+    expect(await screen.findByRole('button', { name: 'Undo' })).toBeOnTheScreen();
   });
 });
 

@@ -10,10 +10,11 @@ interface ProjectFieldProps extends FieldProps<string | null>, LabelProps {
   noneLabel?: string;
 }
 
-/** One active project's id, chosen from a searchable sheet. */
+/** One active project's id, chosen from a searchable sheet. It sends no request until it opens. */
 export function ProjectField({ valueLabel, noneLabel, ...field }: ProjectFieldProps) {
   const [search, setSearch] = useState('');
-  const projects = useProjects('active', search);
+  const [hasOpened, setHasOpened] = useState(false);
+  const projects = useProjects('active', search, { enabled: hasOpened });
   const noneOptions = noneLabel && search === '' ? [{ value: null, label: noneLabel }] : [];
   const projectOptions = (projects.data ?? []).map(({ id, name }) => ({ value: id, label: name }));
 
@@ -23,6 +24,7 @@ export function ProjectField({ valueLabel, noneLabel, ...field }: ProjectFieldPr
       valueLabel={field.value ? (valueLabel ?? undefined) : noneLabel}
       options={[...noneOptions, ...projectOptions]}
       query={projects}
+      onOpen={() => setHasOpened(true)}
       onSearch={setSearch}
     />
   );

@@ -37,7 +37,7 @@ export function TaskRow({ task, isInProject, isReadOnly }: TaskRowProps) {
         role="checkbox"
         aria-checked={isDone}
         aria-label={`Done: ${task.title}`}
-        disabled={isOffline || isReadOnly}
+        disabled={isOffline || isReadOnly || task.is_archived}
         onPress={() => setState(isDone ? 'todo' : 'done')}
         className="-ml-2.5 h-11 w-11 items-center justify-center active:opacity-60"
       >

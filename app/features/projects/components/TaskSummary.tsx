@@ -4,14 +4,15 @@ import { View } from 'react-native';
 import type { Task } from '../../../api/schema';
 import {
   Avatar,
+  Badge,
   Card,
   ListCard,
   ListRow,
+  Notice,
   SegmentedControl,
-  Badge,
   Text,
 } from '../../../components';
-import { useFormat } from '../../../hooks';
+import { useFormat, useIsOffline } from '../../../hooks';
 import { formatDate } from '../../../utils/dates';
 import { getDueStatus } from '../dueStatus';
 import { TASK_STATE_OPTIONS } from '../taskStates';
@@ -20,14 +21,24 @@ import { useTaskState } from '../useTaskState';
 /** A task's text and state, its assignee and due date, and links to where it belongs. */
 export function TaskSummary({ task }: { task: Task }) {
   const navigation = useNavigation();
+  const isOffline = useIsOffline();
   const [state, setState] = useTaskState(task);
   const dueStatus = getDueStatus({ ...task, state }, useFormat().getToday());
   const urgentStatus = dueStatus?.tone === 'grey' ? undefined : dueStatus;
   const { project_id: projectId, thread_id: threadId, request_id: requestId } = task;
-  const editTask = () => navigation.navigate('TaskForm', { id: task.id });
+  const editTask = task.is_archived
+    ? undefined
+    : () => navigation.navigate('TaskForm', { id: task.id });
 
   return (
     <>
+      {task.is_archived && (
+        <Notice
+          tone="amber"
+          icon="archive-outline"
+          message="Its project is archived, so this task can’t be changed."
+        />
+      )}
       <Card className="gap-3">
         <View className="gap-1">
           <Text variant="heading" selectable>
@@ -42,6 +53,7 @@ export function TaskSummary({ task }: { task: Task }) {
         <SegmentedControl
           options={TASK_STATE_OPTIONS}
           value={state}
+          isDisabled={isOffline || task.is_archived}
           onChange={(nextState) => nextState !== state && setState(nextState)}
         />
       </Card>

@@ -15,6 +15,7 @@ import { MapPreview } from '../../../components/map/MapPreview';
 import { abridgeNames } from '../../../utils/abridgeNames';
 import { getBounds } from '../../../utils/geo';
 import { useOpportunities } from '../queries';
+import { ArchivedNotice } from './ArchivedNotice';
 import { ContactRow } from './ContactRow';
 import { OpportunityRow } from './OpportunityRow';
 
@@ -66,10 +67,13 @@ function CustomerOpportunities({ customerId }: { customerId: string }) {
 export function CustomerOverview({ customer }: { customer: Customer }) {
   const navigation = useNavigation();
   const { id, name, address, position, owner_name, contacts = [], members = [] } = customer;
+  const isEditable = !customer.is_archived;
   const openForm = () => navigation.navigate('CustomerForm', { id });
+  const addOpportunity = () => navigation.navigate('OpportunityForm', { customer: { id, name } });
 
   return (
     <>
+      {!isEditable && <ArchivedNotice />}
       <Card className="gap-3">
         {position && <CustomerMap position={position} />}
         {address ? <DetailRow label="Address" value={address} /> : null}
@@ -84,7 +88,7 @@ export function CustomerOverview({ customer }: { customer: Customer }) {
           }
         />
       </Card>
-      {!position && (
+      {!position && isEditable && (
         <Notice
           tone="violet"
           icon="location-outline"
@@ -92,10 +96,17 @@ export function CustomerOverview({ customer }: { customer: Customer }) {
           action={{ label: 'Set position', onPress: openForm }}
         />
       )}
-      <SectionHeader title="Contacts" action={{ label: 'Edit contacts', onPress: openForm }} />
+      <SectionHeader
+        title="Contacts"
+        action={
+          isEditable
+            ? { label: contacts.length === 0 ? 'Add contact' : 'Edit contacts', onPress: openForm }
+            : undefined
+        }
+      />
       {contacts.length === 0 ? (
         <Card>
-          <Text color="muted">Add a contact to call or email them in one tap.</Text>
+          <Text color="muted">No contacts at this customer yet.</Text>
         </Card>
       ) : (
         <ListCard>
@@ -106,10 +117,7 @@ export function CustomerOverview({ customer }: { customer: Customer }) {
       )}
       <SectionHeader
         title="Opportunities"
-        action={{
-          label: 'New opportunity',
-          onPress: () => navigation.navigate('OpportunityForm', { customer: { id, name } }),
-        }}
+        action={isEditable ? { label: 'New opportunity', onPress: addOpportunity } : undefined}
       />
       <CustomerOpportunities customerId={id} />
     </>

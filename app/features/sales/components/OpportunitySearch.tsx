@@ -11,7 +11,7 @@ export function OpportunitySearch({ memberId }: { memberId?: string }) {
   return (
     <PagedList
       query={opportunities}
-      search={{ placeholder: 'Search opportunities', onSearch: setSearch }}
+      search={{ placeholder: 'Search opportunities', onSearch: setSearch, autoFocus: true }}
       getKey={({ id }) => id}
       renderItem={(opportunity) => <OpportunityRow opportunity={opportunity} />}
       empty={{

@@ -7,6 +7,7 @@ import { useFormat, useMoney } from '../../../hooks';
 import { OPPORTUNITY_STAGES } from '../../../theme';
 import { formatDate } from '../../../utils/dates';
 import { OPEN_STAGES } from '../stages';
+import { ArchivedNotice } from './ArchivedNotice';
 import { StageStepper } from './StageStepper';
 
 const describeDate = (date: string | null) => (date ? formatDate(date, 'full') : 'Not set');
@@ -18,10 +19,13 @@ export function OpportunitySummary({ opportunity }: { opportunity: Opportunity }
   const today = useFormat().getToday();
   const { id, stage, customer_id, customer_name, follow_up_date, project_id } = opportunity;
   const isFollowUpDue = OPEN_STAGES.includes(stage) && follow_up_date && follow_up_date <= today;
-  const openForm = () => navigation.navigate('OpportunityForm', { id });
+  const openForm = opportunity.is_archived
+    ? undefined
+    : () => navigation.navigate('OpportunityForm', { id });
 
   return (
     <>
+      {opportunity.is_archived && <ArchivedNotice />}
       <Card className="gap-2">
         <Text variant="title">{opportunity.title}</Text>
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
@@ -34,7 +38,7 @@ export function OpportunitySummary({ opportunity }: { opportunity: Opportunity }
           )}
           <Badge {...OPPORTUNITY_STAGES[stage]} />
         </View>
-        <StageStepper opportunity={opportunity} />
+        {!opportunity.is_archived && <StageStepper opportunity={opportunity} />}
       </Card>
       {stage === 'lost' && <Notice tone="red" message={`Lost: ${opportunity.lost_reason}`} />}
       <ListCard>

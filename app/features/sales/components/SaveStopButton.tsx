@@ -6,7 +6,7 @@ import { Button, IconCircle, SelectSheet, useConfirm } from '../../../components
 import { useApi, useApiAction, useIsOffline } from '../../../hooks';
 import type { Coordinates } from '../../../utils/geo';
 import { DEFAULT_RADIUS_M } from '../../organisation/geofence';
-import { useCustomerOptions } from './CustomerField';
+import { useCustomerOptions } from '../useCustomerOptions';
 
 const NEW_CUSTOMER = { value: '', label: 'New customer', leading: <IconCircle icon="add" /> };
 
@@ -17,7 +17,7 @@ export function SaveStopButton({ position }: { position: Coordinates }) {
   const confirm = useConfirm();
   const isOffline = useIsOffline();
   const [isOpen, setIsOpen] = useState(false);
-  const { options, query, onSearch } = useCustomerOptions();
+  const { options, query, onSearch, onOpen } = useCustomerOptions();
   const savePosition = useApiAction({
     request: (customer: Customer) =>
       api.put('/customers/{id}/position', {
@@ -48,7 +48,10 @@ export function SaveStopButton({ position }: { position: Coordinates }) {
         isCompact
         isLoading={savePosition.isPending}
         isDisabled={isOffline}
-        onPress={() => setIsOpen(true)}
+        onPress={() => {
+          onOpen();
+          setIsOpen(true);
+        }}
       />
       <SelectSheet
         title="Who is at this stop?"
