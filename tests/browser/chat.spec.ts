@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
+import { openFoundMessage } from './screens/chat';
 import { showScreen } from './support/appPage';
 import { test } from './support/fixtures';
 
@@ -7,8 +8,8 @@ const MESSAGE_COUNT = 120;
 /** Under half a row. A browser lacks the native scroll anchor, so FlashList's correction is inexact. */
 const MAX_SHIFT_PX = 20;
 
-/** Sends numbered messages to a new group, and opens it. */
-async function openLongThread(page: Page) {
+/** Sends numbered messages to a new group, and opens it at the one with `foundText`, or at its end. */
+async function openLongThread(page: Page, foundText?: string) {
   await showScreen(page, {
     name: 'long-thread',
     login: 'employee',
@@ -24,7 +25,8 @@ async function openLongThread(page: Page) {
           await api.post('/threads/{id}/messages', { path: { id }, body: { body } });
         }
       }, MESSAGE_COUNT);
-      await page.getByRole('button', { name: /^History/ }).click();
+      if (foundText) await openFoundMessage(page, foundText);
+      else await page.getByRole('button', { name: /^History/ }).click();
     },
     text: /members$/,
   });
@@ -32,6 +34,19 @@ async function openLongThread(page: Page) {
 
 const findMessage = (page: Page, text: string) =>
   page.getByRole('button', { name: new RegExp(`^You, ${text}`) });
+
+test('a thread opens at a found message, and pages down to its end', async ({
+  isolatedPage: page,
+}) => {
+  await openLongThread(page, 'Note 40.');
+  await expect(findMessage(page, 'Note 40\\..*highlighted')).toBeInViewport({ ratio: 1 });
+
+  await page.mouse.move(20, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, 5_000);
+    await expect(findMessage(page, `Note ${MESSAGE_COUNT}\\.`)).toBeInViewport({ timeout: 500 });
+  }).toPass();
+});
 
 test('a thread pages upward in position, and sending returns to its end', async ({
   isolatedPage: page,

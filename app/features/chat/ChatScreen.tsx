@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import type { Member } from '../../api/schema';
 import { IconButton, PagedList, Screen } from '../../components';
@@ -30,16 +29,14 @@ export function ChatScreen() {
       title="Chat"
       hasLargeTitle
       isScrollable={false}
-      action={
-        <View className="flex-row gap-2">
-          <IconButton
-            icon="people-outline"
-            label="New group"
-            onPress={() => navigation.navigate('NewGroup')}
-          />
-          <IconButton icon="create-outline" label="New message" onPress={openPicker} />
-        </View>
+      secondaryAction={
+        <IconButton
+          icon="people-outline"
+          label="New group"
+          onPress={() => navigation.navigate('NewGroup')}
+        />
       }
+      action={<IconButton icon="create-outline" label="New message" onPress={openPicker} />}
     >
       <PagedList
         query={threads}
@@ -49,7 +46,7 @@ export function ChatScreen() {
         empty={{
           icon: 'chatbubbles-outline',
           title: 'No chats yet',
-          message: 'Message a colleague, or start a group for your team.',
+          message: 'Message a colleague or start a group.',
           action: { label: 'Start a chat', onPress: openPicker },
         }}
       />

@@ -5,13 +5,14 @@ import { View } from 'react-native';
 import type { Member, Thread } from '../../api/schema';
 import {
   Avatar,
-  DetailSkeleton,
   ListCard,
   ListRow,
+  ListSkeleton,
   PagedList,
   QueryScreen,
   Screen,
   SectionHeader,
+  Skeleton,
   SwitchField,
   Text,
   type QueryResult,
@@ -23,6 +24,17 @@ import { RenameSheet } from './components/RenameSheet';
 import { ThreadMemberRow } from './components/ThreadMemberRow';
 import { describeThread } from './describeMessage';
 import { useThread } from './queries';
+
+const SKELETON = (
+  <>
+    <View className="items-center gap-3 py-3">
+      <Skeleton className="h-[72px] w-[72px] rounded-full" />
+      <Skeleton className="h-5 w-1/3 rounded-full" />
+      <Skeleton className="h-3 w-1/4 rounded-full" />
+    </View>
+    <ListSkeleton />
+  </>
+);
 
 function ThreadSettings({ thread, onRename }: { thread: Thread; onRename: () => void }) {
   const api = useApi();
@@ -126,7 +138,7 @@ function ThreadDetails({ thread, query }: { thread: Thread; query: QueryResult<T
 export function ThreadDetailsScreen({ route }: ScreenProps<'ThreadDetails'>) {
   const query = useThread(route.params.id);
   return (
-    <QueryScreen title="Chat details" query={query} skeleton={<DetailSkeleton />}>
+    <QueryScreen title="Chat details" query={query} skeleton={SKELETON}>
       {(thread) => <ThreadDetails thread={thread} query={query} />}
     </QueryScreen>
   );

@@ -1,4 +1,4 @@
-import { findMentionIds, findMentionQuery, insertMention } from './mentions';
+import { findMentionIds, findMentionQuery, insertMention, suggestMentions } from './mentions';
 
 test('the longest name matches', () => {
   const members = [
@@ -6,6 +6,14 @@ test('the longest name matches', () => {
     { id: 'long', name: 'Ann Lee (HR)' },
   ];
   expect(findMentionIds('Ask @Ann Lee (HR) or @Annabel', members)).toEqual(['long']);
+});
+
+test('a name that starts with the query is suggested first', () => {
+  const members = ['Aisha Rahman', 'Ben Kovac', 'Marcus Reid'].map((name) => ({ id: name, name }));
+  expect(suggestMentions(members, 'ma').map(({ id }) => id)).toEqual([
+    'Marcus Reid',
+    'Aisha Rahman',
+  ]);
 });
 
 test('an email address opens no picker', () => {

@@ -1,4 +1,5 @@
 import type { MemberRef } from '../../api/schema';
+import { matchesSearch } from '../../utils/text';
 
 const escapeRegExp = (text: string) => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
 
@@ -26,6 +27,14 @@ export function findMentionIds(body: string, members: MemberRef[]): string[] {
 /** The unfinished name between an "@" and `cursorIndex`, or undefined when there is none. */
 export function findMentionQuery(text: string, cursorIndex: number): string | undefined {
   return /(?:^|[^A-Za-z0-9])@([^\s@]*)$/.exec(text.slice(0, cursorIndex))?.[1];
+}
+
+/** The `members` whose name contains `query`. Those whose name starts with it come first. */
+export function suggestMentions(members: MemberRef[], query: string): MemberRef[] {
+  const isPrefixMatch = ({ name }: MemberRef) => matchesSearch(name.slice(0, query.length), query);
+  return members
+    .filter(({ name }) => matchesSearch(name, query))
+    .sort((first, second) => Number(isPrefixMatch(second)) - Number(isPrefixMatch(first)));
 }
 
 /** Replaces the unfinished name before `cursorIndex` with `name`. */

@@ -55,7 +55,7 @@ function ProjectForm({ project }: { project?: Project }) {
       )}
       <MultiMemberField
         {...form.bindField('member_ids')}
-        label="Members"
+        label="People (optional)"
         hint="They can open the project and work on its tasks."
         excludedIds={project ? [] : [member.id]}
       />

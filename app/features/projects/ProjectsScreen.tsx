@@ -1,47 +1,24 @@
 import { useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
-import type { Project, ProjectState } from '../../api/schema';
+import type { ProjectState } from '../../api/schema';
 import {
-  Avatar,
-  Icon,
   IconButton,
   ListCard,
   ListRow,
   PagedList,
   Screen,
   SegmentedControl,
-  Text,
   type EmptyStateProps,
 } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
-import { ProjectProgress } from './components/ProjectProgress';
+import { ProjectListSkeleton, ProjectRow } from './components/ProjectRow';
 import { useProjects } from './queries';
 
 const STATE_OPTIONS: { value: ProjectState; label: string }[] = [
   { value: 'active', label: 'Active' },
   { value: 'archived', label: 'Archived' },
 ];
-
-function ProjectRow({ project, onPress }: { project: Project; onPress: () => void }) {
-  return (
-    <Pressable role="button" onPress={onPress} className="gap-3 py-3.5 active:opacity-60">
-      <View className="flex-row items-center gap-3">
-        <Avatar name={project.name} />
-        <View className="flex-1">
-          <Text weight="semibold" numberOfLines={2}>
-            {project.name}
-          </Text>
-          <Text variant="secondary" numberOfLines={1}>
-            {project.owner_name}
-          </Text>
-        </View>
-        <Icon name="chevron-forward" size={18} color="muted" />
-      </View>
-      <ProjectProgress project={project} />
-    </Pressable>
-  );
-}
 
 /** The active or archived projects that the member may open, with their progress. */
 export function ProjectsScreen({ navigation }: ScreenProps<'Projects'>) {
@@ -91,12 +68,8 @@ export function ProjectsScreen({ navigation }: ScreenProps<'Projects'>) {
           )
         }
         getKey={(project) => project.id}
-        renderItem={(project) => (
-          <ProjectRow
-            project={project}
-            onPress={() => navigation.navigate('Project', { id: project.id })}
-          />
-        )}
+        renderItem={(project) => <ProjectRow project={project} />}
+        skeleton={<ProjectListSkeleton />}
         empty={emptyStates[state]}
       />
     </Screen>

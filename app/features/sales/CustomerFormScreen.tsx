@@ -89,7 +89,7 @@ function CustomerForm({ customer, stopPosition, isForOpportunity }: CustomerForm
         serverErrors={form.serverErrors}
         shouldShowErrors={form.hasFieldErrors}
       />
-      <SectionHeader title="On the map" />
+      <SectionHeader title="Automatic visits (optional)" />
       <PositionField
         {...position}
         label="Customer"

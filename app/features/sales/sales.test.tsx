@@ -1,8 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { enterText, fillForm, pressButton, pressRadio, renderScreen } from '../../../tests/support';
 import { salesScreens } from './routes';
+
+const NO_ATTENTION = { approvals: [], tasks: [], mentions: [], follow_ups: [] };
 
 async function createCustomer() {
   const context = await renderScreen(salesScreens, 'CustomerForm');
@@ -48,11 +50,32 @@ test('a contact without a name blocks saving the customer', async () => {
 test('a logged call shows in the activity log', async () => {
   await createCustomer();
 
-  await pressButton('Log a call');
+  await pressButton('Log call');
   await enterText('What was said?', 'Wants a quote by Friday');
   await pressButton('Save call');
 
   expect(await screen.findByText('Wants a quote by Friday')).toBeOnTheScreen();
+});
+
+test('a customer asks for the note of a visit that has none', async () => {
+  const { server, runtime } = await createCustomer();
+  const at = '2027-01-21T09:00:00Z';
+  const visit = {
+    id: 'visit',
+    type: 'customer',
+    name: 'Harbour Mall',
+    arrived_at: at,
+    departed_at: at,
+    duration_s: 0,
+  } as const;
+  server.handle('get', '/attention', () => ({
+    ...NO_ATTENTION,
+    visits: [{ ...visit, customer_id: server.database.customers[0]?.id }],
+  }));
+
+  await act(() => runtime.queryClient.invalidateQueries());
+
+  expect(await screen.findByText('How did it go at Harbour Mall?')).toBeOnTheScreen();
 });
 
 test('losing an opportunity needs a reason', async () => {

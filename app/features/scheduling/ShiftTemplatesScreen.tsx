@@ -1,4 +1,4 @@
-import { Button, IconButton, PagedList, Screen } from '../../components';
+import { Button, ListCard, ListRow, PagedList, Screen } from '../../components';
 import { useNameSearch } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { TemplateRow } from './components/TemplateRow';
@@ -6,19 +6,13 @@ import { useShiftTemplates } from './queries';
 
 /** The hours that managers can assign. */
 export function ShiftTemplatesScreen({ navigation }: ScreenProps<'ShiftTemplates'>) {
-  const list = useNameSearch(useShiftTemplates(), 'Search templates');
+  const query = useShiftTemplates();
+  const list = useNameSearch(query, 'Search templates');
 
   return (
     <Screen
       title="Shift templates"
       isScrollable={false}
-      action={
-        <IconButton
-          icon="bed-outline"
-          label="Minimum rest"
-          onPress={() => navigation.navigate('ScheduleSettings')}
-        />
-      }
       footer={
         <Button
           label="Add a template"
@@ -29,10 +23,22 @@ export function ShiftTemplatesScreen({ navigation }: ScreenProps<'ShiftTemplates
     >
       <PagedList
         {...list}
+        header={
+          <ListCard>
+            <ListRow
+              title="Minimum rest"
+              subtitle="The hours off between two shifts"
+              icon="bed-outline"
+              tone="grey"
+              onPress={() => navigation.navigate('ScheduleSettings')}
+            />
+          </ListCard>
+        }
         getKey={(template) => template.id}
         renderItem={(template) => (
           <TemplateRow
             template={template}
+            templates={query.data ?? []}
             onPress={() => navigation.navigate('ShiftTemplateForm', { templateId: template.id })}
           />
         )}

@@ -160,17 +160,46 @@ describe('Schedule', () => {
 
     expect(await screen.findByText('That day has a shift.')).toBeOnTheScreen();
   });
+});
 
-  test('offers the caller’s shift to a colleague', async () => {
-    const context = createServer('employee');
-    const { server, shift, ben } = context;
-    server.database.formTemplates.push(buildFormTemplate({ kind: 'swap', fields: [] }));
+describe('swap', () => {
+  async function chooseColleague(context: ReturnType<typeof createServer>) {
+    context.server.database.formTemplates.push(buildFormTemplate({ kind: 'swap', fields: [] }));
     await renderSchedule(context);
-
     await pressButton(/^Ana Ortiz, Monday/);
     await pressButton('Swap this shift');
     await pressButton(/^Colleague/);
     await pressButton('Free that day');
+  }
+
+  test('offers no shift in exchange on a day that the caller works', async () => {
+    const context = createServer('employee');
+    const { server, monday, shift, ben } = context;
+    const copyShift = (member_id: string, dayCount: number) =>
+      buildShift({
+        ...shift,
+        id: `${member_id} ${dayCount}`,
+        member_id,
+        date: addDaysToDate(monday, dayCount),
+      });
+    server.database.shifts.push(
+      copyShift(shift.member_id, 1),
+      copyShift(ben.id, 1),
+      copyShift(ben.id, 2),
+    );
+    await chooseColleague(context);
+
+    await pressButton(/^In exchange for/);
+
+    expect(await screen.findByRole('button', { name: /^Wed/ })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Tue/ })).toBeNull();
+  });
+
+  test('offers the caller’s shift to a colleague', async () => {
+    const context = createServer('employee');
+    const { server, shift, ben } = context;
+    await chooseColleague(context);
+
     await pressButton('Send offer');
 
     expect(server.getRequests('post', '/requests')[0]?.body.data).toEqual({
@@ -259,28 +288,41 @@ describe('auto-fill', () => {
   });
 });
 
-test('Copy last week previews the open week, then saves it', async () => {
-  const context = createServer('manager');
-  const { server, monday, ben, shift } = context;
-  server.handle('post', '/schedule/copy', ({ body }) => ({
-    id: body.id ?? 'preview',
-    shifts: [{ ...shift, id: 'copied', member_id: ben.id }],
-    unfilled_positions: [],
-    members: [ben],
-  }));
-  await renderSchedule(context);
+describe('copying last week', () => {
+  async function openPreview() {
+    const context = createServer('manager');
+    const { server, monday, ben, shift } = context;
+    server.handle('post', '/schedule/copy', ({ body }) => ({
+      id: body.id ?? 'preview',
+      shifts: [{ ...shift, id: 'copied', member_id: ben.id }],
+      unfilled_positions: [],
+      members: [ben],
+    }));
+    await renderSchedule(context);
 
-  await pressButton('More');
-  await pressButton(/^Copy last week/);
-  await screen.findByLabelText(/^Ben Kovac, Monday.*New/);
-  await pressButton('Apply');
+    await pressButton('More');
+    await pressButton(/^Copy last week/);
+    await screen.findByLabelText(/^Ben Kovac, Monday.*New/);
+    const listBodies = () => server.getRequests('post', '/schedule/copy').map(({ body }) => body);
+    return { monday, listBodies };
+  }
 
-  expect(await screen.findByRole('button', { name: 'Undo' })).toBeOnTheScreen();
-  const bodies = server.getRequests('post', '/schedule/copy').map(({ body }) => body);
-  expect(bodies[0]).toEqual({ week_start: monday, dry_run: true });
-  expect(bodies.filter(({ dry_run }) => !dry_run)).toEqual([
-    { week_start: monday, id: expect.any(String) },
-  ]);
+  test('previews the open week', async () => {
+    const { monday, listBodies } = await openPreview();
+
+    expect(listBodies()).toEqual([{ week_start: monday, dry_run: true }]);
+  });
+
+  test('saves once', async () => {
+    const { monday, listBodies } = await openPreview();
+
+    await pressButton('Apply');
+
+    await screen.findByRole('button', { name: 'Undo' });
+    expect(listBodies().filter(({ dry_run }) => !dry_run)).toEqual([
+      { week_start: monday, id: expect.any(String) },
+    ]);
+  });
 });
 
 describe('shift templates', () => {

@@ -1,8 +1,10 @@
-import type { Message, Thread } from '../../../app/api/schema';
+import type { Message, operations, Thread } from '../../../app/api/schema';
 import { createId } from '../../../app/utils/createId';
 import { findRow, insertRow, type Database } from '../database';
 import { buildPage, defineBuilder } from '../fixtures';
 import type { Router } from '../router';
+
+type MessageQuery = operations['listMessages']['parameters']['query'];
 
 const PAGE_SIZE = 50;
 
@@ -43,6 +45,13 @@ function listMessages({ messages }: Database, threadId: string) {
   return messages.filter(({ thread_id }) => thread_id === threadId);
 }
 
+/** The highest sequence on the page that `query` selects. */
+function getPageEnd(messages: Message[], query: MessageQuery = {}): number {
+  if (query.around_id) return findRow(messages, query.around_id).sequence + PAGE_SIZE / 2;
+  if (query.after_sequence !== undefined) return query.after_sequence + PAGE_SIZE;
+  return Number(query.cursor ?? Infinity) - 1;
+}
+
 /** Threads and their messages. A page's cursor is the sequence of its oldest message. */
 export function addChatHandlers({ handle }: Router, database: Database) {
   handle('get', '/threads', () => buildPage(database.threads));
@@ -56,7 +65,8 @@ export function addChatHandlers({ handle }: Router, database: Database) {
   });
   handle('get', '/threads/{id}/messages', ({ path, query }) => {
     const messages = listMessages(database, path.id);
-    const older = messages.filter(({ sequence }) => sequence < Number(query?.cursor ?? Infinity));
+    const lastSequence = getPageEnd(messages, query);
+    const older = messages.filter(({ sequence }) => sequence <= lastSequence);
     const items = older.slice(-PAGE_SIZE).reverse();
     return {
       items,

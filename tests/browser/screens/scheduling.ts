@@ -1,6 +1,9 @@
+import { expect } from '@playwright/test';
+
 import type { ScreenDefinition } from '../support/screenDefinition';
 import { pressButton, pressRadio } from '../support/steps';
 
+const MIN_TARGET_SIZE = 44;
 const EMPTY_WEEK = '2027-01-25';
 
 export const screens: ScreenDefinition[] = [
@@ -10,6 +13,13 @@ export const screens: ScreenDefinition[] = [
     login: 'admin',
     route: 'Schedule',
     arrange: (page) => page.setViewportSize({ width: 320, height: 640 }),
+    async steps(page) {
+      const cell = await page
+        .getByRole('button', { name: /, Monday/ })
+        .first()
+        .boundingBox();
+      expect(cell?.width).toBeGreaterThanOrEqual(MIN_TARGET_SIZE);
+    },
     text: 'Ben',
   },
   { name: 'schedule-employee', login: 'field', route: 'Schedule', text: 'Ben' },
@@ -62,7 +72,7 @@ export const screens: ScreenDefinition[] = [
     text: /shifts added/,
     isIsolated: true,
   },
-  { name: 'upcoming-shifts', login: 'field', route: 'UpcomingShifts', text: /14 Jan/ },
+  { name: 'upcoming-shifts', login: 'field', route: 'UpcomingShifts', text: 'Swap' },
   {
     name: 'swap-form',
     login: 'field',

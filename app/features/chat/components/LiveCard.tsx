@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import type { Card, CardType } from '../../../api/schema';
-import { Badge, IconCircle, Text, type IconName } from '../../../components';
+import { Badge, IconCircle, JoinedText, Text, type IconName } from '../../../components';
 import { useMoney } from '../../../hooks';
 import {
   OPPORTUNITY_STAGES,
@@ -19,6 +19,8 @@ const CARD_ICONS: Record<CardType, { icon: IconName; tone: Tone }> = {
   opportunity: { icon: 'trending-up-outline', tone: 'green' },
 };
 
+const LOCK_ICON = { icon: 'lock-closed-outline', tone: 'grey' } as const;
+
 /** The current status of a card's record. An unavailable card has none. */
 export function getCardStatus({ request_state, task_state, stage }: Card): StatusStyle | undefined {
   if (request_state) return REQUEST_STATES[request_state];
@@ -30,24 +32,28 @@ export function getCardStatus({ request_state, task_state, stage }: Card): Statu
 export function LiveCard({ card }: { card: Card }) {
   const money = useMoney();
   const status = getCardStatus(card);
-  const amount = card.amount_minor ? money.formatShort(card.amount_minor) : undefined;
+  const details = joinParts(
+    card.subtitle,
+    card.amount_minor ? money.formatShort(card.amount_minor) : null,
+  );
 
   return (
-    <View className="flex-row items-center gap-2.5 py-1">
-      {card.is_available ? (
-        <IconCircle {...CARD_ICONS[card.type]} size={36} />
-      ) : (
-        <IconCircle icon="lock-closed-outline" tone="grey" size={36} />
-      )}
-      <View className="shrink">
-        <Text weight="semibold" numberOfLines={2}>
-          {card.is_available ? card.title : 'Not available'}
+    <View className="gap-1 rounded-control border border-border p-2.5">
+      <View className="flex-row flex-wrap items-center gap-2">
+        <IconCircle {...(card.is_available ? CARD_ICONS[card.type] : LOCK_ICON)} size={28} />
+        <Text variant="secondary" weight="medium" className="grow">
+          {CARD_LABELS[card.type]}
         </Text>
-        <Text variant="secondary" numberOfLines={2}>
-          {joinParts(card.subtitle || CARD_LABELS[card.type], amount)}
-        </Text>
+        {status && <Badge {...status} />}
       </View>
-      {status && <Badge {...status} />}
+      <Text weight="semibold" numberOfLines={3}>
+        {card.is_available ? card.title : 'Not available'}
+      </Text>
+      {details ? (
+        <JoinedText variant="secondary" numberOfLines={2}>
+          {details}
+        </JoinedText>
+      ) : null}
     </View>
   );
 }

@@ -2,7 +2,7 @@ import { Pressable, View } from 'react-native';
 
 import type { MemberRef } from '../../../api/schema';
 import { Avatar, Text } from '../../../components';
-import { matchesSearch } from '../../../utils/text';
+import { suggestMentions } from '../mentions';
 
 /** As many as fit between the header and the keyboard of a small phone. */
 const MAX_SUGGESTION_COUNT = 4;
@@ -13,9 +13,9 @@ interface MentionPickerProps {
   onSelect: (name: string) => void;
 }
 
-/** The first of `members` whose names contain `query`. */
+/** The best matches of `query` among `members`. */
 export function MentionPicker({ members, query, onSelect }: MentionPickerProps) {
-  const matches = members.filter(({ name }) => matchesSearch(name, query));
+  const matches = suggestMentions(members, query);
   return (
     <View>
       {matches.slice(0, MAX_SUGGESTION_COUNT).map(({ id, name }) => (

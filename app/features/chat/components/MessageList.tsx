@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { View, type NativeScrollEvent } from 'react-native';
 
 import type { Thread } from '../../../api/schema';
-import { Button, IconButton } from '../../../components';
+import { Button, IconButton, ListCell } from '../../../components';
 import { useStableCallback } from '../../../hooks';
 import { PhotoViewer } from '../../files';
 import type { History, PageDirection } from '../history';
@@ -77,6 +77,7 @@ export function MessageList({
       <FlashList
         ref={list}
         data={items}
+        CellRendererComponent={ListCell}
         keyExtractor={({ message }) => message.id}
         renderItem={({ item }) => <MessageRow {...item} onCommand={handleCommand} />}
         initialScrollIndex={highlightedIndex < 0 ? undefined : highlightedIndex}

@@ -1,8 +1,10 @@
 import { View } from 'react-native';
 
 import type { Thread } from '../../../api/schema';
-import { ListRow, Sheet, Text } from '../../../components';
+import { JoinedText, ListRow, Sheet, Text } from '../../../components';
 import { useFormat } from '../../../hooks';
+import { abridgeNames } from '../../../utils/abridgeNames';
+import { joinParts } from '../../../utils/text';
 import { summariseMessage } from '../describeMessage';
 import { listActions, MESSAGE_ACTIONS, type MessageAction } from '../messageActions';
 import { listReaders, type MessageItem } from '../messageItems';
@@ -15,7 +17,9 @@ interface MessageMenuProps {
   onAction: (action: MessageAction) => void;
 }
 
-/** A message's actions, above its text, which can be selected, and its readers. */
+const MAX_READER_COUNT = 8;
+
+/** A message's actions, below an excerpt of it and its readers. */
 export function MessageMenu({ thread, item, isOpen, onClose, onAction }: MessageMenuProps) {
   const { formatDateTime } = useFormat();
   const { message, entry, isOwn } = item;
@@ -23,6 +27,15 @@ export function MessageMenu({ thread, item, isOpen, onClose, onAction }: Message
 
   return (
     <Sheet title="Message" isOpen={isOpen} onClose={onClose}>
+      <View className="gap-1 rounded-control bg-raised p-3">
+        <JoinedText variant="secondary">
+          {joinParts(message.sender_name, formatDateTime(message.at))}
+        </JoinedText>
+        <Text numberOfLines={3}>{summariseMessage(message) || 'Photo'}</Text>
+        {readerNames.length > 0 && (
+          <Text variant="secondary">{`Read by ${abridgeNames(readerNames, MAX_READER_COUNT)}`}</Text>
+        )}
+      </View>
       <View>
         {listActions(item).map((action) => {
           const { label, ...icon } = MESSAGE_ACTIONS[action];
@@ -36,13 +49,6 @@ export function MessageMenu({ thread, item, isOpen, onClose, onAction }: Message
             />
           );
         })}
-      </View>
-      <View className="gap-1 rounded-control bg-raised p-3">
-        <Text variant="secondary">{`${message.sender_name} · ${formatDateTime(message.at)}`}</Text>
-        <Text selectable>{summariseMessage(message) || 'Photo'}</Text>
-        {readerNames.length > 0 && (
-          <Text variant="secondary">{`Read by ${readerNames.join(', ')}`}</Text>
-        )}
       </View>
     </Sheet>
   );

@@ -98,8 +98,8 @@ export const MessageRow = memo(function MessageRow({ onCommand, ...item }: Messa
           onPress={() => onCommand(canOpen ? 'open' : 'showMenu', item)}
           onLongPress={() => onCommand('showMenu', item)}
           className={clsx(
-            'min-h-11 rounded-card p-1 active:opacity-80',
-            message.card ? 'max-w-[92%]' : 'max-w-[80%]',
+            'min-h-11 max-w-[80%] rounded-card p-1 active:opacity-80',
+            message.card ? 'w-4/5' : 'w-auto',
             isOwn ? 'self-end rounded-br' : 'self-start rounded-bl',
             isInverted ? 'bg-primary' : 'bg-surface',
           )}
@@ -110,12 +110,16 @@ export const MessageRow = memo(function MessageRow({ onCommand, ...item }: Messa
               weight="medium"
               color="blue"
               numberOfLines={1}
-              className={clsx('px-2 pt-1', hasPhoto || message.reply_to ? 'pb-1' : '-mb-0.5')}
+              className={clsx(
+                'px-2 pt-1',
+                hasPhoto || message.card || message.reply_to ? 'pb-1' : '-mb-0.5',
+              )}
             >
               {message.sender_name}
             </Text>
           )}
           {message.reply_to && <Quote quote={message.reply_to} isInverted={isInverted} />}
+          {message.card && <LiveCard card={message.card} />}
           {message.image && (
             <StoredImage
               fileId={message.image.id}
@@ -128,7 +132,6 @@ export const MessageRow = memo(function MessageRow({ onCommand, ...item }: Messa
             <Image source={entry.photo.uri} accessibilityLabel="" style={getPhotoStyle()} />
           )}
           <View className="px-2 pb-0.5 pt-1" style={hasPhoto ? { width: PHOTO_WIDTH } : undefined}>
-            {message.card && <LiveCard card={message.card} />}
             <MessageBody item={item} isInverted={isInverted} />
             <Text
               variant="badge"

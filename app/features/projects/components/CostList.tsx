@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
 
 import type { Cost } from '../../../api/schema';
 import { Card, ListRow, PagedList } from '../../../components';
@@ -30,21 +29,19 @@ function CostRow({ cost }: { cost: Cost }) {
   );
 }
 
-/** A `PagedList` of a project's or a customer's approved claims, below `header` and their total. */
-export function CostList({ header, ...owner }: CostOwner & { header?: ReactNode }) {
+/** A `PagedList` of a project's or a customer's approved claims, below their total. */
+export function CostList(owner: CostOwner) {
   const query = useCosts(owner);
   return (
     <PagedList
       query={{ ...query, data: query.data?.costs }}
       header={
-        <>
-          {header}
-          {query.data && query.data.costs.length > 0 && (
-            <Card>
-              <TotalRow label="Approved expenses" totalMinor={query.data.totalMinor} />
-            </Card>
-          )}
-        </>
+        query.data &&
+        query.data.costs.length > 0 && (
+          <Card>
+            <TotalRow label="Approved expenses" totalMinor={query.data.totalMinor} />
+          </Card>
+        )
       }
       getKey={(cost) => cost.key}
       renderItem={(cost) => <CostRow cost={cost} />}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Pressable, View } from 'react-native';
 
 import type { Task } from '../../../api/schema';
-import { Badge, Icon, Text } from '../../../components';
+import { Badge, Icon, JoinedText, Text } from '../../../components';
 import { useFormat, useIsOffline } from '../../../hooks';
 import { TASK_STATES } from '../../../theme';
 import { formatCount } from '../../../utils/format';
@@ -53,13 +53,13 @@ export function TaskRow({ task, isInProject, isReadOnly }: TaskRowProps) {
         className="min-h-14 flex-1 flex-row items-center gap-3 py-3 active:opacity-60"
       >
         <View className="flex-1">
-          <Text weight="semibold" color={isDone ? 'muted' : 'foreground'} numberOfLines={2}>
+          <Text weight="semibold" color={isDone ? 'muted' : 'foreground'} numberOfLines={3}>
             {task.title}
           </Text>
           {subtitle ? (
-            <Text variant="secondary" numberOfLines={1}>
+            <JoinedText variant="secondary" numberOfLines={2}>
               {subtitle}
-            </Text>
+            </JoinedText>
           ) : null}
         </View>
         {dueStatus && <Badge {...dueStatus} />}

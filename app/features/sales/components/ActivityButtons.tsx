@@ -10,7 +10,7 @@ const ACTIONS = [
   {
     type: 'call',
     icon: 'call-outline',
-    title: 'Log a call',
+    title: 'Log call',
     label: 'What was said?',
     buttonLabel: 'Save call',
     successMessage: 'Call logged',
@@ -18,7 +18,7 @@ const ACTIONS = [
   {
     type: 'note',
     icon: 'create-outline',
-    title: 'Add a note',
+    title: 'Add note',
     label: 'Note',
     buttonLabel: 'Save note',
     successMessage: 'Note added',

@@ -2,7 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import type { Activity, ActivityType } from '../../../api/schema';
-import { Button, IconCircle, Text, type IconName } from '../../../components';
+import {
+  Button,
+  IconButton,
+  IconCircle,
+  JoinedText,
+  Text,
+  type IconName,
+} from '../../../components';
 import { useFormat, useMember } from '../../../hooks';
 import { OPPORTUNITY_STAGES, type Tone } from '../../../theme';
 import { formatDuration } from '../../../utils/format';
@@ -18,7 +25,7 @@ const ACTIVITY_TYPES: Record<ActivityType, { label: string; icon: IconName; tone
 function getTitle({ type, stage, duration_s }: Activity): string {
   if (stage) return `Moved to ${OPPORTUNITY_STAGES[stage].label}`;
   const { label } = ACTIVITY_TYPES[type];
-  return duration_s === undefined ? label : `${label} · ${formatDuration(duration_s / 60)}`;
+  return joinParts(label, duration_s !== undefined && formatDuration(duration_s / 60));
 }
 
 interface ActivityRowProps {
@@ -45,33 +52,35 @@ export function ActivityRow({
       <IconCircle icon={icon} tone={tone} />
       <View className="flex-1">
         <Text weight="semibold">{getTitle(activity)}</Text>
-        <Text variant="secondary">
+        <JoinedText variant="secondary">
           {joinParts(shouldNameOpportunity && opportunity_title, member.name, formatDateTime(at))}
-        </Text>
+        </JoinedText>
         {body ? (
           <Text selectable className="pt-1">
             {body}
           </Text>
         ) : null}
-        {type === 'visit' && (
-          <View className="-mb-2 -ml-1 flex-row flex-wrap gap-x-3">
-            {isOwn && (
-              <Button
-                label={body ? 'Edit note' : 'Add a note'}
-                variant="text"
-                isCompact
-                onPress={onEditVisitNote}
-              />
-            )}
-            <Button
-              label="View route"
-              variant="text"
-              isCompact
-              onPress={() => navigation.navigate('Route', routeParams)}
-            />
-          </View>
+        {type === 'visit' && isOwn && (
+          <Button
+            label={body ? 'Edit visit note' : 'Add visit note'}
+            variant="text"
+            isCompact
+            className="-mb-2 -ml-1 self-start"
+            onPress={onEditVisitNote}
+          />
         )}
       </View>
+      {type === 'visit' && (
+        <View className="-mx-2">
+          <IconButton
+            icon="map-outline"
+            label="View route"
+            variant="plain"
+            color="blue"
+            onPress={() => navigation.navigate('Route', routeParams)}
+          />
+        </View>
+      )}
     </View>
   );
 }

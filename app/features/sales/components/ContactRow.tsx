@@ -11,6 +11,7 @@ export function ContactRow({ contact: { name, title, phone, email } }: { contact
       leading={<Avatar name={name} />}
       title={name}
       subtitle={[title, phone, email].filter(Boolean).join('\n')}
+      maxSubtitleLines={3}
       trailing={
         <View className="-mr-2 flex-row">
           {phone ? (

@@ -1,17 +1,15 @@
 import { useState } from 'react';
 
 import { ChipRow, PagedList, type ButtonProps } from '../../../components';
+import { useMember } from '../../../hooks';
+import { listOwnerScopes, type OwnerScope } from '../ownerScopes';
 import { useCustomers } from '../queries';
 import { CustomerRow } from './CustomerRow';
 
-const SCOPES = [
-  { value: 'all', label: 'All' },
-  { value: 'mine', label: 'Only mine' },
-] as const;
-
 /** The searchable list of customers. */
 export function CustomerList({ createAction }: { createAction: ButtonProps }) {
-  const [scope, setScope] = useState<(typeof SCOPES)[number]['value']>('all');
+  const { role } = useMember();
+  const [scope, setScope] = useState<OwnerScope>('visible');
   const [search, setSearch] = useState('');
   const customers = useCustomers({ q: search || undefined, mine_only: scope === 'mine' });
 
@@ -19,7 +17,7 @@ export function CustomerList({ createAction }: { createAction: ButtonProps }) {
     <PagedList
       query={customers}
       search={{ placeholder: 'Search customers', onSearch: setSearch }}
-      header={<ChipRow options={SCOPES} value={scope} onChange={setScope} />}
+      header={<ChipRow options={listOwnerScopes(role)} value={scope} onChange={setScope} />}
       getKey={({ id }) => id}
       renderItem={(customer) => <CustomerRow customer={customer} />}
       empty={{

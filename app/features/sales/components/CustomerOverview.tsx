@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 
 import type { Customer, CustomerPosition } from '../../../api/schema';
 import {
+  Avatar,
   Button,
   Card,
   DetailRow,
@@ -14,12 +16,14 @@ import {
 import { MapPreview } from '../../../components/map/MapPreview';
 import { abridgeNames } from '../../../utils/abridgeNames';
 import { getBounds } from '../../../utils/geo';
+import { useAttention } from '../../portal/queries';
 import { useOpportunities } from '../queries';
 import { ArchivedNotice } from './ArchivedNotice';
 import { ContactRow } from './ContactRow';
 import { OpportunityRow } from './OpportunityRow';
+import { VisitNotePrompt } from './VisitNotePrompt';
 
-const MAX_SHARED_NAME_COUNT = 2;
+const MAX_SHARED_NAME_COUNT = 1;
 
 function CustomerMap({ position }: { position: CustomerPosition }) {
   return (
@@ -29,6 +33,18 @@ function CustomerMap({ position }: { position: CustomerPosition }) {
       circles={[{ id: 'geofence', center: position, radiusM: position.radius_m }]}
       markers={[{ id: 'pin', kind: 'pin', position, accessibilityLabel: 'Customer pin' }]}
     />
+  );
+}
+
+function VisitPrompts({ customerId }: { customerId: string }) {
+  const visits = useAttention().data?.visits.filter((visit) => visit.customer_id === customerId);
+  if (!visits?.length) return null;
+  return (
+    <ListCard>
+      {visits.map((visit) => (
+        <VisitNotePrompt key={visit.id} visit={visit} />
+      ))}
+    </ListCard>
   );
 }
 
@@ -63,7 +79,7 @@ function CustomerOpportunities({ customerId }: { customerId: string }) {
   );
 }
 
-/** A customer's position, people, contacts and opportunities. */
+/** The member's visits without a note, and a customer's position, people, contacts and opportunities. */
 export function CustomerOverview({ customer }: { customer: Customer }) {
   const navigation = useNavigation();
   const { id, name, address, position, owner_name, contacts = [], members = [] } = customer;
@@ -74,9 +90,20 @@ export function CustomerOverview({ customer }: { customer: Customer }) {
   return (
     <>
       {!isEditable && <ArchivedNotice />}
+      <VisitPrompts customerId={id} />
       <Card className="gap-3">
+        <View className="flex-row items-center gap-3">
+          <Avatar name={name} size={48} />
+          <View className="flex-1">
+            <Text variant="title">{name}</Text>
+            {address ? (
+              <Text variant="secondary" selectable>
+                {address}
+              </Text>
+            ) : null}
+          </View>
+        </View>
         {position && <CustomerMap position={position} />}
-        {address ? <DetailRow label="Address" value={address} /> : null}
         <DetailRow label="Owner" value={owner_name} />
         <DetailRow
           label="Shared with"

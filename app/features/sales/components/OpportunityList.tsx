@@ -2,8 +2,10 @@ import { useState } from 'react';
 
 import type { OpportunityStage } from '../../../api/schema';
 import { ChipRow, PagedList, type ButtonProps } from '../../../components';
+import { useMember } from '../../../hooks';
 import { OPPORTUNITY_STAGES } from '../../../theme';
 import { formatNumber } from '../../../utils/format';
+import { listOwnerScopes, type OwnerScope } from '../ownerScopes';
 import { useOpportunities, usePipeline } from '../queries';
 import { OPEN_STAGES, sumStages } from '../stages';
 import { OpportunityRow } from './OpportunityRow';
@@ -24,9 +26,10 @@ interface OpportunityListProps {
 
 /** The pipeline, above the list of opportunities. */
 export function OpportunityList({ memberId, createAction }: OpportunityListProps) {
-  const [isMineOnly, setIsMineOnly] = useState(false);
+  const { role } = useMember();
+  const [scope, setScope] = useState<OwnerScope>('visible');
   const [filter, setFilter] = useState<Filter>('open');
-  const owner = { member_id: memberId, mine_only: isMineOnly };
+  const owner = { member_id: memberId, mine_only: scope === 'mine' };
   const pipeline = usePipeline(owner);
   const opportunities = useOpportunities({ ...owner, stages: getStages(filter) });
 
@@ -49,7 +52,11 @@ export function OpportunityList({ memberId, createAction }: OpportunityListProps
           {pipeline.data && (
             <PipelineCard
               totals={pipeline.data}
-              action={!memberId && <OwnerPicker isMineOnly={isMineOnly} onChange={setIsMineOnly} />}
+              action={
+                !memberId && (
+                  <OwnerPicker options={listOwnerScopes(role)} value={scope} onChange={setScope} />
+                )
+              }
             />
           )}
           <ChipRow options={filterOptions} value={filter} onChange={setFilter} />

@@ -6,6 +6,7 @@ import { Avatar, Badge, Card, ListCard, ListRow, Notice, Text } from '../../../c
 import { useFormat, useMoney } from '../../../hooks';
 import { OPPORTUNITY_STAGES } from '../../../theme';
 import { formatDate } from '../../../utils/dates';
+import { getUrgentStatus } from '../../projects/dueStatus';
 import { OPEN_STAGES } from '../stages';
 import { ArchivedNotice } from './ArchivedNotice';
 import { StageStepper } from './StageStepper';
@@ -18,7 +19,8 @@ export function OpportunitySummary({ opportunity }: { opportunity: Opportunity }
   const money = useMoney();
   const today = useFormat().getToday();
   const { id, stage, customer_id, customer_name, follow_up_date, project_id } = opportunity;
-  const isFollowUpDue = OPEN_STAGES.includes(stage) && follow_up_date && follow_up_date <= today;
+  const isOpen = OPEN_STAGES.includes(stage);
+  const followUpStatus = follow_up_date ? getUrgentStatus(follow_up_date, today) : undefined;
   const openForm = opportunity.is_archived
     ? undefined
     : () => navigation.navigate('OpportunityForm', { id });
@@ -58,7 +60,7 @@ export function OpportunitySummary({ opportunity }: { opportunity: Opportunity }
           />
         )}
         <ListRow
-          icon="person-outline"
+          leading={<Avatar name={opportunity.owner_name} />}
           title={opportunity.owner_name}
           subtitle="Owner"
           onPress={openForm}
@@ -69,14 +71,16 @@ export function OpportunitySummary({ opportunity }: { opportunity: Opportunity }
           subtitle="Expected close"
           onPress={openForm}
         />
-        <ListRow
-          icon="alarm-outline"
-          tone="amber"
-          title={describeDate(follow_up_date)}
-          subtitle="Follow-up"
-          trailing={isFollowUpDue ? <Badge label="Due" tone="red" /> : undefined}
-          onPress={openForm}
-        />
+        {isOpen && (
+          <ListRow
+            icon="alarm-outline"
+            tone={followUpStatus?.tone}
+            title={describeDate(follow_up_date)}
+            subtitle="Follow-up"
+            trailing={followUpStatus && <Badge {...followUpStatus} />}
+            onPress={openForm}
+          />
+        )}
       </ListCard>
     </>
   );

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import type { Visit } from '../../../api/schema';
 import { ListRow } from '../../../components';
 import { useFormat } from '../../../hooks';
+import { joinParts } from '../../../utils/text';
 import { VisitNoteSheet } from './VisitNoteSheet';
 
 /** A list row that asks for a note on one of the member's own visits. */
@@ -15,7 +16,7 @@ export function VisitNotePrompt({ visit }: { visit: Visit }) {
         icon="create-outline"
         tone="violet"
         title={`How did it go at ${visit.name ?? 'your visit'}?`}
-        subtitle={`${formatTimeRange(visit.arrived_at, visit.departed_at)} · Add a note`}
+        subtitle={joinParts(formatTimeRange(visit.arrived_at, visit.departed_at), 'Add a note')}
         onPress={() => setIsOpen(true)}
       />
       <VisitNoteSheet visit={visit} isOpen={isOpen} onClose={() => setIsOpen(false)} />

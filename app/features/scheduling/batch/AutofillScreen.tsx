@@ -2,7 +2,6 @@ import { useState } from 'react';
 
 import {
   Button,
-  EmptyState,
   FieldMessage,
   ListCard,
   Notice,
@@ -16,8 +15,10 @@ import {
 import { useIsOffline } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/types';
 import { MultiMemberField } from '../../organisation/components/MemberField';
+import { NoTemplates } from '../components/NoTemplates';
+import { getTemplateIcon } from '../grid/shiftStyles';
 import { useShiftTemplates } from '../queries';
-import { describeTemplate, getTemplateIcon } from '../shiftHours';
+import { describeTemplate } from '../shiftHours';
 import { formatWeek } from '../week';
 
 const AUDIENCES = [
@@ -87,18 +88,14 @@ export function AutofillScreen({ navigation, route }: ScreenProps<'Autofill'>) {
       <QueryState query={query}>
         {(allTemplates) =>
           allTemplates.length === 0 ? (
-            <EmptyState
-              icon="time-outline"
-              title="No shift templates"
-              message="An admin can add them in Admin, under Shift templates."
-            />
+            <NoTemplates />
           ) : (
             <>
               <ListCard>
                 {allTemplates.map((template) => (
                   <SwitchField
                     key={template.id}
-                    {...getTemplateIcon(template)}
+                    {...getTemplateIcon(template, allTemplates)}
                     label={template.name}
                     hint={describeTemplate(template)}
                     value={!excludedIds.includes(template.id)}

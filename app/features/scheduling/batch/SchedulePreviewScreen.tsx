@@ -61,7 +61,7 @@ function BatchSummary({ batch, source }: { batch: ScheduleBatch; source: BatchRe
   return (
     <>
       <Text variant="secondary" className="text-center">
-        {`${shiftCount} for ${memberCount}, outlined in the week`}
+        {`${shiftCount} for ${memberCount}, outlined`}
       </Text>
       {pastCount > 0 && (
         <Notice
@@ -90,14 +90,14 @@ export function SchedulePreviewScreen({ navigation, route }: ScreenProps<'Schedu
 
   return (
     <Screen
-      title={source === 'copy' ? 'Copy last week' : 'Preview'}
+      title={source === 'copy' ? 'Copy last week' : 'Auto-fill preview'}
       isScrollable={false}
       footer={
         <Button
           label="Apply"
           icon="checkmark"
           isLoading={apply.isPending}
-          isDisabled={isOffline || proposedShiftIds.size === 0}
+          isDisabled={isOffline || !query.data || proposedShiftIds.size === 0}
           onPress={() => apply.run()}
         />
       }

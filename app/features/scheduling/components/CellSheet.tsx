@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import { Avatar, Button, ListRow, Notice, Sheet, Text } from '../../../components';
-import { useFormat, useMember } from '../../../hooks';
+import { useFormat, useIsOffline, useMember } from '../../../hooks';
 import { formatDate } from '../../../utils/dates';
 import type { ScheduleCell } from '../grid/GridRow';
 import { describeShift, isUpcoming } from '../shiftHours';
@@ -19,6 +19,8 @@ export function CellSheet({ cell, isOpen, onClose }: CellSheetProps) {
   const { row, date, shift } = cell;
   const navigation = useNavigation();
   const format = useFormat();
+  const isOffline = useIsOffline();
+  const canEdit = row.can_edit && !isOffline;
   const isOwn = useMember().id === row.member_id;
 
   function handleSwap() {
@@ -43,19 +45,20 @@ export function CellSheet({ cell, isOpen, onClose }: CellSheetProps) {
           }
         />
       )}
-      {row.can_edit && <ShiftEditor cell={cell} onDone={onClose} />}
-      {!row.can_edit && shift && (
+      {canEdit && <ShiftEditor cell={cell} onDone={onClose} />}
+      {!canEdit && shift && (
         <ListRow
           icon="calendar-outline"
           title={shift.name}
           subtitle={describeShift(shift, format)}
         />
       )}
+      {row.can_edit && isOffline && <Notice tone="amber" message="Reconnect to change this day." />}
       {isOwn && shift && isUpcoming(shift) && (
         <Button
           label="Swap this shift"
           icon="swap-horizontal-outline"
-          variant={row.can_edit ? 'secondary' : 'primary'}
+          variant={canEdit ? 'secondary' : 'primary'}
           onPress={handleSwap}
         />
       )}

@@ -66,8 +66,9 @@ export function ScheduleMenu({ weekStart, schedule, onShowDate }: ScheduleMenuPr
               />
               <ListRow
                 icon="bed-outline"
-                tone="orange"
+                tone="grey"
                 title="Minimum rest"
+                subtitle="The hours off between two shifts"
                 onPress={closeBefore(() => navigation.navigate('ScheduleSettings'))}
               />
             </>

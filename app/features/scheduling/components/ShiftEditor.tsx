@@ -1,14 +1,15 @@
 import { View } from 'react-native';
 
 import type { ShiftOption } from '../../../api/schema';
-import { Badge, Button, EmptyState, Notice, QueryState, useConfirm } from '../../../components';
-import { useApi, useApiAction, useFormat, useIsOffline } from '../../../hooks';
+import { Badge, Button, Notice, QueryState, useConfirm } from '../../../components';
+import { useApi, useApiAction, useFormat } from '../../../hooks';
 import { SHIFT_WARNINGS } from '../../../theme';
 import { createId } from '../../../utils/createId';
 import { formatDate } from '../../../utils/dates';
 import type { ScheduleCell } from '../grid/GridRow';
 import { useShiftOptions } from '../queries';
 import { explainWarnings } from '../warnings';
+import { NoTemplates } from './NoTemplates';
 import { TemplateRow } from './TemplateRow';
 
 function OptionBadges({ option, isAssigned }: { option: ShiftOption; isAssigned: boolean }) {
@@ -27,9 +28,9 @@ export function ShiftEditor({ cell, onDone }: { cell: ScheduleCell; onDone: () =
   const { row, date, shift } = cell;
   const api = useApi();
   const confirm = useConfirm();
-  const isOffline = useIsOffline();
   const { getToday } = useFormat();
   const query = useShiftOptions(row.member_id, date);
+  const templates = query.data?.options.map(({ template }) => template) ?? [];
   const assign = useApiAction({
     request: (template_id: string) =>
       shift
@@ -66,7 +67,6 @@ export function ShiftEditor({ cell, onDone }: { cell: ScheduleCell; onDone: () =
 
   return (
     <>
-      {isOffline && <Notice tone="amber" message="Reconnect to change this shift." />}
       {date < getToday() && (
         <Notice message="This day has passed, so a change also affects its attendance status." />
       )}
@@ -74,28 +74,23 @@ export function ShiftEditor({ cell, onDone }: { cell: ScheduleCell; onDone: () =
         {({ options }) => (
           <View
             aria-busy={assign.isPending}
-            className={assign.isPending || isOffline ? 'opacity-50' : 'opacity-100'}
+            className={assign.isPending ? 'opacity-50' : 'opacity-100'}
           >
             {options.map((option) => (
               <TemplateRow
                 key={option.template.id}
                 template={option.template}
+                templates={templates}
                 trailing={
                   <OptionBadges
                     option={option}
                     isAssigned={option.template.id === shift?.template_id}
                   />
                 }
-                onPress={isOffline ? undefined : () => void handleSelect(option)}
+                onPress={() => void handleSelect(option)}
               />
             ))}
-            {options.length === 0 && (
-              <EmptyState
-                icon="time-outline"
-                title="No shift templates"
-                message="An admin can add them in Admin, under Shift templates."
-              />
-            )}
+            {options.length === 0 && <NoTemplates onLeave={onDone} />}
           </View>
         )}
       </QueryState>
@@ -104,7 +99,6 @@ export function ShiftEditor({ cell, onDone }: { cell: ScheduleCell; onDone: () =
           label="Clear shift"
           variant="danger"
           isLoading={clear.isPending}
-          isDisabled={isOffline}
           onPress={() => clear.run(shift.id)}
         />
       )}

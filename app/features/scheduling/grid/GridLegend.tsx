@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Icon, Text } from '../../../components';
 import { TINT_CLASSES, type StatusStyle } from '../../../theme';
 import { formatDate } from '../../../utils/dates';
+import { joinParts } from '../../../utils/text';
 import type { Schedule } from '../queries';
 import { getTemplateStyles } from './shiftStyles';
 
@@ -37,10 +38,9 @@ export function GridLegend({ schedule: { items, templates, coverage } }: { sched
       {holidays.map(({ date, holiday_name }) => (
         <View key={date} className="max-w-full flex-row items-center gap-1">
           <Icon name="flag" size={12} color="blue" />
-          <Text
-            variant="secondary"
-            className="shrink"
-          >{`${formatDate(date)} · ${holiday_name}`}</Text>
+          <Text variant="secondary" className="shrink">
+            {joinParts(formatDate(date), holiday_name)}
+          </Text>
         </View>
       ))}
       <Text variant="secondary" className="text-center">

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import {
   EmptyState,
   isAccessDenied,
+  ListCell,
   QueryState,
   type EmptyStateProps,
   type QueryResult,
@@ -65,6 +66,7 @@ export function ScheduleGrid({
       <FlashList
         {...refresh}
         data={schedule?.items}
+        CellRendererComponent={ListCell}
         keyExtractor={(row) => row.member_id}
         onEndReached={onEndReached}
         onEndReachedThreshold={2}

@@ -22,18 +22,28 @@ function getInitial(name: string): string {
   return ([...name.trim()][0] ?? '').toUpperCase();
 }
 
+function getTone(template: ShiftTemplate, templates: ShiftTemplate[]): Tone {
+  if (isOvernight(template)) return 'violet';
+  return DAYTIME_TONES[templates.indexOf(template) % DAYTIME_TONES.length] ?? 'blue';
+}
+
 /** The style of each template by id. Templates with the same initial are numbered: D1, D2. */
 export function getTemplateStyles(templates: ShiftTemplate[]): Map<string, TemplateStyle> {
   return new Map(
-    templates.map((template, index) => {
+    templates.map((template) => {
       const initial = getInitial(template.name);
       const duplicates = templates.filter(({ name }) => getInitial(name) === initial);
       const code =
         duplicates.length > 1 ? `${initial}${duplicates.indexOf(template) + 1}` : initial;
-      const daytimeTone = DAYTIME_TONES[index % DAYTIME_TONES.length] ?? 'blue';
-      return [template.id, { code, tone: isOvernight(template) ? 'violet' : daytimeTone }];
+      return [template.id, { code, tone: getTone(template, templates) }];
     }),
   );
+}
+
+/** The icon of `template`, in the tone that the grid gives it among `templates`. */
+export function getTemplateIcon(template: ShiftTemplate, templates: ShiftTemplate[]) {
+  const icon = isOvernight(template) ? 'moon-outline' : 'sunny-outline';
+  return { icon, tone: getTone(template, templates) } as const;
 }
 
 /** Returns a lookup of a shift's style. It caches, because timezone conversion is slow on Hermes. */

@@ -2,7 +2,7 @@ import type { Shift, SwapContext } from '../../../api/schema';
 import { DetailRow, Notice } from '../../../components';
 import { useFormat } from '../../../hooks';
 import type { KindDetailProps } from '../../workflow/kindDefinition';
-import { describeShift, getShiftTitle } from '../shiftHours';
+import { formatShiftHours, getShiftTitle } from '../shiftHours';
 import { explainWarnings } from '../warnings';
 
 /** What speaks against `swap`. In an exchange, the server does not say whom a warning concerns. */
@@ -23,7 +23,9 @@ export function SwapRows({ detail: { swap } }: KindDetailProps) {
   const format = useFormat();
   if (!swap) return null;
   const formatShift = (shift: Shift) =>
-    `${getShiftTitle(shift)}\n${describeShift(shift, format, '\n')}`;
+    [getShiftTitle(shift), formatShiftHours(shift, format), shift.site_name]
+      .filter(Boolean)
+      .join('\n');
   return (
     <>
       <DetailRow label="Gives" value={formatShift(swap.shift)} />

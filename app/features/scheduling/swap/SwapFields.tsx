@@ -1,7 +1,14 @@
 import { useState } from 'react';
 
 import type { Shift } from '../../../api/schema';
-import { Avatar, SelectField, type FieldProps, type SelectOption } from '../../../components';
+import {
+  Avatar,
+  FormSkeleton,
+  QueryState,
+  SelectField,
+  type FieldProps,
+  type SelectOption,
+} from '../../../components';
 import { useFormat, useMember } from '../../../hooks';
 import { addDaysToDate, getWeekStart, type ZonedFormat } from '../../../utils/dates';
 import { hasPermission } from '../../../utils/permissions';
@@ -60,8 +67,9 @@ function ColleagueField({ date, valueLabel, ...field }: DatedFieldProps & { valu
 function ColleagueShiftField({
   date,
   colleagueId,
+  ownShifts,
   ...field
-}: DatedFieldProps & { colleagueId: string }) {
+}: DatedFieldProps & { colleagueId: string; ownShifts: Shift[] }) {
   const format = useFormat();
   const weekStart = getWeekStart(date);
   const sameWeek = useColleagueSchedule({ week_start: weekStart, member_id: colleagueId });
@@ -69,11 +77,15 @@ function ColleagueShiftField({
     week_start: addDaysToDate(weekStart, DAYS_PER_WEEK),
     member_id: colleagueId,
   });
-  const shifts = [sameWeek, nextWeek].flatMap(({ data }) => data?.items[0]?.shifts ?? []);
+  const busyDates = ownShifts.map((shift) => shift.date).filter((ownDate) => ownDate !== date);
+  const shifts = [sameWeek, nextWeek]
+    .flatMap(({ data }) => data?.items[0]?.shifts ?? [])
+    .filter((shift) => !busyDates.includes(shift.date));
   return (
     <SelectField
       {...field}
       label="In exchange for"
+      hint="One of their shifts, on a day when you’d be free."
       options={[
         { value: '', label: 'Nothing, they take my shift' },
         ...toShiftOptions(shifts, format),
@@ -99,8 +111,16 @@ export function SwapFields({ bindText, updateData, preview }: KindFormProps) {
 
   const shiftField = bindChoice('shift_id');
   const colleagueField = bindChoice('colleague_id');
-  const shift = query.data?.find(({ id }) => id === shiftField.value);
-  const isShiftGone = shiftField.value !== '' && query.data !== undefined && !shift;
+  const ownShifts = query.data;
+  if (!ownShifts) {
+    return (
+      <QueryState query={query} skeleton={<FormSkeleton />}>
+        {() => null}
+      </QueryState>
+    );
+  }
+  const shift = ownShifts.find(({ id }) => id === shiftField.value);
+  const isShiftGone = shiftField.value !== '' && !shift;
 
   return (
     <>
@@ -109,7 +129,7 @@ export function SwapFields({ bindText, updateData, preview }: KindFormProps) {
         label="Your shift"
         hint={shift && describeShift(shift, format)}
         error={isShiftGone ? 'That shift has passed or changed. Choose another.' : shiftField.error}
-        options={toShiftOptions(query.data ?? [], format)}
+        options={toShiftOptions(ownShifts, format)}
         query={query}
         onChange={(shift_id) => updateData({ shift_id, colleague_shift_id: '' })}
       />
@@ -126,6 +146,7 @@ export function SwapFields({ bindText, updateData, preview }: KindFormProps) {
           {...bindChoice('colleague_shift_id')}
           date={shift.date}
           colleagueId={colleagueField.value}
+          ownShifts={ownShifts}
         />
       )}
       {/* Leave and short rest already show as field errors. */}
