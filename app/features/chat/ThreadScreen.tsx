@@ -5,6 +5,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import type { Thread } from '../../api/schema';
 import {
   EmptyState,
+  Notice,
   QueryScreen,
   QueryState,
   Screen,
@@ -54,6 +55,7 @@ function Conversation({
   const entries = useOutboxEntries(thread.id);
   const history = query.data ?? EMPTY_HISTORY;
   const items = buildMessageItems({ thread, history, entries, memberId, highlightedId, format });
+  const departedMember = thread.is_direct && thread.members?.find(({ active }) => !active);
   useReadMarker(thread, getLastSequence(history));
 
   // A request can fail after the server has stored its message.
@@ -99,7 +101,16 @@ function Conversation({
             />
           )}
         </View>
-        <Composer thread={thread} onSend={history.hasNewer ? onShowLatest : undefined} />
+        {departedMember ? (
+          <View className="px-4" style={{ paddingBottom: bottomInset + 12 }}>
+            <Notice
+              tone="grey"
+              message={`${departedMember.name} has left and no longer gets messages.`}
+            />
+          </View>
+        ) : (
+          <Composer thread={thread} onSend={history.hasNewer ? onShowLatest : undefined} />
+        )}
       </Screen>
     </KeyboardAvoidingView>
   );

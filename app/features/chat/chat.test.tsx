@@ -133,6 +133,17 @@ describe('sending', () => {
     expect(screen.getAllByText('On my way')).toHaveLength(1);
   });
 
+  test('a direct thread with a deactivated member has no composer', async () => {
+    const server = createServer();
+    const members = [{ ...DARA, active: false }];
+    server.database.threads[0] = buildThread({ id: THREAD_ID, is_direct: true, members });
+
+    await openThread(server);
+
+    expect(screen.getByText(/Dara Singh has left/)).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Message')).toBeNull();
+  });
+
   test('a draft survives a restart', async () => {
     const context = await openThread();
     await enterText('Message', 'Half a thought');

@@ -70,7 +70,7 @@ test('a customer asks for the note of a visit that has none', async () => {
   } as const;
   server.handle('get', '/attention', () => ({
     ...NO_ATTENTION,
-    visits: [{ ...visit, customer_id: server.database.customers[0]?.id }],
+    visits: [{ ...visit, customer_id: server.getRequests('post', '/customers')[0]?.body.id }],
   }));
 
   await act(() => runtime.queryClient.invalidateQueries());

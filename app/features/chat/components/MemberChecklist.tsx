@@ -5,6 +5,7 @@ import { Icon, ListRow, PagedList, type FieldProps } from '../../../components';
 import { useMember } from '../../../hooks';
 import { useMembers } from '../../organisation/queries';
 import { MemberAvatar } from '../../people/components/MemberAvatar';
+import { describePosition } from '../../people/describePosition';
 
 /** The caller's colleagues as a searchable list of checkboxes. `value` holds the checked ids. */
 export function MemberChecklist({
@@ -33,7 +34,7 @@ export function MemberChecklist({
           >
             <ListRow
               title={member.name}
-              subtitle={member.job_title}
+              subtitle={describePosition(member)}
               maxSubtitleLines={1}
               leading={<MemberAvatar member={member} />}
               trailing={
