@@ -12,11 +12,12 @@ import {
 } from '../../components';
 import { useApi } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
+import { useAttention } from '../portal/queries';
 import { CostList } from '../projects/components/CostList';
 import { ActivityButtons } from './components/ActivityButtons';
 import { ActivityList } from './components/ActivityList';
 import { CustomerOverview } from './components/CustomerOverview';
-import { useCustomer } from './queries';
+import { useActivities, useCustomer, useOpportunities } from './queries';
 
 const VIEWS = [
   { value: 'overview', label: 'Overview' },
@@ -24,12 +25,18 @@ const VIEWS = [
   { value: 'costs', label: 'Costs' },
 ] as const;
 
+function CustomerActivities({ id }: { id: string }) {
+  return <ActivityList query={useActivities(id)} />;
+}
+
 /** One customer: its details, its activity log and its approved claims. */
 export function CustomerScreen({ navigation, route }: ScreenProps<'Customer'>) {
   const { id } = route.params;
   const api = useApi();
   const queryClient = useQueryClient();
   const query = useCustomer(id);
+  const opportunities = useOpportunities({ customer_id: id });
+  const visitsWithoutNote = useAttention().data?.visits.filter((visit) => visit.customer_id === id);
   const [view, setView] = useState<(typeof VIEWS)[number]['value']>('overview');
   const editButton = (
     <IconButton
@@ -58,7 +65,13 @@ export function CustomerScreen({ navigation, route }: ScreenProps<'Customer'>) {
             )
           }
         >
-          {view === 'overview' && <CustomerOverview customer={customer} />}
+          {view === 'overview' && (
+            <CustomerOverview
+              customer={customer}
+              opportunities={opportunities}
+              visitsWithoutNote={visitsWithoutNote}
+            />
+          )}
           {view === 'overview' && customer.can_manage && !customer.is_archived && (
             <RemoveButton
               verb="Archive"
@@ -67,7 +80,7 @@ export function CustomerScreen({ navigation, route }: ScreenProps<'Customer'>) {
               request={() => api.delete('/customers/{id}', { path: { id } })}
             />
           )}
-          {view === 'activity' && <ActivityList customerId={id} />}
+          {view === 'activity' && <CustomerActivities id={id} />}
           {view === 'costs' && <CostList type="customer" id={id} />}
         </Screen>
       )}

@@ -12,14 +12,16 @@ import { ShareToChatButton } from '../chat/components/ShareToChatButton';
 import { ActivityButtons } from './components/ActivityButtons';
 import { ActivityList } from './components/ActivityList';
 import { OpportunitySummary } from './components/OpportunitySummary';
-import { useOpportunity } from './queries';
+import { useActivities, useOpportunity } from './queries';
 
 /** One opportunity with its activity log. A won one offers to create its project. */
 export function OpportunityScreen({ navigation, route }: ScreenProps<'Opportunity'>) {
-  const { id } = route.params;
+  const { id, customerId } = route.params;
   const api = useApi();
   const isOffline = useIsOffline();
   const query = useOpportunity(id);
+  const activities = useActivities(customerId ?? query.data?.customer_id, id);
+  const refetchAll = () => Promise.all([query.refetch(), activities.refetch()]);
   const createProject = useApiAction({
     request: () => api.post('/opportunities/{id}/project', { path: { id } }),
     successMessage: 'Project and chat created',
@@ -61,9 +63,8 @@ export function OpportunityScreen({ navigation, route }: ScreenProps<'Opportunit
           }
         >
           <ActivityList
-            customerId={opportunity.customer_id}
-            opportunityId={id}
-            onRefresh={query.refetch}
+            query={{ ...activities, refetch: refetchAll }}
+            isInOpportunity
             header={
               <>
                 <OpportunitySummary opportunity={opportunity} />

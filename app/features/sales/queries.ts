@@ -39,14 +39,17 @@ export function useCustomer(id: string) {
   });
 }
 
-/** A customer's activities, newest first. `opportunityId` narrows them to one opportunity. */
-export function useActivities(customerId: string, opportunityId?: string) {
+/** A customer's activities, newest first, once `customerId` is known. `opportunityId` narrows them. */
+export function useActivities(customerId = '', opportunityId?: string) {
   const api = useApi();
-  return usePagedQuery(['sales', 'activities', customerId, opportunityId], (page) =>
-    api.get('/customers/{id}/activities', {
-      path: { id: customerId },
-      query: { opportunity_id: opportunityId, ...page },
-    }),
+  return usePagedQuery(
+    ['sales', 'activities', customerId, opportunityId],
+    (page) =>
+      api.get('/customers/{id}/activities', {
+        path: { id: customerId },
+        query: { opportunity_id: opportunityId, ...page },
+      }),
+    { enabled: customerId !== '' },
   );
 }
 

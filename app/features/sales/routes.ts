@@ -21,7 +21,8 @@ export type SalesParams = {
         isForOpportunity?: boolean;
       }
     | undefined;
-  Opportunity: { id: string };
+  /** With `customerId`, its activities load without waiting for the opportunity. */
+  Opportunity: { id: string; customerId?: string };
   /** Without `id`, creates an opportunity, for `customer` if it is given. */
   OpportunityForm: { id?: string; customer?: CustomerRef } | undefined;
 };

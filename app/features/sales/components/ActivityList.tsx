@@ -1,34 +1,31 @@
 import { useState, type ReactNode } from 'react';
 
 import type { Activity } from '../../../api/schema';
-import { PagedList } from '../../../components';
-import { useActivities } from '../queries';
+import { PagedList, type ListQuery } from '../../../components';
 import { ActivityRow } from './ActivityRow';
 import { VisitNoteSheet } from './VisitNoteSheet';
 
 interface ActivityListProps {
-  customerId: string;
-  opportunityId?: string;
+  query: ListQuery<Activity>;
+  /** Omits the opportunity's title from the rows, for a list within one opportunity. */
+  isInOpportunity?: boolean;
   header?: ReactNode;
-  /** Refetches what `header` shows. */
-  onRefresh?: () => Promise<unknown>;
 }
 
 /** The activity log of a customer, or of one of its opportunities. */
-export function ActivityList({ customerId, opportunityId, header, onRefresh }: ActivityListProps) {
-  const activities = useActivities(customerId, opportunityId);
+export function ActivityList({ query, isInOpportunity, header }: ActivityListProps) {
   const [prompt, setPrompt] = useState<{ activity: Activity; isOpen: boolean }>();
 
   return (
     <>
       <PagedList
-        query={{ ...activities, refetch: () => Promise.all([activities.refetch(), onRefresh?.()]) }}
+        query={query}
         header={header}
         getKey={({ id }) => id}
         renderItem={(activity) => (
           <ActivityRow
             activity={activity}
-            shouldNameOpportunity={!opportunityId}
+            shouldNameOpportunity={!isInOpportunity}
             onEditVisitNote={() => setPrompt({ activity, isOpen: true })}
           />
         )}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
-import type { Customer, CustomerPosition } from '../../../api/schema';
+import type { Customer, CustomerPosition, Opportunity, Visit } from '../../../api/schema';
 import {
   Avatar,
   Button,
@@ -14,10 +14,9 @@ import {
   Text,
 } from '../../../components';
 import { MapPreview } from '../../../components/map/MapPreview';
+import type { PagedQuery } from '../../../hooks';
 import { abridgeNames } from '../../../utils/abridgeNames';
 import { getBounds } from '../../../utils/geo';
-import { useAttention } from '../../portal/queries';
-import { useOpportunities } from '../queries';
 import { ArchivedNotice } from './ArchivedNotice';
 import { ContactRow } from './ContactRow';
 import { OpportunityRow } from './OpportunityRow';
@@ -36,20 +35,7 @@ function CustomerMap({ position }: { position: CustomerPosition }) {
   );
 }
 
-function VisitPrompts({ customerId }: { customerId: string }) {
-  const visits = useAttention().data?.visits.filter((visit) => visit.customer_id === customerId);
-  if (!visits?.length) return null;
-  return (
-    <ListCard>
-      {visits.map((visit) => (
-        <VisitNotePrompt key={visit.id} visit={visit} />
-      ))}
-    </ListCard>
-  );
-}
-
-function CustomerOpportunities({ customerId }: { customerId: string }) {
-  const query = useOpportunities({ customer_id: customerId });
+function CustomerOpportunities({ query }: { query: PagedQuery<Opportunity> }) {
   return (
     <>
       <QueryState query={query}>
@@ -79,8 +65,19 @@ function CustomerOpportunities({ customerId }: { customerId: string }) {
   );
 }
 
-/** The member's visits without a note, and a customer's position, people, contacts and opportunities. */
-export function CustomerOverview({ customer }: { customer: Customer }) {
+interface CustomerOverviewProps {
+  customer: Customer;
+  opportunities: PagedQuery<Opportunity>;
+  /** The caller's own. */
+  visitsWithoutNote?: Visit[];
+}
+
+/** A customer's position, people, contacts and opportunities, below any prompt for a visit note. */
+export function CustomerOverview({
+  customer,
+  opportunities,
+  visitsWithoutNote = [],
+}: CustomerOverviewProps) {
   const navigation = useNavigation();
   const { id, name, address, position, owner_name, contacts = [], members = [] } = customer;
   const isEditable = !customer.is_archived;
@@ -90,7 +87,13 @@ export function CustomerOverview({ customer }: { customer: Customer }) {
   return (
     <>
       {!isEditable && <ArchivedNotice />}
-      <VisitPrompts customerId={id} />
+      {visitsWithoutNote.length > 0 && (
+        <ListCard>
+          {visitsWithoutNote.map((visit) => (
+            <VisitNotePrompt key={visit.id} visit={visit} />
+          ))}
+        </ListCard>
+      )}
       <Card className="gap-3">
         <View className="flex-row items-center gap-3">
           <Avatar name={name} size={48} />
@@ -146,7 +149,7 @@ export function CustomerOverview({ customer }: { customer: Customer }) {
         title="Opportunities"
         action={isEditable ? { label: 'New opportunity', onPress: addOpportunity } : undefined}
       />
-      <CustomerOpportunities customerId={id} />
+      <CustomerOpportunities query={opportunities} />
     </>
   );
 }
