@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { enterText, fillForm, pressButton, pressRadio, renderScreen } from '../../../tests/support';
@@ -117,7 +117,8 @@ test('a customer that is created from a new opportunity becomes its customer', a
 
   await pressButton('New customer');
   await enterText('Name', 'Harbour Mall');
-  await pressButton('Create customer');
+  // The opportunity form validates from an effect, which would end after the act() of pressButton.
+  fireEvent.press(screen.getByRole('button', { name: 'Create customer' }));
   await screen.findByRole('button', { name: 'Customer, Harbour Mall' });
   await enterText('Title', 'Annual maintenance');
   await pressButton('Create opportunity');
