@@ -27,7 +27,7 @@ export function ShiftTemplatesScreen({ navigation }: ScreenProps<'ShiftTemplates
           <ListCard>
             <ListRow
               title="Minimum rest"
-              subtitle="The hours off between two shifts"
+              subtitle="Hours off between shifts"
               icon="bed-outline"
               tone="grey"
               onPress={() => navigation.navigate('ScheduleSettings')}

@@ -22,7 +22,7 @@ export const screens: ScreenDefinition[] = [
     },
     text: 'Ben',
   },
-  { name: 'schedule-employee', login: 'field', route: 'Schedule', text: 'Ben' },
+  { name: 'schedule-employee', login: 'field', route: 'Schedule', text: 'Callum' },
   {
     name: 'schedule-assign',
     login: 'manager',

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import type { Card, CardType } from '../../../api/schema';
-import { Badge, IconCircle, JoinedText, Text, type IconName } from '../../../components';
+import { Badge, IconCircle, Text, type IconName } from '../../../components';
 import { useMoney } from '../../../hooks';
 import {
   OPPORTUNITY_STAGES,
@@ -50,9 +50,9 @@ export function LiveCard({ card }: { card: Card }) {
         {card.is_available ? card.title : 'Not available'}
       </Text>
       {details ? (
-        <JoinedText variant="secondary" numberOfLines={2}>
+        <Text variant="secondary" numberOfLines={2}>
           {details}
-        </JoinedText>
+        </Text>
       ) : null}
     </View>
   );

@@ -62,6 +62,8 @@ export function MessageList({
   }, [sendingId]);
 
   const highlightedIndex = items.findIndex(({ isHighlighted }) => isHighlighted);
+  // Following from a distance would scroll the highlighted row out of view.
+  const followThreshold = highlightedIndex < 0 ? FOLLOW_THRESHOLD : 0;
   const renderPageButton = (direction: PageDirection, label: string) => (
     <Button
       label={label}
@@ -83,7 +85,7 @@ export function MessageList({
         initialScrollIndex={highlightedIndex < 0 ? undefined : highlightedIndex}
         maintainVisibleContentPosition={{
           startRenderingFromBottom: true,
-          autoscrollToBottomThreshold: hasNewer ? undefined : FOLLOW_THRESHOLD,
+          autoscrollToBottomThreshold: hasNewer ? undefined : followThreshold,
         }}
         onStartReached={() => onLoadPage('older')}
         onStartReachedThreshold={1}

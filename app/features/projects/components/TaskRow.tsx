@@ -1,14 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { Pressable, View } from 'react-native';
 
-import type { Task } from '../../../api/schema';
-import { Badge, Icon, JoinedText, Text } from '../../../components';
+import type { Task, TaskState } from '../../../api/schema';
+import { Badge, Icon, JoinedText, Text, type IconName } from '../../../components';
 import { useFormat, useIsOffline } from '../../../hooks';
-import { TASK_STATES } from '../../../theme';
+import { TASK_STATES, type ColorName } from '../../../theme';
 import { formatCount } from '../../../utils/format';
 import { joinParts } from '../../../utils/text';
 import { getDueStatus } from '../dueStatus';
 import { useTaskState } from '../useTaskState';
+
+const STATE_ICONS: Record<TaskState, { name: IconName; color: ColorName }> = {
+  todo: { name: 'ellipse-outline', color: 'muted' },
+  doing: { name: 'contrast', color: 'blue' },
+  done: { name: 'checkmark-circle', color: 'green' },
+};
 
 interface TaskRowProps {
   task: Task;
@@ -29,7 +35,7 @@ export function TaskRow({ task, isInProject, isReadOnly }: TaskRowProps) {
         task.assignee_name ?? 'Unassigned',
         task.comment_count > 0 && formatCount(task.comment_count, 'comment'),
       )
-    : joinParts(state === 'doing' && TASK_STATES.doing.label, task.project_name);
+    : task.project_name;
 
   return (
     <View className="flex-row items-center">
@@ -37,15 +43,12 @@ export function TaskRow({ task, isInProject, isReadOnly }: TaskRowProps) {
         role="checkbox"
         aria-checked={isDone}
         aria-label={`Done: ${task.title}`}
+        accessibilityHint={TASK_STATES[state].label}
         disabled={isOffline || isReadOnly || task.is_archived}
         onPress={() => setState(isDone ? 'todo' : 'done')}
         className="-ml-2.5 h-11 w-11 items-center justify-center active:opacity-60"
       >
-        <Icon
-          name={isDone ? 'checkmark-circle' : 'ellipse-outline'}
-          size={24}
-          color={isDone ? 'green' : 'muted'}
-        />
+        <Icon {...STATE_ICONS[state]} size={24} />
       </Pressable>
       <Pressable
         role="button"

@@ -68,7 +68,7 @@ export function ScheduleMenu({ weekStart, schedule, onShowDate }: ScheduleMenuPr
                 icon="bed-outline"
                 tone="grey"
                 title="Minimum rest"
-                subtitle="The hours off between two shifts"
+                subtitle="Hours off between shifts"
                 onPress={closeBefore(() => navigation.navigate('ScheduleSettings'))}
               />
             </>

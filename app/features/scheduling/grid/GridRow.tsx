@@ -2,6 +2,7 @@ import { memo } from 'react';
 
 import type { ScheduleRow, Shift } from '../../../api/schema';
 import { Avatar, Text } from '../../../components';
+import { useMember } from '../../../hooks';
 import { GridCell } from './GridCell';
 import { GridLine } from './GridLine';
 import { GridCaption } from './GridText';
@@ -23,18 +24,20 @@ interface GridRowProps {
   onSelect?: (cell: ScheduleCell) => void;
 }
 
-function MemberHeading({ name }: { name: string }) {
+function MemberHeading({ row: { member_id, name } }: { row: ScheduleRow }) {
+  const isCaller = useMember().id === member_id;
+  const color = isCaller ? 'blue' : 'foreground';
   const isNarrow = useIsNarrowGrid();
   return (
     <>
       <Avatar name={name} size={isNarrow ? 22 : 28} />
       {isNarrow ? (
-        <Text variant="badge" numberOfLines={1} className="flex-1">
-          {name}
+        <Text variant="badge" color={color} numberOfLines={1} className="flex-1">
+          {isCaller ? 'You' : name}
         </Text>
       ) : (
-        <GridCaption adjustsFontSizeToFit={false} className="max-w-full">
-          {name.split(' ')[0]}
+        <GridCaption color={color} adjustsFontSizeToFit={false} className="max-w-full">
+          {isCaller ? 'You' : name.split(' ')[0]}
         </GridCaption>
       )}
     </>
@@ -50,7 +53,7 @@ export const GridRow = memo(function GridRow({
   onSelect,
 }: GridRowProps) {
   return (
-    <GridLine heading={<MemberHeading name={row.name} />}>
+    <GridLine heading={<MemberHeading row={row} />}>
       {columns.map(({ date, label }) => {
         const shift = row.shifts.find((candidate) => candidate.date === date);
         const shiftStyle = shift && getShiftStyle(shift);
