@@ -5,6 +5,7 @@ import (
 	"slices"
 	"strings"
 	"time"
+	"unicode/utf8"
 
 	"github.com/google/uuid"
 
@@ -16,6 +17,9 @@ import (
 	"daymark/backend/internal/platform/page"
 	"daymark/backend/internal/workflow"
 )
+
+// minIndexedSearchLength is the length of a trigram. A shorter term filters the list in its order instead.
+const minIndexedSearchLength = 3
 
 // totalledStatuses are the statuses of ClaimTotals, in their order.
 var totalledStatuses = []api.ClaimStatus{
@@ -41,17 +45,17 @@ func (s *Service) ListClaims(ctx context.Context, request api.ListClaimsRequestO
 			OrgID: caller.OrgID, MemberID: *claimantID, IncludesDrafts: *claimantID == caller.MemberID,
 			Status: status, Search: search, AfterAt: after.Key, AfterID: after.ID, RowLimit: after.RowLimit(),
 		})
-	case search != "":
+	case utf8.RuneCountInString(search) >= minIndexedSearchLength:
 		rows, err = s.database.SearchSubmittedClaims(ctx, db.SearchSubmittedClaimsParams{
 			OrgID: caller.OrgID, Status: status, Search: search, AfterAt: after.Key, AfterID: after.ID, RowLimit: after.RowLimit(),
 		})
 	case status == "":
 		rows, err = s.database.ListSubmittedClaims(ctx, db.ListSubmittedClaimsParams{
-			OrgID: caller.OrgID, AfterAt: after.Key, AfterID: after.ID, RowLimit: after.RowLimit(),
+			OrgID: caller.OrgID, Search: search, AfterAt: after.Key, AfterID: after.ID, RowLimit: after.RowLimit(),
 		})
 	default:
 		rows, err = s.database.ListSubmittedClaimsByStatus(ctx, db.ListSubmittedClaimsByStatusParams{
-			OrgID: caller.OrgID, Status: status, AfterAt: after.Key, AfterID: after.ID, RowLimit: after.RowLimit(),
+			OrgID: caller.OrgID, Status: status, Search: search, AfterAt: after.Key, AfterID: after.ID, RowLimit: after.RowLimit(),
 		})
 	}
 	rows, nextCursor := page.Cut(rows, after, func(row db.RequestSummary) (time.Time, uuid.UUID) { return row.UpdatedAt, row.ID })

@@ -47,6 +47,7 @@ LIMIT @row_limit::integer;
 -- name: ListSubmittedClaims :many
 SELECT s.* FROM request_summaries s
 WHERE s.org_id = @org_id AND s.claim_status <> 'draft'
+  AND contains_text(s.title || ' ' || s.member_name, @search::text)
   AND (s.updated_at, s.id) < (@after_at::timestamptz, @after_id::uuid)
 ORDER BY s.updated_at DESC, s.id DESC
 LIMIT @row_limit::integer;
@@ -54,6 +55,7 @@ LIMIT @row_limit::integer;
 -- name: ListSubmittedClaimsByStatus :many
 SELECT s.* FROM request_summaries s
 WHERE s.org_id = @org_id AND s.claim_status = @status::text AND s.claim_status <> 'draft'
+  AND contains_text(s.title || ' ' || s.member_name, @search::text)
   AND (s.updated_at, s.id) < (@after_at::timestamptz, @after_id::uuid)
 ORDER BY s.updated_at DESC, s.id DESC
 LIMIT @row_limit::integer;

@@ -11,7 +11,7 @@ WHERE (mileage_settings.unit, mileage_settings.rate_minor) <> (excluded.unit, ex
 -- The finished, unclaimed sessions among session_ids that cover 100 m or more, while mileage is on.
 SELECT s.id, s.distance_m FROM track_sessions s
 JOIN mileage_settings settings ON settings.org_id = s.org_id AND settings.rate_minor > 0
-WHERE s.org_id = @org_id AND s.id = ANY (@session_ids::uuid[]) AND s.ended_at IS NOT NULL AND s.distance_m >= 100
+WHERE s.org_id = @org_id AND s.id = ANY ((SELECT @session_ids::uuid[])::uuid[]) AND s.ended_at IS NOT NULL AND s.distance_m >= 100
   AND NOT EXISTS (SELECT FROM mileage_lines l WHERE l.org_id = s.org_id AND l.session_id = s.id AND l.is_claimed)
 ORDER BY s.started_at;
 
@@ -39,7 +39,7 @@ WHERE l.org_id = @org_id AND l.request_id = @request_id;
 -- name: ListVisitedCustomers :many
 SELECT c.id, c.name FROM visits v
 JOIN customers c ON c.org_id = v.org_id AND c.id = v.customer_id AND NOT c.archived
-WHERE v.org_id = @org_id AND v.session_id = ANY (@session_ids::uuid[])
+WHERE v.org_id = @org_id AND v.session_id = ANY ((SELECT @session_ids::uuid[])::uuid[])
   AND EXISTS (SELECT FROM customer_viewers w WHERE w.org_id = c.org_id AND w.customer_id = c.id AND @scope_id::uuid = ANY (w.scope_ids))
 GROUP BY c.id, c.name
 ORDER BY min(v.arrived_at);

@@ -27,7 +27,7 @@ LIMIT @row_limit::integer;
 -- name: ListVisibleProjects :many
 SELECT p.id, p.name, p.state FROM projects p
 WHERE p.org_id = @org_id AND p.id = ANY ((SELECT @project_ids::uuid[])::uuid[])
-  AND EXISTS (SELECT FROM project_scopes v WHERE v.org_id = p.org_id AND v.project_id = p.id AND v.scope_ids @> ARRAY[@scope_id::uuid]);
+  AND EXISTS (SELECT FROM project_scopes v WHERE v.org_id = p.org_id AND v.project_id = p.id AND @scope_id::uuid = ANY (v.scope_ids));
 
 -- name: CountProjectTasks :many
 -- Each count is one range of tasks_count_idx.

@@ -11,7 +11,7 @@ import (
 	"daymark/backend/internal/platform/optional"
 )
 
-var taskStateLabels = map[api.TaskState]string{api.TaskStateTodo: "To do", api.TaskStateDoing: "Doing", api.TaskStateDone: "Done"}
+var taskStateLabels = map[api.TaskState]string{api.TaskStateTodo: "To do", api.TaskStateDoing: "In progress", api.TaskStateDone: "Done"}
 
 var tasksReport = definition{
 	columns: []api.ReportColumn{
@@ -21,7 +21,7 @@ var tasksReport = definition{
 		{Label: "Overdue now", Unit: api.ReportUnitCount},
 	},
 	trendTitle: "Tasks done", breakdownTitle: "By status", breakdownUnit: api.ReportUnitCount,
-	breakdownOrder: []string{"To do", "Doing", "Done"},
+	breakdownOrder: []string{"To do", "In progress", "Done"},
 	collect:        collectInBatches(collectTasks),
 }
 
