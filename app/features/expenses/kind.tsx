@@ -5,6 +5,12 @@ import type { KindDefinition } from '../workflow/kindDefinition';
 import { createBlankItem, getFirstError, trimItems, validateItem } from './claimItems';
 import { ClaimDetailRows, ClaimDetailSection, PayButton } from './components/ClaimDetail';
 import { ClaimFields, ClaimFooter } from './components/ClaimFields';
+import { useExpenseCategories } from './queries';
+
+function PrefetchCategories() {
+  useExpenseCategories();
+  return null;
+}
 
 function validateItems(items: ExpenseItemInput[], money: Money): string | undefined {
   if (items.length === 0) return 'Add at least one item';
@@ -39,6 +45,7 @@ export const expenseKind: KindDefinition = {
       amount_minor: Math.max(0, item.amount_minor),
     })),
   }),
+  Prefetch: PrefetchCategories,
   Fields: ClaimFields,
   Footer: ClaimFooter,
   DetailRows: ClaimDetailRows,

@@ -3,6 +3,12 @@ import { joinParts } from '../../utils/text';
 import { getText, type KindDefinition } from '../workflow/kindDefinition';
 import { LeaveDetailRows, LeaveDetailSection } from './components/LeaveDetail';
 import { LeaveFields } from './components/LeaveFields';
+import { useLeaveTypes } from './queries';
+
+function PrefetchLeaveTypes() {
+  useLeaveTypes();
+  return null;
+}
 
 /** A request for time off. */
 export const leaveKind: KindDefinition = {
@@ -18,6 +24,7 @@ export const leaveKind: KindDefinition = {
     start_date: getText(data, 'start_date') ? undefined : 'Choose your first day off',
     end_date: getText(data, 'end_date') ? undefined : 'Choose your last day off',
   }),
+  Prefetch: PrefetchLeaveTypes,
   Fields: LeaveFields,
   DetailRows: LeaveDetailRows,
   DetailSection: LeaveDetailSection,

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildFormTemplate,
+  buildPage,
   buildRequest,
   buildRequestDetail,
   createMemoryServer,
@@ -120,6 +121,18 @@ test('resubmits a returned request with its stored values', async () => {
 
   await waitFor(() => expect(getCurrentScreenName()).toBe('RequestDetail'));
   expect(request.detail?.data).toEqual({ ...data, note: 'Quote attached' });
+});
+
+test('a returned request can be edited after its form is archived', async () => {
+  const { server, template } = createServer();
+  server.handle('get', '/form-templates', () => buildPage([]));
+  const detail = buildRequestDetail({ data: { item: 'Drill' }, allowed_operations: ['edit'] });
+  const request = buildRequest({ template_id: template.id, state: 'returned', detail });
+  server.database.requests.push(request);
+
+  await renderScreen(workflowScreens, 'RequestForm', { server, params: { requestId: request.id } });
+
+  expect(await screen.findByDisplayValue('Drill')).toBeOnTheScreen();
 });
 
 test('typing in a field renders no other field', async () => {

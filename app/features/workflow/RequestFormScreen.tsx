@@ -1,15 +1,16 @@
 import { useState } from 'react';
 
-import type { FormTemplate, Request } from '../../api/schema';
-import { EmptyState, QueryScreen, Screen } from '../../components';
+import type { FormTemplate } from '../../api/schema';
+import { QueryScreen, Screen } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { TemplateList } from './components/TemplateList';
 import { RequestForm } from './form/RequestForm';
-import { useFormTemplate, useFormTemplates, useRequest } from './queries';
+import { StoredRequestForm } from './form/StoredRequestForm';
+import { KINDS } from './kinds';
+import { useFormTemplates } from './queries';
 import type { WorkflowParams } from './routes';
 
-const NEW_TITLE = 'New request';
-const EDIT_TITLE = 'Edit request';
+const TITLE = 'New request';
 
 function NewRequestForm({
   templateId,
@@ -36,57 +37,18 @@ function NewRequestForm({
       />
     );
   }
+  const Prefetch = kind && KINDS[kind].Prefetch;
   return (
-    <QueryScreen title={NEW_TITLE} query={query}>
-      {() => (
-        <Screen title={NEW_TITLE} isScrollable={false}>
-          <TemplateList query={{ ...query, data: candidates }} onSelect={setTemplate} />
-        </Screen>
-      )}
-    </QueryScreen>
-  );
-}
-
-function LoadedRequestForm({ initialRequest }: { initialRequest: Request }) {
-  // Submitting changes the request while this screen is still closing.
-  const [request] = useState(initialRequest);
-  const templateQuery = useFormTemplate(request.template_id);
-  const { detail } = request;
-
-  if (!detail?.allowed_operations.includes('edit')) {
-    return (
-      <Screen title={EDIT_TITLE}>
-        <EmptyState
-          icon="paper-plane-outline"
-          title="Already submitted"
-          message="You can follow this request in Requests."
-        />
-      </Screen>
-    );
-  }
-  const items = detail.items.map(({ is_duplicate, ...item }) => item);
-  return (
-    <QueryScreen title={EDIT_TITLE} query={templateQuery}>
-      {(template) => (
-        <RequestForm
-          template={template}
-          request={request}
-          initialContent={{ data: detail.data, items }}
-          labels={detail.labels}
-        />
-      )}
-    </QueryScreen>
-  );
-}
-
-function StoredRequestForm({ id }: { id: string }) {
-  const query = useRequest(id);
-  // The cached request can be older than the last saved draft.
-  const data = query.isFetchedAfterMount ? query.data : undefined;
-  return (
-    <QueryScreen title={EDIT_TITLE} query={{ ...query, data }}>
-      {(request) => <LoadedRequestForm initialRequest={request} />}
-    </QueryScreen>
+    <>
+      {Prefetch && <Prefetch initialData={initialData} />}
+      <QueryScreen title={TITLE} query={query}>
+        {() => (
+          <Screen title={TITLE} isScrollable={false}>
+            <TemplateList query={{ ...query, data: candidates }} onSelect={setTemplate} />
+          </Screen>
+        )}
+      </QueryScreen>
+    </>
   );
 }
 

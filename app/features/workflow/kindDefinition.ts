@@ -62,6 +62,8 @@ export interface KindDefinition {
   validate?: (content: RequestContent, context: KindContext) => Record<string, string | undefined>;
   /** Converts form values for a preview, draft or submission. The server drops unknown keys. */
   serialise?: (content: RequestContent, context: KindContext) => RequestContent;
+  /** Starts the queries of `Fields` while the form itself is loading. It renders nothing. */
+  Prefetch?: ComponentType<{ initialData: RequestData }>;
   /** The built-in fields, above the custom ones. */
   Fields?: ComponentType<KindFormProps>;
   /** Above the submit button, for example a claim's total. */

@@ -35,9 +35,10 @@ export function useFormTemplates() {
 }
 
 /** One form, archived or not. */
-export function useFormTemplate(id: string) {
+export function useFormTemplate(id: string, { enabled = true } = {}) {
   const api = useApi();
   return useQuery({
+    enabled,
     queryKey: ['form-template', id],
     queryFn: () => api.get('/form-templates/{id}', { path: { id } }),
   });
