@@ -1,6 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { notifyManager } from '@tanstack/react-query';
-import { act } from 'react';
 import { setUpTests } from 'react-native-reanimated';
 
 // Each mock is the one that its library publishes.
@@ -43,27 +41,9 @@ console.warn = (message, ...details) => {
   if (!isIgnored) logWarning(message, ...details);
 };
 
-// These library components update from their own animation timers, which no test awaits.
-const ANIMATED_COMPONENT_NAMES = [
-  'BottomSheetBackdropComponent',
-  'BottomTabView',
-  'ForwardRef(FlashList)',
-  'PortalProviderComponent',
-  'StackView',
-  'ViewHolderCollection',
-];
-const logError = console.error;
-console.error = (message, ...details) => {
-  const isActWarning = String(message).includes('not wrapped in act(');
-  if (!isActWarning || !ANIMATED_COMPONENT_NAMES.includes(details[0]))
-    logError(message, ...details);
-};
-
-// React Query notifies from a timer, which can fire between two awaited steps of a test.
-notifyManager.setNotifyFunction((notify) => {
-  if (Reflect.get(globalThis, 'IS_REACT_ACT_ENVIRONMENT')) act(() => void notify());
-  else notify();
-});
+// Responses, debounces and animations update components between the steps of a test, outside any
+// `act`. Tests await their result with `findBy` or `waitFor`; `act` sets this flag while it runs.
+beforeEach(() => void Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false }));
 
 setUpTests();
 

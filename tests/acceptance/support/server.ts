@@ -1,6 +1,3 @@
-import { setTimeout } from 'node:timers';
-
-import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
 import { createApi } from '../../../app/api/client';
@@ -15,15 +12,6 @@ export const TEST_DATE = '2027-01-11';
 Object.assign(globalThis, { WebSocket: jest.requireActual('ws') });
 
 configure({ asyncUtilTimeout: 10_000 });
-
-// When the clock is set back between tests, the cache persister of a disposed runtime waits for
-// the difference. That timer must not keep Jest's process alive.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delay) => Number(setTimeout(callback, delay).unref()),
-  clearTimeout: (timerId) => clearTimeout(timerId),
-  setInterval: (callback, delay) => Number(setInterval(callback, delay)),
-  clearInterval: (timerId) => clearInterval(timerId),
-});
 
 // The server has one clock, so each test file that imports this module gets its own server.
 let server: DevServer;
