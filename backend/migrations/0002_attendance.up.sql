@@ -88,6 +88,9 @@ CREATE TABLE track_sessions (
     paused          boolean NOT NULL DEFAULT false,
     distance_m      double precision NOT NULL DEFAULT 0, -- set once the session has ended
     points_deleted  boolean NOT NULL DEFAULT false, -- by the retention job
+    -- A copy of the latest point while the session runs, which saves Team Map an index page for each member.
+    last_fix_at     timestamptz,
+    last_fix        double precision[], -- lat, lng and accuracy_m
     PRIMARY KEY (org_id, id),
     FOREIGN KEY (org_id, id) REFERENCES clock_records,
     FOREIGN KEY (org_id, member_id) REFERENCES members

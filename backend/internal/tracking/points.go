@@ -1,6 +1,7 @@
 package tracking
 
 import (
+	"slices"
 	"time"
 
 	"daymark/backend/internal/api"
@@ -55,6 +56,11 @@ func filterPoints(session db.TrackSession, points []api.TrackPointInput, clockOf
 		columns.Lngs = append(columns.Lngs, *point.Lng)
 		columns.Accuracies = append(columns.Accuracies, *point.AccuracyM)
 		columns.Speeds = append(columns.Speeds, speed)
+	}
+	if session.EndedAt == nil && len(columns.Instants) > 0 {
+		latest := slices.MaxFunc(columns.Instants, time.Time.Compare)
+		index := slices.IndexFunc(columns.Instants, latest.Equal)
+		columns.LastFixAt, columns.LastFix = &latest, []float64{columns.Lats[index], columns.Lngs[index], columns.Accuracies[index]}
 	}
 	return columns
 }

@@ -33,7 +33,7 @@ func (s *Service) ListTeamLocations(ctx context.Context, request api.ListTeamLoc
 	rows, err := s.database.ListTeamLocations(ctx, db.ListTeamLocationsParams{
 		OrgID: caller.OrgID, ScopeID: caller.ScopeID(), CallerID: caller.MemberID,
 		AfterName: after.Key, AfterID: after.ID, RowLimit: after.RowLimit(),
-		ClockedSince: now.Add(-attendance.MaxDutyDuration), CurrentSince: now.Add(-maxCurrentPointAge), Cutoff: GetRetentionCutoff(now),
+		ClockedSince: now.Add(-attendance.MaxDutyDuration),
 	})
 	if err != nil {
 		return nil, err
@@ -80,8 +80,9 @@ func toTeamLocation(row db.ListTeamLocationsRow, now time.Time) api.TeamLocation
 	if row.IsClockedIn {
 		location.ClockedInAt = new(row.ClockedAt)
 	}
-	if row.HasPoint && !row.Paused && location.Status != api.LocationStatusTrackingOff {
-		location.Point = &api.Position{At: row.PointAt, Lat: row.Lat, Lng: row.Lng, AccuracyM: row.AccuracyM}
+	hasPoint := row.Fix != nil && !row.PointAt.Before(GetRetentionCutoff(now))
+	if hasPoint && !row.Paused && location.Status != api.LocationStatusTrackingOff {
+		location.Point = &api.Position{At: row.PointAt, Lat: row.Fix[0], Lng: row.Fix[1], AccuracyM: row.Fix[2]}
 	}
 	return location
 }
@@ -94,7 +95,7 @@ func computeLocationStatus(row db.ListTeamLocationsRow, now time.Time) api.Locat
 		return api.LocationStatusOnDuty
 	case !row.HasOpenSession || row.Paused || now.Sub(row.ClockedAt) >= maxSessionDuration:
 		return api.LocationStatusTrackingOff
-	case !row.HasPoint || now.Sub(row.PointAt) >= maxCurrentPointAge:
+	case row.Fix == nil || now.Sub(row.PointAt) >= maxCurrentPointAge:
 		return api.LocationStatusNoSignal
 	default:
 		return api.LocationStatusOnDuty

@@ -49,6 +49,15 @@ func TestLateUploadDoesNotReplaceANewerPosition(t *testing.T) {
 	require.Equal(t, &api.Position{At: getTime(1, 11, 55), Lat: 0.009, Lng: 10, AccuracyM: 10}, location.Point)
 }
 
+func TestLateClockOutRemovesALaterPosition(t *testing.T) {
+	duty := startDuty(apitest.New(t))
+	duty.upload(buildPoint(getTime(1, 11, 55), 0.009))
+
+	duty.Worker.ClockAt("out", getTime(1, 11, 0), apitest.BuildFix(0))
+
+	require.Equal(t, getTime(1, 11, 0), getWorkerLocation(duty.Team).Point.At)
+}
+
 func TestStatusAgesWithTheClockIn(t *testing.T) {
 	duty := startDuty(apitest.New(t))
 	duty.upload(buildPoint(getTime(1, 11, 45), 0))

@@ -25,7 +25,7 @@ RETURNING *;
 UPDATE track_sessions SET paused = @paused WHERE org_id = @org_id AND id = @id;
 
 -- name: SetTrackSessionEnd :exec
-UPDATE track_sessions SET ended_at = @ended_at WHERE org_id = @org_id AND id = @id;
+UPDATE track_sessions SET ended_at = @ended_at, last_fix_at = NULL, last_fix = NULL WHERE org_id = @org_id AND id = @id;
 
 -- name: SetTrackSessionDistance :exec
 UPDATE track_sessions SET distance_m = @distance_m WHERE org_id = @org_id AND id = @id;
@@ -44,9 +44,11 @@ LIMIT 1;
 -- name: InsertTrackPoints :one
 -- Returns no row, and stores nothing, when the session's end is no longer the one that the points were filtered by.
 WITH session AS (
-    SELECT s.org_id, s.member_id, s.id FROM track_sessions s
+    UPDATE track_sessions s
+    SET last_fix_at = greatest(s.last_fix_at, sqlc.narg(last_fix_at)::timestamptz),
+        last_fix = CASE WHEN sqlc.narg(last_fix_at)::timestamptz > coalesce(s.last_fix_at, '-infinity') THEN @last_fix::float8[] ELSE s.last_fix END
     WHERE s.org_id = @org_id AND s.id = @session_id AND s.ended_at IS NOT DISTINCT FROM sqlc.narg(ended_at)::timestamptz
-    FOR NO KEY UPDATE
+    RETURNING s.org_id, s.member_id, s.id
 ), inserted AS (
     INSERT INTO track_points (org_id, member_id, session_id, at, lat, lng, accuracy_m, speed)
     SELECT session.org_id, session.member_id, session.id, unnest(@instants::timestamptz[]), unnest(@lats::float8[]),
@@ -83,7 +85,7 @@ UPDATE track_sessions s SET points_deleted = true
 WHERE (s.org_id, s.id) IN (SELECT org_id, id FROM session) AND s.ended_at < @cutoff::timestamptz;
 
 -- name: ListTeamLocations :many
--- sqlc types a lateral column as not null, so each has a default and a boolean that says whether it is set.
+-- sqlc types a lateral column as not null, so each has a default. fix is null without a point.
 -- MATERIALIZED keeps the planner on the scope index; it would otherwise filter the whole organisation in name order.
 WITH team AS MATERIALIZED (
     SELECT t.id, t.name, t.is_field FROM members t
@@ -94,11 +96,8 @@ SELECT m.id, m.name, m.is_field,
        coalesce(record.at, 'epoch')::timestamptz AS clocked_at,
        coalesce(session.id = record.id AND session.ended_at IS NULL, false)::boolean AS has_open_session,
        coalesce(session.paused, false)::boolean AS paused,
-       (point.at IS NOT NULL)::boolean AS has_point,
-       coalesce(point.at, 'epoch')::timestamptz AS point_at,
-       coalesce(point.lat, 0)::float8 AS lat,
-       coalesce(point.lng, 0)::float8 AS lng,
-       coalesce(point.accuracy_m, 0)::float8 AS accuracy_m
+       coalesce(session.last_fix_at, point.at, 'epoch')::timestamptz AS point_at,
+       coalesce(session.last_fix, point.fix)::float8[] AS fix
 FROM (
     SELECT t.id, t.name, t.is_field FROM team t
     WHERE (t.name, t.id) > (@after_name::text, @after_id::uuid)
@@ -111,18 +110,14 @@ LEFT JOIN LATERAL (
     ORDER BY r.at DESC, r.type LIMIT 1
 ) record ON true
 LEFT JOIN LATERAL (
-    SELECT s.id, s.ended_at, s.paused FROM track_sessions s
+    SELECT s.id, s.ended_at, s.paused, s.last_fix_at, s.last_fix FROM track_sessions s
     WHERE m.is_field AND s.org_id = @org_id AND s.member_id = m.id
       AND s.started_at >= CASE WHEN record.type = 'in' THEN record.at ELSE '-infinity' END
     ORDER BY s.started_at DESC LIMIT 1
 ) session ON true
 LEFT JOIN LATERAL (
-    -- A scan reads every match on its index page, so the narrow range goes first. The wide one runs only if that is empty.
-    (SELECT p.at, p.lat, p.lng, p.accuracy_m FROM track_points p
-     WHERE m.is_field AND p.org_id = @org_id AND p.member_id = m.id AND p.at >= @current_since ORDER BY p.at DESC LIMIT 1)
-    UNION ALL
-    (SELECT p.at, p.lat, p.lng, p.accuracy_m FROM track_points p
-     WHERE m.is_field AND p.org_id = @org_id AND p.member_id = m.id AND p.at >= @cutoff ORDER BY p.at DESC LIMIT 1)
-    LIMIT 1
+    SELECT p.at, ARRAY[p.lat, p.lng, p.accuracy_m] AS fix FROM track_points p
+    WHERE m.is_field AND session.last_fix IS NULL AND p.org_id = @org_id AND p.member_id = m.id
+    ORDER BY p.at DESC LIMIT 1
 ) point ON true
 ORDER BY m.name, m.id;
