@@ -71,6 +71,11 @@ func New(t *testing.T, options ...Option) *Env {
 	return newEnv(t, sharedDatabase, options)
 }
 
+// NewSerial is New for a test that measures the process, so no other test may run beside it.
+func NewSerial(t *testing.T) *Env {
+	return newEnv(t, sharedDatabase, nil)
+}
+
 // NewIsolated is New with a database of its own. A test that runs jobs needs one, because jobs span organisations.
 func NewIsolated(t *testing.T, options ...Option) *Env {
 	t.Parallel()

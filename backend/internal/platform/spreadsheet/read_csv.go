@@ -11,6 +11,11 @@ import (
 	"golang.org/x/text/transform"
 )
 
+// maxRowBytes bounds the memory of one record, which grows by about 40 bytes for each delimiter.
+const maxRowBytes = 64 << 10
+
+var errLongRow = &ReadError{Message: "A row is longer than 64 KiB. Remove the columns that you don’t need."}
+
 var delimiters = []rune{',', ';', '\t', '|'}
 
 var lineEndings = strings.NewReplacer("\r\n", "\n", "\r", "\n")
@@ -51,13 +56,18 @@ func decodeText(content []byte) (string, error) {
 
 // parseDelimited allows bare quotes only on request, because that mode also hides an unclosed quote.
 func parseDelimited(text string, delimiter rune, allowsBareQuotes bool, options ReadOptions) (Sheet, error) {
-	reader := csv.NewReader(strings.NewReader(text))
+	source := &io.LimitedReader{R: strings.NewReader(text)}
+	reader := csv.NewReader(source)
 	reader.Comma, reader.FieldsPerRecord, reader.LazyQuotes, reader.TrimLeadingSpace = delimiter, -1, allowsBareQuotes, delimiter != '\t'
 	builder := sheetBuilder{options: options}
 	// A line break inside a cell starts a line, but not a row.
 	innerLineBreakCount := 0
 	for {
+		source.N = maxRowBytes
 		cells, err := reader.Read()
+		if source.N == 0 && !errors.Is(err, csv.ErrQuote) {
+			return Sheet{}, errLongRow
+		}
 		if errors.Is(err, io.EOF) {
 			return builder.getSheet()
 		}
