@@ -121,5 +121,5 @@ func prepareData(ctx context.Context, replica *server.Server, database *postgres
 	if !*hasDemo {
 		return nil
 	}
-	return demo.Seed(ctx, replica.Handler, database.Pool, clock)
+	return demo.Seed(ctx, replica.Handler, database.Pool, clock, fixedNow.IsZero() && !*isTemplate)
 }

@@ -55,8 +55,8 @@ type memberDate struct {
 }
 
 // Seed creates the demo organisation with history up to clock's time, or extends the history of an existing one.
-// It leaves clock stopped at that time.
-func Seed(ctx context.Context, handler http.Handler, pool *pgxpool.Pool, clock *standin.Clock) error {
+// It leaves clock stopped at that time. With isLive, the day's duties then continue in real time until ctx ends.
+func Seed(ctx context.Context, handler http.Handler, pool *pgxpool.Pool, clock *standin.Clock, isLive bool) error {
 	location, err := time.LoadLocation(timezone)
 	if err != nil {
 		return err
@@ -97,6 +97,9 @@ func Seed(ctx context.Context, handler http.Handler, pool *pgxpool.Pool, clock *
 	}
 	if err := s.runEvents(clock, saved.seededUntil, now); err != nil {
 		return fmt.Errorf("create demo history: %w", err)
+	}
+	if isLive {
+		go s.continueDuties(ctx)
 	}
 	return saveProgress(ctx, pool, progress{firstDate: s.firstDate, seededUntil: now})
 }

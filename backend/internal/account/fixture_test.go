@@ -26,7 +26,7 @@ func recordRoute(worker *apitest.Client) {
 
 // seedDemo returns the admin of an organisation that has records of every domain.
 func seedDemo(t *testing.T, env *apitest.Env) *apitest.Client {
-	require.NoError(t, demo.Seed(t.Context(), env.Server.Handler, env.Database.Pool, env.Clock))
+	require.NoError(t, demo.Seed(t.Context(), env.Server.Handler, env.Database.Pool, env.Clock, false))
 	return env.NewClient(env.NewAnonymousClient().Post("/auth/login", JSON{"email": "admin@northwind.test", "password": demo.Password}))
 }
 
