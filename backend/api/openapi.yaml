@@ -142,8 +142,8 @@ paths:
     get:
       tags: [auth]
       operationId: listInvites
-      summary: Unused, unexpired invites, newest first. An admin gets all of them, and hr those that they issued by import or renewal.
-      parameters: [{ $ref: '#/components/parameters/Cursor' }, { $ref: '#/components/parameters/Limit' }]
+      summary: Unused, unexpired invites, newest first. An admin gets all of them, and hr those that they issued by import or renewal. `q` matches the member's name or the email.
+      parameters: [{ $ref: '#/components/parameters/Search' }, { $ref: '#/components/parameters/Cursor' }, { $ref: '#/components/parameters/Limit' }]
       responses:
         '200':
           description: One page.
@@ -2108,8 +2108,9 @@ paths:
     get:
       tags: [office]
       operationId: listAnnouncements
-      summary: 'Pinned first, then newest. A member sees those addressed to them; authors, hr and admins see the rest too.'
+      summary: 'Pinned first, then newest. A member sees those addressed to them; authors, hr and admins see the rest too. `q` matches the title.'
       parameters:
+        - { $ref: '#/components/parameters/Search' }
         - { $ref: '#/components/parameters/Cursor' }
         - { $ref: '#/components/parameters/Limit' }
       responses:

@@ -9,6 +9,3 @@ WHERE e.org_id = @org_id AND (e.at, e.id) < (@before_at::timestamptz, @before_id
   AND (@category::text = '' OR e.category = @category::text)
 ORDER BY e.at DESC, e.id DESC
 LIMIT @row_limit::integer;
-
--- name: ListMentionedMembers :many
-SELECT id, name FROM members WHERE org_id = @org_id AND id = ANY (@member_ids::uuid[]);

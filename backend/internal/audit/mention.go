@@ -27,7 +27,7 @@ func resolveMentions(ctx context.Context, queries *db.Queries, orgID uuid.UUID, 
 			memberIDs = append(memberIDs, uuid.MustParse(match[1]))
 		}
 	}
-	members, err := queries.ListMentionedMembers(ctx, orgID, memberIDs)
+	members, err := queries.ListMembersByID(ctx, orgID, memberIDs)
 	if err != nil {
 		return err
 	}

@@ -61,6 +61,7 @@ RETURNING *;
 SELECT sqlc.embed(i), m.name AS member_name FROM invites i
 LEFT JOIN members m ON m.org_id = i.org_id AND m.id = i.member_id
 WHERE i.org_id = @org_id AND i.used_by IS NULL AND i.expires_at > @now AND (@is_admin::boolean OR i.created_by = @caller_id)
+  AND contains_text(concat_ws(' ', m.name, i.email), @search::text)
   AND (i.expires_at, i.id) < (@after_expires_at::timestamptz, @after_id::uuid)
 ORDER BY i.expires_at DESC, i.id DESC
 LIMIT @row_limit::integer;

@@ -2,44 +2,20 @@ package auth
 
 import (
 	"context"
-	"fmt"
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/riverqueue/river"
 
 	"daymark/backend/internal/api"
 	"daymark/backend/internal/db"
 	"daymark/backend/internal/organisation"
 	"daymark/backend/internal/platform/apperror"
-	"daymark/backend/internal/platform/jobs"
-	"daymark/backend/internal/platform/mail"
 	"daymark/backend/internal/platform/optional"
 	"daymark/backend/internal/platform/page"
 	"daymark/backend/internal/platform/postgres"
 )
 
 const inviteLifetime = 7 * 24 * time.Hour
-
-const inviteMailBody = `%[1]s has invited you to %[2]s.
-
-Open Daymark, choose “Join with an invite code” and enter:
-
-%[3]s
-
-Or open this link on a phone that has Daymark: daymark://join/%[3]s
-
-%[4]s
-`
-
-type inviteMailArgs struct {
-	OrgID    uuid.UUID `json:"org_id"`
-	InviteID uuid.UUID `json:"invite_id"`
-}
-
-func (inviteMailArgs) Kind() string { return "invite_mail" }
-
-func (inviteMailArgs) InsertOpts() river.InsertOpts { return river.InsertOpts{Queue: jobs.MailQueue} }
 
 // CreateInvite is for admins.
 func (s *Service) CreateInvite(ctx context.Context, request api.CreateInviteRequestObject) (api.CreateInviteResponseObject, error) {
@@ -89,16 +65,6 @@ func (s *Service) storeInvite(ctx context.Context, tx *postgres.Tx, caller organ
 	return invite, s.enqueueInviteMail(ctx, tx, invite)
 }
 
-func (s *Service) enqueueInviteMail(ctx context.Context, tx *postgres.Tx, invites ...db.Invite) error {
-	var argsList []river.JobArgs
-	for _, invite := range invites {
-		if invite.Email != nil && s.options.SendMail != nil {
-			argsList = append(argsList, inviteMailArgs{OrgID: invite.OrgID, InviteID: invite.ID})
-		}
-	}
-	return s.queue.EnqueueMany(ctx, tx, argsList)
-}
-
 // ListInvites is for admins, and for hr the invites that they created. revokeOutdatedInvites relies on that limit.
 func (s *Service) ListInvites(ctx context.Context, request api.ListInvitesRequestObject) (api.ListInvitesResponseObject, error) {
 	caller, err := organisation.RequirePermission(ctx, api.PermissionHr)
@@ -110,7 +76,7 @@ func (s *Service) ListInvites(ctx context.Context, request api.ListInvitesReques
 		return nil, err
 	}
 	rows, err := s.database.ListUsableInvites(ctx, db.ListUsableInvitesParams{
-		OrgID: caller.OrgID, IsAdmin: caller.IsAdmin(), CallerID: caller.MemberID,
+		OrgID: caller.OrgID, IsAdmin: caller.IsAdmin(), CallerID: caller.MemberID, Search: optional.Trim(request.Params.Q),
 		Now: s.now(), AfterExpiresAt: after.Key, AfterID: after.ID, RowLimit: after.RowLimit(),
 	})
 	if err != nil {
@@ -131,22 +97,6 @@ func (s *Service) RevokeInvite(ctx context.Context, request api.RevokeInviteRequ
 		OrgID: caller.OrgID, ID: request.ID, IsAdmin: caller.IsAdmin(), CallerID: caller.MemberID,
 	})
 	return api.RevokeInvite204Response{}, err
-}
-
-func (s *Service) sendInviteMail(ctx context.Context, args inviteMailArgs) error {
-	invite, err := s.database.GetInviteMail(ctx, args.OrgID, args.InviteID)
-	if err != nil {
-		return postgres.ReplaceNoRows(err, nil) // The invite has been used or revoked.
-	}
-	conditions := "The code works once, for 7 days."
-	if invite.MemberID != nil {
-		conditions = fmt.Sprintf("The code works once, for 7 days, and only with %s.", *invite.Email)
-	}
-	return s.options.SendMail(ctx, mail.Message{
-		To:      *invite.Email,
-		Subject: fmt.Sprintf("Join %s on Daymark", invite.OrganisationName),
-		Body:    fmt.Sprintf(inviteMailBody, invite.CreatorName, invite.OrganisationName, invite.Code, conditions),
-	})
 }
 
 func toInvite(row db.Invite, memberName *string) api.Invite {

@@ -2,9 +2,7 @@ package chat
 
 import (
 	"context"
-	"errors"
 	"slices"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -59,7 +57,7 @@ func (s *Service) storeMessage(ctx context.Context, tx *postgres.Tx, caller orga
 	message := db.MessageDetail{
 		OrgID: caller.OrgID, ID: messageID, ThreadID: thread.ID, Sequence: thread.LastSequence + 1, Version: thread.Version + 1,
 		SenderID: caller.MemberID, SenderName: caller.Name, At: s.now().UTC().Truncate(time.Microsecond),
-		Body: strings.TrimSpace(optional.Get(input.Body, "")), ImageFileID: input.ImageFileID, ReplyToID: input.ReplyToID,
+		Body: optional.Trim(input.Body), ImageFileID: input.ImageFileID, ReplyToID: input.ReplyToID,
 		// A mention of someone who has left is dropped, because a refusal would fail every retry.
 		MentionIds: slices.DeleteFunc(SubtractIDs(optional.Get(input.MentionIds, nil), caller.MemberID), func(id uuid.UUID) bool { return !thread.hasMember(id) }),
 	}
@@ -69,8 +67,10 @@ func (s *Service) storeMessage(ctx context.Context, tx *postgres.Tx, caller orga
 	if err := s.checkMessage(ctx, tx.Queries, caller, message); err != nil {
 		return message, err
 	}
-	if err := attachImage(ctx, tx, caller, message); err != nil {
-		return message, err
+	if message.ImageFileID != nil {
+		if err := files.AttachPhoto(ctx, tx, caller, files.Owner{Type: FileOwnerType, ID: message.ID}, message.ImageFileID, "image_file_id"); err != nil {
+			return message, err
+		}
 	}
 	rowCount, err := tx.CreateMessage(ctx, db.CreateMessageParams{
 		OrgID: message.OrgID, ID: message.ID, ThreadID: message.ThreadID, Sequence: message.Sequence, Version: message.Version,
@@ -106,18 +106,6 @@ func (s *Service) checkMessage(ctx context.Context, queries *db.Queries, caller 
 	cards, err := s.LoadCards(ctx, queries, caller, api.CardType(*message.CardType), []uuid.UUID{*message.CardID})
 	if err == nil && len(cards) == 0 {
 		return errInvalidCard
-	}
-	return err
-}
-
-func attachImage(ctx context.Context, tx *postgres.Tx, caller organisation.Caller, message db.MessageDetail) error {
-	if message.ImageFileID == nil {
-		return nil
-	}
-	fileID := *message.ImageFileID
-	err := files.Attach(ctx, tx, caller, files.Owner{Type: FileOwnerType, ID: message.ID}, []uuid.UUID{fileID}, fileID)
-	if refusal, ok := errors.AsType[*files.RefusedError](err); ok {
-		return refusal.ToFieldError("image_file_id")
 	}
 	return err
 }

@@ -10,6 +10,7 @@ import (
 	"daymark/backend/internal/db"
 	"daymark/backend/internal/notifications"
 	"daymark/backend/internal/platform/postgres"
+	"daymark/backend/internal/platform/text"
 )
 
 // maxPreviewLength keeps a push within the 4 kB that the platforms accept. It counts code points.
@@ -51,10 +52,7 @@ func describeContent(message db.MessageDetail) string {
 	}
 }
 
-// TruncatePreview shortens text for the body of a notification.
-func TruncatePreview(text string) string {
-	if codePoints := []rune(text); len(codePoints) > maxPreviewLength {
-		return string(codePoints[:maxPreviewLength-1]) + "…"
-	}
-	return text
+// TruncatePreview shortens the body of a notification.
+func TruncatePreview(body string) string {
+	return text.Truncate(body, maxPreviewLength)
 }

@@ -27,7 +27,7 @@ func (s *Service) ListThreads(ctx context.Context, request api.ListThreadsReques
 		return nil, err
 	}
 	rows, err := s.database.ListThreads(ctx, db.ListThreadsParams{
-		OrgID: caller.OrgID, MemberID: caller.MemberID, Search: strings.TrimSpace(optional.Get(params.Q, "")),
+		OrgID: caller.OrgID, MemberID: caller.MemberID, Search: optional.Trim(params.Q),
 		AfterAt: after.Key, AfterID: after.ID, RowLimit: after.RowLimit(),
 	})
 	if err != nil {

@@ -21,8 +21,9 @@ WHERE own.org_id = $1 AND own.thread_id = $2 AND own.member_id = $3;
 UPDATE threads SET title = $3 WHERE org_id = $1 AND id = $2;
 
 -- name: ListThreads :many
+-- Until its first message, a direct thread is listed only for its owner, who opened it.
 SELECT * FROM thread_summaries s
-WHERE s.org_id = @org_id AND s.member_id = @member_id
+WHERE s.org_id = @org_id AND s.member_id = @member_id AND (s.direct_key IS NULL OR s.last_sequence > 0 OR s.owner_id = s.member_id)
   AND (@search::text = '' OR search_text(s.name) LIKE search_pattern(@search::text))
   AND (s.updated_at, s.id) < (@after_at::timestamptz, @after_id::uuid)
 ORDER BY s.updated_at DESC, s.id DESC

@@ -36,6 +36,16 @@ func TestDirectThreadIsNamedAfterTheOtherMember(t *testing.T) {
 	require.Equal(t, "Ben", f.cal.OpenDirectThread(f.ben).Name)
 }
 
+func TestDirectThreadIsListedForTheOtherMemberFromItsFirstMessage(t *testing.T) {
+	f := newFixture(apitest.New(t))
+	thread := f.ben.OpenDirectThread(f.admin)
+	require.Empty(t, apitest.Decode[api.ThreadPage](f.admin.Get("/threads")).Items)
+
+	f.ben.SendText(thread, "Hello")
+
+	require.Len(t, apitest.Decode[api.ThreadPage](f.admin.Get("/threads")).Items, 1)
+}
+
 func TestDirectThreadTakesNoThirdMember(t *testing.T) {
 	f := newFixture(apitest.New(t))
 	path := "/threads/" + f.ben.OpenDirectThread(f.cal).ID.String()

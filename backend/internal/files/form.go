@@ -25,10 +25,9 @@ const (
 )
 
 var (
-	errMalformedForm = apperror.New(http.StatusBadRequest, "malformed", "The upload couldn’t be read. Try again.")
-	errInvalidID     = apperror.NewInvalidField("id", "This isn’t valid.")
-	errNoFile        = apperror.NewInvalidField("file", "Choose a file that isn’t empty.")
-	errSeveralFiles  = apperror.NewInvalidField("file", "Add one file at a time.")
+	errInvalidID    = apperror.NewInvalidField("id", "This isn’t valid.")
+	errNoFile       = apperror.NewInvalidField("file", "Choose a file that isn’t empty.")
+	errSeveralFiles = apperror.NewInvalidField("file", "Add one file at a time.")
 )
 
 type uploadForm struct {
@@ -91,7 +90,7 @@ func classifyReadError(err error) error {
 	case isSpoolError:
 		return errors.Join(errStorageUnavailable, err)
 	default:
-		return errMalformedForm
+		return apperror.ErrMalformedUpload
 	}
 }
 

@@ -2,6 +2,7 @@ package files
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"slices"
 
@@ -73,6 +74,19 @@ func Attach(ctx context.Context, tx *postgres.Tx, caller organisation.Caller, ow
 		}
 	}
 	return nil
+}
+
+// AttachPhoto makes photoID the only file of owner, or releases its file when photoID is nil. A refusal is a 422 for fieldPath.
+func AttachPhoto(ctx context.Context, tx *postgres.Tx, caller organisation.Caller, owner Owner, photoID *uuid.UUID, fieldPath string) error {
+	var fileIDs []uuid.UUID
+	if photoID != nil {
+		fileIDs = append(fileIDs, *photoID)
+	}
+	err := Attach(ctx, tx, caller, owner, fileIDs, fileIDs...)
+	if refusal, ok := errors.AsType[*RefusedError](err); ok {
+		return refusal.ToFieldError(fieldPath)
+	}
+	return err
 }
 
 // ListByID returns the descriptions of fileIDs, in no order. It checks no access: pass the ids of a record that the caller may see.

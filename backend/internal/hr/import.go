@@ -25,10 +25,9 @@ const (
 )
 
 var (
-	errMalformedUpload = apperror.New(http.StatusBadRequest, "malformed", "The upload couldn’t be read. Try again.")
-	errNoFile          = apperror.NewInvalidField("file", "Choose a CSV or Excel file.")
-	errTooManyRows     = apperror.NewInvalid("too_many_rows", "The limit is 10,000 rows. Split the file and import each part.")
-	errRollBack        = errors.New("import is a dry run or has problems")
+	errNoFile      = apperror.NewInvalidField("file", "Choose a CSV or Excel file.")
+	errTooManyRows = apperror.NewInvalid("too_many_rows", "The limit is 10,000 rows. Split the file and import each part.")
+	errRollBack    = errors.New("import is a dry run or has problems")
 )
 
 // ImportMembers is for hr and admins. Only an admin's file may set a role or a manager.
@@ -79,14 +78,14 @@ func readFilePart(reader *multipart.Reader) ([]byte, error) {
 			return nil, errNoFile
 		}
 		if err != nil {
-			return nil, errMalformedUpload
+			return nil, apperror.ErrMalformedUpload
 		}
 		if part.FormName() != "file" {
 			continue
 		}
 		content, err := io.ReadAll(http.MaxBytesReader(nil, part, maxImportBytes))
 		if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); err != nil && !isTooLarge {
-			return nil, errMalformedUpload
+			return nil, apperror.ErrMalformedUpload
 		}
 		return content, err
 	}

@@ -101,6 +101,16 @@ func TestHRListsOnlyTheirOwnCodesOfUnprivilegedMembers(t *testing.T) {
 	require.Equal(t, &expected.Email, invites[0].Email)
 }
 
+func TestInvitesAreFoundByNameOrEmail(t *testing.T) {
+	admin := apitest.New(t).Register()
+	imported := importMember(admin, "employee")
+	admin.Post("/invites", JSON{"role": "employee"}).RequireSuccess()
+
+	for _, term := range []string{"ivy", imported.Email} {
+		require.Len(t, apitest.Decode[api.InvitePage](admin.Get("/invites?q="+term)).Items, 1, term)
+	}
+}
+
 func TestHRRevokesTheirOwnCode(t *testing.T) {
 	hr := apitest.New(t).Register().AddHRMember()
 	invite := apitest.Decode[api.Invite](renewInvite(hr, importMember(hr, "employee")))

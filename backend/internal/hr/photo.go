@@ -2,7 +2,6 @@ package hr
 
 import (
 	"context"
-	"errors"
 
 	"github.com/google/uuid"
 
@@ -21,13 +20,5 @@ func CanSeePhoto(context.Context, organisation.Caller, uuid.UUID) (bool, error) 
 
 // AttachPhoto makes fileID the caller's only photo, or releases their photo when it is nil.
 func AttachPhoto(ctx context.Context, tx *postgres.Tx, caller organisation.Caller, fileID *uuid.UUID) error {
-	var fileIDs []uuid.UUID
-	if fileID != nil {
-		fileIDs = append(fileIDs, *fileID)
-	}
-	err := files.Attach(ctx, tx, caller, files.Owner{Type: PhotoOwnerType, ID: caller.MemberID}, fileIDs, fileIDs...)
-	if refusal, ok := errors.AsType[*files.RefusedError](err); ok {
-		return refusal.ToFieldError("photo_file_id")
-	}
-	return err
+	return files.AttachPhoto(ctx, tx, caller, files.Owner{Type: PhotoOwnerType, ID: caller.MemberID}, fileID, "photo_file_id")
 }

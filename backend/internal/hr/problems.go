@@ -4,6 +4,7 @@ import (
 	"fmt"
 
 	"daymark/backend/internal/api"
+	"daymark/backend/internal/platform/text"
 )
 
 const maxQuotedLength = 60
@@ -23,8 +24,5 @@ func (p *problemList) add(rowNumber int, target column, format string, args ...a
 }
 
 func quote(value string) string {
-	if characters := []rune(value); len(characters) > maxQuotedLength {
-		value = string(characters[:maxQuotedLength]) + "…"
-	}
-	return "“" + value + "”"
+	return "“" + text.Truncate(value, maxQuotedLength) + "”"
 }

@@ -14,7 +14,7 @@ import (
 	"golang.org/x/text/width"
 
 	"daymark/backend/internal/api"
-	"daymark/backend/internal/organisation"
+	"daymark/backend/internal/platform/calendar"
 	"daymark/backend/internal/platform/page"
 	"daymark/backend/internal/platform/spreadsheet"
 )
@@ -163,7 +163,7 @@ func (p rowParser) parseHireDate() *time.Time {
 	case errors.Is(err, spreadsheet.ErrAmbiguousDate):
 		p.problems.add(p.row.Number, columnHireDate,
 			"%s is ambiguous: the day or the month could come first. Write it as year-month-day, like 2027-03-25.", quote(value))
-	case err != nil || !organisation.IsValidHireDate(date):
+	case err != nil || !calendar.IsSupportedDate(date):
 		p.problems.add(p.row.Number, columnHireDate, "%s isn’t a date. Write it as year-month-day, like 2027-03-25.", quote(value))
 	default:
 		return &date

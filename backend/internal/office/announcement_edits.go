@@ -28,7 +28,7 @@ func (s *Service) CreateAnnouncement(ctx context.Context, request api.CreateAnno
 		if err := checkAudience(ctx, tx.Queries, caller, input); err != nil {
 			return api.Announcement{}, err
 		}
-		rowCount, err := tx.InsertAnnouncement(ctx, db.InsertAnnouncementParams{
+		rowCount, err := tx.CreateAnnouncement(ctx, db.CreateAnnouncementParams{
 			OrgID: caller.OrgID, ID: id, Title: strings.TrimSpace(input.Title), Body: strings.TrimSpace(input.Body),
 			IsPinned: optional.Get(input.IsPinned, false), DepartmentID: input.DepartmentID, ManagerID: input.ManagerID,
 			CreatedBy: caller.MemberID, At: s.now(),
@@ -139,7 +139,7 @@ func (s *Service) notifyAudience(ctx context.Context, tx *postgres.Tx, caller or
 		isSkipped[memberID] = true
 	}
 	memberIDs = slices.DeleteFunc(memberIDs, func(memberID uuid.UUID) bool { return isSkipped[memberID] })
-	return s.notifications.Notify(ctx, tx, caller.OrgID, memberIDs, notifications.Message{
+	return s.notifier.Notify(ctx, tx, caller.OrgID, memberIDs, notifications.Message{
 		Kind: api.NotificationKindAnnouncement, Title: announcement.Title, Body: "Announcement from " + announcement.Author.Name,
 		Link: &api.Link{Type: api.LinkTypeAnnouncement, ID: &announcement.ID},
 	})

@@ -10,6 +10,7 @@ import (
 	"daymark/backend/internal/db"
 	"daymark/backend/internal/organisation"
 	"daymark/backend/internal/platform/apperror"
+	"daymark/backend/internal/platform/optional"
 	"daymark/backend/internal/platform/page"
 )
 
@@ -28,7 +29,7 @@ func (s *Service) ListAnnouncements(ctx context.Context, request api.ListAnnounc
 		return nil, err
 	}
 	rows, err := s.database.ListAnnouncements(ctx, db.ListAnnouncementsParams{
-		OrgID: caller.OrgID, ViewerID: caller.MemberID, IncludesAll: caller.HasPermission(api.PermissionHr),
+		OrgID: caller.OrgID, ViewerID: caller.MemberID, IncludesAll: caller.HasPermission(api.PermissionHr), Search: optional.Trim(request.Params.Q),
 		BeforeIsPinned: before.Key.IsPinned, BeforeAt: before.Key.At, BeforeID: before.ID, RowLimit: before.RowLimit(),
 	})
 	if err != nil {

@@ -1,6 +1,7 @@
 -- name: ListAnnouncements :many
 SELECT * FROM announcement_details
 WHERE org_id = @org_id AND viewer_id = @viewer_id AND (@includes_all::boolean OR created_by = @viewer_id OR is_addressed)
+  AND contains_text(title, @search::text)
   AND (is_pinned, at, id) < (@before_is_pinned::boolean, @before_at::timestamptz, @before_id::uuid)
 ORDER BY is_pinned DESC, at DESC, id DESC
 LIMIT @row_limit::integer;
@@ -26,7 +27,7 @@ LIMIT @row_limit::integer;
 -- name: IsAudienceDepartment :one
 SELECT EXISTS (SELECT FROM departments WHERE org_id = @org_id AND id = @id AND NOT archived);
 
--- name: InsertAnnouncement :execrows
+-- name: CreateAnnouncement :execrows
 INSERT INTO announcements (org_id, id, title, body, is_pinned, department_id, manager_id, created_by, at)
 VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
 ON CONFLICT (org_id, id) DO NOTHING;

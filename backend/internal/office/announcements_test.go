@@ -42,6 +42,16 @@ func TestAnnouncementsArePinnedFirstThenNewestAcrossPages(t *testing.T) {
 	require.Equal(t, []string{"Pinned", "Newer", "Older"}, append(first, rest...))
 }
 
+func TestAnnouncementsAreFoundByTitle(t *testing.T) {
+	admin := apitest.New(t).Register()
+	announce(admin, "Van checks", nil)
+	announce(admin, "Fire drill", nil)
+
+	titles, _ := listTitles(admin, "?q=DRILL")
+
+	require.Equal(t, []string{"Fire drill"}, titles)
+}
+
 func TestTeamAnnouncementReachesOnlyThatTeam(t *testing.T) {
 	team := apitest.New(t).NewTeam()
 	path := announce(team.Director, "Van checks", JSON{"manager_id": team.Manager.ID})

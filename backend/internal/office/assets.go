@@ -33,7 +33,7 @@ func (s *Service) ListAssets(ctx context.Context, request api.ListAssetsRequestO
 		return nil, err
 	}
 	rows, err := s.database.ListAssets(ctx, db.ListAssetsParams{
-		OrgID: caller.OrgID, HolderID: params.HolderID, IsIssued: params.IsIssued, Search: trimOptional(params.Q),
+		OrgID: caller.OrgID, HolderID: params.HolderID, IsIssued: params.IsIssued, Search: optional.Trim(params.Q),
 		AfterName: after.Key, AfterID: after.ID, RowLimit: after.RowLimit(),
 	})
 	rows, nextCursor := page.Cut(rows, after, func(row db.AssetDetail) (string, uuid.UUID) { return row.Name, row.ID })
@@ -59,7 +59,7 @@ func (s *Service) CreateAsset(ctx context.Context, request api.CreateAssetReques
 	asset, err := s.changeAsset(ctx, id, func(tx *postgres.Tx, caller organisation.Caller) error {
 		_, err := tx.CreateAsset(ctx, db.CreateAssetParams{
 			OrgID: caller.OrgID, ID: id, CreatedBy: caller.MemberID,
-			Name: strings.TrimSpace(input.Name), Tag: trimOptional(input.Tag), Note: trimOptional(input.Note),
+			Name: strings.TrimSpace(input.Name), Tag: optional.Trim(input.Tag), Note: optional.Trim(input.Note),
 		})
 		return postgres.ReplaceNoRows(err, apperror.ErrIDConflict)
 	})
@@ -71,7 +71,7 @@ func (s *Service) UpdateAsset(ctx context.Context, request api.UpdateAssetReques
 	input := request.Body
 	asset, err := s.changeAsset(ctx, request.ID, func(tx *postgres.Tx, caller organisation.Caller) error {
 		return tx.UpdateAsset(ctx, db.UpdateAssetParams{
-			OrgID: caller.OrgID, ID: request.ID, Name: strings.TrimSpace(input.Name), Tag: trimOptional(input.Tag), Note: trimOptional(input.Note),
+			OrgID: caller.OrgID, ID: request.ID, Name: strings.TrimSpace(input.Name), Tag: optional.Trim(input.Tag), Note: optional.Trim(input.Note),
 		})
 	})
 	return api.UpdateAsset200JSONResponse(asset), err

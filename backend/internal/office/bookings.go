@@ -55,7 +55,7 @@ func (s *Service) ListBookings(ctx context.Context, request api.ListBookingsRequ
 func (s *Service) CreateBooking(ctx context.Context, request api.CreateBookingRequestObject) (api.CreateBookingResponseObject, error) {
 	caller := organisation.GetCaller(ctx)
 	row, err := postgres.QueryInTx(ctx, s.database, func(tx *postgres.Tx) (db.Booking, error) {
-		return s.insertBooking(ctx, tx, caller, *request.Body)
+		return s.storeBooking(ctx, tx, caller, *request.Body)
 	})
 	switch {
 	case postgres.IsViolation(err, "bookings_overlap_key"):
@@ -67,8 +67,8 @@ func (s *Service) CreateBooking(ctx context.Context, request api.CreateBookingRe
 	}
 }
 
-// insertBooking returns the stored row when the id of input exists.
-func (s *Service) insertBooking(ctx context.Context, tx *postgres.Tx, caller organisation.Caller, input api.BookingInput) (db.Booking, error) {
+// storeBooking returns the stored row when the id of input exists.
+func (s *Service) storeBooking(ctx context.Context, tx *postgres.Tx, caller organisation.Caller, input api.BookingInput) (db.Booking, error) {
 	if _, err := tx.LockActiveHolder(ctx, caller.OrgID, caller.MemberID); err != nil {
 		return db.Booking{}, postgres.ReplaceNoRows(err, apperror.ErrUnauthenticated)
 	}
@@ -83,7 +83,7 @@ func (s *Service) insertBooking(ctx context.Context, tx *postgres.Tx, caller org
 	if err := checkBookingTimes(input.StartsAt, input.EndsAt, s.now()); err != nil {
 		return db.Booking{}, err
 	}
-	return tx.InsertBooking(ctx, db.InsertBookingParams{
+	return tx.CreateBooking(ctx, db.CreateBookingParams{
 		OrgID: caller.OrgID, ID: id, ResourceID: input.ResourceID, MemberID: caller.MemberID,
 		Title: strings.TrimSpace(input.Title), StartsAt: input.StartsAt, EndsAt: input.EndsAt,
 	})
@@ -129,7 +129,7 @@ func (s *Service) notifyCancellation(ctx context.Context, tx *postgres.Tx, calle
 	if booking.MemberID == caller.MemberID {
 		return nil
 	}
-	return s.notifications.Notify(ctx, tx, caller.OrgID, []uuid.UUID{booking.MemberID}, notifications.Message{
+	return s.notifier.Notify(ctx, tx, caller.OrgID, []uuid.UUID{booking.MemberID}, notifications.Message{
 		Kind: api.NotificationKindReminder, Title: "Booking cancelled",
 		Body: fmt.Sprintf("%s, %s. %s", booking.Title, booking.StartsAt.In(caller.Location).Format("Mon 2 Jan 15:04"), reason),
 		Link: &api.Link{Type: api.LinkTypeBookings, Date: &api.Date{Time: calendar.GetDate(booking.StartsAt, caller.Location)}},

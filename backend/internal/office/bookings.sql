@@ -36,7 +36,7 @@ LIMIT @row_limit::integer;
 -- name: GetBooking :one
 SELECT * FROM bookings WHERE org_id = @org_id AND id = @id;
 
--- name: InsertBooking :one
+-- name: CreateBooking :one
 INSERT INTO bookings (org_id, id, resource_id, member_id, title, starts_at, ends_at) VALUES ($1, $2, $3, $4, $5, $6, $7) RETURNING *;
 
 -- name: DeleteBooking :one

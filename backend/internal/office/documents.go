@@ -35,13 +35,13 @@ func (s *Service) ListDocuments(ctx context.Context, request api.ListDocumentsRe
 		return nil, err
 	}
 	rows, err := s.database.ListDocuments(ctx, db.ListDocumentsParams{
-		OrgID: orgID, Search: trimOptional(params.Q), AfterTitle: after.Key, AfterID: after.ID, RowLimit: after.RowLimit(),
+		OrgID: orgID, Search: optional.Trim(params.Q), AfterTitle: after.Key, AfterID: after.ID, RowLimit: after.RowLimit(),
 	})
 	if err != nil {
 		return nil, err
 	}
 	rows, nextCursor := page.Cut(rows, after, func(row db.Document) (string, uuid.UUID) { return row.Title, row.ID })
-	documents, err := describeDocuments(ctx, s.database.Queries, orgID, rows...)
+	documents, err := buildDocuments(ctx, s.database.Queries, orgID, rows...)
 	return api.ListDocuments200JSONResponse{Items: documents, NextCursor: nextCursor}, err
 }
 
@@ -103,11 +103,11 @@ func (s *Service) saveDocument(ctx context.Context, write func(*postgres.Tx, org
 	if err != nil {
 		return api.Document{}, err
 	}
-	documents, err := describeDocuments(ctx, s.database.Queries, caller.OrgID, row)
+	documents, err := buildDocuments(ctx, s.database.Queries, caller.OrgID, row)
 	return documents[0], err
 }
 
-func describeDocuments(ctx context.Context, queries *db.Queries, orgID uuid.UUID, rows ...db.Document) ([]api.Document, error) {
+func buildDocuments(ctx context.Context, queries *db.Queries, orgID uuid.UUID, rows ...db.Document) ([]api.Document, error) {
 	storedFiles, err := files.ListByID(ctx, queries, orgID, page.Map(rows, func(row db.Document) uuid.UUID { return row.FileID }))
 	filesByID := map[uuid.UUID]api.StoredFile{}
 	for _, file := range storedFiles {

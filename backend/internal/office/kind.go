@@ -8,6 +8,7 @@ import (
 	"daymark/backend/internal/db"
 	"daymark/backend/internal/organisation"
 	"daymark/backend/internal/platform/postgres"
+	"daymark/backend/internal/platform/text"
 	"daymark/backend/internal/projects"
 	"daymark/backend/internal/workflow"
 )
@@ -65,9 +66,8 @@ func prepareTask(ctx context.Context, tx *postgres.Tx, request workflow.Request)
 			lines = append(lines, field.Label+": "+answer)
 		}
 	}
-	description := []rune(strings.Join(lines, "\n"))
 	return projects.RequestTask{
-		RequestID: request.ID, Title: request.Title, Description: string(description[:min(len(description), workflow.MaxNoteLength)]),
+		RequestID: request.ID, Title: request.Title, Description: text.Truncate(strings.Join(lines, "\n"), workflow.MaxNoteLength),
 		AssigneeID: form.FormTemplate.FulfillerID, Due: request.Data.GetDate(dueDateKey),
 	}, err
 }

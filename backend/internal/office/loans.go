@@ -10,6 +10,7 @@ import (
 	"daymark/backend/internal/notifications"
 	"daymark/backend/internal/organisation"
 	"daymark/backend/internal/platform/apperror"
+	"daymark/backend/internal/platform/optional"
 	"daymark/backend/internal/platform/postgres"
 )
 
@@ -48,7 +49,7 @@ func (s *Service) ReturnAsset(ctx context.Context, request api.ReturnAssetReques
 			return err
 		}
 		return tx.CloseAssetLoans(ctx, db.CloseAssetLoansParams{
-			OrgID: caller.OrgID, AssetIds: []uuid.UUID{request.ID}, ReturnedAt: s.now(), ReturnNote: trimOptional(request.Body.Comment),
+			OrgID: caller.OrgID, AssetIds: []uuid.UUID{request.ID}, ReturnedAt: s.now(), ReturnNote: optional.Trim(request.Body.Comment),
 		})
 	})
 	return api.ReturnAsset200JSONResponse(asset), err
@@ -73,7 +74,7 @@ func (s *Service) openLoans(ctx context.Context, tx *postgres.Tx, orgID, holderI
 	if err := tx.OpenAssetLoans(ctx, db.OpenAssetLoansParams{OrgID: orgID, AssetIds: assetIDs, MemberID: holderID, IssuedAt: s.now()}); err != nil {
 		return err
 	}
-	return s.notifications.Notify(ctx, tx, orgID, []uuid.UUID{holderID}, notifications.Message{
+	return s.notifier.Notify(ctx, tx, orgID, []uuid.UUID{holderID}, notifications.Message{
 		Kind: api.NotificationKindReminder, Title: "Equipment issued to you", Body: notificationBody, Link: &api.Link{Type: api.LinkTypeAssets},
 	})
 }

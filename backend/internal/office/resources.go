@@ -37,7 +37,7 @@ func (s *Service) CreateResource(ctx context.Context, request api.CreateResource
 	input := request.Body
 	row, err := s.database.CreateResource(ctx, db.CreateResourceParams{
 		OrgID: caller.OrgID, ID: optional.GetID(input.ID), CreatedBy: caller.MemberID,
-		Name: strings.TrimSpace(input.Name), Type: input.Type, Description: trimOptional(input.Description),
+		Name: strings.TrimSpace(input.Name), Type: input.Type, Description: optional.Trim(input.Description),
 	})
 	return api.CreateResource201JSONResponse(toResource(row)), postgres.ReplaceNoRows(err, apperror.ErrIDConflict)
 }
@@ -50,7 +50,7 @@ func (s *Service) UpdateResource(ctx context.Context, request api.UpdateResource
 	}
 	input := request.Body
 	row, err := s.database.UpdateResource(ctx, db.UpdateResourceParams{
-		OrgID: caller.OrgID, ID: request.ID, Name: strings.TrimSpace(input.Name), Type: input.Type, Description: trimOptional(input.Description),
+		OrgID: caller.OrgID, ID: request.ID, Name: strings.TrimSpace(input.Name), Type: input.Type, Description: optional.Trim(input.Description),
 	})
 	return api.UpdateResource200JSONResponse(toResource(row)), err
 }

@@ -3,25 +3,23 @@ package office
 
 import (
 	"context"
-	"strings"
 	"time"
 
 	"daymark/backend/internal/notifications"
 	"daymark/backend/internal/organisation"
-	"daymark/backend/internal/platform/optional"
 	"daymark/backend/internal/platform/postgres"
 )
 
 // Service implements the operations tagged `office`.
 type Service struct {
-	database      *postgres.Database
-	now           func() time.Time
-	notifications *notifications.Service
+	database *postgres.Database
+	now      func() time.Time
+	notifier *notifications.Service
 }
 
 // NewService returns the service.
 func NewService(database *postgres.Database, now func() time.Time, notifier *notifications.Service) *Service {
-	return &Service{database: database, now: now, notifications: notifier}
+	return &Service{database: database, now: now, notifier: notifier}
 }
 
 // ReleaseOfficeHoldings cancels a deactivated member's future bookings, and issues their assets to their successor.
@@ -33,8 +31,4 @@ func (s *Service) ReleaseOfficeHoldings(ctx context.Context, tx *postgres.Tx, ch
 		return err
 	}
 	return s.handOverAssets(ctx, tx, change)
-}
-
-func trimOptional(text *string) string {
-	return strings.TrimSpace(optional.Get(text, ""))
 }

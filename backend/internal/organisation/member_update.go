@@ -2,14 +2,13 @@ package organisation
 
 import (
 	"context"
-	"slices"
-	"time"
 
 	"github.com/google/uuid"
 
 	"daymark/backend/internal/api"
 	"daymark/backend/internal/db"
 	"daymark/backend/internal/platform/apperror"
+	"daymark/backend/internal/platform/calendar"
 	"daymark/backend/internal/platform/optional"
 	"daymark/backend/internal/platform/postgres"
 )
@@ -18,8 +17,6 @@ import (
 var ErrLastAdmin = apperror.NewInvalid("last_admin", "Make someone else an admin first. An organisation needs at least one.")
 
 var (
-	errInvalidManager  = apperror.NewInvalidField("manager_id", "Choose an active manager or admin.")
-	errManagerCycle    = apperror.NewInvalidField("manager_id", "A member can’t report to themselves or to someone in their own team.")
 	errActiveElsewhere = apperror.NewInvalidField("active", "This person has since joined another organisation.")
 	errAccountDeleted  = apperror.NewConflict("account_deleted", "This person deleted their account. Invite them again instead.")
 	errInvalidHireDate = apperror.NewInvalidField("hire_date", "Choose a date between 1900 and 2200.")
@@ -85,20 +82,6 @@ func (s *Service) RunUpdateHooks(ctx context.Context, tx *postgres.Tx, change Me
 	return nil
 }
 
-// GetManager returns the member with managerID, or a 422 on manager_id unless they can have reports.
-func GetManager(ctx context.Context, queries *db.Queries, orgID, managerID uuid.UUID) (db.Member, error) {
-	manager, err := queries.GetMember(ctx, orgID, managerID)
-	if err == nil && !CanHaveReports(manager) {
-		err = errInvalidManager
-	}
-	return manager, postgres.ReplaceNoRows(err, errInvalidManager)
-}
-
-// CanHaveReports reports whether member is an active manager or admin.
-func CanHaveReports(member db.Member) bool {
-	return member.Active && member.Role != api.RoleEmployee
-}
-
 // lockMember also locks the organisation, which stops concurrent updates from forming a cycle or removing every admin between them.
 func lockMember(ctx context.Context, tx *postgres.Tx, orgID, memberID uuid.UUID) (db.Member, error) {
 	if _, err := tx.LockOrganisation(ctx, orgID); err != nil {
@@ -158,7 +141,7 @@ func storePatch(ctx context.Context, tx *postgres.Tx, before db.Member, patch ap
 	if patch.HireDate.IsNull() {
 		params.HireDate = nil
 	} else if date, err := patch.HireDate.Get(); err == nil {
-		if !IsValidHireDate(date.Time) {
+		if !calendar.IsSupportedDate(date.Time) {
 			return db.Member{}, errInvalidHireDate
 		}
 		params.HireDate = &date.Time
@@ -173,27 +156,4 @@ func storePatch(ctx context.Context, tx *postgres.Tx, before db.Member, patch ap
 		err = errActiveElsewhere
 	}
 	return after, err
-}
-
-// IsValidHireDate reports whether date is in the years that the API accepts.
-func IsValidHireDate(date time.Time) bool {
-	return date.Year() >= 1900 && date.Year() <= 2200
-}
-
-// moveMember puts member, with everyone below them, under managerID; nil means no manager.
-func moveMember(ctx context.Context, tx *postgres.Tx, member db.Member, managerID *uuid.UUID) error {
-	parentScopeIDs := []uuid.UUID{member.OrgID}
-	if managerID != nil {
-		manager, err := GetManager(ctx, tx.Queries, member.OrgID, *managerID)
-		if err != nil {
-			return err
-		}
-		if slices.Contains(manager.ScopeIDs, member.ID) {
-			return errManagerCycle
-		}
-		parentScopeIDs = manager.ScopeIDs
-	}
-	return tx.MoveMember(ctx, db.MoveMemberParams{
-		OrgID: member.OrgID, MemberID: member.ID, ManagerID: managerID, ParentScopeIDs: parentScopeIDs,
-	})
 }

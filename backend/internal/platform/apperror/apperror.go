@@ -23,6 +23,7 @@ var (
 	ErrUnauthenticated = New(http.StatusUnauthorized, "unauthenticated", "Please sign in again.")
 	ErrForbidden       = New(http.StatusForbidden, "forbidden", "Not available")
 	ErrNotFound        = New(http.StatusNotFound, "not_found", "We couldn’t find that. It may have been removed.")
+	ErrMalformedUpload = New(http.StatusBadRequest, "malformed", "The upload couldn’t be read. Try again.")
 	ErrIDConflict      = NewConflict("id_conflict", "Someone else has already saved this.")
 )
 

@@ -13,6 +13,13 @@ const MaxRangeDays = 366
 
 const day = 24 * time.Hour
 
+const minYear, maxYear = 1900, 2200
+
+// IsSupportedDate reports whether date is in the years that the API accepts.
+func IsSupportedDate(date time.Time) bool {
+	return date.Year() >= minYear && date.Year() <= maxYear
+}
+
 // GetDate returns the date of instant in location.
 func GetDate(instant time.Time, location *time.Location) time.Time {
 	year, month, dayOfMonth := instant.In(location).Date()

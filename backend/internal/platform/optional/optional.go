@@ -2,6 +2,7 @@
 package optional
 
 import (
+	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -15,6 +16,11 @@ func Get[T any](field *T, fallback T) T {
 		return fallback
 	}
 	return *field
+}
+
+// Trim returns text without surrounding white space, or "" when text is absent.
+func Trim(text *string) string {
+	return strings.TrimSpace(Get(text, ""))
 }
 
 // Apply returns the result of a patch field that distinguishes absent (keep stored) from null (clear).

@@ -13,6 +13,7 @@ import (
 	"time"
 
 	"daymark/backend/internal/api"
+	"daymark/backend/internal/platform/text"
 )
 
 const (
@@ -69,8 +70,8 @@ func buildNotification(message Message, iosTopic string) map[string]any {
 	notification := map[string]any{
 		"notif_id": message.ID,
 		"tokens":   []string{message.Token},
-		"title":    truncateText(message.Title, maxTitleLength),
-		"message":  truncateText(message.Body, maxBodyLength),
+		"title":    text.Truncate(message.Title, maxTitleLength),
+		"message":  text.Truncate(message.Body, maxBodyLength),
 	}
 	if message.Link != nil {
 		notification["data"] = map[string]any{"body": message.Link} // expo-notifications reads only data.body.
@@ -109,12 +110,4 @@ func checkResponse(response *http.Response, platform api.DevicePlatform) error {
 		return fmt.Errorf("push gateway returned counts=0; platform %s may be disabled in it", platform)
 	}
 	return nil
-}
-
-func truncateText(text string, maxLength int) string {
-	characters := []rune(text)
-	if len(characters) <= maxLength {
-		return text
-	}
-	return string(characters[:maxLength-1]) + "…"
 }

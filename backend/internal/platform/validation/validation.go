@@ -13,12 +13,11 @@ import (
 	"github.com/oapi-codegen/runtime/types"
 
 	"daymark/backend/internal/platform/apperror"
+	"daymark/backend/internal/platform/calendar"
 )
 
 // MaxPasswordBytes is the longest input that bcrypt hashes.
 const MaxPasswordBytes = 72
-
-const minYear, maxYear = 1900, 2200
 
 var (
 	validate         = newValidator()
@@ -63,8 +62,7 @@ func newValidator() *validator.Validate {
 			return timeOfDayPattern.MatchString(level.Field().String())
 		},
 		"calendar_date": func(level validator.FieldLevel) bool {
-			year := level.Field().Interface().(types.Date).Year()
-			return year >= minYear && year <= maxYear
+			return calendar.IsSupportedDate(level.Field().Interface().(types.Date).Time)
 		},
 		"currency": func(level validator.FieldLevel) bool {
 			_, ok := currency.GetDigits(level.Field().String())
