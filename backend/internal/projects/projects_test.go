@@ -62,7 +62,7 @@ func TestProjectCountsItsTasks(t *testing.T) {
 	require.Equal(t, []int{1, 1, 1, 1}, []int{actual.TodoCount, actual.DoingCount, actual.DoneCount, actual.OverdueCount})
 }
 
-func TestArchivedProjectIsReadOnlyAndLeavesOwnTasks(t *testing.T) {
+func TestArchivedProjectIsReadOnly(t *testing.T) {
 	admin := apitest.New(t).Register()
 	project := admin.CreateProject()
 	task := admin.CreateTask(JSON{"project_id": project.ID, "assignee_id": admin.ID})
@@ -71,6 +71,15 @@ func TestArchivedProjectIsReadOnlyAndLeavesOwnTasks(t *testing.T) {
 
 	admin.Patch(buildTaskPath(task), JSON{"state": "done"}).RequireError(http.StatusConflict, "project_archived")
 	admin.Post("/tasks", JSON{"title": "More", "project_id": project.ID}).RequireError(http.StatusConflict, "project_archived")
+}
+
+func TestArchivedProjectMovesOutOfTheActiveLists(t *testing.T) {
+	admin := apitest.New(t).Register()
+	project := admin.CreateProject()
+	admin.CreateTask(JSON{"project_id": project.ID, "assignee_id": admin.ID})
+
+	admin.Patch(buildProjectPath(project), JSON{"state": "archived"}).RequireSuccess()
+
 	require.Empty(t, listTaskTitles(admin, ""))
 	require.Len(t, apitest.Decode[api.ProjectPage](admin.Get("/projects?state=archived")).Items, 1)
 }

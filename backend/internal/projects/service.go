@@ -11,6 +11,7 @@ import (
 	"daymark/backend/internal/api"
 	"daymark/backend/internal/chat"
 	"daymark/backend/internal/notifications"
+	"daymark/backend/internal/organisation"
 	"daymark/backend/internal/platform/postgres"
 	"daymark/backend/internal/platform/realtime"
 )
@@ -40,4 +41,15 @@ func (s *Service) publishChange(ctx context.Context, tx *postgres.Tx, orgID, rec
 	}
 	s.hub.Publish(tx, orgID, chat.SubtractIDs(memberIDs), api.LiveEvent{Topic: api.LiveTopicTasks, ID: &recordID})
 	return nil
+}
+
+// runAssignment runs a transaction that may give work to a member. It excludes a concurrent deactivation,
+// whose handover would miss that work.
+func runAssignment[Result any](ctx context.Context, database *postgres.Database, assign func(*postgres.Tx) (Result, error)) (Result, error) {
+	return postgres.QueryInTx(ctx, database, func(tx *postgres.Tx) (result Result, err error) {
+		if err := tx.ShareOrganisationLock(ctx, organisation.GetCaller(ctx).OrgID); err != nil {
+			return result, err
+		}
+		return assign(tx)
+	})
 }

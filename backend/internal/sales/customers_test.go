@@ -14,7 +14,7 @@ import (
 
 func TestMemberSeesOwnCustomersManagerTheTeamsAndAdminAll(t *testing.T) {
 	team := apitest.New(t).NewTeam()
-	own := addCustomer(team.Worker, "Alder")
+	addCustomer(team.Worker, "Alder")
 	addCustomer(team.Colleague, "Birch", JSON{"member_ids": []uuid.UUID{team.Worker.ID}})
 	addCustomer(team.OtherManager, "Cedar")
 
@@ -23,6 +23,12 @@ func TestMemberSeesOwnCustomersManagerTheTeamsAndAdminAll(t *testing.T) {
 	require.Equal(t, []string{"Alder", "Birch"}, listCustomerNames(team.Director, ""))
 	require.Equal(t, []string{"Alder", "Birch", "Cedar"}, listCustomerNames(team.Admin, ""))
 	require.Empty(t, listCustomerNames(team.Admin, "mine_only=true"))
+}
+
+func TestCustomerIsClosedToAColleagueAndUnknownToAnOutsider(t *testing.T) {
+	team := apitest.New(t).NewTeam()
+	own := addCustomer(team.Worker, "Alder")
+
 	for _, suffix := range []string{"", "/activities", "/costs"} {
 		team.Colleague.Get(getCustomerPath(own) + suffix).RequireStatus(http.StatusForbidden)
 		team.Outsider.Get(getCustomerPath(own) + suffix).RequireStatus(http.StatusNotFound)
@@ -70,13 +76,20 @@ func TestRepeatedCustomerIDIsStoredOnce(t *testing.T) {
 	team.Colleague.Post("/customers", JSON{"id": customer.ID, "name": "Birch"}).RequireError(http.StatusConflict, "id_conflict")
 }
 
-func TestArchivedCustomerLeavesListsAndIsReadOnly(t *testing.T) {
+func TestArchivedCustomerLeavesLists(t *testing.T) {
 	team := apitest.New(t).NewTeam()
 	customer := addCustomer(team.Worker, "Alder")
 	team.Worker.Delete(getCustomerPath(customer)).RequireSuccess()
 	for _, client := range []*apitest.Client{team.Worker, team.Manager, team.Admin} {
 		require.Empty(t, listCustomerNames(client, ""))
 	}
+}
+
+func TestArchivedCustomerIsReadOnly(t *testing.T) {
+	team := apitest.New(t).NewTeam()
+	customer := addCustomer(team.Worker, "Alder")
+	team.Worker.Delete(getCustomerPath(customer)).RequireSuccess()
+
 	team.Worker.Get(getCustomerPath(customer)).RequireSuccess()
 	team.Worker.Put(getCustomerPath(customer), JSON{"name": "Birch"}).RequireError(http.StatusConflict, "customer_archived")
 }

@@ -55,3 +55,7 @@ func listActivities(client *apitest.Client, customer api.Customer) []api.Activit
 func listOpportunities(client *apitest.Client, query string) []api.Opportunity {
 	return apitest.Decode[api.OpportunityPage](client.Get("/opportunities?" + query)).Items
 }
+
+func getLeadTotal(client *apitest.Client, query string) api.StageTotal {
+	return apitest.Decode[api.Pipeline](client.Get("/pipeline?" + query)).Stages[0]
+}

@@ -83,20 +83,34 @@ func TestOnlyOwnFinishedSessionIsClaimable(t *testing.T) {
 	postMileage(trip.Manager, trip.sessionID, 1000, "").RequireFieldError("items.0.mileage.session_id")
 }
 
-func TestLongerDistanceNeedsReasonAndRoundsHalfUp(t *testing.T) {
+func TestLongerDistanceNeedsAReason(t *testing.T) {
+	trip, _ := startPaidTrip(t)
+	trip.finish()
+	postMileage(trip.Worker, trip.sessionID, 25_000, " ").RequireFieldError("items.0.mileage.reason")
+}
+
+func TestDistanceHasAMaximum(t *testing.T) {
+	trip, _ := startPaidTrip(t)
+	trip.finish()
+	postMileage(trip.Worker, trip.sessionID, 1e300, "Detour").RequireFieldError("items.0.mileage.distance_m")
+}
+
+func TestMileageAmountRoundsHalfUp(t *testing.T) {
 	trip, _ := startPaidTrip(t)
 	trip.finish()
 	const distanceM = 12.5 * 1609.344
-	postMileage(trip.Worker, trip.sessionID, distanceM, " ").RequireFieldError("items.0.mileage.reason")
-	postMileage(trip.Worker, trip.sessionID, 1e300, "Detour").RequireFieldError("items.0.mileage.distance_m")
 	require.Equal(t, 563, apitest.Decode[api.Request](postMileage(trip.Worker, trip.sessionID, distanceM, "Detour")).TotalMinor)
 }
 
-func TestRateIsForFinanceAndHasAtMostTwoDecimals(t *testing.T) {
-	trip, _ := startPaidTrip(t)
-	trip.Manager.Put("/mileage/settings", JSON{"unit": "km", "rate_minor": 30}).RequireStatus(http.StatusForbidden)
-	trip.Admin.Put("/mileage/settings", JSON{"unit": "km", "rate_minor": 65.555}).RequireFieldError("rate_minor")
-	trip.Admin.Put("/mileage/settings", JSON{"unit": "km", "rate_minor": 65.55}).RequireSuccess()
+func TestManagerCannotSetTheRate(t *testing.T) {
+	manager := apitest.New(t).NewTeam().Manager
+	manager.Put("/mileage/settings", JSON{"unit": "km", "rate_minor": 30}).RequireStatus(http.StatusForbidden)
+}
+
+func TestRateHasAtMostTwoDecimals(t *testing.T) {
+	admin := apitest.New(t).Register()
+	admin.Put("/mileage/settings", JSON{"unit": "km", "rate_minor": 65.555}).RequireFieldError("rate_minor")
+	admin.Put("/mileage/settings", JSON{"unit": "km", "rate_minor": 65.55}).RequireSuccess()
 }
 
 func TestCostHidesClaimThatViewerCannotOpen(t *testing.T) {

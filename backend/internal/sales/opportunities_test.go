@@ -11,33 +11,69 @@ import (
 	"daymark/backend/internal/apitest"
 )
 
-func TestLostNeedsReasonAndIsLogged(t *testing.T) {
+func TestLostOpportunityNeedsAReason(t *testing.T) {
 	worker := apitest.New(t).NewTeam().Worker
-	customer := addCustomer(worker, "Alder")
-	path := getOpportunityPath(addOpportunity(worker, customer, JSON{"follow_up_date": "2027-03-05"}))
+	path := getOpportunityPath(addOpportunity(worker, addCustomer(worker, "Alder")))
+
 	worker.Patch(path, JSON{"stage": "lost", "lost_reason": " "}).RequireFieldError("lost_reason")
+}
+
+func TestClosingAnOpportunityClearsItsFollowUp(t *testing.T) {
+	worker := apitest.New(t).NewTeam().Worker
+	path := getOpportunityPath(addOpportunity(worker, addCustomer(worker, "Alder"), JSON{"follow_up_date": "2027-03-05"}))
 
 	lost := apitest.Decode[api.Opportunity](worker.Patch(path, JSON{"stage": "lost", "lost_reason": "Price"}))
+
 	require.Nil(t, lost.FollowUpDate)
+}
+
+func TestStageChangeIsLoggedWithItsReason(t *testing.T) {
+	worker := apitest.New(t).NewTeam().Worker
+	customer := addCustomer(worker, "Alder")
+
+	worker.Patch(getOpportunityPath(addOpportunity(worker, customer)), JSON{"stage": "lost", "lost_reason": "Price"}).RequireSuccess()
+
 	activities := listActivities(worker, customer)
 	require.Len(t, activities, 1)
 	require.Equal(t, []any{api.OpportunityStageLost, "Price"}, []any{*activities[0].Stage, activities[0].Body})
 }
 
-func TestPipelineAndListHoldOnlyVisibleOpportunities(t *testing.T) {
+func TestPipelineSumsOnlyVisibleOpportunities(t *testing.T) {
 	team := apitest.New(t).NewTeam()
 	addOpportunity(team.Worker, addCustomer(team.Worker, "Alder"))
 	addOpportunity(team.Manager, addCustomer(team.Manager, "Birch"), JSON{"amount_minor": 700})
+	addOpportunity(team.OtherManager, addCustomer(team.OtherManager, "Cedar"))
+
+	require.Equal(t, api.StageTotal{Stage: api.OpportunityStageLead, OpportunityCount: 2, TotalMinor: 5700}, getLeadTotal(team.Manager, ""))
+	require.Equal(t, 700, getLeadTotal(team.Manager, "mine_only=true").TotalMinor)
+}
+
+func TestOpportunityOfAnotherTeamIsNeitherListedNorEditable(t *testing.T) {
+	team := apitest.New(t).NewTeam()
+	visible := addOpportunity(team.Worker, addCustomer(team.Worker, "Alder"))
 	hidden := addOpportunity(team.OtherManager, addCustomer(team.OtherManager, "Cedar"))
 
-	getLeads := func(query string) api.StageTotal {
-		return apitest.Decode[api.Pipeline](team.Manager.Get("/pipeline?" + query)).Stages[0]
-	}
-	require.Equal(t, api.StageTotal{Stage: api.OpportunityStageLead, OpportunityCount: 2, TotalMinor: 5700}, getLeads(""))
-	require.Equal(t, 700, getLeads("mine_only=true").TotalMinor)
-	require.Len(t, listOpportunities(team.Manager, ""), 2)
-	require.Len(t, listOpportunities(team.Manager, "stages=lead&q=birch"), 1)
+	require.Equal(t, []api.Opportunity{visible}, listOpportunities(team.Manager, ""))
 	team.Manager.Patch(getOpportunityPath(hidden), JSON{"title": "Other"}).RequireStatus(http.StatusForbidden)
+}
+
+func TestOwnerListsAnOpportunityOfACustomerThatTheyCannotOpen(t *testing.T) {
+	team := apitest.New(t).NewTeam()
+	expected := addOpportunity(team.OtherManager, addCustomer(team.OtherManager, "Cedar"), JSON{"owner_id": team.Worker.ID})
+
+	require.Equal(t, []api.Opportunity{expected}, listOpportunities(team.Worker, ""))
+}
+
+func TestOpportunityOfAnArchivedCustomerIsListedOnlyUnderThatCustomer(t *testing.T) {
+	worker := apitest.New(t).NewTeam().Worker
+	customer := addCustomer(worker, "Alder")
+	addOpportunity(worker, customer)
+
+	worker.Delete(getCustomerPath(customer)).RequireSuccess()
+
+	require.Empty(t, listOpportunities(worker, ""))
+	require.Zero(t, getLeadTotal(worker, "").OpportunityCount)
+	require.Len(t, listOpportunities(worker, "customer_id="+customer.ID.String()), 1)
 }
 
 func TestActivityMustNameAnOpportunityOfItsCustomer(t *testing.T) {

@@ -14,8 +14,8 @@ import (
 // maxPromptAge is the age from which a visit is no longer worth a notification.
 const maxPromptAge = 12 * time.Hour
 
-// RemindFollowUps notifies each owner once, from 09:00 on an opportunity's follow-up date.
-func (s *Service) RemindFollowUps(ctx context.Context) error {
+// SendFollowUpReminders notifies each owner once, from 09:00 on an opportunity's follow-up date.
+func (s *Service) SendFollowUpReminders(ctx context.Context) error {
 	return s.database.RunInTx(ctx, func(tx *postgres.Tx) error {
 		rows, err := tx.ClaimDueFollowUpReminders(ctx, s.now())
 		if err != nil {

@@ -121,7 +121,7 @@ func TestVisitOutlivesRetentionWithoutPosition(t *testing.T) {
 	require.Nil(t, storedLat)
 }
 
-func TestSweepShowsOngoingVisitOnTeamMap(t *testing.T) {
+func TestScheduledJobShowsOngoingVisitOnTeamMap(t *testing.T) {
 	env := apitest.NewIsolated(t)
 	trip, _ := startCustomerTrip(env)
 	env.RunScheduledJob("store_running_visits")

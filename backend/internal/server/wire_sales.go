@@ -20,6 +20,6 @@ func (s *services) wireSales() {
 
 	s.queue.Schedule("store_running_visits", "*/2 * * * *", s.StoreRunningVisits)
 	s.queue.Schedule("prompt_visit_notes", "1-59/2 * * * *", s.PromptVisitNotes)
-	s.queue.Schedule("remind_follow_ups", "*/15 * * * *", s.RemindFollowUps)
+	s.queue.Schedule("remind_follow_ups", "*/15 * * * *", s.SendFollowUpReminders)
 	s.queue.Schedule("delete_expired_route_views", "23 3 * * *", s.DeleteExpiredRouteViews)
 }

@@ -95,13 +95,19 @@ func TestUnlockingRecordsItsReasonAndRestoresLiveFigures(t *testing.T) {
 		apitest.Decode[api.TimesheetLockPage](team.Manager.Get("/timesheets/locks")).Items)
 }
 
-func TestLocksCannotOverlapButCanBeRepeated(t *testing.T) {
+func TestRepeatedLockIDReturnsTheStoredOneToItsCreatorOnly(t *testing.T) {
 	admin := apitest.New(t).Register()
 	body := JSON{"id": uuid.New(), "from": "2027-02-01", "to": "2027-02-14"}
 	lock := apitest.Decode[api.TimesheetLock](admin.Post("/timesheets/locks", body))
 
 	require.Equal(t, lock, apitest.Decode[api.TimesheetLock](admin.Post("/timesheets/locks", body)))
 	admin.AddHRMember().Post("/timesheets/locks", body).RequireError(http.StatusConflict, "id_conflict")
+}
+
+func TestLocksCannotOverlap(t *testing.T) {
+	admin := apitest.New(t).Register()
+	admin.Post("/timesheets/locks", JSON{"from": "2027-02-01", "to": "2027-02-14"}).RequireSuccess()
+
 	admin.Post("/timesheets/locks", JSON{"from": "2027-02-14", "to": "2027-02-28"}).RequireError(http.StatusConflict, "period_locked")
 }
 

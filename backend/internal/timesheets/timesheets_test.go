@@ -32,13 +32,19 @@ func TestOneTimesheetIsForTheMemberTheirManagersAndHR(t *testing.T) {
 	}
 }
 
-func TestTimesheetsAreSearchedAndPagedByName(t *testing.T) {
+func TestTimesheetsArePagedByName(t *testing.T) {
 	manager := apitest.New(t).NewTeam().Manager
 
 	first := apitest.Decode[api.TimesheetPage](manager.Get("/timesheets" + firstWeek + "&limit=2"))
 
 	require.Equal(t, []string{"Wen Worker"}, listNames(manager, firstWeek+"&cursor="+*first.NextCursor))
+}
+
+func TestTimesheetsAreSearchedByName(t *testing.T) {
+	manager := apitest.New(t).NewTeam().Manager
+
 	require.Equal(t, []string{"Cal Colleague"}, listNames(manager, firstWeek+"&q=colle"))
+	require.Empty(t, listNames(manager, firstWeek+"&q=@"))
 }
 
 func TestDeactivatedMemberIsListedOnlyWithTimeInThePeriod(t *testing.T) {
@@ -83,4 +89,15 @@ func TestExceptionsArePagedByMemberAndDate(t *testing.T) {
 		"Wen Worker 1 missing_clock_out", "Wen Worker 1 mock_location", "Wen Worker 4 absent",
 	}, actual)
 	require.Equal(t, 3, getFirstWeek(team.Manager, team.Worker).Timesheet.ExceptionCount)
+}
+
+func TestExceptionPageReadsPastABatchWithoutExceptions(t *testing.T) {
+	team := apitest.New(t).NewTeam()
+	team.Worker.ClockAt("out", getTime(1, 17, 0))
+
+	// A year is read in batches of 4 members, and the worker is the last of 6 by name.
+	result := apitest.Decode[api.TimesheetExceptionPage](team.Admin.Get("/timesheets/exceptions?from=2027-01-01&to=2027-12-31"))
+
+	require.Len(t, result.Items, 1)
+	require.Equal(t, team.Worker.ID, result.Items[0].MemberID)
 }

@@ -35,14 +35,3 @@ func (s *Service) HandOverWork(ctx context.Context, tx *postgres.Tx, change orga
 		Kind: api.NotificationKindTask, Title: "Work handed over to you", Body: member.Name + "’s projects and open tasks are now yours.",
 	})
 }
-
-// runAssignment runs a transaction that may give work to a member. It excludes a concurrent deactivation,
-// whose handover would miss that work.
-func runAssignment[Result any](ctx context.Context, database *postgres.Database, assign func(*postgres.Tx) (Result, error)) (Result, error) {
-	return postgres.QueryInTx(ctx, database, func(tx *postgres.Tx) (result Result, err error) {
-		if err := tx.ShareOrganisationLock(ctx, organisation.GetCaller(ctx).OrgID); err != nil {
-			return result, err
-		}
-		return assign(tx)
-	})
-}
