@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { array, object } from 'yup';
 
 import { FieldMessage, Screen, SubmitButton, TextField } from '../../components';
-import { useApi, useApiForm } from '../../hooks';
+import { useApi, useApiForm, useStableCallback } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { formatCount } from '../../utils/format';
 import { MemberChecklist } from './components/MemberChecklist';
@@ -25,6 +25,8 @@ export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>) {
     onSuccess: ({ id }) => navigation.replace('Thread', { id }),
   });
   const people = form.bindField('member_ids');
+  // With a stable handler, typing the name renders no row.
+  const handlePeopleChange = useStableCallback(people.onChange);
   const hint =
     people.value.length > 0
       ? `You and ${formatCount(people.value.length, 'other person', 'other people')} can read it.`
@@ -46,7 +48,7 @@ export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>) {
         />
         <FieldMessage error={people.error} hint={hint} />
       </View>
-      <MemberChecklist value={people.value} onChange={people.onChange} />
+      <MemberChecklist value={people.value} onChange={handlePeopleChange} />
     </Screen>
   );
 }

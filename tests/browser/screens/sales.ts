@@ -13,6 +13,12 @@ const SALES = { login: 'manager', route: 'Sales' } as const;
 
 export const screens: ScreenDefinition[] = [
   { ...SALES, name: 'sales', text: 'Boiler plant replacement' },
+  {
+    ...SALES,
+    name: 'sales-search',
+    steps: (page) => pressButton(page, /^Search$/),
+    text: 'Drainage survey',
+  },
   { ...SALES, name: 'customers', steps: (page) => pressRadio(page, 'Customers'), text: /Chancery/ },
   { ...SALES, name: 'customer', steps: openCustomer, text: 'Dr Anil Mehta' },
   {

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Pressable } from 'react-native';
 
 import { Icon, ListRow, PagedList, type FieldProps } from '../../../components';
@@ -8,7 +8,7 @@ import { MemberAvatar } from '../../people/components/MemberAvatar';
 import { describePosition } from '../../people/describePosition';
 
 /** The caller's colleagues as a searchable list of checkboxes. `value` holds the checked ids. */
-export function MemberChecklist({
+export const MemberChecklist = memo(function MemberChecklist({
   value,
   onChange,
 }: Pick<FieldProps<string[]>, 'value' | 'onChange'>) {
@@ -55,4 +55,4 @@ export function MemberChecklist({
       }}
     />
   );
-}
+});
