@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { findRow } from '../../../dev/memory-server/database';
 import { enterText, fillForm, pressButton, pressRadio, renderScreen } from '../../../tests/support';
 import { salesScreens } from './routes';
 
@@ -76,6 +77,22 @@ test('a customer asks for the note of a visit that has none', async () => {
   await act(() => runtime.queryClient.invalidateQueries());
 
   expect(await screen.findByText('How did it go at Harbour Mall?')).toBeOnTheScreen();
+});
+
+test('an archived customer offers no change', async () => {
+  const { server, runtime } = await createCustomer();
+  const { items } = await runtime.api.get('/customers');
+  server.handle('get', '/customers/{id}', ({ path }) => ({
+    ...findRow(items, path.id),
+    is_archived: true,
+  }));
+
+  await act(() => runtime.queryClient.invalidateQueries());
+
+  await screen.findByText(/This customer is archived/);
+  expect(
+    screen.queryByRole('button', { name: /^(Edit|Log call|New opportunity|Archive)/ }),
+  ).toBeNull();
 });
 
 test('losing an opportunity needs a reason', async () => {

@@ -32,9 +32,10 @@ export function useShiftTemplates() {
 }
 
 /** A week's grid, page by page. */
-export function useSchedule(filter: ScheduleFilter) {
+export function useSchedule(filter: ScheduleFilter, options?: { enabled: boolean }) {
   const api = useApi();
   return useInfiniteQuery({
+    ...options,
     queryKey: ['schedule', 'grid', filter],
     queryFn: ({ pageParam }) => api.get('/schedule', { query: { ...filter, ...pageParam } }),
     initialPageParam: FIRST_PAGE,

@@ -30,16 +30,20 @@ function toShiftOptions(shifts: Shift[], format: ZonedFormat): SelectOption<stri
 }
 
 /** The grid of everyone whom the caller can swap with. A manager's own grid lacks their peers. */
-function useColleagueSchedule(filter: ScheduleFilter) {
+function useColleagueSchedule(filter: ScheduleFilter, options?: { enabled: boolean }) {
   const caller = useMember();
   const managerId = hasPermission(caller, 'hr') ? undefined : (caller.manager_id ?? undefined);
-  return useSchedule({ ...filter, manager_id: managerId });
+  return useSchedule({ ...filter, manager_id: managerId }, options);
 }
 
 function ColleagueField({ date, valueLabel, ...field }: DatedFieldProps & { valueLabel?: string }) {
   const caller = useMember();
   const [search, setSearch] = useState('');
-  const query = useColleagueSchedule({ week_start: getWeekStart(date), q: search || undefined });
+  const [hasOpened, setHasOpened] = useState(false);
+  const query = useColleagueSchedule(
+    { week_start: getWeekStart(date), q: search || undefined },
+    { enabled: hasOpened },
+  );
   const colleagues = query.data?.items.filter(({ member_id }) => member_id !== caller.id);
   const options = (colleagues ?? []).map(({ member_id, name, shifts, leave_dates }) => {
     const shift = shifts.find((candidate) => candidate.date === date);
@@ -59,6 +63,7 @@ function ColleagueField({ date, valueLabel, ...field }: DatedFieldProps & { valu
       valueLabel={valueLabel}
       options={options}
       query={{ ...query, data: colleagues }}
+      onOpen={() => setHasOpened(true)}
       onSearch={setSearch}
     />
   );
