@@ -1,7 +1,13 @@
 import { formatDate } from '../../utils/dates';
 import type { KindDefinition } from '../workflow/kindDefinition';
+import { useUpcomingShifts } from './queries';
 import { SwapRows, SwapSection } from './swap/SwapDetails';
 import { SwapFields } from './swap/SwapFields';
+
+function PrefetchShifts() {
+  useUpcomingShifts();
+  return null;
+}
 
 /** An offer of a shift to a colleague. */
 export const swapKind: KindDefinition = {
@@ -20,6 +26,7 @@ export const swapKind: KindDefinition = {
   // The colleague's answer is the first step of the chain.
   isOfferTo: ({ swap, chain }, memberId) =>
     swap?.colleague.id === memberId && chain[0]?.state === 'current',
+  Prefetch: PrefetchShifts,
   Fields: SwapFields,
   DetailRows: SwapRows,
   DetailSection: SwapSection,
