@@ -51,14 +51,17 @@ export function describeWorkedTime({ worked_min, scheduled_min }: TimesheetFigur
   return scheduled_min > 0 ? `${worked} of ${formatDuration(scheduled_min)}` : worked;
 }
 
-/** "Overtime 2 h · Absent 1 day": the figures other than scheduled and worked time that are not 0. */
+/** "Overtime 2 h 30 min", with no line break inside `amountText`. */
+export function describeFigure(label: string, amountText: string): string {
+  return `${label} ${amountText.replaceAll(' ', '\u00A0')}`;
+}
+
+/** "Overtime 2 h, Absent 1 day": the figures other than scheduled and worked time that are not 0. */
 export function describeDeviations(figures: TimesheetFigures): string {
   return listFigures(figures)
     .filter(({ key, amount }) => amount > 0 && key !== 'scheduled_min' && key !== 'worked_min')
-    .map(({ label, amount, formatAmount }) =>
-      `${label} ${formatAmount(amount)}`.replaceAll(' ', '\u00A0'),
-    )
-    .join(' · ');
+    .map(({ label, amount, formatAmount }) => describeFigure(label, formatAmount(amount)))
+    .join(', ');
 }
 
 /** "Worked: 7 h → 8 h" for each figure that differs. */

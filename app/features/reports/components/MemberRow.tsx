@@ -1,5 +1,7 @@
 import type { ReportColumn, ReportRow } from '../../../api/schema';
 import { Avatar, ListRow, Text } from '../../../components';
+import { joinParts } from '../../../utils/text';
+import { describeFigure } from '../../timesheets/figures';
 import { formatValue, type ReportUnits } from '../values';
 
 interface MemberRowProps {
@@ -19,10 +21,9 @@ export function MemberRow({ row, columns, units, onPress }: MemberRowProps) {
     <ListRow
       leading={<Avatar name={row.name} />}
       title={row.name}
-      subtitle={otherFigures
-        .filter(({ value }) => value !== 0)
-        .map(({ label, text }) => `${label} ${text}`.replaceAll(' ', '\u00a0'))
-        .join(' · ')}
+      subtitle={joinParts(
+        ...otherFigures.map(({ label, value, text }) => value !== 0 && describeFigure(label, text)),
+      )}
       trailing={
         <Text weight="semibold" isTabular>
           {mainFigure?.text}

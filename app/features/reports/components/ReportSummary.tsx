@@ -6,19 +6,19 @@ import { ACCENTS, type Tone } from '../../../theme';
 import { formatMetric, formatValue, getMaxValue, getPointLabel, type ReportUnits } from '../values';
 import { TrendChart, type ChartProps } from './TrendChart';
 
-/** Two to a row. */
-const METRIC_CLASSES = 'min-w-[40%] grow basis-0 py-3';
+/** Two to a row, unless a figure needs the whole width. */
+const METRIC_CLASSES = 'min-w-[45%] grow rounded-card bg-surface p-3';
 
 function Metrics({ metrics, units }: { metrics: ReportMetric[]; units: ReportUnits }) {
   return (
     <View className="flex-row flex-wrap gap-3">
       {metrics.map((metric) => (
-        <Card key={metric.label} accessible className={METRIC_CLASSES}>
+        <View key={metric.label} accessible className={METRIC_CLASSES}>
           <Text variant="secondary">{metric.label}</Text>
           <Text variant="title" weight="bold" isTabular>
             {formatMetric(metric, units)}
           </Text>
-        </Card>
+        </View>
       ))}
     </View>
   );
@@ -81,10 +81,10 @@ export function ReportSummarySkeleton() {
     <>
       <View className="flex-row flex-wrap gap-3">
         {Array.from({ length: 4 }, (_, index) => (
-          <Card key={index} className={`${METRIC_CLASSES} gap-3`}>
+          <View key={index} className={`${METRIC_CLASSES} gap-3`}>
             <Skeleton className="h-3 w-1/2 rounded-full" />
             <Skeleton className="h-4 w-3/4 rounded-full" />
-          </Card>
+          </View>
         ))}
       </View>
       <Card className="gap-4">

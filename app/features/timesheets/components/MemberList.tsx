@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
 import { Avatar, Badge, ListRow, PagedList } from '../../../components';
+import { joinParts } from '../../../utils/text';
 import { describeDeviations, describeWorkedTime } from '../figures';
 import type { Period } from '../period';
 import { useTimesheets } from '../queries';
@@ -21,9 +22,7 @@ export function MemberList({ period, header }: { period: Period; header: ReactNo
       renderItem={({ member_id, name, figures, exception_count }) => (
         <ListRow
           title={name}
-          subtitle={[describeWorkedTime(figures), describeDeviations(figures)]
-            .filter(Boolean)
-            .join('\n')}
+          subtitle={joinParts(describeWorkedTime(figures), describeDeviations(figures))}
           leading={<Avatar name={name} />}
           trailing={
             exception_count > 0 ? (
@@ -33,7 +32,11 @@ export function MemberList({ period, header }: { period: Period; header: ReactNo
           onPress={() => navigation.navigate('Timesheet', { memberId: member_id, period })}
         />
       )}
-      empty={{ icon: 'people-outline', title: 'No timesheets', message: 'Choose another period.' }}
+      empty={{
+        icon: 'people-outline',
+        title: 'No timesheets',
+        message: 'Nobody has shifts or hours in this period. Choose another.',
+      }}
     />
   );
 }
