@@ -2,8 +2,8 @@ import type { Page } from '@playwright/test';
 
 import type { ScreenDefinition } from '../support/screenDefinition';
 
-/** Steps that click the first button matching each of `names`, in order. */
-const clickButtons =
+/** Steps that press the first button matching each of `names`, in order. */
+const pressFirstButtons =
   (...names: RegExp[]) =>
   async (page: Page) => {
     for (const name of names) await page.getByRole('button', { name }).first().click();
@@ -15,21 +15,21 @@ export const screens: ScreenDefinition[] = [
     name: 'announcement',
     login: 'employee',
     route: 'Announcements',
-    steps: clickButtons(/(ago|now) New$/),
+    steps: pressFirstButtons(/(ago|now) New$/),
     text: 'I’ve read this',
   },
   {
     name: 'announcement-author',
     login: 'admin',
     route: 'Announcements',
-    steps: clickButtons(/Pinned/),
+    steps: pressFirstButtons(/Pinned/),
     text: /Read by/,
   },
   {
     name: 'announcement-unread',
     login: 'admin',
     route: 'Announcements',
-    steps: clickButtons(/Pinned/, /Not read yet/),
+    steps: pressFirstButtons(/Pinned/, /Not read yet/),
     text: 'Not read yet',
   },
   { name: 'announcement-form', login: 'admin', route: 'AnnouncementForm', text: 'Audience' },
@@ -38,7 +38,7 @@ export const screens: ScreenDefinition[] = [
     name: 'booking-form',
     login: 'employee',
     route: 'Bookings',
-    steps: clickButtons(/^Book \d/),
+    steps: pressFirstButtons(/^Book \d/),
     text: 'What is it for?',
   },
   {
@@ -46,7 +46,7 @@ export const screens: ScreenDefinition[] = [
     login: 'employee',
     route: 'Bookings',
     async steps(page) {
-      await clickButtons(/^Book \d/)(page);
+      await pressFirstButtons(/^Book \d/)(page);
       await page.getByRole('switch', { name: 'Ends on a later day' }).click();
     },
     text: 'has it for',
@@ -59,14 +59,14 @@ export const screens: ScreenDefinition[] = [
     name: 'asset',
     login: 'admin',
     route: 'Assets',
-    steps: clickButtons(/Issued$/),
+    steps: pressFirstButtons(/Issued$/),
     text: 'History',
   },
   {
     name: 'asset-return',
     login: 'admin',
     route: 'Assets',
-    steps: clickButtons(/Issued$/, /Record a return/),
+    steps: pressFirstButtons(/Issued$/, /Record a return/),
     text: 'Condition',
   },
   { name: 'asset-form', login: 'admin', route: 'AssetForm', text: 'Save asset' },
@@ -75,7 +75,7 @@ export const screens: ScreenDefinition[] = [
     name: 'document-form',
     login: 'admin',
     route: 'Documents',
-    steps: clickButtons(/^Edit /),
+    steps: pressFirstButtons(/^Edit /),
     text: 'Delete document',
   },
   {
@@ -84,7 +84,7 @@ export const screens: ScreenDefinition[] = [
     route: 'DocumentForm',
     async steps(page) {
       await page.getByLabel('Title').fill('Travel policy');
-      await clickButtons(/^File/, /Save document/)(page);
+      await pressFirstButtons(/^File/, /Save document/)(page);
     },
     text: 'Document saved',
     isIsolated: true,
@@ -94,9 +94,9 @@ export const screens: ScreenDefinition[] = [
     login: 'employee',
     route: 'Bookings',
     async steps(page) {
-      await clickButtons(/^Book 12:00/)(page);
+      await pressFirstButtons(/^Book 12:00/)(page);
       await page.getByLabel('What is it for?').fill('Interview');
-      await clickButtons(/^Book$/)(page);
+      await pressFirstButtons(/^Book$/)(page);
     },
     text: /· You/,
     isIsolated: true,

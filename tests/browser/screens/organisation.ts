@@ -2,10 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { Invite } from '../../../app/api/schema';
 import type { ScreenDefinition } from '../support/screenDefinition';
-
-async function clickButtons(page: Page, ...names: (string | RegExp)[]) {
-  for (const name of names) await page.getByRole('button', { name }).last().click();
-}
+import { pressButton } from '../support/steps';
 
 const INVITE: Invite = {
   id: '00000000-0000-4000-8000-000000000002',
@@ -46,7 +43,7 @@ export const screens: ScreenDefinition[] = [
     route: 'OrganisationData',
     arrange: (page) =>
       page.route('**/organisation/export', (route) => route.fulfill({ status: 403 })),
-    steps: (page) => clickButtons(page, 'Export all data'),
+    steps: (page) => pressButton(page, 'Export all data'),
     text: 'Only an admin',
   },
   {
@@ -61,21 +58,22 @@ export const screens: ScreenDefinition[] = [
     ...ADMIN,
     name: 'member',
     route: 'Members',
-    steps: (page) => clickButtons(page, /Ben Kovac/),
+    steps: (page) => pressButton(page, /Ben Kovac/),
     text: 'Reports to',
   },
   {
     ...ADMIN,
     name: 'member-deactivate',
     route: 'Members',
-    steps: (page) => clickButtons(page, /Chloe Nguyen/, 'Deactivate member'),
+    steps: (page) =>
+      pressButton(page, /Chloe Nguyen/).then(() => pressButton(page, 'Deactivate member')),
     text: 'Deactivate Chloe Nguyen?',
   },
   {
     ...ADMIN,
     name: 'member-picker',
     route: 'InviteForm',
-    steps: (page) => clickButtons(page, /Reports to/),
+    steps: (page) => pressButton(page, /Reports to/),
     text: 'Marcus Reid',
   },
   { ...ADMIN, name: 'invites', route: 'Invites', text: 'Invite someone' },
@@ -84,7 +82,7 @@ export const screens: ScreenDefinition[] = [
     name: 'invite',
     route: 'Invites',
     arrange: interceptInvites,
-    steps: (page) => clickButtons(page, /K7QM4XPD/),
+    steps: (page) => pressButton(page, /K7QM4XPD/),
     text: 'Revoke invite',
   },
   { ...ADMIN, name: 'invite-form', route: 'InviteForm', text: 'Create invite' },
@@ -93,7 +91,7 @@ export const screens: ScreenDefinition[] = [
     name: 'invite-code',
     arrange: interceptInvites,
     route: 'InviteForm',
-    steps: (page) => clickButtons(page, 'Create invite'),
+    steps: (page) => pressButton(page, 'Create invite'),
     text: 'Invite ready',
   },
   { ...ADMIN, name: 'sites', route: 'Sites', text: 'Bermondsey Depot' },
@@ -102,7 +100,7 @@ export const screens: ScreenDefinition[] = [
     ...ADMIN,
     name: 'site-edit',
     route: 'Sites',
-    steps: (page) => clickButtons(page, /Bermondsey Depot/),
+    steps: (page) => pressButton(page, /Bermondsey Depot/),
     text: 'Archive site',
   },
 ];

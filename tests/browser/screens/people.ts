@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { ScreenDefinition } from '../support/screenDefinition';
+import { pressButton } from '../support/steps';
 
 const VALID_CSV = `Name,Email,Department,Locker
 Nadia Rahman,nadia@example.test,Field service,12
@@ -13,22 +14,18 @@ Nadia Rahman,nadia.example.test,employee,2026-05-01
 Owen Price,owen@example.test,foreman,03/04/2027
 `;
 
-async function clickButtons(page: Page, ...names: (string | RegExp)[]) {
-  for (const name of names) await page.getByRole('button', { name }).last().click();
-}
-
 async function chooseFile(page: Page, text: string) {
   await page.evaluate((document) => daymarkDev.services.documents.setDocument(document), {
     name: 'New starters.csv',
     type: 'text/csv',
     text,
   });
-  await clickButtons(page, 'Choose a file');
+  await pressButton(page, 'Choose a file');
 }
 
 async function importFile(page: Page) {
   await chooseFile(page, VALID_CSV);
-  await clickButtons(page, 'Import 3 people');
+  await pressButton(page, 'Import 3 people');
 }
 
 const openManager = (page: Page) =>
@@ -58,21 +55,24 @@ export const screens: ScreenDefinition[] = [
     ...ADMIN,
     name: 'reporting-tree-deep',
     route: 'ReportingTree',
-    steps: (page) => clickButtons(page, /reports of Priya Raman/, /reports of Chloe Nguyen/),
+    steps: (page) =>
+      pressButton(page, /reports of Priya Raman/).then(() =>
+        pressButton(page, /reports of Chloe Nguyen/),
+      ),
     text: 'Depot operative',
   },
   {
     ...ADMIN,
     name: 'person-form',
     route: 'Members',
-    steps: (page) => openManager(page).then(() => clickButtons(page, 'Edit details')),
+    steps: (page) => openManager(page).then(() => pressButton(page, 'Edit details')),
     text: 'Save details',
   },
   {
     ...ADMIN,
     name: 'offboarding',
     route: 'Members',
-    steps: (page) => openManager(page).then(() => clickButtons(page, 'Offboard and hand over')),
+    steps: (page) => openManager(page).then(() => pressButton(page, 'Offboard and hand over')),
     text: 'Who takes over',
   },
   { ...ADMIN, name: 'departments', route: 'Departments', text: /^\d+ people$/ },
@@ -80,14 +80,14 @@ export const screens: ScreenDefinition[] = [
     ...ADMIN,
     name: 'department',
     route: 'Departments',
-    steps: (page) => clickButtons(page, /^Field service/),
+    steps: (page) => pressButton(page, /^Field service/),
     text: 'Add people',
   },
   {
     ...ADMIN,
     name: 'department-form',
     route: 'Departments',
-    steps: (page) => clickButtons(page, 'Add a department'),
+    steps: (page) => pressButton(page, 'Add a department'),
     text: 'New department',
   },
   { ...ADMIN, name: 'import', route: 'MemberImport', text: 'Blank template' },
@@ -108,7 +108,9 @@ export const screens: ScreenDefinition[] = [
     ...IMPORT,
     name: 'import-invites',
     steps: (page) =>
-      importFile(page).then(() => clickButtons(page, 'Share invite codes', /Owen Price/)),
+      importFile(page).then(() =>
+        pressButton(page, 'Share invite codes').then(() => pressButton(page, /Owen Price/)),
+      ),
     text: 'Share code',
   },
 ];

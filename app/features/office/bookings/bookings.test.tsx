@@ -42,6 +42,19 @@ test('a duration sets the end', async () => {
   expect(await submitBooking(server)).toMatchObject({ ends_at: '2099-06-30T22:30:00.000Z' });
 });
 
+test('moving the start keeps the duration, past midnight too', async () => {
+  const server = await openForm();
+
+  await pressButton(/^Starts/);
+  await enterText('Picker value', '23:30');
+  await pressButton('Done');
+
+  expect(await submitBooking(server)).toMatchObject({
+    starts_at: '2099-07-01T14:30:00.000Z',
+    ends_at: '2099-07-01T15:30:00.000Z',
+  });
+});
+
 test('a booking can end on a later day', async () => {
   const server = await openForm();
 

@@ -6,17 +6,27 @@ import { ACCENTS, type Tone } from '../../../theme';
 import { formatMetric, formatValue, getMaxValue, getPointLabel, type ReportUnits } from '../values';
 import { TrendChart, type ChartProps } from './TrendChart';
 
-/** Two to a row, unless a figure needs the whole width. */
-const METRIC_CLASSES = 'min-w-[45%] grow rounded-card bg-surface p-3';
+/** Two to a row. */
+const METRIC_CLASSES = 'min-w-[40%] grow basis-0 rounded-card bg-surface p-3';
+/** A longer figure does not fit a tile at the full size on a 320-point screen. */
+const MAX_FULL_SIZE_LENGTH = 10;
 
 function Metrics({ metrics, units }: { metrics: ReportMetric[]; units: ReportUnits }) {
+  const figures = metrics.map((metric) => ({ ...metric, text: formatMetric(metric, units) }));
+  const hasLongFigure = figures.some(({ text }) => text.length > MAX_FULL_SIZE_LENGTH);
   return (
     <View className="flex-row flex-wrap gap-3">
-      {metrics.map((metric) => (
-        <View key={metric.label} accessible className={METRIC_CLASSES}>
-          <Text variant="secondary">{metric.label}</Text>
-          <Text variant="title" weight="bold" isTabular>
-            {formatMetric(metric, units)}
+      {figures.map(({ label, text }) => (
+        <View key={label} accessible className={`${METRIC_CLASSES} justify-between`}>
+          <Text variant="secondary">{label}</Text>
+          <Text
+            variant={hasLongFigure ? 'section' : 'title'}
+            weight="bold"
+            isTabular
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {text}
           </Text>
         </View>
       ))}
