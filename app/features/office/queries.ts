@@ -2,10 +2,12 @@ import { useQuery } from '@tanstack/react-query';
 
 import { useAllPagesQuery, useApi, usePagedQuery } from '../../hooks';
 
-/** The announcements that the caller may see, pinned first. */
-export function useAnnouncements() {
+/** The announcements that the caller may see and whose title matches `search`, pinned first. */
+export function useAnnouncements(search: string) {
   const api = useApi();
-  return usePagedQuery(['announcements'], (page) => api.get('/announcements', { query: page }));
+  return usePagedQuery(['announcements', search], (page) =>
+    api.get('/announcements', { query: { q: search || undefined, ...page } }),
+  );
 }
 
 /** One announcement. */

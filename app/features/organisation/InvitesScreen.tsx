@@ -46,7 +46,8 @@ function InviteDetails({ invite, onRevoked }: { invite: Invite; onRevoked: () =>
 export function InvitesScreen({ navigation }: ScreenProps<'Invites'>) {
   const { toDate } = useFormat();
   const isAdmin = useMember().role === 'admin';
-  const invites = useInvites();
+  const [search, setSearch] = useState('');
+  const invites = useInvites(search);
   const [selectedInvite, setSelectedInvite] = useState<Invite>();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const closeSheet = () => setIsSheetOpen(false);
@@ -70,6 +71,7 @@ export function InvitesScreen({ navigation }: ScreenProps<'Invites'>) {
     >
       <PagedList
         query={invites}
+        search={{ placeholder: 'Search by name or email', onSearch: setSearch }}
         getKey={(invite) => invite.id}
         renderItem={(invite) => (
           <ListRow

@@ -98,3 +98,14 @@ test('HR lists invites but cannot create an open code', async () => {
   expect(await screen.findByText('Fay Field')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Invite someone' })).toBeNull();
 });
+
+test('searches invites on the server', async () => {
+  const server = createMemoryServer({ role: 'admin' });
+  await renderScreen(organisationScreens, 'Invites', { server });
+
+  await enterText('Search by name or email', 'fay');
+
+  await waitFor(() =>
+    expect(server.getRequests('get', '/invites').at(-1)?.query).toEqual({ q: 'fay' }),
+  );
+});

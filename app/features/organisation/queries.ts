@@ -25,10 +25,12 @@ export function useMemberProfile(id: string) {
   });
 }
 
-/** The invites that can still be used, page by page. */
-export function useInvites() {
+/** The invites that can still be used and match `search`, page by page. */
+export function useInvites(search: string) {
   const api = useApi();
-  return usePagedQuery(['invites'], (page) => api.get('/invites', { query: page }));
+  return usePagedQuery(['invites', search], (page) =>
+    api.get('/invites', { query: { q: search || undefined, ...page } }),
+  );
 }
 
 /** Every site that is not archived. */

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { Button, PagedList, Screen } from '../../../components';
 import { useMember } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/types';
@@ -7,7 +9,8 @@ import { AnnouncementRow } from './AnnouncementRow';
 
 /** The announcements that the member may see, pinned first. */
 export function AnnouncementsScreen({ navigation }: ScreenProps<'Announcements'>) {
-  const announcements = useAnnouncements();
+  const [search, setSearch] = useState('');
+  const announcements = useAnnouncements(search);
   const canPublish = canAnnounce(useMember());
   return (
     <Screen
@@ -25,6 +28,7 @@ export function AnnouncementsScreen({ navigation }: ScreenProps<'Announcements'>
     >
       <PagedList
         query={announcements}
+        search={{ placeholder: 'Search announcements', onSearch: setSearch }}
         getKey={({ id }) => id}
         renderItem={(announcement) => <AnnouncementRow announcement={announcement} />}
         empty={{
