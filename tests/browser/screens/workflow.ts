@@ -32,6 +32,16 @@ export const screens: ScreenDefinition[] = [
     text: /Goes to/,
   },
   {
+    name: 'request-form-errors',
+    login: 'field',
+    route: 'NewRequest',
+    steps: async (page) => {
+      await pressButton(page, /Purchase.*before you buy/);
+      await pressButton(page, /^Submit$/);
+    },
+    text: 'Check the marked fields',
+  },
+  {
     name: 'request-draft',
     login: 'field',
     route: 'Requests',

@@ -72,7 +72,7 @@ export function TeamCalendar({ selectedDate, onSelectDate }: TeamCalendarProps) 
       }}
       header={
         <>
-          <Card className="px-2 pt-1">
+          <Card className="pt-1">
             <PeriodStepper label={formatDate(month, 'month')} unit="month" onStep={handleStep} />
             <MonthGrid
               month={month}

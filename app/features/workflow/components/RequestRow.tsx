@@ -32,7 +32,8 @@ export function RequestRow({
     <ListRow
       {...describeRequest(request, member.id)}
       {...getFormIcon(request.kind, request.template_name)}
-      maxSubtitleLines={2}
+      // A comment can have 4,000 characters.
+      maxSubtitleLines={request.decision_comment ? 2 : undefined}
       trailing={
         status || request.total_minor > 0 ? (
           <AmountStatus amountMinor={request.total_minor} status={status} />
