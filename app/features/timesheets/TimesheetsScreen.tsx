@@ -101,7 +101,9 @@ export function TimesheetsScreen({ navigation }: ScreenProps<'Timesheets'>) {
         <ChipRow options={views} value={view} onChange={setView} />
       </View>
       {view === 'members' && <MemberList period={period} header={lockNotices || exceptionNotice} />}
-      {view === 'exceptions' && <ExceptionList query={exceptions} header={lockNotices} />}
+      {view === 'exceptions' && (
+        <ExceptionList query={exceptions} header={lockNotices} hasLock={locks.length > 0} />
+      )}
       {view === 'adjustments' && <AdjustmentList period={period} header={lockNotices} />}
     </Screen>
   );

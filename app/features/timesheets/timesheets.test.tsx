@@ -126,6 +126,17 @@ test('locks a period with exceptions after a warning', async () => {
   expect(await screen.findByText(/Locked by Ana Ortiz/)).toBeOnTheScreen();
 });
 
+test('does not call a locked period free of exceptions', async () => {
+  const { server } = await renderTimesheets();
+  server.handle('get', '/timesheets/exceptions', () => buildPage([]));
+  await pressButton('Lock');
+  await pressButton('Lock anyway');
+
+  await pressRadio('Exceptions');
+
+  expect(await screen.findByText('Locked dates aren’t checked')).toBeOnTheScreen();
+});
+
 test('unlocks only with a reason', async () => {
   const { server } = await renderTimesheets();
   await pressButton('Lock');

@@ -2,7 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import type { ExceptionType, TimesheetException } from '../../../api/schema';
-import { ListRow, PagedList, type IconName, type ListQuery } from '../../../components';
+import {
+  ListRow,
+  PagedList,
+  type EmptyStateProps,
+  type IconName,
+  type ListQuery,
+} from '../../../components';
 import { useMember } from '../../../hooks';
 import type { StatusStyle } from '../../../theme';
 import { formatDate } from '../../../utils/dates';
@@ -17,13 +23,29 @@ const EXCEPTION_STYLES: Record<ExceptionType, StatusStyle & { icon: IconName }> 
   mock_location: { label: 'Simulated location', tone: 'orange', icon: 'location-outline' },
 };
 
+const RESOLVED_STATE: EmptyStateProps = {
+  icon: 'checkmark-done-outline',
+  tone: 'green',
+  title: 'Nothing to resolve',
+  message: 'No missing records, absences or open requests in this period.',
+};
+
+const LOCKED_STATE: EmptyStateProps = {
+  icon: 'lock-closed-outline',
+  tone: 'grey',
+  title: 'Locked dates aren’t checked',
+  message: 'Exceptions are listed only for dates that are not locked.',
+};
+
 interface ExceptionListProps {
   query: ListQuery<TimesheetException>;
   header: ReactNode;
+  /** Whether any date of the period is locked. */
+  hasLock: boolean;
 }
 
 /** What to resolve before payroll. Each row opens its request if the caller may, or else its day. */
-export function ExceptionList({ query, header }: ExceptionListProps) {
+export function ExceptionList({ query, header, hasLock }: ExceptionListProps) {
   const navigation = useNavigation();
   const caller = useMember();
   // The hr permission lists everyone's exceptions, but opens no correction, overtime or swap request.
@@ -54,12 +76,7 @@ export function ExceptionList({ query, header }: ExceptionListProps) {
           />
         );
       }}
-      empty={{
-        icon: 'checkmark-done-outline',
-        tone: 'green',
-        title: 'Nothing to resolve',
-        message: 'No missing records, absences or open requests in this period.',
-      }}
+      empty={hasLock ? LOCKED_STATE : RESOLVED_STATE}
     />
   );
 }
