@@ -94,16 +94,21 @@ func TestBalanceChangesAreAuditedUnlessTheMemberCancelsTheirOwnLeave(t *testing.
 	}, team.Admin.ListAuditSummaries(api.AuditCategoryBalances))
 }
 
-func TestLocksAndExportsAreAudited(t *testing.T) {
+func TestLocksAreAudited(t *testing.T) {
 	admin := apitest.New(t).Register()
 	lock := apitest.Decode[api.TimesheetLock](admin.Post("/timesheets/locks", JSON{"from": "2027-02-01", "to": "2027-02-28"}))
 	admin.Post("/timesheets/locks/"+lock.ID.String()+"/unlock", JSON{"reason": "Late correction"}).RequireSuccess()
+
+	require.Equal(t, []string{"Unlocked 1 Feb – 28 Feb 2027. Reason: Late correction", "Locked 1 Feb – 28 Feb 2027"},
+		admin.ListAuditSummaries(api.AuditCategoryLocks))
+}
+
+func TestExportsAreAudited(t *testing.T) {
+	admin := apitest.New(t).Register()
 	admin.Get("/timesheets/export?format=csv&from=2027-02-01&to=2027-02-28").RequireSuccess()
 	admin.Get("/reports?type=field&from=2027-02-01&to=2027-02-28").RequireSuccess()
 	admin.Get("/reports?type=leave&for_export=true&from=2027-02-01&to=2027-02-28").RequireSuccess()
 
-	require.Equal(t, []string{"Unlocked 1 Feb – 28 Feb 2027. Reason: Late correction", "Locked 1 Feb – 28 Feb 2027"},
-		admin.ListAuditSummaries(api.AuditCategoryLocks))
 	require.Equal(t, []string{"Exported the leave report for 1 Feb – 28 Feb 2027", "Exported timesheets for 1 Feb – 28 Feb 2027"},
 		admin.ListAuditSummaries(api.AuditCategoryExports))
 }
