@@ -89,13 +89,9 @@ SELECT json_build_object(
 SELECT EXISTS (SELECT FROM clock_records WHERE org_id = @org_id);
 
 -- name: ListTeamMembers :many
--- MATERIALIZED keeps the planner on the scope index; it would otherwise filter the whole organisation in name order.
-WITH team AS MATERIALIZED (
-    SELECT m.id, m.name, m.scope_ids FROM members m
-    WHERE m.org_id = @org_id AND m.scope_ids @> ARRAY[@scope_id::uuid] AND m.active AND m.id <> @caller_id
-)
-SELECT id, name, (scope_ids @> ARRAY[@location_scope_id::uuid])::boolean AS is_location_visible FROM team
-WHERE (name, id) > (@after_name::text, @after_id::uuid)
+SELECT /* custom_plan */ id, name, (scope_ids @> ARRAY[@location_scope_id::uuid])::boolean AS is_location_visible FROM members
+WHERE org_id = @org_id AND scope_ids @> ARRAY[@scope_id::uuid] AND active AND id <> @caller_id
+  AND (name, id) > (@after_name::text, @after_id::uuid)
 ORDER BY name, id
 LIMIT sqlc.narg(row_limit)::integer;
 

@@ -2,6 +2,7 @@ package attendance
 
 import (
 	"context"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -15,6 +16,9 @@ import (
 )
 
 const maxLeaveNameCount = 3
+
+// summaryBatchSize bounds the timelines that SummariseTeam holds in memory at once.
+const summaryBatchSize = 500
 
 // ListTeamAttendance is for managers and admins. hr gets everyone, with coordinates only for their own team.
 func (s *Service) ListTeamAttendance(ctx context.Context, request api.ListTeamAttendanceRequestObject) (api.ListTeamAttendanceResponseObject, error) {
@@ -46,29 +50,35 @@ func SummariseTeam(ctx context.Context, queries *db.Queries, caller organisation
 	if err != nil || len(members) == 0 {
 		return nil, err
 	}
-	items, err := loadTeamAttendance(ctx, queries, caller, members, nil, now)
-	if err != nil {
-		return nil, err
-	}
-	summary := &api.TeamSummary{MemberCount: len(items), LeaveNames: []string{}}
-	for _, item := range items {
-		if item.Presence == api.PresenceIn {
-			summary.InCount++
+	summary := &api.TeamSummary{MemberCount: len(members), LeaveNames: []string{}}
+	for batch := range slices.Chunk(members, summaryBatchSize) {
+		items, err := loadTeamAttendance(ctx, queries, caller, batch, nil, now)
+		if err != nil {
+			return nil, err
 		}
-		if item.Presence == api.PresenceMissing || item.Presence == api.PresenceAbsent {
-			summary.AbsentCount++
-		}
-		if item.Presence == api.PresenceLeave {
-			summary.LeaveCount++
-			if len(summary.LeaveNames) < maxLeaveNameCount {
-				summary.LeaveNames = append(summary.LeaveNames, item.Name)
-			}
-		}
-		if item.Day.LateMin > 0 {
-			summary.LateCount++
+		for _, item := range items {
+			addToSummary(summary, item)
 		}
 	}
 	return summary, nil
+}
+
+func addToSummary(summary *api.TeamSummary, item api.TeamAttendance) {
+	if item.Presence == api.PresenceIn {
+		summary.InCount++
+	}
+	if item.Presence == api.PresenceMissing || item.Presence == api.PresenceAbsent {
+		summary.AbsentCount++
+	}
+	if item.Presence == api.PresenceLeave {
+		summary.LeaveCount++
+		if len(summary.LeaveNames) < maxLeaveNameCount {
+			summary.LeaveNames = append(summary.LeaveNames, item.Name)
+		}
+	}
+	if item.Day.LateMin > 0 {
+		summary.LateCount++
+	}
 }
 
 // loadTeamAttendance returns the day of each member on date. Without a date it returns each member's

@@ -139,10 +139,16 @@ ORDER BY e.sequence_number DESC
 LIMIT @row_limit::integer;
 
 -- name: ListAbsences :many
-SELECT a.* FROM absences a
+-- The array holds the leave of the caller's scope and colleagues. Outside the scope, only approved leave shows.
+SELECT /* custom_plan */ a.* FROM absences a
 WHERE a.org_id = @org_id AND a.end_date >= @from_date::date AND a.start_date <= @to_date::date
-  AND (a.scope_ids @> ARRAY[@scope_id::uuid]
-       OR NOT a.is_pending AND a.manager_id = (SELECT m.manager_id FROM members m WHERE m.org_id = @org_id AND m.id = @caller_id))
+  AND (@scope_id::uuid = @org_id::uuid OR a.request_id = ANY (ARRAY(
+      SELECT h.request_id FROM leave_half_days h
+      WHERE h.org_id = @org_id AND h.date BETWEEN @from_date::date AND @to_date::date AND h.member_id = ANY (ARRAY(
+          SELECT m.id FROM members m
+          WHERE m.org_id = @org_id AND (m.scope_ids @> ARRAY[@scope_id::uuid]
+              OR m.manager_id = (SELECT caller.manager_id FROM members caller WHERE caller.org_id = @org_id AND caller.id = @caller_id)))))))
+  AND (@scope_id::uuid = ANY (a.scope_ids) OR NOT a.is_pending)
   AND (a.start_date, a.request_id) > (@after_date::date, @after_id::uuid)
 ORDER BY a.start_date, a.request_id
 LIMIT @row_limit::integer;
@@ -150,9 +156,13 @@ LIMIT @row_limit::integer;
 -- name: ListColleagueAbsences :many
 -- Colleagues share the member's manager, or like the member have none. Outside scope_id, only the former's approved leave shows.
 SELECT a.* FROM absences a
-JOIN members m ON m.org_id = a.org_id AND m.id = @member_id
-WHERE a.org_id = @org_id AND a.end_date >= @from_date::date AND a.start_date <= @to_date::date
-  AND a.member_id <> m.id AND a.manager_id IS NOT DISTINCT FROM m.manager_id
-  AND (a.scope_ids @> ARRAY[@scope_id::uuid] OR NOT a.is_pending AND a.manager_id IS NOT NULL)
+WHERE a.org_id = @org_id AND a.request_id = ANY (ARRAY(
+      SELECT h.request_id FROM leave_half_days h
+      WHERE h.org_id = @org_id AND h.date BETWEEN @from_date::date AND @to_date::date AND h.member_id = ANY (ARRAY(
+          SELECT colleague.id FROM members m
+          JOIN members colleague ON colleague.org_id = m.org_id AND colleague.id <> m.id
+           AND (colleague.manager_id = m.manager_id OR colleague.manager_id IS NULL AND m.manager_id IS NULL)
+          WHERE m.org_id = @org_id AND m.id = @member_id))))
+  AND (@scope_id::uuid = ANY (a.scope_ids) OR NOT a.is_pending AND a.manager_id IS NOT NULL)
 ORDER BY a.start_date, a.request_id
 LIMIT @row_limit::integer;
