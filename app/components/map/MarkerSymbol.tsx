@@ -7,9 +7,9 @@ import { COLORS, FILLS, FONTS } from '../../theme';
 const { white, primary, foreground } = COLORS.light;
 
 /** The side of the square that holds any symbol. Its centre is the marker's position. */
-export const MARKER_SIZE = 44;
+const MARKER_SIZE = 44;
 /** Twice the pin's height, so that its tip is at the centre. */
-export const PIN_MARKER_SIZE = 80;
+const PIN_MARKER_SIZE = 80;
 
 // Map markers render outside the app's view tree on Android, so these use no theme classes.
 function Disc({ size, color, text }: { size: number; color: string; text?: string }) {
@@ -46,7 +46,7 @@ function renderSymbol(marker: MarkerAppearance) {
       // Larger than the end marker, which covers it on a round trip.
       return <Disc size={30} color={FILLS.green} />;
     case 'end':
-      return <Disc size={18} color={FILLS.red} />;
+      return <Disc size={18} color={FILLS.grey} />;
     case 'avatar':
       return <Disc size={40} color={FILLS[marker.tone]} text={marker.initials} />;
     case 'numbered': {
@@ -66,6 +66,7 @@ function renderSymbol(marker: MarkerAppearance) {
   }
 }
 
+/** The side of the square that `MarkerSymbol` draws for a marker of this kind. */
 export function getMarkerSize({ kind }: MarkerAppearance): number {
   return kind === 'pin' ? PIN_MARKER_SIZE : MARKER_SIZE;
 }

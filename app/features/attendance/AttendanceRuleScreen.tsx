@@ -10,12 +10,10 @@ import {
   SectionHeader,
   SubmitButton,
   SwitchField,
-  Text,
-  TextField,
-  type TextFieldProps,
 } from '../../components';
 import { useApi, useApiForm } from '../../hooks';
 import { useSites } from '../organisation/queries';
+import { MinutesField } from './components/MinutesField';
 import { useAttendanceRule } from './queries';
 
 const TITLE = 'Attendance rule';
@@ -28,21 +26,6 @@ const graceSchema = string().test(
 );
 
 const SCHEMA = object({ late_grace_min: graceSchema, early_grace_min: graceSchema });
-
-function GraceField(props: TextFieldProps) {
-  return (
-    <TextField
-      {...props}
-      inputMode="numeric"
-      selectTextOnFocus
-      trailing={
-        <Text color="muted" className="pr-3.5">
-          minutes
-        </Text>
-      }
-    />
-  );
-}
 
 function RuleForm({ rule }: { rule: AttendanceRule }) {
   const api = useApi();
@@ -70,12 +53,12 @@ function RuleForm({ rule }: { rule: AttendanceRule }) {
   return (
     <Screen title={TITLE} footer={<SubmitButton form={form} label="Save rule" />}>
       <SectionHeader title="Grace periods" />
-      <GraceField
+      <MinutesField
         {...form.bindField('late_grace_min')}
         label="Arriving late"
         hint="A clock-in up to this long after the start is on time."
       />
-      <GraceField
+      <MinutesField
         {...form.bindField('early_grace_min')}
         label="Leaving early"
         hint="A clock-out up to this long before the end isn’t early."

@@ -34,8 +34,8 @@ const NO_TEAM: EmptyStateProps = {
 const NO_FILTER_MATCHES: EmptyStateProps = {
   icon: 'filter-outline',
   tone: 'grey',
-  title: 'Nobody here',
-  message: 'Choose another filter or another day.',
+  title: 'No matches',
+  message: 'Try another filter or day.',
 };
 
 function getBadgeStyle({ presence, day: { status } }: TeamAttendance): StatusStyle {

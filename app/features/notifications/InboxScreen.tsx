@@ -3,8 +3,7 @@ import { View } from 'react-native';
 
 import type { Notification } from '../../api/schema';
 import { IconButton, PagedList, Screen, SectionHeader } from '../../components';
-import { useApi, useApiAction } from '../../hooks';
-import { useTimeValue } from '../../hooks/useTimeValue';
+import { useApi, useApiAction, useTimeValue } from '../../hooks';
 import { createLinkAction } from '../../navigation/notificationLinks';
 import type { ScreenProps } from '../../navigation/types';
 import { formatNumber } from '../../utils/format';

@@ -4,17 +4,18 @@ import { View } from 'react-native';
 
 import { QueryState, Screen, Skeleton, Text } from '../../components';
 import { useMember, useRuntime } from '../../hooks';
-import { countWaitingItems } from '../../store/offlineQueue';
 import { formatCount } from '../../utils/format';
+import { useDutyState } from '../attendance/clock/useDutyState';
 import { ReadOnlyNotice } from '../organisation/components/ReadOnlyNotice';
 import { TrackingOffNotice } from '../tracking/components/TrackingOffNotice';
+import { useWaitingCount } from '../tracking/useMemberQueue';
 import { HeroCard } from './components/HeroCard';
 import { OffDutyCard } from './components/OffDutyCard';
 import { OnDutyCard } from './components/OnDutyCard';
 import { PortalHeader } from './components/PortalHeader';
 import { PortalSections, PortalShortcuts } from './components/PortalSections';
 import { RefusedRecords } from './components/RefusedRecords';
-import { useDutyState, useMemberQueue, usePortal } from './queries';
+import { usePortal } from './queries';
 
 /** The Portal stays mounted under other screens, and refetches on return once it is this old. */
 const REFOCUS_STALE_MS = 60_000;
@@ -39,7 +40,7 @@ export function PortalScreen() {
   const { data: portal, dataUpdatedAt, refetch } = query;
   const duty = useDutyState(portal);
   const unreadCount = portal?.unread_notification_count ?? 0;
-  const waitingCount = countWaitingItems(useMemberQueue());
+  const waitingCount = useWaitingCount();
 
   useFocusEffect(
     useCallback(() => {
@@ -57,7 +58,7 @@ export function PortalScreen() {
     if (portal) return <OffDutyCard duty={duty} portal={portal} />;
     if (!query.error) return <Skeleton className="h-48 rounded-hero" />;
     return (
-      <HeroCard gradient="brand" caption="Your shift could not be loaded" clockTypes={['in']}>
+      <HeroCard gradient="brand" caption="Your shift couldn’t be loaded" clockTypes={['in']}>
         <Text variant="heading" color="white">
           You can still clock in
         </Text>

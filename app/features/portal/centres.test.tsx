@@ -1,4 +1,5 @@
 import {
+  act,
   fireEvent,
   screen,
   waitFor,
@@ -36,8 +37,9 @@ test('saves shortcuts in the order that they were chosen', async () => {
   const { server } = await renderScreen(portalScreens, 'Shortcuts');
   await pressButton('Clear');
 
-  for (const name of ['Bookings', 'Leave'])
-    fireEvent.press(await screen.findByRole('checkbox', { name }));
+  for (const name of ['Bookings', 'Leave']) {
+    await act(async () => fireEvent.press(screen.getByRole('checkbox', { name })));
+  }
   await pressButton('Save shortcuts');
 
   await waitFor(() => expect(server.database.shortcutKeys).toEqual(['Bookings', 'Leave']));

@@ -5,7 +5,7 @@ import { useApi, useApiForm } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { newPasswordSchema } from '../../utils/validation';
 
-const schema = object({
+const SCHEMA = object({
   current_password: string().required('Enter your current password'),
   new_password: newPasswordSchema,
 });
@@ -15,7 +15,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
   const api = useApi();
   const form = useApiForm({
     initialValues: { current_password: '', new_password: '' },
-    schema,
+    schema: SCHEMA,
     submit: (body) => api.put('/auth/password', { body }),
     successMessage: 'Password changed',
     onSuccess: () => navigation.goBack(),

@@ -3,9 +3,8 @@ import { object, string } from 'yup';
 import { ListCard, ListRow, Notice, PasswordField, Screen, SubmitButton } from '../../components';
 import { useApiForm, useMember, useRuntime } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
-import { countWaitingItems } from '../../store/offlineQueue';
 import { formatCount } from '../../utils/format';
-import { useMemberQueue } from '../portal/queries';
+import { useWaitingCount } from '../tracking/useMemberQueue';
 
 const SCHEMA = object({ password: string().required('Enter your password') });
 
@@ -13,7 +12,7 @@ const SCHEMA = object({ password: string().required('Enter your password') });
 export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>) {
   const isAdmin = useMember().role === 'admin';
   const { api, eraseSession } = useRuntime();
-  const waitingCount = countWaitingItems(useMemberQueue());
+  const waitingCount = useWaitingCount();
   const form = useApiForm({
     initialValues: { password: '' },
     schema: SCHEMA,

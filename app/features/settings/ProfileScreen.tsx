@@ -4,13 +4,14 @@ import { object } from 'yup';
 import { ListCard, ListRow, Screen, SubmitButton, Text, TextField } from '../../components';
 import { useApiForm, useMember, useOrganisation, useRuntime } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
+import { joinParts } from '../../utils/text';
 import { createNameSchema } from '../../utils/validation';
 import { PhotoField } from '../files';
 import { describeMember } from '../organisation/describeMember';
 import { MemberAvatar } from '../people/components/MemberAvatar';
 import { PhoneField } from '../people/components/PhoneField';
 
-const schema = object({ name: createNameSchema('Enter your name') });
+const SCHEMA = object({ name: createNameSchema('Enter your name') });
 
 /** Edits the member's name, photo and phone, and shows what HR and admins have set. */
 export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
@@ -19,7 +20,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
   const organisation = useOrganisation();
   const form = useApiForm({
     initialValues: { name: member.name, phone: member.phone, photo_file_id: member.photo_file_id },
-    schema,
+    schema: SCHEMA,
     submit: (body) => api.patch('/me', { body }),
     successMessage: 'Profile saved',
     onSuccess: async (savedMember) => {
@@ -50,9 +51,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
           icon="briefcase-outline"
           tone="violet"
           title={describeMember(member)}
-          subtitle={
-            [member.title, member.department_name].filter(Boolean).join(' · ') || organisation.name
-          }
+          subtitle={joinParts(member.title, member.department_name) || organisation.name}
         />
         <ListRow
           icon="people-outline"

@@ -64,7 +64,7 @@ export function SettingsScreen() {
               hint={
                 isSharing
                   ? 'Your route is recorded while you are clocked in. You, your managers and admins can see it.'
-                  : 'Your route is not recorded. You can still clock in and out.'
+                  : 'Your route isn’t recorded. You can still clock in and out.'
               }
               value={isSharing}
               onChange={setIsSharing}

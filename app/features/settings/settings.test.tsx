@@ -1,15 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import type { Member } from '../../api/schema';
 import {
   createMemoryServer,
   enterText,
   fillForm,
   getCurrentScreenName,
   pressButton,
+  pressRadio,
   renderTab,
 } from '../../../tests/support';
+import type { Member } from '../../api/schema';
 import { settingsScreens } from './routes';
 import { SettingsScreen } from './SettingsScreen';
 
@@ -17,6 +18,12 @@ const PASSWORDS = { 'Current password': 'old password', 'New password': 'new pas
 
 const renderSettings = (member?: Partial<Member>) =>
   renderTab(SettingsScreen, settingsScreens, { server: createMemoryServer(member) });
+
+async function deleteAccount() {
+  await pressButton(/Delete account/);
+  await enterText('Your password', 'old password');
+  await pressButton('Delete my account');
+}
 
 test('shows the saved name after leaving the profile', async () => {
   await renderSettings();
@@ -33,9 +40,7 @@ test('signs out after deleting the account', async () => {
   const { server } = await renderSettings();
   server.handle('post', '/me/delete', () => undefined);
 
-  await pressButton('Delete my account');
-  await enterText('Your password', 'old password');
-  await pressButton('Delete my account');
+  await deleteAccount();
 
   expect(await screen.findByText('Signed out')).toBeOnTheScreen();
   expect(server.getRequests('post', '/me/delete')).toMatchObject([
@@ -50,9 +55,7 @@ test('deleting the account erases the clock records on this phone', async () => 
   const readKeys = async () => (await AsyncStorage.getAllKeys()).join();
   expect(await readKeys()).toContain('daymark.queue');
 
-  await pressButton('Delete my account');
-  await enterText('Your password', 'old password');
-  await pressButton('Delete my account');
+  await deleteAccount();
 
   await waitFor(async () => expect(await readKeys()).not.toContain('daymark.queue'));
 });
@@ -64,9 +67,7 @@ test('deleting the account erases only that member’s chat drafts', async () =>
   const ownKey = `${runtime.sessionStore.getState().member?.id}/thread`;
   draftStore.setState({ [ownKey]: { text: 'Mine' }, 'colleague/thread': { text: 'Theirs' } });
 
-  await pressButton('Delete my account');
-  await enterText('Your password', 'old password');
-  await pressButton('Delete my account');
+  await deleteAccount();
 
   await waitFor(() => expect(Object.keys(draftStore.getState())).toEqual(['colleague/thread']));
 });
@@ -125,7 +126,7 @@ test('offers no location sharing to a member who is not field staff', async () =
 test('applies the chosen theme', async () => {
   await renderSettings();
 
-  await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'Dark' })));
+  await pressRadio('Dark');
 
   expect(screen.getByText('Settings')).toHaveStyle({ color: '#F9FAFB' });
 });

@@ -13,8 +13,7 @@ import {
 } from '../../components';
 import { MapScreen, MapSheet } from '../../components/map/MapScreen';
 import { useStableBounds } from '../../components/map/useStableBounds';
-import { useFormat, useMember, useServices } from '../../hooks';
-import { useTimeValue } from '../../hooks/useTimeValue';
+import { useFormat, useMember, useServices, useTimeValue } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { LOCATION_STATUSES, TRACKING_STATUSES, type StatusStyle } from '../../theme';
 import { addDaysToDate, formatDate } from '../../utils/dates';
@@ -47,7 +46,7 @@ export function RouteScreen({ route: { params } }: ScreenProps<'Route'>) {
   const route = isAccessDenied(query.error) ? undefined : query.data;
   const isLive = useTimeValue((now) => isRouteLive(route, now));
   const shapes = useMemo(() => route && getRouteShapes(route, isLive), [route, isLive]);
-  // Cached data is fitted at once, and the first fresh answer once more.
+  // Cached data is fitted at once, and the first fresh response once more.
   const bounds = useStableBounds(shapes?.bounds ?? null, `${date} ${query.isFetchedAfterMount}`);
 
   const dateSwitcher = (

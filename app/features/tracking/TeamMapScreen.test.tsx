@@ -1,10 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import {
   buildPage,
   createMemoryServer,
   enterText,
   pressButton,
+  pressRadio,
   renderScreen,
 } from '../../../tests/support';
 import type { LocationStatus, Role, TeamLocation } from '../../api/schema';
@@ -55,8 +56,7 @@ test('a cached point older than 15 minutes is not shown as current', async () =>
 
 test('a filter narrows the list and the map', async () => {
   await renderTeamMap(TEAM);
-  const chip = await screen.findByRole('radio', { name: 'No signal 1' });
-  await act(async () => fireEvent.press(chip));
+  await pressRadio('No signal 1');
   expect(screen.queryByText('Ben Kovac')).toBeNull();
   expect(screen.getAllByTestId('map-marker-avatar')).toHaveLength(1);
 });

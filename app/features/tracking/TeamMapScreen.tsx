@@ -13,17 +13,14 @@ import {
   IconButton,
   isAccessDenied,
   ListRow,
-  NotAvailable,
   PagedList,
-  Screen,
   SearchBar,
   Text,
   type EmptyStateProps,
 } from '../../components';
 import { MapScreen, MapSheet } from '../../components/map/MapScreen';
 import { useStableBounds } from '../../components/map/useStableBounds';
-import { useFormat, useMember } from '../../hooks';
-import { useTimeValue } from '../../hooks/useTimeValue';
+import { useFormat, useTimeValue } from '../../hooks';
 import { LOCATION_STATUSES } from '../../theme';
 import { formatCount } from '../../utils/format';
 import { getBounds } from '../../utils/geo';
@@ -33,35 +30,35 @@ import {
   describeLocation,
   getLocationStatus,
   matchesFilter,
-  TEAM_FILTERS,
-  type TeamFilter,
+  LOCATION_FILTERS,
+  type LocationFilter,
 } from './teamLocations';
 import { getTeamMarkers, hasPoint } from './teamMarkers';
 
-const TITLE = 'Team Map';
 const BOUNDS_MARGIN_M = 150;
 const AGE_STEP_MS = 20_000;
 
 const NO_TEAM: EmptyStateProps = {
   icon: 'people-outline',
-  title: 'No one in your team yet',
-  message: 'Members who report to you show here.',
+  title: 'No team yet',
+  message: 'People who report to you show here.',
 };
 const NO_MATCHES: EmptyStateProps = {
   icon: 'search-outline',
   tone: 'grey',
-  title: 'No one matches',
+  title: 'No matches',
   message: 'Try another name or filter.',
 };
 
-function TeamMap() {
+/** The latest position and status of each team member. */
+export function TeamMapScreen() {
   const navigation = useNavigation();
   const format = useFormat();
   const query = useTeamLocations();
   const sheet = useRef<BottomSheet>(null);
   const sheetScrollable = useBottomSheetScrollableCreator();
   const now = useTimeValue((time) => time - (time % AGE_STEP_MS));
-  const [filter, setFilter] = useState<TeamFilter>('all');
+  const [filter, setFilter] = useState<LocationFilter>('all');
   /** Undefined while the search box is hidden. */
   const [search, setSearch] = useState<string>();
   const [clusterIds, setClusterIds] = useState<string[]>();
@@ -81,7 +78,7 @@ function TeamMap() {
     ),
     [filter, search, clusterIds, query.isFetchedAfterMount].join(),
   );
-  const filterOptions = TEAM_FILTERS.map(({ value, label }) => ({
+  const filterOptions = LOCATION_FILTERS.map(({ value, label }) => ({
     value,
     label: `${label} ${team.filter((member) => matchesFilter(member, value, now)).length}`,
   }));
@@ -117,7 +114,7 @@ function TeamMap() {
       }}
       title={
         <Text weight="semibold" role="heading" className="px-4">
-          {TITLE}
+          Team Map
         </Text>
       }
       action={
@@ -167,15 +164,5 @@ function TeamMap() {
         />
       </MapSheet>
     </MapScreen>
-  );
-}
-
-/** The latest position and status of each team member, for managers and admins. */
-export function TeamMapScreen() {
-  if (useMember().role !== 'employee') return <TeamMap />;
-  return (
-    <Screen title={TITLE}>
-      <NotAvailable />
-    </Screen>
   );
 }

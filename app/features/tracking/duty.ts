@@ -15,8 +15,8 @@ import { resolveWithin } from '../../utils/resolveWithin';
 import { createTracker } from './tracker';
 import { createUploader } from './uploader';
 
-/** How long a member waits for the server's answer before the record counts as queued. */
-const ANSWER_TIMEOUT_MS = 3_000;
+/** How long a member waits for the server's response before the record counts as queued. */
+const RESPONSE_TIMEOUT_MS = 3_000;
 
 export interface ClockRequest {
   type: ClockType;
@@ -94,7 +94,7 @@ export function createDuty({
 
     await queue.enqueueItem(memberId, { kind: 'clock', record });
     await tracker.reconcile();
-    await resolveWithin(uploader.flushQueue(), ANSWER_TIMEOUT_MS);
+    await resolveWithin(uploader.flushQueue(), RESPONSE_TIMEOUT_MS);
 
     const { entries } = await queue.readQueue(memberId);
     const entry = entries.find(

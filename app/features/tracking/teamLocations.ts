@@ -5,13 +5,13 @@ import { formatAge } from '../../utils/format';
 import { getVisitName } from './describeVisit';
 import { GAP_THRESHOLD_MS } from './routeGeometry';
 
-export type TeamFilter = 'all' | 'on_duty' | 'no_signal' | 'off_duty';
+export type LocationFilter = 'all' | 'on_duty' | 'no_signal' | 'off_duty';
 
-export const TEAM_FILTERS: { value: TeamFilter; label: string }[] = [
+export const LOCATION_FILTERS: { value: LocationFilter; label: string }[] = [
   { value: 'all', label: 'All' },
   { value: 'on_duty', label: 'On duty' },
   { value: 'no_signal', label: 'No signal' },
-  { value: 'off_duty', label: 'Off' },
+  { value: 'off_duty', label: 'Off duty' },
 ];
 
 function hasCurrentPoint({ point }: TeamLocation, now: number): boolean {
@@ -25,7 +25,7 @@ export function getLocationStatus(member: TeamLocation, now: number): LocationSt
 }
 
 /** `on_duty` covers everyone who is clocked in, tracked or not. */
-export function matchesFilter(member: TeamLocation, filter: TeamFilter, now: number): boolean {
+export function matchesFilter(member: TeamLocation, filter: LocationFilter, now: number): boolean {
   if (filter === 'all') return true;
   const status = getLocationStatus(member, now);
   return filter === 'on_duty' ? status !== 'off_duty' : status === filter;

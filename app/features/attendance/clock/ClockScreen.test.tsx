@@ -13,7 +13,7 @@ import {
 } from '../../../../tests/support';
 import type { ClockType } from '../../../api/schema';
 import { applyOffset } from '../../../utils/geo';
-import { trackingScreens } from '../../tracking/routes';
+import { attendanceScreens } from '../routes';
 
 const SITE = buildSite();
 const FAR_POSITION = applyOffset(SITE, { x: 2_000, y: 0 });
@@ -39,7 +39,7 @@ async function renderClock({
   server.database.rule.require_geofence = isGeofenceRequired;
   const services = createDevServices('http://memory.test', server.adapter);
   await arrange?.(services.location);
-  const context = await renderScreen(trackingScreens, 'Clock', {
+  const context = await renderScreen(attendanceScreens, 'Clock', {
     server,
     services,
     params: { type },

@@ -6,12 +6,13 @@ import { useStableBounds } from '../../../components/map/useStableBounds';
 import type { ScreenProps } from '../../../navigation/types';
 import type { MapMarker } from '../../../services/map';
 import { getBounds } from '../../../utils/geo';
-import { useDutyState, usePortal } from '../../portal/queries';
+import { usePortal } from '../../portal/queries';
 import { useLocationAccess } from '../../tracking/useLocationAccess';
 import { ClockHeading } from './components/ClockHeading';
 import { ClockPanel } from './components/ClockPanel';
 import { PositionRow } from './components/PositionRow';
 import { checkGeofence, getGeofenceSites, isGeofenceRequired } from './geofence';
+import { useDutyState } from './useDutyState';
 import { usePosition } from './usePosition';
 
 const INITIAL_PANEL_HEIGHT = 300;

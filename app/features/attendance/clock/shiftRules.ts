@@ -1,21 +1,31 @@
 import type { ClockType, Shift } from '../../../api/schema';
 
 const MINUTE_MS = 60_000;
-const SHIFT_WINDOW_LEAD_MS = 4 * 60 * MINUTE_MS;
+const SHIFT_WINDOW_MARGIN_MS = 4 * 60 * MINUTE_MS;
+
+/** Whether a clock-in at `time` can belong to `shift`: from 4 hours before its start to its end. */
+export function isInShiftWindow({ starts_at, ends_at }: Shift, time: number): boolean {
+  return time >= Date.parse(starts_at) - SHIFT_WINDOW_MARGIN_MS && time <= Date.parse(ends_at);
+}
 
 /** The shift that a clock-in at `time` belongs to: the one whose window holds it, or that of `date`. */
 export function findShift(shifts: Shift[], time: number, date: string): Shift | undefined {
   const getStartDistance = (shift: Shift) => Math.abs(Date.parse(shift.starts_at) - time);
   const [nearestShift] = shifts
-    .filter(
-      ({ starts_at, ends_at }) =>
-        time >= Date.parse(starts_at) - SHIFT_WINDOW_LEAD_MS && time <= Date.parse(ends_at),
-    )
+    .filter((shift) => isInShiftWindow(shift, time))
     .sort((first, second) => getStartDistance(first) - getStartDistance(second));
   return nearestShift ?? shifts.find((shift) => shift.date === date);
 }
 
-export interface Punctuality {
+/** The shift that an unpaired clock-out at `time` belongs to: from its start to 4 hours past its end. */
+export function findClockOutShift(shifts: Shift[], time: number): Shift | undefined {
+  return shifts.findLast(
+    ({ starts_at, ends_at }) =>
+      time > Date.parse(starts_at) && time <= Date.parse(ends_at) + SHIFT_WINDOW_MARGIN_MS,
+  );
+}
+
+interface Punctuality {
   status: 'normal' | 'late' | 'early';
   /** From the shift's start or to its end, rounded up. */
   minutes: number;

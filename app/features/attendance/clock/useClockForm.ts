@@ -6,6 +6,7 @@ import { showToast } from '../../../components';
 import { useApiForm, useRuntime } from '../../../hooks';
 import type { LocationFix } from '../../../services/location';
 import type { Refusal } from '../../../store/queueStorage';
+import { CLOCK_TYPES } from '../clockTypes';
 import { checkGeofence } from './geofence';
 
 const OUTSIDE_SITE = { code: 'outside_site', message: 'Outside site' };
@@ -15,7 +16,7 @@ const LOCATION_REQUIRED = {
 };
 const NO_FIX = {
   code: 'no_fix',
-  message: 'Your location could not be found. You can clock in without it.',
+  message: 'Your location couldn’t be found. You can clock in without it.',
 };
 const CANCELLED = { code: 'cancelled', message: 'Nothing was saved. Try again.' };
 
@@ -60,10 +61,8 @@ export function useClockForm(options: ClockFormOptions) {
       return outcome.status;
     },
     onSuccess(status) {
-      const confirmation = type === 'in' ? 'Clocked in' : 'Clocked out';
-      showToast(
-        status === 'queued' ? `${confirmation}. It will upload when you reconnect.` : confirmation,
-      );
+      const { title } = CLOCK_TYPES[type];
+      showToast(status === 'queued' ? `${title}. It will upload when you reconnect.` : title);
       if (navigation.isFocused()) navigation.goBack();
     },
   });

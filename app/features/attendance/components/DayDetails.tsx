@@ -7,6 +7,8 @@ import type { ZonedFormat } from '../../../utils/dates';
 import { formatDuration } from '../../../utils/format';
 import { joinParts } from '../../../utils/text';
 import { describeShift } from '../../scheduling/shiftHours';
+import { formatShiftName } from '../clock/shiftRules';
+import { CLOCK_TYPES } from '../clockTypes';
 import {
   describeGrace,
   describeLeave,
@@ -16,15 +18,13 @@ import {
   isOnDuty,
   listWarningFlags,
 } from '../describeDay';
+import { FigureRow } from './FigureRow';
 
 function toTimelineItem(record: ClockRecord, date: string, format: ZonedFormat): TimelineItem {
   const { correction, device_at } = record;
-  const isClockIn = record.type === 'in';
   return {
+    ...CLOCK_TYPES[record.type],
     id: record.id,
-    icon: isClockIn ? 'log-in-outline' : 'log-out-outline',
-    tone: isClockIn ? 'green' : 'blue',
-    title: isClockIn ? 'Clocked in' : 'Clocked out',
     subtitle: joinParts(
       formatRecordTime(record.at, date, format),
       record.in_fence && record.site_name,
@@ -59,8 +59,13 @@ function listTimelineItems(
     .map((record): TimelineItem => {
       const item = toTimelineItem(record, date, format);
       if (records.includes(record)) return item;
-      const subtitle = `${item.subtitle} · no longer counts`;
-      return { ...item, tone: 'grey', title: `Replaced clock-${record.type}`, subtitle };
+      return {
+        ...item,
+        icon: 'swap-horizontal-outline',
+        tone: 'grey',
+        title: `Replaced clock-${record.type}`,
+        subtitle: joinParts(item.subtitle, 'no longer counts'),
+      };
     });
 }
 
@@ -72,18 +77,7 @@ function DayFigures({ day }: { day: AttendanceDay }) {
     { label: 'Late', value: formatDuration(day.late_min) },
     { label: 'Left early', value: formatDuration(day.early_min) },
   ];
-  return (
-    <View className="flex-row rounded-control bg-raised px-1 py-3">
-      {figures.map(({ label, value }) => (
-        <View key={label} accessible className="flex-1 items-center">
-          <Text variant="section" weight="bold" isTabular className="text-center">
-            {value}
-          </Text>
-          <Text variant="secondary">{label}</Text>
-        </View>
-      ))}
-    </View>
-  );
+  return <FigureRow figures={figures} />;
 }
 
 /** Explains a day: its status, leave, overtime, shift, grace, records and corrections. */
@@ -124,7 +118,7 @@ export function DayDetails({ day }: { day: AttendanceDay }) {
         >
           <ListRow
             icon="calendar-outline"
-            title={shift.name}
+            title={formatShiftName(shift)}
             subtitle={`${describeShift(shift, format)}\n${describeGrace(shift)}`}
           />
         </View>

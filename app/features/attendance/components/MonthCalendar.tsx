@@ -1,5 +1,5 @@
 import type { AttendanceDay } from '../../../api/schema';
-import { MonthGrid, type DayMark } from '../../../components/MonthGrid';
+import { MonthGrid, type DayMark } from '../../../components';
 import { ATTENDANCE_STATUSES } from '../../../theme';
 import { STATUS_ICONS } from '../statusIcons';
 

@@ -17,8 +17,9 @@ import {
 } from '../../../components';
 import { useFormat } from '../../../hooks';
 import { formatDate } from '../../../utils/dates';
-import { getText, type KindFormProps, type RequestData } from '../../workflow/kindDefinition';
 import { describeShift } from '../../scheduling/shiftHours';
+import { getText, type KindFormProps, type RequestData } from '../../workflow/kindDefinition';
+import { formatShiftName } from '../clock/shiftRules';
 import { formatRecordTime } from '../describeDay';
 import { useOwnDay } from '../queries';
 import { getCorrectionData, resolveClockIn, resolveClockOut } from './prefill';
@@ -104,7 +105,7 @@ function RecordFields({
       <Notice
         icon="calendar-outline"
         message={
-          shift ? `${shift.name} · ${describeShift(shift, format)}` : 'No shift was scheduled.'
+          shift ? `${formatShiftName(shift)} · ${describeShift(shift, format)}` : 'No shift was scheduled.'
         }
         action={
           canSuggest

@@ -1,7 +1,8 @@
 import type { AttendanceDay } from '../../../api/schema';
-import { DateField, Notice, Text, TextField } from '../../../components';
+import { DateField, Notice, TextField } from '../../../components';
 import { formatDuration } from '../../../utils/format';
 import { getText, type KindFormProps, type RequestData } from '../../workflow/kindDefinition';
+import { MinutesField } from '../components/MinutesField';
 import { useOwnDay } from '../queries';
 import { getExtraMinutes } from './prefill';
 
@@ -47,20 +48,13 @@ export function OvertimeFields({ content, bindText }: KindFormProps) {
           action={extraMinutes > 0 && extraMinutes !== minutes ? suggestion : undefined}
         />
       )}
-      <TextField
+      <MinutesField
         {...minutesField}
         label="Extra time"
         hint={
           minutes === undefined
             ? undefined
             : `${formatDuration(minutes)} goes on your timesheet once approved.`
-        }
-        inputMode="numeric"
-        selectTextOnFocus
-        trailing={
-          <Text color="muted" className="pr-3.5">
-            minutes
-          </Text>
         }
       />
       <TextField {...bindText('reason')} label="Reason (optional)" multiline />

@@ -1,6 +1,6 @@
 import { buildAttendanceDay, buildClockRecord, buildShift } from '../../../../dev/memory-server';
 import { createZonedFormat } from '../../../utils/dates';
-import { getCorrectionData, getExtraMinutes, resolveClockIn, resolveClockOut } from './prefill';
+import { getCorrectionData, getExtraMinutes, getRecordCorrectionData, resolveClockIn, resolveClockOut } from './prefill';
 
 const DATE = '2027-01-21';
 /** 22:00 to 06:00 in Dubai. */
@@ -70,6 +70,15 @@ describe('getCorrectionData', () => {
     });
 
     expect(getCorrectionData(day, afterShift).clock_in_at).toBe('2027-01-21T22:00:00.000Z');
+  });
+});
+
+test('a correction for a clock-out after a night shift has the date of the shift', () => {
+  const at = '2027-01-22T02:10:00Z';
+
+  expect(getRecordCorrectionData({ type: 'out', at }, [shift], '2027-01-22')).toEqual({
+    date: DATE,
+    clock_out_at: at,
   });
 });
 

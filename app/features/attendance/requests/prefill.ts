@@ -1,8 +1,9 @@
-import type { AttendanceDay, Shift } from '../../../api/schema';
+import type { AttendanceDay, ClockRecord, Shift } from '../../../api/schema';
 import { addDaysToDate, type ZonedFormat } from '../../../utils/dates';
+import { findClockOutShift, findShift, isInShiftWindow } from '../clock/shiftRules';
 
 /** The built-in fields of a correction, apart from its reason. An empty time adds no record. */
-export type CorrectionData = {
+type CorrectionData = {
   date: string;
   clock_in_at: string;
   clock_out_at: string;
@@ -10,8 +11,6 @@ export type CorrectionData = {
 };
 
 const MINUTE_MS = 60_000;
-/** A clock-in this long before a shift's start belongs to that shift. */
-const EARLY_WINDOW_MS = 4 * 60 * MINUTE_MS;
 
 /** The part of the day's shift that a half day of leave does not excuse, in epoch milliseconds. */
 function getExpectedSpan({ shift, leave = [] }: AttendanceDay) {
@@ -63,6 +62,18 @@ export function getCorrectionData(day: AttendanceDay, now: number): CorrectionDa
   };
 }
 
+/** A correction that adds a record made on `calendarDate`. A night shift keeps its own date. */
+export function getRecordCorrectionData(
+  { type, at }: Pick<ClockRecord, 'type' | 'at'>,
+  shifts: Shift[],
+  calendarDate: string,
+): Partial<CorrectionData> {
+  const time = Date.parse(at);
+  return type === 'in'
+    ? { date: findShift(shifts, time, calendarDate)?.date ?? calendarDate, clock_in_at: at }
+    : { date: findClockOutShift(shifts, time)?.date ?? calendarDate, clock_out_at: at };
+}
+
 /** The instant of a clock-in at `time` on the work date `date`. A night shift spans two dates. */
 export function resolveClockIn(
   time: string,
@@ -70,14 +81,11 @@ export function resolveClockIn(
   shift: Shift | undefined,
   format: ZonedFormat,
 ): string {
-  const isInShiftWindow = (at: string) =>
-    shift !== undefined &&
-    Date.parse(at) >= Date.parse(shift.starts_at) - EARLY_WINDOW_MS &&
-    Date.parse(at) <= Date.parse(shift.ends_at);
   const candidates = [0, 1, -1].map((offset) =>
     format.toInstant(addDaysToDate(date, offset), time),
   );
-  return candidates.find(isInShiftWindow) ?? format.toInstant(date, time);
+  const match = shift && candidates.find((at) => isInShiftWindow(shift, Date.parse(at)));
+  return match ?? format.toInstant(date, time);
 }
 
 /** The first instant after `clockInAt` whose time of day is `time`. */

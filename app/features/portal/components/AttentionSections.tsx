@@ -4,8 +4,8 @@ import { TaskRow } from '../../projects/components/TaskRow';
 import { OpportunityRow } from '../../sales/components/OpportunityRow';
 import { VisitNotePrompt } from '../../sales/components/VisitNotePrompt';
 import { RequestRow } from '../../workflow/components/RequestRow';
-import { MessageMatchRow } from './MessageMatchRow';
 import { CollapsibleSection } from './CollapsibleSection';
+import { MessageMatchRow } from './MessageMatchRow';
 
 /** What needs the member, by kind. */
 export function AttentionSections({ attention }: { attention: Attention }) {

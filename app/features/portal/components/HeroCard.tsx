@@ -7,7 +7,9 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import type { ClockType } from '../../../api/schema';
 import { Icon, Text, type IconName } from '../../../components';
 import { FILLS, GRADIENTS } from '../../../theme';
+import { CLOCK_TYPES } from '../../attendance/clockTypes';
 
+/** A status on a `HeroCard`. */
 export function HeroPill({ label, icon }: { label: string; icon?: IconName }) {
   return (
     <View className="flex-row items-center gap-1 rounded-full bg-black/20 px-2.5 py-1">
@@ -19,25 +21,21 @@ export function HeroPill({ label, icon }: { label: string; icon?: IconName }) {
   );
 }
 
-const CLOCK_ACTIONS = {
-  in: { label: 'Clock in', icon: 'log-in-outline', tone: 'blue' },
-  out: { label: 'Clock out', icon: 'log-out-outline', tone: 'green' },
-} as const;
-
 /** White in both schemes, so its text takes the light scheme's colour. */
 function ClockButton({ type }: { type: ClockType }) {
   const navigation = useNavigation();
-  const { label, icon, tone } = CLOCK_ACTIONS[type];
+  const { actionLabel, icon } = CLOCK_TYPES[type];
+  const color = type === 'in' ? FILLS.blue : FILLS.green;
   return (
     <Pressable
       role="button"
-      aria-label={label}
+      aria-label={actionLabel}
       onPress={() => navigation.navigate('Clock', { type })}
       className="min-h-[52px] flex-1 flex-row items-center justify-center gap-2 rounded-control bg-white px-2 active:opacity-80"
     >
-      <Ionicons name={icon} size={20} color={FILLS[tone]} aria-hidden />
-      <Text variant="section" className="shrink" style={{ color: FILLS[tone] }}>
-        {label}
+      <Ionicons name={icon} size={20} color={color} aria-hidden />
+      <Text variant="section" className="shrink" style={{ color }}>
+        {actionLabel}
       </Text>
     </Pressable>
   );

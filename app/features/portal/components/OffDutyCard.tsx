@@ -2,12 +2,12 @@ import { View } from 'react-native';
 
 import type { Portal, Shift } from '../../../api/schema';
 import { Icon, Text, type IconName } from '../../../components';
-import { useFormat } from '../../../hooks';
-import { useTimeValue } from '../../../hooks/useTimeValue';
+import { useFormat, useTimeValue } from '../../../hooks';
 import { formatDate, type ZonedFormat } from '../../../utils/dates';
 import { formatAge, formatDuration } from '../../../utils/format';
+import { joinParts } from '../../../utils/text';
+import type { DutyState } from '../../attendance/clock/dutyState';
 import { formatShiftName } from '../../attendance/clock/shiftRules';
-import type { DutyState } from '../dutyState';
 import { HeroCard, HeroPill } from './HeroCard';
 
 interface OffDutyCardProps {
@@ -44,7 +44,7 @@ function getCardText(
     return {
       caption: `Clocked out at ${format.formatTime(clockOut.at)}`,
       headline: workedMin > 0 ? formatDuration(workedMin) : 'Off duty',
-      detail: [workedMin > 0 && 'Worked today', shiftTimes].filter(Boolean).join(' · '),
+      detail: joinParts(workedMin > 0 && 'Worked today', shiftTimes),
     };
   }
   if (shiftTimes) {
@@ -65,6 +65,7 @@ function getCardText(
   };
 }
 
+/** The shift card before a clock-in and after a clock-out. */
 export function OffDutyCard(props: OffDutyCardProps) {
   const { shift, clockOut, overdueClockIn } = props.duty;
   const format = useFormat();
@@ -90,7 +91,7 @@ export function OffDutyCard(props: OffDutyCardProps) {
       ) : null}
       {overdueClockIn && (
         <Text variant="label" color="white" className="mt-2">
-          You have not clocked out since {format.formatDateTime(overdueClockIn.at)}.
+          You haven’t clocked out since {format.formatDateTime(overdueClockIn.at)}.
         </Text>
       )}
     </HeroCard>

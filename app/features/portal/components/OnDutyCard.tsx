@@ -3,8 +3,7 @@ import { useStore } from 'zustand';
 
 import type { Shift } from '../../../api/schema';
 import { ProgressBar, Text } from '../../../components';
-import { useFormat, useMember, useRuntime } from '../../../hooks';
-import { useTimeValue } from '../../../hooks/useTimeValue';
+import { useFormat, useMember, useRuntime, useTimeValue } from '../../../hooks';
 import { formatDuration } from '../../../utils/format';
 import { useDistanceFormat } from '../../expenses/useDistanceFormat';
 import { getDeviceTime, type KnownClockRecord } from '../../tracking/latestRecord';
@@ -35,6 +34,7 @@ interface OnDutyCardProps {
   distanceM: number;
 }
 
+/** The shift card between a clock-in and its clock-out. */
 export function OnDutyCard({ clockIn, shift, distanceM }: OnDutyCardProps) {
   const { formatTime } = useFormat();
   const formatDistance = useDistanceFormat();

@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useWindowDimensions, View } from 'react-native';
 
 import { IconButton, Text } from '../../../components';
-import { useFormat, useMember } from '../../../hooks';
-import { useTimeValue } from '../../../hooks/useTimeValue';
+import { useFormat, useMember, useTimeValue } from '../../../hooks';
 import { formatDate } from '../../../utils/dates';
 import { InboxButton } from '../../notifications/components/InboxButton';
 import { MemberAvatar } from '../../people/components/MemberAvatar';

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import type { Shift } from '../../../api/schema';
 import { Button, Card, Notice, showErrorToast } from '../../../components';
 import { useFormat, useMember, useRuntime } from '../../../hooks';
-import { createCorrectionData } from '../correctionData';
-import { useMemberQueue } from '../queries';
+import { getRecordCorrectionData } from '../../attendance/requests/prefill';
+import { useMemberQueue } from '../../tracking/useMemberQueue';
 
 /** The queued clock records that the server refused, each until the member dismisses it. */
 export function RefusedRecords({ shifts }: { shifts: Shift[] }) {
@@ -18,14 +18,14 @@ export function RefusedRecords({ shifts }: { shifts: Shift[] }) {
   function dismissRecord(recordId: string) {
     duty
       .dismissRefusal(member.id, recordId)
-      .catch(() => showErrorToast('That could not be dismissed. Try again.'));
+      .catch(() => showErrorToast('That couldn’t be dismissed. Try again.'));
   }
 
   return refusedEntries.map(({ record, refusal }) => (
     <Card key={record.id} className="gap-3">
       <Notice
         tone="red"
-        message={`Your clock-${record.type} of ${formatDateTime(record.at)} was not accepted: ${refusal.message}`}
+        message={`Your clock-${record.type} of ${formatDateTime(record.at)} wasn’t accepted: ${refusal.message}`}
       />
       <View className="flex-row flex-wrap justify-end gap-x-4 gap-y-2">
         <Button label="Dismiss" variant="text" isCompact onPress={() => dismissRecord(record.id)} />
@@ -35,7 +35,7 @@ export function RefusedRecords({ shifts }: { shifts: Shift[] }) {
           onPress={() =>
             navigation.navigate('RequestForm', {
               kind: 'correction',
-              initialData: createCorrectionData(record, shifts, toDate(record.at)),
+              initialData: getRecordCorrectionData(record, shifts, toDate(record.at)),
             })
           }
         />

@@ -4,8 +4,8 @@ import { PersonRow } from '../../people/components/PersonRow';
 import { TaskRow } from '../../projects/components/TaskRow';
 import { CustomerRow } from '../../sales/components/CustomerRow';
 import { RequestRow } from '../../workflow/components/RequestRow';
-import { MessageMatchRow } from './MessageMatchRow';
 import { CollapsibleSection } from './CollapsibleSection';
+import { MessageMatchRow } from './MessageMatchRow';
 
 /** The matches of a search, by kind. */
 export function SearchSections({ results }: { results: SearchResults }) {

@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { Pressable, View } from 'react-native';
 
 import type { TeamSummary } from '../../../api/schema';
-import { Icon, Text, TotalTiles } from '../../../components';
+import { Icon, Notice, Text, TotalTiles } from '../../../components';
 import { ATTENDANCE_STATUSES, PRESENCES } from '../../../theme';
-import { formatCount } from '../../../utils/format';
-import { OnLeaveRow } from './OnLeaveRow';
+import { formatCount, formatNumber } from '../../../utils/format';
 
 /** Today's counts for a manager. It opens the team's attendance. */
 export function TeamSummaryCard({ team }: { team: TeamSummary }) {
@@ -30,7 +29,7 @@ export function TeamSummaryCard({ team }: { team: TeamSummary }) {
         <Icon name="chevron-forward" size={18} color="muted" />
       </View>
       <TotalTiles totals={totals} />
-      {team.leave_count > 0 && <OnLeaveRow leaveCount={team.leave_count} />}
+      {team.leave_count > 0 && <Notice tone="violet" icon="sunny-outline" message={`${formatNumber(team.leave_count)} on leave`} />}
     </Pressable>
   );
 }

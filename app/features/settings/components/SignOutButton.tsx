@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
 import { Button, useConfirm } from '../../../components';
-import { useMember, useRuntime } from '../../../hooks';
-import { countWaitingItems, EMPTY_QUEUE } from '../../../store/offlineQueue';
+import { useRuntime } from '../../../hooks';
 import { formatCount } from '../../../utils/format';
+import { useWaitingCount } from '../../tracking/useMemberQueue';
 
 function describeSignOut(waitingCount: number, isTracking: boolean): string {
   if (waitingCount > 0) {
@@ -17,22 +17,18 @@ function describeSignOut(waitingCount: number, isTracking: boolean): string {
 /** Signs out after a confirmation that names what is still queued. It also works offline. */
 export function SignOutButton() {
   const { duty, signOut } = useRuntime();
-  const member = useMember();
+  const waitingCount = useWaitingCount();
   const confirm = useConfirm();
   const [isSigningOut, setIsSigningOut] = useState(false);
 
   async function handlePress() {
-    const waitingCount = countWaitingItems(duty.queueStore.getState()[member.id] ?? EMPTY_QUEUE);
-    const message = describeSignOut(waitingCount, duty.trackerStore.getState().isTracking);
-    if (
-      !(await confirm({
-        title: 'Sign out?',
-        message,
-        confirmLabel: 'Sign out',
-        isDestructive: true,
-      }))
-    )
-      return;
+    const isConfirmed = await confirm({
+      title: 'Sign out?',
+      message: describeSignOut(waitingCount, duty.trackerStore.getState().isTracking),
+      confirmLabel: 'Sign out',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
     setIsSigningOut(true);
     await signOut();
   }

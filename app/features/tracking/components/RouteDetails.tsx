@@ -1,5 +1,3 @@
-import { View } from 'react-native';
-
 import type { ClockRecord, Route, Visit, VisitType } from '../../../api/schema';
 import {
   EmptyState,
@@ -13,6 +11,8 @@ import { useFormat } from '../../../hooks';
 import type { ZonedFormat } from '../../../utils/dates';
 import { formatDuration, formatNumber } from '../../../utils/format';
 import { joinParts } from '../../../utils/text';
+import { CLOCK_TYPES } from '../../attendance/clockTypes';
+import { FigureRow } from '../../attendance/components/FigureRow';
 import { ClaimMileageButton } from '../../expenses/components/ClaimMileageButton';
 import { useDistanceFormat } from '../../expenses/useDistanceFormat';
 import { getVisitName } from '../describeVisit';
@@ -41,13 +41,10 @@ function toVisitEvent(visit: Visit, index: number, format: ZonedFormat): RouteEv
 }
 
 function toRecordEvent(record: ClockRecord, format: ZonedFormat): RouteEvent {
-  const isClockIn = record.type === 'in';
   return {
+    ...CLOCK_TYPES[record.type],
     id: record.id,
     at: record.at,
-    icon: isClockIn ? 'log-in-outline' : 'log-out-outline',
-    tone: isClockIn ? 'green' : 'red',
-    title: isClockIn ? 'Clocked in' : 'Clocked out',
     subtitle: joinParts(format.formatTime(record.at), record.in_fence && record.site_name),
     detail: record.note ? <Text variant="secondary">“{record.note}”</Text> : undefined,
   };
@@ -88,17 +85,7 @@ function getRouteEvents(route: Route, isOwn: boolean, format: ZonedFormat): Rout
   return events.sort((first, second) => Date.parse(first.at) - Date.parse(second.at));
 }
 
-function Total({ label, value }: { label: string; value: string }) {
-  return (
-    <View accessible className="shrink grow items-center">
-      <Text variant="title" weight="bold" isTabular className="text-center">
-        {value}
-      </Text>
-      <Text variant="secondary">{label}</Text>
-    </View>
-  );
-}
-
+/** Whether the day has a clock record or a track session. */
 export function hasActivity({ records, sessions }: Route): boolean {
   return records.length > 0 || sessions.length > 0;
 }
@@ -122,11 +109,13 @@ export function RouteDetails({ route, isOwn }: { route: Route; isOwn: boolean })
   return (
     <>
       {hasSessions && (
-        <View className="flex-row rounded-control bg-raised px-2 py-3">
-          <Total label="Distance" value={formatDistance(route.distance_m)} />
-          <Total label="Duration" value={formatDuration(route.duration_s / 60)} />
-          <Total label="Stops" value={formatNumber(route.visits.length)} />
-        </View>
+        <FigureRow
+          figures={[
+            { label: 'Distance', value: formatDistance(route.distance_m) },
+            { label: 'Duration', value: formatDuration(route.duration_s / 60) },
+            { label: 'Stops', value: formatNumber(route.visits.length) },
+          ]}
+        />
       )}
       {route.can_claim_mileage && <ClaimMileageButton date={route.date} />}
       {!hasSessions && (

@@ -5,7 +5,7 @@ import { useLocationAccess } from '../useLocationAccess';
 import { useSetupStep } from '../useSetupStep';
 import { TrackingSetupSheet } from './TrackingSetupSheet';
 
-/** Tells a field member on duty that their route is not being recorded, and helps to fix it. */
+/** Tells a field member on duty that their route isn’t being recorded, and helps to fix it. */
 export function TrackingOffNotice() {
   const locationAccess = useLocationAccess();
   const step = useSetupStep(locationAccess.access);
@@ -19,7 +19,7 @@ export function TrackingOffNotice() {
         <Notice
           tone="amber"
           icon="navigate-outline"
-          message="Your route is not being recorded."
+          message="Your route isn’t being recorded."
           action={{ label: 'Turn on tracking', onPress: () => setIsOpen(true) }}
         />
       )}

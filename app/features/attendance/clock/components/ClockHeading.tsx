@@ -2,8 +2,7 @@ import { View } from 'react-native';
 
 import type { ClockType, Shift } from '../../../../api/schema';
 import { Badge, Text } from '../../../../components';
-import { useFormat } from '../../../../hooks';
-import { useTimeValue } from '../../../../hooks/useTimeValue';
+import { useFormat, useTimeValue } from '../../../../hooks';
 import { ATTENDANCE_STATUSES } from '../../../../theme';
 import { formatDuration } from '../../../../utils/format';
 import { formatShiftName, getPunctuality } from '../shiftRules';

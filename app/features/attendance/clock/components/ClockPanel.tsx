@@ -8,6 +8,7 @@ import { FLOATING_SHADOW } from '../../../../theme';
 import { TrackingSetupSheet } from '../../../tracking/components/TrackingSetupSheet';
 import type { LocationAccessState } from '../../../tracking/useLocationAccess';
 import { useSetupStep } from '../../../tracking/useSetupStep';
+import { CLOCK_TYPES } from '../../clockTypes';
 import { useClockForm } from '../useClockForm';
 import type { PositionState } from '../usePosition';
 
@@ -62,7 +63,7 @@ export function ClockPanel({
     },
   });
   const note = form.bindField('note');
-  const label = type === 'in' ? 'Clock in' : 'Clock out';
+  const { actionLabel, icon } = CLOCK_TYPES[type];
 
   function clockInWithoutTracking() {
     setIsSetupOpen(false);
@@ -87,7 +88,7 @@ export function ClockPanel({
               <Notice
                 tone="amber"
                 icon="navigate-outline"
-                message="Your route will not be recorded."
+                message="Your route won’t be recorded."
                 action={{ label: 'Turn on tracking', onPress: () => setIsSetupOpen(true) }}
               />
             )}
@@ -104,8 +105,8 @@ export function ClockPanel({
         </ScrollView>
         {form.error && <Notice tone="red" message={form.error} />}
         <Button
-          label={isWithoutLocation ? `${label} without location` : label}
-          icon={type === 'in' ? 'log-in-outline' : 'log-out-outline'}
+          label={isWithoutLocation ? `${actionLabel} without location` : actionLabel}
+          icon={icon}
           isLoading={form.isSubmitting}
           onPress={form.submit}
         />

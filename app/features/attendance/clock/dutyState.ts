@@ -1,7 +1,7 @@
-import type { Portal, Shift } from '../../api/schema';
-import type { MemberQueue } from '../../store/queueStorage';
-import { findShift } from '../attendance/clock/shiftRules';
-import { getDeviceTime, getLatestRecord, type KnownClockRecord } from '../tracking/latestRecord';
+import type { Portal, Shift } from '../../../api/schema';
+import type { MemberQueue } from '../../../store/queueStorage';
+import { getDeviceTime, getLatestRecord, type KnownClockRecord } from '../../tracking/latestRecord';
+import { findShift } from './shiftRules';
 
 const HOUR_MS = 3_600_000;
 const ON_DUTY_LIMIT_MS = 16 * HOUR_MS;
@@ -26,7 +26,7 @@ interface DutyStateInput {
   getDate: (time: number) => string;
 }
 
-/** Merges the server's last answer, which may be days old, with the offline queue. */
+/** Merges the server's last response, which may be days old, with the offline queue. */
 export function getDutyState({ portal, queue, now, getDate }: DutyStateInput): DutyState {
   const findShiftAt = (time: number) => findShift(portal.shifts, time, getDate(time));
   const shift = findShiftAt(now);

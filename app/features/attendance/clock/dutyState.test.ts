@@ -1,6 +1,6 @@
-import { buildClockRecord, buildShift } from '../../../dev/memory-server/fixtures';
-import type { ClockRecord } from '../../api/schema';
-import { EMPTY_QUEUE } from '../../store/offlineQueue';
+import { buildClockRecord, buildShift } from '../../../../dev/memory-server/fixtures';
+import type { ClockRecord } from '../../../api/schema';
+import { EMPTY_QUEUE } from '../../../store/offlineQueue';
 import { getDutyState } from './dutyState';
 
 const SHIFT = buildShift();
