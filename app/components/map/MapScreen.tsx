@@ -20,12 +20,21 @@ interface MapScreenProps extends PropsWithChildren {
   /** Shown in a pill between the back button and `action`. */
   title?: ReactNode;
   action?: ReactNode;
+  /** Follows "Offline" in the banner. */
+  offlineDetail?: string;
   /** The height that `children` cover. Defaults to that of a resting `MapSheet`. */
   coveredHeight?: number;
 }
 
 /** A full-screen map with floating controls. `children` lie over its lower part. */
-export function MapScreen({ map, title, action, coveredHeight, children }: MapScreenProps) {
+export function MapScreen({
+  map,
+  title,
+  action,
+  offlineDetail,
+  coveredHeight,
+  children,
+}: MapScreenProps) {
   const { MapView } = useServices();
   const { top } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
@@ -56,7 +65,7 @@ export function MapScreen({ map, title, action, coveredHeight, children }: MapSc
           <View className="w-11">{action}</View>
         </View>
         <View className="rounded-control bg-surface">
-          <OfflineBanner />
+          <OfflineBanner detail={offlineDetail} />
         </View>
       </View>
       {children}

@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { Text, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 
 import type { MarkerAppearance } from '../../services/map';
 import { COLORS, FILLS, FONTS } from '../../theme';
@@ -11,26 +11,12 @@ const MARKER_SIZE = 44;
 /** Twice the pin's height, so that its tip is at the centre. */
 const PIN_MARKER_SIZE = 80;
 
-// Map markers render outside the app's view tree on Android, so these use no theme classes.
 function Disc({ size, color, text }: { size: number; color: string; text?: string }) {
+  const shape = { width: size, height: size, borderRadius: size / 2, backgroundColor: color };
   return (
-    <View
-      style={{
-        width: size,
-        height: size,
-        borderRadius: size / 2,
-        borderWidth: 3,
-        borderColor: white,
-        backgroundColor: color,
-        alignItems: 'center',
-        justifyContent: 'center',
-      }}
-    >
+    <View style={[styles.centred, styles.disc, shape]}>
       {text !== undefined && (
-        <Text
-          allowFontScaling={false}
-          style={{ color: white, fontFamily: FONTS.bold, fontSize: 12 }}
-        >
+        <Text allowFontScaling={false} style={styles.text}>
           {text}
         </Text>
       )}
@@ -62,7 +48,7 @@ function renderSymbol(marker: MarkerAppearance) {
     case 'cluster':
       return <Disc size={MARKER_SIZE} color={primary} text={`+${marker.count}`} />;
     case 'pin':
-      return <Ionicons name="location" size={40} color={primary} style={{ marginBottom: 36 }} />;
+      return <Ionicons name="location" size={40} color={primary} style={styles.pin} />;
   }
 }
 
@@ -75,33 +61,37 @@ export function getMarkerSize({ kind }: MarkerAppearance): number {
 export function MarkerSymbol({ marker }: { marker: MarkerAppearance }) {
   const size = getMarkerSize(marker);
   return (
-    <View style={{ width: size, height: size, alignItems: 'center', justifyContent: 'center' }}>
-      {renderSymbol(marker)}
+    <View style={[styles.centred, { width: size, height: size }]}>{renderSymbol(marker)}</View>
+  );
+}
+
+/** The label of a circle or a polyline. It is drawn above its position, clear of the shape. */
+export function MapLabel({ text }: { text: string }) {
+  return (
+    <View style={styles.labelFrame}>
+      <View style={styles.label}>
+        <Text allowFontScaling={false} numberOfLines={1} style={styles.text}>
+          {text}
+        </Text>
+      </View>
     </View>
   );
 }
 
-/** The label of a circle or a polyline. */
-export function MapLabel({ text }: { text: string }) {
-  return (
-    <View
-      style={{
-        maxWidth: 200,
-        borderRadius: 14,
-        paddingHorizontal: 12,
-        paddingVertical: 6,
-        borderWidth: 1,
-        borderColor: FILLS.grey,
-        backgroundColor: foreground,
-      }}
-    >
-      <Text
-        allowFontScaling={false}
-        numberOfLines={1}
-        style={{ color: white, fontFamily: FONTS.semibold, fontSize: 12 }}
-      >
-        {text}
-      </Text>
-    </View>
-  );
-}
+// Map markers render outside the app's view tree on Android, so they use no theme classes.
+const styles = StyleSheet.create({
+  centred: { alignItems: 'center', justifyContent: 'center' },
+  disc: { borderWidth: 3, borderColor: white },
+  text: { color: white, fontFamily: FONTS.bold, fontSize: 12 },
+  pin: { marginBottom: 36 },
+  labelFrame: { paddingBottom: 36 },
+  label: {
+    maxWidth: 200,
+    borderRadius: 14,
+    paddingHorizontal: 12,
+    paddingVertical: 6,
+    borderWidth: 1,
+    borderColor: FILLS.grey,
+    backgroundColor: foreground,
+  },
+});

@@ -29,6 +29,7 @@ function getPolylineLabel({ id, label, points }: MapPolyline): ShapeLabel[] {
   return label && ends.length > 0 ? [{ id, text: label, position: getCentroid(ends) }] : [];
 }
 
+/** The text and position of each labelled circle and polyline. */
 export function getShapeLabels({ circles = [], polylines = [] }: MapViewProps): ShapeLabel[] {
   return [...circles.flatMap(getCircleLabel), ...polylines.flatMap(getPolylineLabel)];
 }

@@ -7,6 +7,7 @@ import {
   Button,
   IconButton,
   isAccessDenied,
+  MonthGrid,
   PeriodStepper,
   QueryState,
   Screen,
@@ -18,10 +19,12 @@ import { addMonthsToMonth, formatDate } from '../../utils/dates';
 import { getMonthPeriod } from '../timesheets/period';
 import { DayList } from './components/DayList';
 import { DaySheet } from './components/DaySheet';
-import { MonthCalendar } from './components/MonthCalendar';
-import { MonthTotals } from './components/MonthTotals';
+import { MonthSummary } from './components/MonthSummary';
+import { getDayMark } from './dayMarks';
+import { hasMissingRecord } from './describeDay';
+import { getExtraMinutes } from './expectedTime';
 import { useAttendanceMonth } from './queries';
-import { getCorrectionData, getExtraMinutes, hasMissingRecord } from './requests/prefill';
+import { getCorrectionData } from './requests/prefill';
 import { canViewRoute } from './routeAccess';
 
 /** A month of one member's attendance. It defaults to the caller and the current month. */
@@ -35,7 +38,8 @@ export function AttendanceScreen({ navigation, route }: ScreenProps<'Attendance'
   const query = useAttendanceMonth(memberId, month);
   const isDenied = isAccessDenied(query.error);
   const days = isDenied ? [] : (query.data?.days ?? []);
-  const selectedDay = days.find((day) => day.date === selectedDate);
+  const findDay = (date?: string) => days.find((day) => day.date === date);
+  const selectedDay = findDay(selectedDate);
   const isOwn = memberId === caller.id;
 
   function handleSelect(date: string) {
@@ -94,8 +98,14 @@ export function AttendanceScreen({ navigation, route }: ScreenProps<'Attendance'
             isLast={month >= today.slice(0, 7)}
             onStep={(offset) => setMonth(addMonthsToMonth(month, offset))}
           />
-          <MonthCalendar month={month} today={today} days={days} onSelect={handleSelect} />
-          <MonthTotals days={days} />
+          <MonthGrid
+            month={month}
+            today={today}
+            getMark={(date) => getDayMark(findDay(date))}
+            isSelectable={(date) => findDay(date) !== undefined}
+            onSelect={handleSelect}
+          />
+          <MonthSummary days={days} />
         </View>
       )}
       <QueryState query={query}>

@@ -20,7 +20,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { ATTENDANCE_STATUSES, PRESENCES, type StatusStyle } from '../../theme';
 import { addDaysToDate, formatDate } from '../../utils/dates';
 import { DaySheet } from './components/DaySheet';
-import { describeHours, summariseDay } from './describeDay';
+import { describeTeamDay } from './describeDay';
 import { useTeamAttendance } from './queries';
 import { canViewRoute } from './routeAccess';
 import { TEAM_FILTERS } from './teamFilters';
@@ -44,12 +44,10 @@ function getBadgeStyle({ presence, day: { status } }: TeamAttendance): StatusSty
 
 function TeamRow({ member, onPress }: { member: TeamAttendance; onPress: () => void }) {
   const format = useFormat();
-  const { day } = member;
-  const summary = summariseDay(day, format);
   return (
     <ListRow
       title={member.name}
-      subtitle={day.records.length > 0 ? `${describeHours(day, format)} · ${summary}` : summary}
+      subtitle={describeTeamDay(member.day, format)}
       leading={<Avatar name={member.name} />}
       trailing={<Badge {...getBadgeStyle(member)} />}
       onPress={onPress}
@@ -69,10 +67,11 @@ export function TeamAttendanceScreen({ navigation }: ScreenProps<'TeamAttendance
   const { query, search } = useNameSearch(team, 'Search your team');
   const members = isAccessDenied(team.error) ? [] : (team.data ?? []);
   const filter = TEAM_FILTERS.find(({ label }) => label === filterLabel);
-  const filterOptions = TEAM_FILTERS.map(({ label, matches }) => ({
-    value: label,
-    label: `${label} ${members.filter(matches).length}`,
-  }));
+  const filterOptions = TEAM_FILTERS.flatMap(({ label, matches }) => {
+    const memberCount = members.filter(matches).length;
+    const isShown = memberCount > 0 || label === filterLabel;
+    return isShown ? { value: label, label: `${label} ${memberCount}` } : [];
+  });
   const selectedMember = members.find(({ member_id }) => member_id === selectedId);
   const memberParams = { memberId: selectedId, memberName: selectedMember?.name };
 
@@ -86,9 +85,9 @@ export function TeamAttendanceScreen({ navigation }: ScreenProps<'TeamAttendance
     navigation.navigate('Attendance', { ...memberParams, month: date.slice(0, 7) });
   }
 
-  function handleViewRoute() {
+  function handleViewRoute({ day }: TeamAttendance) {
     setIsSheetOpen(false);
-    navigation.navigate('Route', { ...memberParams, date });
+    navigation.navigate('Route', { ...memberParams, date: day.date });
   }
 
   return (
@@ -142,7 +141,7 @@ export function TeamAttendanceScreen({ navigation }: ScreenProps<'TeamAttendance
                 label="View route"
                 variant="secondary"
                 className="flex-1"
-                onPress={handleViewRoute}
+                onPress={() => handleViewRoute(selectedMember)}
               />
             )}
           </View>

@@ -1,7 +1,7 @@
 import { buildAttendanceDay, buildClockRecord, buildShift } from '../../../dev/memory-server';
 import type { AttendanceDay } from '../../api/schema';
 import { createZonedFormat } from '../../utils/dates';
-import { describeHours, explainStatus, summariseDay } from './describeDay';
+import { describeHours, describeTeamDay, explainStatus, summariseDay } from './describeDay';
 
 const format = createZonedFormat('Asia/Dubai');
 const shift = buildShift();
@@ -38,4 +38,13 @@ test.each<[string, Partial<AttendanceDay>]>([
   ],
 ])('explainStatus gives "%s"', (expected, day) => {
   expect(explainStatus(buildAttendanceDay(day))).toBe(expected);
+});
+
+test.each<[string, Partial<AttendanceDay>]>([
+  ['In at 09:07 · Depot', { records: [{ ...clockIn, site_name: 'Depot' }] }],
+  ['In at 09:07 · 7 min late', { records: [clockIn], late_min: 7 }],
+  ['09:07 – 18:00 · 8 h 53 min', { records: [clockIn, clockOut], worked_min: 533 }],
+  ['No shift', {}],
+])('describeTeamDay gives "%s"', (expected, day) => {
+  expect(describeTeamDay(buildAttendanceDay(day), format)).toBe(expected);
 });

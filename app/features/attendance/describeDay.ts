@@ -1,6 +1,7 @@
 import type { AttendanceDay, AttendanceFlag, DayLeave, Shift } from '../../api/schema';
 import type { ZonedFormat } from '../../utils/dates';
 import { formatDuration } from '../../utils/format';
+import { joinParts } from '../../utils/text';
 
 /** Each flag as a short label and as a sentence. */
 export const FLAG_TEXTS: Record<AttendanceFlag, { label: string; explanation: string }> = {
@@ -59,6 +60,16 @@ export function isOnDuty({ records, flags }: AttendanceDay): boolean {
   return records.at(-1)?.type === 'in' && !flags.includes('missing_clock_out');
 }
 
+/** Whether the day has a clock-in without its clock-out, or the reverse. */
+export function hasUnpairedRecord({ flags }: AttendanceDay): boolean {
+  return flags.includes('missing_clock_in') || flags.includes('missing_clock_out');
+}
+
+/** Whether `day` is absent or has an unpaired record. */
+export function hasMissingRecord(day: AttendanceDay): boolean {
+  return day.status === 'absent' || hasUnpairedRecord(day);
+}
+
 /** "08:56 – 18:04", from the first clock-in to the last clock-out. */
 export function describeHours({ records, status }: AttendanceDay, format: ZonedFormat): string {
   const firstIn = records.find(({ type }) => type === 'in');
@@ -69,9 +80,8 @@ export function describeHours({ records, status }: AttendanceDay, format: ZonedF
   return format.formatTimeRange(firstIn.at, lastRecord.at);
 }
 
-/** The line under a day's hours: what was irregular, or else the time worked or the shift. */
-export function summariseDay(day: AttendanceDay, format: ZonedFormat): string {
-  const irregularities = [
+function describeIrregularities(day: AttendanceDay): string {
+  return [
     day.late_min > 0 && `${formatDuration(day.late_min)} late`,
     day.early_min > 0 && `Left ${formatDuration(day.early_min)} early`,
     day.holiday_name,
@@ -79,17 +89,37 @@ export function summariseDay(day: AttendanceDay, format: ZonedFormat): string {
     day.overtime_min && `${formatDuration(day.overtime_min)} overtime`,
     ...listWarningFlags(day.flags).map((flag) => FLAG_TEXTS[flag].label),
     day.flags.includes('corrected') && FLAG_TEXTS.corrected.label,
-  ].filter(Boolean);
-  if (irregularities.length > 0) return irregularities.join(' · ');
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+/** The line under a day's hours: what was irregular, or else the time worked or the shift. */
+export function summariseDay(day: AttendanceDay, format: ZonedFormat): string {
+  const irregularities = describeIrregularities(day);
+  if (irregularities) return irregularities;
   if (isOnDuty(day)) return 'On duty';
   if (day.records.length > 0) return formatDuration(day.worked_min);
   if (!day.shift) return 'No shift';
   return `Shift ${format.formatTimeRange(day.shift.starts_at, day.shift.ends_at)}`;
 }
 
-/** "Grace: 5 min at the start, 5 min at the end". */
-export function describeGrace(shift: Shift): string {
-  return `Grace: ${formatDuration(shift.late_grace_min)} at the start, ${formatDuration(shift.early_grace_min)} at the end`;
+/** A day in one line. Its row's badge says who is on duty, so a regular open day names the site. */
+export function describeTeamDay(day: AttendanceDay, format: ZonedFormat): string {
+  const lastRecord = day.records.at(-1);
+  if (!lastRecord) return summariseDay(day, format);
+  const detail = isOnDuty(day)
+    ? describeIrregularities(day) || (lastRecord.in_fence && lastRecord.site_name)
+    : summariseDay(day, format);
+  return joinParts(describeHours(day, format), detail);
+}
+
+/** "Grace: 5 min at each end", or each period when they differ. */
+export function describeGrace({ late_grace_min, early_grace_min }: Shift): string {
+  const lateGrace = formatDuration(late_grace_min);
+  return late_grace_min === early_grace_min
+    ? `Grace: ${lateGrace} at each end`
+    : `Grace: ${lateGrace} at the start, ${formatDuration(early_grace_min)} at the end`;
 }
 
 function describeDeviation(minutes: number, relation: string, graceMin: number): string {

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { useAllPagesQuery, useApi, useMember } from '../../hooks';
+import { useAllPagesQuery, useApi, useFormat, useMember } from '../../hooks';
 
 const TEAM_REFETCH_INTERVAL_MS = 60_000;
 
@@ -22,9 +22,11 @@ export function useAttendanceMonth(memberId: string, month: string) {
 /** The whole team on `date`, since the filters show counts. */
 export function useTeamAttendance(date: string) {
   const api = useApi();
+  // Without a date the server returns each member's current day, which includes a running night shift.
+  const queryDate = date === useFormat().getToday() ? undefined : date;
   return useAllPagesQuery(
     ['team-attendance', date],
-    (page) => api.get('/team/attendance', { query: { date, ...page } }),
+    (page) => api.get('/team/attendance', { query: { date: queryDate, ...page } }),
     { refetchInterval: TEAM_REFETCH_INTERVAL_MS },
   );
 }

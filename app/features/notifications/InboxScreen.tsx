@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { Notification } from '../../api/schema';
 import { IconButton, PagedList, Screen, SectionHeader } from '../../components';
-import { useApi, useApiAction, useTimeValue } from '../../hooks';
+import { useApi, useApiAction, useIsOffline, useTimeValue } from '../../hooks';
 import { createLinkAction } from '../../navigation/notificationLinks';
 import type { ScreenProps } from '../../navigation/types';
 import { formatNumber } from '../../utils/format';
@@ -17,6 +17,7 @@ const MINUTE_MS = 60_000;
 /** Every notification of the member. An entry opens its record. */
 export function InboxScreen({ navigation }: ScreenProps<'Inbox'>) {
   const api = useApi();
+  const isOffline = useIsOffline();
   const notifications = useNotifications();
   const unreadCount = usePortal().data?.unread_notification_count ?? 0;
   const now = useTimeValue((time) => time - (time % MINUTE_MS), MINUTE_MS);
@@ -57,7 +58,11 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>) {
             {unreadCount > 0 && (
               <SectionHeader
                 title={`${formatNumber(unreadCount)} unread`}
-                action={{ label: 'Mark all as read', onPress: () => markAllRead.run() }}
+                action={
+                  isOffline
+                    ? undefined
+                    : { label: 'Mark all as read', onPress: () => markAllRead.run() }
+                }
               />
             )}
           </View>
@@ -73,7 +78,7 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>) {
         empty={{
           icon: 'notifications-outline',
           title: 'No notifications yet',
-          message: 'Approvals, decisions and shift changes show here.',
+          message: 'Approvals and shift changes show here.',
         }}
       />
     </Screen>

@@ -1,4 +1,4 @@
-import { ListCard, QueryState, Screen, SwitchField, Text } from '../../components';
+import { ListCard, ListSkeleton, QueryState, Screen, SwitchField, Text } from '../../components';
 import { useIsOffline } from '../../hooks';
 import { PushPermissionNotice } from './components/PushPermissionNotice';
 import { NOTIFICATION_KINDS } from './kinds';
@@ -12,7 +12,7 @@ export function NotificationSettingsScreen() {
   return (
     <Screen title="Notifications" offlineDetail="Reconnect to change these">
       <PushPermissionNotice />
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={<ListSkeleton rowCount={NOTIFICATION_KINDS.length} />}>
         {({ muted_kinds }) => (
           <>
             <ListCard>

@@ -29,16 +29,16 @@ export const NOTIFICATION_KINDS: KindStyle[] = [
   {
     kind: 'schedule',
     label: 'Schedule changes',
-    hint: 'Your shifts are added, moved or removed',
+    hint: 'New, moved and removed shifts',
     icon: 'calendar-outline',
-    tone: 'violet',
+    tone: 'blue',
   },
   {
     kind: 'reminder',
     label: 'Reminders',
-    hint: 'Shift starts, overdue clock-outs and approvals left waiting',
+    hint: 'Shifts, clock-outs and approvals',
     icon: 'alarm-outline',
-    tone: 'green',
+    tone: 'orange',
   },
   {
     kind: 'chat',
@@ -50,7 +50,7 @@ export const NOTIFICATION_KINDS: KindStyle[] = [
   {
     kind: 'task',
     label: 'Tasks',
-    hint: 'Assignments, comments and due dates',
+    hint: 'New tasks, comments, due dates',
     icon: 'checkbox-outline',
     tone: 'green',
   },
@@ -59,7 +59,7 @@ export const NOTIFICATION_KINDS: KindStyle[] = [
     label: 'Sales',
     hint: 'Follow-ups and visits',
     icon: 'trending-up-outline',
-    tone: 'orange',
+    tone: 'green',
   },
   {
     kind: 'announcement',

@@ -102,6 +102,12 @@ test('a tick of the on-duty timer renders only its own text', async () => {
   expect(renderText.mock.calls.map(([{ children }]) => children)).toEqual(['3 h 43 min']);
 });
 
+test('approved leave replaces the shift that it covers', async () => {
+  await renderPortal({ shifts: [buildShift()], today: buildAttendanceDay({ status: 'leave' }) });
+  expect(screen.getByText('On leave')).toBeOnTheScreen();
+  expect(screen.queryByText(/^Starts in/)).toBeNull();
+});
+
 test('a clock-in of 20 hours ago offers both buttons', async () => {
   await renderPortal({ last_record: buildClockRecord({ at: '2027-01-20T12:48:00Z' }) });
   expect(screen.getAllByRole('button', { name: /^Clock (in|out)$/ })).toHaveLength(2);
@@ -121,9 +127,7 @@ test('a queued clock-in shows as on duty, with the waiting count', async () => {
 
 test('a queued record that the server refuses shows the reason', async () => {
   await renderWithRefusedClockIn();
-  expect(
-    await screen.findByText(/clock-in of 21 Jan, 08:48 wasn’t accepted: Outside site/),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText('21 Jan, 08:48 · Outside site')).toBeOnTheScreen();
 });
 
 test('a refused record can be dismissed', async () => {

@@ -1,9 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { View } from 'react-native';
 
-import { QueryState, Screen, Skeleton, Text } from '../../components';
-import { useMember, useRuntime } from '../../hooks';
+import { QueryState, Screen, Text } from '../../components';
+import { useRuntime } from '../../hooks';
 import { formatCount } from '../../utils/format';
 import { useDutyState } from '../attendance/clock/useDutyState';
 import { ReadOnlyNotice } from '../organisation/components/ReadOnlyNotice';
@@ -14,28 +13,16 @@ import { OffDutyCard } from './components/OffDutyCard';
 import { OnDutyCard } from './components/OnDutyCard';
 import { PortalHeader } from './components/PortalHeader';
 import { PortalSections, PortalShortcuts } from './components/PortalSections';
+import { SectionsSkeleton, ShiftCardSkeleton } from './components/PortalSkeleton';
 import { RefusedRecords } from './components/RefusedRecords';
 import { usePortal } from './queries';
 
 /** The Portal stays mounted under other screens, and refetches on return once it is this old. */
 const REFOCUS_STALE_MS = 60_000;
 
-function SectionsSkeleton() {
-  return (
-    <View className="gap-3">
-      <View className="flex-row gap-3">
-        <Skeleton className="h-16 flex-1 rounded-card" />
-        <Skeleton className="h-16 flex-1 rounded-card" />
-      </View>
-      <Skeleton className="h-48 rounded-card" />
-    </View>
-  );
-}
-
 /** The home screen: the shift, what needs attention, and the shortcuts. */
 export function PortalScreen() {
   const { duty: dutyService } = useRuntime();
-  const member = useMember();
   const query = usePortal();
   const { data: portal, dataUpdatedAt, refetch } = query;
   const duty = useDutyState(portal);
@@ -56,7 +43,7 @@ export function PortalScreen() {
       );
     }
     if (portal) return <OffDutyCard duty={duty} portal={portal} />;
-    if (!query.error) return <Skeleton className="h-48 rounded-hero" />;
+    if (!query.error) return <ShiftCardSkeleton />;
     return (
       <HeroCard gradient="brand" caption="Your shift couldn’t be loaded" clockTypes={['in']}>
         <Text variant="heading" color="white">
@@ -79,7 +66,9 @@ export function PortalScreen() {
       {portal?.is_read_only && <ReadOnlyNotice />}
       <RefusedRecords shifts={portal?.shifts ?? []} />
       {renderShiftCard()}
-      {duty.status === 'on_duty' && member.is_field && <TrackingOffNotice />}
+      {duty.status === 'on_duty' && (
+        <TrackingOffNotice message="Your route isn’t being recorded." />
+      )}
       <QueryState query={query} skeleton={<SectionsSkeleton />}>
         {(data) => <PortalSections portal={data} />}
       </QueryState>

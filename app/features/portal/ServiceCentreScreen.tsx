@@ -1,9 +1,9 @@
-import { CommonActions } from '@react-navigation/native';
-import { Fragment, useState } from 'react';
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 
 import {
-  Button,
   EmptyState,
+  IconButton,
   ListRow,
   QueryState,
   Screen,
@@ -18,6 +18,30 @@ import { getAdminGroup, getModuleGroups, matchesEntry } from './catalogue';
 import type { CatalogueGroup } from './catalogueGroups';
 import { RowSection } from './components/RowSection';
 import { ShortcutGrid } from './components/ShortcutGrid';
+
+function GroupGrid({ title, entries }: CatalogueGroup) {
+  return (
+    <>
+      <SectionHeader title={title} />
+      <ShortcutGrid entries={entries} />
+    </>
+  );
+}
+
+function GroupRows({ title, entries }: CatalogueGroup) {
+  const navigation = useNavigation();
+  return (
+    <RowSection title={title}>
+      {entries.map(({ screen, ...row }) => (
+        <ListRow
+          key={screen}
+          {...row}
+          onPress={() => navigation.dispatch(CommonActions.navigate(screen))}
+        />
+      ))}
+    </RowSection>
+  );
+}
 
 /** The searchable catalogue of everything that the member can do. */
 export function ServiceCentreScreen({ navigation }: ScreenProps<'ServiceCentre'>) {
@@ -46,24 +70,22 @@ export function ServiceCentreScreen({ navigation }: ScreenProps<'ServiceCentre'>
   return (
     <Screen
       title="Service centre"
-      footer={
-        search === '' && (
-          <Button
-            label="Choose Portal shortcuts"
-            icon="star-outline"
-            variant="secondary"
-            onPress={() => navigation.navigate('Shortcuts')}
-          />
-        )
+      action={
+        <IconButton
+          icon="star-outline"
+          label="Choose Portal shortcuts"
+          onPress={() => navigation.navigate('Shortcuts')}
+        />
       }
     >
       <SearchBar placeholder="What do you need?" onSearch={setSearch} />
-      {moduleGroups.map(({ title, entries }) => (
-        <Fragment key={title}>
-          <SectionHeader title={title} />
-          <ShortcutGrid entries={entries} />
-        </Fragment>
-      ))}
+      {moduleGroups.map((group) =>
+        search ? (
+          <GroupRows key={group.title} {...group} />
+        ) : (
+          <GroupGrid key={group.title} {...group} />
+        ),
+      )}
       <QueryState query={templates}>
         {() => (
           <RowSection title="Start a request">
@@ -80,15 +102,7 @@ export function ServiceCentreScreen({ navigation }: ScreenProps<'ServiceCentre'>
           </RowSection>
         )}
       </QueryState>
-      <RowSection title={adminGroup.title}>
-        {adminGroup.entries.map(({ screen, ...row }) => (
-          <ListRow
-            key={screen}
-            {...row}
-            onPress={() => navigation.dispatch(CommonActions.navigate(screen))}
-          />
-        ))}
-      </RowSection>
+      <GroupRows {...adminGroup} />
       {!hasMatches && (
         <EmptyState
           icon="search-outline"

@@ -5,6 +5,7 @@ import {
   Button,
   Icon,
   ListRow,
+  ListSkeleton,
   QueryScreen,
   Screen,
   showErrorToast,
@@ -55,15 +56,18 @@ function ShortcutForm({ savedKeys }: { savedKeys: string[] }) {
         )
       }
       footer={
-        <SubmitButton
-          form={{ ...form, error: form.error ?? error }}
-          label={keys.length > 0 ? 'Save shortcuts' : 'Use the defaults'}
-        />
+        <>
+          <Text variant="secondary" aria-live="polite" className="text-center">
+            {`${keys.length} of ${MAX_SHORTCUT_COUNT} chosen`}
+          </Text>
+          <SubmitButton
+            form={{ ...form, error: form.error ?? error }}
+            label={keys.length > 0 ? 'Save shortcuts' : 'Use the defaults'}
+          />
+        </>
       }
     >
-      <Text color="muted">
-        {`Choose up to ${MAX_SHORTCUT_COUNT}. They show on your Portal in the order that you tap them.`}
-      </Text>
+      <Text color="muted">Shortcuts show on your Portal in the order that you tap them.</Text>
       {getCatalogue(member).map(({ title, entries }) => (
         <RowSection key={title} title={title}>
           {entries.map(({ screen, ...row }) => (
@@ -87,7 +91,7 @@ function ShortcutForm({ savedKeys }: { savedKeys: string[] }) {
 /** Chooses and orders the member's Portal shortcuts. */
 export function ShortcutsScreen() {
   return (
-    <QueryScreen title="Shortcuts" query={usePortal()}>
+    <QueryScreen title="Shortcuts" query={usePortal()} skeleton={<ListSkeleton rowCount={6} />}>
       {({ shortcut_keys }) => <ShortcutForm savedKeys={shortcut_keys} />}
     </QueryScreen>
   );

@@ -4,7 +4,7 @@ import { ServiceCentreScreen } from './ServiceCentreScreen';
 import { ShortcutsScreen } from './ShortcutsScreen';
 
 export type PortalParams = {
-  CollaborationCentre: undefined;
+  CollaborationCentre: { shouldFocusSearch?: boolean } | undefined;
   ServiceCentre: undefined;
   Shortcuts: undefined;
 };

@@ -30,7 +30,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
         onSubmit={form.submit}
         {...form.bindField('new_password')}
       />
-      <Notice message="You stay signed in here, and are signed out on your other devices." />
+      <Notice message="This signs you out on your other devices." />
     </Screen>
   );
 }

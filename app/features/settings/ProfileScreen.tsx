@@ -1,10 +1,17 @@
 import { View } from 'react-native';
 import { object } from 'yup';
 
-import { ListCard, ListRow, Screen, SubmitButton, Text, TextField } from '../../components';
+import {
+  Card,
+  DetailRow,
+  Screen,
+  SectionHeader,
+  SubmitButton,
+  Text,
+  TextField,
+} from '../../components';
 import { useApiForm, useMember, useOrganisation, useRuntime } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
-import { joinParts } from '../../utils/text';
 import { createNameSchema } from '../../utils/validation';
 import { PhotoField } from '../files';
 import { describeMember } from '../organisation/describeMember';
@@ -45,21 +52,16 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
         {...form.bindField('name')}
       />
       <PhoneField autoComplete="tel" {...form.bindField('phone')} />
-      <ListCard>
-        <ListRow icon="mail-outline" title="Work email" subtitle={member.email} />
-        <ListRow
-          icon="briefcase-outline"
-          tone="violet"
-          title={describeMember(member)}
-          subtitle={joinParts(member.title, member.department_name) || organisation.name}
-        />
-        <ListRow
-          icon="people-outline"
-          tone="green"
-          title="Reports to"
-          subtitle={member.manager_name ?? 'No manager'}
-        />
-      </ListCard>
+      <SectionHeader title="Work details" />
+      <Card className="gap-3">
+        <DetailRow label="Email" value={member.email} />
+        <DetailRow label="Role" value={describeMember(member)} />
+        {member.title ? <DetailRow label="Job title" value={member.title} /> : null}
+        {member.department_name ? (
+          <DetailRow label="Department" value={member.department_name} />
+        ) : null}
+        <DetailRow label="Reports to" value={member.manager_name ?? 'No manager'} />
+      </Card>
       <Text variant="secondary" className="px-1">
         HR sets your title and department. An admin sets your role and your manager.
       </Text>

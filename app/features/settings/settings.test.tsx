@@ -117,6 +117,14 @@ test('turns location sharing off for a field member', async () => {
   expect(runtime.preferencesStore.getState().isLocationSharingEnabled).toBe(false);
 });
 
+test('offers the missing tracking set-up to a field member who shares', async () => {
+  await renderSettings({ is_field: true });
+
+  await pressButton('Turn on tracking');
+
+  expect(await screen.findByText('Before you share your route')).toBeOnTheScreen();
+});
+
 test('offers no location sharing to a member who is not field staff', async () => {
   await renderSettings();
 

@@ -5,22 +5,36 @@ import { View } from 'react-native';
 import type { Route } from '../../api/schema';
 import {
   Badge,
+  EmptyState,
   IconButton,
   isAccessDenied,
   QueryState,
   Text,
   useBottomInset,
+  type ButtonProps,
+  type EmptyStateProps,
 } from '../../components';
 import { MapScreen, MapSheet } from '../../components/map/MapScreen';
 import { useStableBounds } from '../../components/map/useStableBounds';
 import { useFormat, useMember, useServices, useTimeValue } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { LOCATION_STATUSES, TRACKING_STATUSES, type StatusStyle } from '../../theme';
-import { addDaysToDate, formatDate } from '../../utils/dates';
-import { hasActivity, RouteDetails } from './components/RouteDetails';
+import { DayStepper } from './components/DayStepper';
+import { RouteDetails, RouteSkeleton } from './components/RouteDetails';
 import { useRouteQuery } from './queries';
 import { GAP_THRESHOLD_MS } from './routeGeometry';
 import { getRouteShapes } from './routeShapes';
+
+const NO_ROUTE: EmptyStateProps = {
+  icon: 'navigate-outline',
+  tone: 'violet',
+  title: 'No route on this day',
+  message: 'Routes run from clock-in to clock-out.',
+};
+
+function hasActivity({ records, sessions }: Route): boolean {
+  return records.length > 0 || sessions.length > 0;
+}
 
 function isRouteLive(route: Route | undefined, now: number): boolean {
   const lastPoint = route?.tracking_status === 'active' ? route.points.at(-1) : undefined;
@@ -33,7 +47,7 @@ function getRouteStatus({ tracking_status, points }: Route, isLive: boolean): St
 }
 
 /** One day's route, of the signed-in member or of a member of their team. */
-export function RouteScreen({ route: { params } }: ScreenProps<'Route'>) {
+export function RouteScreen({ navigation, route: { params } }: ScreenProps<'Route'>) {
   const { DateTimePicker } = useServices();
   const ownId = useMember().id;
   const today = useFormat().getToday();
@@ -49,31 +63,20 @@ export function RouteScreen({ route: { params } }: ScreenProps<'Route'>) {
   // Cached data is fitted at once, and the first fresh response once more.
   const bounds = useStableBounds(shapes?.bounds ?? null, `${date} ${query.isFetchedAfterMount}`);
 
-  const dateSwitcher = (
-    <>
-      <IconButton
-        icon="chevron-back"
-        label="Previous day"
-        variant="plain"
-        onPress={() => setDate(addDaysToDate(date, -1))}
-      />
-      <Text weight="semibold" numberOfLines={1} aria-live="polite" className="-mx-2.5 shrink">
-        {date === today ? `Today, ${formatDate(date, 'short')}` : formatDate(date)}
-      </Text>
-      <IconButton
-        icon="chevron-forward"
-        label="Next day"
-        variant="plain"
-        isDisabled={date >= today}
-        onPress={() => setDate(addDaysToDate(date, 1))}
-      />
-    </>
-  );
+  const isOwn = memberId === ownId;
+  const emptyAction: ButtonProps =
+    isOwn && date === today
+      ? { label: 'Clock in', onPress: () => navigation.navigate('Clock') }
+      : {
+          label: 'Choose another date',
+          variant: 'secondary',
+          onPress: () => setIsPickingDate(true),
+        };
 
   return (
     <MapScreen
       map={{ ...shapes, bounds, accessibilityLabel: 'Map of the route' }}
-      title={dateSwitcher}
+      title={<DayStepper date={date} today={today} onChange={setDate} />}
       action={
         <IconButton
           icon="calendar-outline"
@@ -88,12 +91,18 @@ export function RouteScreen({ route: { params } }: ScreenProps<'Route'>) {
           <View className="gap-3 px-4" style={{ paddingBottom: bottomInset + 16 }}>
             <View className="flex-row items-center gap-3">
               <Text variant="title" role="heading" numberOfLines={2} className="flex-1">
-                {memberId === ownId ? 'My Route' : (params?.memberName ?? 'Route')}
+                {isOwn ? 'My Route' : (params?.memberName ?? 'Route')}
               </Text>
               {route && hasActivity(route) && <Badge {...getRouteStatus(route, isLive)} />}
             </View>
-            <QueryState query={query}>
-              {(data) => <RouteDetails route={data} isOwn={memberId === ownId} />}
+            <QueryState query={query} skeleton={<RouteSkeleton />}>
+              {(data) =>
+                hasActivity(data) ? (
+                  <RouteDetails route={data} isOwn={isOwn} />
+                ) : (
+                  <EmptyState {...NO_ROUTE} action={emptyAction} />
+                )
+              }
             </QueryState>
           </View>
         </BottomSheetScrollView>

@@ -25,6 +25,7 @@ import { LOCATION_STATUSES } from '../../theme';
 import { formatCount } from '../../utils/format';
 import { getBounds } from '../../utils/geo';
 import { matchesSearch } from '../../utils/text';
+import { SheetSkeleton } from './components/SheetSkeleton';
 import { useTeamLocations } from './queries';
 import {
   describeLocation,
@@ -129,7 +130,7 @@ export function TeamMapScreen() {
       <MapSheet ref={sheet}>
         <View className="gap-2 px-4">
           {search !== undefined && (
-            <SearchBar placeholder="Search your team" onSearch={setSearch} />
+            <SearchBar placeholder="Search your team" onSearch={setSearch} autoFocus />
           )}
           {clusterIds ? (
             <View className="flex-row items-center justify-between">
@@ -150,6 +151,7 @@ export function TeamMapScreen() {
         <PagedList
           query={{ data: query.data && members, error: query.error, refetch: query.refetch }}
           sheetScrollable={sheetScrollable}
+          skeleton={<SheetSkeleton />}
           empty={team.length > 0 ? NO_MATCHES : NO_TEAM}
           getKey={({ member_id }) => member_id}
           renderItem={(member) => (

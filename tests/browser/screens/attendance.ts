@@ -1,7 +1,7 @@
 import type { ScreenDefinition } from '../support/screenDefinition';
 
 export const screens: ScreenDefinition[] = [
-  { name: 'attendance', login: 'field', route: 'Attendance', text: 'worked on' },
+  { name: 'attendance', login: 'field', route: 'Attendance', text: 'Average' },
   {
     name: 'attendance-day',
     login: 'field',

@@ -83,10 +83,19 @@ export const screens: ScreenDefinition[] = [
     arrange: (page) => showBeforeClockIn(page, { rule: REQUIRED_GEOFENCE }),
     steps: async (page) => {
       await openClock(page, 0.018);
-      await page.getByText(/^Away from/).waitFor();
+      await page.getByText('Go to the site to clock in').waitFor();
       await pressButton(page, 'Clock in');
     },
     text: 'Outside site',
+    isIsolated: true,
+  },
+  {
+    name: 'clock-out-without-location',
+    login: 'manager',
+    arrange: (page) =>
+      page.evaluate(() => daymarkDev.services.location.setAccess({ foreground: 'blocked' })),
+    route: 'Clock',
+    text: 'No location access',
     isIsolated: true,
   },
   {

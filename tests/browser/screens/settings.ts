@@ -14,12 +14,8 @@ export const screens: ScreenDefinition[] = [
     name: 'profile-photo',
     login: 'field',
     route: 'Profile',
-    steps: async (page) => {
-      await page.getByRole('button', { name: 'Photos' }).click();
-      await page.getByText('Photo attached').waitFor();
-      await page.getByRole('button', { name: 'Save' }).click();
-    },
-    text: 'Profile saved',
+    steps: (page) => page.getByRole('button', { name: 'Photos' }).click(),
+    text: 'Photo attached',
     isIsolated: true,
   },
   { name: 'delete-account', login: 'field', route: 'DeleteAccount', text: 'What stays' },

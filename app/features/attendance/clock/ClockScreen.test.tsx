@@ -63,6 +63,17 @@ test('shows the geofence, the position and the lateness', async () => {
   expect(screen.getByText('7 min late')).toBeOnTheScreen();
 });
 
+test.each([
+  [true, 'Go to the site to clock in'],
+  [false, 'Your record will be marked “Outside site”'],
+])('outside the site, with require_geofence %s, it says "%s"', async (isRequired, expected) => {
+  await renderClock({
+    isGeofenceRequired: isRequired,
+    arrange: (location) => location.setPosition(FAR_POSITION),
+  });
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
 test('saves the position and the note, then leads back', async () => {
   const { getSentRecords } = await renderClock();
   await enterText('Note', ' Train delayed ');

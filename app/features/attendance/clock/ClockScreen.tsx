@@ -65,6 +65,7 @@ export function ClockScreen({ route: { params } }: ScreenProps<'Clock'>) {
         accessibilityLabel: 'Map of your position and the work site',
       }}
       coveredHeight={panelHeight}
+      offlineDetail={`You can still clock ${type}`}
       action={
         <IconButton
           icon="locate-outline"
@@ -83,8 +84,9 @@ export function ClockScreen({ route: { params } }: ScreenProps<'Clock'>) {
       >
         <ClockHeading
           type={type}
+          duty={duty}
           shift={shift}
-          isReturningFromBreak={duty.status === 'off_duty' && duty.clockOut !== undefined}
+          isScheduleKnown={portal !== undefined}
         />
         <PositionRow
           position={position}

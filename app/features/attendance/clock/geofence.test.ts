@@ -44,4 +44,3 @@ test.each([
   const rule = buildRule({ require_geofence: true, exempt_field_members: true });
   expect(isGeofenceRequired({ rule, member: buildMember({ is_field: isField }) })).toBe(expected);
 });
-

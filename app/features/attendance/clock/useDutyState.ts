@@ -1,5 +1,7 @@
 import type { Portal } from '../../../api/schema';
 import { useFormat, useTimeValue } from '../../../hooks';
+import { formatDuration } from '../../../utils/format';
+import { getDeviceTime, type KnownClockRecord } from '../../tracking/latestRecord';
 import { useMemberQueue } from '../../tracking/useMemberQueue';
 import { getDutyState } from './dutyState';
 
@@ -13,4 +15,9 @@ export function useDutyState(portal: Portal | undefined) {
     (now) => getDutyState({ portal: portal ?? { shifts: [] }, queue, now, getDate: toDate }),
     TICK_MS,
   );
+}
+
+/** "3 h 42 min" since `clockIn`. Its component renders once a minute. */
+export function useElapsedTime(clockIn: KnownClockRecord): string {
+  return useTimeValue((now) => formatDuration((now - getDeviceTime(clockIn)) / 60_000));
 }

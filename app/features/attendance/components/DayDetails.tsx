@@ -1,7 +1,5 @@
-import { View } from 'react-native';
-
-import type { AttendanceDay, ClockRecord } from '../../../api/schema';
-import { ListRow, Notice, Text, Timeline, type TimelineItem } from '../../../components';
+import type { AttendanceDay, ClockRecord, Shift } from '../../../api/schema';
+import { Notice, Text, Timeline, type TimelineItem } from '../../../components';
 import { useFormat } from '../../../hooks';
 import type { ZonedFormat } from '../../../utils/dates';
 import { formatDuration } from '../../../utils/format';
@@ -18,9 +16,21 @@ import {
   isOnDuty,
   listWarningFlags,
 } from '../describeDay';
+import { getExpectedMinutes, getExtraMinutes } from '../expectedTime';
 import { FigureRow } from './FigureRow';
 
-function toTimelineItem(record: ClockRecord, date: string, format: ZonedFormat): TimelineItem {
+function toShiftItem(shift: Shift, format: ZonedFormat): TimelineItem {
+  return {
+    id: shift.id,
+    icon: 'calendar-outline',
+    tone: 'blue',
+    title: formatShiftName(shift),
+    subtitle: describeShift(shift, format),
+    detail: <Text variant="secondary">{describeGrace(shift)}</Text>,
+  };
+}
+
+function toRecordItem(record: ClockRecord, date: string, format: ZonedFormat): TimelineItem {
   const { correction, device_at } = record;
   return {
     ...CLOCK_TYPES[record.type],
@@ -33,7 +43,7 @@ function toTimelineItem(record: ClockRecord, date: string, format: ZonedFormat):
       <>
         {record.note ? <Text variant="label" weight="regular">{`“${record.note}”`}</Text> : null}
         {correction && (
-          <Text variant="secondary" color="blue">
+          <Text variant="secondary">
             {`Correction approved by ${correction.approver_name}, ${format.formatDateTime(correction.approved_at)}.`}
           </Text>
         )}
@@ -50,14 +60,14 @@ function toTimelineItem(record: ClockRecord, date: string, format: ZonedFormat):
   };
 }
 
-function listTimelineItems(
+function listRecordItems(
   { date, records, replaced_records = [] }: AttendanceDay,
   format: ZonedFormat,
 ) {
   return [...records, ...replaced_records]
     .sort((first, second) => Date.parse(first.at) - Date.parse(second.at))
     .map((record): TimelineItem => {
-      const item = toTimelineItem(record, date, format);
+      const item = toRecordItem(record, date, format);
       if (records.includes(record)) return item;
       return {
         ...item,
@@ -72,11 +82,14 @@ function listTimelineItems(
 function DayFigures({ day }: { day: AttendanceDay }) {
   // The server counts finished pairs only, so 0 min would misstate a running first pair.
   const isFirstPairOpen = isOnDuty(day) && day.worked_min === 0;
+  const extraMinutes = getExtraMinutes(day);
   const figures = [
     { label: 'Worked', value: isFirstPairOpen ? 'Ongoing' : formatDuration(day.worked_min) },
-    { label: 'Late', value: formatDuration(day.late_min) },
-    { label: 'Left early', value: formatDuration(day.early_min) },
   ];
+  if (day.shift) {
+    figures.push({ label: 'Scheduled', value: formatDuration(getExpectedMinutes(day)) });
+    if (extraMinutes > 0) figures.push({ label: 'Extra', value: formatDuration(extraMinutes) });
+  }
   return <FigureRow figures={figures} />;
 }
 
@@ -87,7 +100,10 @@ export function DayDetails({ day }: { day: AttendanceDay }) {
   const dayFlags = listWarningFlags(day.flags).filter(
     (flag) => !records.some(({ flags }) => flags.includes(flag)),
   );
-  const timelineItems = listTimelineItems(day, format);
+  const timelineItems = [
+    ...(shift ? [toShiftItem(shift, format)] : []),
+    ...listRecordItems(day, format),
+  ];
 
   return (
     <>
@@ -112,17 +128,6 @@ export function DayDetails({ day }: { day: AttendanceDay }) {
         <Notice key={flag} tone="amber" message={FLAG_TEXTS[flag].explanation} />
       ))}
       {records.length > 0 && <DayFigures day={day} />}
-      {shift && (
-        <View
-          className={timelineItems.length > 0 ? 'border-y border-border' : 'border-t border-border'}
-        >
-          <ListRow
-            icon="calendar-outline"
-            title={formatShiftName(shift)}
-            subtitle={`${describeShift(shift, format)}\n${describeGrace(shift)}`}
-          />
-        </View>
-      )}
       {timelineItems.length > 0 && <Timeline items={timelineItems} />}
     </>
   );

@@ -4,8 +4,7 @@ import type { AttendanceDay } from '../../../api/schema';
 import { Badge, Button, DateLabel, EmptyState, ListCard, ListRow } from '../../../components';
 import { useFormat } from '../../../hooks';
 import { ATTENDANCE_STATUSES } from '../../../theme';
-import { describeHours, summariseDay } from '../describeDay';
-import { hasMissingRecord } from '../requests/prefill';
+import { describeHours, hasMissingRecord, summariseDay } from '../describeDay';
 
 interface DayListProps {
   days: AttendanceDay[];
@@ -26,7 +25,7 @@ export function DayList({ days, onSelect, onCorrect }: DayListProps) {
       <EmptyState
         icon="calendar-outline"
         title="Nothing recorded this month"
-        message="Days show here after a clock-in or a finished shift."
+        message="A day shows here after its clock-in."
       />
     );
   }

@@ -31,7 +31,7 @@ export function DaySheet({ day, memberName, isOpen, onClose, children }: DayShee
         </View>
       )}
       <DayDetails day={day} />
-      {children}
+      <View className="gap-2 pt-1">{children}</View>
     </Sheet>
   );
 }

@@ -7,9 +7,9 @@ import {
   DateField,
   Field,
   ListCard,
-  ListSkeleton,
   Notice,
   QueryState,
+  Skeleton,
   SwitchField,
   TextField,
   TimeField,
@@ -48,7 +48,7 @@ function RecordTimeField({
       />
       {value !== '' && (
         <Button
-          label={`Remove ${label.toLowerCase()}`}
+          label={`Clear ${label.toLowerCase()}`}
           variant="text"
           isCompact
           className="-my-2 -ml-1 self-start"
@@ -56,6 +56,18 @@ function RecordTimeField({
         />
       )}
     </View>
+  );
+}
+
+function RecordFieldsSkeleton() {
+  return (
+    <>
+      <Skeleton className="h-10 rounded-control" />
+      <View className="flex-row gap-3 py-6">
+        <Skeleton className="h-[52px] flex-1 rounded-control" />
+        <Skeleton className="h-[52px] flex-1 rounded-control" />
+      </View>
+    </>
   );
 }
 
@@ -105,7 +117,9 @@ function RecordFields({
       <Notice
         icon="calendar-outline"
         message={
-          shift ? `${formatShiftName(shift)} · ${describeShift(shift, format)}` : 'No shift was scheduled.'
+          shift
+            ? `${formatShiftName(shift)} · ${describeShift(shift, format)}`
+            : 'No shift was scheduled.'
         }
         action={
           canSuggest
@@ -163,7 +177,7 @@ export function CorrectionFields(props: KindFormProps) {
         maximumDate={today}
         onChange={handleDateChange}
       />
-      <QueryState query={query} skeleton={<ListSkeleton rowCount={2} />}>
+      <QueryState query={query} skeleton={<RecordFieldsSkeleton />}>
         {(day) => <RecordFields {...props} day={day} />}
       </QueryState>
       <TextField {...bindText('reason')} label="Reason" placeholder="What happened?" multiline />

@@ -3,8 +3,8 @@ import { DateField, Notice, TextField } from '../../../components';
 import { formatDuration } from '../../../utils/format';
 import { getText, type KindFormProps, type RequestData } from '../../workflow/kindDefinition';
 import { MinutesField } from '../components/MinutesField';
+import { getExtraMinutes } from '../expectedTime';
 import { useOwnDay } from '../queries';
-import { getExtraMinutes } from './prefill';
 
 export const MAX_OVERTIME_MIN = 24 * 60;
 
@@ -57,7 +57,12 @@ export function OvertimeFields({ content, bindText }: KindFormProps) {
             : `${formatDuration(minutes)} goes on your timesheet once approved.`
         }
       />
-      <TextField {...bindText('reason')} label="Reason (optional)" multiline />
+      <TextField
+        {...bindText('reason')}
+        label="Reason (optional)"
+        placeholder="What was the extra time for?"
+        multiline
+      />
     </>
   );
 }

@@ -5,9 +5,9 @@ import { formatDuration } from '../../../utils/format';
 import { getText, type KindDetailProps } from '../../workflow/kindDefinition';
 import { DayDetails } from '../components/DayDetails';
 import { formatRecordTime } from '../describeDay';
+import { getExtraMinutes } from '../expectedTime';
 import { getReplacedIds } from './CorrectionFields';
 import { describeExtraTime } from './OvertimeFields';
-import { getExtraMinutes } from './prefill';
 
 function TextRows({ rows }: { rows: Record<string, string> }) {
   return Object.entries(rows).map(

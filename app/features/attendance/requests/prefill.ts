@@ -1,6 +1,8 @@
 import type { AttendanceDay, ClockRecord, Shift } from '../../../api/schema';
 import { addDaysToDate, type ZonedFormat } from '../../../utils/dates';
 import { findClockOutShift, findShift, isInShiftWindow } from '../clock/shiftRules';
+import { hasMissingRecord } from '../describeDay';
+import { getExpectedSpan } from '../expectedTime';
 
 /** The built-in fields of a correction, apart from its reason. An empty time adds no record. */
 type CorrectionData = {
@@ -9,28 +11,6 @@ type CorrectionData = {
   clock_out_at: string;
   replaced_record_ids: string[];
 };
-
-const MINUTE_MS = 60_000;
-
-/** The part of the day's shift that a half day of leave does not excuse, in epoch milliseconds. */
-function getExpectedSpan({ shift, leave = [] }: AttendanceDay) {
-  if (!shift) return undefined;
-  const start = Date.parse(shift.starts_at);
-  const end = Date.parse(shift.ends_at);
-  const middle = (start + end) / 2;
-  const periods = leave.map(({ half_day_period }) => half_day_period);
-  return {
-    start: periods.includes('am') ? middle : start,
-    end: periods.includes('pm') ? middle : end,
-  };
-}
-
-/** Whether `day` is absent or has a record without its pair. */
-export function hasMissingRecord({ status, flags }: AttendanceDay): boolean {
-  return (
-    status === 'absent' || flags.includes('missing_clock_in') || flags.includes('missing_clock_out')
-  );
-}
 
 /**
  * The likeliest correction of `day`, from its shift's times. It adds the missing records or, with
@@ -95,11 +75,4 @@ export function resolveClockOut(time: string, clockInAt: string, format: ZonedFo
   return Date.parse(sameDay) > Date.parse(clockInAt)
     ? sameDay
     : format.toInstant(addDaysToDate(date, 1), time);
-}
-
-/** The minutes that were worked beyond the day's shift: all of them on a day without one. */
-export function getExtraMinutes(day: AttendanceDay): number {
-  const span = getExpectedSpan(day);
-  const expectedMinutes = span ? Math.round((span.end - span.start) / MINUTE_MS) : 0;
-  return Math.max(0, day.worked_min - expectedMinutes);
 }

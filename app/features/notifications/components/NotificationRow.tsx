@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 import type { Notification } from '../../../api/schema';
 import { IconCircle, Text } from '../../../components';
 import { formatAge } from '../../../utils/format';
+import { joinParts } from '../../../utils/text';
 import { NOTIFICATION_KINDS } from '../kinds';
 
 interface NotificationRowProps {
@@ -11,7 +12,7 @@ interface NotificationRowProps {
   onPress: () => void;
 }
 
-/** An Inbox entry. An unread one has a bold title and a dot. */
+/** An Inbox entry. An unread one has a bold title and says "New". */
 export function NotificationRow({ notification, now, onPress }: NotificationRowProps) {
   const { title, body, at, is_read } = notification;
   const style = NOTIFICATION_KINDS.find(({ kind }) => kind === notification.kind);
@@ -25,17 +26,21 @@ export function NotificationRow({ notification, now, onPress }: NotificationRowP
     >
       <IconCircle icon={style?.icon ?? 'notifications-outline'} tone={style?.tone} />
       <View className="flex-1 gap-0.5">
-        <Text weight={is_read ? 'regular' : 'semibold'}>{title}</Text>
+        <Text weight={is_read ? 'regular' : 'semibold'} numberOfLines={3}>
+          {title}
+        </Text>
         {body ? (
-          <Text variant="secondary" color={is_read ? 'muted' : 'foreground'} numberOfLines={4}>
+          <Text variant="secondary" numberOfLines={3}>
             {body}
           </Text>
         ) : null}
-        <Text variant="badge" weight="regular" color="muted">
-          {age}
-        </Text>
+        <View className="mt-0.5 flex-row items-center gap-1.5">
+          {!is_read && <View className="h-2 w-2 rounded-full bg-primary" />}
+          <Text variant="badge" weight="medium" color={is_read ? 'muted' : 'blue'}>
+            {joinParts(!is_read && 'New', age)}
+          </Text>
+        </View>
       </View>
-      {!is_read && <View className="mt-1.5 h-2.5 w-2.5 rounded-full bg-primary" />}
     </Pressable>
   );
 }

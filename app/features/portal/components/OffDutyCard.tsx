@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Portal, Shift } from '../../../api/schema';
@@ -8,6 +9,7 @@ import { formatAge, formatDuration } from '../../../utils/format';
 import { joinParts } from '../../../utils/text';
 import type { DutyState } from '../../attendance/clock/dutyState';
 import { formatShiftName } from '../../attendance/clock/shiftRules';
+import { describeLeave } from '../../attendance/describeDay';
 import { HeroCard, HeroPill } from './HeroCard';
 
 interface OffDutyCardProps {
@@ -15,11 +17,12 @@ interface OffDutyCardProps {
   portal: Portal;
 }
 
-interface CardText {
+interface CardContent {
   caption: string;
   headline: string;
   detail?: string;
   icon?: IconName;
+  pill?: ReactNode;
 }
 
 function describeShiftStart({ starts_at, ends_at }: Shift, now: number): string {
@@ -32,10 +35,10 @@ function ShiftStartPill({ shift }: { shift: Shift }) {
   return <HeroPill label={useTimeValue((now) => describeShiftStart(shift, now))} />;
 }
 
-function getCardText(
+function getCardContent(
   { duty: { shift, clockOut }, portal }: OffDutyCardProps,
   format: ZonedFormat,
-): CardText {
+): CardContent {
   const today = format.getToday();
   const shiftTimes = shift && format.formatTimeRange(shift.starts_at, shift.ends_at);
   if (clockOut) {
@@ -47,12 +50,22 @@ function getCardText(
       detail: joinParts(workedMin > 0 && 'Worked today', shiftTimes),
     };
   }
+  // Approved leave does not delete the shift, and a cached response can be of an earlier date.
+  if (portal.today.status === 'leave' && portal.today.date === (shift?.date ?? today)) {
+    return {
+      caption: 'Today',
+      headline: 'On leave',
+      detail: joinParts(...(portal.today.leave ?? []).map(describeLeave)),
+      icon: 'sunny-outline',
+    };
+  }
   if (shiftTimes) {
     return {
       caption: shift.date === today ? 'Today’s shift' : 'Your shift',
       headline: shiftTimes,
       detail: shift.site_name ?? formatShiftName(shift),
       icon: shift.site_name ? 'location-outline' : 'calendar-outline',
+      pill: <ShiftStartPill shift={shift} />,
     };
   }
   const nextShift = portal.shifts.find(({ date }) => date > today);
@@ -67,15 +80,15 @@ function getCardText(
 
 /** The shift card before a clock-in and after a clock-out. */
 export function OffDutyCard(props: OffDutyCardProps) {
-  const { shift, clockOut, overdueClockIn } = props.duty;
+  const { overdueClockIn } = props.duty;
   const format = useFormat();
-  const { caption, headline, detail, icon } = getCardText(props, format);
+  const { caption, headline, detail, icon, pill } = getCardContent(props, format);
 
   return (
     <HeroCard
       gradient="brand"
       caption={caption}
-      pill={shift && !clockOut && <ShiftStartPill shift={shift} />}
+      pill={pill}
       clockTypes={overdueClockIn ? ['in', 'out'] : ['in']}
     >
       <Text variant="hero" color="white" isTabular>

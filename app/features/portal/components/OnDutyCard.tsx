@@ -4,13 +4,13 @@ import { useStore } from 'zustand';
 import type { Shift } from '../../../api/schema';
 import { ProgressBar, Text } from '../../../components';
 import { useFormat, useMember, useRuntime, useTimeValue } from '../../../hooks';
-import { formatDuration } from '../../../utils/format';
+import { useElapsedTime } from '../../attendance/clock/useDutyState';
 import { useDistanceFormat } from '../../expenses/useDistanceFormat';
-import { getDeviceTime, type KnownClockRecord } from '../../tracking/latestRecord';
+import type { KnownClockRecord } from '../../tracking/latestRecord';
 import { HeroCard, HeroPill } from './HeroCard';
 
-function DutyTimer({ startedAt }: { startedAt: number }) {
-  const elapsed = useTimeValue((now) => formatDuration((now - startedAt) / 60_000));
+function DutyTimer({ clockIn }: { clockIn: KnownClockRecord }) {
+  const elapsed = useElapsedTime(clockIn);
   return (
     <Text variant="hero" color="white" role="timer" isTabular>
       {elapsed}
@@ -59,7 +59,7 @@ export function OnDutyCard({ clockIn, shift, distanceM }: OnDutyCardProps) {
       }
       clockTypes={['out']}
     >
-      <DutyTimer startedAt={getDeviceTime(clockIn)} />
+      <DutyTimer clockIn={clockIn} />
       {shift && <ShiftProgress shift={shift} />}
       <View className="flex-row justify-between gap-2">
         {footnotes.map(

@@ -8,8 +8,8 @@ import { InboxButton } from '../../notifications/components/InboxButton';
 import { MemberAvatar } from '../../people/components/MemberAvatar';
 
 const TICK_MS = 60_000;
-/** Below this width in scaled points, the greeting needs the avatar's space. */
-const MIN_WIDTH_FOR_AVATAR = 360;
+/** Below this width in scaled points, the greeting and the date take their short forms. */
+const MIN_FULL_WIDTH = 360;
 
 function getGreeting(hour: number): string {
   if (hour >= 4 && hour < 12) return 'Good morning';
@@ -21,6 +21,7 @@ export function PortalHeader({ unreadCount }: { unreadCount: number }) {
   const navigation = useNavigation();
   const member = useMember();
   const { width, fontScale } = useWindowDimensions();
+  const isCompact = width / fontScale < MIN_FULL_WIDTH;
   const format = useFormat();
   const { greeting, today } = useTimeValue(
     (now) => ({ greeting: getGreeting(format.getHour(now)), today: format.toDate(now) }),
@@ -29,7 +30,7 @@ export function PortalHeader({ unreadCount }: { unreadCount: number }) {
 
   return (
     <View className="flex-row items-center gap-2">
-      {width / fontScale >= MIN_WIDTH_FOR_AVATAR && <MemberAvatar member={member} size={44} />}
+      <MemberAvatar member={member} size={44} />
       <View className="flex-1">
         <Text
           variant="title"
@@ -39,16 +40,16 @@ export function PortalHeader({ unreadCount }: { unreadCount: number }) {
           adjustsFontSizeToFit
           minimumFontScale={0.75}
         >
-          {greeting}, {member.name.trim().split(/\s+/)[0]}
+          {isCompact ? 'Hi' : greeting}, {member.name.trim().split(/\s+/)[0]}
         </Text>
         <Text variant="secondary" numberOfLines={1}>
-          {formatDate(today, 'long')}
+          {formatDate(today, isCompact ? 'medium' : 'long')}
         </Text>
       </View>
       <IconButton
         icon="search-outline"
         label="Search"
-        onPress={() => navigation.navigate('CollaborationCentre')}
+        onPress={() => navigation.navigate('CollaborationCentre', { shouldFocusSearch: true })}
       />
       <InboxButton unreadCount={unreadCount} />
     </View>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import type { Shift } from '../../../api/schema';
-import { Button, Card, Notice, showErrorToast } from '../../../components';
+import { Button, Card, ListRow, showErrorToast } from '../../../components';
 import { useFormat, useMember, useRuntime } from '../../../hooks';
 import { getRecordCorrectionData } from '../../attendance/requests/prefill';
 import { useMemberQueue } from '../../tracking/useMemberQueue';
@@ -22,10 +22,12 @@ export function RefusedRecords({ shifts }: { shifts: Shift[] }) {
   }
 
   return refusedEntries.map(({ record, refusal }) => (
-    <Card key={record.id} className="gap-3">
-      <Notice
+    <Card key={record.id} role="alert" className="pb-3 pt-1">
+      <ListRow
+        icon="alert-circle-outline"
         tone="red"
-        message={`Your clock-${record.type} of ${formatDateTime(record.at)} wasn’t accepted: ${refusal.message}`}
+        title={`Your clock-${record.type} wasn’t accepted`}
+        subtitle={`${formatDateTime(record.at)} · ${refusal.message}`}
       />
       <View className="flex-row flex-wrap justify-end gap-x-4 gap-y-2">
         <Button label="Dismiss" variant="text" isCompact onPress={() => dismissRecord(record.id)} />

@@ -29,7 +29,13 @@ export function TeamSummaryCard({ team }: { team: TeamSummary }) {
         <Icon name="chevron-forward" size={18} color="muted" />
       </View>
       <TotalTiles totals={totals} />
-      {team.leave_count > 0 && <Notice tone="violet" icon="sunny-outline" message={`${formatNumber(team.leave_count)} on leave`} />}
+      {team.leave_count > 0 && (
+        <Notice
+          tone="violet"
+          icon="sunny-outline"
+          message={`${formatNumber(team.leave_count)} on leave`}
+        />
+      )}
     </Pressable>
   );
 }

@@ -40,7 +40,7 @@ export function SignOutButton() {
       variant="danger"
       isLoading={isSigningOut}
       onPress={handlePress}
-      className="mt-4"
+      className="mt-2"
     />
   );
 }

@@ -1,7 +1,7 @@
 import type { ClockRecord, Route, Visit, VisitType } from '../../../api/schema';
 import {
-  EmptyState,
   Notice,
+  Skeleton,
   Text,
   Timeline,
   type IconName,
@@ -18,6 +18,7 @@ import { useDistanceFormat } from '../../expenses/useDistanceFormat';
 import { getVisitName } from '../describeVisit';
 import { splitRoute, type RouteGap } from '../routeGeometry';
 import { formatGapDuration } from '../routeShapes';
+import { SheetSkeleton } from './SheetSkeleton';
 import { VisitActions } from './VisitActions';
 
 type RouteEvent = TimelineItem & { at: string };
@@ -85,26 +86,20 @@ function getRouteEvents(route: Route, isOwn: boolean, format: ZonedFormat): Rout
   return events.sort((first, second) => Date.parse(first.at) - Date.parse(second.at));
 }
 
-/** Whether the day has a clock record or a track session. */
-export function hasActivity({ records, sessions }: Route): boolean {
-  return records.length > 0 || sessions.length > 0;
+/** The loading state of `RouteDetails`. */
+export function RouteSkeleton() {
+  return (
+    <>
+      <Skeleton className="h-16 rounded-control" />
+      <SheetSkeleton rowCount={3} />
+    </>
+  );
 }
 
 /** The totals and the timeline of one day's route. */
 export function RouteDetails({ route, isOwn }: { route: Route; isOwn: boolean }) {
   const format = useFormat();
   const formatDistance = useDistanceFormat();
-  if (!hasActivity(route)) {
-    return (
-      <EmptyState
-        icon="navigate-outline"
-        tone="violet"
-        title="No route on this day"
-        message="A route is recorded from clock-in to clock-out. Choose another date to see one."
-      />
-    );
-  }
-
   const hasSessions = route.sessions.length > 0;
   return (
     <>

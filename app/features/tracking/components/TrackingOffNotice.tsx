@@ -5,8 +5,8 @@ import { useLocationAccess } from '../useLocationAccess';
 import { useSetupStep } from '../useSetupStep';
 import { TrackingSetupSheet } from './TrackingSetupSheet';
 
-/** Tells a field member on duty that their route isn’t being recorded, and helps to fix it. */
-export function TrackingOffNotice() {
+/** Shows `message` while a field member cannot be tracked, and opens the missing set-up steps. */
+export function TrackingOffNotice({ message }: { message: string }) {
   const locationAccess = useLocationAccess();
   const step = useSetupStep(locationAccess.access);
   const [isOpen, setIsOpen] = useState(false);
@@ -19,7 +19,7 @@ export function TrackingOffNotice() {
         <Notice
           tone="amber"
           icon="navigate-outline"
-          message="Your route isn’t being recorded."
+          message={message}
           action={{ label: 'Turn on tracking', onPress: () => setIsOpen(true) }}
         />
       )}

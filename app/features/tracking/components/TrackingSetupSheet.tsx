@@ -74,7 +74,7 @@ function TrackingFacts() {
         icon="stop-circle-outline"
         tone="green"
         title="It stops when you clock out"
-        subtitle="Or after 14 hours. Points are kept 90 days"
+        subtitle="Or after 14 hours. Routes are kept 90 days"
       />
     </View>
   );

@@ -20,20 +20,26 @@ function describeFix(
   fix: LocationFix,
   { geofence, isGeofenceRequired }: PositionRowProps,
 ): ListRowProps {
-  const accuracy = formatDistance(fix.accuracyM);
-  if (!geofence)
-    return { icon: 'locate-outline', title: 'Location found', subtitle: `Accurate to ${accuracy}` };
+  const accuracyText = `Accurate to ${formatDistance(fix.accuracyM)}`;
+  if (!geofence) return { icon: 'locate-outline', title: 'Location found', subtitle: accuracyText };
 
   const { site, distanceM, isInside } = geofence;
-  const subtitle = `${formatDistance(distanceM)} from the centre · accurate to ${accuracy}`;
-  return isInside
-    ? { icon: 'checkmark-circle-outline', tone: 'green', title: `Inside ${site.name}`, subtitle }
-    : {
-        icon: 'alert-circle-outline',
-        tone: isGeofenceRequired ? 'red' : 'amber',
-        title: `Away from ${site.name}`,
-        subtitle,
-      };
+  if (isInside) {
+    return {
+      icon: 'checkmark-circle-outline',
+      tone: 'green',
+      title: `Inside ${site.name}`,
+      subtitle: accuracyText,
+    };
+  }
+  return {
+    icon: 'alert-circle-outline',
+    tone: isGeofenceRequired ? 'red' : 'amber',
+    title: `${formatDistance(distanceM)} from ${site.name}`,
+    subtitle: isGeofenceRequired
+      ? 'Go to the site to clock in'
+      : 'Your record will be marked “Outside site”',
+  };
 }
 
 /** Where the member is in relation to the site or, without a position, how to get one. */
@@ -87,7 +93,7 @@ export function PositionRow(props: PositionRowProps) {
       title={title}
       subtitle={
         isGeofenceRequired
-          ? 'It is needed to clock in at your site'
+          ? 'Needed to clock in at your site'
           : 'Your record will be marked “No location”'
       }
       trailing={<Button {...action} variant="text" isCompact />}

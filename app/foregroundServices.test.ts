@@ -1,8 +1,8 @@
 import { QueryObserver } from '@tanstack/react-query';
 
-import { setAppState } from '../../../tests/support/appState';
-import { startRuntime, type RuntimeOptions } from '../../../tests/support/runtime';
-import type { Runtime } from '../../runtime';
+import { setAppState } from '../tests/support/appState';
+import { startRuntime, type RuntimeOptions } from '../tests/support/runtime';
+import type { Runtime } from './runtime';
 
 const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
 
