@@ -9,7 +9,7 @@ export type Fault =
   | 'stalled_response'
   | { status: number; body?: ErrorBody | string };
 
-export interface RecordedRequest {
+interface RecordedRequest {
   url: string;
   token: string;
   body: Partial<ClockInput> & { points?: TrackPointInput[] };

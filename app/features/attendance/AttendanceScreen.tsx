@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import type { AttendanceDay } from '../../api/schema';
 import {
   Avatar,
-  Button,
   IconButton,
   isAccessDenied,
   MonthGrid,
@@ -18,14 +17,11 @@ import type { ScreenProps } from '../../navigation/types';
 import { addMonthsToMonth, formatDate } from '../../utils/dates';
 import { getMonthPeriod } from '../timesheets/period';
 import { DayList } from './components/DayList';
-import { DaySheet } from './components/DaySheet';
+import { MonthDaySheet } from './components/MonthDaySheet';
 import { MonthSummary } from './components/MonthSummary';
 import { getDayMark } from './dayMarks';
-import { hasMissingRecord } from './describeDay';
-import { getExtraMinutes } from './expectedTime';
 import { useAttendanceMonth } from './queries';
 import { getCorrectionData } from './requests/prefill';
-import { canViewRoute } from './routeAccess';
 
 /** A month of one member's attendance. It defaults to the caller and the current month. */
 export function AttendanceScreen({ navigation, route }: ScreenProps<'Attendance'>) {
@@ -47,24 +43,11 @@ export function AttendanceScreen({ navigation, route }: ScreenProps<'Attendance'
     setIsSheetOpen(true);
   }
 
-  function openRoute(date: string) {
-    setIsSheetOpen(false);
-    navigation.navigate('Route', { memberId: route.params?.memberId, memberName, date });
-  }
-
   function openCorrection(day: AttendanceDay) {
     setIsSheetOpen(false);
     navigation.navigate('RequestForm', {
       kind: 'correction',
       initialData: getCorrectionData(day, Date.now()),
-    });
-  }
-
-  function openOvertime(day: AttendanceDay) {
-    setIsSheetOpen(false);
-    navigation.navigate('RequestForm', {
-      kind: 'overtime',
-      initialData: { date: day.date, minutes: getExtraMinutes(day) },
     });
   }
 
@@ -118,37 +101,14 @@ export function AttendanceScreen({ navigation, route }: ScreenProps<'Attendance'
         )}
       </QueryState>
       {selectedDay && (
-        <DaySheet
+        <MonthDaySheet
           day={selectedDay}
+          memberId={memberId}
           memberName={memberName}
           isOpen={isSheetOpen}
           onClose={() => setIsSheetOpen(false)}
-        >
-          {isOwn && selectedDay.date <= today && (
-            <Button
-              label="Request a correction"
-              icon="create-outline"
-              variant={hasMissingRecord(selectedDay) ? 'primary' : 'secondary'}
-              onPress={() => openCorrection(selectedDay)}
-            />
-          )}
-          {isOwn && !selectedDay.overtime_min && getExtraMinutes(selectedDay) > 0 && (
-            <Button
-              label="Request overtime"
-              icon="hourglass-outline"
-              variant="secondary"
-              onPress={() => openOvertime(selectedDay)}
-            />
-          )}
-          {canViewRoute(caller, memberId, selectedDay) && (
-            <Button
-              label="View route"
-              icon="map-outline"
-              variant="secondary"
-              onPress={() => openRoute(selectedDay.date)}
-            />
-          )}
-        </DaySheet>
+          onCorrect={openCorrection}
+        />
       )}
     </Screen>
   );

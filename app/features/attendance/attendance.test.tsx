@@ -175,6 +175,16 @@ describe('a day', () => {
     expect(screen.getByText('Replaced clock-in')).toBeOnTheScreen();
   });
 
+  test('tells a manager who can correct a missing clock-out', async () => {
+    await renderDay(
+      { records: [clockIn], flags: ['missing_clock_out'] },
+      { role: 'manager' },
+      'ben',
+    );
+
+    expect(await screen.findByText(/^Only .* can request a correction/)).toBeOnTheScreen();
+  });
+
   test('offers hr neither the route nor a request', async () => {
     await renderDay({ records: [clockIn] }, { permissions: ['hr'] }, 'ben');
 
@@ -198,10 +208,10 @@ describe('TeamAttendance', () => {
     return renderScreen(attendanceScreens, 'TeamAttendance', { server });
   }
 
-  test('counts a member who is not in yet as absent', async () => {
+  test('lists a member who is not in yet with the absent ones', async () => {
     await renderTeam();
 
-    await pressRadio('Absent 2');
+    await pressRadio('Not in 2');
 
     expect(screen.getByText('Eli Marsh')).toBeOnTheScreen();
     expect(screen.queryByText('Ben Kovac')).toBeNull();

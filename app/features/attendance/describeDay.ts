@@ -81,17 +81,15 @@ export function describeHours({ records, status }: AttendanceDay, format: ZonedF
 }
 
 function describeIrregularities(day: AttendanceDay): string {
-  return [
+  return joinParts(
     day.late_min > 0 && `${formatDuration(day.late_min)} late`,
     day.early_min > 0 && `Left ${formatDuration(day.early_min)} early`,
     day.holiday_name,
     ...(day.leave ?? []).map(describeLeave),
-    day.overtime_min && `${formatDuration(day.overtime_min)} overtime`,
+    day.overtime_min ? `${formatDuration(day.overtime_min)} overtime` : undefined,
     ...listWarningFlags(day.flags).map((flag) => FLAG_TEXTS[flag].label),
     day.flags.includes('corrected') && FLAG_TEXTS.corrected.label,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 }
 
 /** The line under a day's hours: what was irregular, or else the time worked or the shift. */

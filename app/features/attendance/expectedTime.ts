@@ -1,24 +1,28 @@
-import type { AttendanceDay } from '../../api/schema';
+import type { AttendanceDay, Shift } from '../../api/schema';
 
 const MINUTE_MS = 60_000;
 
-/** The part of the day's shift that a half day of leave does not excuse, in epoch milliseconds. */
-export function getExpectedSpan({ shift, leave = [] }: AttendanceDay) {
-  if (!shift) return undefined;
-  const start = Date.parse(shift.starts_at);
-  const end = Date.parse(shift.ends_at);
-  const middle = (start + end) / 2;
+/** The part of `shift` that the half days of leave in `day` do not excuse. */
+export function getExpectedShift(
+  shift: Shift,
+  { date, leave = [] }: Pick<AttendanceDay, 'date' | 'leave'>,
+): Shift {
+  if (date !== shift.date) return shift;
+  const { starts_at, ends_at } = shift;
+  const middle = new Date((Date.parse(starts_at) + Date.parse(ends_at)) / 2).toISOString();
   const periods = leave.map(({ half_day_period }) => half_day_period);
   return {
-    start: periods.includes('am') ? middle : start,
-    end: periods.includes('pm') ? middle : end,
+    ...shift,
+    starts_at: periods.includes('am') ? middle : starts_at,
+    ends_at: periods.includes('pm') ? middle : ends_at,
   };
 }
 
 /** The length of the day's shift, less any half day of leave. It is 0 without a shift. */
 export function getExpectedMinutes(day: AttendanceDay): number {
-  const span = getExpectedSpan(day);
-  return span ? Math.round((span.end - span.start) / MINUTE_MS) : 0;
+  if (!day.shift) return 0;
+  const { starts_at, ends_at } = getExpectedShift(day.shift, day);
+  return Math.round((Date.parse(ends_at) - Date.parse(starts_at)) / MINUTE_MS);
 }
 
 /** The minutes that were worked beyond the day's shift: all of them on a day without one. */

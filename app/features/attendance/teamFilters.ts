@@ -10,7 +10,7 @@ export const TEAM_FILTERS: TeamFilter[] = [
   { label: 'All', matches: () => true },
   { label: 'In', matches: ({ presence }) => presence === 'in' },
   { label: 'Late', matches: ({ day }) => day.status === 'late' },
-  { label: 'Absent', matches: ({ presence }) => presence === 'missing' || presence === 'absent' },
+  { label: 'Not in', matches: ({ presence }) => presence === 'missing' || presence === 'absent' },
   { label: 'Expected', matches: ({ presence }) => presence === 'expected' },
   { label: 'Clocked out', matches: ({ presence }) => presence === 'out' },
   { label: 'On leave', matches: ({ presence }) => presence === 'leave' },

@@ -1,4 +1,4 @@
-import type { Member } from '../../api/schema';
+import type { Member, Permission } from '../../api/schema';
 import type { ScreenName } from '../../navigation/types';
 import { matchesSearch } from '../../utils/text';
 import { getAdminSections } from '../organisation/adminSections';
@@ -20,6 +20,12 @@ const DEFAULT_SHORTCUT_KEYS: ScreenName[] = [
   'Sales',
   'Directory',
 ];
+
+/** A granted permission puts its main screen before the other defaults. */
+const PERMISSION_SHORTCUT_KEYS: Record<Permission, ScreenName> = {
+  hr: 'Timesheets',
+  finance: 'ToPay',
+};
 
 /** The groups of modules that `member` may open. */
 export function getModuleGroups(member: Member): CatalogueGroup[] {
@@ -53,7 +59,12 @@ export function getShortcuts(member: Member, keys: string[]): CatalogueEntry[] {
   const findEntries = (key: string) => entries.filter(({ screen }) => screen === key);
   const chosenEntries = keys.flatMap(findEntries);
   if (chosenEntries.length > 0) return chosenEntries;
-  return DEFAULT_SHORTCUT_KEYS.flatMap(findEntries).slice(0, DEFAULT_SHORTCUT_COUNT);
+  const permissionKeys = member.permissions.map(
+    (permission) => PERMISSION_SHORTCUT_KEYS[permission],
+  );
+  return [...permissionKeys, ...DEFAULT_SHORTCUT_KEYS]
+    .flatMap(findEntries)
+    .slice(0, DEFAULT_SHORTCUT_COUNT);
 }
 
 /** Whether every word of `search` occurs in the entry's text or synonyms. */

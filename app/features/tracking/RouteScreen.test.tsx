@@ -36,6 +36,15 @@ const ACTIVE_ROUTE = buildRoute({
   ],
 });
 
+const STOP = {
+  type: 'stop',
+  lat: 51.5,
+  lng: -0.12,
+  arrived_at: '2027-01-21T09:00:00Z',
+  departed_at: '2027-01-21T09:47:00Z',
+  duration_s: 2_820,
+} as const;
+
 beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-01-21T10:00:00Z') }));
 
 function renderRoute(route: Route, params?: TrackingParams['Route']) {
@@ -59,20 +68,17 @@ test('draws a gap as a labelled line between two solid ones', async () => {
   ).toEqual([false, false, true]);
 });
 
+test('a gap inside a stop is listed as part of that stop', async () => {
+  await renderRoute({ ...ACTIVE_ROUTE, visits: [{ ...STOP, id: 'stop' }] });
+  expect(await screen.findByText('No signal during this stop')).toBeOnTheScreen();
+});
+
 test('visits at one position share a marker', async () => {
-  const visit = {
-    type: 'stop',
-    lat: 51.5,
-    lng: -0.12,
-    arrived_at: '2027-01-21T09:00:00Z',
-    departed_at: '2027-01-21T09:05:00Z',
-    duration_s: 300,
-  } as const;
   await renderRoute({
     ...ACTIVE_ROUTE,
     visits: [
-      { ...visit, id: 'first' },
-      { ...visit, id: 'second' },
+      { ...STOP, id: 'first' },
+      { ...STOP, id: 'second' },
     ],
   });
   expect(await screen.findByLabelText(/^Stop 1 and 2/)).toBeOnTheScreen();

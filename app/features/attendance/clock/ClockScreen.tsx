@@ -82,12 +82,7 @@ export function ClockScreen({ route: { params } }: ScreenProps<'Clock'>) {
         locationAccess={locationAccess}
         onHeightChange={setPanelHeight}
       >
-        <ClockHeading
-          type={type}
-          duty={duty}
-          shift={shift}
-          isScheduleKnown={portal !== undefined}
-        />
+        <ClockHeading type={type} duty={duty} shift={shift} portal={portal} />
         <PositionRow
           position={position}
           locationAccess={locationAccess}

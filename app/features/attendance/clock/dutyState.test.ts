@@ -1,4 +1,8 @@
-import { buildClockRecord, buildShift } from '../../../../dev/memory-server/fixtures';
+import {
+  buildAttendanceDay,
+  buildClockRecord,
+  buildShift,
+} from '../../../../dev/memory-server/fixtures';
 import type { ClockRecord } from '../../../api/schema';
 import { EMPTY_QUEUE } from '../../../store/offlineQueue';
 import { getDutyState } from './dutyState';
@@ -7,9 +11,10 @@ const SHIFT = buildShift();
 const CLOCK_IN = buildClockRecord({ at: '2027-01-21T09:00:00Z' });
 const CLOCK_OUT = buildClockRecord({ type: 'out', at: '2027-01-21T18:10:00Z' });
 
+const getDate = (instant: number) => new Date(instant).toISOString().slice(0, 10);
+
 function getStateAt(time: string, serverRecord?: ClockRecord, queue = EMPTY_QUEUE) {
   const portal = { shifts: [SHIFT], last_record: serverRecord };
-  const getDate = (instant: number) => new Date(instant).toISOString().slice(0, 10);
   return getDutyState({ portal, queue, now: Date.parse(time), getDate });
 }
 
@@ -45,6 +50,22 @@ test('a queued record overrides the server record', () => {
 test('an uploaded record overrides an older cached response', () => {
   const queue = { ...EMPTY_QUEUE, lastAcceptedRecord: CLOCK_OUT };
   expect(getStateAt('2027-01-21T18:15:00Z', CLOCK_IN, queue).status).toBe('off_duty');
+});
+
+test('a morning of leave moves the start of the shift to its middle', () => {
+  const leave = {
+    request_id: 'request',
+    leave_type_id: 'annual',
+    leave_type_name: 'Annual',
+    half_day_period: 'am',
+    day_count: 0.5,
+  } as const;
+  const portal = { shifts: [SHIFT], today: buildAttendanceDay({ leave: [leave] }) };
+  const now = Date.parse('2027-01-21T13:20:00Z');
+
+  const { shift } = getDutyState({ portal, queue: EMPTY_QUEUE, now, getDate });
+
+  expect(shift?.starts_at).toBe('2027-01-21T13:30:00.000Z');
 });
 
 test('a clock-out of an earlier day is not shown', () => {

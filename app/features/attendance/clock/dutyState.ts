@@ -1,12 +1,14 @@
 import type { Portal, Shift } from '../../../api/schema';
 import type { MemberQueue } from '../../../store/queueStorage';
 import { getDeviceTime, getLatestRecord, type KnownClockRecord } from '../../tracking/latestRecord';
+import { getExpectedShift } from '../expectedTime';
 import { findShift } from './shiftRules';
 
 const HOUR_MS = 3_600_000;
 const ON_DUTY_LIMIT_MS = 16 * HOUR_MS;
 const CLOCK_OUT_LIMIT_MS = 24 * HOUR_MS;
 
+/** `shift` omits a half that approved leave excuses. */
 export type DutyState =
   | { status: 'on_duty'; shift: Shift | undefined; clockIn: KnownClockRecord }
   | {
@@ -19,7 +21,7 @@ export type DutyState =
     };
 
 interface DutyStateInput {
-  portal: Pick<Portal, 'shifts' | 'last_record'>;
+  portal: Pick<Portal, 'shifts' | 'last_record'> & Partial<Pick<Portal, 'today'>>;
   queue: MemberQueue;
   now: number;
   /** Returns the calendar date of an instant in the organisation's timezone. */
@@ -28,7 +30,11 @@ interface DutyStateInput {
 
 /** Merges the server's last response, which may be days old, with the offline queue. */
 export function getDutyState({ portal, queue, now, getDate }: DutyStateInput): DutyState {
-  const findShiftAt = (time: number) => findShift(portal.shifts, time, getDate(time));
+  function findShiftAt(time: number) {
+    const shift = findShift(portal.shifts, time, getDate(time));
+    return shift && portal.today ? getExpectedShift(shift, portal.today) : shift;
+  }
+
   const shift = findShiftAt(now);
   const record = getLatestRecord(queue, portal.last_record);
   if (!record) return { status: 'off_duty', shift };
@@ -36,7 +42,7 @@ export function getDutyState({ portal, queue, now, getDate }: DutyStateInput): D
   const recordTime = Date.parse(record.at);
   if (record.type === 'out') {
     const isCurrent = shift
-      ? findShiftAt(recordTime) === shift
+      ? findShiftAt(recordTime)?.id === shift.id
       : getDate(recordTime) === getDate(now);
     return { status: 'off_duty', shift, clockOut: isCurrent ? record : undefined };
   }
@@ -49,4 +55,9 @@ export function getDutyState({ portal, queue, now, getDate }: DutyStateInput): D
     shift,
     overdueClockIn: elapsedMs < CLOCK_OUT_LIMIT_MS ? record : undefined,
   };
+}
+
+/** Whether approved leave covers the whole work date `date`. A cached `today` can be of another date. */
+export function isOnLeave({ today }: Pick<Portal, 'today'>, date: string): boolean {
+  return today.status === 'leave' && today.date === date;
 }

@@ -27,7 +27,7 @@ export function findClockOutShift(shifts: Shift[], time: number): Shift | undefi
 
 interface Punctuality {
   status: 'normal' | 'late' | 'early';
-  /** From the shift's start or to its end, rounded up. */
+  /** From the shift's start or to its end. As on the server, whole minutes and at least 1. */
   minutes: number;
 }
 
@@ -38,7 +38,7 @@ export function getPunctuality(type: ClockType, shift: Shift, time: number): Pun
       ? (['late', time - Date.parse(shift.starts_at), shift.late_grace_min] as const)
       : (['early', Date.parse(shift.ends_at) - time, shift.early_grace_min] as const);
   return deviationMs > graceMin * MINUTE_MS
-    ? { status, minutes: Math.ceil(deviationMs / MINUTE_MS) }
+    ? { status, minutes: Math.max(1, Math.floor(deviationMs / MINUTE_MS)) }
     : { status: 'normal', minutes: 0 };
 }
 

@@ -7,7 +7,7 @@ import { ATTENDANCE_STATUSES } from '../../../theme';
 import { formatDate } from '../../../utils/dates';
 import { DayDetails } from './DayDetails';
 
-interface DaySheetProps extends PropsWithChildren {
+export interface DaySheetProps extends PropsWithChildren {
   day: AttendanceDay;
   /** Shown when the day is somebody else's. */
   memberName?: string;

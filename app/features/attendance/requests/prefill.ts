@@ -2,7 +2,7 @@ import type { AttendanceDay, ClockRecord, Shift } from '../../../api/schema';
 import { addDaysToDate, type ZonedFormat } from '../../../utils/dates';
 import { findClockOutShift, findShift, isInShiftWindow } from '../clock/shiftRules';
 import { hasMissingRecord } from '../describeDay';
-import { getExpectedSpan } from '../expectedTime';
+import { getExpectedShift } from '../expectedTime';
 
 /** The built-in fields of a correction, apart from its reason. An empty time adds no record. */
 type CorrectionData = {
@@ -19,9 +19,10 @@ type CorrectionData = {
 export function getCorrectionData(day: AttendanceDay, now: number): CorrectionData {
   const { date, records, flags } = day;
   const data: CorrectionData = { date, clock_in_at: '', clock_out_at: '', replaced_record_ids: [] };
-  const span = getExpectedSpan(day);
-  if (!span) return data;
+  if (!day.shift) return data;
 
+  const { starts_at, ends_at } = getExpectedShift(day.shift, day);
+  const span = { start: Date.parse(starts_at), end: Date.parse(ends_at) };
   const toPastInstant = (at: number) => (at <= now ? new Date(at).toISOString() : '');
   const start = toPastInstant(span.start);
   const end = toPastInstant(span.end);

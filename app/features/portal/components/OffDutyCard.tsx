@@ -7,7 +7,7 @@ import { useFormat, useTimeValue } from '../../../hooks';
 import { formatDate, type ZonedFormat } from '../../../utils/dates';
 import { formatAge, formatDuration } from '../../../utils/format';
 import { joinParts } from '../../../utils/text';
-import type { DutyState } from '../../attendance/clock/dutyState';
+import { isOnLeave, type DutyState } from '../../attendance/clock/dutyState';
 import { formatShiftName } from '../../attendance/clock/shiftRules';
 import { describeLeave } from '../../attendance/describeDay';
 import { HeroCard, HeroPill } from './HeroCard';
@@ -50,8 +50,7 @@ function getCardContent(
       detail: joinParts(workedMin > 0 && 'Worked today', shiftTimes),
     };
   }
-  // Approved leave does not delete the shift, and a cached response can be of an earlier date.
-  if (portal.today.status === 'leave' && portal.today.date === (shift?.date ?? today)) {
+  if (isOnLeave(portal, shift?.date ?? today)) {
     return {
       caption: 'Today',
       headline: 'On leave',

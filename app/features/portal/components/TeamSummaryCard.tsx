@@ -12,7 +12,7 @@ export function TeamSummaryCard({ team }: { team: TeamSummary }) {
   const totals = [
     { ...PRESENCES.in, count: team.in_count },
     { ...ATTENDANCE_STATUSES.late, count: team.late_count },
-    { ...PRESENCES.absent, count: team.absent_count },
+    { ...PRESENCES.absent, label: 'Not in', count: team.absent_count },
   ];
 
   return (

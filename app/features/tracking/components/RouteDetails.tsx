@@ -51,13 +51,18 @@ function toRecordEvent(record: ClockRecord, format: ZonedFormat): RouteEvent {
   };
 }
 
-function toGapEvent(gap: RouteGap, format: ZonedFormat): RouteEvent {
+function toGapEvent(gap: RouteGap, visits: Visit[], format: ZonedFormat): RouteEvent {
+  const isDuringVisit = visits.some(
+    ({ arrived_at, departed_at }) =>
+      Date.parse(arrived_at) <= Date.parse(gap.from.at) &&
+      Date.parse(departed_at) >= Date.parse(gap.to.at),
+  );
   return {
     id: `gap ${gap.from.at}`,
     at: gap.from.at,
     icon: 'cloud-offline-outline',
     tone: 'amber',
-    title: 'Nothing recorded',
+    title: isDuringVisit ? 'No signal during this stop' : 'Nothing recorded',
     subtitle: `${format.formatTimeRange(gap.from.at, gap.to.at)} · ${formatGapDuration(gap)}`,
   };
 }
@@ -69,7 +74,7 @@ function getRouteEvents(route: Route, isOwn: boolean, format: ZonedFormat): Rout
       ...toVisitEvent(visit, index, format),
       detail: <VisitActions visit={visit} isOwn={isOwn} />,
     })),
-    ...splitRoute(route).gaps.map((gap) => toGapEvent(gap, format)),
+    ...splitRoute(route).gaps.map((gap) => toGapEvent(gap, route.visits, format)),
   ];
   const lastPoint = route.points.at(-1);
   if (lastPoint && route.tracking_status === 'active') {

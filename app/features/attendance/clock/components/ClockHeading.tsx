@@ -1,14 +1,14 @@
 import { View } from 'react-native';
 
-import type { ClockType, Shift } from '../../../../api/schema';
-import { Badge, Text } from '../../../../components';
+import type { ClockType, Portal, Shift } from '../../../../api/schema';
+import { Badge, JoinedText, Text } from '../../../../components';
 import { useFormat, useTimeValue } from '../../../../hooks';
-import { ATTENDANCE_STATUSES } from '../../../../theme';
+import { ATTENDANCE_STATUSES, PRESENCES } from '../../../../theme';
 import { formatDate } from '../../../../utils/dates';
 import { formatDuration } from '../../../../utils/format';
 import { joinParts } from '../../../../utils/text';
 import type { KnownClockRecord } from '../../../tracking/latestRecord';
-import type { DutyState } from '../dutyState';
+import { isOnLeave, type DutyState } from '../dutyState';
 import { formatShiftName, getPunctuality } from '../shiftRules';
 import { useElapsedTime } from '../useDutyState';
 
@@ -30,20 +30,23 @@ interface ClockHeadingProps {
   type: ClockType;
   duty: DutyState;
   shift: Shift | undefined;
-  /** False until the Portal has loaded. */
-  isScheduleKnown: boolean;
+  /** Undefined until it has loaded, and then nothing is known of the schedule. */
+  portal: Portal | undefined;
 }
 
 /** The time in the organisation's timezone, the shift, and whether a record made now is on time. */
-export function ClockHeading({ type, duty, shift, isScheduleKnown }: ClockHeadingProps) {
+export function ClockHeading({ type, duty, shift, portal }: ClockHeadingProps) {
   const format = useFormat();
+  const today = format.getToday();
   const time = useTimeValue(format.formatTime);
   // Only the first clock-in of a shift can be late.
   const isReturningFromBreak = duty.status === 'off_duty' && duty.clockOut !== undefined;
-  const noShiftText = joinParts(
-    formatDate(format.getToday(), 'long'),
-    isScheduleKnown && 'No shift',
-  );
+  const noShiftText = joinParts(formatDate(today, 'long'), portal && 'No shift');
+
+  function renderBadge() {
+    if (portal && isOnLeave(portal, shift?.date ?? today)) return <Badge {...PRESENCES.leave} />;
+    return shift && !isReturningFromBreak && <PunctualityBadge type={type} shift={shift} />;
+  }
 
   return (
     <View>
@@ -51,13 +54,13 @@ export function ClockHeading({ type, duty, shift, isScheduleKnown }: ClockHeadin
         <Text variant="hero" role="heading" isTabular>
           {time}
         </Text>
-        {shift && !isReturningFromBreak && <PunctualityBadge type={type} shift={shift} />}
+        {renderBadge()}
       </View>
-      <Text variant="secondary">
+      <JoinedText variant="secondary">
         {shift
           ? `${formatShiftName(shift)} · ${format.formatTimeRange(shift.starts_at, shift.ends_at)}`
           : noShiftText}
-      </Text>
+      </JoinedText>
       {duty.status === 'on_duty' && type === 'out' && <ElapsedText clockIn={duty.clockIn} />}
     </View>
   );
