@@ -27,10 +27,9 @@ const graceSchema = string().test(
 
 const SCHEMA = object({ late_grace_min: graceSchema, early_grace_min: graceSchema });
 
-function RuleForm({ rule }: { rule: AttendanceRule }) {
+function RuleForm({ rule, hasNoSite }: { rule: AttendanceRule; hasNoSite: boolean }) {
   const api = useApi();
   const navigation = useNavigation();
-  const hasNoSite = useSites().data?.length === 0;
   const form = useApiForm({
     initialValues: {
       ...rule,
@@ -98,10 +97,11 @@ function RuleForm({ rule }: { rule: AttendanceRule }) {
 /** Edits the grace periods and the geofence requirement. */
 export function AttendanceRuleScreen() {
   const query = useAttendanceRule();
+  const hasNoSite = useSites().data?.length === 0;
   return (
     <QueryScreen title={TITLE} query={query}>
       {/* The key resets the form when a refetch replaces the cached rule. */}
-      {(rule) => <RuleForm key={JSON.stringify(rule)} rule={rule} />}
+      {(rule) => <RuleForm key={JSON.stringify(rule)} rule={rule} hasNoSite={hasNoSite} />}
     </QueryScreen>
   );
 }

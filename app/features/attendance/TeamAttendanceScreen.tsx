@@ -19,6 +19,7 @@ import { useFormat, useMember, useNameSearch } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { ATTENDANCE_STATUSES, PRESENCES, type StatusStyle } from '../../theme';
 import { addDaysToDate, formatDate } from '../../utils/dates';
+import { isManager } from '../../utils/permissions';
 import { DaySheet } from './components/DaySheet';
 import { describeTeamDay } from './describeDay';
 import { useTeamAttendance } from './queries';
@@ -95,7 +96,7 @@ export function TeamAttendanceScreen({ navigation }: ScreenProps<'TeamAttendance
       title="Team attendance"
       isScrollable={false}
       action={
-        caller.role !== 'employee' && (
+        isManager(caller) && (
           <IconButton
             icon="map-outline"
             label="Team Map"

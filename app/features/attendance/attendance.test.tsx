@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   buildAttendanceDay,
@@ -12,6 +12,7 @@ import {
   pressButton,
   pressRadio,
   renderScreen,
+  setSwitch,
 } from '../../../tests/support';
 import type { AttendanceDay, Member, TeamAttendance } from '../../api/schema';
 import { Text } from '../../components';
@@ -66,7 +67,7 @@ describe('Attendance', () => {
 
     expect(await screen.findByText('Late 1')).toBeOnTheScreen();
     expect(screen.getByText('Absent 1')).toBeOnTheScreen();
-    expect(screen.getAllByText('8 h 53 min')).toHaveLength(2);
+    expect(screen.getByText('Worked on 1 day')).toBeOnTheScreen();
   });
 
   test('explains a day chosen in the calendar', async () => {
@@ -267,9 +268,7 @@ describe('AttendanceRule', () => {
     const { server } = await renderRule();
 
     await enterText('Arriving late', '0');
-    await act(async () =>
-      fireEvent(screen.getByLabelText('Clock in on site only'), 'valueChange', true),
-    );
+    await setSwitch('Clock in on site only', true);
     await pressButton('Save rule');
 
     expect(await screen.findByText('Rule saved')).toBeOnTheScreen();

@@ -30,7 +30,7 @@ export function NotificationSettingsScreen() {
               ))}
             </ListCard>
             <Text variant="secondary" className="px-1">
-              Anything that you turn off still shows in your Inbox.
+              Anything that you turn off still shows in the app.
             </Text>
           </>
         )}

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildNotification,
@@ -6,6 +6,7 @@ import {
   getCurrentScreenName,
   pressButton,
   renderScreen,
+  setSwitch,
 } from '../../../tests/support';
 import type { Notification } from '../../api/schema';
 import { notificationsScreens } from './routes';
@@ -14,11 +15,6 @@ function renderInbox(...notifications: Notification[]) {
   const server = createMemoryServer();
   server.database.notifications.push(...notifications);
   return renderScreen({ ...notificationsScreens, RequestDetail: () => null }, 'Inbox', { server });
-}
-
-async function turnSwitchOff(label: string) {
-  const control = await screen.findByLabelText(label);
-  await act(async () => fireEvent(control, 'valueChange', false));
 }
 
 test('an entry opens its record and is marked read', async () => {
@@ -53,9 +49,9 @@ test('asks for the permission when the member turns notifications on', async () 
 test('mutes two kinds in a row', async () => {
   const { server } = await renderScreen(notificationsScreens, 'NotificationSettings');
 
-  await turnSwitchOff('Reminders');
+  await setSwitch('Reminders', false);
   await waitFor(() => expect(screen.getByLabelText('Reminders')).toHaveProp('value', false));
-  await turnSwitchOff('Approvals');
+  await setSwitch('Approvals', false);
 
   await waitFor(() =>
     expect(server.getRequests('put', '/notification-settings').at(-1)?.body).toEqual({
@@ -68,7 +64,7 @@ test('reverts a switch whose change was not saved', async () => {
   const { server } = await renderScreen(notificationsScreens, 'NotificationSettings');
   server.fail('put', '/notification-settings', 500);
 
-  await turnSwitchOff('Reminders');
+  await setSwitch('Reminders', false);
 
   await screen.findByText(/Something went wrong/);
   await waitFor(() => expect(screen.getByLabelText('Reminders')).toHaveProp('value', true));

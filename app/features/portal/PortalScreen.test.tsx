@@ -16,7 +16,14 @@ import { navigationRef } from '../../navigation/NavigationRoot';
 import { attendanceScreens } from '../attendance/routes';
 import { PortalScreen } from './PortalScreen';
 
-const TEAM = { member_count: 4, in_count: 3, late_count: 0, absent_count: 0, leave_count: 1 };
+const TEAM = {
+  member_count: 7,
+  in_count: 3,
+  late_count: 0,
+  absent_count: 0,
+  leave_count: 4,
+  leave_names: ['Ben', 'Cy', 'Dara'],
+};
 
 beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-01-21T08:48:00Z') }));
 
@@ -53,7 +60,7 @@ test('shows the empty states', async () => {
   expect(screen.getByText('Nothing pending')).toBeOnTheScreen();
 });
 
-test('opens with one request, also for a manager with a member on leave', async () => {
+test('opens with one request, also for a manager with members on leave', async () => {
   const { adapter } = await renderPortal({ team: TEAM }, { role: 'manager' });
   expect(adapter.mock.calls.map(([{ url }]) => url)).toEqual(['/portal']);
 });
@@ -203,9 +210,9 @@ test('says that the organisation is read-only, and still offers the clock', asyn
   expect(screen.getByRole('button', { name: 'Clock in' })).toBeEnabled();
 });
 
-test('the team card counts those on leave', async () => {
+test('the team card names those on leave', async () => {
   await renderPortal({ team: TEAM }, { role: 'manager' });
-  expect(screen.getByText('1 on leave')).toBeOnTheScreen();
+  expect(screen.getByText('On leave: Ben, Cy, Dara and 1 other')).toBeOnTheScreen();
 });
 
 test('a role change in the response updates the shortcuts', async () => {

@@ -2,7 +2,7 @@ import type { Member } from '../../api/schema';
 import type { IconName } from '../../components';
 import type { ScreenName } from '../../navigation/types';
 import type { Tone } from '../../theme';
-import { hasPermission } from '../../utils/permissions';
+import { hasPermission, isManager } from '../../utils/permissions';
 import { canOpenAdmin } from '../organisation/adminSections';
 import { listReportTypes } from '../reports/access';
 
@@ -25,8 +25,7 @@ export interface CatalogueGroup {
   entries: CatalogueEntry[];
 }
 
-const hasTeam = ({ role }: Member) => role !== 'employee';
-const canSeeTeamHours = (member: Member) => hasTeam(member) || hasPermission(member, 'hr');
+const canSeeTeamHours = (member: Member) => isManager(member) || hasPermission(member, 'hr');
 
 /** The modules of the service centre, in order. */
 export const CATALOGUE_GROUPS: CatalogueGroup[] = [
@@ -75,7 +74,7 @@ export const CATALOGUE_GROUPS: CatalogueGroup[] = [
         icon: 'map-outline',
         tone: 'violet',
         keywords: 'location gps field staff',
-        isVisible: hasTeam,
+        isVisible: isManager,
       },
       {
         screen: 'TeamAttendance',

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import {
   createMemoryServer,
@@ -9,6 +9,7 @@ import {
   pressButton,
   pressRadio,
   renderTab,
+  setSwitch,
 } from '../../../tests/support';
 import type { Member } from '../../api/schema';
 import { settingsScreens } from './routes';
@@ -112,7 +113,7 @@ test('disables saving while offline and says why', async () => {
 test('turns location sharing off for a field member', async () => {
   const { runtime } = await renderSettings({ is_field: true });
 
-  await act(async () => fireEvent(screen.getByLabelText('Location sharing'), 'valueChange', false));
+  await setSwitch('Location sharing', false);
 
   expect(runtime.preferencesStore.getState().isLocationSharingEnabled).toBe(false);
 });

@@ -19,6 +19,9 @@ import { useStableBounds } from '../../components/map/useStableBounds';
 import { useFormat, useMember, useServices, useTimeValue } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { LOCATION_STATUSES, TRACKING_STATUSES, type StatusStyle } from '../../theme';
+import { findCurrentWorkDate } from '../attendance/clock/dutyState';
+import { useDutyState } from '../attendance/clock/useDutyState';
+import { usePortal } from '../portal/queries';
 import { DayStepper } from './components/DayStepper';
 import { RouteDetails, RouteSkeleton } from './components/RouteDetails';
 import { useRouteQuery } from './queries';
@@ -50,12 +53,20 @@ function getRouteStatus({ tracking_status, points }: Route, isLive: boolean): St
 export function RouteScreen({ navigation, route: { params } }: ScreenProps<'Route'>) {
   const { DateTimePicker } = useServices();
   const ownId = useMember().id;
-  const today = useFormat().getToday();
+  const memberId = params?.memberId ?? ownId;
+  const isOwn = memberId === ownId;
+  const format = useFormat();
+  const today = format.getToday();
+  const portal = usePortal().data;
+  const duty = useDutyState(portal);
   const bottomInset = useBottomInset();
-  const [date, setDate] = useState(params?.date ?? today);
+  const [date, setDate] = useState(() => {
+    if (params?.date || !isOwn || !portal) return params?.date ?? today;
+    // A night shift's route belongs to the date on which it began.
+    return findCurrentWorkDate(duty, { portal, now: Date.now(), getDate: format.toDate });
+  });
   const [isPickingDate, setIsPickingDate] = useState(false);
 
-  const memberId = params?.memberId ?? ownId;
   const query = useRouteQuery(memberId, date);
   const route = isAccessDenied(query.error) ? undefined : query.data;
   const isLive = useTimeValue((now) => isRouteLive(route, now));
@@ -63,9 +74,8 @@ export function RouteScreen({ navigation, route: { params } }: ScreenProps<'Rout
   // Cached data is fitted at once, and the first fresh response once more.
   const bounds = useStableBounds(shapes?.bounds ?? null, `${date} ${query.isFetchedAfterMount}`);
 
-  const isOwn = memberId === ownId;
   const emptyAction: ButtonProps =
-    isOwn && date === today
+    isOwn && date === today && duty.status === 'off_duty'
       ? { label: 'Clock in', onPress: () => navigation.navigate('Clock') }
       : {
           label: 'Choose another date',

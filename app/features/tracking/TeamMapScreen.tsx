@@ -25,7 +25,6 @@ import { LOCATION_STATUSES } from '../../theme';
 import { formatCount } from '../../utils/format';
 import { getBounds } from '../../utils/geo';
 import { matchesSearch } from '../../utils/text';
-import { SheetSkeleton } from './components/SheetSkeleton';
 import { useTeamLocations } from './queries';
 import {
   describeLocation,
@@ -151,7 +150,6 @@ export function TeamMapScreen() {
         <PagedList
           query={{ data: query.data && members, error: query.error, refetch: query.refetch }}
           sheetScrollable={sheetScrollable}
-          skeleton={<SheetSkeleton />}
           empty={team.length > 0 ? NO_MATCHES : NO_TEAM}
           getKey={({ member_id }) => member_id}
           renderItem={(member) => (

@@ -11,7 +11,7 @@ export const LOCATION_FILTERS: { value: LocationFilter; label: string }[] = [
   { value: 'all', label: 'All' },
   { value: 'on_duty', label: 'On duty' },
   { value: 'no_signal', label: 'No signal' },
-  { value: 'off_duty', label: 'Off duty' },
+  { value: 'off_duty', label: 'Off' },
 ];
 
 function hasCurrentPoint({ point }: TeamLocation, now: number): boolean {

@@ -1,7 +1,7 @@
 import type { ScreenDefinition } from '../support/screenDefinition';
 
 export const screens: ScreenDefinition[] = [
-  { name: 'attendance', login: 'field', route: 'Attendance', text: 'Average' },
+  { name: 'attendance', login: 'field', route: 'Attendance', text: 'Daily average' },
   {
     name: 'attendance-day',
     login: 'field',

@@ -95,7 +95,7 @@ export const screens: ScreenDefinition[] = [
     arrange: (page) =>
       page.evaluate(() => daymarkDev.services.location.setAccess({ foreground: 'blocked' })),
     route: 'Clock',
-    text: 'No location access',
+    text: 'Clock out without location',
     isIsolated: true,
   },
   {

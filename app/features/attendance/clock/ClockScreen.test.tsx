@@ -3,6 +3,8 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { createDevServices } from '../../../../dev/services';
 import type { FakeLocation } from '../../../../dev/services/location';
 import {
+  buildClockRecord,
+  buildPortal,
   buildShift,
   buildSite,
   createMemoryServer,
@@ -80,6 +82,17 @@ test('saves the position and the note, then leads back', async () => {
   await pressButton('Clock in');
   await waitForClose();
   expect(getSentRecords()).toMatchObject([{ type: 'in', lat: SITE.lat, note: 'Train delayed' }]);
+});
+
+test('opened by a link before the Portal has loaded, it offers a member on duty the clock-out', async () => {
+  const server = createMemoryServer();
+  const { member, organisation } = server.database;
+  const last_record = buildClockRecord({ at: '2027-01-21T08:00:00Z' });
+  server.handle('get', '/portal', () => buildPortal({ member, organisation, last_record }));
+
+  await renderScreen(attendanceScreens, 'Clock', { server });
+
+  expect(await screen.findByRole('button', { name: 'Clock out' })).toBeOnTheScreen();
 });
 
 test('a double tap saves one record', async () => {

@@ -20,10 +20,12 @@ const MAP_MARGIN_M = 70;
 
 /** Clocks in or out at the member's position. It works offline, from the Portal's cached data. */
 export function ClockScreen({ route: { params } }: ScreenProps<'Clock'>) {
-  const portal = usePortal().data;
+  const { data: portal, isPending } = usePortal();
   const duty = useDutyState(portal);
-  // Fixed when the screen opens, so that the button cannot change under the member's thumb.
-  const [type] = useState(params?.type ?? (duty.status === 'on_duty' ? 'out' : 'in'));
+  // Fixed once the duty state is known, so that the button cannot change under the member's thumb.
+  const [fixedType, setFixedType] = useState(params?.type);
+  const type = fixedType ?? (duty.status === 'on_duty' ? 'out' : 'in');
+  if (!fixedType && !isPending) setFixedType(type);
   const [panelHeight, setPanelHeight] = useState(INITIAL_PANEL_HEIGHT);
   const [fitKey, setFitKey] = useState(0);
   const locationAccess = useLocationAccess();

@@ -5,7 +5,7 @@ import {
 } from '../../../../dev/memory-server/fixtures';
 import type { ClockRecord } from '../../../api/schema';
 import { EMPTY_QUEUE } from '../../../store/offlineQueue';
-import { getDutyState } from './dutyState';
+import { findCurrentWorkDate, getDutyState } from './dutyState';
 
 const SHIFT = buildShift();
 const CLOCK_IN = buildClockRecord({ at: '2027-01-21T09:00:00Z' });
@@ -70,4 +70,19 @@ test('a morning of leave moves the start of the shift to its middle', () => {
 
 test('a clock-out of an earlier day is not shown', () => {
   expect(getStateAt('2027-01-22T08:00:00Z', CLOCK_OUT)).toEqual({ status: 'off_duty' });
+});
+
+test.each([
+  ['on duty after midnight', '2027-01-22T01:00:00Z', 'in', '2027-01-21'],
+  ['just after the clock-out', '2027-01-22T06:10:00Z', 'out', '2027-01-21'],
+  ['in the next afternoon', '2027-01-22T14:00:00Z', 'out', '2027-01-22'],
+] as const)('the work date of a night worker %s', (_name, time, type, expected) => {
+  const shift = buildShift({ starts_at: '2027-01-21T22:00:00Z', ends_at: '2027-01-22T06:00:00Z' });
+  const last_record = buildClockRecord({
+    type,
+    at: type === 'in' ? shift.starts_at : shift.ends_at,
+  });
+  const input = { portal: { shifts: [shift], last_record }, now: Date.parse(time), getDate };
+
+  expect(findCurrentWorkDate(getDutyState({ ...input, queue: EMPTY_QUEUE }), input)).toBe(expected);
 });

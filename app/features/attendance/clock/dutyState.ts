@@ -2,7 +2,7 @@ import type { Portal, Shift } from '../../../api/schema';
 import type { MemberQueue } from '../../../store/queueStorage';
 import { getDeviceTime, getLatestRecord, type KnownClockRecord } from '../../tracking/latestRecord';
 import { getExpectedShift } from '../expectedTime';
-import { findShift } from './shiftRules';
+import { findClockOutShift, findShift } from './shiftRules';
 
 const HOUR_MS = 3_600_000;
 const ON_DUTY_LIMIT_MS = 16 * HOUR_MS;
@@ -60,4 +60,13 @@ export function getDutyState({ portal, queue, now, getDate }: DutyStateInput): D
 /** Whether approved leave covers the whole work date `date`. A cached `today` can be of another date. */
 export function isOnLeave({ today }: Pick<Portal, 'today'>, date: string): boolean {
   return today.status === 'leave' && today.date === date;
+}
+
+/** The work date of the open clock-in, or of the shift that is running or has just ended. */
+export function findCurrentWorkDate(
+  duty: DutyState,
+  { portal, now, getDate }: Omit<DutyStateInput, 'queue'>,
+): string {
+  if (duty.status === 'on_duty') return duty.shift?.date ?? getDate(Date.parse(duty.clockIn.at));
+  return findClockOutShift(portal.shifts, now)?.date ?? getDate(now);
 }

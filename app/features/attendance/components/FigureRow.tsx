@@ -8,7 +8,7 @@ export function FigureRow({ figures }: { figures: { label: string; value: string
     <View className="flex-row gap-2 rounded-control bg-raised px-2 py-3">
       {figures.map(({ label, value }) => (
         <View key={label} accessible className="shrink grow items-center justify-between">
-          <Text variant="section" weight="bold" isTabular className="text-center">
+          <Text variant="title" weight="bold" isTabular className="text-center">
             {value}
           </Text>
           <Text variant="secondary" className="text-center">

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import type { AttendanceDay } from '../../../api/schema';
 import { Badge } from '../../../components';
-import { formatDuration, formatNumber } from '../../../utils/format';
+import { formatCount, formatDuration } from '../../../utils/format';
 import { listLegendMarks } from '../dayMarks';
 import { FigureRow } from './FigureRow';
 
@@ -23,12 +23,11 @@ export function MonthSummary({ days }: { days: AttendanceDay[] }) {
       {workedMin > 0 && (
         <FigureRow
           figures={[
-            { label: 'Worked', value: formatDuration(workedMin) },
             {
-              label: workedDays.length === 1 ? 'Day' : 'Days',
-              value: formatNumber(workedDays.length),
+              label: `Worked on ${formatCount(workedDays.length, 'day')}`,
+              value: formatDuration(workedMin),
             },
-            { label: 'Average', value: formatDuration(workedMin / workedDays.length) },
+            { label: 'Daily average', value: formatDuration(workedMin / workedDays.length) },
           ]}
         />
       )}

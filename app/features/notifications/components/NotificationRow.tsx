@@ -1,7 +1,7 @@
 import { Pressable, View } from 'react-native';
 
 import type { Notification } from '../../../api/schema';
-import { IconCircle, Text } from '../../../components';
+import { IconCircle, JoinedText, Text } from '../../../components';
 import { formatAge } from '../../../utils/format';
 import { joinParts } from '../../../utils/text';
 import { NOTIFICATION_KINDS } from '../kinds';
@@ -30,9 +30,9 @@ export function NotificationRow({ notification, now, onPress }: NotificationRowP
           {title}
         </Text>
         {body ? (
-          <Text variant="secondary" numberOfLines={3}>
+          <JoinedText variant="secondary" numberOfLines={3}>
             {body}
-          </Text>
+          </JoinedText>
         ) : null}
         <View className="mt-0.5 flex-row items-center gap-1.5">
           {!is_read && <View className="h-2 w-2 rounded-full bg-primary" />}

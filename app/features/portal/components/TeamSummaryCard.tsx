@@ -4,7 +4,13 @@ import { Pressable, View } from 'react-native';
 import type { TeamSummary } from '../../../api/schema';
 import { Icon, Notice, Text, TotalTiles } from '../../../components';
 import { ATTENDANCE_STATUSES, PRESENCES } from '../../../theme';
-import { formatCount, formatNumber } from '../../../utils/format';
+import { formatCount } from '../../../utils/format';
+
+function describeLeave({ leave_count, leave_names }: TeamSummary): string {
+  const otherCount = leave_count - leave_names.length;
+  const others = otherCount > 0 ? ` and ${formatCount(otherCount, 'other')}` : '';
+  return `On leave: ${leave_names.join(', ')}${others}`;
+}
 
 /** Today's counts for a manager. It opens the team's attendance. */
 export function TeamSummaryCard({ team }: { team: TeamSummary }) {
@@ -30,11 +36,7 @@ export function TeamSummaryCard({ team }: { team: TeamSummary }) {
       </View>
       <TotalTiles totals={totals} />
       {team.leave_count > 0 && (
-        <Notice
-          tone="violet"
-          icon="sunny-outline"
-          message={`${formatNumber(team.leave_count)} on leave`}
-        />
+        <Notice tone="violet" icon="sunny-outline" message={describeLeave(team)} />
       )}
     </Pressable>
   );

@@ -18,7 +18,7 @@ export function LocationSection() {
           label="Location sharing"
           hint={
             isSharing
-              ? 'Managers and admins see your route while you are clocked in'
+              ? 'Records your route on duty, for your managers and admins to see'
               : 'No route is recorded. You can still clock in and out'
           }
           value={isSharing}

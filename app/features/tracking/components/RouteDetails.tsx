@@ -1,5 +1,6 @@
 import type { ClockRecord, Route, Visit, VisitType } from '../../../api/schema';
 import {
+  ListSkeleton,
   Notice,
   Skeleton,
   Text,
@@ -18,7 +19,6 @@ import { useDistanceFormat } from '../../expenses/useDistanceFormat';
 import { getVisitName } from '../describeVisit';
 import { splitRoute, type RouteGap } from '../routeGeometry';
 import { formatGapDuration } from '../routeShapes';
-import { SheetSkeleton } from './SheetSkeleton';
 import { VisitActions } from './VisitActions';
 
 type RouteEvent = TimelineItem & { at: string };
@@ -96,7 +96,7 @@ export function RouteSkeleton() {
   return (
     <>
       <Skeleton className="h-16 rounded-control" />
-      <SheetSkeleton rowCount={3} />
+      <ListSkeleton rowCount={3} isPlain />
     </>
   );
 }
