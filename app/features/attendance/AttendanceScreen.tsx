@@ -47,7 +47,7 @@ export function AttendanceScreen({ navigation, route }: ScreenProps<'Attendance'
     setIsSheetOpen(false);
     navigation.navigate('RequestForm', {
       kind: 'correction',
-      initialData: getCorrectionData(day, Date.now()),
+      initialData: { ...getCorrectionData(day, Date.now()), member_id: isOwn ? '' : memberId },
     });
   }
 

@@ -4,6 +4,7 @@ import {
   buildAttendanceDay,
   buildClockRecord,
   buildFormTemplate,
+  buildMember,
   buildPage,
   buildShift,
   buildSite,
@@ -45,6 +46,8 @@ const LATE_DAY = buildAttendanceDay({
     }),
   ],
 });
+
+beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-01-21T20:00:00Z') }));
 
 function RouteParamsScreen({ route }: ScreenProps<'Route'>) {
   return <Text>{`Route of ${route.params?.memberName} on ${route.params?.date}`}</Text>;
@@ -126,6 +129,9 @@ describe('a day', () => {
       buildFormTemplate({ kind: 'correction', fields: [] }),
       buildFormTemplate({ kind: 'overtime', fields: [] }),
     );
+    server.handle('get', '/members/{id}', ({ path: { id } }) =>
+      buildMember({ id, name: 'Ben Kovac', active: id !== 'former' }),
+    );
     server.handle('get', '/attendance', () => ({
       days: [buildAttendanceDay({ date, shift, ...day })],
     }));
@@ -183,7 +189,23 @@ describe('a day', () => {
       'ben',
     );
 
-    expect(await screen.findByText(/^Only .* can request a correction/)).toBeOnTheScreen();
+    expect(await screen.findByText('Only Ben Kovac can request a correction.')).toBeOnTheScreen();
+  });
+
+  test('lets hr submit a correction for a deactivated member', async () => {
+    const { server } = await renderDay(
+      { records: [clockIn], flags: ['missing_clock_out'] },
+      { permissions: ['hr'] },
+      'former',
+    );
+
+    await pressButton('Request a correction');
+    await enterText('Reason', 'Left before clocking out');
+    await pressButton('Submit');
+
+    expect(server.getRequests('post', '/requests')[0]?.body.data).toMatchObject({
+      member_id: 'former',
+    });
   });
 
   test('offers hr neither the route nor a request', async () => {
@@ -200,8 +222,6 @@ describe('TeamAttendance', () => {
     { member_id: 'dara', name: 'Dara Singh', presence: 'absent', day: ABSENT_DAY },
     { member_id: 'eli', name: 'Eli Marsh', presence: 'missing', day: buildAttendanceDay() },
   ];
-
-  afterEach(() => jest.useRealTimers());
 
   function renderTeam(team = TEAM) {
     const server = createMemoryServer({ role: 'manager' });
@@ -237,7 +257,6 @@ describe('TeamAttendance', () => {
   });
 
   test('requests the previous day', async () => {
-    jest.useFakeTimers({ now: Date.parse('2027-01-21T10:00:00Z') });
     const { server } = await renderTeam();
 
     await pressButton('Previous day');

@@ -31,8 +31,9 @@ export function useTeamAttendance(date: string) {
   );
 }
 
-/** The caller's own day. */
-export function useOwnDay(date: string) {
-  const query = useAttendanceMonth(useMember().id, date.slice(0, 7));
+/** One day of the member with `memberId`, or of the caller when that is empty. */
+export function useAttendanceDay(date: string, memberId = '') {
+  const callerId = useMember().id;
+  const query = useAttendanceMonth(memberId || callerId, date.slice(0, 7));
   return { ...query, data: query.data?.days.find((day) => day.date === date) };
 }

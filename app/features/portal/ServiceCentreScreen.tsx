@@ -12,7 +12,7 @@ import {
 } from '../../components';
 import { useMember } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
-import { KIND_DESCRIPTIONS, KINDS } from '../workflow/kinds';
+import { describeForm, getFormIcon } from '../workflow/describeForm';
 import { useFormTemplates } from '../workflow/queries';
 import { getAdminGroup, getModuleGroups, matchesEntry } from './catalogue';
 import type { CatalogueGroup } from './catalogueGroups';
@@ -57,11 +57,11 @@ export function ServiceCentreScreen({ navigation }: ScreenProps<'ServiceCentre'>
     .filter(({ entries }) => entries.length > 0);
   const adminGroup = filterGroup(getAdminGroup(member));
   const forms = (templates.data ?? [])
-    .map(({ id, name, kind }) => ({
-      id,
-      kind,
-      title: name,
-      subtitle: KIND_DESCRIPTIONS[kind],
+    .map((template) => ({
+      ...getFormIcon(template.kind, template.name),
+      id: template.id,
+      title: template.name,
+      subtitle: describeForm(template),
       keywords: 'new request form',
     }))
     .filter((form) => matchesEntry(form, search));
@@ -89,13 +89,10 @@ export function ServiceCentreScreen({ navigation }: ScreenProps<'ServiceCentre'>
       <QueryState query={templates}>
         {() => (
           <RowSection title="Start a request">
-            {forms.map(({ id, kind, title, subtitle }) => (
+            {forms.map(({ id, ...row }) => (
               <ListRow
                 key={id}
-                title={title}
-                subtitle={subtitle}
-                icon={KINDS[kind].icon}
-                tone={KINDS[kind].tone}
+                {...row}
                 onPress={() => navigation.navigate('RequestForm', { templateId: id })}
               />
             ))}

@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 
 import type { AttendanceDay } from '../../../api/schema';
-import { Button, Notice } from '../../../components';
+import { Button } from '../../../components';
 import { useFormat, useMember } from '../../../hooks';
 import { useOpenDirectThread } from '../../chat/useOpenDirectThread';
-import { hasMissingRecord, hasUnpairedRecord } from '../describeDay';
+import { hasMissingRecord } from '../describeDay';
 import { getExtraMinutes } from '../expectedTime';
 import { canViewRoute } from '../routeAccess';
 import { DaySheet, type DaySheetProps } from './DaySheet';
+import { MemberCorrectionAction } from './MemberCorrectionAction';
 
 interface MonthDaySheetProps extends DaySheetProps {
   memberId: string;
@@ -60,10 +61,12 @@ export function MonthDaySheet({ memberId, onCorrect, ...sheet }: MonthDaySheetPr
           onPress={openOvertime}
         />
       )}
-      {!isOwn && hasUnpairedRecord(day) && (
-        <Notice
-          message={`Only ${memberName ?? 'this member'} can request a correction.`}
-          action={{ label: 'Send a message', onPress: messageMember }}
+      {!isOwn && day.date <= today && (
+        <MemberCorrectionAction
+          day={day}
+          memberId={memberId}
+          onCorrect={() => onCorrect(day)}
+          onMessage={messageMember}
         />
       )}
       {canViewRoute(caller, memberId, day) && (

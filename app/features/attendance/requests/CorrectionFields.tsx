@@ -17,11 +17,12 @@ import {
 } from '../../../components';
 import { useFormat } from '../../../hooks';
 import { formatDate } from '../../../utils/dates';
+import { useMemberProfile } from '../../organisation/queries';
 import { describeShift } from '../../scheduling/shiftHours';
 import { getText, type KindFormProps, type RequestData } from '../../workflow/kindDefinition';
 import { formatShiftName } from '../clock/shiftRules';
 import { formatRecordTime } from '../describeDay';
-import { useOwnDay } from '../queries';
+import { useAttendanceDay } from '../queries';
 import { getCorrectionData, resolveClockIn, resolveClockOut } from './prefill';
 
 /** The ids of the records that a correction replaces. */
@@ -57,6 +58,13 @@ function RecordTimeField({
       )}
     </View>
   );
+}
+
+/** Names the deactivated member whose day hr corrects. `value` is that member's id. */
+function FormerMemberNotice({ value, error }: FieldProps<string>) {
+  const name = useMemberProfile(value).data?.name ?? 'a former member';
+  if (error) return <Notice tone="red" message={error} />;
+  return <Notice icon="person-outline" message={`You are correcting the records of ${name}.`} />;
 }
 
 function RecordFieldsSkeleton() {
@@ -162,7 +170,8 @@ export function CorrectionFields(props: KindFormProps) {
   const { content, bindText, updateData } = props;
   const today = useFormat().getToday();
   const date = getText(content.data, 'date');
-  const query = useOwnDay(date);
+  const memberField = bindText('member_id');
+  const query = useAttendanceDay(date, memberField.value);
 
   function handleDateChange(nextDate: string) {
     if (nextDate === date) return;
@@ -171,6 +180,7 @@ export function CorrectionFields(props: KindFormProps) {
 
   return (
     <>
+      {memberField.value ? <FormerMemberNotice {...memberField} /> : null}
       <DateField
         {...bindText('date')}
         label="Working day"

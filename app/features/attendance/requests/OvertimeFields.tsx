@@ -4,7 +4,7 @@ import { formatDuration } from '../../../utils/format';
 import { getText, type KindFormProps, type RequestData } from '../../workflow/kindDefinition';
 import { MinutesField } from '../components/MinutesField';
 import { getExtraMinutes } from '../expectedTime';
-import { useOwnDay } from '../queries';
+import { useAttendanceDay } from '../queries';
 
 export const MAX_OVERTIME_MIN = 24 * 60;
 
@@ -30,7 +30,7 @@ export function describeExtraTime(day: AttendanceDay): string {
 export function OvertimeFields({ content, bindText }: KindFormProps) {
   const dateField = bindText('date');
   const minutesField = bindText('minutes');
-  const day = useOwnDay(dateField.value).data;
+  const day = useAttendanceDay(dateField.value).data;
   const minutes = parseMinutes(content.data);
   const extraMinutes = day ? getExtraMinutes(day) : 0;
   const suggestion = {
