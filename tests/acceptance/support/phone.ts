@@ -85,10 +85,13 @@ export async function joinWithCode(code: string, email: string) {
   await pressButton('Join');
 }
 
+/** What the Clock screen shows once it has a fix, inside or outside the site. */
+const POSITION_TEXT = /^(Accurate to|[\d.]+ k?m from) /;
+
 /** Opens the Clock screen from the Portal, waits for the position, and confirms. */
 export async function submitClock(action: 'Clock in' | 'Clock out') {
   await pressButton(action);
-  await screen.findByText(/accurate to/i);
+  await screen.findByText(POSITION_TEXT);
   await pressButton(action);
 }
 
@@ -97,7 +100,7 @@ export async function clockInWithTracking() {
   await pressButton('Clock in');
   await pressButton('I understand, continue');
   await pressButton('Continue');
-  await screen.findByText(/accurate to/i);
+  await screen.findByText(POSITION_TEXT);
   await pressButton('Clock in');
   await screen.findByText('Sharing route');
 }
