@@ -11,6 +11,7 @@ import (
 	"daymark/backend/internal/api"
 	"daymark/backend/internal/organisation"
 	"daymark/backend/internal/platform/apperror"
+	"daymark/backend/internal/platform/idlist"
 	"daymark/backend/internal/platform/postgres"
 )
 
@@ -114,11 +115,11 @@ func (s *Service) changeGroup(ctx context.Context, threadID uuid.UUID, change fu
 }
 
 func (s *Service) addMembers(ctx context.Context, tx *postgres.Tx, thread lockedThread, memberIDs []uuid.UUID) error {
-	addedIDs := SubtractIDs(memberIDs, thread.listMemberIDs()...)
+	addedIDs := idlist.Subtract(memberIDs, thread.listMemberIDs()...)
 	if len(thread.members)+len(addedIDs) > maxGroupSize {
 		return errGroupFull
 	}
-	if err := RequireActiveMembers(ctx, tx.Queries, thread.OrgID, "member_ids", addedIDs...); err != nil {
+	if err := organisation.RequireActiveMembers(ctx, tx.Queries, thread.OrgID, "member_ids", addedIDs...); err != nil {
 		return err
 	}
 	s.publishChange(tx, thread.OrgID, thread.ID, append(thread.listMemberIDs(), addedIDs...))

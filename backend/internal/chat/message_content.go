@@ -9,6 +9,7 @@ import (
 	"daymark/backend/internal/db"
 	"daymark/backend/internal/files"
 	"daymark/backend/internal/organisation"
+	"daymark/backend/internal/platform/idlist"
 	"daymark/backend/internal/platform/optional"
 	"daymark/backend/internal/platform/page"
 )
@@ -26,7 +27,7 @@ func (s *Service) buildMessages(ctx context.Context, queries *db.Queries, caller
 }
 
 func addImages(ctx context.Context, queries *db.Queries, orgID uuid.UUID, rows []db.MessageDetail, messages []api.Message) error {
-	fileIDs := CollectIDs(rows, func(row db.MessageDetail) *uuid.UUID { return row.ImageFileID })
+	fileIDs := idlist.Collect(rows, func(row db.MessageDetail) *uuid.UUID { return row.ImageFileID })
 	if len(fileIDs) == 0 {
 		return nil
 	}
@@ -43,7 +44,7 @@ func addImages(ctx context.Context, queries *db.Queries, orgID uuid.UUID, rows [
 
 // addQuotes reads each quote from the quoted message, so deleting that message erases it.
 func addQuotes(ctx context.Context, queries *db.Queries, orgID uuid.UUID, rows []db.MessageDetail, messages []api.Message) error {
-	quotedIDs := CollectIDs(rows, func(row db.MessageDetail) *uuid.UUID { return row.ReplyToID })
+	quotedIDs := idlist.Collect(rows, func(row db.MessageDetail) *uuid.UUID { return row.ReplyToID })
 	if len(quotedIDs) == 0 {
 		return nil
 	}

@@ -12,6 +12,7 @@ import (
 	"daymark/backend/internal/files"
 	"daymark/backend/internal/organisation"
 	"daymark/backend/internal/platform/apperror"
+	"daymark/backend/internal/platform/idlist"
 	"daymark/backend/internal/platform/optional"
 	"daymark/backend/internal/platform/postgres"
 )
@@ -59,7 +60,7 @@ func (s *Service) storeMessage(ctx context.Context, tx *postgres.Tx, caller orga
 		SenderID: caller.MemberID, SenderName: caller.Name, At: s.now().UTC().Truncate(time.Microsecond),
 		Body: optional.Trim(input.Body), ImageFileID: input.ImageFileID, ReplyToID: input.ReplyToID,
 		// A mention of someone who has left is dropped, because a refusal would fail every retry.
-		MentionIds: slices.DeleteFunc(SubtractIDs(optional.Get(input.MentionIds, nil), caller.MemberID), func(id uuid.UUID) bool { return !thread.hasMember(id) }),
+		MentionIds: slices.DeleteFunc(idlist.Subtract(optional.Get(input.MentionIds, nil), caller.MemberID), func(id uuid.UUID) bool { return !thread.hasMember(id) }),
 	}
 	if input.Card != nil {
 		message.CardType, message.CardID = new(string(input.Card.Type)), &input.Card.ID

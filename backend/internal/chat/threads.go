@@ -12,6 +12,7 @@ import (
 	"daymark/backend/internal/db"
 	"daymark/backend/internal/organisation"
 	"daymark/backend/internal/platform/apperror"
+	"daymark/backend/internal/platform/idlist"
 	"daymark/backend/internal/platform/optional"
 	"daymark/backend/internal/platform/page"
 	"daymark/backend/internal/platform/postgres"
@@ -47,7 +48,7 @@ func (s *Service) GetThread(ctx context.Context, request api.GetThreadRequestObj
 // CreateThread is open to every member.
 func (s *Service) CreateThread(ctx context.Context, request api.CreateThreadRequestObject) (api.CreateThreadResponseObject, error) {
 	caller, input := organisation.GetCaller(ctx), request.Body
-	otherIDs := SubtractIDs(input.MemberIds, caller.MemberID)
+	otherIDs := idlist.Subtract(input.MemberIds, caller.MemberID)
 	params := db.CreateThreadParams{OrgID: caller.OrgID, ID: optional.GetID(input.ID), CreatedBy: caller.MemberID, UpdatedAt: s.now()}
 	switch {
 	case input.Title != nil:
@@ -70,7 +71,7 @@ func (s *Service) CreateThread(ctx context.Context, request api.CreateThreadRequ
 // CreateGroup creates a group of caller and memberIDs, and returns its id.
 func (s *Service) CreateGroup(ctx context.Context, tx *postgres.Tx, caller organisation.Caller, title string, memberIDs []uuid.UUID) (uuid.UUID, error) {
 	params := db.CreateThreadParams{OrgID: caller.OrgID, ID: uuid.New(), Title: &title, CreatedBy: caller.MemberID, UpdatedAt: s.now()}
-	return s.storeThread(ctx, tx, params, SubtractIDs(memberIDs, caller.MemberID))
+	return s.storeThread(ctx, tx, params, idlist.Subtract(memberIDs, caller.MemberID))
 }
 
 // storeThread returns the id of the new thread, or of the stored one for a repeated id or pair.

@@ -3,7 +3,6 @@ package expenses
 import (
 	"context"
 	"slices"
-	"strings"
 	"time"
 	"unicode/utf8"
 
@@ -37,7 +36,7 @@ func (s *Service) ListClaims(ctx context.Context, request api.ListClaimsRequestO
 	if err != nil {
 		return nil, err
 	}
-	status, search := string(optional.Get(params.Status, "")), strings.TrimSpace(optional.Get(params.Q, ""))
+	status, search := string(optional.Get(params.Status, "")), optional.Trim(params.Q)
 	var rows []db.RequestSummary
 	switch {
 	case claimantID != nil:

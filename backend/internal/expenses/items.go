@@ -13,6 +13,7 @@ import (
 
 	"daymark/backend/internal/api"
 	"daymark/backend/internal/db"
+	"daymark/backend/internal/platform/calendar"
 	"daymark/backend/internal/platform/optional"
 	"daymark/backend/internal/platform/page"
 	"daymark/backend/internal/platform/postgres"
@@ -43,7 +44,7 @@ func (r claimRules) checkItems(inputs []api.ExpenseItemInput, fieldErrors map[st
 func (r claimRules) checkItem(input api.ExpenseItemInput, addError func(field, message string)) api.ExpenseItem {
 	item := api.ExpenseItem{
 		Category: strings.TrimSpace(input.Category), AmountMinor: input.AmountMinor, Date: input.Date,
-		Note: new(strings.TrimSpace(optional.Get(input.Note, ""))), ReceiptFileID: input.ReceiptFileID,
+		Note: new(optional.Trim(input.Note)), ReceiptFileID: input.ReceiptFileID,
 	}
 	if input.Mileage != nil {
 		r.mileage.applyToItem(&item, *input.Mileage, addError)
@@ -64,7 +65,7 @@ func (r claimRules) checkItem(input api.ExpenseItemInput, addError func(field, m
 		limit, _ := currency.NewAmountFromInt64(maxLineAmountMinor, r.currencyCode) // An organisation's currency is valid.
 		addError("amount_minor", fmt.Sprintf("One expense can be at most %s.", limit))
 	}
-	if !workflow.IsSupportedDate(item.Date.Time) {
+	if !calendar.IsSupportedDate(item.Date.Time) {
 		addError("date", "Enter a valid date.")
 	}
 	if utf8.RuneCountInString(*item.Note) > workflow.MaxNoteLength {

@@ -4,7 +4,6 @@ import (
 	"context"
 	"fmt"
 	"math"
-	"strings"
 	"unicode/utf8"
 
 	"github.com/google/uuid"
@@ -58,7 +57,7 @@ func loadMileageRules(ctx context.Context, queries *db.Queries, content workflow
 // applyToItem sets the mileage, the amount and the date of item. It marks the session as claimed for the lines that follow.
 func (r mileageRules) applyToItem(item *api.ExpenseItem, input api.MileageInput, addError func(field, message string)) {
 	mileage := &api.Mileage{SessionID: input.SessionID, DistanceM: input.DistanceM, Unit: r.settings.Unit, RateMinor: r.settings.RateMinor}
-	if reason := strings.TrimSpace(optional.Get(input.Reason, "")); reason != "" {
+	if reason := optional.Trim(input.Reason); reason != "" {
 		mileage.Reason = &reason
 	}
 	item.Mileage, item.AmountMinor = mileage, 0

@@ -115,3 +115,6 @@ RETURNING *;
 
 -- name: ArchiveSite :one
 UPDATE sites SET archived = true WHERE org_id = $1 AND id = $2 RETURNING id;
+
+-- name: ListMembersByID :many
+SELECT id, name, active FROM members WHERE org_id = @org_id AND id = ANY (@member_ids::uuid[]);

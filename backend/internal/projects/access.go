@@ -8,10 +8,10 @@ import (
 	"github.com/google/uuid"
 
 	"daymark/backend/internal/api"
-	"daymark/backend/internal/chat"
 	"daymark/backend/internal/db"
 	"daymark/backend/internal/organisation"
 	"daymark/backend/internal/platform/apperror"
+	"daymark/backend/internal/platform/idlist"
 	"daymark/backend/internal/platform/optional"
 	"daymark/backend/internal/platform/page"
 )
@@ -80,7 +80,7 @@ func loadVisibleTask(ctx context.Context, queries *db.Queries, caller organisati
 
 // filterVisibleTasks keeps the tasks that caller wrote or is assigned, those of the projects that they may open, and all for an admin.
 func filterVisibleTasks(ctx context.Context, queries *db.Queries, caller organisation.Caller, tasks []db.TaskDetail) ([]db.TaskDetail, error) {
-	projectIDs, err := FilterVisibleProjects(ctx, queries, caller, chat.CollectIDs(tasks, func(task db.TaskDetail) *uuid.UUID { return task.ProjectID }))
+	projectIDs, err := FilterVisibleProjects(ctx, queries, caller, idlist.Collect(tasks, func(task db.TaskDetail) *uuid.UUID { return task.ProjectID }))
 	return slices.DeleteFunc(tasks, func(task db.TaskDetail) bool {
 		return !caller.IsAdmin() && !slices.Contains(listParticipantIDs(task), caller.MemberID) && keepListedID(task.ProjectID, projectIDs) == nil
 	}), err

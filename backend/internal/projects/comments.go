@@ -12,6 +12,7 @@ import (
 	"daymark/backend/internal/db"
 	"daymark/backend/internal/organisation"
 	"daymark/backend/internal/platform/apperror"
+	"daymark/backend/internal/platform/idlist"
 	"daymark/backend/internal/platform/optional"
 	"daymark/backend/internal/platform/page"
 	"daymark/backend/internal/platform/postgres"
@@ -72,7 +73,7 @@ func (s *Service) notifyComment(ctx context.Context, tx *postgres.Tx, caller org
 	if err != nil {
 		return err
 	}
-	recipientIDs := chat.SubtractIDs(append(commenterIDs, listParticipantIDs(task)...), caller.MemberID)
+	recipientIDs := idlist.Subtract(append(commenterIDs, listParticipantIDs(task)...), caller.MemberID)
 	message := buildTaskMessage(task.ID, caller.Name+" commented on "+task.Title, chat.TruncatePreview(body))
 	if err := s.notifier.Notify(ctx, tx, caller.OrgID, recipientIDs, message); err != nil {
 		return err

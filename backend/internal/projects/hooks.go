@@ -6,9 +6,9 @@ import (
 	"github.com/google/uuid"
 
 	"daymark/backend/internal/api"
-	"daymark/backend/internal/chat"
 	"daymark/backend/internal/notifications"
 	"daymark/backend/internal/organisation"
+	"daymark/backend/internal/platform/idlist"
 	"daymark/backend/internal/platform/postgres"
 )
 
@@ -26,7 +26,7 @@ func (s *Service) HandOverWork(ctx context.Context, tx *postgres.Tx, change orga
 	if err != nil || len(ownedProjectIDs)+len(taskProjectIDs) == 0 {
 		return err
 	}
-	projectIDs := append(chat.CollectIDs(taskProjectIDs, func(id *uuid.UUID) *uuid.UUID { return id }), ownedProjectIDs...)
+	projectIDs := append(idlist.Collect(taskProjectIDs, func(id *uuid.UUID) *uuid.UUID { return id }), ownedProjectIDs...)
 	if err := tx.JoinProjects(ctx, member.OrgID, successorID, projectIDs); err != nil {
 		return err
 	}

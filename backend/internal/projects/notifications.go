@@ -6,10 +6,10 @@ import (
 	"github.com/google/uuid"
 
 	"daymark/backend/internal/api"
-	"daymark/backend/internal/chat"
 	"daymark/backend/internal/db"
 	"daymark/backend/internal/notifications"
 	"daymark/backend/internal/organisation"
+	"daymark/backend/internal/platform/idlist"
 	"daymark/backend/internal/platform/postgres"
 )
 
@@ -29,7 +29,7 @@ func (s *Service) applyAssignment(ctx context.Context, tx *postgres.Tx, caller o
 		}
 	}
 	message := buildTaskMessage(task.ID, caller.Name+" assigned you a task", task.Title)
-	return s.notifier.Notify(ctx, tx, caller.OrgID, chat.SubtractIDs(assigneeIDs, caller.MemberID), message)
+	return s.notifier.Notify(ctx, tx, caller.OrgID, idlist.Subtract(assigneeIDs, caller.MemberID), message)
 }
 
 func (s *Service) publishTaskChange(ctx context.Context, tx *postgres.Tx, task db.TaskDetail, otherMemberIDs ...uuid.UUID) error {

@@ -8,10 +8,10 @@ import (
 	"github.com/google/uuid"
 
 	"daymark/backend/internal/api"
-	"daymark/backend/internal/chat"
 	"daymark/backend/internal/db"
 	"daymark/backend/internal/organisation"
 	"daymark/backend/internal/platform/apperror"
+	"daymark/backend/internal/platform/idlist"
 	"daymark/backend/internal/platform/optional"
 	"daymark/backend/internal/platform/page"
 	"daymark/backend/internal/platform/postgres"
@@ -78,7 +78,7 @@ func (s *Service) storeProject(ctx context.Context, tx *postgres.Tx, caller orga
 		}
 		return false, err
 	}
-	if err := chat.RequireActiveMembers(ctx, tx.Queries, caller.OrgID, "member_ids", input.MemberIDs...); err != nil {
+	if err := organisation.RequireActiveMembers(ctx, tx.Queries, caller.OrgID, "member_ids", input.MemberIDs...); err != nil {
 		return false, err
 	}
 	if _, err := tx.AddProjectMembers(ctx, caller.OrgID, input.ID, append(slices.Clone(input.MemberIDs), caller.MemberID)); err != nil {
@@ -109,7 +109,7 @@ func (s *Service) UpdateProject(ctx context.Context, request api.UpdateProjectRe
 func (s *Service) patchProject(ctx context.Context, tx *postgres.Tx, caller organisation.Caller, stored db.ProjectDetail, patch api.ProjectPatch) error {
 	ownerID := optional.Get(patch.OwnerID, stored.OwnerID)
 	if ownerID != stored.OwnerID {
-		if err := chat.RequireActiveMembers(ctx, tx.Queries, caller.OrgID, "owner_id", ownerID); err != nil {
+		if err := organisation.RequireActiveMembers(ctx, tx.Queries, caller.OrgID, "owner_id", ownerID); err != nil {
 			return err
 		}
 	}
@@ -123,7 +123,7 @@ func (s *Service) patchProject(ctx context.Context, tx *postgres.Tx, caller orga
 	}
 	previousIDs := page.Map(members, func(member db.ListProjectMembersRow) uuid.UUID { return member.ID })
 	memberIDs := append(slices.Clone(optional.Get(patch.MemberIds, previousIDs)), ownerID)
-	if err := s.changeMembers(ctx, tx, caller, stored, chat.SubtractIDs(memberIDs, previousIDs...), chat.SubtractIDs(previousIDs, memberIDs...)); err != nil {
+	if err := s.changeMembers(ctx, tx, caller, stored, idlist.Subtract(memberIDs, previousIDs...), idlist.Subtract(previousIDs, memberIDs...)); err != nil {
 		return err
 	}
 	err = tx.UpdateProject(ctx, db.UpdateProjectParams{
@@ -138,7 +138,7 @@ func (s *Service) patchProject(ctx context.Context, tx *postgres.Tx, caller orga
 
 // changeMembers changes the members of a locked project and of its thread. A removed member's open tasks become unassigned.
 func (s *Service) changeMembers(ctx context.Context, tx *postgres.Tx, caller organisation.Caller, project db.ProjectDetail, addedIDs, removedIDs []uuid.UUID) error {
-	if err := chat.RequireActiveMembers(ctx, tx.Queries, caller.OrgID, "member_ids", addedIDs...); err != nil {
+	if err := organisation.RequireActiveMembers(ctx, tx.Queries, caller.OrgID, "member_ids", addedIDs...); err != nil {
 		return err
 	}
 	newMemberIDs, err := tx.AddProjectMembers(ctx, caller.OrgID, project.ID, addedIDs)

@@ -3,7 +3,6 @@ package projects
 import (
 	"context"
 	"slices"
-	"strings"
 
 	"github.com/google/uuid"
 
@@ -12,6 +11,7 @@ import (
 	"daymark/backend/internal/db"
 	"daymark/backend/internal/organisation"
 	"daymark/backend/internal/platform/calendar"
+	"daymark/backend/internal/platform/idlist"
 	"daymark/backend/internal/platform/optional"
 	"daymark/backend/internal/platform/page"
 )
@@ -25,7 +25,7 @@ func (s *Service) ListProjects(ctx context.Context, request api.ListProjectsRequ
 	}
 	rows, err := s.database.ListProjects(ctx, db.ListProjectsParams{
 		OrgID: caller.OrgID, ScopeID: caller.ScopeID(), State: string(optional.Get(params.State, api.ProjectStateActive)),
-		Search: strings.TrimSpace(optional.Get(params.Q, "")), AfterName: after.Key, AfterID: after.ID, RowLimit: after.RowLimit(),
+		Search: optional.Trim(params.Q), AfterName: after.Key, AfterID: after.ID, RowLimit: after.RowLimit(),
 	})
 	if err != nil {
 		return nil, err
@@ -65,12 +65,12 @@ func (s *Service) LoadProject(ctx context.Context, queries *db.Queries, caller o
 
 // buildProjects converts rows, and adds their task counts and the links that caller may open.
 func (s *Service) buildProjects(ctx context.Context, queries *db.Queries, caller organisation.Caller, rows []db.ProjectDetail) ([]api.Project, error) {
-	threadIDs, err := chat.FilterJoinedThreads(ctx, queries, caller, chat.CollectIDs(rows, func(row db.ProjectDetail) *uuid.UUID { return row.ThreadID }))
+	threadIDs, err := chat.FilterJoinedThreads(ctx, queries, caller, idlist.Collect(rows, func(row db.ProjectDetail) *uuid.UUID { return row.ThreadID }))
 	if err != nil {
 		return nil, err
 	}
 	opportunityIDs, err := s.filterOpenableRecords(ctx, queries, caller, api.CardTypeOpportunity,
-		chat.CollectIDs(rows, func(row db.ProjectDetail) *uuid.UUID { return row.OpportunityID }))
+		idlist.Collect(rows, func(row db.ProjectDetail) *uuid.UUID { return row.OpportunityID }))
 	if err != nil {
 		return nil, err
 	}

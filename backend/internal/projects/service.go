@@ -12,6 +12,7 @@ import (
 	"daymark/backend/internal/chat"
 	"daymark/backend/internal/notifications"
 	"daymark/backend/internal/organisation"
+	"daymark/backend/internal/platform/idlist"
 	"daymark/backend/internal/platform/postgres"
 	"daymark/backend/internal/platform/realtime"
 )
@@ -39,7 +40,7 @@ func (s *Service) publishChange(ctx context.Context, tx *postgres.Tx, orgID, rec
 		}
 		memberIDs = slices.Concat(viewerIDs, memberIDs)
 	}
-	s.hub.Publish(tx, orgID, chat.SubtractIDs(memberIDs), api.LiveEvent{Topic: api.LiveTopicTasks, ID: &recordID})
+	s.hub.Publish(tx, orgID, idlist.Deduplicate(memberIDs), api.LiveEvent{Topic: api.LiveTopicTasks, ID: &recordID})
 	return nil
 }
 

@@ -20,7 +20,7 @@ func (s *Service) CreateTask(ctx context.Context, request api.CreateTaskRequestO
 	caller, input := organisation.GetCaller(ctx), request.Body
 	params := db.CreateTaskParams{
 		OrgID: caller.OrgID, ID: optional.GetID(input.ID), ProjectID: input.ProjectID, ThreadID: input.ThreadID,
-		Title: strings.TrimSpace(input.Title), Description: strings.TrimSpace(optional.Get(input.Description, "")),
+		Title: strings.TrimSpace(input.Title), Description: optional.Trim(input.Description),
 		AssigneeID: input.AssigneeID, Due: optional.FromDate(input.Due), State: optional.Get(input.State, api.TaskStateTodo),
 		CreatedBy: caller.MemberID, CreatedAt: s.now(),
 	}

@@ -44,7 +44,7 @@ func checkNewTask(ctx context.Context, tx *postgres.Tx, caller organisation.Call
 
 func checkAssignee(ctx context.Context, queries *db.Queries, orgID uuid.UUID, projectID, assigneeID *uuid.UUID) error {
 	if assigneeID != nil {
-		return chat.RequireActiveMembers(ctx, queries, orgID, "assignee_id", *assigneeID)
+		return organisation.RequireActiveMembers(ctx, queries, orgID, "assignee_id", *assigneeID)
 	}
 	if projectID == nil {
 		return errMissingAssignee

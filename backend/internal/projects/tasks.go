@@ -4,7 +4,6 @@ import (
 	"context"
 	"math"
 	"slices"
-	"strings"
 
 	"github.com/google/uuid"
 
@@ -13,6 +12,7 @@ import (
 	"daymark/backend/internal/db"
 	"daymark/backend/internal/organisation"
 	"daymark/backend/internal/platform/calendar"
+	"daymark/backend/internal/platform/idlist"
 	"daymark/backend/internal/platform/optional"
 	"daymark/backend/internal/platform/page"
 )
@@ -35,7 +35,7 @@ func (s *Service) ListTasks(ctx context.Context, request api.ListTasksRequestObj
 	if err != nil {
 		return nil, err
 	}
-	query.Search, query.AfterKey, query.AfterID, query.RowLimit = strings.TrimSpace(optional.Get(params.Q, "")), after.Key, after.ID, after.RowLimit()
+	query.Search, query.AfterKey, query.AfterID, query.RowLimit = optional.Trim(params.Q), after.Key, after.ID, after.RowLimit()
 	rows, err := queryTasks(ctx, queries, caller, params.ProjectID, query)
 	if err != nil {
 		return nil, err
@@ -141,12 +141,12 @@ func (s *Service) buildTask(ctx context.Context, queries *db.Queries, caller org
 
 // buildTasks converts rows, and keeps the origins that caller may open. It runs no query for tasks without an origin.
 func (s *Service) buildTasks(ctx context.Context, queries *db.Queries, caller organisation.Caller, rows []db.TaskDetail) ([]api.Task, error) {
-	threadIDs, err := chat.FilterJoinedThreads(ctx, queries, caller, chat.CollectIDs(rows, func(row db.TaskDetail) *uuid.UUID { return row.ThreadID }))
+	threadIDs, err := chat.FilterJoinedThreads(ctx, queries, caller, idlist.Collect(rows, func(row db.TaskDetail) *uuid.UUID { return row.ThreadID }))
 	if err != nil {
 		return nil, err
 	}
 	requestIDs, err := s.filterOpenableRecords(ctx, queries, caller, api.CardTypeRequest,
-		chat.CollectIDs(rows, func(row db.TaskDetail) *uuid.UUID { return row.RequestID }))
+		idlist.Collect(rows, func(row db.TaskDetail) *uuid.UUID { return row.RequestID }))
 	return page.Map(rows, func(row db.TaskDetail) api.Task {
 		task := api.Task{
 			ID: row.ID, ProjectID: row.ProjectID, ProjectName: row.ProjectName, Title: row.Title, Description: row.Description,

@@ -8,7 +8,6 @@ import (
 	"github.com/google/uuid"
 
 	"daymark/backend/internal/api"
-	"daymark/backend/internal/chat"
 	"daymark/backend/internal/db"
 	"daymark/backend/internal/organisation"
 	"daymark/backend/internal/platform/apperror"
@@ -28,12 +27,12 @@ func (s *Service) CreateCustomer(ctx context.Context, request api.CreateCustomer
 		if err := tx.ShareOrganisationLock(ctx, caller.OrgID); err != nil {
 			return api.Customer{}, err
 		}
-		if err := chat.RequireActiveMembers(ctx, tx.Queries, caller.OrgID, "owner_id", ownerID); err != nil {
+		if err := organisation.RequireActiveMembers(ctx, tx.Queries, caller.OrgID, "owner_id", ownerID); err != nil {
 			return api.Customer{}, err
 		}
 		rowCount, err := tx.CreateCustomer(ctx, db.CreateCustomerParams{
 			OrgID: caller.OrgID, ID: id, OwnerID: ownerID, CreatedBy: caller.MemberID, Name: strings.TrimSpace(input.Name),
-			Address: strings.TrimSpace(optional.Get(input.Address, "")), Contacts: optional.Get(input.Contacts, []api.Contact{}),
+			Address: optional.Trim(input.Address), Contacts: optional.Get(input.Contacts, []api.Contact{}),
 		})
 		if err != nil {
 			return api.Customer{}, err
@@ -170,7 +169,7 @@ func (s *Service) changeSharing(ctx context.Context, tx *postgres.Tx, caller org
 	if !canManage(caller, stored) {
 		return apperror.ErrForbidden
 	}
-	if err := chat.RequireActiveMembers(ctx, tx.Queries, caller.OrgID, "owner_id", ownerID); err != nil {
+	if err := organisation.RequireActiveMembers(ctx, tx.Queries, caller.OrgID, "owner_id", ownerID); err != nil {
 		return err
 	}
 	// Those who lose the customer are told too.
@@ -181,7 +180,7 @@ func (s *Service) changeSharing(ctx context.Context, tx *postgres.Tx, caller org
 }
 
 func replaceMembers(ctx context.Context, tx *postgres.Tx, orgID, customerID, ownerID uuid.UUID, memberIDs []uuid.UUID) error {
-	if err := chat.RequireActiveMembers(ctx, tx.Queries, orgID, "member_ids", memberIDs...); err != nil {
+	if err := organisation.RequireActiveMembers(ctx, tx.Queries, orgID, "member_ids", memberIDs...); err != nil {
 		return err
 	}
 	return tx.ReplaceCustomerMembers(ctx, listWithOwner(memberIDs, ownerID), orgID, customerID)

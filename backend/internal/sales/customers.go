@@ -3,7 +3,6 @@ package sales
 import (
 	"context"
 	"slices"
-	"strings"
 
 	"github.com/google/uuid"
 
@@ -33,7 +32,7 @@ func listCustomers(ctx context.Context, queries *db.Queries, caller organisation
 	if err != nil {
 		return api.CustomerPage{}, err
 	}
-	search, isMineOnly := strings.TrimSpace(optional.Get(params.Q, "")), optional.Get(params.MineOnly, false)
+	search, isMineOnly := optional.Trim(params.Q), optional.Get(params.MineOnly, false)
 	var rows []db.CustomerSummary
 	switch {
 	case search != "":

@@ -3,17 +3,16 @@ package sales
 import (
 	"context"
 	"slices"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
 
 	"daymark/backend/internal/api"
-	"daymark/backend/internal/chat"
 	"daymark/backend/internal/db"
 	"daymark/backend/internal/organisation"
 	"daymark/backend/internal/platform/apperror"
 	"daymark/backend/internal/platform/calendar"
+	"daymark/backend/internal/platform/idlist"
 	"daymark/backend/internal/platform/optional"
 	"daymark/backend/internal/platform/page"
 	"daymark/backend/internal/projects"
@@ -33,7 +32,7 @@ func (s *Service) ListOpportunities(ctx context.Context, request api.ListOpportu
 	rows, err := queries.ListOpportunities(ctx, db.ListOpportunitiesParams{
 		OrgID: caller.OrgID, ScopeID: caller.ScopeID(), CustomerID: params.CustomerID, OwnerID: getOwnerFilter(caller, params.MemberID, params.MineOnly),
 		Stages: page.Map(optional.Get(params.Stages, nil), func(stage api.OpportunityStage) string { return string(stage) }),
-		Search: strings.TrimSpace(optional.Get(params.Q, "")), AfterAt: after.Key, AfterID: after.ID, RowLimit: after.RowLimit(),
+		Search: optional.Trim(params.Q), AfterAt: after.Key, AfterID: after.ID, RowLimit: after.RowLimit(),
 	})
 	if err != nil {
 		return nil, err
@@ -120,7 +119,7 @@ func loadVisibleOpportunity(ctx context.Context, queries *db.Queries, caller org
 
 // toOpportunities returns an item for each row, also beside an error. It names only the projects that caller may open.
 func toOpportunities(ctx context.Context, queries *db.Queries, caller organisation.Caller, rows ...db.OpportunitySummary) ([]api.Opportunity, error) {
-	projectIDs := chat.CollectIDs(rows, func(row db.OpportunitySummary) *uuid.UUID { return row.ProjectID })
+	projectIDs := idlist.Collect(rows, func(row db.OpportunitySummary) *uuid.UUID { return row.ProjectID })
 	openableIDs, err := projects.FilterVisibleProjects(ctx, queries, caller, projectIDs)
 	return page.Map(rows, func(row db.OpportunitySummary) api.Opportunity {
 		opportunity := api.Opportunity{

@@ -7,7 +7,6 @@ import (
 	"github.com/google/uuid"
 
 	"daymark/backend/internal/api"
-	"daymark/backend/internal/chat"
 	"daymark/backend/internal/db"
 	"daymark/backend/internal/organisation"
 	"daymark/backend/internal/platform/apperror"
@@ -49,7 +48,7 @@ func storeOpportunity(ctx context.Context, tx *postgres.Tx, caller organisation.
 	if params.LostReason, err = checkLostReason(params.Stage, lostReason); err != nil {
 		return err
 	}
-	if err := chat.RequireActiveMembers(ctx, tx.Queries, caller.OrgID, "owner_id", params.OwnerID); err != nil {
+	if err := organisation.RequireActiveMembers(ctx, tx.Queries, caller.OrgID, "owner_id", params.OwnerID); err != nil {
 		return err
 	}
 	if err := tx.MarkCustomerWithOpportunity(ctx, caller.OrgID, params.CustomerID); err != nil {
@@ -97,7 +96,7 @@ func (s *Service) patchOpportunity(ctx context.Context, tx *postgres.Tx, caller 
 		}
 	}
 	if ownerID != stored.OwnerID {
-		if err := chat.RequireActiveMembers(ctx, tx.Queries, caller.OrgID, "owner_id", ownerID); err != nil {
+		if err := organisation.RequireActiveMembers(ctx, tx.Queries, caller.OrgID, "owner_id", ownerID); err != nil {
 			return err
 		}
 	}

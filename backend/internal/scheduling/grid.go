@@ -2,7 +2,6 @@ package scheduling
 
 import (
 	"context"
-	"strings"
 
 	"github.com/google/uuid"
 
@@ -30,7 +29,7 @@ func (s *Service) GetSchedule(ctx context.Context, request api.GetScheduleReques
 	}
 	query := db.ListScheduleMembersParams{
 		OrgID: caller.OrgID, CallerScopeID: caller.ScopeID(),
-		ManagerID: params.ManagerID, MemberID: params.MemberID, SiteID: params.SiteID, Search: strings.TrimSpace(optional.Get(params.Q, "")),
+		ManagerID: params.ManagerID, MemberID: params.MemberID, SiteID: params.SiteID, Search: optional.Trim(params.Q),
 		FromDate: week.From, ToDate: week.To, AfterName: after.Key, AfterID: after.ID,
 	}
 	// The first page reads every match, because its coverage counts them all.

@@ -10,9 +10,9 @@ import (
 	"daymark/backend/internal/db"
 	"daymark/backend/internal/organisation"
 	"daymark/backend/internal/platform/apperror"
+	"daymark/backend/internal/platform/calendar"
 	"daymark/backend/internal/platform/page"
 	"daymark/backend/internal/scheduling/planner"
-	"daymark/backend/internal/workflow"
 )
 
 var errInvalidDate = apperror.NewInvalidField("date", "Enter a valid date.")
@@ -24,7 +24,7 @@ func (s *Service) GetShiftOptions(ctx context.Context, request api.GetShiftOptio
 		return nil, err
 	}
 	queries, memberID, date := s.database.Queries, request.Params.MemberID, request.Params.Date.Time
-	if !workflow.IsSupportedDate(date) {
+	if !calendar.IsSupportedDate(date) {
 		return nil, errInvalidDate
 	}
 	if err := organisation.RequireInScope(ctx, queries, caller, memberID); err != nil {

@@ -9,7 +9,6 @@ import (
 	"daymark/backend/internal/platform/apperror"
 	"daymark/backend/internal/platform/calendar"
 	"daymark/backend/internal/scheduling/planner"
-	"daymark/backend/internal/workflow"
 )
 
 var errInvalidWeekStart = apperror.NewInvalidField("week_start", "Choose a Monday.")
@@ -29,7 +28,7 @@ func splitCells(cells []cell) (memberIDs []uuid.UUID, dates []time.Time) {
 
 // parseWeek returns the week that starts on weekStart, or a 422.
 func parseWeek(weekStart api.Date) (calendar.Range, error) {
-	if weekStart.Weekday() != time.Monday || !workflow.IsSupportedDate(weekStart.Time) {
+	if weekStart.Weekday() != time.Monday || !calendar.IsSupportedDate(weekStart.Time) {
 		return calendar.Range{}, errInvalidWeekStart
 	}
 	return GetWeek(weekStart.Time), nil

@@ -2,7 +2,6 @@ package timesheets
 
 import (
 	"context"
-	"strings"
 
 	"github.com/google/uuid"
 
@@ -23,7 +22,7 @@ func (s *Service) ListTimesheets(ctx context.Context, request api.ListTimesheets
 	if err != nil {
 		return nil, err
 	}
-	filter := memberFilter{firstName: after.Key, firstID: after.ID, skipsFirst: true, search: strings.TrimSpace(optional.Get(params.Q, ""))}
+	filter := memberFilter{firstName: after.Key, firstID: after.ID, skipsFirst: true, search: optional.Trim(params.Q)}
 	members, err := period.listMembers(ctx, filter, after.RowLimit())
 	if err != nil {
 		return nil, err

@@ -62,9 +62,6 @@ UPDATE form_templates SET fulfiller_id = sqlc.narg(successor_id) WHERE org_id = 
 -- name: HasFormOfKind :one
 SELECT EXISTS (SELECT FROM form_templates WHERE org_id = $1 AND kind = $2 AND NOT archived);
 
--- name: ListMembersByID :many
-SELECT id, name, active FROM members WHERE org_id = @org_id AND id = ANY (@member_ids::uuid[]);
-
 -- name: HasStoredAmounts :one
 SELECT (EXISTS (SELECT FROM requests r WHERE r.org_id = @org_id AND r.total_minor > 0)
     OR EXISTS (SELECT FROM approval_flows f WHERE f.org_id = @org_id AND NOT f.archived AND f.steps @? '$[*].min_amount_minor'))::boolean;

@@ -2,7 +2,6 @@ package workflow
 
 import (
 	"context"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -39,7 +38,7 @@ func (s *Service) ListRequests(ctx context.Context, request api.ListRequestsRequ
 	rows, err := s.queryView(ctx, view, db.ListOwnRequestsParams{
 		OrgID: caller.OrgID, MemberID: caller.MemberID, AfterAt: after.Key, AfterID: after.ID, RowLimit: after.RowLimit(),
 		Kinds: page.Map(optional.Get(params.Kinds, nil), func(kind api.RequestKind) string { return string(kind) }),
-		State: string(optional.Get(params.State, "")), Search: strings.TrimSpace(optional.Get(params.Q, "")),
+		State: string(optional.Get(params.State, "")), Search: optional.Trim(params.Q),
 	})
 	if err != nil {
 		return nil, err

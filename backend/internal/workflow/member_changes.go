@@ -9,6 +9,7 @@ import (
 
 	"daymark/backend/internal/db"
 	"daymark/backend/internal/organisation"
+	"daymark/backend/internal/platform/idlist"
 	"daymark/backend/internal/platform/postgres"
 )
 
@@ -102,7 +103,7 @@ func listMisassignedRequests(ctx context.Context, queries *db.Queries, orgID uui
 	for index, row := range rows {
 		assigned := routes[index].assignStep(row.Step, candidates)
 		if assigned.fallback != routes[index].steps[row.Step].Fallback ||
-			!slices.Equal(listDistinct(assigned.listIDs()), listDistinct(row.CurrentApproverIds)) {
+			len(assigned.approvers) != len(row.CurrentApproverIds) || len(idlist.Subtract(assigned.listIDs(), row.CurrentApproverIds...)) > 0 {
 			requestIDs = append(requestIDs, row.ID)
 		}
 	}

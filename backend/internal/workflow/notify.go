@@ -1,16 +1,19 @@
 package workflow
 
 import (
-	"bytes"
 	"context"
-	"slices"
 
 	"github.com/google/uuid"
 
 	"daymark/backend/internal/api"
 	"daymark/backend/internal/notifications"
+	"daymark/backend/internal/platform/idlist"
 	"daymark/backend/internal/platform/postgres"
+	"daymark/backend/internal/platform/text"
 )
+
+// maxQuotedCommentLength is 200 code points and an ellipsis, which keeps a notification within the payload limit of push services.
+const maxQuotedCommentLength = 201
 
 var (
 	verbsByEvent = map[api.RequestEventType]string{
@@ -43,7 +46,7 @@ func (s *Service) notifyApprovers(ctx context.Context, tx *postgres.Tx, subject 
 
 // notify sends message, with a link to the request, to each of memberIDs except excludedID.
 func (s *Service) notify(ctx context.Context, tx *postgres.Tx, subject subject, message notifications.Message, excludedID uuid.UUID, memberIDs []uuid.UUID) error {
-	memberIDs = slices.DeleteFunc(slices.Clone(memberIDs), func(id uuid.UUID) bool { return id == excludedID })
+	memberIDs = idlist.Subtract(memberIDs, excludedID)
 	message.Link = &api.Link{Type: api.LinkTypeRequest, ID: &subject.requestID}
 	return s.notifications.Notify(ctx, tx, subject.orgID, memberIDs, message)
 }
@@ -63,24 +66,12 @@ func (s *Service) notifyEvent(ctx context.Context, tx *postgres.Tx, stored *reco
 		message.Title = "New comment"
 	}
 	if event.Comment != nil {
-		message.Body += " " + shortenComment(*event.Comment)
+		message.Body += " " + text.Truncate(*event.Comment, maxQuotedCommentLength)
 	}
 	return s.notify(ctx, tx, subject, message, event.Actor.ID, memberIDs)
 }
 
-// shortenComment keeps a notification within the payload limit of push services.
-func shortenComment(comment string) string {
-	if runes := []rune(comment); len(runes) > MaxNameLength {
-		return string(runes[:MaxNameLength]) + "…"
-	}
-	return comment
-}
-
 // publishChange makes the apps of memberIDs refetch the request once tx commits.
 func (s *Service) publishChange(tx *postgres.Tx, orgID, requestID uuid.UUID, memberIDs ...uuid.UUID) {
-	s.hub.Publish(tx, orgID, listDistinct(memberIDs), api.LiveEvent{Topic: api.LiveTopicRequests, ID: &requestID})
-}
-
-func listDistinct(ids []uuid.UUID) []uuid.UUID {
-	return slices.Compact(slices.SortedFunc(slices.Values(ids), func(a, b uuid.UUID) int { return bytes.Compare(a[:], b[:]) }))
+	s.hub.Publish(tx, orgID, idlist.Deduplicate(memberIDs), api.LiveEvent{Topic: api.LiveTopicRequests, ID: &requestID})
 }

@@ -5,7 +5,6 @@ import (
 	"encoding/json"
 	"errors"
 	"slices"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -115,7 +114,7 @@ func addEvent(ctx context.Context, tx *postgres.Tx, stored *record, event api.Re
 
 func (s *Service) newEvent(actor organisation.Caller, eventType api.RequestEventType, comment *string) api.RequestEvent {
 	event := api.RequestEvent{ID: uuid.New(), Type: eventType, Actor: api.MemberRef{ID: actor.MemberID, Name: actor.Name}, At: s.now()}
-	if text := strings.TrimSpace(optional.Get(comment, "")); text != "" {
+	if text := optional.Trim(comment); text != "" {
 		event.Comment = &text
 	}
 	return event

@@ -8,6 +8,8 @@ import (
 	"time"
 	"unicode/utf8"
 
+	"daymark/backend/internal/platform/calendar"
+
 	"github.com/google/uuid"
 )
 
@@ -18,9 +20,8 @@ const (
 )
 
 const (
-	minYear, maxYear = 1900, 2200
-	requiredMessage  = "This is required."
-	choiceMessage    = "Choose one of the options."
+	requiredMessage = "This is required."
+	choiceMessage   = "Choose one of the options."
 )
 
 // Values reads the `data` of a request and collects its field errors.
@@ -95,7 +96,7 @@ func (v Values) GetInteger(key string, minValue, maxValue int) *int {
 func (v Values) GetDate(key string) *time.Time {
 	return getValue(v, key, "Enter a valid date.", func(text string) (time.Time, bool) {
 		date, err := time.Parse(time.DateOnly, text)
-		return date, err == nil && IsSupportedDate(date)
+		return date, err == nil && calendar.IsSupportedDate(date)
 	})
 }
 
@@ -103,7 +104,7 @@ func (v Values) GetDate(key string) *time.Time {
 func (v Values) GetInstant(key string) *time.Time {
 	return getValue(v, key, "Enter a valid time.", func(text string) (time.Time, bool) {
 		instant, err := time.Parse(time.RFC3339, text)
-		return instant.UTC(), err == nil && IsSupportedDate(instant)
+		return instant.UTC(), err == nil && calendar.IsSupportedDate(instant)
 	})
 }
 
@@ -115,11 +116,6 @@ func (v Values) GetID(key string) *uuid.UUID {
 // GetIDs returns a list of UUID values.
 func (v Values) GetIDs(key string) []uuid.UUID {
 	return getList(v, key, parseID)
-}
-
-// IsSupportedDate reports whether date is in the range of years that a request may name.
-func IsSupportedDate(date time.Time) bool {
-	return date.Year() >= minYear && date.Year() <= maxYear
 }
 
 func isIntegerInRange(number float64, minValue, maxValue int) bool {
