@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { AttendanceDay } from '../../api/schema';
 import {
   Avatar,
+  Card,
   IconButton,
   isAccessDenied,
   MonthGrid,
@@ -74,7 +75,7 @@ export function AttendanceScreen({ navigation, route }: ScreenProps<'Attendance'
         </View>
       ) : null}
       {!isDenied && (
-        <View className="rounded-card bg-surface px-1 pb-2 pt-1">
+        <Card className="pb-3 pt-1">
           <PeriodStepper
             unit="month"
             label={formatDate(month, 'month')}
@@ -89,7 +90,7 @@ export function AttendanceScreen({ navigation, route }: ScreenProps<'Attendance'
             onSelect={handleSelect}
           />
           <MonthSummary days={days} />
-        </View>
+        </Card>
       )}
       <QueryState query={query}>
         {() => (

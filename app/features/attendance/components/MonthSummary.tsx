@@ -14,7 +14,7 @@ export function MonthSummary({ days }: { days: AttendanceDay[] }) {
   const workedMin = workedDays.reduce((sum, day) => sum + day.worked_min, 0);
 
   return (
-    <View className="gap-3 px-2 pb-1 pt-2">
+    <View className="-mx-1 gap-3 pt-2">
       <View className="flex-row flex-wrap justify-center gap-1">
         {marks.map((mark) => (
           <Badge key={mark.label} {...mark} />

@@ -16,7 +16,7 @@ function TextRows({ rows }: { rows: Record<string, string> }) {
 }
 
 /** The times that a correction adds and the records that it replaces. */
-export function CorrectionRows({ detail: { data, day } }: KindDetailProps) {
+export function CorrectionRows({ request, detail: { data, day } }: KindDetailProps) {
   const format = useFormat();
   const date = getText(data, 'date');
   const formatTime = (at: string) => at && formatRecordTime(at, date, format);
@@ -27,6 +27,8 @@ export function CorrectionRows({ detail: { data, day } }: KindDetailProps) {
   return (
     <TextRows
       rows={{
+        // Only the title names the member whose day hr corrects.
+        Subject: getText(data, 'member_id') && request.title,
         'Working day': date && formatDate(date, 'long'),
         'Clock-in': formatTime(getText(data, 'clock_in_at')),
         'Clock-out': formatTime(getText(data, 'clock_out_at')),
