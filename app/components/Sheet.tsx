@@ -6,6 +6,7 @@ import {
 } from '@gorhom/bottom-sheet';
 import { useEffect, useEffectEvent, useRef, type PropsWithChildren } from 'react';
 import { BackHandler, Keyboard, View } from 'react-native';
+import { ReduceMotion, useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../theme';
@@ -23,6 +24,8 @@ interface SheetProps extends PropsWithChildren {
 
 const TALL_SNAP_POINTS = ['92%'];
 const ANIMATION = { duration: 250 };
+// Without an animation the modal unmounts synchronously, and a pending render restores its portal.
+const SINGLE_FRAME_ANIMATION = { duration: 1 };
 
 function Backdrop(props: BottomSheetBackdropProps) {
   return (
@@ -53,6 +56,7 @@ export function Sheet({ isOpen, onClose, title, isTall, children }: SheetProps) 
   const isPresented = useRef(false);
   const insets = useSafeAreaInsets();
   const sheetStyle = useSheetStyle();
+  const isMotionReduced = useReducedMotion();
   const handleBackPress = useEffectEvent(() => {
     onClose();
     return true;
@@ -97,7 +101,8 @@ export function Sheet({ isOpen, onClose, title, isTall, children }: SheetProps) 
       enableDynamicSizing={!isTall}
       keyboardBehavior={isTall ? 'extend' : 'interactive'}
       keyboardBlurBehavior="restore"
-      animationConfigs={ANIMATION}
+      animationConfigs={isMotionReduced ? SINGLE_FRAME_ANIMATION : ANIMATION}
+      overrideReduceMotion={ReduceMotion.Never}
       backdropComponent={Backdrop}
       onDismiss={handleDismiss}
     >
