@@ -38,12 +38,13 @@ func (send sender) Exec(ctx context.Context, sql string, args ...any) (pgconn.Co
 
 // QueryRow implements db.DBTX.
 func (send sender) QueryRow(ctx context.Context, sql string, args ...any) pgx.Row {
-	return rowScanner(func(targets ...any) error {
+	return rowScanner(func(targets ...any) (err error) {
 		results, err := send(ctx, &pgx.QueuedQuery{SQL: sql, Arguments: args})
 		if err != nil {
 			return err
 		}
-		return cmp.Or(results.QueryRow().Scan(targets...), results.Close())
+		defer func() { err = cmp.Or(err, results.Close()) }()
+		return results.QueryRow().Scan(targets...)
 	})
 }
 

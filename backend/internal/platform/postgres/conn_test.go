@@ -46,3 +46,17 @@ func TestCustomPlanMarkerLeavesTheNextQueryUnchanged(t *testing.T) {
 	require.NoError(t, err)
 	assert.Equal(t, "auto", mode)
 }
+
+type panickingScanner struct{}
+
+func (panickingScanner) Scan(any) error { panic(assert.AnError) }
+
+func TestScanThatPanicsReleasesTheConnection(t *testing.T) {
+	// The transaction can commit only if its connection has no unread result.
+	err := apitest.New(t).Database.RunInTx(t.Context(), func(tx *postgres.Tx) error {
+		require.Panics(t, func() { _ = tx.GetConn().QueryRow(t.Context(), "SELECT 1").Scan(&panickingScanner{}) })
+		return nil
+	})
+
+	assert.NoError(t, err)
+}

@@ -18,8 +18,9 @@ type Tx struct {
 
 	conn *pgx.Conn
 	// pending holds BEGIN and the deferred statements until they are sent.
-	pending     *pgx.Batch
-	pendingErr  error
+	pending *pgx.Batch
+	// finalErr refuses every later statement: the error of a pending one, or pgx.ErrTxClosed once conn is back in the pool.
+	finalErr    error
 	driverTx    pgx.Tx
 	afterCommit []func()
 }
@@ -40,8 +41,8 @@ func (tx *Tx) GetDriverTx(ctx context.Context) (pgx.Tx, error) {
 
 // send is a sender that puts the pending statements first.
 func (tx *Tx) send(ctx context.Context, statements ...*pgx.QueuedQuery) (pgx.BatchResults, error) {
-	if tx.pendingErr != nil {
-		return nil, tx.pendingErr
+	if tx.finalErr != nil {
+		return nil, tx.finalErr
 	}
 	batch, pendingCount := tx.pending, tx.pending.Len()
 	tx.pending = &pgx.Batch{}
@@ -51,9 +52,9 @@ func (tx *Tx) send(ctx context.Context, statements ...*pgx.QueuedQuery) (pgx.Bat
 		tx.driverTx = results.Tx()
 	}
 	for range pendingCount {
-		if _, tx.pendingErr = results.Exec(); tx.pendingErr != nil {
+		if _, tx.finalErr = results.Exec(); tx.finalErr != nil {
 			_ = results.Close() // It repeats the error.
-			return nil, tx.pendingErr
+			return nil, tx.finalErr
 		}
 	}
 	return results, nil
@@ -67,7 +68,7 @@ type deferredConn struct {
 
 func (c deferredConn) Exec(_ context.Context, sql string, args ...any) (pgconn.CommandTag, error) {
 	c.tx.pending.Queue(sql, args...)
-	return pgconn.CommandTag{}, nil
+	return pgconn.CommandTag{}, c.tx.finalErr
 }
 
 // RunInTx commits when run returns nil, and rolls back otherwise.
@@ -92,6 +93,7 @@ func (d *Database) runAndCommit(ctx context.Context, tx *Tx, run func(tx *Tx) er
 	}
 	defer conn.Release() // It closes a connection that is still in a transaction.
 	tx.conn = conn.Conn()
+	defer func() { tx.finalErr = pgx.ErrTxClosed }()
 
 	if err = run(tx); err == nil {
 		err = tx.commit(ctx)

@@ -82,3 +82,23 @@ func TestIgnoredErrorFailsTheCommit(t *testing.T) {
 
 	assert.ErrorIs(t, err, pgx.ErrTxCommitRollback)
 }
+
+func TestEndedTransactionRefusesStatements(t *testing.T) {
+	ended, err := postgres.QueryInTx(t.Context(), apitest.New(t).Database, func(tx *postgres.Tx) (*postgres.Tx, error) { return tx, nil })
+	require.NoError(t, err)
+
+	for _, queries := range []*db.Queries{ended.Queries, ended.Deferred} {
+		_, err := queries.GetConn().Exec(t.Context(), "SELECT 1")
+		assert.ErrorIs(t, err, pgx.ErrTxClosed)
+	}
+}
+
+func TestLostConnectionIsUnavailable(t *testing.T) {
+	err := apitest.New(t).Database.RunInTx(t.Context(), func(tx *postgres.Tx) error {
+		tx.AfterCommit(func() { t.Error("AfterCommit ran without a commit") })
+		_, err := tx.Deferred.GetConn().Exec(t.Context(), "SELECT pg_terminate_backend(pg_backend_pid())")
+		return err
+	})
+
+	assert.True(t, postgres.IsUnavailable(err), err)
+}
