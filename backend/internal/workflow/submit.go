@@ -119,6 +119,9 @@ func (s *Service) SaveDraft(ctx context.Context, request api.SaveDraftRequestObj
 func (s *Service) DeleteDraft(ctx context.Context, request api.DeleteDraftRequestObject) (api.DeleteDraftResponseObject, error) {
 	caller := organisation.GetCaller(ctx)
 	err := s.database.RunInTx(ctx, func(tx *postgres.Tx) error {
+		if err := tx.Deferred.LockSubmitter(ctx, caller.OrgID, caller.MemberID); err != nil {
+			return err
+		}
 		if _, err := tx.DeleteDraftRequest(ctx, caller.OrgID, request.ID, caller.MemberID); err != nil {
 			return err
 		}
