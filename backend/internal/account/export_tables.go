@@ -10,7 +10,7 @@ var wholeTables = []string{
 	"departments", "sites", "subscriptions", "audit_entries",
 	"attendance_rules", "clock_records", "overtime_days", "timesheet_locks", "timesheet_snapshots",
 	"shift_templates", "shifts", "schedule_settings", "schedule_batches", "shift_swaps",
-	"track_sessions", "route_views",
+	"route_views",
 	"approval_flows", "form_templates", "requests", "request_approvers", "request_events",
 	"leave_types", "past_leave_policies", "working_days", "holidays", "leave_half_days", "leave_entries",
 	"expense_categories", "expense_items", "claim_payments", "claim_targets", "mileage_settings", "mileage_lines",
@@ -33,6 +33,8 @@ var filteredTables = map[string]string{
 	"invites":       "SELECT to_jsonb(t) - 'code' FROM invites t WHERE org_id = @org_id",
 	"files":         "SELECT to_jsonb(t) - 'storage_id' FROM files t WHERE org_id = @org_id AND id = ANY (@file_ids)",
 	"track_points":  "SELECT to_jsonb(t) FROM track_points t WHERE org_id = @org_id AND at >= @location_cutoff",
+	// last_fix copies a point, which may have expired.
+	"track_sessions": "SELECT to_jsonb(t) - 'last_fix' - 'last_fix_at' FROM track_sessions t WHERE org_id = @org_id",
 	"visits": `SELECT to_jsonb(t) || CASE WHEN arrived_at < @location_cutoff THEN '{"lat": null, "lng": null}'::jsonb ELSE '{}' END
 		FROM visits t WHERE org_id = @org_id`,
 	"threads":        "SELECT to_jsonb(t) FROM threads t WHERE org_id = @org_id AND id IN " + ownThreadIDs,

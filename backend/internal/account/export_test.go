@@ -83,3 +83,14 @@ func TestExportHoldsOnlyTheAdminsThreads(t *testing.T) {
 	require.NotContains(t, content, "private words")
 	require.NotContains(t, content, privatePhotoID)
 }
+
+func TestExportHoldsNoExpiredPositionOfARunningSession(t *testing.T) {
+	env := apitest.New(t)
+	team := env.NewTeam()
+	recordRoute(team.Worker)
+	env.Clock.Set(apitest.StartTime.AddDate(0, 0, 91))
+
+	entries := exportArchive(t, team.Admin.Login())
+
+	require.NotContains(t, entries["records/track_sessions.jsonl"], "51.507")
+}
