@@ -54,6 +54,7 @@ CREATE TABLE requests (
     submitted_at  timestamptz,
     updated_at    timestamptz NOT NULL,
     paid_on       date,
+    on_behalf_of_id uuid, -- the member whose dates the request affects, if not the submitter
     -- Both leave out skipped steps.
     step_number   integer NOT NULL DEFAULT 1,
     step_count    integer NOT NULL DEFAULT 1,
@@ -67,11 +68,12 @@ CREATE TABLE requests (
         END) STORED,
     PRIMARY KEY (org_id, id),
     FOREIGN KEY (org_id, member_id) REFERENCES members,
+    FOREIGN KEY (org_id, on_behalf_of_id) REFERENCES members,
     FOREIGN KEY (org_id, template_id) REFERENCES form_templates
 );
 CREATE INDEX requests_member_idx ON requests (org_id, member_id, updated_at, id);
 CREATE INDEX requests_pending_idx ON requests (org_id, waiting_since, id) WHERE state = 'pending';
-CREATE INDEX requests_pending_member_idx ON requests (org_id, member_id) WHERE state = 'pending' AND end_date IS NOT NULL;
+CREATE INDEX requests_pending_member_idx ON requests (org_id, coalesce(on_behalf_of_id, member_id)) WHERE state = 'pending' AND end_date IS NOT NULL;
 CREATE INDEX requests_reminder_idx ON requests (remind_at) WHERE remind_at IS NOT NULL;
 CREATE INDEX requests_search_idx ON requests USING gin (search_text(title || ' ' || template_name) gin_trgm_ops);
 

@@ -59,3 +59,13 @@ func TestDraftThatNamesAnotherMemberShowsNoDay(t *testing.T) {
 
 	require.Nil(t, team.Colleague.LoadRequest(draft).Detail.Day)
 }
+
+func TestPendingCorrectionIsAnExceptionOfTheDeactivatedMember(t *testing.T) {
+	team, fields := newTeamWithDeactivatedWorker(t)
+	request := submitCorrection(team.Admin.AddHRMember(), fields)
+
+	exceptions := apitest.Decode[api.TimesheetExceptionPage](team.Admin.Get("/timesheets/exceptions?from=2027-03-01&to=2027-03-01")).Items
+
+	require.Len(t, exceptions, 2) // The other is the missing clock-out.
+	require.Equal(t, []any{team.Worker.ID, &request.ID}, []any{exceptions[1].MemberID, exceptions[1].RequestID})
+}

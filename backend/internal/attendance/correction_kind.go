@@ -3,14 +3,11 @@ package attendance
 import (
 	"context"
 
-	"github.com/google/uuid"
-
 	"daymark/backend/internal/api"
 	"daymark/backend/internal/db"
 	"daymark/backend/internal/organisation"
 	"daymark/backend/internal/platform/apperror"
 	"daymark/backend/internal/platform/calendar"
-	"daymark/backend/internal/platform/optional"
 	"daymark/backend/internal/platform/postgres"
 	"daymark/backend/internal/workflow"
 )
@@ -29,7 +26,7 @@ func (s *Service) NewCorrectionKind() workflow.Kind {
 		BuiltInKeys:  []string{dateKey, clockInKey, clockOutKey, replacedIDsKey, memberIDKey, reasonKey},
 		Evaluate:     s.evaluateCorrection,
 		OnApprove:    s.applyCorrection,
-		AddDetail:    s.addCorrectionDetail,
+		AddDetail:    s.addDayDetail,
 	}
 }
 
@@ -45,8 +42,7 @@ func (s *Service) evaluateCorrection(ctx context.Context, queries *db.Queries, c
 		if member == nil {
 			return workflow.Evaluation{}, err
 		}
-		// It has no dates, which would mark the submitter's own timesheet.
-		memberID, evaluation = member.ID, workflow.Evaluation{Title: "Clock correction for " + member.Name}
+		memberID, evaluation.OnBehalfOfID, evaluation.Title = member.ID, &member.ID, "Clock correction for "+member.Name
 	}
 	timeline, err := LoadClockTimeline(ctx, queries, content.Submitter, memberID, dates, s.now())
 	if err != nil {
@@ -71,19 +67,15 @@ func findDeactivatedMember(ctx context.Context, queries *db.Queries, content wor
 	return &member, nil
 }
 
-func getCorrectedMemberID(request workflow.Request) uuid.UUID {
-	return optional.Get(request.Data.GetID(memberIDKey), request.MemberID)
-}
-
 // applyCorrection checks the request again, because records may have arrived since it was submitted.
 func (s *Service) applyCorrection(ctx context.Context, tx *postgres.Tx, approver organisation.Caller, request workflow.Request) error {
-	memberID, change := getCorrectedMemberID(request), readCorrection(request.Data)
+	memberID, change := request.GetAffectedMemberID(), readCorrection(request.Data)
 	// Reading the sequence number first makes the insert fail if a record arrives after the timeline is read.
 	sequenceNumber, err := tx.GetLastClockSequenceNumber(ctx, request.OrgID, memberID)
 	if err != nil {
 		return err
 	}
-	timeline, err := LoadClockTimeline(ctx, tx.Queries, approver, memberID, calendar.NewDayRange(change.date), s.now())
+	timeline, err := LoadClockTimeline(ctx, tx.Queries, approver, memberID, *request.Dates, s.now())
 	if err != nil {
 		return err
 	}
@@ -112,22 +104,12 @@ func (s *Service) applyCorrection(ctx context.Context, tx *postgres.Tx, approver
 // endCorrectedTracking reports each end to the hook as a clock-out without a fix, which can only shorten a session.
 func (s *Service) endCorrectedTracking(ctx context.Context, tx *postgres.Tx, request workflow.Request, change correction, timeline Timeline) error {
 	for clockInID, endsAt := range change.listTrackingEnds(timeline) {
-		clockOut := db.ClockRecord{OrgID: request.OrgID, MemberID: getCorrectedMemberID(request), Type: api.ClockTypeOut, At: endsAt}
+		clockOut := db.ClockRecord{OrgID: request.OrgID, MemberID: request.GetAffectedMemberID(), Type: api.ClockTypeOut, At: endsAt}
 		if err := s.clockHook(ctx, tx, ClockEvent{Record: clockOut, OpenClockInID: &clockInID}); err != nil {
 			return err
 		}
 	}
 	return nil
-}
-
-// addCorrectionDetail adds the corrected day. A draft is unchecked, so one that names another member gets none.
-func (s *Service) addCorrectionDetail(
-	ctx context.Context, queries *db.Queries, caller organisation.Caller, request workflow.Request, detail *api.RequestDetail,
-) error {
-	if request.Data.Has(memberIDKey) && request.State != api.RequestStateDraft {
-		request.MemberID, request.Dates = getCorrectedMemberID(request), new(calendar.NewDayRange(readCorrection(request.Data).date))
-	}
-	return s.addDayDetail(ctx, queries, caller, request, detail)
 }
 
 // addDayDetail adds the work date without coordinates, because an approver need not be in the manager chain.
@@ -137,7 +119,7 @@ func (s *Service) addDayDetail(
 	if request.Dates == nil {
 		return nil
 	}
-	timeline, err := LoadTimeline(ctx, queries, caller, request.MemberID, *request.Dates, s.now())
+	timeline, err := LoadTimeline(ctx, queries, caller, request.GetAffectedMemberID(), *request.Dates, s.now())
 	if err != nil {
 		return err
 	}

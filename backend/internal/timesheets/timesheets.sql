@@ -24,8 +24,8 @@ ORDER BY m.name, m.id
 LIMIT @row_limit::integer;
 
 -- name: ListPendingTimeRequests :many
-SELECT id, member_id, start_date::date AS start_date, end_date::date AS end_date FROM requests
-WHERE org_id = @org_id AND member_id = ANY ((SELECT @member_ids::uuid[])::uuid[]) AND state = 'pending'
+SELECT id, coalesce(on_behalf_of_id, member_id)::uuid AS member_id, start_date::date AS start_date, end_date::date AS end_date FROM requests
+WHERE org_id = @org_id AND coalesce(on_behalf_of_id, member_id) = ANY ((SELECT @member_ids::uuid[])::uuid[]) AND state = 'pending'
   AND kind IN ('leave', 'correction', 'overtime', 'swap') AND end_date >= @from_date::date AND start_date <= @to_date::date;
 
 -- name: ListTimesheetLeaveTypes :many

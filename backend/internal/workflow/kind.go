@@ -10,6 +10,7 @@ import (
 	"daymark/backend/internal/db"
 	"daymark/backend/internal/organisation"
 	"daymark/backend/internal/platform/calendar"
+	"daymark/backend/internal/platform/optional"
 	"daymark/backend/internal/platform/postgres"
 )
 
@@ -74,6 +75,8 @@ type Evaluation struct {
 	TotalMinor *int
 	DayCount   *float64
 	Dates      *calendar.Range
+	// OnBehalfOfID is the member whose Dates the request affects, if not the submitter. The kind has checked that the submitter may name them.
+	OnBehalfOfID *uuid.UUID
 	// LeadingApproverID must approve before the steps of the flow. The kind has checked that this member is active.
 	LeadingApproverID *uuid.UUID
 	// FileIDsByPath maps field paths to the files that are attached to the request, beside those of its photo fields.
@@ -100,6 +103,13 @@ type Request struct {
 	Title  string
 	Data   Values
 	Dates  *calendar.Range
+	// OnBehalfOfID is that of the request's Evaluation.
+	OnBehalfOfID *uuid.UUID
+}
+
+// GetAffectedMemberID returns the member whose dates the request affects.
+func (r Request) GetAffectedMemberID() uuid.UUID {
+	return optional.Get(r.OnBehalfOfID, r.MemberID)
 }
 
 // Lookup returns the names of those ids that submitter may choose in a field. It omits every other id.

@@ -81,7 +81,7 @@ func (s *Service) changeRequest(ctx context.Context, requestID uuid.UUID, change
 func (r *record) toKindRequest() Request {
 	return Request{
 		OrgID: r.OrgID, ID: r.ID, MemberID: r.MemberID, TemplateID: r.TemplateID, Fields: r.Fields,
-		State: r.State, Title: r.Title, Data: NewValues(r.data), Dates: r.getDates(),
+		State: r.State, Title: r.Title, Data: NewValues(r.data), Dates: r.getDates(), OnBehalfOfID: r.OnBehalfOfID,
 	}
 }
 

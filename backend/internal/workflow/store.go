@@ -13,7 +13,7 @@ import (
 // It finds no row when the id is that of another member's request, or of another kind's.
 func storeContent(ctx context.Context, tx *postgres.Tx, result evaluated, afterStore Hook, params db.InsertRequestParams) (db.RequestSummary, error) {
 	submitter, form, steps := result.Submitter, result.form, result.route.steps
-	params.OrgID, params.ID, params.MemberID = submitter.OrgID, result.RequestID, submitter.MemberID
+	params.OrgID, params.ID, params.MemberID, params.OnBehalfOfID = submitter.OrgID, result.RequestID, submitter.MemberID, result.OnBehalfOfID
 	params.TemplateID, params.TemplateName, params.Kind, params.Fields = form.ID, form.Name, form.Kind, form.Fields
 	params.Title, params.TotalMinor, params.DayCount = result.Title, *result.TotalMinor, result.DayCount
 	params.Steps, params.Data, params.Labels = encodeJSON(steps), encodeJSON(result.Data.data), encodeJSON(result.labels)
@@ -37,7 +37,7 @@ func storeContent(ctx context.Context, tx *postgres.Tx, result evaluated, afterS
 	}
 	err = afterStore.run(ctx, tx, submitter, Request{
 		OrgID: params.OrgID, ID: params.ID, MemberID: params.MemberID, TemplateID: form.ID, Fields: form.Fields,
-		State: params.State, Title: params.Title, Data: result.Data, Dates: result.Dates,
+		State: params.State, Title: params.Title, Data: result.Data, Dates: result.Dates, OnBehalfOfID: result.OnBehalfOfID,
 	})
 	return db.RequestSummary{
 		ID: params.ID, MemberID: params.MemberID, MemberName: submitter.Name, TemplateID: form.ID, TemplateName: form.Name,
