@@ -1,8 +1,17 @@
 import { expect, type Page } from '@playwright/test';
 
 import { CONTRAST_RULE, listAccessibilityViolations, NAME_RULES } from './support/accessibility';
-import { NARROW_VIEWPORT, setColorScheme, waitUntilIdle } from './support/appPage';
+import {
+  NARROW_VIEWPORT,
+  setColorScheme,
+  waitForText,
+  waitUntilIdle,
+  waitUntilStill,
+} from './support/appPage';
 import { testEachScreen } from './support/fixtures';
+import { withPendingReads } from './support/interceptReads';
+import { listBudgetViolations } from './support/requestBudget';
+import type { ScreenDefinition } from './support/screenDefinition';
 
 /** Lists the texts and controls that cross a side of the viewport outside a horizontal scroller. */
 function listOverflowingElements(page: Page) {
@@ -36,8 +45,26 @@ async function listErrors(page: Page) {
   ];
 }
 
-testEachScreen(async (page, screen) => {
-  if (screen.route && !screen.steps) {
+/** Mounts a stack screen again while no read is answered. A tab stays mounted, so it is skipped. */
+async function assertReopensFromCache(page: Page, { route: name, params, text }: ScreenDefinition) {
+  const stackIndex = await page.evaluate(() => daymarkDev.navigationRef.getRootState()?.index);
+  if (stackIndex === 0) return;
+  await withPendingReads(page, async () => {
+    await page.evaluate(
+      (payload) => daymarkDev.navigationRef.dispatch({ type: 'REPLACE', payload }),
+      { name, params },
+    );
+    await waitUntilStill(page);
+    const skeletons = page.getByLabel('Loading', { exact: true }).filter({ visible: true });
+    expect.soft(await skeletons.count(), 'skeletons on a second visit').toBe(0);
+    await waitForText(page, text);
+  });
+}
+
+testEachScreen(async (page, screen, reads) => {
+  expect.soft(listBudgetViolations(reads), 'request budget').toEqual([]);
+  const isOpenedDirectly = screen.route && !screen.steps;
+  if (isOpenedDirectly) {
     const route = await page.evaluate(() => daymarkDev.navigationRef.getCurrentRoute());
     expect(route?.name).toBe(screen.route);
   }
@@ -47,6 +74,8 @@ testEachScreen(async (page, screen) => {
 
   await setColorScheme(page, 'dark');
   expect.soft(await listAccessibilityViolations(page, [CONTRAST_RULE]), 'axe, dark').toEqual([]);
+
+  if (isOpenedDirectly) await assertReopensFromCache(page, screen);
 
   await page.setViewportSize(NARROW_VIEWPORT);
   await waitUntilIdle(page);

@@ -157,6 +157,10 @@ export async function showScreen(page: Page, screen: ScreenDefinition) {
   await screen.arrange?.(page);
   if (screen.login) await signIn(page, screen.login);
   if (screen.route) {
+    // A member opens other screens from a loaded Portal.
+    await page.waitForFunction(
+      () => daymarkDev.runtime.queryClient.getQueryState(['portal'])?.status !== 'pending',
+    );
     const payload = { name: screen.route, params: screen.params };
     await page.evaluate(
       (payload) => daymarkDev.navigationRef.dispatch({ type: 'NAVIGATE', payload }),

@@ -8,6 +8,7 @@ import {
   startDemoServer,
   unloadApp,
 } from './appPage';
+import { recordOpeningReads, type RecordedRead } from './requestBudget';
 import { logRoute } from './routeCoverage';
 import { listScreens, type ScreenDefinition } from './screenDefinition';
 
@@ -55,14 +56,21 @@ export const test = base.extend<TestFixtures, { appPage: Page; blankPage: Page }
   isolatedPage: ({ blankPage }, provide) => withApp(blankPage, provide),
 });
 
-/** Declares one test per screen definition. `body` receives the app showing that screen. */
-export function testEachScreen(body: (page: Page, screen: ScreenDefinition) => Promise<void>) {
+/**
+ * Declares one test per screen definition. `body` receives the app showing that screen,
+ * and the reads that opened it.
+ */
+export function testEachScreen(
+  body: (page: Page, screen: ScreenDefinition, reads: RecordedRead[]) => Promise<void>,
+) {
   for (const screen of listScreens()) {
     const title = `${screen.domain}/${screen.name}`;
     const runTest = async (page: Page) => {
+      const recorder = await recordOpeningReads(page);
       await showScreen(page, screen);
+      const reads = await recorder.evaluate(({ stop }) => stop());
       await logRoute(page, screen.name);
-      await body(page, screen);
+      await body(page, screen, reads);
     };
     if (screen.isIsolated) test(title, ({ isolatedPage }) => runTest(isolatedPage));
     else test(title, ({ sharedPage }) => runTest(sharedPage));

@@ -1,6 +1,7 @@
-import type { Page, Route } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import { NARROW_VIEWPORT, resetEnvironment, waitUntilIdle, waitUntilStill } from './appPage';
+import { interceptReads, withPendingReads } from './interceptReads';
 
 /** Changes the screen that is showing and calls `capture`. `resetVariant` undoes the change. */
 type Variant = (page: Page, capture: () => Promise<void>) => Promise<void>;
@@ -8,14 +9,6 @@ type Variant = (page: Page, capture: () => Promise<void>) => Promise<void>;
 const NAME_KEY_PATTERN = /(^|_)(name|title)$/;
 const LONG_NAME_SUFFIX = ' Featherstonehaugh-Cholmondeley of Upper Northumberland';
 const LARGE_FONT_SCALE = 1.3;
-
-function interceptReads(page: Page, handleRead: (route: Route) => Promise<void>) {
-  return page.route('**', (route) => {
-    const request = route.request();
-    const isApiRead = request.method() === 'GET' && 'authorization' in request.headers();
-    return isApiRead && !request.url().includes('/files/') ? handleRead(route) : route.fallback();
-  });
-}
 
 /** Discards the cached responses, so that each mounted query loads as on a first visit. */
 function resetQueries(page: Page) {
@@ -80,17 +73,17 @@ function scaleFonts(page: Page) {
 const VARIANTS: Record<string, Variant> = {
   data: (_page, capture) => capture(),
 
-  async narrow(page, capture) {
-    await page.setViewportSize(NARROW_VIEWPORT);
-    await waitUntilIdle(page);
-    await capture();
-  },
-
   async 'large-text'(page, capture) {
     const effects = await scaleFonts(page);
     await waitUntilIdle(page);
     await capture();
     await effects.evaluate((animations) => animations.forEach((animation) => animation.cancel()));
+  },
+
+  async narrow(page, capture) {
+    await page.setViewportSize(NARROW_VIEWPORT);
+    await waitUntilIdle(page);
+    await capture();
   },
 
   async offline(page, capture) {
@@ -104,14 +97,12 @@ const VARIANTS: Record<string, Variant> = {
 
   empty: createRewritingVariant(emptyLists),
 
-  async loading(page, capture) {
-    let releaseRequests = () => {};
-    const isReleased = new Promise<void>((resolve) => (releaseRequests = resolve));
-    await interceptReads(page, (route) => isReleased.then(() => route.fallback()));
-    await resetQueries(page);
-    await waitUntilStill(page);
-    await capture().finally(releaseRequests);
-  },
+  loading: (page, capture) =>
+    withPendingReads(page, async () => {
+      await resetQueries(page);
+      await waitUntilStill(page);
+      await capture();
+    }),
 
   async error(page, capture) {
     const json = { code: 'internal', message: 'Something went wrong. Try again.' };
