@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { object, string } from 'yup';
 
 import type { InviteLookup } from '../../api/schema';
@@ -33,13 +33,26 @@ function InviteCard({ organisation_name, role, name }: InviteLookup) {
 export function JoinScreen({ route }: ScreenProps<'Join'>) {
   const { api, sessionStore } = useRuntime();
   const linkCode = route.params?.code;
+  const [hasTyped, setHasTyped] = useState(false);
   const form = useApiForm({
     initialValues: { ...EMPTY_ACCOUNT, code: linkCode ?? '' },
     schema: SCHEMA,
     submit: (body) => api.post('/invites/accept', { body }),
     onSuccess: sessionStore.getState().signIn,
+    // Values from a link or an invite are not unsaved input.
+    shouldConfirmLeave: hasTyped,
   });
-  const codeField = form.bindField('code');
+
+  function bindTypedField(path: keyof typeof form.values) {
+    const field = form.bindField(path);
+    function onChange(text: string) {
+      setHasTyped(true);
+      field.onChange(text);
+    }
+    return { ...field, onChange };
+  }
+
+  const codeField = bindTypedField('code');
   const { data: invite, error: lookupError } = useInviteLookup(codeField.value);
   const setValue = useEffectEvent((path: 'code' | 'name' | 'email', value?: string) => {
     if (value) form.bindField(path).onChange(value);
@@ -64,7 +77,10 @@ export function JoinScreen({ route }: ScreenProps<'Join'>) {
         error={codeField.error ?? lookupError?.fields.code}
       />
       {invite && <InviteCard {...invite} />}
-      <AccountFields form={form} isImported={Boolean(invite?.name && invite.email)} />
+      <AccountFields
+        form={{ bindField: bindTypedField, submit: form.submit }}
+        isImported={Boolean(invite?.name && invite.email)}
+      />
     </Screen>
   );
 }

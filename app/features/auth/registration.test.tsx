@@ -97,22 +97,45 @@ describe('Join', () => {
     expect(server.getRequests('post', '/invites/accept')[0]?.body.code).toBe('K7QM4XPD');
   });
 
-  test('an imported member enters only a password', async () => {
+  const IMPORTED = { name: 'Fay Field', email: 'fay@acme.test' };
+
+  async function renderImportedJoin() {
     const server = createMemoryServer();
-    const imported = { name: 'Fay Field', email: 'fay@acme.test' };
     server.handle('post', '/invites/lookup', () => ({
       organisation_name: 'Acme',
       role: 'employee' as const,
-      ...imported,
+      ...IMPORTED,
     }));
     await renderJoin(server);
     await screen.findByText('Invites Fay Field to join as an employee');
+    return server;
+  }
+
+  test('an imported member enters only a password', async () => {
+    const server = await renderImportedJoin();
 
     await enterText('Password', 'correct horse');
     await pressButton('Join');
 
     await screen.findByText('Signed in');
-    expect(server.getRequests('post', '/invites/accept')).toMatchObject([{ body: imported }]);
+    expect(server.getRequests('post', '/invites/accept')).toMatchObject([{ body: IMPORTED }]);
+  });
+
+  test('leaves without asking when only the invite filled the form', async () => {
+    await renderImportedJoin();
+
+    await pressButton('Back');
+
+    await waitFor(() => expect(getCurrentScreenName()).toBe('Tabs'));
+  });
+
+  test('asks before discarding a typed password', async () => {
+    await renderImportedJoin();
+    await enterText('Password', 'correct');
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   test('looks up a code once, when it is complete', async () => {
