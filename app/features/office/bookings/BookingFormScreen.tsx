@@ -23,10 +23,6 @@ export function BookingFormScreen({ navigation, route }: ScreenProps<'BookingFor
   const form = useApiForm({
     initialValues: { title: '', resource_id: initialResource.id, ...toBookingTimes(span, format) },
     schema: SCHEMA,
-    validate: (values): Record<string, string> => {
-      const { start, end } = toSpan(values, format);
-      return end > start ? {} : { ends_at: 'End after the start' };
-    },
     submit: async ({ title, resource_id, ...times }, id) => {
       const starts_at = format.toInstant(times.start_date, times.starts_at);
       const ends_at = format.toInstant(times.end_date, times.ends_at);

@@ -34,12 +34,17 @@ export function BookingTimeFields({ form }: BookingTimeFieldsProps) {
     bindField('ends_at').onChange(format.toTimeOfDay(instant));
   }
 
-  function moveStart(path: 'start_date' | 'starts_at', value: string) {
-    const nextStart = toSpan({ ...values, [path]: value }, format).start;
-    bindField(path).onChange(value);
+  function moveStart(start_date: string, starts_at: string) {
+    const nextStart = toSpan({ ...values, start_date, starts_at }, format).start;
+    // Setting both also clears a 422 on `starts_at` when only the date changes.
+    bindField('start_date').onChange(start_date);
+    bindField('starts_at').onChange(starts_at);
     setEnd(nextStart + (end > start ? end - start : HOUR_MS));
   }
 
+  const endField = bindField('ends_at');
+  // Not a form rule: Formik validates each change of `moveStart` without the others.
+  const endError = end > start ? endField.error : 'End after the start';
   const hasEndDate = values.end_date !== values.start_date;
   return (
     <>
@@ -47,18 +52,18 @@ export function BookingTimeFields({ form }: BookingTimeFieldsProps) {
         {...bindField('start_date')}
         label={hasEndDate ? 'First day' : 'Date'}
         minimumDate={format.getToday()}
-        onChange={(date) => moveStart('start_date', date)}
+        onChange={(date) => moveStart(date, values.starts_at)}
       />
       <View className="flex-row gap-3">
         <View className="flex-1">
           <TimeField
             {...bindField('starts_at')}
             label="Starts"
-            onChange={(time) => moveStart('starts_at', time)}
+            onChange={(time) => moveStart(values.start_date, time)}
           />
         </View>
         <View className="flex-1">
-          <TimeField {...bindField('ends_at')} label="Ends" />
+          <TimeField {...endField} label="Ends" error={endError} />
         </View>
       </View>
       <ChipRow

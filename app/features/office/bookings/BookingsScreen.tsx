@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 
-import type { Booking, Resource } from '../../../api/schema';
 import {
   EmptyState,
   IconButton,
@@ -15,117 +14,98 @@ import { useBookings, useResources } from '../queries';
 import { DayPicker } from './DayPicker';
 import { DayTimeline, DayTimelineSkeleton } from './DayTimeline';
 import { ResourcePicker } from './ResourcePicker';
-import { buildSlots, getEarliestStart, HOUR_MS, type Slot } from './slots';
+import { buildSlots, getEarliestStart, HOUR_MS } from './slots';
 
+const TITLE = 'Bookings';
 const TICK_MS = 30_000;
 
-function ResourceDay({
-  resource,
-  date,
-  bookings,
-}: {
-  resource: Resource;
-  date: string;
-  bookings: Booking[];
-}) {
+const SKELETON = (
+  <>
+    <ListSkeleton rowCount={1} />
+    <DayTimelineSkeleton />
+  </>
+);
+
+function NoResources({ canAdd }: { canAdd: boolean }) {
   const navigation = useNavigation();
-  const format = useFormat();
-  const earliestStart = useTimeValue(getEarliestStart, TICK_MS);
-  const resourceBookings = bookings.filter(({ resource_id }) => resource_id === resource.id);
-  const slots = buildSlots(date, resourceBookings, earliestStart, format);
-
-  function handleBook({ start, end }: Slot) {
-    navigation.navigate('BookingForm', {
-      resource,
-      span: { start, end: Math.min(end, start + HOUR_MS) },
-    });
-  }
-
-  if (slots.length > 0) return <DayTimeline slots={slots} onBook={handleBook} />;
+  const add = {
+    label: 'Add a room or vehicle',
+    onPress: () => navigation.navigate('ResourceForm'),
+  };
   return (
     <EmptyState
-      icon="calendar-clear-outline"
-      tone="grey"
-      title="No bookings on this day"
-      message="Choose today or a later day to book."
+      icon="easel-outline"
+      title="Nothing to book yet"
+      message={
+        canAdd
+          ? 'Add the rooms and vehicles that people share.'
+          : 'Ask an admin to add rooms and vehicles.'
+      }
+      action={canAdd ? add : undefined}
     />
   );
 }
 
 /** The day timeline of one room or vehicle at a time. */
 export function BookingsScreen({ navigation, route }: ScreenProps<'Bookings'>) {
-  const { getToday } = useFormat();
+  const format = useFormat();
   const isAdmin = useMember().role === 'admin';
-  const date = route.params?.date ?? getToday();
+  const earliestStart = useTimeValue(getEarliestStart, TICK_MS);
+  const date = route.params?.date ?? format.getToday();
   const resourceId = route.params?.resourceId;
   const resources = useResources();
   const bookings = useBookings(date);
-  const resource = resources.data?.find(({ id }) => id === resourceId) ?? resources.data?.[0];
+  const allResources = resources.data ?? [];
+  const resource = allResources.find(({ id }) => id === resourceId) ?? allResources[0];
+  const settingsButton = isAdmin && (
+    <IconButton
+      icon="settings-outline"
+      label="Rooms and vehicles"
+      onPress={() => navigation.navigate('Resources')}
+    />
+  );
 
+  if (!resource) {
+    return (
+      <Screen title={TITLE} action={settingsButton} onRefresh={resources.refetch}>
+        <QueryState query={resources} skeleton={SKELETON}>
+          {() => <NoResources canAdd={isAdmin} />}
+        </QueryState>
+      </Screen>
+    );
+  }
+
+  const resourceBookings = bookings.data?.filter(({ resource_id }) => resource_id === resource.id);
   return (
-    <Screen
-      title="Bookings"
-      onRefresh={() => Promise.all([resources.refetch(), bookings.refetch()])}
-      action={
-        isAdmin && (
-          <IconButton
-            icon="settings-outline"
-            label="Rooms and vehicles"
-            onPress={() => navigation.navigate('Resources')}
-          />
-        )
-      }
-    >
-      <QueryState
-        query={resources}
-        skeleton={
+    <Screen title={TITLE} action={settingsButton} isScrollable={false}>
+      <DayTimeline
+        query={{
+          ...bookings,
+          data: resourceBookings && buildSlots(date, resourceBookings, earliestStart, format),
+          refetch: () => Promise.all([resources.refetch(), bookings.refetch()]),
+        }}
+        header={
           <>
-            <ListSkeleton rowCount={1} />
-            <DayTimelineSkeleton />
+            <ListCard>
+              <ResourcePicker
+                resources={allResources}
+                resource={resource}
+                onChange={(id) => navigation.setParams({ resourceId: id })}
+              />
+            </ListCard>
+            <DayPicker
+              date={date}
+              onChange={(nextDate) => navigation.setParams({ date: nextDate })}
+            />
           </>
         }
-      >
-        {(allResources) =>
-          resource ? (
-            <>
-              <ListCard>
-                <ResourcePicker
-                  resources={allResources}
-                  resource={resource}
-                  onChange={(id) => navigation.setParams({ resourceId: id })}
-                />
-              </ListCard>
-              <DayPicker
-                date={date}
-                onChange={(nextDate) => navigation.setParams({ date: nextDate })}
-              />
-              <QueryState query={bookings} skeleton={<DayTimelineSkeleton />}>
-                {(dayBookings) => (
-                  <ResourceDay resource={resource} date={date} bookings={dayBookings} />
-                )}
-              </QueryState>
-            </>
-          ) : (
-            <EmptyState
-              icon="easel-outline"
-              title="Nothing to book yet"
-              message={
-                isAdmin
-                  ? 'Add the rooms and vehicles that people share.'
-                  : 'Ask an admin to add rooms and vehicles.'
-              }
-              action={
-                isAdmin
-                  ? {
-                      label: 'Add a room or vehicle',
-                      onPress: () => navigation.navigate('ResourceForm'),
-                    }
-                  : undefined
-              }
-            />
-          )
+        onBook={({ start, end }) =>
+          navigation.navigate('BookingForm', {
+            resource,
+            span: { start, end: Math.min(end, start + HOUR_MS) },
+          })
         }
-      </QueryState>
+      />
     </Screen>
   );
 }

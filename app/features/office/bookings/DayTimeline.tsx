@@ -1,8 +1,18 @@
 import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import type { Booking } from '../../../api/schema';
-import { Card, Icon, IconButton, JoinedText, Skeleton, Text } from '../../../components';
+import {
+  Card,
+  Icon,
+  IconButton,
+  JoinedText,
+  PagedList,
+  Skeleton,
+  Text,
+  type ListQuery,
+} from '../../../components';
 import { useApi, useApiAction, useFormat, useIsOffline, useMember } from '../../../hooks';
 import { joinParts } from '../../../utils/text';
 import { formatBookingTimes, HOUR_MS, type Slot } from './slots';
@@ -29,7 +39,7 @@ function BookingBlock({ booking, durationMs }: { booking: Booking; durationMs: n
   return (
     <View
       className={clsx(
-        'my-1 flex-row overflow-hidden rounded-control',
+        'my-2 flex-row overflow-hidden rounded-control',
         isOwn ? 'bg-blue-tint' : 'bg-grey-tint',
       )}
       style={{ minHeight: Math.min(MAX_BLOCK_HEIGHT, (durationMs / HOUR_MS) * HOUR_HEIGHT) }}
@@ -76,26 +86,54 @@ function FreeSlot({ slot, onPress }: { slot: Slot; onPress: () => void }) {
   );
 }
 
-/** A day of one resource, top to bottom. Pressing a free slot calls `onBook`. */
-export function DayTimeline({ slots, onBook }: { slots: Slot[]; onBook: (slot: Slot) => void }) {
+function SlotRow({ slot, onBook }: { slot: Slot; onBook: (slot: Slot) => void }) {
   const { formatTime } = useFormat();
+  const { booking, start, end } = slot;
   return (
-    <Card className="pt-6">
-      {slots.map((slot) => (
-        <View key={slot.booking?.id ?? slot.start} className="flex-row">
-          <Text variant="secondary" isTabular className="-mt-2 w-1/5 pr-1">
-            {formatTime(slot.start)}
-          </Text>
-          <View className="flex-1 border-t border-border">
-            {slot.booking ? (
-              <BookingBlock booking={slot.booking} durationMs={slot.end - slot.start} />
-            ) : (
-              <FreeSlot slot={slot} onPress={() => onBook(slot)} />
-            )}
-          </View>
-        </View>
-      ))}
-    </Card>
+    <View className="flex-row">
+      <Text
+        variant="secondary"
+        color="foreground"
+        weight="medium"
+        isTabular
+        className="w-1/5 pr-1 pt-[17px]"
+      >
+        {formatTime(start)}
+      </Text>
+      <View className="flex-1">
+        {booking ? (
+          <BookingBlock key={booking.id} booking={booking} durationMs={end - start} />
+        ) : (
+          <FreeSlot slot={slot} onPress={() => onBook(slot)} />
+        )}
+      </View>
+    </View>
+  );
+}
+
+interface DayTimelineProps {
+  query: ListQuery<Slot>;
+  header: ReactNode;
+  /** Called with a free slot that was pressed. */
+  onBook: (slot: Slot) => void;
+}
+
+/** A `PagedList` of one resource's day. */
+export function DayTimeline({ query, header, onBook }: DayTimelineProps) {
+  return (
+    <PagedList
+      query={query}
+      header={header}
+      skeleton={<DayTimelineSkeleton />}
+      getKey={(slot) => slot.booking?.id ?? String(slot.start)}
+      renderItem={(slot) => <SlotRow slot={slot} onBook={onBook} />}
+      empty={{
+        icon: 'calendar-clear-outline',
+        tone: 'grey',
+        title: 'No bookings on this day',
+        message: 'Choose today or a later day to book.',
+      }}
+    />
   );
 }
 

@@ -1,9 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildPage,
   createMemoryServer,
   enterText,
+  getCurrentScreenName,
   pressButton,
   pressRadio,
   renderScreen,
@@ -19,9 +20,15 @@ async function openForm(server = createMemoryServer()) {
   return server;
 }
 
+async function pickTime(fieldName: RegExp, time: string) {
+  await pressButton(fieldName);
+  await enterText('Picker value', time);
+  await pressButton('Done');
+}
+
 async function submitBooking(server: ReturnType<typeof createMemoryServer>) {
   await pressButton('Book');
-  await screen.findByRole('button', { name: 'Cancel Review' });
+  await waitFor(() => expect(getCurrentScreenName()).toBe('Bookings'));
   return server.getRequests('post', '/bookings')[0]?.body;
 }
 
@@ -32,6 +39,12 @@ test('books a free slot in the organisation’s timezone', async () => {
     starts_at: '2099-06-30T22:00:00.000Z',
     ends_at: '2099-06-30T23:00:00.000Z',
   });
+});
+
+test('the timeline shows a new booking', async () => {
+  await submitBooking(await openForm());
+
+  expect(await screen.findByRole('button', { name: 'Cancel Review' })).toBeOnTheScreen();
 });
 
 test('a duration sets the end', async () => {
@@ -45,14 +58,31 @@ test('a duration sets the end', async () => {
 test('moving the start keeps the duration, past midnight too', async () => {
   const server = await openForm();
 
-  await pressButton(/^Starts/);
-  await enterText('Picker value', '23:30');
-  await pressButton('Done');
+  await pickTime(/^Starts/, '23:30');
 
   expect(await submitBooking(server)).toMatchObject({
     starts_at: '2099-07-01T14:30:00.000Z',
     ends_at: '2099-07-01T15:30:00.000Z',
   });
+});
+
+test('moving the start earlier after a refusal reports no error on the end', async () => {
+  const server = await openForm();
+  server.fail('post', '/bookings', 409, { code: 'slot_taken', message: 'Already booked.' });
+  await pressButton('Book');
+  await screen.findByText('Already booked.');
+
+  await pickTime(/^Starts/, '03:00');
+
+  expect(screen.queryByText('End after the start')).not.toBeOnTheScreen();
+});
+
+test('an end before the start is reported at once', async () => {
+  await openForm();
+
+  await pickTime(/^Ends, /, '06:00');
+
+  expect(screen.getByText('End after the start')).toBeOnTheScreen();
 });
 
 test('a booking can end on a later day', async () => {
