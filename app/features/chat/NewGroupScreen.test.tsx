@@ -9,20 +9,23 @@ import {
 } from '../../../tests/support';
 import { chatScreens } from './routes';
 
-function openForm() {
-  const server = createMemoryServer();
-  server.database.members.push(buildMember({ id: 'dara', name: 'Dara Singh' }), buildMember());
-  return renderScreen(chatScreens, 'NewGroup', { server });
-}
-
 const findCheckbox = () => screen.findByRole('checkbox', { name: /Dara Singh/ });
 
-test('a group is created with the checked people', async () => {
-  const { server } = await openForm();
-
-  await enterText('Group name', 'Weekend crew');
+/** Checks one colleague and continues to the name. */
+async function openNameSheet() {
+  const server = createMemoryServer();
+  server.database.members.push(buildMember({ id: 'dara', name: 'Dara Singh' }), buildMember());
+  await renderScreen(chatScreens, 'NewGroup', { server });
   const checkbox = await findCheckbox();
   await act(async () => fireEvent.press(checkbox));
+  await pressButton('Continue with 1 person');
+  return server;
+}
+
+test('a group is created with the checked people', async () => {
+  const server = await openNameSheet();
+
+  await enterText('Group name', 'Weekend crew');
   await pressButton('Create group');
 
   await screen.findByText('No messages yet');
@@ -30,7 +33,7 @@ test('a group is created with the checked people', async () => {
 });
 
 test('typing the name renders no row', async () => {
-  await openForm();
+  await openNameSheet();
   // Each render of a row replaces this object.
   const { accessibilityState } = (await findCheckbox()).props;
 

@@ -1,7 +1,7 @@
-import { View } from 'react-native';
-import { array, object } from 'yup';
+import { useState } from 'react';
+import { object } from 'yup';
 
-import { FieldMessage, Screen, SubmitButton, TextField } from '../../components';
+import { Button, FieldMessage, Screen, Sheet, SubmitButton, TextField } from '../../components';
 import { useApi, useApiForm, useStableCallback } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { formatCount } from '../../utils/format';
@@ -10,14 +10,12 @@ import { groupTitleSchema } from './groupTitle';
 
 const INITIAL_VALUES: { title: string; member_ids: string[] } = { title: '', member_ids: [] };
 
-const SCHEMA = object({
-  title: groupTitleSchema,
-  member_ids: array().min(1, 'Choose at least one person'),
-});
+const SCHEMA = object({ title: groupTitleSchema });
 
-/** Creates a group and opens it. */
+/** Chooses a group's people, asks for its name in a sheet, and opens it. */
 export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>) {
   const api = useApi();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const form = useApiForm({
     initialValues: INITIAL_VALUES,
     schema: SCHEMA,
@@ -27,28 +25,36 @@ export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>) {
   const people = form.bindField('member_ids');
   // With a stable handler, typing the name renders no row.
   const handlePeopleChange = useStableCallback(people.onChange);
-  const hint =
-    people.value.length > 0
-      ? `You and ${formatCount(people.value.length, 'other person', 'other people')} can read it.`
-      : 'Choose who can read it, besides you.';
+  const memberCount = people.value.length;
 
   return (
     <Screen
       title="New group"
       isScrollable={false}
-      footer={<SubmitButton form={form} label="Create group" />}
+      footer={
+        <Button
+          label={
+            memberCount > 0
+              ? `Continue with ${formatCount(memberCount, 'person', 'people')}`
+              : 'Choose people'
+          }
+          isDisabled={memberCount === 0}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      }
     >
-      <View className="gap-3 px-4 pb-2">
+      <MemberChecklist value={people.value} onChange={handlePeopleChange} />
+      <Sheet title="Name the group" isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
         <TextField
           {...form.bindField('title')}
           label="Group name"
           placeholder="Weekend crew"
-          returnKeyType="done"
-          submitBehavior="blurAndSubmit"
+          hint={`You and ${formatCount(memberCount, 'other person', 'other people')} can read it.`}
+          onSubmit={form.submit}
         />
-        <FieldMessage error={people.error} hint={hint} />
-      </View>
-      <MemberChecklist value={people.value} onChange={handlePeopleChange} />
+        <FieldMessage error={people.error} />
+        <SubmitButton form={form} label="Create group" />
+      </Sheet>
     </Screen>
   );
 }

@@ -38,6 +38,17 @@ function defineThreadScreen(
 export const screens: ScreenDefinition[] = [
   { name: 'chat', login: 'manager', route: 'Chat', text: 'Team leads' },
   { name: 'new-group', login: 'field', route: 'NewGroup', text: 'Aisha Rahman' },
+  {
+    name: 'new-group-name',
+    login: 'field',
+    route: 'NewGroup',
+    isIsolated: true,
+    steps: async (page) => {
+      await page.getByRole('checkbox', { name: /Aisha Rahman/ }).click();
+      await page.getByRole('button', { name: /^Continue/ }).click();
+    },
+    text: 'Create group',
+  },
   defineThreadScreen('thread', /24 litre/),
   {
     name: 'thread-found-message',
