@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { IconButton, Screen, SegmentedControl } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { joinParts } from '../../utils/text';
+import { SearchToggle } from '../people/components/SearchToggle';
 import { CustomerList } from './components/CustomerList';
 import { OpportunityList } from './components/OpportunityList';
 import { OpportunitySearch } from './components/OpportunitySearch';
@@ -22,13 +23,7 @@ export function SalesScreen({ navigation, route }: ScreenProps<'Sales'>) {
   const createAction = isCustomerView
     ? { label: 'New customer', onPress: () => navigation.navigate('CustomerForm') }
     : { label: 'New opportunity', onPress: () => navigation.navigate('OpportunityForm') };
-  const searchButton = (
-    <IconButton
-      icon={isSearchOpen ? 'close' : 'search-outline'}
-      label={isSearchOpen ? 'Close search' : 'Search'}
-      onPress={() => setIsSearchOpen(!isSearchOpen)}
-    />
-  );
+  const searchButton = <SearchToggle isOpen={isSearchOpen} onChange={setIsSearchOpen} />;
   const opportunities = isSearchOpen ? (
     <OpportunitySearch memberId={memberId} />
   ) : (

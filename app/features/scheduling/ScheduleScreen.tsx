@@ -1,17 +1,11 @@
 import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 
-import {
-  Button,
-  IconButton,
-  PeriodStepper,
-  Screen,
-  SearchBar,
-  type EmptyStateProps,
-} from '../../components';
+import { Button, PeriodStepper, Screen, SearchBar, type EmptyStateProps } from '../../components';
 import { useFormat, useMember } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { addDaysToDate, getWeekStart } from '../../utils/dates';
+import { SearchToggle } from '../people/components/SearchToggle';
 import { UndoNotice } from './batch/UndoNotice';
 import { CellSheet } from './components/CellSheet';
 import { ScheduleFilters, type ScheduleScope } from './components/ScheduleFilters';
@@ -60,10 +54,9 @@ export function ScheduleScreen({ navigation, route }: ScreenProps<'Schedule'>) {
       title="Schedule"
       isScrollable={false}
       secondaryAction={
-        <IconButton
-          icon={isSearchShown ? 'close' : 'search-outline'}
-          label={isSearchShown ? 'Close search' : 'Search'}
-          onPress={() => setSearch(isSearchShown ? undefined : '')}
+        <SearchToggle
+          isOpen={isSearchShown}
+          onChange={(isOpen) => setSearch(isOpen ? '' : undefined)}
         />
       }
       action={<ScheduleMenu weekStart={weekStart} schedule={query.data} onShowDate={showDate} />}
@@ -95,7 +88,7 @@ export function ScheduleScreen({ navigation, route }: ScreenProps<'Schedule'>) {
           memberName={query.data?.items[0]?.name}
           onChange={setScope}
         />
-        {isSearchShown && <SearchBar placeholder="Search by name" onSearch={setSearch} autoFocus />}
+        {isSearchShown && <SearchBar placeholder="Search people" onSearch={setSearch} autoFocus />}
         <UndoNotice weekStart={weekStart} />
       </View>
       <ScheduleGrid

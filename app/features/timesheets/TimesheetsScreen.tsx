@@ -12,6 +12,7 @@ import {
 import { useFormat, useMember, useOrganisation } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { hasPermission } from '../../utils/permissions';
+import { SearchToggle } from '../people/components/SearchToggle';
 import { AdjustmentList } from './components/AdjustmentList';
 import { ExceptionList } from './components/ExceptionList';
 import { ExportButton } from './components/ExportButton';
@@ -34,6 +35,7 @@ export function TimesheetsScreen({ navigation }: ScreenProps<'Timesheets'>) {
   const createdOn = format.toDate(useOrganisation().created_at);
   const [period, setPeriod] = useState(() => getPayrollPeriod(today, createdOn));
   const [view, setView] = useState<TimesheetView>('members');
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
   const exceptions = useExceptions(period);
   const allLocks = useLocks().data;
   const locks = (allLocks ?? []).filter((lock) => !lock.unlocked_at && hasOverlap(lock, period));
@@ -53,6 +55,11 @@ export function TimesheetsScreen({ navigation }: ScreenProps<'Timesheets'>) {
         <NotAvailable />
       </Screen>
     );
+  }
+
+  function handleSearchToggle(isOpen: boolean) {
+    setIsSearchOpen(isOpen);
+    setView('members');
   }
 
   const lockNotices =
@@ -80,6 +87,7 @@ export function TimesheetsScreen({ navigation }: ScreenProps<'Timesheets'>) {
     <Screen
       title={TITLE}
       isScrollable={false}
+      secondaryAction={<SearchToggle isOpen={isSearchOpen} onChange={handleSearchToggle} />}
       action={
         <IconButton
           icon="time-outline"
@@ -98,9 +106,17 @@ export function TimesheetsScreen({ navigation }: ScreenProps<'Timesheets'>) {
     >
       <View className="gap-2 px-4 pb-2">
         <PeriodPicker period={period} onChange={setPeriod} />
-        <ChipRow options={views} value={view} onChange={setView} />
+        {!isSearchOpen && <ChipRow options={views} value={view} onChange={setView} />}
       </View>
-      {view === 'members' && <MemberList period={period} header={lockNotices || exceptionNotice} />}
+      {view === 'members' && (
+        // The key clears the search when it closes.
+        <MemberList
+          key={String(isSearchOpen)}
+          period={period}
+          header={lockNotices || exceptionNotice}
+          isSearchOpen={isSearchOpen}
+        />
+      )}
       {view === 'exceptions' && (
         <ExceptionList query={exceptions} header={lockNotices} hasLock={locks.length > 0} />
       )}

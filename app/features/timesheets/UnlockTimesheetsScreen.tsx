@@ -37,7 +37,6 @@ function UnlockForm({ lock }: { lock: TimesheetLock }) {
       <ListCard>
         <ListRow
           icon="lock-closed-outline"
-          tone="green"
           title={formatPeriod(lock)}
           subtitle={describeLock(lock, format)}
         />

@@ -85,6 +85,19 @@ test('opens on last month', async () => {
   expect(screen.getByText(/8 h of 16 h/)).toBeOnTheScreen();
 });
 
+test('closing the search returns to the list of everyone', async () => {
+  const { server } = await renderTimesheets();
+  await pressButton('Search');
+  server.handle('get', '/timesheets', () => buildPage([]));
+  await enterText('Search people', 'zed');
+  await screen.findByText('No matches');
+
+  await pressButton('Close search');
+
+  expect(screen.queryByText('No matches')).not.toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'People' })).toBeChecked();
+});
+
 test('opens the day of an exception', async () => {
   await renderTimesheets();
 

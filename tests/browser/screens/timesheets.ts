@@ -38,11 +38,7 @@ export const screens: ScreenDefinition[] = [
     name: 'timesheet-unlock',
     login: 'admin',
     route: 'TimesheetLocks',
-    steps: (page) =>
-      page
-        .getByRole('button', { name: /Locked by/ })
-        .first()
-        .click(),
+    steps: (page) => page.getByRole('button', { name: 'Unlock' }).first().click(),
     text: 'Unlocking brings',
   },
 ];

@@ -18,7 +18,7 @@ export function AdjustmentList({ period, header }: { period: Period; header: Rea
       renderItem={({ member_id, name, date, locked, current }) => (
         <ListRow
           title={name}
-          subtitle={[formatDate(date, 'long'), ...listChanges(locked, current)].join('\n')}
+          subtitle={[formatDate(date), ...listChanges(locked, current)].join('\n')}
           leading={<Avatar name={name} />}
           onPress={() =>
             navigation.navigate('Attendance', { memberId: member_id, memberName: name, date })

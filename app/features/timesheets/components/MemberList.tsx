@@ -7,8 +7,15 @@ import { describeDeviations, describeWorkedTime } from '../figures';
 import type { Period } from '../period';
 import { useTimesheets } from '../queries';
 
+interface MemberListProps {
+  period: Period;
+  header: ReactNode;
+  /** Shows a focused search box in place of `header`. */
+  isSearchOpen: boolean;
+}
+
 /** Each member's totals for `period`. */
-export function MemberList({ period, header }: { period: Period; header: ReactNode }) {
+export function MemberList({ period, header, isSearchOpen }: MemberListProps) {
   const navigation = useNavigation();
   const [search, setSearch] = useState('');
   const query = useTimesheets(period, search);
@@ -16,8 +23,12 @@ export function MemberList({ period, header }: { period: Period; header: ReactNo
   return (
     <PagedList
       query={query}
-      header={header}
-      search={{ placeholder: 'Search by name', onSearch: setSearch }}
+      header={!isSearchOpen && header}
+      search={
+        isSearchOpen
+          ? { placeholder: 'Search people', onSearch: setSearch, autoFocus: true }
+          : undefined
+      }
       getKey={(timesheet) => timesheet.member_id}
       renderItem={({ member_id, name, figures, exception_count }) => (
         <ListRow
