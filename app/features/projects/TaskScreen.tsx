@@ -45,6 +45,7 @@ export function TaskScreen({ route, navigation }: ScreenProps<'Task'>) {
   const refetchAll = () => Promise.all([query.refetch(), comments.refetch()]);
   const postComment = (body: string, commentId: string) =>
     api.post('/tasks/{id}/comments', { path: { id }, body: { id: commentId, body } });
+  const shareButton = <ShareToChatButton card={{ type: 'task', id }} />;
 
   return (
     <QueryScreen title="Task" query={query} skeleton={<DetailSkeleton />}>
@@ -52,9 +53,11 @@ export function TaskScreen({ route, navigation }: ScreenProps<'Task'>) {
         <Screen
           key={id}
           title="Task"
-          secondaryAction={<ShareToChatButton card={{ type: 'task', id }} />}
+          secondaryAction={!task.is_archived && shareButton}
           action={
-            !task.is_archived && (
+            task.is_archived ? (
+              shareButton
+            ) : (
               <IconButton
                 icon="create-outline"
                 label="Edit task"

@@ -5,6 +5,8 @@ import { object } from 'yup';
 import type { Customer } from '../../api/schema';
 import {
   Button,
+  ListCard,
+  ListRow,
   QueryScreen,
   Screen,
   SectionHeader,
@@ -18,10 +20,10 @@ import type { Coordinates } from '../../utils/geo';
 import { createNameSchema } from '../../utils/validation';
 import { MemberField, MultiMemberField } from '../organisation/components/MemberField';
 import { PositionField } from '../organisation/components/PositionField';
+import { DEFAULT_RADIUS_M, RADIUS_M } from '../organisation/geofence';
 import { useSites } from '../organisation/queries';
 import { ContactFields } from './components/ContactFields';
 import { isContactInvalid, toContact, toContactDraft } from './contactDrafts';
-import { DEFAULT_RADIUS_M, RADIUS_M } from '../organisation/geofence';
 import { useCustomer } from './queries';
 
 const SCHEMA = object({ name: createNameSchema('Enter the customer’s name') });
@@ -50,6 +52,7 @@ function CustomerForm({ customer, stopPosition, isForOpportunity }: CustomerForm
   const member = useMember();
   const sites = useSites();
   const [initialValues] = useState(() => toFormValues(customer, member.id, stopPosition));
+  const [isMapOpen, setIsMapOpen] = useState(Boolean(customer ?? stopPosition));
   const form = useApiForm({
     initialValues,
     schema: SCHEMA,
@@ -81,21 +84,45 @@ function CustomerForm({ customer, stopPosition, isForOpportunity }: CustomerForm
       title={customer ? 'Edit customer' : 'New customer'}
       footer={<SubmitButton form={form} label={customer ? 'Save customer' : 'Create customer'} />}
     >
-      <TextField {...form.bindField('name')} label="Name" autoCapitalize="words" />
-      <TextField {...form.bindField('address')} label="Address (optional)" autoCapitalize="words" />
-      <SectionHeader title="Contacts" />
+      <TextField
+        {...form.bindField('name')}
+        label="Name"
+        icon="business-outline"
+        placeholder="Harbour Mall"
+        autoCapitalize="words"
+      />
+      <TextField
+        {...form.bindField('address')}
+        label="Address (optional)"
+        icon="location-outline"
+        placeholder="Street and postcode"
+        autoCapitalize="words"
+      />
+      <SectionHeader title="Contacts (optional)" />
       <ContactFields
         {...form.bindField('contacts')}
         serverErrors={form.serverErrors}
         shouldShowErrors={form.hasFieldErrors}
       />
       <SectionHeader title="Automatic visits (optional)" />
-      <PositionField
-        {...position}
-        label="Customer"
-        radiusM={form.values.radius_m}
-        landmarks={sites.data ?? []}
-      />
+      {isMapOpen ? (
+        <PositionField
+          {...position}
+          label="Customer"
+          radiusM={form.values.radius_m}
+          landmarks={sites.data ?? []}
+        />
+      ) : (
+        <ListCard>
+          <ListRow
+            icon="map-outline"
+            tone="violet"
+            title="Place it on the map"
+            subtitle="A stop there is logged as a visit"
+            onPress={() => setIsMapOpen(true)}
+          />
+        </ListCard>
+      )}
       {position.value && (
         <>
           <StepperField

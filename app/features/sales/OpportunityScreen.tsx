@@ -27,6 +27,7 @@ export function OpportunityScreen({ navigation, route }: ScreenProps<'Opportunit
     successMessage: 'Project and chat created',
     onSuccess: (project) => navigation.navigate('Project', { id: project.id }),
   });
+  const shareButton = <ShareToChatButton card={{ type: 'opportunity', id }} />;
 
   return (
     <QueryScreen title="Opportunity" query={query} skeleton={<DetailSkeleton />}>
@@ -35,9 +36,11 @@ export function OpportunityScreen({ navigation, route }: ScreenProps<'Opportunit
           key={id}
           title="Opportunity"
           isScrollable={false}
-          secondaryAction={<ShareToChatButton card={{ type: 'opportunity', id }} />}
+          secondaryAction={!opportunity.is_archived && shareButton}
           action={
-            !opportunity.is_archived && (
+            opportunity.is_archived ? (
+              shareButton
+            ) : (
               <IconButton
                 icon="create-outline"
                 label="Edit opportunity"

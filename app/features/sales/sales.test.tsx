@@ -76,7 +76,7 @@ test('a customer asks for the note of a visit that has none', async () => {
 
   await act(() => runtime.queryClient.invalidateQueries());
 
-  expect(await screen.findByText('How did it go at Harbour Mall?')).toBeOnTheScreen();
+  expect(await screen.findByText('How did your visit go?')).toBeOnTheScreen();
 });
 
 test('an archived customer offers no change', async () => {

@@ -90,7 +90,7 @@ export function CustomerOverview({
       {visitsWithoutNote.length > 0 && (
         <ListCard>
           {visitsWithoutNote.map((visit) => (
-            <VisitNotePrompt key={visit.id} visit={visit} />
+            <VisitNotePrompt key={visit.id} visit={visit} isInCustomer />
           ))}
         </ListCard>
       )}

@@ -20,7 +20,8 @@ export function OpportunitySummary({ opportunity }: { opportunity: Opportunity }
   const today = useFormat().getToday();
   const { id, stage, customer_id, customer_name, follow_up_date, project_id } = opportunity;
   const isOpen = OPEN_STAGES.includes(stage);
-  const followUpStatus = follow_up_date ? getUrgentStatus(follow_up_date, today) : undefined;
+  const followUpStatus =
+    follow_up_date && !opportunity.is_archived ? getUrgentStatus(follow_up_date, today) : undefined;
   const openForm = opportunity.is_archived
     ? undefined
     : () => navigation.navigate('OpportunityForm', { id });

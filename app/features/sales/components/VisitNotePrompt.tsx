@@ -6,8 +6,14 @@ import { useFormat } from '../../../hooks';
 import { joinParts } from '../../../utils/text';
 import { VisitNoteSheet } from './VisitNoteSheet';
 
+interface VisitNotePromptProps {
+  visit: Visit;
+  /** Omits the customer's name, for a prompt on its own screen. */
+  isInCustomer?: boolean;
+}
+
 /** A list row that asks for a note on one of the member's own visits. */
-export function VisitNotePrompt({ visit }: { visit: Visit }) {
+export function VisitNotePrompt({ visit, isInCustomer }: VisitNotePromptProps) {
   const { formatTimeRange } = useFormat();
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -15,7 +21,9 @@ export function VisitNotePrompt({ visit }: { visit: Visit }) {
       <ListRow
         icon="create-outline"
         tone="violet"
-        title={`How did it go at ${visit.name ?? 'your visit'}?`}
+        title={
+          visit.name && !isInCustomer ? `How did it go at ${visit.name}?` : 'How did your visit go?'
+        }
         subtitle={joinParts(formatTimeRange(visit.arrived_at, visit.departed_at), 'Add a note')}
         onPress={() => setIsOpen(true)}
       />
