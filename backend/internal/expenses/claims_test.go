@@ -45,7 +45,7 @@ func TestInvalidLineIsNamedByPath(t *testing.T) {
 	admin := apitest.New(t).Register()
 	for _, override := range []JSON{
 		{"amount_minor": 0}, {"amount_minor": -1}, {"amount_minor": math.MaxInt}, {"category": "Yachts"},
-		{"date": "0001-01-01"}, {"note": strings.Repeat("a", 4001)}, {"receipt_file_id": uuid.New()},
+		{"date": "0001-01-01"}, {"date": "2027-03-03"}, {"note": strings.Repeat("a", 4001)}, {"receipt_file_id": uuid.New()},
 	} {
 		for field := range override {
 			postClaim(admin, buildItem(1), buildItem(1, override)).RequireFieldError("items.1." + field)

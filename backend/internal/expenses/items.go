@@ -27,6 +27,8 @@ type claimRules struct {
 	categories   []db.ExpenseCategory
 	currencyCode string
 	mileage      mileageRules
+	// latestDate is tomorrow, because a member may be in a timezone ahead of the organisation's.
+	latestDate time.Time
 }
 
 // checkItems adds each problem to fieldErrors, and returns the lines as they are stored.
@@ -67,6 +69,8 @@ func (r claimRules) checkItem(input api.ExpenseItemInput, addError func(field, m
 	}
 	if !calendar.IsSupportedDate(item.Date.Time) {
 		addError("date", "Enter a valid date.")
+	} else if item.Date.After(r.latestDate) {
+		addError("date", "That date is in the future.")
 	}
 	if utf8.RuneCountInString(*item.Note) > workflow.MaxNoteLength {
 		addError("note", fmt.Sprintf("Use at most %d characters.", workflow.MaxNoteLength))

@@ -8,6 +8,7 @@ import (
 	"daymark/backend/internal/api"
 	"daymark/backend/internal/db"
 	"daymark/backend/internal/organisation"
+	"daymark/backend/internal/platform/calendar"
 	"daymark/backend/internal/platform/optional"
 	"daymark/backend/internal/platform/page"
 	"daymark/backend/internal/platform/postgres"
@@ -52,7 +53,10 @@ func (s *Service) evaluateClaim(ctx context.Context, queries *db.Queries, conten
 	if err != nil {
 		return workflow.Evaluation{}, err
 	}
-	items := claimRules{categories: categories, currencyCode: org.Currency, mileage: mileage}.checkItems(content.Items, content.Data.Errors)
+	rules := claimRules{
+		categories: categories, currencyCode: org.Currency, mileage: mileage, latestDate: calendar.AddDays(calendar.GetDate(s.now(), submitter.Location), 1),
+	}
+	items := rules.checkItems(content.Items, content.Data.Errors)
 	storeItems := func(ctx context.Context, tx *postgres.Tx, _ organisation.Caller, claim workflow.Request) error {
 		if err := replaceItems(ctx, tx, claim, items); err != nil {
 			return err
