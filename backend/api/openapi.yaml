@@ -1933,7 +1933,6 @@ paths:
         - { $ref: '#/components/parameters/ID' }
         - { $ref: '#/components/parameters/Cursor' }
         - { $ref: '#/components/parameters/Limit' }
-        - { name: opportunity_id, in: query, schema: { type: string, format: uuid } }
       responses:
         '200':
           description: One page.
@@ -2021,6 +2020,20 @@ paths:
         '200':
           description: The result.
           content: { application/json: { schema: { $ref: '#/components/schemas/Opportunity' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /opportunities/{id}/activities:
+    get:
+      tags: [sales]
+      operationId: listOpportunityActivities
+      summary: Newest first.
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: One page.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ActivityPage' } } }
         default: { $ref: '#/components/responses/Error' }
   /opportunities/{id}/project:
     post:

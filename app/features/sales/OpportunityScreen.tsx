@@ -12,15 +12,15 @@ import { ShareToChatButton } from '../chat/components/ShareToChatButton';
 import { ActivityButtons } from './components/ActivityButtons';
 import { ActivityList } from './components/ActivityList';
 import { OpportunitySummary } from './components/OpportunitySummary';
-import { useActivities, useOpportunity } from './queries';
+import { useOpportunity, useOpportunityActivities } from './queries';
 
 /** One opportunity with its activity log. A won one offers to create its project. */
 export function OpportunityScreen({ navigation, route }: ScreenProps<'Opportunity'>) {
-  const { id, customerId } = route.params;
+  const { id } = route.params;
   const api = useApi();
   const isOffline = useIsOffline();
   const query = useOpportunity(id);
-  const activities = useActivities(customerId ?? query.data?.customer_id, id);
+  const activities = useOpportunityActivities(id);
   const refetchAll = () => Promise.all([query.refetch(), activities.refetch()]);
   const createProject = useApiAction({
     request: () => api.post('/opportunities/{id}/project', { path: { id } }),

@@ -39,17 +39,19 @@ export function useCustomer(id: string) {
   });
 }
 
-/** A customer's activities, newest first, once `customerId` is known. `opportunityId` narrows them. */
-export function useActivities(customerId = '', opportunityId?: string) {
+/** A customer's activities, newest first. */
+export function useActivities(id: string) {
   const api = useApi();
-  return usePagedQuery(
-    ['sales', 'activities', customerId, opportunityId],
-    (page) =>
-      api.get('/customers/{id}/activities', {
-        path: { id: customerId },
-        query: { opportunity_id: opportunityId, ...page },
-      }),
-    { enabled: customerId !== '' },
+  return usePagedQuery(['sales', 'activities', id], (page) =>
+    api.get('/customers/{id}/activities', { path: { id }, query: page }),
+  );
+}
+
+/** An opportunity's activities, newest first. */
+export function useOpportunityActivities(id: string) {
+  const api = useApi();
+  return usePagedQuery(['sales', 'opportunity-activities', id], (page) =>
+    api.get('/opportunities/{id}/activities', { path: { id }, query: page }),
   );
 }
 

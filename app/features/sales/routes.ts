@@ -21,8 +21,7 @@ export type SalesParams = {
         isForOpportunity?: boolean;
       }
     | undefined;
-  /** With `customerId`, its activities load without waiting for the opportunity. */
-  Opportunity: { id: string; customerId?: string };
+  Opportunity: { id: string };
   /** Without `id`, creates an opportunity, for `customer` if it is given. */
   OpportunityForm: { id?: string; customer?: CustomerRef } | undefined;
 };

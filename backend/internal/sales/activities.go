@@ -20,37 +20,58 @@ import (
 
 var errOtherCustomer = apperror.NewInvalidField("opportunity_id", "Choose one of this customer’s opportunities.")
 
-// ListActivities is for anyone who sees the customer or, with opportunity_id, that opportunity.
-// A visit is listed only for those who may see its member's route.
+// ListActivities is for anyone who sees the customer. A visit is listed only for those who may see
+// its member's route.
 func (s *Service) ListActivities(ctx context.Context, request api.ListActivitiesRequestObject) (api.ListActivitiesResponseObject, error) {
 	caller, params, queries := organisation.GetCaller(ctx), request.Params, s.database.Queries
 	after, err := page.Parse(params.Cursor, params.Limit, page.MaxTime)
 	if err != nil {
 		return nil, err
 	}
-	if _, err := loadActivitySubject(ctx, queries, caller, request.ID, params.OpportunityID); err != nil {
+	if _, err := loadVisibleCustomer(ctx, queries, caller, request.ID); err != nil {
 		return nil, err
 	}
 	rows, err := queries.ListActivities(ctx, db.ListActivitiesParams{
-		OrgID: caller.OrgID, CustomerID: request.ID, OpportunityID: params.OpportunityID, AfterAt: after.Key, AfterID: after.ID, RowLimit: after.RowLimit(),
+		OrgID: caller.OrgID, CustomerID: request.ID, AfterAt: after.Key, AfterID: after.ID, RowLimit: after.RowLimit(),
 	})
 	if err != nil {
 		return nil, err
 	}
-	items := page.Map(rows, toActivity)
-	if params.OpportunityID == nil {
-		visits, err := queries.ListCustomerVisits(ctx, db.ListCustomerVisitsParams{
-			OrgID: caller.OrgID, CustomerID: request.ID, ScopeID: caller.ScopeID(), AfterAt: after.Key, AfterID: after.ID, RowLimit: after.RowLimit(),
-		})
-		if err != nil {
-			return nil, err
-		}
-		items = append(items, page.Map(visits, toVisitActivity)...)
-		slices.SortFunc(items, func(a, b api.Activity) int { return cmp.Or(b.At.Compare(a.At), slices.Compare(b.ID[:], a.ID[:])) })
-		items = items[:min(len(items), after.RowLimit())]
+	visits, err := queries.ListCustomerVisits(ctx, db.ListCustomerVisitsParams{
+		OrgID: caller.OrgID, CustomerID: request.ID, ScopeID: caller.ScopeID(), AfterAt: after.Key, AfterID: after.ID, RowLimit: after.RowLimit(),
+	})
+	if err != nil {
+		return nil, err
 	}
-	items, nextCursor := page.Cut(items, after, func(item api.Activity) (time.Time, uuid.UUID) { return item.At, item.ID })
+	items := append(page.Map(rows, toActivity), page.Map(visits, toVisitActivity)...)
+	slices.SortFunc(items, func(a, b api.Activity) int { return cmp.Or(b.At.Compare(a.At), slices.Compare(b.ID[:], a.ID[:])) })
+	items, nextCursor := page.Cut(items[:min(len(items), after.RowLimit())], after, getActivityKey)
 	return api.ListActivities200JSONResponse{Items: items, NextCursor: nextCursor}, nil
+}
+
+// ListOpportunityActivities is for anyone who sees the opportunity.
+func (s *Service) ListOpportunityActivities(ctx context.Context, request api.ListOpportunityActivitiesRequestObject) (api.ListOpportunityActivitiesResponseObject, error) {
+	caller, queries := organisation.GetCaller(ctx), s.database.Queries
+	after, err := page.Parse(request.Params.Cursor, request.Params.Limit, page.MaxTime)
+	if err != nil {
+		return nil, err
+	}
+	opportunity, err := loadVisibleOpportunity(ctx, queries, caller, request.ID)
+	if err != nil {
+		return nil, err
+	}
+	rows, err := queries.ListActivities(ctx, db.ListActivitiesParams{
+		OrgID: caller.OrgID, CustomerID: opportunity.CustomerID, OpportunityID: &request.ID, AfterAt: after.Key, AfterID: after.ID, RowLimit: after.RowLimit(),
+	})
+	if err != nil {
+		return nil, err
+	}
+	items, nextCursor := page.Cut(page.Map(rows, toActivity), after, getActivityKey)
+	return api.ListOpportunityActivities200JSONResponse{Items: items, NextCursor: nextCursor}, nil
+}
+
+func getActivityKey(activity api.Activity) (time.Time, uuid.UUID) {
+	return activity.At, activity.ID
 }
 
 // CreateActivity is for anyone who sees the customer or, with opportunity_id, that opportunity.

@@ -85,6 +85,19 @@ func TestActivityMustNameAnOpportunityOfItsCustomer(t *testing.T) {
 	require.Equal(t, []api.Activity{created}, listActivities(worker, customer))
 }
 
+func TestOpportunityListsOnlyItsOwnActivities(t *testing.T) {
+	worker := apitest.New(t).NewTeam().Worker
+	customer := addCustomer(worker, "Alder")
+	opportunity := addOpportunity(worker, customer)
+	path := getCustomerPath(customer) + "/activities"
+	worker.Post(path, JSON{"type": "note", "body": "Closed on Mondays"}).RequireSuccess()
+	expected := apitest.Decode[api.Activity](worker.Post(path, JSON{"type": "call", "body": "Asked for a quote", "opportunity_id": opportunity.ID}))
+
+	activities := apitest.Decode[api.ActivityPage](worker.Get(getOpportunityPath(opportunity) + "/activities"))
+
+	require.Equal(t, []api.Activity{expected}, activities.Items)
+}
+
 func TestFollowUpRemindsOnceFromNineLocalTime(t *testing.T) {
 	env := apitest.NewIsolated(t)
 	admin := env.RegisterIn("Asia/Dubai", "AED")

@@ -30,6 +30,9 @@ export function addSalesHandlers({ handle }: Router, { member }: Database) {
 
   handle('get', '/pipeline', () => ({ stages: [] }));
   handle('get', '/opportunities', () => buildPage(opportunities));
+  handle('get', '/opportunities/{id}/activities', ({ path }) =>
+    buildPage(activities.filter(({ opportunity_id }) => opportunity_id === path.id)),
+  );
   handle('post', '/opportunities', ({ body }) =>
     insertRow(opportunities, {
       id: createId(),

@@ -16,7 +16,7 @@ interface OpportunityRowProps {
 export function OpportunityRow({ opportunity, isInCustomer }: OpportunityRowProps) {
   const navigation = useNavigation();
   const money = useMoney();
-  const { id, title, customer_id, customer_name, owner_name, amount_minor, stage } = opportunity;
+  const { id, title, customer_name, owner_name, amount_minor, stage } = opportunity;
   const name = isInCustomer ? owner_name : customer_name;
   return (
     <ListRow
@@ -24,7 +24,7 @@ export function OpportunityRow({ opportunity, isInCustomer }: OpportunityRowProp
       title={title}
       subtitle={joinParts(name, amount_minor > 0 && money.formatShort(amount_minor))}
       trailing={<Badge {...OPPORTUNITY_STAGES[stage]} />}
-      onPress={() => navigation.navigate('Opportunity', { id, customerId: customer_id })}
+      onPress={() => navigation.navigate('Opportunity', { id })}
     />
   );
 }
