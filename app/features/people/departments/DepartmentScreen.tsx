@@ -1,8 +1,20 @@
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { toApiError } from '../../../api/ApiError';
 import type { Department, Member } from '../../../api/schema';
-import { Button, Card, IconButton, IconCircle, PagedList, Screen, Text } from '../../../components';
+import {
+  Button,
+  Card,
+  IconButton,
+  IconCircle,
+  PagedList,
+  Screen,
+  showErrorToast,
+  showToast,
+  Text,
+} from '../../../components';
 import { useApi, useApiAction, useIsOffline } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/types';
 import { formatCount } from '../../../utils/format';
@@ -81,10 +93,12 @@ export function DepartmentScreen({ navigation, route }: ScreenProps<'Department'
   const isSearchable = search !== '' || department.member_count > MAX_ROWS_WITHOUT_SEARCH;
   const [openSheet, setOpenSheet] = useState<'rename' | 'add'>();
   const closeSheet = () => setOpenSheet(undefined);
-  const addMember = useApiAction({
-    request: (member: Member) =>
+  // `useApiAction` would ignore a second person who is chosen during the first one's request.
+  const addMember = useMutation({
+    mutationFn: (member: Member) =>
       api.patch('/members/{id}', { path: { id: member.id }, body: { department_id: id } }),
-    successMessage: 'Added to the department',
+    onSuccess: (_, { name }) => showToast(`${name} added`),
+    onError: (error) => showErrorToast(toApiError(error).message),
   });
   const archive = useApiAction({
     request: () => api.delete('/departments/{id}', { path: { id } }),
@@ -151,7 +165,7 @@ export function DepartmentScreen({ navigation, route }: ScreenProps<'Department'
         onClose={closeSheet}
         excludedIds={members.data?.map((member) => member.id)}
         selectedIds={[]}
-        onSelect={addMember.run}
+        onSelect={addMember.mutate}
       />
     </Screen>
   );

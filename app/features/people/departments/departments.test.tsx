@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import {
   buildMember,
@@ -8,6 +8,7 @@ import {
   pressButton,
   renderScreen,
 } from '../../../../tests/support';
+import type { Member } from '../../../api/schema';
 import { peopleScreens } from '../routes';
 
 const DEPARTMENT = { id: 'field', name: 'Field service', member_count: 1 };
@@ -45,6 +46,22 @@ test('adds a member', async () => {
   await pressButton('Done');
 
   expect(await screen.findByRole('button', { name: 'Remove Dara Singh' })).toBeOnTheScreen();
+});
+
+test('adds a second member while the first request is pending', async () => {
+  const server = createServer();
+  server.database.members.push(buildMember({ name: 'Eli Stone' }));
+  let sendResponse: (member: Member) => void;
+  const response = new Promise<Member>((resolve) => (sendResponse = resolve));
+  server.handle('patch', '/members/{id}', () => response);
+  await renderDepartment(server);
+
+  await pressButton('Add people');
+  await pressButton(/^Dara Singh/);
+  await pressButton(/^Eli Stone/);
+
+  expect(server.getRequests('patch', '/members/{id}')).toHaveLength(2);
+  await act(async () => sendResponse(buildMember()));
 });
 
 test('removes a member after a confirmation', async () => {
