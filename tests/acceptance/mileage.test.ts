@@ -101,6 +101,22 @@ test('an unnamed stop that is saved as a customer becomes a visit', async () => 
   expect(await screen.findByText('1. Northgate Clinic')).toBeOnTheScreen();
 });
 
+test('the Mileage category of a new claim offers the recorded route', async () => {
+  const { employee } = await addTeam();
+  await driveToCustomer((await installAndSignIn(employee)).services);
+  await pressButton('Back');
+  await pressButton('Expenses');
+  await pressButton('New claim');
+
+  await pressButton(/^Category/);
+  await pressButton('Mileage');
+  await pressButton(/Use route/);
+  await pressButton('Submit claim');
+
+  await screen.findByRole('button', { name: 'Withdraw' });
+  expect(screen.getByText('4 km recorded · 1 stop')).toBeOnTheScreen();
+});
+
 test('a distance that is edited upward needs a reason', async () => {
   const { employee } = await addTeam();
   await driveToCustomer((await installAndSignIn(employee)).services);

@@ -28,7 +28,7 @@ async function renderClaimForm(
   initialItems: ExpenseItemInput[] = [],
   preview?: Partial<RequestPreview>,
 ) {
-  const server = createMemoryServer();
+  const server = createMemoryServer({ is_field: true });
   server.database.formTemplates.push(buildFormTemplate({ kind: 'expense' }));
   server.handle('post', '/request-previews', () => ({
     chain: [],
@@ -132,6 +132,27 @@ describe('New claim', () => {
     await enterText('Amount', '7');
 
     expect(getCategoryIcon).not.toHaveBeenCalledWith('Tolls');
+  });
+
+  test('offers no recorded route that the claim already holds', async () => {
+    const mileage = {
+      session_id: 'session',
+      distance_m: 4000,
+      recorded_distance_m: 4000,
+      unit: 'km' as const,
+      rate_minor: 45,
+      can_view_route: true,
+    };
+    const item = { category: 'Mileage', amount_minor: 180, date: '2027-01-20', mileage };
+    const { server } = await renderClaimForm([item, { ...MEALS, category: 'Mileage' }]);
+    server.handle('get', '/mileage/quote', () => ({
+      items: [{ ...item, is_duplicate: false }],
+      customers: [],
+    }));
+
+    await pressButton(/£12\.50/);
+
+    expect(await screen.findByText(/^No finished route to claim on 20 Jan/)).toBeOnTheScreen();
   });
 
   test('offers no 51st item', async () => {

@@ -56,3 +56,8 @@ export function parseRate(text: string, exponent: number): { rateMinor: number; 
   const rateMinor = amountMinor / RATE_SCALE;
   return { rateMinor, error: rateMinor > MAX_RATE_MINOR ? 'Enter a smaller rate' : error };
 }
+
+/** Whether `category` is the preset for mileage, matched by name as on the server. */
+export function isMileageCategory(category: string): boolean {
+  return category.toLowerCase() === 'mileage';
+}

@@ -46,3 +46,12 @@ export function useMileageSettings() {
   const api = useApi();
   return useQuery({ queryKey: ['mileage-settings'], queryFn: () => api.get('/mileage/settings') });
 }
+
+/** The caller's unclaimed track sessions of `date`, as mileage items. */
+export function useMileageQuote(date: string) {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['requests', 'mileage-quote', date],
+    queryFn: () => api.get('/mileage/quote', { query: { date } }),
+  });
+}

@@ -23,6 +23,17 @@ export const screens: ScreenDefinition[] = [
     text: 'Possible duplicate',
   },
   {
+    name: 'claim-form-route',
+    login: 'field',
+    route: 'RequestForm',
+    params: {
+      kind: 'expense',
+      initialItems: [{ category: 'Mileage', amount_minor: 0, date: '2027-01-12' }],
+    },
+    steps: (page) => pressButton(page, /^Mileage/),
+    text: 'Use route',
+  },
+  {
     name: 'claim-duplicate',
     login: 'field',
     route: 'RequestForm',

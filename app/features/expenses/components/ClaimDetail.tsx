@@ -15,7 +15,11 @@ export function ClaimDetailRows({ request, detail: { data, labels, payment } }: 
   const projectName = labels[getText(data, 'project_id')];
   return (
     <>
-      {request.title !== request.template_name && <DetailRow label="Title" value={request.title} />}
+      {request.title !== request.template_name && (
+        <Text variant="section" selectable>
+          {request.title}
+        </Text>
+      )}
       <DetailRow
         label="Total"
         value={

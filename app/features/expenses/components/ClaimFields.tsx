@@ -101,6 +101,7 @@ export function ClaimFields({ preview, labels, bindText, bindValue, bindItems }:
         item={item}
         errors={errors}
         isDuplicate={isDuplicate}
+        claimedSessionIds={items.flatMap(({ mileage }) => mileage?.session_id ?? [])}
         isLocked={hasPendingReceipt}
         onChange={(changedItem) =>
           onChange(items.map((other) => (other === item ? changedItem : other)))

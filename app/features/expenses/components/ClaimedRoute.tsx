@@ -55,7 +55,7 @@ export function ClaimedRoute({
     <>
       <SectionHeader
         title={`Route on ${formatDate(date, 'short')}`}
-        action={{ label: 'Open route', onPress: () => navigation.navigate('Route', params) }}
+        action={{ label: 'View route', onPress: () => navigation.navigate('Route', params) }}
       />
       {dates.length > 1 && <ChipRow options={options} value={date} onChange={setDate} />}
       <QueryState query={query} skeleton={<Skeleton className="h-60 rounded-card" />}>

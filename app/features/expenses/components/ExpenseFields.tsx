@@ -9,23 +9,34 @@ import {
   SelectField,
   TextField,
 } from '../../../components';
-import { useFormat, useMoney } from '../../../hooks';
+import { useFormat, useMember, useMoney } from '../../../hooks';
 import { PhotoField } from '../../files';
 import { FieldPair } from '../../workflow/components/FieldPair';
 import { getCategoryIcon } from '../categoryIcons';
 import { INVALID_AMOUNT_MINOR, type ItemErrors } from '../claimItems';
+import { isMileageCategory } from '../mileage';
 import { useExpenseCategories } from '../queries';
+import { RecordedRoutes } from './RecordedRoutes';
 
 export interface ExpenseFieldsProps {
   item: ExpenseItemInput;
   errors: ItemErrors;
   isDuplicate: boolean;
+  /** The track sessions of the claim's mileage items. */
+  claimedSessionIds: string[];
   onChange: (item: ExpenseItemInput) => void;
 }
 
 /** The fields of an item whose amount is typed. */
-export function ExpenseFields({ item, errors, isDuplicate, onChange }: ExpenseFieldsProps) {
+export function ExpenseFields({
+  item,
+  errors,
+  isDuplicate,
+  claimedSessionIds,
+  onChange,
+}: ExpenseFieldsProps) {
   const money = useMoney();
+  const member = useMember();
   const { getToday } = useFormat();
   const categories = useExpenseCategories();
   const [amountText, setAmountText] = useState(() =>
@@ -58,6 +69,13 @@ export function ExpenseFields({ item, errors, isDuplicate, onChange }: ExpenseFi
         }))}
         onChange={(category) => onChange({ ...item, category })}
       />
+      {member.is_field && isMileageCategory(item.category) && item.date !== '' && (
+        <RecordedRoutes
+          date={item.date}
+          excludedSessionIds={claimedSessionIds}
+          onSelect={(mileageItem) => onChange({ ...item, ...mileageItem })}
+        />
+      )}
       <FieldPair>
         <MoneyField
           label="Amount"
