@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton } from '../support';
+import { enterText, pressButton, pressRadio } from '../support';
 import {
   addMember,
   addShift,
@@ -9,7 +9,7 @@ import {
   registerAdmin,
   type Account,
 } from './support/organisation';
-import { installAndSignIn, setOnline, submitClock } from './support/phone';
+import { installAndSignIn, setOnline, submitClock, terminateApp } from './support/phone';
 import { setTime, TEST_DATE } from './support/server';
 
 const RULE = { late_grace_min: 5, early_grace_min: 5, require_geofence: false };
@@ -85,4 +85,31 @@ test('a queued clock-in survives a restart and then uploads', async () => {
   await setOnline(services, true);
 
   await waitForClockIn(employee, '08:55');
+});
+
+test('hr requests the missing clock-out of a deactivated member', async () => {
+  const admin = await registerAdmin();
+  const employee = await addMember(admin);
+  const hr = await addMember(admin, { name: 'Hana Ross' });
+  await admin.api.patch('/members/{id}', { path: { id: hr.id }, body: { permissions: ['hr'] } });
+  await addShift(admin, employee);
+  const employeePhone = await installAndSignIn(employee);
+  await setTime('09:00');
+  await submitClock('Clock in');
+  await waitForClockIn(employee, '09:00');
+  await terminateApp(employeePhone);
+  await setTime('12:00', '2027-01-12');
+  await admin.api.patch('/members/{id}', { path: { id: employee.id }, body: { active: false } });
+
+  await installAndSignIn(hr);
+  await pressButton('Timesheets');
+  await pressRadio(/Exceptions/);
+  await pressButton(/No clock-out/);
+  await pressButton('Request a correction');
+  await enterText('Reason', 'Left before clocking out');
+  await pressButton('Submit');
+
+  await screen.findByRole('button', { name: 'Withdraw' });
+  expect(screen.getByText(/correction.*Eve Employee|Eve Employee.*correction/i)).toBeOnTheScreen();
+  expect(screen.getByText('18:00')).toBeOnTheScreen();
 });

@@ -16,6 +16,7 @@ import {
 import { useFormat, useMember } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { addMonthsToMonth, formatDate } from '../../utils/dates';
+import { useMemberProfile } from '../organisation/queries';
 import { getMonthPeriod } from '../timesheets/period';
 import { DayList } from './components/DayList';
 import { MonthDaySheet } from './components/MonthDaySheet';
@@ -23,6 +24,20 @@ import { MonthSummary } from './components/MonthSummary';
 import { getDayMark } from './dayMarks';
 import { useAttendanceMonth } from './queries';
 import { getCorrectionData } from './requests/prefill';
+
+/** Names the member. Its query also serves the day sheet, which then opens without a request. */
+function MemberHeading({ memberId, memberName }: { memberId: string; memberName?: string }) {
+  const name = useMemberProfile(memberId).data?.name ?? memberName;
+  if (!name) return null;
+  return (
+    <View className="flex-row items-center justify-center gap-2">
+      <Avatar name={name} size={28} />
+      <Text variant="section" className="shrink">
+        {name}
+      </Text>
+    </View>
+  );
+}
 
 /** A month of one member's attendance. It defaults to the caller and the current month. */
 export function AttendanceScreen({ navigation, route }: ScreenProps<'Attendance'>) {
@@ -66,14 +81,7 @@ export function AttendanceScreen({ navigation, route }: ScreenProps<'Attendance'
         )
       }
     >
-      {memberName ? (
-        <View className="flex-row items-center justify-center gap-2">
-          <Avatar name={memberName} size={28} />
-          <Text variant="section" className="shrink">
-            {memberName}
-          </Text>
-        </View>
-      ) : null}
+      {!isOwn && <MemberHeading memberId={memberId} memberName={memberName} />}
       {!isDenied && (
         <Card className="pb-3 pt-1">
           <PeriodStepper

@@ -192,6 +192,12 @@ describe('a day', () => {
     expect(await screen.findByText('Only Ben Kovac can request a correction.')).toBeOnTheScreen();
   });
 
+  test('is listed as missing a record, whatever its status', async () => {
+    await renderDay({ records: [clockIn], flags: ['missing_clock_out'], status: 'normal' });
+
+    expect(await screen.findByText('Missing', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
   test('lets hr submit a correction for a deactivated member', async () => {
     const { server } = await renderDay(
       { records: [clockIn], flags: ['missing_clock_out'] },

@@ -15,8 +15,6 @@ const MAX_READ_COUNT = 3;
 const SEQUENTIAL_PATH_PATTERNS: Partial<Record<string, RegExp>> = {
   // Only a mileage claim names the route that its map shows.
   RequestDetail: /^\/route$/,
-  // The sheet of another member's day reads whether that member is active.
-  Attendance: /^\/members\//,
 };
 const UUID_PATTERN = /[0-9a-f-]{36}/g;
 

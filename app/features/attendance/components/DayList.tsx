@@ -4,13 +4,19 @@ import type { AttendanceDay } from '../../../api/schema';
 import { Badge, Button, DateLabel, EmptyState, ListCard, ListRow } from '../../../components';
 import { useFormat } from '../../../hooks';
 import { ATTENDANCE_STATUSES } from '../../../theme';
-import { describeHours, hasMissingRecord, summariseDay } from '../describeDay';
+import { describeHours, hasMissingRecord, hasUnpairedRecord, summariseDay } from '../describeDay';
 
 interface DayListProps {
   days: AttendanceDay[];
   onSelect: (date: string) => void;
   /** Offered on a day with a missing record. Omit it for somebody else's days. */
   onCorrect?: (day: AttendanceDay) => void;
+}
+
+/** As in the calendar, a missing record outranks the status. */
+function renderBadge(day: AttendanceDay) {
+  if (hasUnpairedRecord(day)) return <Badge label="Missing" tone="amber" />;
+  return day.status && <Badge {...ATTENDANCE_STATUSES[day.status]} />;
 }
 
 /** The days of a month that have something to show, latest first. */
@@ -37,7 +43,7 @@ export function DayList({ days, onSelect, onCorrect }: DayListProps) {
             title={describeHours(day, format)}
             subtitle={summariseDay(day, format)}
             leading={<DateLabel date={day.date} isToday={day.date === today} />}
-            trailing={day.status && <Badge {...ATTENDANCE_STATUSES[day.status]} />}
+            trailing={renderBadge(day)}
             onPress={() => onSelect(day.date)}
           />
           {onCorrect && hasMissingRecord(day) && (

@@ -33,17 +33,21 @@ export function getReplacedIds({ replaced_record_ids: ids }: RequestData): strin
 /** `value` is an instant, and `onChange` receives an `HH:MM` time, or '' to add no record. */
 function RecordTimeField({
   label,
+  workDate,
   value,
   error,
   onChange,
-}: FieldProps<string> & { label: string }) {
+}: FieldProps<string> & { label: string; workDate: string }) {
   const format = useFormat();
+  const date = value && format.toDate(value);
+  // A night shift's record can fall on the date before or after `workDate`.
+  const dateHint = date && date !== workDate ? formatDate(date) : undefined;
   return (
     <View className="flex-1 items-stretch">
       <TimeField
         label={label}
         value={value && format.toTimeOfDay(value)}
-        hint={value ? formatDate(format.toDate(value)) : 'No change'}
+        hint={value ? dateHint : 'No change'}
         error={error}
         onChange={onChange}
       />
@@ -135,18 +139,14 @@ function RecordFields({
             : undefined
         }
       />
-      <View className="flex-row gap-3">
-        <RecordTimeField {...clockIn} label="Clock-in" onChange={handleClockInChange} />
-        <RecordTimeField
-          {...clockOut}
-          label="Clock-out"
-          onChange={(time) => clockOut.onChange(toClockOutInstant(time, clockIn.value))}
-        />
-      </View>
       {records.length > 0 && (
         <Field
           label="Is a record wrong?"
-          hint="A replaced record stays visible, but no longer counts."
+          hint={
+            replacedIds.length > 0
+              ? 'A replaced record stays visible, but no longer counts.'
+              : undefined
+          }
           error={replacedField.error}
         >
           <ListCard>
@@ -161,11 +161,25 @@ function RecordFields({
           </ListCard>
         </Field>
       )}
+      <View className="flex-row gap-3">
+        <RecordTimeField
+          workDate={date}
+          {...clockIn}
+          label="Clock-in"
+          onChange={handleClockInChange}
+        />
+        <RecordTimeField
+          workDate={date}
+          {...clockOut}
+          label="Clock-out"
+          onChange={(time) => clockOut.onChange(toClockOutInstant(time, clockIn.value))}
+        />
+      </View>
     </>
   );
 }
 
-/** The work date, the times to add, the records that they replace, and the reason. */
+/** The work date, the records to replace, the times to add, and the reason. */
 export function CorrectionFields(props: KindFormProps) {
   const { content, bindText, updateData } = props;
   const today = useFormat().getToday();
