@@ -1,18 +1,45 @@
 import { object, string } from 'yup';
 
-import { DateField, Screen, SubmitButton, TextField } from '../../components';
-import { useApi, useApiForm } from '../../hooks';
+import {
+  DateField,
+  ListCard,
+  ListRow,
+  Screen,
+  SectionHeader,
+  SubmitButton,
+  TextField,
+} from '../../components';
+import { useApi, useApiForm, useFormat } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
+import { formatDate } from '../../utils/dates';
 import { createNameSchema } from '../../utils/validation';
+import { getYear } from './days';
+import { useYearHolidays } from './queries';
 
 const SCHEMA = object({
   name: createNameSchema('Enter a name for the holiday'),
   date: string().required('Choose a date'),
 });
 
-/** Adds one holiday. */
+function ExistingHolidays({ year }: { year: number }) {
+  const holidays = useYearHolidays(year).data;
+  if (!holidays?.length) return null;
+  return (
+    <>
+      <SectionHeader title={`Already added for ${year}`} />
+      <ListCard>
+        {holidays.map(({ id, name, date }) => (
+          <ListRow key={id} icon="flag-outline" title={name} subtitle={formatDate(date, 'long')} />
+        ))}
+      </ListCard>
+    </>
+  );
+}
+
+/** Adds one holiday, above the others of its year. */
 export function HolidayFormScreen({ navigation }: ScreenProps<'HolidayForm'>) {
   const api = useApi();
+  const { getToday } = useFormat();
   const form = useApiForm({
     initialValues: { name: '', date: '' },
     schema: SCHEMA,
@@ -26,6 +53,7 @@ export function HolidayFormScreen({ navigation }: ScreenProps<'HolidayForm'>) {
       <TextField
         {...form.bindField('name')}
         label="Name"
+        placeholder="New Year’s Day"
         autoCapitalize="words"
         returnKeyType="done"
         submitBehavior="blurAndSubmit"
@@ -35,6 +63,7 @@ export function HolidayFormScreen({ navigation }: ScreenProps<'HolidayForm'>) {
         label="Date"
         hint="Anyone with leave on that date gets the day back, unless they have a shift."
       />
+      <ExistingHolidays year={getYear(form.values.date || getToday())} />
     </Screen>
   );
 }

@@ -7,7 +7,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { formatDate } from '../../utils/dates';
 import { YearStepper } from './components/YearStepper';
 import { getYear } from './days';
-import { useHolidays } from './queries';
+import { useYearHolidays } from './queries';
 
 function HolidayRow({ holiday: { id, name, date } }: { holiday: Holiday }) {
   const api = useApi();
@@ -45,7 +45,7 @@ function HolidayRow({ holiday: { id, name, date } }: { holiday: Holiday }) {
 export function HolidaysScreen({ navigation }: ScreenProps<'Holidays'>) {
   const { getToday } = useFormat();
   const [year, setYear] = useState(() => getYear(getToday()));
-  const holidays = useHolidays({ from: `${year}-01-01`, to: `${year}-12-31` });
+  const holidays = useYearHolidays(year);
 
   return (
     <Screen

@@ -67,6 +67,11 @@ export function useHolidays(range: DateRange) {
   );
 }
 
+/** The holidays of the calendar year `year`. */
+export function useYearHolidays(year: number) {
+  return useHolidays({ from: `${year}-01-01`, to: `${year}-12-31` });
+}
+
 /** The organisation's working weekdays, from 1 for Monday to 7 for Sunday. */
 export function useWorkingDays() {
   const api = useApi();

@@ -17,6 +17,8 @@ import { getCatalogue, getShortcuts, MAX_SHORTCUT_COUNT } from './catalogue';
 import { RowSection } from './components/RowSection';
 import { usePortal } from './queries';
 
+const TITLE = 'Portal shortcuts';
+
 /** The 1-based position of a chosen shortcut, or an empty circle for an `index` of -1. */
 function PositionMark({ index }: { index: number }) {
   if (index < 0) return <Icon name="ellipse-outline" size={28} color="muted" />;
@@ -49,7 +51,7 @@ function ShortcutForm({ savedKeys }: { savedKeys: string[] }) {
 
   return (
     <Screen
-      title="Shortcuts"
+      title={TITLE}
       action={
         keys.length > 0 && (
           <Button label="Clear" variant="text" isCompact onPress={() => setKeys([])} />
@@ -91,7 +93,7 @@ function ShortcutForm({ savedKeys }: { savedKeys: string[] }) {
 /** Chooses and orders the member's Portal shortcuts. */
 export function ShortcutsScreen() {
   return (
-    <QueryScreen title="Shortcuts" query={usePortal()} skeleton={<ListSkeleton rowCount={6} />}>
+    <QueryScreen title={TITLE} query={usePortal()} skeleton={<ListSkeleton rowCount={6} />}>
       {({ shortcut_keys }) => <ShortcutForm savedKeys={shortcut_keys} />}
     </QueryScreen>
   );

@@ -34,7 +34,10 @@ export function describeRequest(request: Request, viewerId: string) {
     return { title, subtitle: joinParts(request.member_name, summary) };
   }
   if (request.state === 'draft') return { title, subtitle: `Edited ${age}` };
-  if (request.state === 'pending') return { title, subtitle: describeProgress(request) || summary };
+  if (request.state === 'pending') {
+    const dates = request.start_date && subtitle;
+    return { title, subtitle: joinParts(dates, describeProgress(request)) || summary };
+  }
   return { title, subtitle: request.decision_comment ? `“${request.decision_comment}”` : summary };
 }
 

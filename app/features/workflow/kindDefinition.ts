@@ -54,7 +54,7 @@ export interface KindDefinition {
   tone: Tone;
   /** Defaults to "Submit". */
   submitLabel?: string;
-  /** A list row's text. The row replaces `subtitle` while the request is a draft or pending. */
+  /** A list row's text. An own draft omits `subtitle`, as does an undated pending request. */
   summarise?: (request: Request) => { title: string; subtitle?: string };
   /** The initial values of the built-in fields, from stored or prefilled content, which can be empty. */
   getInitialContent?: (content: RequestContent, context: KindContext) => RequestContent;

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import type { Request } from '../../../api/schema';
-import { IconButton, PagedList } from '../../../components';
+import { Button, PagedList, Text } from '../../../components';
 import { useIsOffline } from '../../../hooks';
 import { joinParts } from '../../../utils/text';
 import { ReassignSheet } from '../../workflow/components/ReassignSheet';
@@ -10,16 +10,34 @@ import { RequestRow } from '../../workflow/components/RequestRow';
 import { formatWaitTime } from '../../workflow/describeRequest';
 import { useRequests } from '../../workflow/queries';
 
-/** "With Ana Ortiz for 2 days" */
-function describeDelay(request: Request): string {
+function PendingRequestRow({ request, onReassign }: { request: Request; onReassign: () => void }) {
+  const isOffline = useIsOffline();
   const waitTime = formatWaitTime(request);
-  const approvers = `With ${request.approver_names.join(', ')}`;
-  return waitTime ? `${approvers} for ${waitTime}` : approvers;
+  return (
+    <View>
+      <RequestRow
+        request={request}
+        subtitle={joinParts(request.member_name, waitTime && `waiting ${waitTime}`)}
+        trailing={false}
+      />
+      <View className="-mt-3 flex-row items-center gap-2 pl-[52px]">
+        <Text variant="secondary" numberOfLines={2} className="flex-1">
+          {`With ${request.approver_names.join(', ')}`}
+        </Text>
+        <Button
+          label="Reassign"
+          variant="text"
+          isCompact
+          isDisabled={isOffline}
+          onPress={onReassign}
+        />
+      </View>
+    </View>
+  );
 }
 
 /** Every pending request, longest wait first, with a button to reassign it. */
 export function PendingRequestList() {
-  const isOffline = useIsOffline();
   const [search, setSearch] = useState('');
   const [reassignedRequest, setReassignedRequest] = useState<Request>();
   return (
@@ -29,23 +47,7 @@ export function PendingRequestList() {
         search={{ placeholder: 'Search requests', onSearch: setSearch }}
         getKey={(request) => request.id}
         renderItem={(request) => (
-          <View className="-mr-2 flex-row items-center">
-            <View className="flex-1">
-              <RequestRow
-                request={request}
-                subtitle={joinParts(`From ${request.member_name}`, describeDelay(request))}
-                trailing={false}
-              />
-            </View>
-            <IconButton
-              icon="arrow-redo-outline"
-              label={`Reassign ${request.member_name}’s ${request.template_name}`}
-              variant="plain"
-              color="blue"
-              isDisabled={isOffline}
-              onPress={() => setReassignedRequest(request)}
-            />
-          </View>
+          <PendingRequestRow request={request} onReassign={() => setReassignedRequest(request)} />
         )}
         empty={{
           icon: 'checkmark-done-outline',

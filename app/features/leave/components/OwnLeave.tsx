@@ -6,7 +6,7 @@ import { RequestRow } from '../../workflow/components/RequestRow';
 import { useRequests } from '../../workflow/queries';
 import { Balances } from './Balances';
 
-/** Always shows the dates, where `RequestRow` would show a pending request's approver. */
+/** Always shows the dates, where `RequestRow` would show an approver's comment or an age. */
 function LeaveRow({ request }: { request: Request }) {
   const { start_date, end_date } = request;
   return (

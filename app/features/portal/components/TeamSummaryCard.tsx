@@ -6,7 +6,7 @@ import { Icon, Notice, Text, TotalTiles } from '../../../components';
 import { ATTENDANCE_STATUSES, PRESENCES } from '../../../theme';
 import { formatCount } from '../../../utils/format';
 
-function describeLeave({ leave_count, leave_names }: TeamSummary): string {
+function describeTeamLeave({ leave_count, leave_names }: TeamSummary): string {
   const otherCount = leave_count - leave_names.length;
   const others = otherCount > 0 ? ` and ${formatCount(otherCount, 'other')}` : '';
   return `On leave: ${leave_names.join(', ')}${others}`;
@@ -36,7 +36,7 @@ export function TeamSummaryCard({ team }: { team: TeamSummary }) {
       </View>
       <TotalTiles totals={totals} />
       {team.leave_count > 0 && (
-        <Notice tone="violet" icon="sunny-outline" message={describeLeave(team)} />
+        <Notice tone="violet" icon="sunny-outline" message={describeTeamLeave(team)} />
       )}
     </Pressable>
   );

@@ -9,9 +9,9 @@ interface DiscardDialogProps {
   onSaveDraft?: () => void;
 }
 
-/** The question of `useDiscardGuard`. */
+/** The confirmation dialog of `useDiscardGuard`. */
 export function DiscardDialog({ guard, onSaveDraft }: DiscardDialogProps) {
-  if (!guard.isAsking) return null;
+  if (!guard.isDialogOpen) return null;
 
   function handleSaveDraft() {
     guard.keepEditing();

@@ -23,5 +23,5 @@ export function useDiscardGuard(isDirty: boolean) {
     if (blockedAction) navigation.dispatch(blockedAction);
   }
 
-  return { isAsking: blockedAction !== undefined, allowLeave, keepEditing, discardChanges };
+  return { isDialogOpen: blockedAction !== undefined, allowLeave, keepEditing, discardChanges };
 }
