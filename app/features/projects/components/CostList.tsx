@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { Cost } from '../../../api/schema';
 import { Card, ListRow, PagedList } from '../../../components';
-import { CLAIM_STATUSES } from '../../../theme';
+import { CLAIM_STATUSES, REQUEST_STATES } from '../../../theme';
 import { formatDate } from '../../../utils/dates';
 import { joinParts } from '../../../utils/text';
 import { TotalRow } from '../../expenses/components/TotalRow';
@@ -21,7 +21,7 @@ function CostRow({ cost }: { cost: Cost }) {
       trailing={
         <AmountStatus
           amountMinor={cost.total_minor}
-          status={CLAIM_STATUSES[cost.is_paid ? 'paid' : 'to_pay']}
+          status={cost.is_paid ? CLAIM_STATUSES.paid : REQUEST_STATES.approved}
         />
       }
       onPress={id ? () => navigation.navigate('RequestDetail', { id }) : undefined}
