@@ -1,9 +1,11 @@
 import type { AttendanceDay, AttendanceStatus } from '../../api/schema';
 import type { DayMark, IconName } from '../../components';
-import { ATTENDANCE_STATUSES } from '../../theme';
+import { ATTENDANCE_STATUSES, type StatusStyle } from '../../theme';
 import { hasUnpairedRecord } from './describeDay';
 
 type MarkRule = DayMark & { matches: (day: AttendanceDay) => boolean };
+
+const MISSING_RECORD: StatusStyle = { label: 'Missing record', tone: 'amber' };
 
 function createStatusRule(status: AttendanceStatus, icon: IconName): MarkRule {
   return { ...ATTENDANCE_STATUSES[status], icon, matches: (day) => day.status === status };
@@ -28,7 +30,7 @@ const MARK_RULES: MarkRule[] = [
     icon: 'contrast-outline',
     matches: ({ status, leave = [] }) => !status && leave.length > 0,
   },
-  { label: 'Missing record', tone: 'amber', icon: 'alert', matches: hasUnpairedRecord },
+  { ...MISSING_RECORD, icon: 'alert', matches: hasUnpairedRecord },
 ];
 
 /** The colour and icon of `day` in the calendar. A missing record outranks the status. */
@@ -42,4 +44,10 @@ export function listLegendMarks(days: AttendanceDay[]): DayMark[] {
     const dayCount = days.filter(matches).length;
     return dayCount > 0 ? { ...mark, label: `${label} ${dayCount}` } : [];
   });
+}
+
+/** The badge of `day` in a list or a sheet. As in the calendar, a missing record outranks the status. */
+export function getDayBadge(day: AttendanceDay): StatusStyle | null {
+  if (hasUnpairedRecord(day)) return MISSING_RECORD;
+  return day.status && ATTENDANCE_STATUSES[day.status];
 }

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import type { AttendanceDay } from '../../../api/schema';
 import { Badge, Button, DateLabel, EmptyState, ListCard, ListRow } from '../../../components';
 import { useFormat } from '../../../hooks';
-import { ATTENDANCE_STATUSES } from '../../../theme';
-import { describeHours, hasMissingRecord, hasUnpairedRecord, summariseDay } from '../describeDay';
+import { getDayBadge } from '../dayMarks';
+import { describeHours, hasMissingRecord, summariseDay } from '../describeDay';
 
 interface DayListProps {
   days: AttendanceDay[];
@@ -13,10 +13,9 @@ interface DayListProps {
   onCorrect?: (day: AttendanceDay) => void;
 }
 
-/** As in the calendar, a missing record outranks the status. */
 function renderBadge(day: AttendanceDay) {
-  if (hasUnpairedRecord(day)) return <Badge label="Missing" tone="amber" />;
-  return day.status && <Badge {...ATTENDANCE_STATUSES[day.status]} />;
+  const badge = getDayBadge(day);
+  return badge && <Badge {...badge} />;
 }
 
 /** The days of a month that have something to show, latest first. */

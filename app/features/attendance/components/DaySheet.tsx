@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import type { AttendanceDay } from '../../../api/schema';
 import { Badge, Sheet, Text } from '../../../components';
-import { ATTENDANCE_STATUSES } from '../../../theme';
 import { formatDate } from '../../../utils/dates';
+import { getDayBadge } from '../dayMarks';
 import { DayDetails } from './DayDetails';
 
 export interface DaySheetProps extends PropsWithChildren {
@@ -17,17 +17,17 @@ export interface DaySheetProps extends PropsWithChildren {
 
 /** A day's status and details. `children` are its actions. */
 export function DaySheet({ day, memberName, isOpen, onClose, children }: DaySheetProps) {
-  const { status } = day;
+  const badge = getDayBadge(day);
   return (
     <Sheet title={formatDate(day.date, 'long')} isOpen={isOpen} onClose={onClose}>
-      {(status || memberName) && (
+      {(badge || memberName) && (
         <View className="flex-row items-center gap-2">
           {memberName ? (
             <Text variant="section" className="shrink">
               {memberName}
             </Text>
           ) : null}
-          {status && <Badge {...ATTENDANCE_STATUSES[status]} />}
+          {badge && <Badge {...badge} />}
         </View>
       )}
       <DayDetails day={day} />
