@@ -40,6 +40,7 @@ export * from './RemoveButton';
 export * from './Screen';
 export * from './ScreenHeader';
 export * from './SearchBar';
+export * from './SearchToggle';
 export * from './SectionHeader';
 export * from './SegmentedControl';
 export * from './Sheet';

@@ -96,7 +96,7 @@ test('an unnamed stop that is saved as a customer becomes a visit', async () => 
   await pressButton('Save as customer');
   await pressButton('New customer');
   await enterText('Name', 'Northgate Clinic');
-  await pressButton('Create customer');
+  await pressButton('Save customer');
 
   expect(await screen.findByText('1. Northgate Clinic')).toBeOnTheScreen();
 });

@@ -41,7 +41,7 @@ function ProjectForm({ project }: { project?: Project }) {
   return (
     <Screen
       title={project ? 'Edit project' : 'New project'}
-      footer={<SubmitButton form={form} label={project ? 'Save project' : 'Create project'} />}
+      footer={<SubmitButton form={form} label="Save project" />}
     >
       <TextField {...form.bindField('name')} label="Name" placeholder="Office refit" />
       <TextField {...form.bindField('description')} label="Description (optional)" multiline />

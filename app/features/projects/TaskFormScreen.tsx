@@ -88,7 +88,7 @@ function TaskForm({ task, prefill }: TaskFormProps) {
   return (
     <Screen
       title={task ? 'Edit task' : 'New task'}
-      footer={<SubmitButton form={form} label={task ? 'Save task' : 'Create task'} />}
+      footer={<SubmitButton form={form} label="Save task" />}
     >
       <TextField {...form.bindField('title')} label="Title" placeholder="What needs doing?" />
       <TextField {...form.bindField('description')} label="Description (optional)" multiline />

@@ -82,7 +82,7 @@ function CustomerForm({ customer, stopPosition, isForOpportunity }: CustomerForm
   return (
     <Screen
       title={customer ? 'Edit customer' : 'New customer'}
-      footer={<SubmitButton form={form} label={customer ? 'Save customer' : 'Create customer'} />}
+      footer={<SubmitButton form={form} label="Save customer" />}
     >
       <TextField
         {...form.bindField('name')}

@@ -81,9 +81,7 @@ function OpportunityForm({ opportunity, customer }: OpportunityFormProps) {
   return (
     <Screen
       title={opportunity ? 'Edit opportunity' : 'New opportunity'}
-      footer={
-        <SubmitButton form={form} label={opportunity ? 'Save opportunity' : 'Create opportunity'} />
-      }
+      footer={<SubmitButton form={form} label="Save opportunity" />}
     >
       <TextField {...form.bindField('title')} label="Title" placeholder="Annual maintenance" />
       {!opportunity && (

@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { IconButton, Screen, SegmentedControl } from '../../components';
+import { IconButton, Screen, SearchToggle, SegmentedControl } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { joinParts } from '../../utils/text';
-import { SearchToggle } from '../people/components/SearchToggle';
 import { CustomerList } from './components/CustomerList';
 import { OpportunityList } from './components/OpportunityList';
 import { OpportunitySearch } from './components/OpportunitySearch';

@@ -16,7 +16,7 @@ async function createCustomer() {
     'Phone (optional)': '+44 (0)20 7946 0112',
     'Email (optional)': 'helen@harbour.test',
   });
-  await pressButton('Create customer');
+  await pressButton('Save customer');
   return context;
 }
 
@@ -24,7 +24,7 @@ async function createOpportunity() {
   const context = await createCustomer();
   await pressButton('New opportunity');
   await fillForm({ Title: 'Annual maintenance', 'Amount (optional)': '28000' });
-  await pressButton('Create opportunity');
+  await pressButton('Save opportunity');
   return context;
 }
 
@@ -43,7 +43,7 @@ test('a contact without a name blocks saving the customer', async () => {
   await enterText('Name', 'Harbour Mall');
   await pressButton('Add contact');
 
-  await pressButton('Create customer');
+  await pressButton('Save customer');
 
   expect(await screen.findByText('Enter the contact’s name')).toBeOnTheScreen();
 });
@@ -135,10 +135,10 @@ test('a customer that is created from a new opportunity becomes its customer', a
   await pressButton('New customer');
   await enterText('Name', 'Harbour Mall');
   // The opportunity form validates from an effect, which would end after the act() of pressButton.
-  fireEvent.press(screen.getByRole('button', { name: 'Create customer' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Save customer' }));
   await screen.findByRole('button', { name: 'Customer, Harbour Mall' });
   await enterText('Title', 'Annual maintenance');
-  await pressButton('Create opportunity');
+  await pressButton('Save opportunity');
 
   expect(await screen.findByText('Opportunity created')).toBeOnTheScreen();
 });

@@ -1,11 +1,17 @@
 import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 
-import { Button, PeriodStepper, Screen, SearchBar, type EmptyStateProps } from '../../components';
+import {
+  Button,
+  PeriodStepper,
+  Screen,
+  SearchBar,
+  SearchToggle,
+  type EmptyStateProps,
+} from '../../components';
 import { useFormat, useMember } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { addDaysToDate, getWeekStart } from '../../utils/dates';
-import { SearchToggle } from '../people/components/SearchToggle';
 import { UndoNotice } from './batch/UndoNotice';
 import { CellSheet } from './components/CellSheet';
 import { ScheduleFilters, type ScheduleScope } from './components/ScheduleFilters';

@@ -8,11 +8,11 @@ import {
   NotAvailable,
   Notice,
   Screen,
+  SearchToggle,
 } from '../../components';
 import { useFormat, useMember, useOrganisation } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { hasPermission } from '../../utils/permissions';
-import { SearchToggle } from '../people/components/SearchToggle';
 import { AdjustmentList } from './components/AdjustmentList';
 import { ExceptionList } from './components/ExceptionList';
 import { ExportButton } from './components/ExportButton';

@@ -25,7 +25,7 @@ export const screens: ScreenDefinition[] = [
     },
     text: 'Boiler flue parts',
   },
-  { name: 'project-form', login: 'manager', route: 'ProjectForm', text: 'Create project' },
+  { name: 'project-form', login: 'manager', route: 'ProjectForm', text: 'Save project' },
   { name: 'my-tasks', login: 'field', route: 'MyTasks', text: 'Check the ladder racks' },
   { name: 'task', login: 'field', route: 'MyTasks', steps: openTask, text: /isolation valve/ },
   {
@@ -38,5 +38,5 @@ export const screens: ScreenDefinition[] = [
     },
     text: 'Field team',
   },
-  { name: 'task-form', login: 'field', route: 'TaskForm', text: 'Create task' },
+  { name: 'task-form', login: 'field', route: 'TaskForm', text: 'Save task' },
 ];

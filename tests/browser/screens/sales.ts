@@ -44,7 +44,7 @@ export const screens: ScreenDefinition[] = [
     name: 'opportunity-form',
     login: 'field',
     route: 'OpportunityForm',
-    text: 'Create opportunity',
+    text: 'Save opportunity',
   },
   { name: 'route-views', login: 'field', route: 'RouteViews', text: /^Route of/ },
   { name: 'mileage-settings', login: 'admin', route: 'MileageSettings', text: 'Rate per mile' },

@@ -28,6 +28,7 @@ export function TrendChart({ chart, tone, units }: ChartProps) {
   const [width, setWidth] = useState(0);
   const [selectedIndex, setSelectedIndex] = useState<number>();
   const selectedPoint = selectedIndex === undefined ? undefined : chart.points[selectedIndex];
+  const hasWholeTicks = chart.unit === 'count' || chart.unit === 'days';
   const axisUnit = getAxisUnit(chart.unit, units);
   const summary = summariseTrend(chart, units);
   const theme = {
@@ -71,7 +72,7 @@ export function TrendChart({ chart, tone, units }: ChartProps) {
               barRadius={3}
               yTickCount={4}
               formatYLabel={(tick) =>
-                chart.unit === 'count' && !Number.isInteger(tick) ? '' : formatNumber(tick, 2)
+                hasWholeTicks && !Number.isInteger(tick) ? '' : formatNumber(tick, 2)
               }
               interaction={{
                 mode: 'tap',

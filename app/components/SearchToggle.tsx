@@ -1,4 +1,4 @@
-import { IconButton } from '../../../components';
+import { IconButton } from './IconButton';
 
 interface SearchToggleProps {
   isOpen: boolean;
