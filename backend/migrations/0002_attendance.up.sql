@@ -109,7 +109,5 @@ CREATE TABLE track_points (
     lng        double precision NOT NULL,
     accuracy_m double precision NOT NULL,
     speed      double precision,
-    -- A member's points lie on a table page each, so routes are read from the index alone.
-    PRIMARY KEY (org_id, member_id, at) INCLUDE (lat, lng, accuracy_m)
--- An index-only scan skips only the pages that a vacuum has seen. The default waits until the table has grown by a fifth.
-) WITH (autovacuum_vacuum_insert_scale_factor = 0, autovacuum_vacuum_insert_threshold = 20000);
+    PRIMARY KEY (org_id, member_id, at)
+);
