@@ -19,6 +19,8 @@ export interface ButtonProps {
   icon?: IconName;
   /** A 44-point pill for headers and empty states. */
   isCompact?: boolean;
+  /** Replaces `label` for a screen reader, where several buttons share one. */
+  accessibleLabel?: string;
   isLoading?: boolean;
   isDisabled?: boolean;
   className?: string;
@@ -27,6 +29,7 @@ export interface ButtonProps {
 /** A labelled button. It ignores presses while loading. */
 export function Button({
   label,
+  accessibleLabel = label,
   onPress,
   variant = 'primary',
   icon,
@@ -40,7 +43,7 @@ export function Button({
   return (
     <Pressable
       role="button"
-      aria-label={label}
+      aria-label={accessibleLabel}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={onPress}

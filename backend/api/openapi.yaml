@@ -1045,7 +1045,7 @@ paths:
     post:
       tags: [workflow]
       operationId: cancelRequest
-      summary: 'Cancels approved leave. For the member before it starts, and for hr and admins at any time.'
+      summary: 'Cancels approved leave (the member before it starts; hr and admins at any time) or approved overtime (the member or an admin).'
       parameters:
         - { $ref: '#/components/parameters/ID' }
       requestBody:

@@ -1,4 +1,5 @@
 import { listWeekDates } from '../../../app/features/scheduling/week';
+import { createId } from '../../../app/utils/createId';
 import { matchesSearch } from '../../../app/utils/text';
 import { deleteRow, findRow, insertRow, type Database } from '../database';
 import { buildPage, buildShift, buildShiftTemplate } from '../fixtures';
@@ -42,6 +43,26 @@ export function addSchedulingHandlers({ handle }: Router, database: Database) {
     return Object.assign(shift, getTemplateFields(body.template_id, shift.date));
   });
   handle('delete', '/shifts/{id}', ({ path }) => deleteRow(database.shifts, path.id));
+
+  // Fills every empty cell with the first template, and applies none of the planner's limits.
+  handle('post', '/schedule/autofill', ({ body: { id = createId(), week_start, dry_run } }) => {
+    const [template] = database.shiftTemplates;
+    const emptyCells = database.members
+      .flatMap((member) =>
+        listWeekDates(week_start).map((date) => ({ member_id: member.id, date })),
+      )
+      .filter(
+        ({ member_id, date }) =>
+          !database.shifts.some((shift) => shift.member_id === member_id && shift.date === date),
+      );
+    const shifts = template
+      ? emptyCells.map((cell) =>
+          buildShift({ id: createId(), ...cell, ...getTemplateFields(template.id, cell.date) }),
+        )
+      : [];
+    if (!dry_run) database.shifts.push(...shifts);
+    return { id, shifts, unfilled_positions: [], members: database.members };
+  });
 
   handle(
     'get',

@@ -26,6 +26,7 @@ function PendingRequestRow({ request, onReassign }: { request: Request; onReassi
         </Text>
         <Button
           label="Reassign"
+          accessibleLabel={`Reassign ${request.title}`}
           variant="text"
           isCompact
           isDisabled={isOffline}
