@@ -30,7 +30,14 @@ export function createRuntime(services: Services) {
     sessionStore,
     onUnreachable: connectivity.markOffline,
   });
-  const duty = createDuty({ services, api, sessionStore, preferencesStore, queryClient });
+  const duty = createDuty({
+    services,
+    api,
+    sessionStore,
+    preferencesStore,
+    queryClient,
+    reportError,
+  });
   const live = createLiveUpdates({ services, api, sessionStore, queryClient });
   const push = createPushService({ device: services.push, api, sessionStore, live });
   const outbox = createOutbox({ api, sessionStore, queryClient });

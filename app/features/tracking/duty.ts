@@ -28,11 +28,12 @@ export type ClockOutcome =
   { status: 'uploaded' | 'queued' } | { status: 'refused'; refusal: Refusal };
 
 interface DutyDependencies {
-  services: Pick<Services, 'location' | 'crashReports'>;
+  services: Pick<Services, 'location'>;
   api: Api;
   sessionStore: SessionStore;
   preferencesStore: PreferencesStore;
   queryClient: QueryClient;
+  reportError: (error: unknown) => void;
 }
 
 export type Duty = ReturnType<typeof createDuty>;
@@ -54,10 +55,8 @@ export function createDuty({
   sessionStore,
   preferencesStore,
   queryClient,
+  reportError,
 }: DutyDependencies) {
-  const reportError = (error: unknown) =>
-    services.crashReports.recordError(error instanceof Error ? error : new Error(String(error)));
-
   const queue = createOfflineQueue(AsyncStorage);
   const tracker = createTracker({
     location: services.location,
