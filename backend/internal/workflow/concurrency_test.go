@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
+	"daymark/backend/internal/api"
 	"daymark/backend/internal/apitest"
 	"daymark/backend/internal/platform/postgres"
 )
@@ -67,4 +68,26 @@ func TestTwoMembersCannotSubmitOneIDConcurrently(t *testing.T) {
 
 	require.ElementsMatch(t, []int{http.StatusCreated, http.StatusConflict}, statuses)
 	require.Len(t, team.Manager.ListNotifications(), 1)
+}
+
+func TestSwapApprovalDoesNotDeadlockWithDepartmentRename(t *testing.T) {
+	env := apitest.New(t)
+	team := env.NewTeam()
+	department := apitest.Decode[api.Department](team.Admin.Post("/departments", JSON{"name": "Field"}))
+	for _, member := range []*apitest.Client{team.Colleague, team.Worker} {
+		team.Admin.PatchMember(member, JSON{"department_id": department.ID}).RequireSuccess()
+	}
+	shift := team.Admin.AddShift(team.Worker, "2027-03-10", team.Admin.AddTemplate("09:00", "17:00", nil))
+	offer := team.Worker.Submit(api.RequestKindSwap, JSON{"shift_id": shift.ID, "colleague_id": team.Colleague.ID})
+	request := team.Colleague.Approve(apitest.Decode[api.Request](offer))
+
+	// The rename holds the colleague's row and waits for the submitter's, which the approval holds.
+	// The approval's foreign-key checks on the colleague take FOR KEY SHARE, which the rename does not block.
+	statuses := sendBehindLock(t, env, "SELECT FROM schedule_settings WHERE org_id = $1 FOR UPDATE", team.Admin.GetCaller().OrgID,
+		func() *apitest.Response { return team.Manager.Act(request, api.ApprovalActionTypeApprove) },
+		func() *apitest.Response {
+			return team.Admin.Put("/departments/"+department.ID.String(), JSON{"name": "Service"})
+		})
+
+	require.ElementsMatch(t, []int{http.StatusOK, http.StatusOK}, statuses)
 }
