@@ -2873,7 +2873,7 @@ components:
         permissions:
           type: array
           items: { $ref: '#/components/schemas/Permission' }
-          x-oapi-codegen-extra-tags: { validate: 'omitnil,unique,dive,enum' }
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,max=50,unique,dive,enum' }
         name: { $ref: '#/components/schemas/NameText' }
         title: { type: string, x-oapi-codegen-extra-tags: { validate: 'omitnil,max=200' } }
         phone: { $ref: '#/components/schemas/PhoneText' }
@@ -3441,7 +3441,7 @@ components:
         muted_kinds:
           type: array
           items: { $ref: '#/components/schemas/NotificationKind' }
-          x-oapi-codegen-extra-tags: { validate: 'required,unique,dive,enum' }
+          x-oapi-codegen-extra-tags: { validate: 'required,max=50,unique,dive,enum' }
     DevicePlatform:
       type: string
       enum: [ios, android]
@@ -3788,7 +3788,7 @@ components:
           type: array
           items: { type: integer }
           description: 1 is Monday and 7 is Sunday.
-          x-oapi-codegen-extra-tags: { validate: 'min=1,unique,dive,min=1,max=7' }
+          x-oapi-codegen-extra-tags: { validate: 'min=1,max=7,unique,dive,min=1,max=7' }
     HolidayInput:
       type: object
       required: [date, name]

@@ -10,6 +10,7 @@ import (
 	"net/http"
 	"net/http/httptest"
 	"runtime"
+	"strconv"
 	"strings"
 	"testing"
 
@@ -23,9 +24,8 @@ import (
 
 // The caps count every allocation, garbage included, so they bound the work of a refusal as well as its memory.
 const (
-	maxRefusalBytes = 64 << 20
-	// maxDecodedListBytes is for 1 MiB of empty list elements, which are decoded before they are counted.
-	maxDecodedListBytes = 192 << 20
+	maxRefusalBytes     = 64 << 20
+	maxJSONRefusalBytes = 16 << 20
 )
 
 // checkRefusal checks that send allocates at most maxBytes, and that its response names expectedLimit.
@@ -105,16 +105,52 @@ func TestImportThatExpandsInMemoryIsRefused(t *testing.T) {
 	}
 }
 
-func TestListOfEmptyElementsIsRefusedBeforeItsElementsAreValidated(t *testing.T) {
+func TestBodyOfManySmallValuesIsNotDecoded(t *testing.T) {
 	admin := apitest.NewSerial(t).Register()
-	elements := repeatElement("{}", 340_000)
+	objects, texts := repeatElement("{}", 340_000), repeatElement(`""`, 340_000)
+	nestedObject := strings.Repeat(`{"":`, 1000) + "0" + strings.Repeat("}", 1000)
 
-	for _, test := range []struct{ path, key, expectedLimit string }{
-		{"/track/batch", "points", "2000"}, {"/form-templates", "fields", "50"}, {"/approval-flows", "steps", "10"}, {"/requests", "items", "50"},
+	for _, test := range []struct{ path, key, value string }{
+		{"/track/batch", "points", objects},
+		{"/form-templates", "fields", objects},
+		{"/approval-flows", "steps", objects},
+		{"/requests", "items", objects},
+		{"/customers", "contacts", objects},
+		{"/form-templates", "fields", `[{"options":` + texts + `}]`},
+		{"/form-templates", "fields", repeatElement(`{"options":`+repeatElement(`""`, 50)+`}`, 6000)},
+		{"/requests", "data", `{"a":` + repeatElement(nestedObject, 200) + `}`},
 	} {
-		body := []byte(`{"` + test.key + `":` + elements + `}`)
+		body := []byte(`{"` + test.key + `":` + test.value + `}`)
 
-		checkRefusal(t, test.path, test.expectedLimit, maxDecodedListBytes, func() *apitest.Response { return admin.Post(test.path, body) })
+		response := checkRefusal(t, test.path, "25000 values", maxJSONRefusalBytes, func() *apitest.Response { return admin.Post(test.path, body) })
+
+		response.RequireError(http.StatusRequestEntityTooLarge, "too_large")
+	}
+}
+
+func TestLongListIsRefusedBeforeItsElementsAreValidated(t *testing.T) {
+	const elementCount = 24_000
+	admin := apitest.NewSerial(t).Register()
+	objects, texts, numbers := make([]struct{}, elementCount), make([]string, elementCount), make([]int, elementCount)
+	for index := range elementCount {
+		texts[index], numbers[index] = strconv.Itoa(index), index
+	}
+
+	for _, test := range []struct {
+		method, path, key, expectedLimit string
+		elements                         any
+	}{
+		{http.MethodPost, "/track/batch", "points", "at most 2000", objects},
+		{http.MethodPost, "/form-templates", "fields", "at most 50", objects},
+		{http.MethodPost, "/approval-flows", "steps", "at most 10", objects},
+		{http.MethodPost, "/requests", "items", "at most 50", objects},
+		{http.MethodPatch, "/members/" + admin.ID.String(), "permissions", "at most 50", texts},
+		{http.MethodPut, "/notification-settings", "muted_kinds", "at most 50", texts},
+		{http.MethodPut, "/leave/working-days", "weekdays", "at most 7", numbers},
+	} {
+		checkRefusal(t, test.path, "Include "+test.expectedLimit, maxJSONRefusalBytes, func() *apitest.Response {
+			return admin.Send(test.method, test.path, map[string]any{test.key: test.elements})
+		})
 	}
 }
 

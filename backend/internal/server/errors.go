@@ -8,8 +8,11 @@ import (
 	"io"
 	"log/slog"
 	"net/http"
+	"slices"
+	"strings"
 
 	"github.com/go-chi/chi/v5/middleware"
+	jsonv2 "github.com/go-json-experiment/json"
 
 	"daymark/backend/internal/api"
 	"daymark/backend/internal/platform/apperror"
@@ -50,7 +53,7 @@ func (e errorWriter) write(w http.ResponseWriter, r *http.Request, err error) {
 
 // writeDecodeError answers a request whose parameters or body could not be decoded.
 func (e errorWriter) writeDecodeError(w http.ResponseWriter, r *http.Request, err error) {
-	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); !isTooLarge {
+	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); !isTooLarge && !errors.Is(err, errTooManyValues) {
 		refusal := apperror.New(http.StatusBadRequest, "malformed", "The request couldn’t be read.")
 		if path := getMalformedPath(err); path != "" {
 			refusal.Fields = map[string]string{path: "This is missing or has the wrong format."}
@@ -88,8 +91,8 @@ func toRefusal(err error) *apperror.Error {
 }
 
 func getMalformedPath(err error) string {
-	if typeErr, ok := errors.AsType[*json.UnmarshalTypeError](err); ok {
-		return typeErr.Field
+	if valueErr, ok := errors.AsType[*jsonv2.SemanticError](err); ok {
+		return strings.Join(slices.Collect(valueErr.JSONPointer.Tokens()), ".")
 	}
 	if formatErr, ok := errors.AsType[*api.InvalidParamFormatError](err); ok {
 		return formatErr.ParamName

@@ -25,6 +25,14 @@ func TestValueOfTheWrongTypeIsNamed(t *testing.T) {
 	require.Contains(t, body.Fields, "lat")
 }
 
+func TestMalformedListElementIsNamedWithItsIndex(t *testing.T) {
+	input := JSON{"points": []JSON{{}, {"at": "yesterday"}}}
+
+	body := apitest.New(t).Register().Post("/track/batch", input).RequireError(400, "malformed")
+
+	require.Contains(t, body.Fields, "points.1.at")
+}
+
 func TestOversizedBodyNamesTheLimit(t *testing.T) {
 	body := apitest.New(t).Register().Post("/sites", JSON{"name": strings.Repeat("a", 1<<20)}).RequireError(413, "too_large")
 
