@@ -61,6 +61,7 @@ sql:
           - { column: task_details.state, go_type: daymark/backend/internal/api.TaskState }
           - { column: opportunities.stage, go_type: daymark/backend/internal/api.OpportunityStage }
           - { column: opportunity_summaries.stage, go_type: daymark/backend/internal/api.OpportunityStage }
+          - { column: pipeline_totals.stage, go_type: daymark/backend/internal/api.OpportunityStage }
           - { column: activities.type, go_type: daymark/backend/internal/api.ActivityType }
           - { column: resources.type, go_type: daymark/backend/internal/api.ResourceType }
           - { column: audit_entries.category, go_type: daymark/backend/internal/api.AuditCategory }

@@ -44,7 +44,6 @@ CREATE INDEX requests_claim_idx ON requests (org_id, updated_at, id) WHERE claim
 CREATE INDEX requests_claim_member_idx ON requests (org_id, member_id, updated_at, id) WHERE claim_status IS NOT NULL;
 CREATE INDEX requests_claim_status_idx ON requests (org_id, claim_status, updated_at, id) INCLUDE (total_minor) WHERE claim_status IS NOT NULL;
 CREATE INDEX requests_paid_idx ON requests (org_id, paid_on) INCLUDE (total_minor) WHERE paid_on IS NOT NULL;
-CREATE INDEX requests_cost_idx ON requests (org_id, id) INCLUDE (submitted_at, total_minor) WHERE claim_status IN ('to_pay', 'paid');
 
 -- The distance and rate behind a line. session_id has no foreign key, because a draft may hold an invalid one.
 CREATE TABLE mileage_lines (
@@ -73,10 +72,16 @@ CREATE TABLE claim_targets (
     PRIMARY KEY (org_id, request_id, data_key),
     FOREIGN KEY (org_id, request_id) REFERENCES requests ON DELETE CASCADE
 );
-CREATE INDEX claim_targets_target_idx ON claim_targets (org_id, target_id, data_key, request_id);
 
--- The approved claims of each target. It reads indexes alone.
-CREATE VIEW target_costs AS
-SELECT t.org_id, t.data_key, t.target_id, t.request_id, r.submitted_at, r.total_minor
-FROM claim_targets t
-JOIN requests r ON r.org_id = t.org_id AND r.id = t.request_id AND r.claim_status IN ('to_pay', 'paid');
+-- The approved claims of each target, copied at their final approval. An approved claim cannot be edited or cancelled.
+CREATE TABLE target_costs (
+    org_id       uuid NOT NULL,
+    request_id   uuid NOT NULL,
+    data_key     text NOT NULL,
+    target_id    uuid NOT NULL,
+    submitted_at timestamptz NOT NULL,
+    total_minor  bigint NOT NULL,
+    PRIMARY KEY (org_id, request_id, data_key),
+    FOREIGN KEY (org_id, request_id, data_key) REFERENCES claim_targets
+);
+CREATE INDEX target_costs_target_idx ON target_costs (org_id, target_id, data_key, submitted_at, request_id) INCLUDE (total_minor);

@@ -8,6 +8,7 @@ CREATE TABLE projects (
     thread_id      uuid,
     opportunity_id uuid, -- the origin; opportunities.project_id holds the foreign key
     created_by     uuid NOT NULL,
+    done_count     integer NOT NULL DEFAULT 0, -- written only by update_done_counts
     PRIMARY KEY (org_id, id),
     FOREIGN KEY (org_id, owner_id) REFERENCES members,
     FOREIGN KEY (org_id, thread_id) REFERENCES threads,
@@ -75,11 +76,33 @@ CREATE TABLE tasks (
 );
 CREATE INDEX tasks_assignee_idx ON tasks (org_id, assignee_id, sort_key, id);
 CREATE INDEX tasks_project_idx ON tasks (org_id, project_id, sort_key, id);
-CREATE INDEX tasks_count_idx ON tasks (org_id, project_id, state, due);
+CREATE INDEX tasks_count_idx ON tasks (org_id, project_id, state, due) WHERE state <> 'done';
 CREATE INDEX tasks_done_idx ON tasks (org_id, assignee_id, done_at);
 CREATE INDEX tasks_reminder_idx ON tasks (due) WHERE NOT is_reminded AND state <> 'done';
 CREATE UNIQUE INDEX tasks_request_key ON tasks (org_id, request_id) WHERE request_id IS NOT NULL;
 CREATE INDEX tasks_search_idx ON tasks USING gin (search_text(title || ' ' || description) gin_trgm_ops);
+
+-- Done tasks accumulate for the life of a project, so their count is stored. Open tasks are counted on read.
+CREATE FUNCTION update_done_counts() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    IF TG_OP IN ('UPDATE', 'DELETE') THEN
+        UPDATE projects p SET done_count = p.done_count - done.task_count
+        FROM (SELECT org_id, project_id, count(*) AS task_count FROM old_rows WHERE state = 'done' GROUP BY org_id, project_id) done
+        WHERE p.org_id = done.org_id AND p.id = done.project_id;
+    END IF;
+    IF TG_OP IN ('INSERT', 'UPDATE') THEN
+        UPDATE projects p SET done_count = p.done_count + done.task_count
+        FROM (SELECT org_id, project_id, count(*) AS task_count FROM new_rows WHERE state = 'done' GROUP BY org_id, project_id) done
+        WHERE p.org_id = done.org_id AND p.id = done.project_id;
+    END IF;
+    RETURN NULL;
+END $$;
+CREATE TRIGGER tasks_insert_trigger AFTER INSERT ON tasks
+REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION update_done_counts();
+CREATE TRIGGER tasks_update_trigger AFTER UPDATE ON tasks
+REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION update_done_counts();
+CREATE TRIGGER tasks_delete_trigger AFTER DELETE ON tasks
+REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT EXECUTE FUNCTION update_done_counts();
 
 CREATE TABLE task_comments (
     org_id    uuid NOT NULL,

@@ -80,13 +80,45 @@ CREATE TABLE opportunities (
     FOREIGN KEY (org_id, created_by) REFERENCES members
 );
 CREATE INDEX opportunities_list_idx ON opportunities (org_id, updated_at, id);
-CREATE INDEX opportunities_stage_idx ON opportunities (org_id, stage, updated_at, id) INCLUDE (amount_minor) WHERE NOT archived;
+CREATE INDEX opportunities_stage_idx ON opportunities (org_id, stage, updated_at, id) WHERE NOT archived;
 CREATE INDEX opportunities_search_idx ON opportunities USING gin (search_title gin_trgm_ops);
 CREATE INDEX opportunities_customer_idx ON opportunities (org_id, customer_id);
 CREATE INDEX opportunities_owner_idx ON opportunities (org_id, owner_id, closed_at);
 CREATE INDEX opportunities_follow_up_idx ON opportunities (org_id, owner_id, follow_up_date) WHERE follow_up_date IS NOT NULL;
 CREATE INDEX opportunities_reminder_idx ON opportunities (follow_up_date) WHERE follow_up_date IS NOT NULL AND NOT is_reminded;
 CREATE UNIQUE INDEX opportunities_project_key ON opportunities (org_id, project_id) WHERE project_id IS NOT NULL;
+
+-- The sums of each organisation's opportunities, without those of archived customers. Only the triggers below write it.
+CREATE TABLE pipeline_totals (
+    org_id            uuid NOT NULL REFERENCES organisations,
+    stage             text NOT NULL,
+    opportunity_count integer NOT NULL,
+    total_minor       bigint NOT NULL,
+    PRIMARY KEY (org_id, stage)
+);
+
+-- It locks only the totals that change, in key order, so that opposite stage changes cannot deadlock.
+CREATE FUNCTION update_pipeline_totals() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+    changes pipeline_totals[] := ARRAY(SELECT (org_id, stage, 1, amount_minor)::pipeline_totals FROM new_rows WHERE NOT archived);
+BEGIN
+    IF TG_OP = 'UPDATE' THEN
+        changes := changes || ARRAY(SELECT (org_id, stage, -1, -amount_minor)::pipeline_totals FROM old_rows WHERE NOT archived);
+    END IF;
+    INSERT INTO pipeline_totals AS t
+    SELECT org_id, stage, sum(opportunity_count), sum(total_minor) FROM unnest(changes)
+    GROUP BY org_id, stage
+    HAVING sum(opportunity_count) <> 0 OR sum(total_minor) <> 0
+    ORDER BY org_id, stage
+    ON CONFLICT (org_id, stage) DO UPDATE
+    SET opportunity_count = t.opportunity_count + excluded.opportunity_count, total_minor = t.total_minor + excluded.total_minor;
+    RETURN NULL;
+END $$;
+-- An opportunity is deleted only with its organisation, so no trigger handles DELETE.
+CREATE TRIGGER opportunities_insert_trigger AFTER INSERT ON opportunities
+REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION update_pipeline_totals();
+CREATE TRIGGER opportunities_update_trigger AFTER UPDATE ON opportunities
+REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION update_pipeline_totals();
 
 -- The opportunities that a caller may open: those whose owner, or a member of whose customer, is in the caller's scope.
 CREATE FUNCTION list_visible_opportunities(caller_org_id uuid, caller_scope_id uuid) RETURNS SETOF opportunities

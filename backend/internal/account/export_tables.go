@@ -34,7 +34,7 @@ var filteredTables = map[string]string{
 	"files":         "SELECT to_jsonb(t) - 'storage_id' FROM files t WHERE org_id = @org_id AND id = ANY (@file_ids)",
 	"track_points":  "SELECT to_jsonb(t) FROM track_points t WHERE org_id = @org_id AND at >= @location_cutoff",
 	// last_fix copies a point, which may have expired.
-	"track_sessions": "SELECT to_jsonb(t) - 'last_fix' - 'last_fix_at' FROM track_sessions t WHERE org_id = @org_id",
+	"track_sessions": "SELECT to_jsonb(t) - 'last_fix' - 'last_fix_at' - 'upload_count' - 'processed_upload_count' FROM track_sessions t WHERE org_id = @org_id",
 	"visits": `SELECT to_jsonb(t) || CASE WHEN arrived_at < @location_cutoff THEN '{"lat": null, "lng": null}'::jsonb ELSE '{}' END
 		FROM visits t WHERE org_id = @org_id`,
 	"threads":        "SELECT to_jsonb(t) FROM threads t WHERE org_id = @org_id AND id IN " + ownThreadIDs,
@@ -44,8 +44,10 @@ var filteredTables = map[string]string{
 	"notifications": "SELECT to_jsonb(t) FROM notifications t WHERE org_id = @org_id AND member_id = @member_id",
 }
 
-// ExcludedTables are the tenant tables that no export holds: credentials, and the state of jobs.
-var ExcludedTables = []string{"auth_sessions", "reset_codes", "devices", "pending_pushes", "schedule_changes", "shift_reminders"}
+// ExcludedTables are the tenant tables that no export holds: credentials, the state of jobs, and what is derived from exported rows.
+var ExcludedTables = []string{
+	"auth_sessions", "reset_codes", "devices", "pending_pushes", "schedule_changes", "shift_reminders", "pipeline_totals", "target_costs",
+}
 
 func listExportQueries() map[string]string {
 	queries := maps.Clone(filteredTables)

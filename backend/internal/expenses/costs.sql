@@ -7,6 +7,13 @@ INSERT INTO claim_targets (org_id, request_id, data_key, target_id, name) VALUES
 -- name: ListClaimTargets :many
 SELECT * FROM claim_targets WHERE org_id = $1 AND request_id = $2;
 
+-- name: CreateTargetCosts :exec
+INSERT INTO target_costs (org_id, request_id, data_key, target_id, submitted_at, total_minor)
+SELECT t.org_id, t.request_id, t.data_key, t.target_id, r.submitted_at, r.total_minor
+FROM claim_targets t
+JOIN requests r ON r.org_id = t.org_id AND r.id = t.request_id
+WHERE t.org_id = $1 AND t.request_id = $2;
+
 -- name: ListCosts :many
 SELECT r.id, r.title, r.total_minor, r.submitted_at, r.paid_on, m.name AS member_name,
        (@scope_id::uuid = ANY (m.scope_ids)

@@ -29,6 +29,9 @@ func (s *Service) NewClaimKind() workflow.Kind {
 			return tx.ReleaseMileageLines(ctx, claim.OrgID, claim.ID)
 		},
 		OnApprove: func(ctx context.Context, tx *postgres.Tx, _ organisation.Caller, claim workflow.Request) error {
+			if err := tx.CreateTargetCosts(ctx, claim.OrgID, claim.ID); err != nil {
+				return err
+			}
 			return s.publishToFinance(ctx, tx, claim.OrgID)
 		},
 		AddDetail: addClaimDetail,

@@ -30,11 +30,11 @@ WHERE p.org_id = @org_id AND p.id = ANY ((SELECT @project_ids::uuid[])::uuid[])
   AND EXISTS (SELECT FROM project_scopes v WHERE v.org_id = p.org_id AND v.project_id = p.id AND @scope_id::uuid = ANY (v.scope_ids));
 
 -- name: CountProjectTasks :many
--- Each count is one range of tasks_count_idx.
+-- Each count of open tasks is one range of tasks_count_idx.
 SELECT p.id,
        (SELECT count(*) FROM tasks t WHERE t.org_id = p.org_id AND t.project_id = p.id AND t.state = 'todo')::integer AS todo_count,
        (SELECT count(*) FROM tasks t WHERE t.org_id = p.org_id AND t.project_id = p.id AND t.state = 'doing')::integer AS doing_count,
-       (SELECT count(*) FROM tasks t WHERE t.org_id = p.org_id AND t.project_id = p.id AND t.state = 'done')::integer AS done_count,
+       p.done_count,
        (SELECT count(*) FROM tasks t
         WHERE t.org_id = p.org_id AND t.project_id = p.id AND t.state IN ('todo', 'doing') AND t.due < @today::date)::integer AS overdue_count
 FROM projects p

@@ -62,6 +62,23 @@ func TestProjectCountsItsTasks(t *testing.T) {
 	require.Equal(t, []int{1, 1, 1, 1}, []int{actual.TodoCount, actual.DoingCount, actual.DoneCount, actual.OverdueCount})
 }
 
+func TestDoneCountFollowsEachChangeOfATask(t *testing.T) {
+	admin := apitest.New(t).Register()
+	project := admin.CreateProject()
+	path := buildTaskPath(admin.CreateTask(JSON{"project_id": project.ID}))
+	getDoneCount := func() int { return apitest.Decode[api.Project](admin.Get(buildProjectPath(project))).DoneCount }
+
+	for _, step := range []struct {
+		patch         JSON
+		expectedCount int
+	}{{JSON{"state": "done"}, 1}, {JSON{"title": "Other"}, 1}, {JSON{"state": "doing"}, 0}, {JSON{"state": "done"}, 1}} {
+		admin.Patch(path, step.patch).RequireSuccess()
+		require.Equal(t, step.expectedCount, getDoneCount(), step.patch)
+	}
+	admin.Delete(path).RequireSuccess()
+	require.Zero(t, getDoneCount())
+}
+
 func TestArchivedProjectIsReadOnly(t *testing.T) {
 	admin := apitest.New(t).Register()
 	project := admin.CreateProject()

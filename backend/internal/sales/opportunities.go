@@ -22,6 +22,8 @@ var pipelineStages = []api.OpportunityStage{
 	api.OpportunityStageLead, api.OpportunityStageQualified, api.OpportunityStageProposal, api.OpportunityStageWon, api.OpportunityStageLost,
 }
 
+type stageSum = db.SumOpportunitiesByStageRow
+
 // ListOpportunities is open to every member, for the opportunities that they see.
 func (s *Service) ListOpportunities(ctx context.Context, request api.ListOpportunitiesRequestObject) (api.ListOpportunitiesResponseObject, error) {
 	caller, params, queries := organisation.GetCaller(ctx), request.Params, s.database.Queries
@@ -56,16 +58,24 @@ func (s *Service) GetOpportunity(ctx context.Context, request api.GetOpportunity
 // GetPipeline is open to every member, for the opportunities that they see.
 func (s *Service) GetPipeline(ctx context.Context, request api.GetPipelineRequestObject) (api.GetPipelineResponseObject, error) {
 	caller := organisation.GetCaller(ctx)
-	ownerID := getOwnerFilter(caller, request.Params.MemberID, request.Params.MineOnly)
-	rows, err := s.database.SumOpportunitiesByStage(ctx, caller.OrgID, caller.ScopeID(), ownerID)
+	rows, err := sumStages(ctx, s.database.Queries, caller, getOwnerFilter(caller, request.Params.MemberID, request.Params.MineOnly))
 	totals := page.Map(pipelineStages, func(stage api.OpportunityStage) api.StageTotal {
 		total := api.StageTotal{Stage: stage}
-		if index := slices.IndexFunc(rows, func(row db.SumOpportunitiesByStageRow) bool { return row.Stage == stage }); index >= 0 {
+		if index := slices.IndexFunc(rows, func(row stageSum) bool { return row.Stage == stage }); index >= 0 {
 			total.OpportunityCount, total.TotalMinor = rows[index].OpportunityCount, rows[index].TotalMinor
 		}
 		return total
 	})
 	return api.GetPipeline200JSONResponse{Stages: totals}, err
+}
+
+// sumStages reads the stored totals when it selects every opportunity of the organisation.
+func sumStages(ctx context.Context, queries *db.Queries, caller organisation.Caller, ownerID *uuid.UUID) ([]stageSum, error) {
+	if !caller.IsAdmin() || ownerID != nil {
+		return queries.SumOpportunitiesByStage(ctx, caller.OrgID, caller.ScopeID(), ownerID)
+	}
+	rows, err := queries.ListPipelineTotals(ctx, caller.OrgID)
+	return page.Map(rows, func(row db.ListPipelineTotalsRow) stageSum { return stageSum(row) }), err
 }
 
 // ListDueFollowUps returns the caller's opportunities whose follow-up date is today or earlier, oldest first.

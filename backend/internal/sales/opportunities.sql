@@ -13,6 +13,9 @@ WHERE s.org_id = @org_id AND s.id = ANY (ARRAY(
 ))
 ORDER BY s.updated_at DESC, s.id DESC;
 
+-- name: ListPipelineTotals :many
+SELECT stage, opportunity_count, total_minor FROM pipeline_totals WHERE org_id = @org_id;
+
 -- name: SumOpportunitiesByStage :many
 SELECT /* custom_plan */ o.stage, count(*)::integer AS opportunity_count, sum(o.amount_minor)::bigint AS total_minor
 FROM list_visible_opportunities(@org_id, @scope_id::uuid) o

@@ -143,6 +143,18 @@ func TestApprovedClaimIsACostOfItsProject(t *testing.T) {
 	team.Colleague.Get(path).RequireStatus(http.StatusForbidden)
 }
 
+func TestUnapprovedClaimIsNoCost(t *testing.T) {
+	team := apitest.New(t).NewTeam()
+	project := team.Worker.CreateProject()
+	items, data := []JSON{{"category": "Meals", "amount_minor": 1250, "date": "2027-03-01"}}, JSON{"project_id": project.ID}
+	postClaim(team.Worker, data, items).RequireSuccess()
+	team.Manager.Act(apitest.Decode[api.Request](postClaim(team.Worker, data, items)), api.ApprovalActionTypeReject).RequireSuccess()
+
+	costs := apitest.Decode[api.CostPage](team.Worker.Get("/projects/" + project.ID.String() + "/costs"))
+
+	require.Equal(t, api.CostPage{Items: []api.Cost{}}, costs)
+}
+
 func TestOpportunitiesAreFilteredByOwner(t *testing.T) {
 	team := apitest.New(t).NewTeam()
 	expected := addOpportunity(team.Worker, addCustomer(team.Worker, "Harbour"))
