@@ -113,4 +113,6 @@ SELECT r.org_id, r.id AS request_id, r.member_id, m.name AS member_name, m.manag
 FROM requests r
 JOIN members m ON m.org_id = r.org_id AND m.id = r.member_id
 WHERE r.kind = 'leave' AND r.state IN ('pending', 'approved') AND m.active;
-CREATE INDEX requests_absence_idx ON requests (org_id, end_date) WHERE kind = 'leave' AND state IN ('pending', 'approved');
+-- The second column is the whole weeks from start to end, which bounds how early leave that reaches a date can have started.
+CREATE INDEX requests_absence_idx ON requests (org_id, ((end_date - start_date) / 7), start_date, id, end_date)
+WHERE kind = 'leave' AND state IN ('pending', 'approved');

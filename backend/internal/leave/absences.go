@@ -26,10 +26,18 @@ func (s *Service) ListAbsences(ctx context.Context, request api.ListAbsencesRequ
 		return nil, err
 	}
 	scopeID := caller.ScopeIDWith(api.PermissionHr)
-	rows, err := s.database.ListAbsences(ctx, db.ListAbsencesParams{
-		OrgID: caller.OrgID, ScopeID: scopeID, CallerID: caller.MemberID, FromDate: dates.From, ToDate: dates.To,
-		AfterDate: after.Key, AfterID: after.ID, RowLimit: after.RowLimit(),
-	})
+	var rows []db.Absence
+	if scopeID == caller.OrgID {
+		rows, err = s.database.ListOrganisationAbsences(ctx, db.ListOrganisationAbsencesParams{
+			OrgID: caller.OrgID, MaxDayCount: calendar.MaxRangeDays, FromDate: dates.From, ToDate: dates.To,
+			AfterDate: after.Key, AfterID: after.ID, RowLimit: after.RowLimit(),
+		})
+	} else {
+		rows, err = s.database.ListTeamAbsences(ctx, db.ListTeamAbsencesParams{
+			OrgID: caller.OrgID, ScopeID: scopeID, CallerID: caller.MemberID, FromDate: dates.From, ToDate: dates.To,
+			AfterDate: after.Key, AfterID: after.ID, RowLimit: after.RowLimit(),
+		})
+	}
 	if err != nil {
 		return nil, err
 	}

@@ -138,16 +138,35 @@ WHERE e.org_id = @org_id AND e.member_id = @member_id AND e.leave_type_id = @lea
 ORDER BY e.sequence_number DESC
 LIMIT @row_limit::integer;
 
--- name: ListAbsences :many
+-- name: ListOrganisationAbsences :many
+-- It merges one page for each length in requests_absence_idx, so it reads no leave that ended over a week before from_date.
+SELECT a.* FROM absences a
+WHERE a.org_id = @org_id AND a.request_id = ANY (ARRAY(
+    SELECT candidate.request_id
+    FROM generate_series(0, sqlc.arg(max_day_count)::integer / 7) AS lengths (week_count)
+    CROSS JOIN LATERAL (
+        SELECT c.request_id, c.start_date FROM absences c
+        WHERE c.org_id = @org_id AND (c.end_date - c.start_date) / 7 = lengths.week_count
+          AND c.end_date >= @from_date::date AND c.start_date <= @to_date::date
+          AND (c.start_date, c.request_id) > (greatest(sqlc.arg(after_date)::date, sqlc.arg(from_date)::date - 7 * (lengths.week_count + 1)), @after_id::uuid)
+        ORDER BY c.start_date, c.request_id
+        LIMIT @row_limit::integer
+    ) candidate
+    ORDER BY candidate.start_date, candidate.request_id
+    LIMIT @row_limit::integer
+))
+ORDER BY a.start_date, a.request_id;
+
+-- name: ListTeamAbsences :many
 -- The array holds the leave of the caller's scope and colleagues. Outside the scope, only approved leave shows.
 SELECT /* custom_plan */ a.* FROM absences a
 WHERE a.org_id = @org_id AND a.end_date >= @from_date::date AND a.start_date <= @to_date::date
-  AND (@scope_id::uuid = @org_id::uuid OR a.request_id = ANY (ARRAY(
+  AND a.request_id = ANY (ARRAY(
       SELECT h.request_id FROM leave_half_days h
       WHERE h.org_id = @org_id AND h.date BETWEEN @from_date::date AND @to_date::date AND h.member_id = ANY (ARRAY(
           SELECT m.id FROM members m
           WHERE m.org_id = @org_id AND (m.scope_ids @> ARRAY[@scope_id::uuid]
-              OR m.manager_id = (SELECT caller.manager_id FROM members caller WHERE caller.org_id = @org_id AND caller.id = @caller_id)))))))
+              OR m.manager_id = (SELECT caller.manager_id FROM members caller WHERE caller.org_id = @org_id AND caller.id = @caller_id))))))
   AND (@scope_id::uuid = ANY (a.scope_ids) OR NOT a.is_pending)
   AND (a.start_date, a.request_id) > (@after_date::date, @after_id::uuid)
 ORDER BY a.start_date, a.request_id
