@@ -91,6 +91,8 @@ CREATE TABLE track_sessions (
     -- A copy of the latest point while the session runs, which saves Team Map an index page for each member.
     last_fix_at     timestamptz,
     last_fix        double precision[], -- lat, lng and accuracy_m
+    upload_count    integer NOT NULL DEFAULT 0, -- in no index, so that an upload's update stays heap-only
+    processed_upload_count integer NOT NULL DEFAULT 0, -- the uploads that the stored visits of a running session include
     PRIMARY KEY (org_id, id),
     FOREIGN KEY (org_id, id) REFERENCES clock_records,
     FOREIGN KEY (org_id, member_id) REFERENCES members

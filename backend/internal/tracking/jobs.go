@@ -3,11 +3,15 @@ package tracking
 import (
 	"context"
 	"errors"
+	"slices"
 
+	"github.com/google/uuid"
+
+	"daymark/backend/internal/db"
 	"daymark/backend/internal/platform/postgres"
 )
 
-// jobBatchSize is the number of sessions that one transaction of a job locks.
+// jobBatchSize is the number of sessions that a job locks or reads at once.
 const jobBatchSize = 100
 
 // EndOverdueSessions ends the sessions that have reached 14 hours, and stores their distance.
@@ -46,22 +50,53 @@ func (s *Service) DeleteExpiredPoints(ctx context.Context) error {
 }
 
 // StoreRunningVisits brings the visits of running sessions up to date, for Team Map, customers and note prompts.
+// It skips a session that has had no upload since its visits were stored.
 func (s *Service) StoreRunningVisits(ctx context.Context) error {
-	sessions, err := s.database.ListRunningTrackSessions(ctx)
+	sessions, err := s.database.ListSessionsWithUnprocessedUploads(ctx)
 	if err != nil {
 		return err
 	}
 	var failures []error
-	for _, session := range sessions {
-		points, err := loadPoints(ctx, s.database.Queries, session, getDeadline(session))
-		if err != nil {
-			return err
-		}
-		detected, err := detectSessionVisits(ctx, s.database.Queries, session, points)
-		if err != nil {
-			return err
-		}
-		failures = append(failures, s.refreshVisits(ctx, session, detected))
+	for batch := range slices.Chunk(sessions, jobBatchSize) {
+		failures = append(failures, s.processUploads(ctx, batch))
 	}
 	return errors.Join(failures...)
+}
+
+// processUploads stores the visits of sessions. It records the upload count that was read before the points,
+// so the next run repeats a session that failed or that received an upload in the meantime.
+func (s *Service) processUploads(ctx context.Context, sessions []db.TrackSession) error {
+	detected, err := detectRunningVisits(ctx, s.database.Queries, sessions)
+	if err != nil {
+		return err
+	}
+	var orgIDs, sessionIDs []uuid.UUID
+	var uploadCounts []int
+	var failures []error
+	for index, session := range sessions {
+		if err := s.refreshVisits(ctx, session, detected[index]); err != nil {
+			failures = append(failures, err)
+			continue
+		}
+		orgIDs, sessionIDs = append(orgIDs, session.OrgID), append(sessionIDs, session.ID)
+		uploadCounts = append(uploadCounts, session.UploadCount)
+	}
+	failures = append(failures, s.database.SetProcessedUploadCounts(ctx, orgIDs, sessionIDs, uploadCounts))
+	return errors.Join(failures...)
+}
+
+// detectRunningVisits returns the visits of each of sessions, in two round trips.
+func detectRunningVisits(ctx context.Context, queries *db.Queries, sessions []db.TrackSession) ([][]db.Visit, error) {
+	detected, steps := make([][]db.Visit, len(sessions)), make([]postgres.Step, len(sessions))
+	for index, session := range sessions {
+		steps[index] = func(queries *db.Queries) error {
+			points, err := loadPoints(ctx, queries, session, getDeadline(session))
+			if err != nil {
+				return err
+			}
+			detected[index], err = detectSessionVisits(ctx, queries, session, points)
+			return err
+		}
+	}
+	return detected, postgres.RunPipelined(ctx, queries, steps...)
 }

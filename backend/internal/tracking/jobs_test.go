@@ -8,6 +8,8 @@ import (
 
 	"daymark/backend/internal/api"
 	"daymark/backend/internal/apitest"
+	"daymark/backend/internal/db"
+	"daymark/backend/internal/platform/page"
 )
 
 const retentionDuration = 90 * 24 * time.Hour
@@ -82,4 +84,39 @@ func TestRetentionContinuesPastOneBatch(t *testing.T) {
 	env.RunScheduledJob("delete_expired_track_points")
 
 	require.Zero(t, countStoredPoints(t, worker))
+}
+
+// startStop stores the visits of a session that stands still from 10:00 to 10:30.
+func startStop(env *apitest.Env) duty {
+	duty := startDuty(env)
+	duty.upload(buildPoint(getTime(1, 10, 0), 0), buildPoint(getTime(1, 10, 30), 0))
+	env.RunScheduledJob("store_running_visits")
+	return duty
+}
+
+// listStoredArrivals reads the table, because reading a route also stores its visits.
+func (d duty) listStoredArrivals(t *testing.T) []time.Time {
+	visits, err := d.env.Database.ListStoredVisits(t.Context(), d.Worker.OrgID, d.sessionID)
+	require.NoError(t, err)
+	return page.Map(visits, func(visit db.Visit) time.Time { return visit.ArrivedAt })
+}
+
+func TestVisitJobSkipsASessionWithoutNewPoints(t *testing.T) {
+	duty := startStop(apitest.NewIsolated(t))
+	deleted, err := duty.env.Database.Pool.Exec(t.Context(), "DELETE FROM visits")
+	require.NoError(t, err)
+	require.EqualValues(t, 1, deleted.RowsAffected())
+
+	duty.env.RunScheduledJob("store_running_visits")
+
+	require.Empty(t, duty.listStoredArrivals(t))
+}
+
+func TestVisitJobIncludesAPointOlderThanTheLastFix(t *testing.T) {
+	duty := startStop(apitest.NewIsolated(t))
+	duty.upload(buildPoint(getTime(1, 9, 45), 0))
+
+	duty.env.RunScheduledJob("store_running_visits")
+
+	require.Equal(t, []time.Time{getTime(1, 9, 45)}, duty.listStoredArrivals(t))
 }

@@ -45,7 +45,8 @@ LIMIT 1;
 -- Returns no row, and stores nothing, when the session's end is no longer the one that the points were filtered by.
 WITH session AS (
     UPDATE track_sessions s
-    SET last_fix_at = greatest(s.last_fix_at, sqlc.narg(last_fix_at)::timestamptz),
+    SET upload_count = s.upload_count + 1,
+        last_fix_at = greatest(s.last_fix_at, sqlc.narg(last_fix_at)::timestamptz),
         last_fix = CASE WHEN sqlc.narg(last_fix_at)::timestamptz > coalesce(s.last_fix_at, '-infinity') THEN @last_fix::float8[] ELSE s.last_fix END
     WHERE s.org_id = @org_id AND s.id = @session_id AND s.ended_at IS NOT DISTINCT FROM sqlc.narg(ended_at)::timestamptz
     RETURNING s.org_id, s.member_id, s.id

@@ -8,8 +8,20 @@ SELECT c.id, true, c.lat, c.lng, c.radius_m FROM customers c
 WHERE c.org_id = @org_id AND NOT c.archived
   AND c.lat BETWEEN @min_lat::float8 AND @max_lat::float8 AND c.lng BETWEEN @min_lng::float8 AND @max_lng::float8;
 
--- name: ListRunningTrackSessions :many
-SELECT * FROM track_sessions WHERE ended_at IS NULL;
+-- name: ListSessionsWithUnprocessedUploads :many
+SELECT * FROM track_sessions WHERE ended_at IS NULL AND upload_count > processed_upload_count;
+
+-- name: SetProcessedUploadCounts :exec
+-- It skips a locked session, so that it never waits while it holds the locks of the others.
+WITH processed AS (
+    SELECT t.org_id, t.id, counts.upload_count
+    FROM (SELECT unnest(@org_ids::uuid[]) AS org_id, unnest(@ids::uuid[]) AS id, unnest(@upload_counts::integer[]) AS upload_count) counts
+    JOIN track_sessions t ON t.org_id = counts.org_id AND t.id = counts.id
+    FOR NO KEY UPDATE OF t SKIP LOCKED
+)
+UPDATE track_sessions s SET processed_upload_count = processed.upload_count
+FROM processed
+WHERE s.org_id = processed.org_id AND s.id = processed.id;
 
 -- name: ListStoredVisits :many
 SELECT * FROM visits WHERE org_id = @org_id AND session_id = @session_id ORDER BY arrived_at, id;
