@@ -15,6 +15,7 @@ import {
   renderTab,
 } from '../../../tests/support';
 import { FIELD_TYPES } from './form/fieldTypes';
+import { getEditParams } from './form/storedRequestParams';
 import { RequestsScreen } from './RequestsScreen';
 import { workflowScreens } from './routes';
 
@@ -130,9 +131,22 @@ test('a returned request can be edited after its form is archived', async () => 
   const request = buildRequest({ template_id: template.id, state: 'returned', detail });
   server.database.requests.push(request);
 
-  await renderScreen(workflowScreens, 'RequestForm', { server, params: { requestId: request.id } });
+  await renderScreen(workflowScreens, 'RequestForm', { server, params: getEditParams(request) });
 
   expect(await screen.findByDisplayValue('Drill')).toBeOnTheScreen();
+});
+
+test.each([
+  ['leave', '/leave/types', {}],
+  ['overtime', '/attendance', { month: '2026-11' }],
+] as const)('a %s draft requests %s before it has loaded', async (kind, path, query) => {
+  const { server, template } = createServer();
+  server.hang('get', '/requests/{id}');
+  const draft = buildRequest({ template_id: template.id, kind, start_date: '2026-11-30' });
+
+  await renderScreen(workflowScreens, 'RequestForm', { server, params: getEditParams(draft) });
+
+  await waitFor(() => expect(server.getRequests('get', path)).toMatchObject([{ query }]));
 });
 
 test('typing in a field renders no other field', async () => {

@@ -54,6 +54,7 @@ function NewRequestForm({
 
 /** Fills in a new request, a draft or a returned request. A kind with several forms asks which. */
 export function RequestFormScreen({ route: { params } }: ScreenProps<'RequestForm'>) {
-  if (params.requestId) return <StoredRequestForm key={params.requestId} id={params.requestId} />;
+  const { storedRequest } = params;
+  if (storedRequest) return <StoredRequestForm key={storedRequest.id} {...storedRequest} />;
   return <NewRequestForm key={params.templateId ?? params.kind} {...params} />;
 }

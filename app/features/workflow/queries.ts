@@ -35,10 +35,9 @@ export function useFormTemplates() {
 }
 
 /** One form, archived or not. */
-export function useFormTemplate(id: string, { enabled = true } = {}) {
+export function useFormTemplate(id: string) {
   const api = useApi();
   return useQuery({
-    enabled,
     queryKey: ['form-template', id],
     queryFn: () => api.get('/form-templates/{id}', { path: { id } }),
   });

@@ -1,5 +1,6 @@
 import type { ExpenseItemInput, RequestKind } from '../../api/schema';
 import type { Screens } from '../../navigation/types';
+import type { StoredRequestParams } from './form/storedRequestParams';
 import type { RequestData } from './kindDefinition';
 import { NewRequestScreen } from './NewRequestScreen';
 import { RequestDetailScreen } from './RequestDetailScreen';
@@ -7,11 +8,11 @@ import { RequestFormScreen } from './RequestFormScreen';
 
 export type WorkflowParams = {
   NewRequest: undefined;
-  /** Takes one of `templateId`, `kind` and `requestId`, which names a draft or a returned request. */
+  /** Takes one of `templateId`, `kind` and `storedRequest`. */
   RequestForm: {
     templateId?: string;
     kind?: RequestKind;
-    requestId?: string;
+    storedRequest?: StoredRequestParams;
     initialData?: RequestData;
     initialItems?: ExpenseItemInput[];
     /** The names of the ids in `initialData`. */

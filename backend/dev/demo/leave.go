@@ -50,6 +50,12 @@ func planLeave(s *seeder) {
 			s.absences[memberDate{member, formatDate(startDate.AddDate(0, 0, dayIndex))}] = leave.action == api.ApprovalActionTypeApprove
 		}
 	}
+	manager := s.findMember(fieldManagerName)
+	draftDate := formatDate(manager.findWorkday(s.getDate(40), 1))
+	s.planRequest(request{
+		member: manager, kind: api.RequestKindLeave, at: s.getTime(-1, 17), isDraft: true,
+		data: object{"start_date": draftDate, "end_date": draftDate},
+	})
 }
 
 // planHolidays adds the English bank holidays that do not depend on Easter, for two years.

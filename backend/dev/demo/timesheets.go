@@ -48,4 +48,9 @@ func planOvertime(s *seeder) {
 	engineer := s.findMember(fieldEngineerName)
 	claim(engineer, -15, 90, "Boiler call-out at Larkfield Care Home.", approveBy(engineer.manager, "Thanks for staying on."))
 	claim(s.findMember("Callum Fraser"), -2, 60, "Waited for the lift engineer at Canalside Apartments.")
+	manager := s.findMember(fieldManagerName)
+	s.planRequest(request{
+		member: manager, kind: api.RequestKindOvertime, at: s.getTime(-1, 18), isDraft: true,
+		data: object{"date": formatDate(manager.findWorkday(s.getDate(-15), -1)), "reason": "Covered the evening call-outs."},
+	})
 }

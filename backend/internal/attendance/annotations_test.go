@@ -4,6 +4,7 @@ import (
 	"net/http"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"daymark/backend/internal/api"
@@ -93,4 +94,13 @@ func TestOvertimeMinutesAreAWholeNumberWithinADay(t *testing.T) {
 	for _, minutes := range []any{nil, 0, 1.5, 1441, "90"} {
 		admin.Submit(api.RequestKindOvertime, JSON{"date": "2027-03-01", "minutes": minutes}).RequireFieldError("data.minutes")
 	}
+}
+
+func TestOvertimeDraftWithoutMinutesHasItsDate(t *testing.T) {
+	admin := apitest.New(t).Register()
+	input := JSON{"template_id": admin.FindForm(api.RequestKindOvertime).ID, "data": JSON{"date": "2027-03-01"}}
+
+	draft := apitest.Decode[api.Request](admin.Put("/requests/"+uuid.NewString()+"/draft", input))
+
+	require.Equal(t, "2027-03-01", draft.StartDate.String())
 }

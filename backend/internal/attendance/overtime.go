@@ -36,8 +36,12 @@ func evaluateOvertime(ctx context.Context, queries *db.Queries, content workflow
 	values.Require(dateKey, minutesKey)
 	values.GetText(reasonKey, workflow.MaxNoteLength)
 	date, minutes := values.GetDate(dateKey), values.GetInteger(minutesKey, 1, maxOvertimeMin)
-	if date == nil || minutes == nil {
+	if date == nil {
 		return workflow.Evaluation{}, nil
+	}
+	dates := calendar.NewDayRange(*date)
+	if minutes == nil {
+		return workflow.Evaluation{Dates: &dates}, nil
 	}
 	isRequested, err := queries.HasOvertimeDay(ctx, submitter.OrgID, submitter.MemberID, *date)
 	if isRequested {
@@ -45,7 +49,7 @@ func evaluateOvertime(ctx context.Context, queries *db.Queries, content workflow
 	}
 	return workflow.Evaluation{
 		Title: "Overtime, " + formatMinutes(*minutes),
-		Dates: new(calendar.NewDayRange(*date)),
+		Dates: &dates,
 		OnSubmit: func(ctx context.Context, tx *postgres.Tx, _ organisation.Caller, request workflow.Request) error {
 			return tx.InsertOvertimeDay(ctx, db.InsertOvertimeDayParams{
 				OrgID: request.OrgID, MemberID: request.MemberID, RequestID: request.ID, Date: *date, Minutes: *minutes,

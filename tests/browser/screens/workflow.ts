@@ -49,6 +49,20 @@ export const screens: ScreenDefinition[] = [
     text: /Goes to/,
   },
   {
+    name: 'leave-draft',
+    login: 'manager',
+    route: 'Requests',
+    steps: (page) => openRequest(page, /Mine/, /Annual leave.*Draft/),
+    text: 'Balance after',
+  },
+  {
+    name: 'overtime-draft',
+    login: 'manager',
+    route: 'Requests',
+    steps: (page) => openRequest(page, /Mine/, /Overtime.*Draft/),
+    text: 'The clock records show',
+  },
+  {
     name: 'request-detail',
     login: 'field',
     route: 'Requests',

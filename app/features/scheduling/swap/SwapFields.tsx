@@ -74,14 +74,21 @@ function ColleagueShiftField({
   colleagueId,
   ownShifts,
   ...field
-}: DatedFieldProps & { colleagueId: string; ownShifts: Shift[] }) {
+}: DatedFieldProps & { colleagueId: string; ownShifts: Shift[]; valueLabel?: string }) {
   const format = useFormat();
+  const [hasOpened, setHasOpened] = useState(false);
   const weekStart = getWeekStart(date);
-  const sameWeek = useColleagueSchedule({ week_start: weekStart, member_id: colleagueId });
-  const nextWeek = useColleagueSchedule({
-    week_start: addDaysToDate(weekStart, DAYS_PER_WEEK),
-    member_id: colleagueId,
-  });
+  const sameWeek = useColleagueSchedule(
+    { week_start: weekStart, member_id: colleagueId },
+    { enabled: hasOpened },
+  );
+  const nextWeek = useColleagueSchedule(
+    {
+      week_start: addDaysToDate(weekStart, DAYS_PER_WEEK),
+      member_id: colleagueId,
+    },
+    { enabled: hasOpened },
+  );
   const busyDates = ownShifts.map((shift) => shift.date).filter((ownDate) => ownDate !== date);
   const shifts = [sameWeek, nextWeek]
     .flatMap(({ data }) => data?.items[0]?.shifts ?? [])
@@ -96,6 +103,7 @@ function ColleagueShiftField({
         ...toShiftOptions(shifts, format),
       ]}
       query={{ ...sameWeek, data: sameWeek.data?.items }}
+      onOpen={() => setHasOpened(true)}
     />
   );
 }
@@ -125,6 +133,7 @@ export function SwapFields({ bindText, updateData, preview }: KindFormProps) {
     );
   }
   const shift = ownShifts.find(({ id }) => id === shiftField.value);
+  const colleagueShift = preview?.swap?.colleague_shift;
   const isShiftGone = shiftField.value !== '' && !shift;
 
   return (
@@ -152,6 +161,7 @@ export function SwapFields({ bindText, updateData, preview }: KindFormProps) {
           date={shift.date}
           colleagueId={colleagueField.value}
           ownShifts={ownShifts}
+          valueLabel={colleagueShift && getShiftTitle(colleagueShift)}
         />
       )}
       {/* Leave and short rest already show as field errors. */}

@@ -6,6 +6,7 @@ import { useMember } from '../../../hooks';
 import type { StatusStyle } from '../../../theme';
 import { getFormIcon } from '../describeForm';
 import { describeRequest, getRequestStatus } from '../describeRequest';
+import { getEditParams } from '../form/storedRequestParams';
 import { AmountStatus } from './AmountStatus';
 
 interface RequestRowProps extends Partial<ListRowProps> {
@@ -24,7 +25,7 @@ export function RequestRow({
   const member = useMember();
 
   function openRequest() {
-    if (request.state === 'draft') navigation.navigate('RequestForm', { requestId: request.id });
+    if (request.state === 'draft') navigation.navigate('RequestForm', getEditParams(request));
     else navigation.navigate('RequestDetail', { id: request.id });
   }
 

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { RequestOperation } from '../../../api/schema';
 import { Button, Text } from '../../../components';
 import { useApi, useIsOffline, useMember } from '../../../hooks';
+import { getEditParams } from '../form/storedRequestParams';
 import type { KindDetailProps } from '../kindDefinition';
 import { KINDS } from '../kinds';
 import { useRequestAction } from '../useRequestAction';
@@ -88,7 +89,7 @@ export function DetailActions({ request, detail, onAskComment }: DetailActionsPr
       {isAllowed('edit') && (
         <Button
           label={request.state === 'draft' ? 'Edit draft' : 'Edit and resubmit'}
-          onPress={() => navigation.navigate('RequestForm', { requestId: id })}
+          onPress={() => navigation.navigate('RequestForm', getEditParams(request))}
         />
       )}
       {isAllowed('withdraw') && (

@@ -1,26 +1,24 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import type { FormTemplate, Request } from '../../../api/schema';
 import { EmptyState, QueryScreen, Screen } from '../../../components';
-import { useFormTemplate, useFormTemplates, useRequest } from '../queries';
+import { KINDS } from '../kinds';
+import { useFormTemplate, useRequest } from '../queries';
 import { RequestForm } from './RequestForm';
+import type { StoredRequestParams } from './storedRequestParams';
 
 const TITLE = 'Edit request';
 
 interface LoadedRequestFormProps {
   initialRequest: Request;
-  activeTemplates: FormTemplate[];
+  templateQuery: UseQueryResult<FormTemplate>;
 }
 
-function LoadedRequestForm({ initialRequest, activeTemplates }: LoadedRequestFormProps) {
+function LoadedRequestForm({ initialRequest, templateQuery }: LoadedRequestFormProps) {
   // Submitting changes the request while this screen is still closing.
   const [request] = useState(initialRequest);
-  const { detail, template_id } = request;
-  // Held in state, so that the input survives if an admin archives the form meanwhile.
-  const [template, setTemplate] = useState<FormTemplate>();
-  const activeTemplate = activeTemplates.find(({ id }) => id === template_id);
-  if (activeTemplate && activeTemplate !== template) setTemplate(activeTemplate);
-  const archivedQuery = useFormTemplate(template_id, { enabled: !activeTemplate });
+  const { detail } = request;
 
   if (!detail?.allowed_operations.includes('edit')) {
     return (
@@ -35,10 +33,10 @@ function LoadedRequestForm({ initialRequest, activeTemplates }: LoadedRequestFor
   }
   const items = detail.items.map(({ is_duplicate, ...item }) => item);
   return (
-    <QueryScreen title={TITLE} query={{ ...archivedQuery, data: template ?? archivedQuery.data }}>
-      {(loadedTemplate) => (
+    <QueryScreen title={TITLE} query={templateQuery}>
+      {(template) => (
         <RequestForm
-          template={loadedTemplate}
+          template={template}
           request={request}
           initialContent={{ data: detail.data, items }}
           labels={detail.labels}
@@ -48,18 +46,19 @@ function LoadedRequestForm({ initialRequest, activeTemplates }: LoadedRequestFor
   );
 }
 
-/** The form of the draft or returned request with `id`. */
-export function StoredRequestForm({ id }: { id: string }) {
+/** The form of a draft or returned request. */
+export function StoredRequestForm({ id, template_id, kind, start_date }: StoredRequestParams) {
   const query = useRequest(id);
-  const templates = useFormTemplates();
+  const templateQuery = useFormTemplate(template_id);
   // The cached request can be older than the last saved draft.
-  const isLoaded =
-    query.isFetchedAfterMount && (templates.data !== undefined || templates.isFetched);
+  const request = query.isFetchedAfterMount ? query.data : undefined;
+  const { Prefetch } = KINDS[kind];
   return (
-    <QueryScreen title={TITLE} query={{ ...query, data: isLoaded ? query.data : undefined }}>
-      {(request) => (
-        <LoadedRequestForm initialRequest={request} activeTemplates={templates.data ?? []} />
-      )}
-    </QueryScreen>
+    <>
+      {Prefetch && !request && <Prefetch initialData={{ date: start_date }} />}
+      <QueryScreen title={TITLE} query={{ ...query, data: request }}>
+        {(loaded) => <LoadedRequestForm initialRequest={loaded} templateQuery={templateQuery} />}
+      </QueryScreen>
+    </>
   );
 }
