@@ -3726,6 +3726,9 @@ components:
         allowed_operations: { type: array, items: { $ref: '#/components/schemas/RequestOperation' } }
         leave: { $ref: '#/components/schemas/LeaveContext' }
         payment: { $ref: '#/components/schemas/Payment' }
+        route:
+          allOf: [{ $ref: '#/components/schemas/Route' }]
+          description: 'The route of a submitted claim''s first mileage line, for those who may see it. It counts as a view of the route.'
         day:
           allOf: [{ $ref: '#/components/schemas/AttendanceDay' }]
           description: 'The work date of a correction or overtime request, without coordinates.'
@@ -3997,7 +4000,7 @@ components:
         reason: { type: string, description: 'Required when `distance_m` exceeds the recorded distance.' }
     Mileage:
       type: object
-      required: [session_id, distance_m, recorded_distance_m, unit, rate_minor, can_view_route]
+      required: [session_id, distance_m, recorded_distance_m, unit, rate_minor]
       properties:
         session_id: { type: string, format: uuid }
         distance_m: { type: number }
@@ -4005,7 +4008,6 @@ components:
         unit: { $ref: '#/components/schemas/DistanceUnit' }
         rate_minor: { type: number }
         reason: { type: string }
-        can_view_route: { type: boolean }
     MileageQuote:
       type: object
       required: [items, customers]

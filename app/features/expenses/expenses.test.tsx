@@ -4,12 +4,15 @@ import {
   buildFormTemplate,
   buildPage,
   buildRequest,
+  buildRequestDetail,
+  buildRoute,
   createMemoryServer,
   enterText,
   pressButton,
+  pressRadio,
   renderScreen,
 } from '../../../tests/support';
-import type { ExpenseItemInput, RequestPreview } from '../../api/schema';
+import type { ExpenseItemInput, RequestPreview, Route } from '../../api/schema';
 import { workflowScreens } from '../workflow/routes';
 import * as categoryIcons from './categoryIcons';
 import { expensesScreens } from './routes';
@@ -19,6 +22,13 @@ beforeEach(() => jest.useFakeTimers());
 
 const MEALS = { category: 'Meals', amount_minor: 1250, date: '2027-01-20' };
 const TRANSPORT = { category: 'Transport', amount_minor: 725, date: '2027-01-20' };
+const MILEAGE = {
+  session_id: 'session',
+  distance_m: 4000,
+  recorded_distance_m: 4000,
+  unit: 'km' as const,
+  rate_minor: 45,
+};
 
 function buildClaim(id: string, member_name: string, total_minor: number) {
   return buildRequest({ id, member_name, total_minor, kind: 'expense', state: 'approved' });
@@ -135,15 +145,7 @@ describe('New claim', () => {
   });
 
   test('offers no recorded route that the claim already holds', async () => {
-    const mileage = {
-      session_id: 'session',
-      distance_m: 4000,
-      recorded_distance_m: 4000,
-      unit: 'km' as const,
-      rate_minor: 45,
-      can_view_route: true,
-    };
-    const item = { category: 'Mileage', amount_minor: 180, date: '2027-01-20', mileage };
+    const item = { category: 'Mileage', amount_minor: 180, date: '2027-01-20', mileage: MILEAGE };
     const { server } = await renderClaimForm([item, { ...MEALS, category: 'Mileage' }]);
     server.handle('get', '/mileage/quote', () => ({
       items: [{ ...item, is_duplicate: false }],
@@ -160,6 +162,49 @@ describe('New claim', () => {
 
     expect(await screen.findByText(/holds up to 50 items/)).toBeOnTheScreen();
     expect(screen.queryByText('Add item')).toBeNull();
+  });
+});
+
+describe('Claimed route', () => {
+  async function renderClaim(route?: Route) {
+    const server = createMemoryServer();
+    const items = ['2027-01-19', '2027-01-20'].map((date) => ({
+      category: 'Mileage',
+      amount_minor: 180,
+      date,
+      mileage: MILEAGE,
+      is_duplicate: false,
+    }));
+    const claim = buildRequest({ kind: 'expense', detail: buildRequestDetail({ items, route }) });
+    server.database.requests.push(claim);
+    server.handle('get', '/route', ({ query }) =>
+      buildRoute({ date: query?.date, distance_m: 7000 }),
+    );
+    await renderScreen(workflowScreens, 'RequestDetail', { server, params: { id: claim.id } });
+    await screen.findByText('Items');
+    return server;
+  }
+
+  test('comes with the claim', async () => {
+    const server = await renderClaim(buildRoute({ date: '2027-01-19', distance_m: 4000 }));
+
+    expect(screen.getByText(/^4(\.0)? km recorded/)).toBeOnTheScreen();
+    expect(server.getRequests('get', '/route')).toEqual([]);
+  });
+
+  test('of another date loads when that date is chosen', async () => {
+    const server = await renderClaim(buildRoute({ date: '2027-01-19' }));
+
+    await pressRadio(/20 Jan/);
+
+    expect(await screen.findByText(/^7(\.0)? km recorded/)).toBeOnTheScreen();
+    expect(server.getRequests('get', '/route')).toMatchObject([{ query: { date: '2027-01-20' } }]);
+  });
+
+  test('is not offered when the claim has none', async () => {
+    await renderClaim();
+
+    expect(screen.queryByText('View route')).toBeNull();
   });
 });
 

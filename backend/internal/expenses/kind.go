@@ -12,13 +12,14 @@ import (
 	"daymark/backend/internal/platform/optional"
 	"daymark/backend/internal/platform/page"
 	"daymark/backend/internal/platform/postgres"
+	"daymark/backend/internal/tracking"
 	"daymark/backend/internal/workflow"
 )
 
 const titleKey = "title"
 
-// NewClaimKind returns the request kind `expense`.
-func (s *Service) NewClaimKind() workflow.Kind {
+// NewClaimKind returns the request kind `expense`, whose detail has the claimed route from routes.
+func (s *Service) NewClaimKind(routes *tracking.Service) workflow.Kind {
 	return workflow.Kind{
 		Name:             api.RequestKindExpense,
 		Presets:          []workflow.Preset{{Name: "Expense claim"}},
@@ -34,7 +35,13 @@ func (s *Service) NewClaimKind() workflow.Kind {
 			}
 			return s.publishToFinance(ctx, tx, claim.OrgID)
 		},
-		AddDetail: addClaimDetail,
+		AddDetail: func(ctx context.Context, queries *db.Queries, caller organisation.Caller, claim workflow.Request, detail *api.RequestDetail) error {
+			if err := addClaimDetail(ctx, queries, caller, claim, detail); err != nil {
+				return err
+			}
+			// The route is last, so that a failed read records no view.
+			return addClaimedRoute(ctx, routes, caller, claim, detail)
+		},
 	}
 }
 
@@ -98,7 +105,7 @@ func addClaimDetail(ctx context.Context, queries *db.Queries, caller organisatio
 		return err
 	}
 	detail.Items = page.Map(rows, toItem)
-	if err := addMileageDetail(ctx, queries, caller, claim, detail.Items); err != nil {
+	if err := addMileageDetail(ctx, queries, claim, detail.Items); err != nil {
 		return err
 	}
 	if err := addTargetLabels(ctx, queries, claim, detail.Labels); err != nil {

@@ -49,7 +49,7 @@ func (s *Service) GetMileageQuote(ctx context.Context, request api.GetMileageQuo
 	items := page.Map(sessions, func(session db.ListClaimableSessionsRow) api.ExpenseItem {
 		distanceM := math.Round(session.DistanceM)
 		mileage := api.Mileage{
-			SessionID: session.ID, DistanceM: distanceM, RecordedDistanceM: distanceM, Unit: settings.Unit, RateMinor: settings.RateMinor, CanViewRoute: true,
+			SessionID: session.ID, DistanceM: distanceM, RecordedDistanceM: distanceM, Unit: settings.Unit, RateMinor: settings.RateMinor,
 		}
 		return api.ExpenseItem{Category: category, Date: date, AmountMinor: computeMileageAmount(mileage), Mileage: &mileage}
 	})

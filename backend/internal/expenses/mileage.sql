@@ -30,11 +30,7 @@ VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10);
 UPDATE mileage_lines SET is_claimed = false WHERE org_id = $1 AND request_id = $2;
 
 -- name: ListMileageLines :many
-SELECT sqlc.embed(l), (@scope_id::uuid = ANY (m.scope_ids))::boolean AS can_view_route
-FROM mileage_lines l
-JOIN requests r ON r.org_id = l.org_id AND r.id = l.request_id
-JOIN members m ON m.org_id = r.org_id AND m.id = r.member_id
-WHERE l.org_id = @org_id AND l.request_id = @request_id;
+SELECT * FROM mileage_lines WHERE org_id = @org_id AND request_id = @request_id;
 
 -- name: ListVisitedCustomers :many
 SELECT c.id, c.name FROM visits v

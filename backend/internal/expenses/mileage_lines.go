@@ -2,8 +2,10 @@ package expenses
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"math"
+	"slices"
 	"unicode/utf8"
 
 	"github.com/google/uuid"
@@ -14,6 +16,7 @@ import (
 	"daymark/backend/internal/platform/apperror"
 	"daymark/backend/internal/platform/optional"
 	"daymark/backend/internal/platform/postgres"
+	"daymark/backend/internal/tracking"
 	"daymark/backend/internal/workflow"
 )
 
@@ -114,16 +117,30 @@ func createMileageLines(ctx context.Context, tx *postgres.Tx, claim workflow.Req
 	return nil
 }
 
-func addMileageDetail(ctx context.Context, queries *db.Queries, caller organisation.Caller, claim workflow.Request, items []api.ExpenseItem) error {
-	rows, err := queries.ListMileageLines(ctx, caller.ScopeID(), claim.OrgID, claim.ID)
-	for _, row := range rows {
+func addMileageDetail(ctx context.Context, queries *db.Queries, claim workflow.Request, items []api.ExpenseItem) error {
+	lines, err := queries.ListMileageLines(ctx, claim.OrgID, claim.ID)
+	for _, line := range lines {
 		// A draft may have been saved with more lines since items were read.
-		if line := row.MileageLine; line.Index < len(items) {
+		if line.Index < len(items) {
 			items[line.Index].Mileage = &api.Mileage{
 				SessionID: line.SessionID, DistanceM: line.DistanceM, RecordedDistanceM: line.RecordedDistanceM,
-				Unit: api.DistanceUnit(line.Unit), RateMinor: line.RateMinor, Reason: line.Reason, CanViewRoute: row.CanViewRoute,
+				Unit: api.DistanceUnit(line.Unit), RateMinor: line.RateMinor, Reason: line.Reason,
 			}
 		}
 	}
+	return err
+}
+
+// addClaimedRoute adds the route of the first mileage line, if caller may see it. A draft shows no route.
+func addClaimedRoute(ctx context.Context, routes *tracking.Service, caller organisation.Caller, claim workflow.Request, detail *api.RequestDetail) error {
+	index := slices.IndexFunc(detail.Items, func(item api.ExpenseItem) bool { return item.Mileage != nil })
+	if index < 0 || claim.State == api.RequestStateDraft {
+		return nil
+	}
+	route, err := routes.ViewRoute(ctx, caller, claim.MemberID, detail.Items[index].Date.Time)
+	if errors.Is(err, apperror.ErrForbidden) {
+		return nil
+	}
+	detail.Route = &route
 	return err
 }

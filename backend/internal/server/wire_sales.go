@@ -10,6 +10,7 @@ import (
 func (s *services) wireSales() {
 	s.salesService = sales.NewService(s.options.Database, s.options.Now, s.hub, s.notificationsService, s.projectsService)
 	s.RegisterLookup(api.FieldTypeCustomer, sales.LookUpCustomers)
+	s.RegisterKind(s.NewClaimKind(s.trackingService))
 	s.RegisterTarget(expenses.CustomerKey, sales.LookUpCustomers)
 	s.RegisterTarget(expenses.ProjectKey, projects.LookUpProjects)
 	s.RegisterCard(api.CardTypeOpportunity, sales.LoadOpportunityCards)

@@ -9,7 +9,6 @@ func (s *services) wireWorkflow() {
 	database, now := s.options.Database, s.options.Now
 	s.workflowService = workflow.NewService(database, now, s.hub, s.notificationsService)
 	s.expensesService = expenses.NewService(database, now, s.hub, s.notificationsService)
-	s.RegisterKind(s.NewClaimKind())
 	s.RegisterOwner(workflow.FileOwnerType, s.CanSeeRequest)
 
 	hooks := &s.Hooks

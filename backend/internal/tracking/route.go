@@ -17,29 +17,36 @@ import (
 
 // GetRoute is for the member, their manager chain and admins.
 func (s *Service) GetRoute(ctx context.Context, request api.GetRouteRequestObject) (api.GetRouteResponseObject, error) {
-	caller, queries, now := organisation.GetCaller(ctx), s.database.Queries, s.now()
+	caller := organisation.GetCaller(ctx)
 	memberID := optional.Get(request.Params.MemberID, caller.MemberID)
+	date := optional.Get(request.Params.Date, api.Date{Time: calendar.GetDate(s.now(), caller.Location)}).Time
+	route, err := s.ViewRoute(ctx, caller, memberID, date)
+	return api.GetRoute200JSONResponse(route), err
+}
+
+// ViewRoute returns the route of memberID on date, if caller may see it. It records the view of another member's route.
+func (s *Service) ViewRoute(ctx context.Context, caller organisation.Caller, memberID uuid.UUID, date time.Time) (api.Route, error) {
+	queries, now := s.database.Queries, s.now()
 	if err := organisation.RequireInScope(ctx, queries, caller, memberID); err != nil {
-		return nil, err
+		return api.Route{}, err
 	}
-	date := optional.Get(request.Params.Date, api.Date{Time: calendar.GetDate(now, caller.Location)}).Time
 	timeline, err := attendance.LoadClockTimeline(ctx, queries, caller, memberID, calendar.NewDayRange(date), now)
 	if err != nil {
-		return nil, err
+		return api.Route{}, err
 	}
 	route, tracks, err := loadRouteWithTracks(ctx, queries, caller.OrgID, timeline, timeline.ComputeDay(date))
 	if err != nil {
-		return nil, err
+		return api.Route{}, err
 	}
 	if route.Visits, err = s.listRouteVisits(ctx, caller, tracks); err != nil {
-		return nil, err
+		return api.Route{}, err
 	}
 	if memberID == caller.MemberID {
 		route.CanClaimMileage, err = canClaimMileage(ctx, queries, caller.OrgID, tracks)
 	} else {
 		err = s.recordRouteView(ctx, caller, memberID, date)
 	}
-	return api.GetRoute200JSONResponse(route), err
+	return route, err
 }
 
 func canClaimMileage(ctx context.Context, queries *db.Queries, orgID uuid.UUID, tracks []track) (bool, error) {

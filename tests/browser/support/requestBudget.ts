@@ -11,11 +11,6 @@ export interface RecordedRead {
 
 const MAX_PORTAL_READ_COUNT = 1;
 const MAX_READ_COUNT = 3;
-/** The one path of a route that may follow another read. No other content waits for it. */
-const SEQUENTIAL_PATH_PATTERNS: Partial<Record<string, RegExp>> = {
-  // Only a mileage claim names the route that its map shows.
-  RequestDetail: /^\/route$/,
-};
 const UUID_PATTERN = /[0-9a-f-]{36}/g;
 
 /**
@@ -72,9 +67,7 @@ function listRouteViolations(routeName: string, reads: RecordedRead[]) {
   const maxCount = routeName === 'Portal' ? MAX_PORTAL_READ_COUNT : MAX_READ_COUNT;
   const paths = reads.map(({ path }) => path);
   const templates = paths.map((path) => path.replace(UUID_PATTERN, '{id}'));
-  const sequentialReads = reads.filter(
-    ({ path, precedingPath }) => precedingPath && !SEQUENTIAL_PATH_PATTERNS[routeName]?.test(path),
-  );
+  const sequentialReads = reads.filter(({ precedingPath }) => precedingPath);
   return [
     paths.length > maxCount && `makes more than ${maxCount}: ${paths.join(', ')}`,
     new Set(templates).size < new Set(paths).size && `makes one per row: ${paths.join(', ')}`,

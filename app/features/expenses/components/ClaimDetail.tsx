@@ -45,12 +45,10 @@ export function ClaimDetailRows({ request, detail: { data, labels, payment } }: 
 }
 
 /** A claim's items with their receipts and routes, after a warning if any repeats another claim. */
-export function ClaimDetailSection({ request, detail: { items } }: KindDetailProps) {
+export function ClaimDetailSection({ request, detail: { items, route } }: KindDetailProps) {
   if (items.length === 0) return null;
   const duplicateCount = items.filter((item) => item.is_duplicate).length;
-  const [firstRouteDate, ...otherRouteDates] = new Set(
-    items.filter(({ mileage }) => mileage?.can_view_route).map(({ date }) => date),
-  );
+  const routeDates = new Set(items.filter(({ mileage }) => mileage).map(({ date }) => date));
   return (
     <>
       {duplicateCount > 0 && (
@@ -66,11 +64,12 @@ export function ClaimDetailSection({ request, detail: { items } }: KindDetailPro
           <ItemRow key={index} item={item} index={index} isDuplicate={item.is_duplicate} />
         ))}
       </ListCard>
-      {firstRouteDate !== undefined && (
+      {route && (
         <ClaimedRoute
           key={request.revision}
           request={request}
-          dates={[firstRouteDate, ...otherRouteDates]}
+          firstRoute={route}
+          dates={[...routeDates]}
         />
       )}
     </>

@@ -35,20 +35,27 @@ function RouteCard({ route }: { route: Route }) {
   );
 }
 
-/**
- * The routes behind a claim's mileage, one of `dates` at a time, because loading a route counts as
- * a view of it.
- */
-export function ClaimedRoute({
-  request,
-  dates,
-}: {
+function FetchedRouteCard({ memberId, date }: { memberId: string; date: string }) {
+  const query = useRouteQuery(memberId, date);
+  return (
+    <QueryState query={query} skeleton={<Skeleton className="h-60 rounded-card" />}>
+      {(route) => <RouteCard route={route} />}
+    </QueryState>
+  );
+}
+
+interface ClaimedRouteProps {
   request: Request;
-  dates: [string, ...string[]];
-}) {
+  /** The route that came with the claim. */
+  firstRoute: Route;
+  /** The dates of all the claim's routes. */
+  dates: string[];
+}
+
+/** The routes behind a claim's mileage, one at a time, because loading a route counts as a view of it. */
+export function ClaimedRoute({ request, firstRoute, dates }: ClaimedRouteProps) {
   const navigation = useNavigation();
-  const [date, setDate] = useState(dates[0]);
-  const query = useRouteQuery(request.member_id, date);
+  const [date, setDate] = useState(firstRoute.date);
   const params = { memberId: request.member_id, memberName: request.member_name, date };
   const options = dates.map((value) => ({ value, label: formatDate(value) }));
   return (
@@ -58,9 +65,11 @@ export function ClaimedRoute({
         action={{ label: 'View route', onPress: () => navigation.navigate('Route', params) }}
       />
       {dates.length > 1 && <ChipRow options={options} value={date} onChange={setDate} />}
-      <QueryState query={query} skeleton={<Skeleton className="h-60 rounded-card" />}>
-        {(route) => <RouteCard route={route} />}
-      </QueryState>
+      {date === firstRoute.date ? (
+        <RouteCard route={firstRoute} />
+      ) : (
+        <FetchedRouteCard memberId={request.member_id} date={date} />
+      )}
     </>
   );
 }
