@@ -2,6 +2,7 @@ package server
 
 import (
 	"bytes"
+	"errors"
 	"fmt"
 	"io"
 	"net/http"
@@ -50,7 +51,7 @@ func checkValueCount(data []byte) error {
 	for valueCount := 0; valueCount <= maxJSONValueCount; {
 		parentKind, tokenIndex := decoder.StackIndex(decoder.StackDepth())
 		token, err := decoder.ReadToken()
-		if err == io.EOF {
+		if errors.Is(err, io.EOF) {
 			return nil
 		}
 		if err != nil {
