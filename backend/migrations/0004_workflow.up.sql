@@ -66,6 +66,7 @@ CREATE TABLE requests (
             WHEN state IN ('draft', 'pending', 'returned') THEN state
             ELSE 'closed'
         END) STORED,
+    search_title  text GENERATED ALWAYS AS (search_text(title || ' ' || template_name)) STORED,
     PRIMARY KEY (org_id, id),
     FOREIGN KEY (org_id, member_id) REFERENCES members,
     FOREIGN KEY (org_id, on_behalf_of_id) REFERENCES members,
@@ -75,7 +76,8 @@ CREATE INDEX requests_member_idx ON requests (org_id, member_id, updated_at, id)
 CREATE INDEX requests_pending_idx ON requests (org_id, waiting_since, id) WHERE state = 'pending';
 CREATE INDEX requests_pending_member_idx ON requests (org_id, coalesce(on_behalf_of_id, member_id)) WHERE state = 'pending' AND end_date IS NOT NULL;
 CREATE INDEX requests_reminder_idx ON requests (remind_at) WHERE remind_at IS NOT NULL;
-CREATE INDEX requests_search_idx ON requests USING gin (search_text(title || ' ' || template_name) gin_trgm_ops);
+CREATE INDEX requests_search_idx ON requests USING gin (search_title gin_trgm_ops);
+CREATE INDEX requests_recent_idx ON requests (org_id, updated_at, id) WHERE state <> 'pending'; -- The condition spares each submission an entry.
 
 -- Past and current approvers. Both may see the request.
 CREATE TABLE request_approvers (
@@ -89,6 +91,7 @@ CREATE TABLE request_approvers (
     FOREIGN KEY (org_id, member_id) REFERENCES members
 );
 CREATE INDEX request_approvers_current_idx ON request_approvers (org_id, member_id) WHERE is_current;
+CREATE INDEX request_approvers_past_idx ON request_approvers (org_id, member_id) WHERE NOT is_current;
 CREATE INDEX request_approvers_acted_idx ON request_approvers (org_id, member_id, acted_at, request_id) WHERE acted_at IS NOT NULL;
 
 CREATE TABLE request_events (

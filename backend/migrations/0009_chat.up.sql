@@ -1,3 +1,5 @@
+CREATE EXTENSION IF NOT EXISTS btree_gin;
+
 CREATE TABLE threads (
     org_id        uuid NOT NULL,
     id            uuid NOT NULL,
@@ -55,7 +57,7 @@ CREATE INDEX messages_deleted_idx ON messages (org_id, thread_id, sequence) WHER
 CREATE INDEX messages_mention_idx ON messages (org_id, thread_id, sequence) WHERE mention_ids <> '{}';
 CREATE INDEX messages_reply_idx ON messages (org_id, reply_to_id) WHERE reply_to_id IS NOT NULL;
 CREATE INDEX messages_image_idx ON messages (org_id, image_file_id) WHERE image_file_id IS NOT NULL;
-CREATE INDEX messages_search_idx ON messages USING gin (search_body gin_trgm_ops);
+CREATE INDEX messages_search_idx ON messages USING gin (thread_id, search_body gin_trgm_ops);
 
 CREATE VIEW message_details AS
 SELECT m.org_id, m.id, m.thread_id, m.sequence, m.version, m.sender_id,

@@ -67,6 +67,7 @@ CREATE TABLE tasks (
     -- Open tasks have negative keys by due date, or 0 without one. Done tasks have positive keys, latest first.
     sort_key    bigint NOT NULL GENERATED ALWAYS AS (coalesce(
         (extract(epoch FROM '9999-12-31 00:00+00'::timestamptz - done_at) * 1000)::bigint, due - '9999-12-31'::date, 0)) STORED,
+    search_body text GENERATED ALWAYS AS (search_text(title || ' ' || description)) STORED,
     PRIMARY KEY (org_id, id),
     FOREIGN KEY (org_id, project_id) REFERENCES projects,
     FOREIGN KEY (org_id, assignee_id) REFERENCES members,
@@ -76,11 +77,13 @@ CREATE TABLE tasks (
 );
 CREATE INDEX tasks_assignee_idx ON tasks (org_id, assignee_id, sort_key, id);
 CREATE INDEX tasks_project_idx ON tasks (org_id, project_id, sort_key, id);
+CREATE INDEX tasks_author_idx ON tasks (org_id, created_by);
+CREATE INDEX tasks_order_idx ON tasks (org_id, sort_key, id);
 CREATE INDEX tasks_count_idx ON tasks (org_id, project_id, state, due) WHERE state <> 'done';
 CREATE INDEX tasks_done_idx ON tasks (org_id, assignee_id, done_at);
 CREATE INDEX tasks_reminder_idx ON tasks (due) WHERE NOT is_reminded AND state <> 'done';
 CREATE UNIQUE INDEX tasks_request_key ON tasks (org_id, request_id) WHERE request_id IS NOT NULL;
-CREATE INDEX tasks_search_idx ON tasks USING gin (search_text(title || ' ' || description) gin_trgm_ops);
+CREATE INDEX tasks_search_idx ON tasks USING gin (search_body gin_trgm_ops);
 
 -- Done tasks accumulate for the life of a project, so their count is stored. Open tasks are counted on read.
 CREATE FUNCTION update_done_counts() RETURNS trigger LANGUAGE plpgsql AS $$

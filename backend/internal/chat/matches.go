@@ -13,7 +13,11 @@ import (
 
 // SearchMessages returns the latest messages of caller's threads that contain term.
 func (s *Service) SearchMessages(ctx context.Context, queries *db.Queries, caller organisation.Caller, term string, limit int) ([]api.MessageMatch, error) {
-	rows, err := queries.SearchMessages(ctx, db.SearchMessagesParams{OrgID: caller.OrgID, MemberID: caller.MemberID, Search: term, RowLimit: limit})
+	messageIDs, err := queries.SearchMessageIDs(ctx, db.SearchMessageIDsParams{OrgID: caller.OrgID, MemberID: caller.MemberID, Search: term, RowLimit: limit})
+	if err != nil || len(messageIDs) == 0 {
+		return []api.MessageMatch{}, err
+	}
+	rows, err := queries.ListMessagesByID(ctx, caller.OrgID, messageIDs)
 	if err != nil {
 		return nil, err
 	}

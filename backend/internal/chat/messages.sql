@@ -32,7 +32,7 @@ UPDATE threads t SET version = (SELECT max(c.version) FROM changed c) WHERE t.or
 SELECT * FROM message_details WHERE org_id = $1 AND id = $2;
 
 -- name: ListMessagesByID :many
-SELECT * FROM message_details WHERE org_id = @org_id AND id = ANY (@message_ids::uuid[]);
+SELECT * FROM message_details WHERE org_id = @org_id AND id = ANY ((SELECT @message_ids::uuid[])::uuid[]) ORDER BY at DESC, sequence DESC;
 
 -- name: ListMessages :many
 SELECT * FROM message_details
@@ -58,15 +58,18 @@ WHERE own.org_id = @org_id AND own.member_id = @member_id AND m.mention_ids <> '
 ORDER BY m.at DESC, m.sequence DESC
 LIMIT @row_limit::integer;
 
--- name: SearchMessages :many
-SELECT /* custom_plan */ d.* FROM message_details d
-WHERE d.org_id = @org_id AND d.id IN (
-    SELECT m.id FROM thread_members own
-    JOIN messages m ON m.org_id = own.org_id AND m.thread_id = own.thread_id
-    WHERE own.org_id = @org_id AND own.member_id = @member_id AND m.search_body LIKE search_pattern(@search::text)
-    ORDER BY m.at DESC, m.sequence DESC
-    LIMIT @row_limit::integer)
-ORDER BY d.at DESC, d.sequence DESC;
+-- name: SearchMessageIDs :many
+-- A limit for each thread lets a frequent term stop at the thread's latest matches.
+SELECT /* custom_plan */ latest.id FROM thread_members own
+CROSS JOIN LATERAL (
+    SELECT m.id, m.at, m.sequence FROM messages m
+    WHERE m.org_id = own.org_id AND m.thread_id = own.thread_id AND m.search_body LIKE search_pattern(@search::text)
+    ORDER BY m.sequence DESC
+    LIMIT @row_limit::integer
+) latest
+WHERE own.org_id = @org_id AND own.member_id = @member_id
+ORDER BY latest.at DESC, latest.sequence DESC
+LIMIT @row_limit::integer;
 
 -- name: CanSeeMessage :one
 SELECT EXISTS (

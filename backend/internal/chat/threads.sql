@@ -33,7 +33,7 @@ LIMIT @row_limit::integer;
 SELECT * FROM thread_summaries WHERE org_id = $1 AND member_id = $2 AND id = $3;
 
 -- name: ListThreadNames :many
-SELECT id, name FROM thread_summaries WHERE org_id = @org_id AND member_id = @member_id AND id = ANY (@thread_ids::uuid[]);
+SELECT id, name FROM thread_summaries WHERE org_id = @org_id AND member_id = @member_id AND id = ANY ((SELECT @thread_ids::uuid[])::uuid[]);
 
 -- name: ListThreadProjects :many
 SELECT p.id, p.thread_id FROM projects p

@@ -2,26 +2,38 @@ package portal_test
 
 import (
 	"net/url"
+	"slices"
 	"testing"
+	"time"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"daymark/backend/internal/api"
 	"daymark/backend/internal/apitest"
+	"daymark/backend/internal/platform/page"
 )
 
 // matchCounts is the number of search results of each kind.
 type matchCounts struct{ members, requests, tasks, customers, messages int }
 
+func fetchResults(client *apitest.Client, term string) api.SearchResults {
+	return apitest.Decode[api.SearchResults](client.Get("/search?q=" + url.QueryEscape(term)))
+}
+
+func submitGeneralRequest(member *apitest.Client, subject string) api.Request {
+	return apitest.Decode[api.Request](member.SubmitForm(member.FindFormByName("General request"), JSON{"subject": subject, "details": "None"}))
+}
+
 func countMatches(client *apitest.Client, term string) matchCounts {
-	results := apitest.Decode[api.SearchResults](client.Get("/search?q=" + url.QueryEscape(term)))
+	results := fetchResults(client, term)
 	return matchCounts{len(results.Members), len(results.Requests), len(results.Tasks), len(results.Customers), len(results.Messages)}
 }
 
 // createRecords creates one record of each kind that contains text, all but the member as team.Worker.
 func createRecords(team apitest.Team, text string) {
 	team.Admin.AddMember(text, nil)
-	team.Worker.SubmitForm(team.Worker.FindFormByName("General request"), JSON{"subject": text, "details": "None"}).RequireSuccess()
+	submitGeneralRequest(team.Worker, text)
 	team.Worker.CreateTask(JSON{"title": text, "project_id": team.Worker.CreateProject().ID})
 	team.Worker.Post("/customers", JSON{"name": text}).RequireSuccess()
 	team.Worker.SendText(team.Worker.OpenDirectThread(team.Colleague), text)
@@ -55,6 +67,63 @@ func TestSearchOpensLeaveToHRAndNotToFinance(t *testing.T) {
 
 	require.Equal(t, 1, countMatches(team.Colleague, "leave").requests)
 	require.Equal(t, 0, countMatches(team.OtherManager, "leave").requests)
+}
+
+func TestSearchFindsTheRequestsOfAnotherTeamForTheirApprover(t *testing.T) {
+	team := apitest.New(t).NewTeam()
+	request := submitGeneralRequest(team.Worker, "Harbour")
+
+	team.Admin.PostToRequest(request, "reassign", JSON{"member_id": team.OtherManager.ID, "step": 0}).RequireSuccess()
+	require.Equal(t, 1, countMatches(team.OtherManager, "harbour").requests, "current approver")
+
+	team.Worker.PostToRequest(request, "withdraw", nil).RequireSuccess()
+	require.Equal(t, 1, countMatches(team.OtherManager, "harbour").requests, "past approver")
+}
+
+func TestSearchFindsADraftForItsAuthorAlone(t *testing.T) {
+	team := apitest.New(t).NewTeam()
+	for _, author := range []*apitest.Client{team.Worker, team.Admin} {
+		body := JSON{"template_id": author.FindFormByName("General request").ID, "data": JSON{"subject": "Harbour"}}
+		author.Put("/requests/"+uuid.NewString()+"/draft", body).RequireSuccess()
+	}
+
+	for client, expectedCount := range map[*apitest.Client]int{team.Worker: 1, team.Admin: 1, team.Manager: 0} {
+		require.Equal(t, expectedCount, countMatches(client, "harbour").requests, client.Name)
+	}
+}
+
+func TestSearchReturnsTheLatestTenRequestsWhetherPendingOrDecided(t *testing.T) {
+	env := apitest.New(t)
+	team := env.NewTeam()
+	var latestIDs []uuid.UUID
+	for index := range 12 {
+		env.Clock.Advance(time.Minute)
+		request := submitGeneralRequest(team.Worker, "Harbour")
+		if index%2 == 0 {
+			team.Manager.Approve(request)
+		}
+		latestIDs = slices.Insert(latestIDs, 0, request.ID)
+	}
+
+	for _, client := range []*apitest.Client{team.Manager, team.Admin} {
+		actualIDs := page.Map(fetchResults(client, "harbour").Requests, func(request api.Request) uuid.UUID { return request.ID })
+		require.Equal(t, latestIDs[:10], actualIDs, client.Name)
+	}
+}
+
+func TestSearchReturnsTheLatestTenMessagesOfAllThreads(t *testing.T) {
+	env := apitest.New(t)
+	team := env.NewTeam()
+	first, second := team.Worker.OpenDirectThread(team.Colleague), team.Worker.OpenDirectThread(team.Manager)
+	var latestIDs []uuid.UUID
+	for _, thread := range append(slices.Repeat([]api.Thread{first}, 11), second, first) {
+		env.Clock.Advance(time.Minute)
+		latestIDs = slices.Insert(latestIDs, 0, team.Worker.SendText(thread, "Harbour").ID)
+	}
+
+	actualIDs := page.Map(fetchResults(team.Worker, "harbour").Messages, func(match api.MessageMatch) uuid.UUID { return match.Message.ID })
+
+	require.Equal(t, latestIDs[:10], actualIDs)
 }
 
 func TestSearchTreatsWildcardsAsText(t *testing.T) {

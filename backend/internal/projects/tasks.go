@@ -104,13 +104,22 @@ func (s *Service) ListDueTasks(ctx context.Context, queries *db.Queries, caller 
 
 // SearchTasks returns the tasks that caller may open and whose title or description contains term, open ones first.
 func (s *Service) SearchTasks(ctx context.Context, queries *db.Queries, caller organisation.Caller, term string, limit int) ([]api.Task, error) {
-	rows, err := queries.SearchTasks(ctx, db.SearchTasksParams{
-		OrgID: caller.OrgID, MemberID: caller.MemberID, ScopeID: caller.ScopeID(), Search: term, RowLimit: limit,
-	})
+	taskIDs, err := searchTaskIDs(ctx, queries, caller, term, limit)
+	if err != nil || len(taskIDs) == 0 {
+		return []api.Task{}, err
+	}
+	rows, err := queries.ListTasksByID(ctx, caller.OrgID, taskIDs)
 	if err != nil {
 		return nil, err
 	}
 	return s.buildTasks(ctx, queries, caller, rows)
+}
+
+func searchTaskIDs(ctx context.Context, queries *db.Queries, caller organisation.Caller, term string, limit int) ([]uuid.UUID, error) {
+	if caller.IsAdmin() {
+		return queries.SearchAllTaskIDs(ctx, caller.OrgID, term, limit)
+	}
+	return queries.SearchVisibleTaskIDs(ctx, db.SearchVisibleTaskIDsParams{OrgID: caller.OrgID, MemberID: caller.MemberID, Search: term, RowLimit: limit})
 }
 
 // LoadTaskCards is the chat.CardLoader of tasks.

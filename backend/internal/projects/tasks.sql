@@ -28,7 +28,7 @@ SELECT * FROM task_details WHERE org_id = $1 AND id = $2;
 SELECT * FROM task_details WHERE org_id = @org_id AND request_id = @request_id::uuid;
 
 -- name: ListTasksByID :many
-SELECT * FROM task_details WHERE org_id = @org_id AND id = ANY (@task_ids::uuid[]);
+SELECT * FROM task_details WHERE org_id = @org_id AND id = ANY ((SELECT @task_ids::uuid[])::uuid[]) ORDER BY sort_key, id;
 
 -- name: ListAssignedTasks :many
 -- It takes the parameters of ListProjectTasks in the same order, so that their parameter types are convertible.
@@ -47,14 +47,21 @@ WHERE org_id = @org_id AND project_id = @parent_id::uuid AND state = ANY (@state
 ORDER BY sort_key, id
 LIMIT @row_limit::integer;
 
--- name: SearchTasks :many
--- It applies the rule of filterVisibleTasks.
-SELECT /* custom_plan */ t.* FROM task_details t
-WHERE t.org_id = @org_id AND search_text(t.title || ' ' || t.description) LIKE search_pattern(@search::text)
-  AND (t.created_by = @member_id OR t.assignee_id = @member_id OR t.org_id = @scope_id::uuid
-       OR t.project_id IN (SELECT * FROM list_visible_project_ids(@org_id, @scope_id::uuid)))
-ORDER BY t.sort_key, t.id
+-- name: SearchAllTaskIDs :many
+SELECT /* custom_plan */ id FROM tasks
+WHERE org_id = @org_id AND search_body LIKE search_pattern(@search::text)
+ORDER BY sort_key, id
 LIMIT @row_limit::integer;
+
+-- name: SearchVisibleTaskIDs :many
+-- It applies the rule of filterVisibleTasks. MATERIALIZED keeps the planner from filtering the whole organisation in sort_key order.
+WITH matches AS MATERIALIZED (
+    SELECT t.id, t.sort_key FROM tasks t
+    WHERE t.org_id = @org_id AND t.search_body LIKE search_pattern(@search::text)
+      AND (t.created_by = @member_id OR t.assignee_id = @member_id
+           OR t.project_id = ANY (ARRAY(SELECT * FROM list_visible_project_ids(@org_id, @member_id))))
+)
+SELECT /* custom_plan */ id FROM matches ORDER BY sort_key, id LIMIT @row_limit::integer;
 
 -- name: HandOverTasks :many
 UPDATE tasks SET assignee_id = @successor_id::uuid, is_reminded = false

@@ -13,11 +13,9 @@ import (
 
 // LoadRequestCards returns the chat cards of those requestIDs that caller may see.
 func (s *Service) LoadRequestCards(ctx context.Context, queries *db.Queries, caller organisation.Caller, requestIDs []uuid.UUID) (map[uuid.UUID]api.Card, error) {
-	rows, err := queries.ListVisibleRequests(ctx, db.ListVisibleRequestsParams{
-		OrgID: caller.OrgID, MemberID: caller.MemberID, ScopeID: caller.ScopeID(), ViewerKinds: s.listViewerKinds(caller), RequestIds: requestIDs,
-	})
-	cards := make(map[uuid.UUID]api.Card, len(rows))
-	for _, request := range page.Map(rows, ToRequest) {
+	requests, err := s.listVisibleRequests(ctx, queries, caller, requestIDs)
+	cards := make(map[uuid.UUID]api.Card, len(requests))
+	for _, request := range requests {
 		card := api.Card{Title: &request.Title, Subtitle: &request.MemberName, RequestState: &request.State}
 		if request.TemplateName != request.Title {
 			card.Subtitle = new(request.TemplateName + " · " + request.MemberName)
@@ -32,8 +30,35 @@ func (s *Service) LoadRequestCards(ctx context.Context, queries *db.Queries, cal
 
 // SearchRequests returns the latest requests that caller may see and whose title or form name contains term.
 func (s *Service) SearchRequests(ctx context.Context, queries *db.Queries, caller organisation.Caller, term string, limit int) ([]api.Request, error) {
-	rows, err := queries.SearchRequests(ctx, db.SearchRequestsParams{
-		OrgID: caller.OrgID, MemberID: caller.MemberID, ScopeID: caller.ScopeID(), ViewerKinds: s.listViewerKinds(caller), Search: term, RowLimit: limit,
+	requestIDs, err := s.searchRequestIDs(ctx, queries, caller, term, limit)
+	if err != nil || len(requestIDs) == 0 {
+		return []api.Request{}, err
+	}
+	requests, err := s.listVisibleRequests(ctx, queries, caller, requestIDs)
+	return requests[:min(limit, len(requests))], err
+}
+
+// searchRequestIDs returns ids that include the latest limit matches that caller may see.
+func (s *Service) searchRequestIDs(ctx context.Context, queries *db.Queries, caller organisation.Caller, term string, limit int) ([]uuid.UUID, error) {
+	var kindIDs []uuid.UUID
+	var err error
+	if viewerKinds := s.listViewerKinds(caller); len(viewerKinds) > 0 {
+		kindIDs, err = queries.SearchRequestIDsOfKinds(ctx, db.SearchRequestIDsOfKindsParams{
+			OrgID: caller.OrgID, MemberID: caller.MemberID, ViewerKinds: viewerKinds, Search: term, RowLimit: limit,
+		})
+	}
+	// An admin has every kind.
+	if err != nil || caller.IsAdmin() {
+		return kindIDs, err
+	}
+	teamIDs, err := queries.SearchTeamRequestIDs(ctx, db.SearchTeamRequestIDsParams{OrgID: caller.OrgID, MemberID: caller.MemberID, Search: term, RowLimit: limit})
+	return append(kindIDs, teamIDs...), err
+}
+
+// listVisibleRequests returns those of requestIDs that caller may see, latest first.
+func (s *Service) listVisibleRequests(ctx context.Context, queries *db.Queries, caller organisation.Caller, requestIDs []uuid.UUID) ([]api.Request, error) {
+	rows, err := queries.ListVisibleRequests(ctx, db.ListVisibleRequestsParams{
+		OrgID: caller.OrgID, MemberID: caller.MemberID, ScopeID: caller.ScopeID(), ViewerKinds: s.listViewerKinds(caller), RequestIds: requestIDs,
 	})
 	return page.Map(rows, ToRequest), err
 }
