@@ -109,9 +109,17 @@ func loadAnnouncement(ctx context.Context, queries *db.Queries, caller organisat
 	if !announcement.CanEdit {
 		return announcement, nil
 	}
-	counts, err := queries.CountAnnouncementAudience(ctx, caller.OrgID, id)
+	counts, err := countAudience(ctx, queries, row)
 	announcement.AudienceCount, announcement.AcknowledgedCount = &counts.AudienceCount, &counts.AcknowledgedCount
 	return announcement, err
+}
+
+func countAudience(ctx context.Context, queries *db.Queries, row db.AnnouncementDetail) (db.CountAnnouncementAudienceRow, error) {
+	if row.DepartmentID != nil || row.ManagerID != nil {
+		return queries.CountAnnouncementAudience(ctx, row.OrgID, row.ID)
+	}
+	counts, err := queries.CountOrganisationAudience(ctx, row.OrgID, row.ID, row.CreatedBy)
+	return db.CountAnnouncementAudienceRow(counts), err
 }
 
 func toAnnouncements(caller organisation.Caller, rows []db.AnnouncementDetail) []api.Announcement {

@@ -14,6 +14,17 @@ SELECT count(*)::integer AS audience_count, (count(*) FILTER (WHERE is_acknowled
 FROM announcement_audiences
 WHERE org_id = @org_id AND announcement_id = @announcement_id;
 
+-- name: CountOrganisationAudience :one
+-- CountAnnouncementAudience for an announcement to everyone. Subtracting those outside the audience saves a join of every member.
+WITH outsiders AS (
+    SELECT m.id FROM members m WHERE m.org_id = @org_id AND NOT m.active
+    UNION
+    SELECT @author_id::uuid
+)
+SELECT ((SELECT count(*) FROM members m WHERE m.org_id = @org_id) - (SELECT count(*) FROM outsiders))::integer AS audience_count,
+       (SELECT count(*) FROM acknowledgements k
+        WHERE k.org_id = @org_id AND k.announcement_id = @announcement_id AND k.member_id NOT IN (SELECT id FROM outsiders))::integer AS acknowledged_count;
+
 -- name: ListAnnouncementAudienceIDs :many
 SELECT member_id FROM announcement_audiences WHERE org_id = @org_id AND announcement_id = @announcement_id;
 

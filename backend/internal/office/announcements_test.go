@@ -95,6 +95,21 @@ func TestInvalidAudienceIsAFieldError(t *testing.T) {
 	postAnnouncement(team.Admin, "A", JSON{"manager_id": team.Manager.ID, "department_id": uuid.New()}).RequireFieldError("department_id")
 }
 
+func TestCountsForEveryoneLeaveOutTheAuthorAndDeactivatedMembers(t *testing.T) {
+	admin := apitest.New(t).Register()
+	reader, leaver := admin.AddMember("Wen", nil), admin.AddMember("Lee", nil)
+	admin.AddMember("Cal", nil)
+	path := announce(admin, "Van checks", JSON{})
+	for _, client := range []*apitest.Client{admin, reader, leaver} {
+		client.Post(path+"/acknowledge", nil).RequireSuccess()
+	}
+	admin.PatchMember(leaver, JSON{"active": false}).RequireSuccess()
+
+	announcement := apitest.Decode[api.Announcement](admin.Get(path))
+
+	require.Equal(t, []int{2, 1}, []int{*announcement.AudienceCount, *announcement.AcknowledgedCount})
+}
+
 func TestAuthorSeesWhoHasNotAcknowledged(t *testing.T) {
 	team := apitest.New(t).NewTeam()
 	path := announce(team.Manager, "Van checks", JSON{"manager_id": team.Manager.ID})
