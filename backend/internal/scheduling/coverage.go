@@ -26,6 +26,8 @@ type shiftFilter struct {
 	memberIDs   []uuid.UUID
 	templateIDs []uuid.UUID
 	siteID      *uuid.UUID
+	// isActiveOnly leaves out the shifts of deactivated members.
+	isActiveOnly bool
 }
 
 // loadCoverage counts the shifts that filter selects on each day. A headcount belongs to the whole organisation,
@@ -80,6 +82,7 @@ func loadCoverage(
 func countStaffedShifts(ctx context.Context, queries *db.Queries, orgID uuid.UUID, week calendar.Range, filter shiftFilter) (map[slotKey]int, error) {
 	rows, err := queries.CountStaffedShifts(ctx, db.CountStaffedShiftsParams{
 		OrgID: orgID, FromDate: week.From, ToDate: week.To, MemberIDs: filter.memberIDs, TemplateIds: filter.templateIDs, SiteID: filter.siteID,
+		ActiveOnly: filter.isActiveOnly,
 	})
 	counts := make(map[slotKey]int, len(rows))
 	for _, row := range rows {

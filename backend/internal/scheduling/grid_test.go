@@ -67,6 +67,19 @@ func TestOnlyTheFirstGridPageHasCoverageAndItCountsEveryPage(t *testing.T) {
 	require.Empty(t, second.Coverage)
 }
 
+func TestOrganisationCoverageCountsTheActiveMembersOfEveryPage(t *testing.T) {
+	env := apitest.New(t)
+	team := env.NewTeam()
+	for _, member := range []*apitest.Client{team.Worker, team.Colleague, team.OtherManager} {
+		team.Admin.AddShift(member, weekStart, getDayTemplate(team.Admin))
+	}
+	env.Clock.Set(apitest.GetMarchTime(8, 12, 0)) // Deactivation keeps a shift that has started.
+	admin := team.Admin.Login()
+	admin.PatchMember(team.Colleague, JSON{"active": false}).RequireSuccess()
+
+	require.Equal(t, 2, getSchedule(admin, "&limit=1").Coverage[0].AssignedCount)
+}
+
 func TestCoverageOmitsLeaveAndWhatOtherTeamsStaff(t *testing.T) {
 	team := apitest.New(t).NewTeam()
 	template := getDayTemplate(team.Admin)

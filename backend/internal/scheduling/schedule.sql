@@ -42,6 +42,7 @@ SELECT /* custom_plan */ s.date, s.template_id, count(*)::integer AS staffed_cou
 FROM shifts s
 WHERE s.org_id = @org_id AND s.date BETWEEN @from_date AND @to_date
   AND (@member_ids::uuid[] IS NULL OR s.member_id = ANY (@member_ids::uuid[]))
+  AND (NOT @active_only::boolean OR s.member_id NOT IN (SELECT m.id FROM members m WHERE m.org_id = @org_id AND NOT m.active))
   AND (@template_ids::uuid[] IS NULL OR s.template_id = ANY (@template_ids::uuid[]))
   AND (sqlc.narg(site_id)::uuid IS NULL OR s.site_id = sqlc.narg(site_id)::uuid)
   AND NOT EXISTS (SELECT FROM leave_half_days l
