@@ -28,16 +28,18 @@ SET name = excluded.name, role = excluded.role, manager_id = excluded.manager_id
     department_id = excluded.department_id, hire_date = excluded.hire_date, opening_leave_days = excluded.opening_leave_days;
 
 -- name: CountHoldings :one
+-- The bound on a shift's date only narrows the index scan.
 SELECT p.report_count,
        (SELECT count(*) FROM request_approvers a JOIN requests r ON r.org_id = a.org_id AND r.id = a.request_id
         WHERE a.org_id = p.org_id AND a.member_id = p.id AND a.is_current AND r.state = 'pending')::integer AS approval_count,
-       (SELECT count(*) FROM tasks t WHERE t.org_id = p.org_id AND t.assignee_id = p.id AND t.state <> 'done')::integer AS task_count,
+       (SELECT count(*) FROM tasks t WHERE t.org_id = p.org_id AND t.assignee_id = p.id AND t.done_at IS NULL)::integer AS task_count,
        (SELECT count(*) FROM projects j WHERE j.org_id = p.org_id AND j.owner_id = p.id AND j.state = 'active')::integer AS project_count,
        (SELECT count(*) FROM customers c WHERE c.org_id = p.org_id AND c.owner_id = p.id AND NOT c.archived)::integer AS customer_count,
        (SELECT count(*) FROM opportunities o
-        WHERE o.org_id = p.org_id AND o.owner_id = p.id AND o.stage NOT IN ('won', 'lost'))::integer AS opportunity_count,
+        WHERE o.org_id = p.org_id AND o.owner_id = p.id AND o.closed_at IS NULL)::integer AS opportunity_count,
        (SELECT count(*) FROM asset_loans l WHERE l.org_id = p.org_id AND l.member_id = p.id AND l.returned_at IS NULL)::integer AS asset_count,
-       (SELECT count(*) FROM shifts s WHERE s.org_id = p.org_id AND s.member_id = p.id AND s.starts_at > @now)::integer AS shift_count,
+       (SELECT count(*) FROM shifts s
+        WHERE s.org_id = p.org_id AND s.member_id = p.id AND s.starts_at > @now AND s.date >= (sqlc.arg(now)::timestamptz)::date - 2)::integer AS shift_count,
        (SELECT count(*) FROM bookings b WHERE b.org_id = p.org_id AND b.member_id = p.id AND b.starts_at > @now AND b.ends_at > @now)::integer AS booking_count
 FROM member_profiles p
 WHERE p.org_id = @org_id AND p.id = @member_id;
