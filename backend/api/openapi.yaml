@@ -3000,6 +3000,18 @@ components:
         site_name: { type: string, nullable: true }
         late_grace_min: { type: integer }
         early_grace_min: { type: integer }
+    DayShift:
+      type: object
+      description: What an attendance day is judged against.
+      required: [date, name, starts_at, ends_at, site_name, late_grace_min, early_grace_min]
+      properties:
+        date: { type: string, format: date }
+        name: { type: string }
+        starts_at: { type: string, format: date-time }
+        ends_at: { type: string, format: date-time }
+        site_name: { type: string, nullable: true }
+        late_grace_min: { type: integer }
+        early_grace_min: { type: integer }
     ShiftPage:
       type: object
       required: [items, next_cursor]
@@ -3191,7 +3203,7 @@ components:
         worked_min: { type: integer }
         late_min: { type: integer }
         early_min: { type: integer }
-        shift: { $ref: '#/components/schemas/Shift' }
+        shift: { $ref: '#/components/schemas/DayShift' }
         records: { type: array, items: { $ref: '#/components/schemas/ClockRecord' } }
         leave: { type: array, items: { $ref: '#/components/schemas/DayLeave' } }
         holiday_name: { type: string }

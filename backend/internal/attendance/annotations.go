@@ -38,16 +38,29 @@ type replacedRecord struct {
 	workDate time.Time
 }
 
-func loadAnnotations(ctx context.Context, queries *db.Queries, orgID uuid.UUID, memberIDs []uuid.UUID, dates calendar.Range) (annotations, error) {
-	var result annotations
-	encoded, err := queries.GetDayAnnotations(ctx, db.GetDayAnnotationsParams{OrgID: orgID, MemberIDs: memberIDs, FromDate: dates.From, ToDate: dates.To})
+func (l *timelineLoader) loadAnnotations(ctx context.Context, queries *db.Queries) error {
+	encoded, err := queries.GetDayAnnotations(ctx, db.GetDayAnnotationsParams{
+		OrgID: l.orgID, MemberIDs: l.memberIDs, FromDate: l.dates.From, ToDate: l.dates.To,
+	})
 	if err != nil {
-		return result, err
+		return err
 	}
-	if err := json.Unmarshal(encoded, &result); err != nil {
-		return result, fmt.Errorf("decode annotations column: %w", err)
+	var stored annotations
+	if err := json.Unmarshal(encoded, &stored); err != nil {
+		return fmt.Errorf("decode annotations column: %w", err)
 	}
-	return result, nil
+	for _, timeline := range l.timelines {
+		timeline.annotations.Holidays = stored.Holidays
+	}
+	for _, leave := range stored.Leave {
+		own := &l.timelines[leave.MemberID].annotations
+		own.Leave = append(own.Leave, leave)
+	}
+	for _, overtime := range stored.Overtime {
+		own := &l.timelines[overtime.MemberID].annotations
+		own.Overtime = append(own.Overtime, overtime)
+	}
+	return nil
 }
 
 // annotateDays adds holidays, leave, overtime and replaced records to days, which has one element for each date of dates.

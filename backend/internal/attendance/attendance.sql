@@ -56,8 +56,13 @@ FROM clock_records r
 LEFT JOIN sites site ON site.org_id = r.org_id AND site.id = r.site_id
 WHERE r.org_id = @org_id AND r.id = @id;
 
+-- name: ListDayShifts :many
+SELECT member_id, date, name, starts_at, ends_at, site_name, late_grace_min, early_grace_min FROM shift_details
+WHERE org_id = @org_id AND member_id = ANY ((SELECT @member_ids::uuid[])::uuid[]) AND date BETWEEN @from_date AND @to_date;
+
 -- name: ListClockRecords :many
-SELECT sqlc.embed(r), site.name AS site_name,
+SELECT r.id, r.member_id, r.type, r.at, r.device_at, r.received_at, r.lat, r.lng, r.accuracy_m, r.is_mock, r.site_id, r.outside_site,
+       r.note, r.correction_id, r.replaced_work_date, site.name AS site_name,
        (CASE WHEN r.approved_by IS NULL THEN ''
              ELSE (SELECT m.name FROM members m WHERE m.org_id = r.org_id AND m.id = r.approved_by) END)::text AS approver_name
 FROM clock_records r

@@ -13,6 +13,7 @@ import (
 	"daymark/backend/internal/organisation"
 	"daymark/backend/internal/platform/calendar"
 	"daymark/backend/internal/platform/geo"
+	"daymark/backend/internal/platform/page"
 )
 
 // clockContext is the stored state that decides a new record. The query's surroundings column fills the last three fields.
@@ -20,7 +21,16 @@ type clockContext struct {
 	db.GetClockContextRow
 	adjacentRecords
 	Sites  []candidateSite
-	Shifts []api.Shift
+	Shifts []sitedShift
+}
+
+type sitedShift struct {
+	api.DayShift
+	SiteID *uuid.UUID `json:"site_id"`
+}
+
+func (c clockContext) listDayShifts() []api.DayShift {
+	return page.Map(c.Shifts, func(shift sitedShift) api.DayShift { return shift.DayShift })
 }
 
 func (s *Service) loadClockContext(ctx context.Context, caller organisation.Caller, row db.ClockRecord) (clockContext, error) {
@@ -48,7 +58,7 @@ func (c clockContext) findSite(row db.ClockRecord, location *time.Location) *api
 	if row.Lat == nil {
 		return nil
 	}
-	workDate := findWorkDate(api.ClockRecord{Type: row.Type, At: row.At}, c.Shifts, location)
+	workDate := findWorkDate(api.ClockRecord{Type: row.Type, At: row.At}, c.listDayShifts(), location)
 	var shiftSiteID *uuid.UUID
 	for _, shift := range c.Shifts {
 		if shift.Date.Equal(workDate) {
@@ -62,7 +72,7 @@ func (c clockContext) findSite(row db.ClockRecord, location *time.Location) *api
 func (c clockContext) checkClockIn(clockIn api.ClockRecord, caller organisation.Caller) error {
 	isExempt := c.ExemptFieldMembers && caller.IsField
 	switch {
-	case isAlreadyClockedIn(clockIn, c.adjacentRecords, c.Shifts, caller.Location):
+	case isAlreadyClockedIn(clockIn, c.adjacentRecords, c.listDayShifts(), caller.Location):
 		return errAlreadyClockedIn
 	case !c.RequireGeofence || isExempt || clockIn.InFence:
 		return nil

@@ -13,7 +13,7 @@ type Timeline struct {
 	Location *time.Location
 	Now      time.Time
 	// Shifts are in date order.
-	Shifts []api.Shift
+	Shifts []api.DayShift
 	// Records are in the order of compareRecords, without the replaced ones.
 	Records []api.ClockRecord
 

@@ -21,8 +21,8 @@ func newInstant(dayOfMonth, hour, minute int) time.Time {
 	return time.Date(2027, 3, dayOfMonth, hour, minute, 0, 0, time.UTC)
 }
 
-func newShift(startsAt time.Time, hourCount int) api.Shift {
-	return api.Shift{
+func newShift(startsAt time.Time, hourCount int) api.DayShift {
+	return api.DayShift{
 		Date:     api.Date{Time: calendar.GetDate(startsAt, time.UTC)},
 		StartsAt: startsAt, EndsAt: startsAt.Add(time.Duration(hourCount) * time.Hour),
 		LateGraceMin: 5, EarlyGraceMin: 5,
@@ -42,7 +42,7 @@ func addSeconds(record api.ClockRecord, secondCount time.Duration) api.ClockReco
 	return record
 }
 
-func newTimeline(now time.Time, shifts []api.Shift, records []api.ClockRecord) Timeline {
+func newTimeline(now time.Time, shifts []api.DayShift, records []api.ClockRecord) Timeline {
 	return Timeline{Location: time.UTC, Now: now, Shifts: shifts, Records: slices.SortedFunc(slices.Values(records), compareRecords)}
 }
 
@@ -67,15 +67,15 @@ func summariseDay(day api.AttendanceDay) daySummary {
 }
 
 var (
-	dayShift   = []api.Shift{newShift(newInstant(1, 9, 0), 9)}
-	nightShift = []api.Shift{newShift(newInstant(1, 22, 0), 8), newShift(newInstant(2, 18, 0), 4)}
+	dayShift   = []api.DayShift{newShift(newInstant(1, 9, 0), 9)}
+	nightShift = []api.DayShift{newShift(newInstant(1, 22, 0), 8), newShift(newInstant(2, 18, 0), 4)}
 	missingOut = flagList{api.AttendanceFlagMissingClockOut}
 	missingIn  = flagList{api.AttendanceFlagMissingClockIn}
 )
 
 func TestComputePastDay(t *testing.T) {
 	tests := map[string]struct {
-		shifts   []api.Shift
+		shifts   []api.DayShift
 		records  recordList
 		expected daySummary
 	}{
@@ -134,7 +134,7 @@ func TestComputePastDay(t *testing.T) {
 func TestComputePresence(t *testing.T) {
 	tests := map[string]struct {
 		now         time.Time
-		shifts      []api.Shift
+		shifts      []api.DayShift
 		records     recordList
 		expected    api.Presence
 		expectedDay daySummary
@@ -163,7 +163,7 @@ func TestComputePresence(t *testing.T) {
 func TestComputeCurrentDay(t *testing.T) {
 	tests := map[string]struct {
 		now                time.Time
-		shifts             []api.Shift
+		shifts             []api.DayShift
 		records            recordList
 		expectedDayOfMonth int
 	}{
@@ -180,7 +180,7 @@ func TestComputeCurrentDay(t *testing.T) {
 }
 
 func drawTimeline(t *rapid.T) Timeline {
-	var shifts []api.Shift
+	var shifts []api.DayShift
 	for dayOfMonth := 2; dayOfMonth <= 8; dayOfMonth++ {
 		if rapid.Bool().Draw(t, "hasShift") {
 			startsAt := newInstant(dayOfMonth, rapid.IntRange(0, 23).Draw(t, "startHour"), 0)
@@ -219,7 +219,7 @@ func TestLoadWindowDeterminesItsDay(t *testing.T) {
 		window := newLoadWindow(dates, time.UTC)
 
 		loaded := complete
-		loaded.Shifts = slices.DeleteFunc(slices.Clone(complete.Shifts), func(shift api.Shift) bool {
+		loaded.Shifts = slices.DeleteFunc(slices.Clone(complete.Shifts), func(shift api.DayShift) bool {
 			_, ok := window.shiftDates.FindIndex(shift.Date.Time)
 			return !ok
 		})

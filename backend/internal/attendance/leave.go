@@ -25,7 +25,7 @@ func findHalfDayLeave(day *api.AttendanceDay) *api.DayLeave {
 }
 
 // splitShift cuts shift in the middle. The half that period names is excused: `am` is the first, on a night shift too.
-func splitShift(shift api.Shift, period api.HalfDayPeriod) (excused, due api.Shift) {
+func splitShift(shift api.DayShift, period api.HalfDayPeriod) (excused, due api.DayShift) {
 	first, second := shift, shift
 	first.EndsAt = shift.StartsAt.Add(shift.EndsAt.Sub(shift.StartsAt) / 2)
 	second.StartsAt = first.EndsAt
@@ -36,7 +36,7 @@ func splitShift(shift api.Shift, period api.HalfDayPeriod) (excused, due api.Shi
 }
 
 // findDueShift returns the part of the shift that leave does not excuse, or nil.
-func findDueShift(day *api.AttendanceDay) *api.Shift {
+func findDueShift(day *api.AttendanceDay) *api.DayShift {
 	if day.Shift == nil || day.Leave == nil {
 		return day.Shift
 	}

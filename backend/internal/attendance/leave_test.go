@@ -9,7 +9,7 @@ import (
 )
 
 func newLeaveTimeline(period *api.HalfDayPeriod, dayCount float64, hour int, records recordList) Timeline {
-	timeline := newTimeline(newInstant(1, hour, 0), []api.Shift{newShift(newInstant(1, 9, 0), 8)}, records)
+	timeline := newTimeline(newInstant(1, hour, 0), []api.DayShift{newShift(newInstant(1, 9, 0), 8)}, records)
 	timeline.annotations.Leave = []approvedLeave{{Date: api.Date{Time: firstOfMarch}, DayLeave: api.DayLeave{HalfDayPeriod: period, DayCount: dayCount}}}
 	return timeline
 }

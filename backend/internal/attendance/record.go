@@ -24,12 +24,14 @@ func computeClockOffset(sentAt *time.Time, now time.Time) time.Duration {
 }
 
 // toListedRecord also converts a record that a correction added, which has no fix and no upload to flag.
-func toListedRecord(listed db.ListClockRecordsRow) api.ClockRecord {
-	row := listed.ClockRecord
-	record := toClockRecord(row, listed.SiteName)
+func toListedRecord(row db.ListClockRecordsRow) api.ClockRecord {
+	record := toClockRecord(db.ClockRecord{
+		ID: row.ID, MemberID: row.MemberID, Type: row.Type, At: row.At, DeviceAt: row.DeviceAt, ReceivedAt: row.ReceivedAt,
+		Lat: row.Lat, Lng: row.Lng, AccuracyM: row.AccuracyM, IsMock: row.IsMock, SiteID: row.SiteID, OutsideSite: row.OutsideSite, Note: row.Note,
+	}, row.SiteName)
 	if row.CorrectionID != nil {
 		record.Flags = []api.AttendanceFlag{api.AttendanceFlagCorrected}
-		record.Correction = &api.Correction{RequestID: *row.CorrectionID, ApproverName: listed.ApproverName, ApprovedAt: row.ReceivedAt}
+		record.Correction = &api.Correction{RequestID: *row.CorrectionID, ApproverName: row.ApproverName, ApprovedAt: row.ReceivedAt}
 	}
 	return record
 }

@@ -69,7 +69,7 @@ func countEarlyMinutes(day *api.AttendanceDay) int {
 }
 
 // limitToShift keeps a record outside shift from missing more minutes than shift has.
-func limitToShift(deviation time.Duration, shift *api.Shift) time.Duration {
+func limitToShift(deviation time.Duration, shift *api.DayShift) time.Duration {
 	return min(deviation, shift.EndsAt.Sub(shift.StartsAt))
 }
 

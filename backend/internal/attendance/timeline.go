@@ -12,7 +12,6 @@ import (
 	"daymark/backend/internal/organisation"
 	"daymark/backend/internal/platform/calendar"
 	"daymark/backend/internal/platform/postgres"
-	"daymark/backend/internal/scheduling"
 )
 
 // shiftMarginDays is how many dates away a shift can still affect the work date of a record.
@@ -45,11 +44,9 @@ func LoadTimeline(ctx context.Context, queries *db.Queries, caller organisation.
 
 // LoadClockTimeline is LoadTimeline without leave, holidays and overtime. It saves a query for a caller that reads only records.
 func LoadClockTimeline(ctx context.Context, queries *db.Queries, caller organisation.Caller, memberID uuid.UUID, dates calendar.Range, now time.Time) (Timeline, error) {
-	timelines, err := loadClockTimelines(ctx, queries, caller, []uuid.UUID{memberID}, dates, now)
-	if err != nil {
-		return Timeline{}, err
-	}
-	return *timelines[memberID], nil
+	loader := newTimelineLoader(caller, []uuid.UUID{memberID}, dates, now)
+	err := postgres.RunPipelined(ctx, queries, postgres.BindSteps(ctx, loader.loadShifts, loader.loadRecords)...)
+	return *loader.timelines[memberID], err
 }
 
 // GetCurrentDates returns the work dates that Timeline.ComputeCurrentDay can return at now.
@@ -65,74 +62,68 @@ func GetCurrentDates(now time.Time, location *time.Location) calendar.Range {
 func LoadTimelines(
 	ctx context.Context, queries *db.Queries, caller organisation.Caller, memberIDs []uuid.UUID, dates calendar.Range, now time.Time,
 ) (map[uuid.UUID]*Timeline, error) {
-	var timelines map[uuid.UUID]*Timeline
-	var stored annotations
-	err := postgres.RunPipelined(ctx, queries,
-		func(queries *db.Queries) (err error) {
-			timelines, err = loadClockTimelines(ctx, queries, caller, memberIDs, dates, now)
-			return err
-		},
-		func(queries *db.Queries) (err error) {
-			stored, err = loadAnnotations(ctx, queries, caller.OrgID, memberIDs, dates)
-			return err
-		})
-	if err != nil {
-		return nil, err
-	}
-	for _, timeline := range timelines {
-		timeline.annotations.Holidays = stored.Holidays
-	}
-	for _, leave := range stored.Leave {
-		own := &timelines[leave.MemberID].annotations
-		own.Leave = append(own.Leave, leave)
-	}
-	for _, overtime := range stored.Overtime {
-		own := &timelines[overtime.MemberID].annotations
-		own.Overtime = append(own.Overtime, overtime)
-	}
-	return timelines, nil
+	loader := newTimelineLoader(caller, memberIDs, dates, now)
+	err := postgres.RunPipelined(ctx, queries, postgres.BindSteps(ctx, loader.loadShifts, loader.loadRecords, loader.loadAnnotations)...)
+	return loader.timelines, err
 }
 
-func loadClockTimelines(
-	ctx context.Context, queries *db.Queries, caller organisation.Caller, memberIDs []uuid.UUID, dates calendar.Range, now time.Time,
-) (map[uuid.UUID]*Timeline, error) {
-	window := newLoadWindow(dates, caller.Location)
-	var shifts []api.Shift
-	var rows []db.ListClockRecordsRow
-	err := postgres.RunPipelined(ctx, queries,
-		func(queries *db.Queries) (err error) {
-			shifts, err = scheduling.LoadShifts(ctx, queries, caller.OrgID, memberIDs, window.shiftDates)
-			return err
-		},
-		func(queries *db.Queries) (err error) {
-			rows, err = queries.ListClockRecords(ctx, db.ListClockRecordsParams{
-				OrgID: caller.OrgID, MemberIDs: memberIDs, FromInstant: window.recordsFrom, ToInstant: window.recordsTo,
-			})
-			return err
-		})
-	if err != nil {
-		return nil, err
-	}
+// timelineLoader fills timelines. Each load method sets its own fields and is one step of a pipeline.
+type timelineLoader struct {
+	orgID     uuid.UUID
+	memberIDs []uuid.UUID
+	dates     calendar.Range
+	window    loadWindow
+	timelines map[uuid.UUID]*Timeline
+}
 
+func newTimelineLoader(caller organisation.Caller, memberIDs []uuid.UUID, dates calendar.Range, now time.Time) *timelineLoader {
 	timelines := make(map[uuid.UUID]*Timeline, len(memberIDs))
 	for _, memberID := range memberIDs {
 		timelines[memberID] = &Timeline{Location: caller.Location, Now: now}
 	}
-	for _, shift := range shifts {
-		timeline := timelines[shift.MemberID]
-		timeline.Shifts = append(timeline.Shifts, shift)
+	return &timelineLoader{
+		orgID: caller.OrgID, memberIDs: memberIDs, dates: dates, window: newLoadWindow(dates, caller.Location), timelines: timelines,
+	}
+}
+
+func (l *timelineLoader) loadShifts(ctx context.Context, queries *db.Queries) error {
+	rows, err := queries.ListDayShifts(ctx, db.ListDayShiftsParams{
+		OrgID: l.orgID, MemberIDs: l.memberIDs, FromDate: l.window.shiftDates.From, ToDate: l.window.shiftDates.To,
+	})
+	for _, timeline := range l.timelines {
+		timeline.Shifts = make([]api.DayShift, 0, len(rows)/len(l.timelines))
 	}
 	for _, row := range rows {
-		timeline := timelines[row.ClockRecord.MemberID]
-		if workDate := row.ClockRecord.ReplacedWorkDate; workDate != nil {
+		timeline := l.timelines[row.MemberID]
+		timeline.Shifts = append(timeline.Shifts, api.DayShift{
+			Date: api.Date{Time: row.Date}, Name: row.Name, StartsAt: row.StartsAt, EndsAt: row.EndsAt, SiteName: row.SiteName,
+			LateGraceMin: row.LateGraceMin, EarlyGraceMin: row.EarlyGraceMin,
+		})
+	}
+	for _, timeline := range l.timelines {
+		slices.SortFunc(timeline.Shifts, func(a, b api.DayShift) int { return a.Date.Compare(b.Date.Time) })
+	}
+	return err
+}
+
+func (l *timelineLoader) loadRecords(ctx context.Context, queries *db.Queries) error {
+	rows, err := queries.ListClockRecords(ctx, db.ListClockRecordsParams{
+		OrgID: l.orgID, MemberIDs: l.memberIDs, FromInstant: l.window.recordsFrom, ToInstant: l.window.recordsTo,
+	})
+	for _, timeline := range l.timelines {
+		timeline.Records = make([]api.ClockRecord, 0, len(rows)/len(l.timelines))
+	}
+	for _, row := range rows {
+		timeline := l.timelines[row.MemberID]
+		if workDate := row.ReplacedWorkDate; workDate != nil {
 			timeline.replacedRecords = append(timeline.replacedRecords, replacedRecord{ClockRecord: toListedRecord(row), workDate: *workDate})
 		} else {
 			timeline.Records = append(timeline.Records, toListedRecord(row))
 		}
 	}
-	for _, timeline := range timelines {
+	for _, timeline := range l.timelines {
 		slices.SortFunc(timeline.Records, compareRecords)
 		slices.SortFunc(timeline.replacedRecords, func(a, b replacedRecord) int { return compareRecords(a.ClockRecord, b.ClockRecord) })
 	}
-	return timelines, nil
+	return err
 }

@@ -3,6 +3,7 @@ package attendance
 import (
 	"cmp"
 	"slices"
+	"sort"
 	"time"
 
 	"daymark/backend/internal/api"
@@ -34,10 +35,10 @@ func isPair(first, second api.ClockRecord) bool {
 
 // findWorkDate returns the work date of a clock-in or of an unpaired clock-out: the date of the
 // nearest shift whose window contains it, or else its calendar date. shifts are in date order.
-func findWorkDate(record api.ClockRecord, shifts []api.Shift, location *time.Location) time.Time {
+func findWorkDate(record api.ClockRecord, shifts []api.DayShift, location *time.Location) time.Time {
 	workDate := calendar.GetDate(record.At, location)
 	nearestDistance := time.Duration(-1)
-	for _, shift := range shifts {
+	for _, shift := range selectNearbyShifts(shifts, workDate) {
 		windowStart, windowEnd, target := shift.StartsAt.Add(-shiftMargin), shift.EndsAt, shift.StartsAt
 		if record.Type == api.ClockTypeOut {
 			windowStart, windowEnd, target = shift.StartsAt, shift.EndsAt.Add(shiftMargin), shift.EndsAt
@@ -50,6 +51,15 @@ func findWorkDate(record api.ClockRecord, shifts []api.Shift, location *time.Loc
 		}
 	}
 	return workDate
+}
+
+// selectNearbyShifts returns the shifts that are at most shiftMarginDays from date. shifts are in date order.
+func selectNearbyShifts(shifts []api.DayShift, date time.Time) []api.DayShift {
+	findIndex := func(dayCount int) int {
+		target := calendar.AddDays(date, dayCount)
+		return sort.Search(len(shifts), func(index int) bool { return !shifts[index].Date.Before(target) })
+	}
+	return shifts[findIndex(-shiftMarginDays):findIndex(shiftMarginDays+1)]
 }
 
 // adjacentRecords are the stored records on either side of a new one, in the order of compareRecords.
@@ -68,7 +78,7 @@ func (a adjacentRecords) findOpenClockIn(instant time.Time) *api.ClockRecord {
 }
 
 // isAlreadyClockedIn reports whether clockIn is adjacent to an open clock-in of the same work date.
-func isAlreadyClockedIn(clockIn api.ClockRecord, adjacent adjacentRecords, shifts []api.Shift, location *time.Location) bool {
+func isAlreadyClockedIn(clockIn api.ClockRecord, adjacent adjacentRecords, shifts []api.DayShift, location *time.Location) bool {
 	workDate := findWorkDate(clockIn, shifts, location)
 	if open := adjacent.findOpenClockIn(clockIn.At); open != nil && findWorkDate(*open, shifts, location).Equal(workDate) {
 		return true

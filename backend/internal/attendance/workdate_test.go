@@ -10,10 +10,10 @@ import (
 )
 
 func TestFindWorkDate(t *testing.T) {
-	earlyShift := []api.Shift{newShift(newInstant(2, 1, 0), 8)}
-	backToBack := []api.Shift{newShift(newInstant(1, 22, 0), 8), newShift(newInstant(2, 6, 0), 8)}
+	earlyShift := []api.DayShift{newShift(newInstant(2, 1, 0), 8)}
+	backToBack := []api.DayShift{newShift(newInstant(1, 22, 0), 8), newShift(newInstant(2, 6, 0), 8)}
 	tests := map[string]struct {
-		shifts             []api.Shift
+		shifts             []api.DayShift
 		record             api.ClockRecord
 		expectedDayOfMonth int
 	}{

@@ -47,10 +47,7 @@ func (s *Service) GetPortal(ctx context.Context, _ api.GetPortalRequestObject) (
 	if caller.IsAdmin() {
 		parts = append(parts, l.loadSetup)
 	}
-	steps := page.Map(parts, func(loadPart func(context.Context, *db.Queries) error) postgres.Step {
-		return func(queries *db.Queries) error { return loadPart(ctx, queries) }
-	})
-	err := postgres.RunPipelined(ctx, s.database.Queries, steps...)
+	err := postgres.RunPipelined(ctx, s.database.Queries, postgres.BindSteps(ctx, parts...)...)
 	return api.GetPortal200JSONResponse(l.portal), err
 }
 

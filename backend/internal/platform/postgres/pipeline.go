@@ -17,6 +17,15 @@ var errPipelineStopped = errors.New("pipeline stopped before the statement was s
 // It must query through its argument alone, because the pipeline holds a connection while the step runs.
 type Step func(queries *db.Queries) error
 
+// BindSteps turns functions that also take a context into steps.
+func BindSteps(ctx context.Context, functions ...func(context.Context, *db.Queries) error) []Step {
+	steps := make([]Step, len(functions))
+	for index, function := range functions {
+		steps[index] = func(queries *db.Queries) error { return function(ctx, queries) }
+	}
+	return steps
+}
+
 // RunPipelined runs steps so that they share round trips: it sends the first statement of each together, then the second, and so on.
 // Only one step executes at a time, so steps need no locking. A step may itself call RunPipelined.
 // It returns the error of the first step that has one.
