@@ -99,9 +99,16 @@ func (d *Database) runAndCommit(ctx context.Context, tx *Tx, run func(tx *Tx) er
 		err = tx.commit(ctx)
 	}
 	if err != nil && tx.conn.PgConn().TxStatus() != idleStatus {
-		_, _ = tx.conn.Exec(ctx, "ROLLBACK")
+		tx.rollBack(ctx)
 	}
 	return err
+}
+
+// rollBack also runs when ctx has ended, which keeps the connection in the pool.
+func (tx *Tx) rollBack(ctx context.Context) {
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), cancelDelay)
+	defer cancel()
+	_, _ = tx.conn.Exec(ctx, "ROLLBACK") // After a failure the pool closes the connection.
 }
 
 // idleStatus is the transaction status of a connection outside a transaction.
