@@ -111,5 +111,6 @@ CREATE TABLE track_points (
     lng        double precision NOT NULL,
     accuracy_m double precision NOT NULL,
     speed      double precision,
-    PRIMARY KEY (org_id, member_id, at)
-);
+    -- Each point of a route is on another table page, but its index entries are adjacent.
+    PRIMARY KEY (org_id, member_id, at) INCLUDE (lat, lng, accuracy_m)
+) WITH (autovacuum_vacuum_insert_scale_factor = 0); -- An index-only scan needs the new pages marked as all-visible.

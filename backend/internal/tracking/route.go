@@ -13,6 +13,7 @@ import (
 	"daymark/backend/internal/organisation"
 	"daymark/backend/internal/platform/calendar"
 	"daymark/backend/internal/platform/optional"
+	"daymark/backend/internal/platform/postgres"
 )
 
 // GetRoute is for the member, their manager chain and admins.
@@ -34,11 +35,24 @@ func (s *Service) ViewRoute(ctx context.Context, caller organisation.Caller, mem
 	if err != nil {
 		return api.Route{}, err
 	}
-	route, tracks, err := loadRouteWithTracks(ctx, queries, caller.OrgID, timeline, timeline.ComputeDay(date))
+	day := timeline.ComputeDay(date)
+	var route api.Route
+	var tracks []track
+	var visits []api.Visit
+	// The visits are read after the sessions, so they include every upload that a session counts as processed.
+	err = postgres.RunPipelined(ctx, queries,
+		func(queries *db.Queries) (err error) {
+			route, tracks, err = loadRouteWithTracks(ctx, queries, caller.OrgID, timeline, day)
+			return err
+		},
+		func(queries *db.Queries) (err error) {
+			visits, err = listDayVisits(ctx, queries, caller, day, now)
+			return err
+		})
 	if err != nil {
 		return api.Route{}, err
 	}
-	if route.Visits, err = s.listRouteVisits(ctx, caller, tracks); err != nil {
+	if route.Visits, err = s.updateVisits(ctx, caller, day, tracks, visits); err != nil {
 		return api.Route{}, err
 	}
 	if memberID == caller.MemberID {

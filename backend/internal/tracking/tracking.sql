@@ -43,6 +43,7 @@ LIMIT 1;
 
 -- name: InsertTrackPoints :one
 -- Returns no row, and stores nothing, when the session's end is no longer the one that the points were filtered by.
+-- ON CONFLICT searches the index twice for each point. expects_no_duplicate omits it, so that a duplicate violates the key.
 WITH session AS (
     UPDATE track_sessions s
     SET upload_count = s.upload_count + 1,
@@ -50,15 +51,17 @@ WITH session AS (
         last_fix = CASE WHEN sqlc.narg(last_fix_at)::timestamptz > coalesce(s.last_fix_at, '-infinity') THEN @last_fix::float8[] ELSE s.last_fix END
     WHERE s.org_id = @org_id AND s.id = @session_id AND s.ended_at IS NOT DISTINCT FROM sqlc.narg(ended_at)::timestamptz
     RETURNING s.org_id, s.member_id, s.id
-), inserted AS (
-    INSERT INTO track_points (org_id, member_id, session_id, at, lat, lng, accuracy_m, speed)
-    SELECT session.org_id, session.member_id, session.id, unnest(@instants::timestamptz[]), unnest(@lats::float8[]),
-           unnest(@lngs::float8[]), unnest(@accuracies::float8[]), nullif(unnest(@speeds::float8[]), @unknown_speed::float8)
+), point AS (
+    SELECT session.org_id, session.member_id, unnest(@instants::timestamptz[]) AS at, session.id AS session_id,
+           unnest(@lats::float8[]) AS lat, unnest(@lngs::float8[]) AS lng, unnest(@accuracies::float8[]) AS accuracy_m,
+           nullif(unnest(@speeds::float8[]), @unknown_speed::float8) AS speed
     FROM session
-    ON CONFLICT DO NOTHING
-    RETURNING 1
+), appended AS (
+    INSERT INTO track_points SELECT * FROM point WHERE @expects_no_duplicate::boolean RETURNING 1
+), merged AS (
+    INSERT INTO track_points SELECT * FROM point WHERE NOT @expects_no_duplicate::boolean ON CONFLICT DO NOTHING RETURNING 1
 )
-SELECT (SELECT count(*) FROM inserted)::integer AS inserted_count FROM session;
+SELECT ((SELECT count(*) FROM appended) + (SELECT count(*) FROM merged))::integer AS inserted_count FROM session;
 
 -- name: ListTrackPoints :many
 SELECT at, lat, lng, accuracy_m FROM track_points

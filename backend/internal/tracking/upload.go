@@ -2,12 +2,14 @@ package tracking
 
 import (
 	"context"
+	"slices"
 	"time"
 
 	"daymark/backend/internal/api"
 	"daymark/backend/internal/db"
 	"daymark/backend/internal/organisation"
 	"daymark/backend/internal/platform/apperror"
+	"daymark/backend/internal/platform/optional"
 	"daymark/backend/internal/platform/postgres"
 )
 
@@ -25,7 +27,7 @@ func (s *Service) UploadTrackBatch(ctx context.Context, request api.UploadTrackB
 	}
 
 	if session.EndedAt == nil {
-		result, err := insertBatch(ctx, s.database.Queries, session, input.Points, s.now())
+		result, err := s.insertRunningBatch(ctx, session, input.Points)
 		// No row means that the session has ended since it was read.
 		if !postgres.IsNoRows(err) {
 			return api.UploadTrackBatch200JSONResponse(result), err
@@ -61,26 +63,47 @@ func (s *Service) SetTrackingEnabled(ctx context.Context, request api.SetTrackin
 	return api.SetTrackingEnabled204Response{}, err
 }
 
+// insertRunningBatch expects no duplicate in a batch that starts after the session's last fix, and repeats the insert if it finds one.
+func (s *Service) insertRunningBatch(ctx context.Context, session db.TrackSession, points []api.TrackPointInput) (api.TrackBatchResult, error) {
+	batch := newBatch(session, points, s.now())
+	lastFixAt := optional.Get(session.LastFixAt, session.StartedAt)
+	batch.columns.ExpectsNoDuplicate = !slices.ContainsFunc(batch.columns.Instants, func(at time.Time) bool { return !at.After(lastFixAt) })
+	result, err := batch.insert(ctx, s.database.Queries)
+	if postgres.IsViolation(err, "track_points_pkey") {
+		batch.columns.ExpectsNoDuplicate = false
+		return batch.insert(ctx, s.database.Queries)
+	}
+	return result, err
+}
+
 // insertLateBatch adds points to a session that has ended, and updates its stored distance and visits.
 func (s *Service) insertLateBatch(ctx context.Context, tx *postgres.Tx, caller organisation.Caller, input api.TrackBatchInput) (api.TrackBatchResult, error) {
 	session, err := tx.LockTrackSession(ctx, caller.OrgID, input.SessionID)
 	if err != nil {
 		return api.TrackBatchResult{}, err
 	}
-	result, err := insertBatch(ctx, tx.Queries, session, input.Points, s.now())
+	result, err := newBatch(session, input.Points, s.now()).insert(ctx, tx.Queries)
 	if err != nil || result.AcceptedCount == 0 {
 		return result, err
 	}
 	return result, s.storeSummary(ctx, tx, session, getDeadline(session))
 }
 
-func insertBatch(ctx context.Context, queries *db.Queries, session db.TrackSession, points []api.TrackPointInput, now time.Time) (api.TrackBatchResult, error) {
+// pointBatch is an upload after filtering.
+type pointBatch struct {
+	columns       db.InsertTrackPointsParams
+	droppedCount  int
+	isSessionOpen bool
+}
+
+func newBatch(session db.TrackSession, points []api.TrackPointInput, now time.Time) pointBatch {
 	columns := filterPoints(session, points, time.Duration(session.ClockOffsetUs)*time.Microsecond, now)
-	acceptedCount, err := queries.InsertTrackPoints(ctx, columns)
+	return pointBatch{columns: columns, droppedCount: len(points) - len(columns.Instants), isSessionOpen: isOpen(session, now)}
+}
+
+func (b pointBatch) insert(ctx context.Context, queries *db.Queries) (api.TrackBatchResult, error) {
+	acceptedCount, err := queries.InsertTrackPoints(ctx, b.columns)
 	return api.TrackBatchResult{
-		AcceptedCount:  acceptedCount,
-		DuplicateCount: len(columns.Instants) - acceptedCount,
-		DroppedCount:   len(points) - len(columns.Instants),
-		SessionOpen:    isOpen(session, now),
+		AcceptedCount: acceptedCount, DuplicateCount: len(b.columns.Instants) - acceptedCount, DroppedCount: b.droppedCount, SessionOpen: b.isSessionOpen,
 	}, err
 }

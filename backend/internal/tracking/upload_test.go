@@ -47,6 +47,12 @@ func TestRepeatedPointsAreStoredOnce(t *testing.T) {
 	require.Equal(t, api.TrackBatchResult{AcceptedCount: 2, DuplicateCount: 2, SessionOpen: true}, duty.upload(append(points, points[2])...))
 }
 
+func TestPointRepeatedInOneNewBatchIsStoredOnce(t *testing.T) {
+	duty, points := startDuty(apitest.New(t)), buildPoints(2)
+
+	require.Equal(t, api.TrackBatchResult{AcceptedCount: 2, DuplicateCount: 1, SessionOpen: true}, duty.upload(append(points, points[1])...))
+}
+
 func TestBatchHoldsAtMost2000Points(t *testing.T) {
 	duty := startDuty(apitest.New(t))
 

@@ -44,30 +44,40 @@ func ConvertStopsToVisits(ctx context.Context, tx *postgres.Tx, orgID, customerI
 	return tx.AssignStopsToCustomer(ctx, customerID, orgID, stopIDs)
 }
 
-// listRouteVisits returns the visits of tracks as viewer may see them.
-func (s *Service) listRouteVisits(ctx context.Context, viewer organisation.Caller, tracks []track) ([]api.Visit, error) {
-	var sessionIDs []uuid.UUID
-	for _, track := range tracks {
-		if track.session.EndedAt == nil {
-			detected, err := detectSessionVisits(ctx, s.database.Queries, track.session, track.points)
-			if err != nil {
-				return nil, err
-			}
-			if len(detected) == 0 {
-				continue
-			}
-			// Storing them first gives every visit that a client sees a lasting id.
-			if err := s.refreshVisits(ctx, track.session, detected); err != nil {
-				return nil, err
-			}
-		}
-		sessionIDs = append(sessionIDs, track.session.ID)
-	}
+// listDayVisits returns the stored visits of day as viewer may see them.
+func listDayVisits(ctx context.Context, queries *db.Queries, viewer organisation.Caller, day api.AttendanceDay, now time.Time) ([]api.Visit, error) {
+	sessionIDs := ListSessionIDs(day)
 	if len(sessionIDs) == 0 {
 		return []api.Visit{}, nil
 	}
-	rows, err := s.database.ListSessionVisits(ctx, viewer.ScopeID(), viewer.OrgID, sessionIDs)
-	return page.Map(rows, func(row db.ListSessionVisitsRow) api.Visit { return toVisit(row, s.now()) }), err
+	rows, err := queries.ListSessionVisits(ctx, viewer.ScopeID(), viewer.OrgID, sessionIDs)
+	return page.Map(rows, func(row db.ListSessionVisitsRow) api.Visit { return toVisit(row, now) }), err
+}
+
+// updateVisits adds the uploads that StoreRunningVisits has not yet processed to stored, the visits of day.
+// Storing the result gives every visit that a client sees a lasting id.
+func (s *Service) updateVisits(ctx context.Context, viewer organisation.Caller, day api.AttendanceDay, tracks []track, stored []api.Visit) ([]api.Visit, error) {
+	isOutdated := false
+	for _, track := range tracks {
+		if session := track.session; session.EndedAt != nil || session.ProcessedUploadCount == session.UploadCount {
+			continue
+		}
+		detected, err := detectSessionVisits(ctx, s.database.Queries, track.session, track.points)
+		if err != nil {
+			return nil, err
+		}
+		if len(detected)+len(stored) == 0 {
+			continue
+		}
+		if err := s.refreshVisits(ctx, track.session, detected); err != nil {
+			return nil, err
+		}
+		isOutdated = true
+	}
+	if !isOutdated {
+		return stored, nil
+	}
+	return listDayVisits(ctx, s.database.Queries, viewer, day, s.now())
 }
 
 // toVisit applies retention whether or not the job has run.
