@@ -32,7 +32,7 @@ export function DevPanel({ location, network, push }: DevPanelProps) {
   function findSitePosition(): Coordinates {
     const portal = queryClient.getQueryData<Portal>(['portal']);
     const site =
-      portal?.sites.find(({ id }) => id === portal.today.shift?.site_id) ?? portal?.sites[0];
+      portal?.sites.find(({ name }) => name === portal.today.shift?.site_name) ?? portal?.sites[0];
     return site ?? DEFAULT_POSITION;
   }
 

@@ -1,4 +1,4 @@
-import type { AttendanceDay, AttendanceFlag, DayLeave, Shift } from '../../api/schema';
+import type { AttendanceDay, AttendanceFlag, DayLeave, DayShift } from '../../api/schema';
 import type { ZonedFormat } from '../../utils/dates';
 import { formatDuration } from '../../utils/format';
 import { joinParts } from '../../utils/text';
@@ -113,7 +113,7 @@ export function describeTeamDay(day: AttendanceDay, format: ZonedFormat): string
 }
 
 /** "Grace: 5 min at each end", or each period when they differ. */
-export function describeGrace({ late_grace_min, early_grace_min }: Shift): string {
+export function describeGrace({ late_grace_min, early_grace_min }: DayShift): string {
   const lateGrace = formatDuration(late_grace_min);
   return late_grace_min === early_grace_min
     ? `Grace: ${lateGrace} at each end`

@@ -1,9 +1,9 @@
-import type { AttendanceDay, Shift } from '../../api/schema';
+import type { AttendanceDay, DayShift } from '../../api/schema';
 
 const MINUTE_MS = 60_000;
 
 /** The part of `shift` that the half days of leave in `day` do not excuse. */
-export function getExpectedShift(
+export function getExpectedShift<Shift extends DayShift>(
   shift: Shift,
   { date, leave = [] }: Pick<AttendanceDay, 'date' | 'leave'>,
 ): Shift {

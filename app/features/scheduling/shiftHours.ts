@@ -1,4 +1,4 @@
-import type { Shift, ShiftTemplate } from '../../api/schema';
+import type { DayShift, Shift, ShiftTemplate } from '../../api/schema';
 import { formatDate, formatTimeOfDay, type ZonedFormat } from '../../utils/dates';
 import { joinParts } from '../../utils/text';
 
@@ -30,13 +30,13 @@ export function describeTemplate(template: ShiftTemplate): string {
 }
 
 /** "22:00 – 06:00 next day", in the organisation's timezone. */
-export function formatShiftHours(shift: Shift, format: ZonedFormat): string {
+export function formatShiftHours(shift: DayShift, format: ZonedFormat): string {
   const range = format.formatTimeRange(shift.starts_at, shift.ends_at);
   return format.toDate(shift.ends_at) === shift.date ? range : `${range} next day`;
 }
 
 /** "09:00 – 18:00 · Riverside Office" */
-export function describeShift(shift: Shift, format: ZonedFormat): string {
+export function describeShift(shift: DayShift, format: ZonedFormat): string {
   return joinParts(formatShiftHours(shift, format), shift.site_name);
 }
 

@@ -27,7 +27,7 @@ async function openClock(page: Page, offsetDegrees = 0.0003) {
   await page.evaluate(async (offset) => {
     const portal = daymarkDev.runtime.queryClient.getQueryData<Portal>(['portal']);
     const site =
-      portal?.sites.find(({ id }) => id === portal.today.shift?.site_id) ?? portal?.sites[0];
+      portal?.sites.find(({ name }) => name === portal.today.shift?.site_name) ?? portal?.sites[0];
     if (site)
       await daymarkDev.services.location.setPosition({ lat: site.lat + offset, lng: site.lng });
   }, offsetDegrees);

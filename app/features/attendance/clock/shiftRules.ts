@@ -1,10 +1,10 @@
-import type { ClockType, Shift } from '../../../api/schema';
+import type { ClockType, DayShift, Shift } from '../../../api/schema';
 
 const MINUTE_MS = 60_000;
 const SHIFT_WINDOW_MARGIN_MS = 4 * 60 * MINUTE_MS;
 
 /** Whether a clock-in at `time` can belong to `shift`: from 4 hours before its start to its end. */
-export function isInShiftWindow({ starts_at, ends_at }: Shift, time: number): boolean {
+export function isInShiftWindow({ starts_at, ends_at }: DayShift, time: number): boolean {
   return time >= Date.parse(starts_at) - SHIFT_WINDOW_MARGIN_MS && time <= Date.parse(ends_at);
 }
 
@@ -43,6 +43,6 @@ export function getPunctuality(type: ClockType, shift: Shift, time: number): Pun
 }
 
 /** "Late shift" for a template named "Late", which alone would read as a status. */
-export function formatShiftName({ name }: Shift): string {
+export function formatShiftName({ name }: DayShift): string {
   return /shift/i.test(name) ? name : `${name} shift`;
 }

@@ -1,4 +1,4 @@
-import type { AttendanceDay, ClockRecord, Shift } from '../../../api/schema';
+import type { AttendanceDay, ClockRecord, DayShift } from '../../../api/schema';
 import { Notice, Text, Timeline, type TimelineItem } from '../../../components';
 import { useFormat } from '../../../hooks';
 import type { ZonedFormat } from '../../../utils/dates';
@@ -19,9 +19,9 @@ import {
 import { getExpectedMinutes, getExtraMinutes } from '../expectedTime';
 import { FigureRow } from './FigureRow';
 
-function toShiftItem(shift: Shift, format: ZonedFormat): TimelineItem {
+function toShiftItem(shift: DayShift, format: ZonedFormat): TimelineItem {
   return {
-    id: shift.id,
+    id: 'shift',
     icon: 'calendar-outline',
     tone: 'blue',
     title: formatShiftName(shift),

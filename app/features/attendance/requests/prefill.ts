@@ -1,4 +1,4 @@
-import type { AttendanceDay, ClockRecord, Shift } from '../../../api/schema';
+import type { AttendanceDay, ClockRecord, DayShift, Shift } from '../../../api/schema';
 import { addDaysToDate, type ZonedFormat } from '../../../utils/dates';
 import { findClockOutShift, findShift, isInShiftWindow } from '../clock/shiftRules';
 import { hasMissingRecord } from '../describeDay';
@@ -59,7 +59,7 @@ export function getRecordCorrectionData(
 export function resolveClockIn(
   time: string,
   date: string,
-  shift: Shift | undefined,
+  shift: DayShift | undefined,
   format: ZonedFormat,
 ): string {
   const candidates = [0, 1, -1].map((offset) =>
