@@ -29,18 +29,17 @@ type sessionKey struct {
 
 // Authenticate returns the active member that token belongs to, or a 401.
 func (s *Service) Authenticate(ctx context.Context, token string) (organisation.Caller, error) {
-	var claims tokenClaims
-	getKey := func(*jwt.Token) (any, error) { return s.options.JWTSecret, nil }
-	if _, err := tokenParser.ParseWithClaims(token, &claims, getKey); err != nil {
+	key, err := s.verifyToken(token)
+	if err != nil {
 		return organisation.Caller{}, apperror.ErrUnauthenticated
 	}
 	now := s.now()
-	row, err := s.callers.GetRow(ctx, claims.sessionKey)
+	row, err := s.callers.GetRow(ctx, key)
 	if err != nil {
 		return organisation.Caller{}, postgres.ReplaceNoRows(err, apperror.ErrUnauthenticated)
 	}
 	if expiresAt := now.Add(sessionLifetime); expiresAt.Sub(row.ExpiresAt) > renewalInterval {
-		if err := s.database.ExtendAuthSession(ctx, claims.OrgID, claims.SessionID, expiresAt); err != nil {
+		if err := s.database.ExtendAuthSession(ctx, key.OrgID, key.SessionID, expiresAt); err != nil {
 			return organisation.Caller{}, err
 		}
 	}
@@ -49,10 +48,24 @@ func (s *Service) Authenticate(ctx context.Context, token string) (organisation.
 		return organisation.Caller{}, err
 	}
 	return organisation.Caller{
-		OrgID: claims.OrgID, MemberID: row.MemberID, AuthSessionID: claims.SessionID,
+		OrgID: key.OrgID, MemberID: row.MemberID, AuthSessionID: key.SessionID,
 		Name: row.Name, Role: row.Role, Permissions: row.Permissions, IsField: row.IsField, Location: location,
 		IsReadOnly: organisation.IsExpired(row.PaidThrough, now, location),
 	}, nil
+}
+
+// verifyToken returns the session that a correctly signed token names. The result for a token never changes, so it is cached.
+func (s *Service) verifyToken(token string) (sessionKey, error) {
+	if key, isVerified := s.verifiedTokens.Get(token); isVerified {
+		return key, nil
+	}
+	var claims tokenClaims
+	getSecret := func(*jwt.Token) (any, error) { return s.options.JWTSecret, nil }
+	if _, err := tokenParser.ParseWithClaims(token, &claims, getSecret); err != nil {
+		return sessionKey{}, err
+	}
+	s.verifiedTokens.Add(token, claims.sessionKey)
+	return claims.sessionKey, nil
 }
 
 // PublishAccessChange makes the open apps of a member refetch everything when what the member may do has changed.

@@ -5,6 +5,8 @@ import (
 	"strings"
 	"time"
 
+	lru "github.com/hashicorp/golang-lru/v2"
+
 	"daymark/backend/internal/db"
 	"daymark/backend/internal/organisation"
 	"daymark/backend/internal/platform/jobs"
@@ -12,6 +14,8 @@ import (
 	"daymark/backend/internal/platform/postgres"
 	"daymark/backend/internal/platform/realtime"
 )
+
+const maxVerifiedTokenCount = 16_384
 
 // Options are the service's settings.
 type Options struct {
@@ -23,19 +27,21 @@ type Options struct {
 
 // Service implements the operations tagged `auth`.
 type Service struct {
-	database      *postgres.Database
-	now           func() time.Time
-	queue         *jobs.Queue
-	hub           *realtime.Hub
-	organisations *organisation.Service
-	options       Options
-	callers       *postgres.Coalescer[sessionKey, db.ListCallersRow]
+	database       *postgres.Database
+	now            func() time.Time
+	queue          *jobs.Queue
+	hub            *realtime.Hub
+	organisations  *organisation.Service
+	options        Options
+	callers        *postgres.Coalescer[sessionKey, db.ListCallersRow]
+	verifiedTokens *lru.Cache[string, sessionKey]
 }
 
 // NewService returns the service and registers its jobs.
 func NewService(database *postgres.Database, now func() time.Time, queue *jobs.Queue, hub *realtime.Hub, organisations *organisation.Service, options Options) *Service {
 	service := &Service{database: database, now: now, queue: queue, hub: hub, organisations: organisations, options: options}
 	service.callers = postgres.NewCoalescer(service.loadCallers)
+	service.verifiedTokens, _ = lru.New[string, sessionKey](maxVerifiedTokenCount) // Only a size below 1 is an error.
 	if options.SendMail != nil {
 		jobs.Handle(queue, service.sendInviteMail)
 		jobs.Handle(queue, service.sendResetMail)
