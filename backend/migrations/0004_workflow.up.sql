@@ -58,6 +58,9 @@ CREATE TABLE requests (
     -- Both leave out skipped steps.
     step_number   integer NOT NULL DEFAULT 1,
     step_count    integer NOT NULL DEFAULT 1,
+    -- Lists show these two, which repeat request_approvers and request_events.
+    listed_approver_ids uuid[] NOT NULL DEFAULT '{}', -- the first current approvers by name
+    decision_comment text, -- of the return or rejection that gave the request its state
     claim_status  text GENERATED ALWAYS AS (
         CASE
             WHEN kind <> 'expense' THEN NULL
@@ -113,21 +116,11 @@ CREATE TABLE request_events (
 -- A request as lists show it.
 CREATE VIEW request_summaries AS
 SELECT r.org_id, r.id, r.member_id, m.name AS member_name, r.template_id, r.template_name, r.kind, r.title, r.state, r.step,
-       r.step_number, r.step_count,
-       coalesce(CASE WHEN r.state IN ('returned', 'rejected') THEN (
-           SELECT e.comment FROM request_events e
-           WHERE e.org_id = r.org_id AND e.request_id = r.id AND e.revision = r.revision AND e.type IN ('return', 'reject')
-       ) END, '')::text AS decision_comment,
+       r.step_number, r.step_count, r.decision_comment,
        r.revision, r.total_minor, r.day_count, r.start_date, r.end_date,
        r.waiting_since, r.submitted_at, r.updated_at, r.paid_on, r.claim_status,
-       ARRAY(
-           SELECT approver.name
-           FROM request_approvers a
-           JOIN members approver ON approver.org_id = a.org_id AND approver.id = a.member_id
-           WHERE r.state = 'pending' AND a.org_id = r.org_id AND a.request_id = r.id AND a.is_current
-           ORDER BY approver.name
-           LIMIT 3
-       )::text[] AS approver_names
+       ARRAY(SELECT a.name FROM members a WHERE r.state = 'pending' AND a.org_id = r.org_id AND a.id = ANY (r.listed_approver_ids)
+             ORDER BY a.name)::text[] AS approver_names
 FROM requests r
 JOIN members m ON m.org_id = r.org_id AND m.id = r.member_id;
 

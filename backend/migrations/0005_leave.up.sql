@@ -89,9 +89,8 @@ CREATE VIEW leave_accounts AS
 SELECT t.org_id, m.id AS member_id, t.id AS leave_type_id, t.name, t.allowance_days, t.carry_over_cap_days, t.is_default, t.archived,
        greatest(t.created_at, m.created_at)::timestamptz AS opened_at,
        json_build_object(
-           'past_policies', (SELECT json_agg(p ORDER BY p.last_year) FROM past_leave_policies p
-                             WHERE p.org_id = t.org_id AND p.leave_type_id = t.id),
-           'totals', (SELECT json_agg(total) FROM (
+           'past_policies', ARRAY(SELECT p FROM past_leave_policies p WHERE p.org_id = t.org_id AND p.leave_type_id = t.id ORDER BY p.last_year),
+           'totals', ARRAY(SELECT total FROM (
                SELECT date_part('year', h.date)::integer AS year, count(*) FILTER (WHERE h.is_approved) * 0.5 AS taken_days,
                       count(*) FILTER (WHERE NOT h.is_approved) * 0.5 AS pending_days, 0 AS adjusted_days
                FROM leave_half_days h

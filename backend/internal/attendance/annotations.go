@@ -2,35 +2,24 @@ package attendance
 
 import (
 	"context"
-	"encoding/json"
-	"fmt"
 	"time"
-
-	"github.com/google/uuid"
 
 	"daymark/backend/internal/api"
 	"daymark/backend/internal/db"
 	"daymark/backend/internal/platform/calendar"
 )
 
-// annotations are the facts about dates that come from neither shifts nor clock records.
-type annotations struct {
-	Holidays []api.Holiday
-	Leave    []approvedLeave
-	Overtime []approvedOvertime
-}
+const halfDay = 0.5
 
-type approvedLeave struct {
-	api.DayLeave
-	MemberID uuid.UUID `json:"member_id"`
-	Date     api.Date
-}
+// annotation is a fact about a date that comes from neither shifts nor clock records.
+type annotation = db.ListDayAnnotationsRow
 
-type approvedOvertime struct {
-	MemberID uuid.UUID `json:"member_id"`
-	Date     api.Date
-	Minutes  int
-}
+// The values of annotation.Kind.
+const (
+	holidayKind  = "holiday"
+	leaveKind    = "leave"
+	overtimeKind = "overtime"
+)
 
 // replacedRecord is an original that a correction of workDate has replaced.
 type replacedRecord struct {
@@ -39,46 +28,38 @@ type replacedRecord struct {
 }
 
 func (l *timelineLoader) loadAnnotations(ctx context.Context, queries *db.Queries) error {
-	encoded, err := queries.GetDayAnnotations(ctx, db.GetDayAnnotationsParams{
+	rows, err := queries.ListDayAnnotations(ctx, db.ListDayAnnotationsParams{
 		OrgID: l.orgID, MemberIDs: l.memberIDs, FromDate: l.dates.From, ToDate: l.dates.To,
 	})
-	if err != nil {
-		return err
-	}
-	var stored annotations
-	if err := json.Unmarshal(encoded, &stored); err != nil {
-		return fmt.Errorf("decode annotations column: %w", err)
+	var holidays []annotation
+	for _, row := range rows {
+		if row.Kind == holidayKind {
+			holidays = append(holidays, row)
+		} else {
+			timeline := l.timelines[row.MemberID]
+			timeline.annotations = append(timeline.annotations, row)
+		}
 	}
 	for _, timeline := range l.timelines {
-		timeline.annotations.Holidays = stored.Holidays
+		timeline.holidays = holidays
 	}
-	for _, leave := range stored.Leave {
-		own := &l.timelines[leave.MemberID].annotations
-		own.Leave = append(own.Leave, leave)
-	}
-	for _, overtime := range stored.Overtime {
-		own := &l.timelines[overtime.MemberID].annotations
-		own.Overtime = append(own.Overtime, overtime)
-	}
-	return nil
+	return err
 }
 
 // annotateDays adds holidays, leave, overtime and replaced records to days, which has one element for each date of dates.
 func (t Timeline) annotateDays(days []api.AttendanceDay, dates calendar.Range) {
-	for _, holiday := range t.annotations.Holidays {
-		if index, ok := dates.FindIndex(holiday.Date.Time); ok {
+	for _, holiday := range t.holidays {
+		if index, ok := dates.FindIndex(holiday.Date); ok {
 			days[index].HolidayName = &holiday.Name
 			addFlags(&days[index], api.AttendanceFlagHoliday)
 		}
 	}
-	for _, leave := range t.annotations.Leave {
-		if index, ok := dates.FindIndex(leave.Date.Time); ok {
-			days[index].Leave = appendOptional(days[index].Leave, leave.DayLeave)
-		}
-	}
-	for _, overtime := range t.annotations.Overtime {
-		if index, ok := dates.FindIndex(overtime.Date.Time); ok {
-			days[index].OvertimeMin = &overtime.Minutes
+	for _, row := range t.annotations {
+		switch index, ok := dates.FindIndex(row.Date); {
+		case ok && row.Kind == leaveKind:
+			addHalfDayOfLeave(&days[index], row)
+		case ok && row.Kind == overtimeKind:
+			days[index].OvertimeMin = &row.OvertimeMin
 		}
 	}
 	for _, replaced := range t.replacedRecords {
@@ -86,6 +67,22 @@ func (t Timeline) annotateDays(days []api.AttendanceDay, dates calendar.Range) {
 			days[index].ReplacedRecords = appendOptional(days[index].ReplacedRecords, replaced.ClockRecord)
 		}
 	}
+}
+
+// addHalfDayOfLeave joins the two halves of one request into a full day.
+func addHalfDayOfLeave(day *api.AttendanceDay, half annotation) {
+	var dayCount float64
+	if half.IsCharged {
+		dayCount = halfDay
+	}
+	if day.Leave != nil && (*day.Leave)[0].RequestID == half.RequestID {
+		morning := &(*day.Leave)[0]
+		morning.HalfDayPeriod, morning.DayCount = nil, morning.DayCount+dayCount
+		return
+	}
+	day.Leave = appendOptional(day.Leave, api.DayLeave{
+		RequestID: half.RequestID, LeaveTypeID: half.LeaveTypeID, LeaveTypeName: half.Name, HalfDayPeriod: &half.Period, DayCount: dayCount,
+	})
 }
 
 func appendOptional[Item any](list *[]Item, item Item) *[]Item {

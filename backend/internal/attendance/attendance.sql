@@ -69,26 +69,20 @@ FROM clock_records r
 LEFT JOIN sites site ON site.org_id = r.org_id AND site.id = r.site_id
 WHERE r.org_id = @org_id AND r.member_id = ANY ((SELECT @member_ids::uuid[])::uuid[]) AND r.at BETWEEN @from_instant AND @to_instant;
 
--- name: GetDayAnnotations :one
--- Holidays, approved leave and approved overtime, in one round trip.
-SELECT json_build_object(
-    'holidays', (SELECT json_agg(holiday) FROM (
-        SELECT h.date, h.name FROM holidays h WHERE h.org_id = @org_id AND h.date BETWEEN @from_date AND @to_date) holiday),
-    'leave', (SELECT json_agg(leave) FROM (
-        SELECT h.member_id, h.date, h.request_id, h.leave_type_id,
-               (SELECT t.name FROM leave_types t WHERE t.org_id = @org_id AND t.id = h.leave_type_id) AS leave_type_name,
-               CASE WHEN count(*) = 1 THEN min(h.period) END AS half_day_period,
-               count(*) FILTER (WHERE h.is_charged) * 0.5 AS day_count
-        FROM leave_half_days h
-        WHERE h.org_id = @org_id AND h.member_id = ANY ((SELECT @member_ids::uuid[])::uuid[]) AND h.date BETWEEN @from_date AND @to_date
-          AND h.is_approved
-        GROUP BY h.member_id, h.date, h.request_id, h.leave_type_id
-        ORDER BY min(h.period)) leave),
-    'overtime', (SELECT json_agg(overtime) FROM (
-        SELECT o.member_id, o.date, o.minutes FROM overtime_days o
-        WHERE o.org_id = @org_id AND o.member_id = ANY ((SELECT @member_ids::uuid[])::uuid[]) AND o.date BETWEEN @from_date AND @to_date
-          AND o.is_approved) overtime)
-)::json AS annotations;
+-- name: ListDayAnnotations :many
+-- Holidays, approved overtime, and each half day of approved leave, mornings first. An id that a kind lacks is org_id.
+SELECT 'leave'::text AS kind, h.member_id, h.date, h.request_id, h.leave_type_id,
+       (SELECT t.name FROM leave_types t WHERE t.org_id = @org_id AND t.id = h.leave_type_id)::text AS name,
+       h.period, h.is_charged, 0::integer AS overtime_min
+FROM leave_half_days h
+WHERE h.org_id = @org_id AND h.member_id = ANY ((SELECT @member_ids::uuid[])::uuid[]) AND h.date BETWEEN @from_date AND @to_date AND h.is_approved
+UNION ALL
+SELECT 'holiday', h.org_id, h.date, h.org_id, h.org_id, h.name, '', false, 0 FROM holidays h
+WHERE h.org_id = @org_id AND h.date BETWEEN @from_date AND @to_date
+UNION ALL
+SELECT 'overtime', o.member_id, o.date, o.request_id, o.org_id, '', '', false, o.minutes FROM overtime_days o
+WHERE o.org_id = @org_id AND o.member_id = ANY ((SELECT @member_ids::uuid[])::uuid[]) AND o.date BETWEEN @from_date AND @to_date AND o.is_approved
+ORDER BY period;
 
 -- name: HasClockRecords :one
 SELECT EXISTS (SELECT FROM clock_records WHERE org_id = @org_id);

@@ -18,7 +18,9 @@ type Timeline struct {
 	Records []api.ClockRecord
 
 	replacedRecords []replacedRecord
-	annotations     annotations
+	holidays        []annotation
+	// annotations are the member's leave and overtime.
+	annotations []annotation
 }
 
 // ComputeDays returns one day for each date of dates. It is the only source of day status and worked time.

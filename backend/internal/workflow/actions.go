@@ -38,6 +38,9 @@ func (s *Service) ActOnRequest(ctx context.Context, request api.ActOnRequestRequ
 		if err != nil {
 			return err
 		}
+		if input.Action != api.ApprovalActionTypeApprove {
+			stored.DecisionComment = event.Comment
+		}
 		if err := s.applyAction(ctx, tx, stored, input.Action); err != nil {
 			return err
 		}

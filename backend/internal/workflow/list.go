@@ -14,8 +14,12 @@ import (
 	"daymark/backend/internal/platform/page"
 )
 
-// maxSummaryApprovers equals the LIMIT of approver_names in the view request_summaries.
 const maxSummaryApprovers = 3
+
+// selectListedApprovers returns the approvers that a summary names.
+func selectListedApprovers[Approver any](approvers []Approver) []Approver {
+	return approvers[:min(len(approvers), maxSummaryApprovers)]
+}
 
 // listedRequest is a summary with its sort key in one view.
 type listedRequest = db.ListDecidedRequestsRow
@@ -82,15 +86,12 @@ func loadSummary(ctx context.Context, queries *db.Queries, orgID, requestID uuid
 
 // ToRequest converts a row to its response, without the detail.
 func ToRequest(row db.RequestSummary) api.Request {
-	request := api.Request{
+	return api.Request{
 		ID: row.ID, TemplateID: row.TemplateID, TemplateName: row.TemplateName, Kind: api.RequestKind(row.Kind),
 		MemberID: row.MemberID, MemberName: row.MemberName, Title: row.Title, State: api.RequestState(row.State),
 		Step: row.Step, StepNumber: row.StepNumber, StepCount: row.StepCount, Revision: row.Revision, ApproverNames: row.ApproverNames,
 		TotalMinor: row.TotalMinor, DayCount: row.DayCount, StartDate: optional.ToDate(row.StartDate), EndDate: optional.ToDate(row.EndDate),
 		WaitingSince: row.WaitingSince, SubmittedAt: row.SubmittedAt, UpdatedAt: row.UpdatedAt, PaidOn: optional.ToDate(row.PaidOn),
+		DecisionComment: row.DecisionComment,
 	}
-	if row.DecisionComment != "" {
-		request.DecisionComment = new(row.DecisionComment)
-	}
-	return request
 }

@@ -120,7 +120,7 @@ func (s *Service) newEvent(actor organisation.Caller, eventType api.RequestEvent
 	return event
 }
 
-// saveProgress stores the record's state, step and wait, with approverIDs as its current approvers.
+// saveProgress stores the record's state, step and wait, with approverIDs, in name order, as its current approvers.
 func (s *Service) saveProgress(ctx context.Context, tx *postgres.Tx, stored *record, approverIDs []uuid.UUID) error {
 	s.publishChange(tx, stored.OrgID, stored.ID, slices.Concat(stored.approverIDs, approverIDs, []uuid.UUID{stored.MemberID})...)
 	if err := tx.Deferred.AddCurrentApprovers(ctx, stored.OrgID, stored.ID, approverIDs); err != nil {
@@ -130,6 +130,7 @@ func (s *Service) saveProgress(ctx context.Context, tx *postgres.Tx, stored *rec
 		OrgID: stored.OrgID, ID: stored.ID, State: stored.State,
 		Step: stored.Step, StepNumber: stored.route.getStepNumber(stored.Step), Steps: encodeJSON(stored.route.steps),
 		WaitingSince: stored.WaitingSince, RemindAt: stored.RemindAt, UpdatedAt: s.now(), ApproverIds: approverIDs,
+		ListedApproverIds: selectListedApprovers(approverIDs), DecisionComment: stored.DecisionComment,
 	})
 }
 

@@ -49,9 +49,10 @@ ORDER BY name, id;
 -- name: InsertRequest :exec
 INSERT INTO requests (
     org_id, id, member_id, kind, template_id, template_name, title, fields, steps, data, labels, state, step, step_number, step_count,
-    revision, total_minor, day_count, start_date, end_date, submitted_at, waiting_since, remind_at, updated_at, on_behalf_of_id
+    revision, total_minor, day_count, start_date, end_date, submitted_at, waiting_since, remind_at, updated_at, on_behalf_of_id,
+    listed_approver_ids
 ) VALUES (
-    $1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18, $19, $20, $21, $21, $22, $23, $24
+    $1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18, $19, $20, $21, $21, $22, $23, $24, $25
 );
 
 -- name: ReplaceRequest :one
@@ -59,7 +60,8 @@ INSERT INTO requests (
 UPDATE requests
 SET template_id = $5, template_name = $6, title = $7, fields = $8, steps = $9, data = $10, labels = $11, state = $12, step = $13,
     step_number = $14, step_count = $15, revision = revision + $16, total_minor = $17, day_count = $18, start_date = $19, end_date = $20,
-    submitted_at = $21, waiting_since = $21, remind_at = $22, updated_at = $23, on_behalf_of_id = $24
+    submitted_at = $21, waiting_since = $21, remind_at = $22, updated_at = $23, on_behalf_of_id = $24,
+    listed_approver_ids = $25, decision_comment = NULL
 WHERE org_id = $1 AND id = $2 AND member_id = $3 AND kind = $4
 RETURNING revision;
 
@@ -95,7 +97,8 @@ WITH ended AS (
 )
 UPDATE requests r
 SET state = @state, step = @step, step_number = @step_number, steps = @steps,
-    waiting_since = @waiting_since, remind_at = @remind_at, updated_at = @updated_at
+    waiting_since = @waiting_since, remind_at = @remind_at, updated_at = @updated_at,
+    listed_approver_ids = @listed_approver_ids, decision_comment = @decision_comment
 WHERE r.org_id = @org_id AND r.id = @id;
 
 -- name: MarkApproverActed :exec

@@ -105,7 +105,9 @@ func (s *Service) SaveDraft(ctx context.Context, request api.SaveDraftRequestObj
 		if err != nil {
 			return api.Request{}, err
 		}
-		_, err = storeContent(ctx, tx, result, result.OnSaveDraft, db.InsertRequestParams{State: api.RequestStateDraft, UpdatedAt: s.now()})
+		_, err = storeContent(ctx, tx, result, result.OnSaveDraft, db.InsertRequestParams{
+			State: api.RequestStateDraft, UpdatedAt: s.now(), ListedApproverIds: []uuid.UUID{},
+		})
 		if err != nil {
 			return api.Request{}, postgres.ReplaceNoRows(err, errNotDraft)
 		}
@@ -148,6 +150,7 @@ func (s *Service) submit(ctx context.Context, tx *postgres.Tx, form form, conten
 	}
 	summary, err := storeContent(ctx, tx, result, result.OnSubmit, db.InsertRequestParams{
 		State: api.RequestStatePending, Step: firstStep, Revision: 1, SubmittedAt: &now, RemindAt: new(now.Add(reminderDelay)), UpdatedAt: now,
+		ListedApproverIds: selectListedApprovers(assigned.listIDs()),
 	})
 	if err != nil {
 		return api.Request{}, postgres.ReplaceNoRows(err, apperror.ErrIDConflict)
@@ -162,7 +165,7 @@ func (s *Service) submit(ctx context.Context, tx *postgres.Tx, form form, conten
 	if err != nil {
 		return api.Request{}, err
 	}
-	for _, approver := range assigned.approvers[:min(len(assigned.approvers), maxSummaryApprovers)] {
+	for _, approver := range selectListedApprovers(assigned.approvers) {
 		summary.ApproverNames = append(summary.ApproverNames, approver.Name)
 	}
 	s.publishChange(tx, orgID, summary.ID, append(assigned.listIDs(), summary.MemberID)...)
