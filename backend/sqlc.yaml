@@ -49,7 +49,8 @@ sql:
           - { column: requests.kind, go_type: daymark/backend/internal/api.RequestKind }
           - { column: requests.state, go_type: daymark/backend/internal/api.RequestState }
           - { column: request_events.type, go_type: daymark/backend/internal/api.RequestEventType }
-          - { column: leave_half_days.period, go_type: daymark/backend/internal/api.HalfDayPeriod }
+          - { column: leave_days.first_period, go_type: daymark/backend/internal/api.HalfDayPeriod }
+          - { column: leave_days.last_period, go_type: daymark/backend/internal/api.HalfDayPeriod }
           - { column: leave_entries.type, go_type: daymark/backend/internal/api.LeaveEntryType }
           - { column: notification_settings.muted_kinds, go_type: { import: daymark/backend/internal/api, type: NotificationKind, slice: true } }
           - { column: approval_flows.steps, go_type: { import: daymark/backend/internal/api, type: FlowStep, slice: true } }

@@ -2,9 +2,10 @@ CREATE EXTENSION IF NOT EXISTS unaccent;
 CREATE EXTENSION IF NOT EXISTS pg_trgm;
 
 -- Folds case and accents. unaccent itself is not immutable, so an index cannot use it.
+-- PL/pgSQL keeps its plan, whereas each statement would plan a SQL function again. A restore runs with an empty search_path.
 CREATE FUNCTION search_text(value text) RETURNS text
-LANGUAGE sql IMMUTABLE PARALLEL SAFE STRICT
-RETURN lower(unaccent('unaccent'::regdictionary, value));
+LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE STRICT SET search_path FROM CURRENT
+AS $$ BEGIN RETURN lower(unaccent('unaccent'::regdictionary, value)); END $$;
 
 -- The LIKE pattern for search_text values that contain term. Wildcards in term match only themselves.
 CREATE FUNCTION search_pattern(term text) RETURNS text

@@ -42,23 +42,29 @@ CREATE TABLE holidays (
     CONSTRAINT holidays_date_key UNIQUE (org_id, date)
 );
 
--- One row for each half of each date that pending or approved leave covers. The key refuses an overlap.
-CREATE TABLE leave_half_days (
+CREATE TYPE day_period AS ENUM ('am', 'pm');
+
+-- One row for each date of each pending or approved request. A full day starts in 'am' and ends in 'pm'.
+-- Leave that overlaps has the same first or the same last period, so the two keys refuse it.
+CREATE TABLE leave_days (
     org_id             uuid NOT NULL,
     member_id          uuid NOT NULL,
     date               date NOT NULL,
-    period             text NOT NULL CHECK (period IN ('am', 'pm')),
+    first_period       day_period NOT NULL,
+    last_period        day_period NOT NULL,
     request_id         uuid NOT NULL,
     leave_type_id      uuid NOT NULL,
     is_approved        boolean NOT NULL,
     is_charged         boolean NOT NULL, -- false on a date that the member would not have worked
     depends_on_holiday boolean NOT NULL DEFAULT false, -- true when the date is charged unless it is a holiday
-    PRIMARY KEY (org_id, member_id, date, period),
+    day_count          double precision NOT NULL, -- 0.5 or 1, whether charged or not
+    PRIMARY KEY (org_id, member_id, date, first_period),
+    UNIQUE (org_id, member_id, date, last_period),
     FOREIGN KEY (org_id, member_id) REFERENCES members,
     FOREIGN KEY (org_id, request_id) REFERENCES requests,
     FOREIGN KEY (org_id, leave_type_id) REFERENCES leave_types
 );
-CREATE INDEX leave_half_days_date_idx ON leave_half_days (org_id, date) WHERE depends_on_holiday OR is_approved;
+CREATE INDEX leave_days_date_idx ON leave_days (org_id, date) WHERE depends_on_holiday OR is_approved;
 
 -- The ledger of leave balances. Rows are only ever added.
 CREATE TABLE leave_entries (
@@ -91,9 +97,9 @@ SELECT t.org_id, m.id AS member_id, t.id AS leave_type_id, t.name, t.allowance_d
        json_build_object(
            'past_policies', ARRAY(SELECT p FROM past_leave_policies p WHERE p.org_id = t.org_id AND p.leave_type_id = t.id ORDER BY p.last_year),
            'totals', ARRAY(SELECT total FROM (
-               SELECT date_part('year', h.date)::integer AS year, count(*) FILTER (WHERE h.is_approved) * 0.5 AS taken_days,
-                      count(*) FILTER (WHERE NOT h.is_approved) * 0.5 AS pending_days, 0 AS adjusted_days
-               FROM leave_half_days h
+               SELECT date_part('year', h.date)::integer AS year, sum(h.day_count) FILTER (WHERE h.is_approved) AS taken_days,
+                      sum(h.day_count) FILTER (WHERE NOT h.is_approved) AS pending_days, 0 AS adjusted_days
+               FROM leave_days h
                WHERE h.org_id = m.org_id AND h.member_id = m.id AND h.leave_type_id = t.id AND h.is_charged
                GROUP BY 1
                UNION ALL

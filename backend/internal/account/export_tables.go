@@ -12,7 +12,7 @@ var wholeTables = []string{
 	"shift_templates", "shifts", "schedule_settings", "schedule_batches", "shift_swaps",
 	"route_views",
 	"approval_flows", "form_templates", "request_approvers", "request_events",
-	"leave_types", "past_leave_policies", "working_days", "holidays", "leave_half_days", "leave_entries",
+	"leave_types", "past_leave_policies", "working_days", "holidays", "leave_days", "leave_entries",
 	"expense_categories", "expense_items", "claim_payments", "claim_targets", "mileage_settings", "mileage_lines",
 	"projects", "project_members", "task_comments",
 	"customer_members", "activities",

@@ -9,8 +9,6 @@ import (
 	"daymark/backend/internal/platform/calendar"
 )
 
-const halfDay = 0.5
-
 // annotation is a fact about a date that comes from neither shifts nor clock records.
 type annotation = db.ListDayAnnotationsRow
 
@@ -57,7 +55,7 @@ func (t Timeline) annotateDays(days []api.AttendanceDay, dates calendar.Range) {
 	for _, row := range t.annotations {
 		switch index, ok := dates.FindIndex(row.Date); {
 		case ok && row.Kind == leaveKind:
-			addHalfDayOfLeave(&days[index], row)
+			days[index].Leave = appendOptional(days[index].Leave, toDayLeave(row))
 		case ok && row.Kind == overtimeKind:
 			days[index].OvertimeMin = &row.OvertimeMin
 		}
@@ -69,20 +67,12 @@ func (t Timeline) annotateDays(days []api.AttendanceDay, dates calendar.Range) {
 	}
 }
 
-// addHalfDayOfLeave joins the two halves of one request into a full day.
-func addHalfDayOfLeave(day *api.AttendanceDay, half annotation) {
-	var dayCount float64
-	if half.IsCharged {
-		dayCount = halfDay
+func toDayLeave(row annotation) api.DayLeave {
+	leave := api.DayLeave{RequestID: row.RequestID, LeaveTypeID: row.LeaveTypeID, LeaveTypeName: row.Name, DayCount: row.ChargedDays}
+	if row.FirstPeriod == row.LastPeriod {
+		leave.HalfDayPeriod = &row.FirstPeriod
 	}
-	if day.Leave != nil && (*day.Leave)[0].RequestID == half.RequestID {
-		morning := &(*day.Leave)[0]
-		morning.HalfDayPeriod, morning.DayCount = nil, morning.DayCount+dayCount
-		return
-	}
-	day.Leave = appendOptional(day.Leave, api.DayLeave{
-		RequestID: half.RequestID, LeaveTypeID: half.LeaveTypeID, LeaveTypeName: half.Name, HalfDayPeriod: &half.Period, DayCount: dayCount,
-	})
+	return leave
 }
 
 func appendOptional[Item any](list *[]Item, item Item) *[]Item {

@@ -70,19 +70,19 @@ LEFT JOIN sites site ON site.org_id = r.org_id AND site.id = r.site_id
 WHERE r.org_id = @org_id AND r.member_id = ANY ((SELECT @member_ids::uuid[])::uuid[]) AND r.at BETWEEN @from_instant AND @to_instant;
 
 -- name: ListDayAnnotations :many
--- Holidays, approved overtime, and each half day of approved leave, mornings first. An id that a kind lacks is org_id.
+-- Holidays, approved overtime, and approved leave, mornings first. A column that a kind lacks holds a placeholder.
 SELECT 'leave'::text AS kind, h.member_id, h.date, h.request_id, h.leave_type_id,
        (SELECT t.name FROM leave_types t WHERE t.org_id = @org_id AND t.id = h.leave_type_id)::text AS name,
-       h.period, h.is_charged, 0::integer AS overtime_min
-FROM leave_half_days h
+       h.first_period, h.last_period, (CASE WHEN h.is_charged THEN h.day_count ELSE 0 END)::float8 AS charged_days, 0::integer AS overtime_min
+FROM leave_days h
 WHERE h.org_id = @org_id AND h.member_id = ANY ((SELECT @member_ids::uuid[])::uuid[]) AND h.date BETWEEN @from_date AND @to_date AND h.is_approved
 UNION ALL
-SELECT 'holiday', h.org_id, h.date, h.org_id, h.org_id, h.name, '', false, 0 FROM holidays h
+SELECT 'holiday', h.org_id, h.date, h.org_id, h.org_id, h.name, 'am', 'pm', 0, 0 FROM holidays h
 WHERE h.org_id = @org_id AND h.date BETWEEN @from_date AND @to_date
 UNION ALL
-SELECT 'overtime', o.member_id, o.date, o.request_id, o.org_id, '', '', false, o.minutes FROM overtime_days o
+SELECT 'overtime', o.member_id, o.date, o.request_id, o.org_id, '', 'am', 'pm', 0, o.minutes FROM overtime_days o
 WHERE o.org_id = @org_id AND o.member_id = ANY ((SELECT @member_ids::uuid[])::uuid[]) AND o.date BETWEEN @from_date AND @to_date AND o.is_approved
-ORDER BY period;
+ORDER BY first_period;
 
 -- name: HasClockRecords :one
 SELECT EXISTS (SELECT FROM clock_records WHERE org_id = @org_id);

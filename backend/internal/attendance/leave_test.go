@@ -6,16 +6,15 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"daymark/backend/internal/api"
+	"daymark/backend/internal/platform/optional"
 )
 
-// newLeaveTimeline has leave on period, or on the whole day without one.
-func newLeaveTimeline(period *api.HalfDayPeriod, isCharged bool, hour int, records recordList) Timeline {
+func newLeaveTimeline(period *api.HalfDayPeriod, dayCount float64, hour int, records recordList) Timeline {
 	timeline := newTimeline(newInstant(1, hour, 0), []api.DayShift{newShift(newInstant(1, 9, 0), 8)}, records)
-	for _, half := range []api.HalfDayPeriod{api.HalfDayPeriodAm, api.HalfDayPeriodPm} {
-		if period == nil || *period == half {
-			timeline.annotations = append(timeline.annotations, annotation{Kind: leaveKind, Date: firstOfMarch, Period: half, IsCharged: isCharged})
-		}
-	}
+	timeline.annotations = []annotation{{
+		Kind: leaveKind, Date: firstOfMarch, ChargedDays: dayCount,
+		FirstPeriod: optional.Get(period, api.HalfDayPeriodAm), LastPeriod: optional.Get(period, api.HalfDayPeriodPm),
+	}}
 	return timeline
 }
 
@@ -39,7 +38,7 @@ func TestLeaveExcusesItsPartOfTheShift(t *testing.T) {
 	}
 	for name, test := range tests {
 		t.Run(name, func(t *testing.T) {
-			day := newLeaveTimeline(test.period, true, 20, test.records).ComputeDay(firstOfMarch)
+			day := newLeaveTimeline(test.period, 0.5, 20, test.records).ComputeDay(firstOfMarch)
 			assert.Equal(t, test.expected, summariseDay(day))
 			assert.Equal(t, test.expectedOnLeaveMin, CountWorkedOnLeaveMinutes(day))
 		})
@@ -47,14 +46,14 @@ func TestLeaveExcusesItsPartOfTheShift(t *testing.T) {
 }
 
 func TestWorkOnAnUnchargedDateOfLeaveStaysWorkedTime(t *testing.T) {
-	day := newLeaveTimeline(nil, false, 20, recordList{newIn(1, 9, 0), newOut(1, 17, 0)}).ComputeDay(firstOfMarch)
+	day := newLeaveTimeline(nil, 0, 20, recordList{newIn(1, 9, 0), newOut(1, 17, 0)}).ComputeDay(firstOfMarch)
 
 	assert.Zero(t, CountWorkedOnLeaveMinutes(day))
 }
 
 func TestMorningLeaveIsNotMissingBeforeMidShift(t *testing.T) {
 	for hour, expected := range map[int]api.Presence{12: api.PresenceExpected, 14: api.PresenceMissing} {
-		timeline := newLeaveTimeline(new(api.HalfDayPeriodAm), true, hour, nil)
+		timeline := newLeaveTimeline(new(api.HalfDayPeriodAm), 0.5, hour, nil)
 		assert.Equal(t, expected, timeline.ComputePresence(timeline.ComputeDay(firstOfMarch)))
 	}
 }

@@ -25,9 +25,18 @@ const minYear = 2000
 type form struct {
 	leaveTypeID *uuid.UUID
 	// dates is nil when a date is missing or invalid.
-	dates *calendar.Range
-	// periods are the halves of each date that the leave covers.
-	periods []string
+	dates   *calendar.Range
+	periods periodRange
+}
+
+// periodRange is the part of each date that leave covers.
+type periodRange struct{ first, last api.HalfDayPeriod }
+
+func (p periodRange) countDays() float64 {
+	if p.first == p.last {
+		return halfDay
+	}
+	return 1
 }
 
 func readForm(values workflow.Values) form {
@@ -55,7 +64,7 @@ func readDates(values workflow.Values) *calendar.Range {
 	return nil
 }
 
-func readPeriods(values workflow.Values, dates *calendar.Range) []string {
+func readPeriods(values workflow.Values, dates *calendar.Range) periodRange {
 	switch period := values.GetText(periodKey, workflow.MaxNameLength); {
 	case period == nil:
 	case !api.HalfDayPeriod(*period).Valid():
@@ -64,7 +73,7 @@ func readPeriods(values workflow.Values, dates *calendar.Range) []string {
 		values.AddError(periodKey, "A half day must start and end on the same date.")
 	default:
 		values.SetText(periodKey, *period) // The absences view reads the stored value, so it must be trimmed.
-		return []string{*period}
+		return periodRange{first: api.HalfDayPeriod(*period), last: api.HalfDayPeriod(*period)}
 	}
-	return []string{string(api.HalfDayPeriodAm), string(api.HalfDayPeriodPm)}
+	return periodRange{first: api.HalfDayPeriodAm, last: api.HalfDayPeriodPm}
 }

@@ -42,7 +42,7 @@ func (s *Service) evaluateLeave(ctx context.Context, queries *db.Queries, conten
 	dates := optional.Get(input.dates, calendar.NewDayRange(calendar.GetDate(s.now(), submitter.Location)))
 	stored, err := queries.GetLeaveSubmissionContext(ctx, db.GetLeaveSubmissionContextParams{
 		OrgID: submitter.OrgID, MemberID: submitter.MemberID, LeaveTypeID: input.leaveTypeID,
-		FromDate: dates.From, ToDate: dates.To, Periods: input.periods,
+		FromDate: dates.From, ToDate: dates.To, FirstPeriod: input.periods.first, LastPeriod: input.periods.last,
 	})
 	if postgres.IsNoRows(err) {
 		values.AddError(leaveTypeKey, unknownTypeMessage)

@@ -70,34 +70,35 @@ SELECT sqlc.embed(a), w.weekdays,
                AND s.date BETWEEN sqlc.arg(from_date)::date - 6 AND sqlc.arg(to_date)::date + 6)::date[] AS shift_dates,
        ARRAY(SELECT h.date FROM holidays h
              WHERE h.org_id = a.org_id AND h.date BETWEEN sqlc.arg(from_date)::date AND sqlc.arg(to_date)::date)::date[] AS holiday_dates,
-       EXISTS (SELECT FROM leave_half_days h
+       EXISTS (SELECT FROM leave_days h
                WHERE h.org_id = a.org_id AND h.member_id = a.member_id AND h.date BETWEEN sqlc.arg(from_date)::date AND sqlc.arg(to_date)::date
-                 AND h.period = ANY (@periods::text[])) AS has_overlap
+                 AND (h.first_period = @first_period OR h.last_period = @last_period)) AS has_overlap
 FROM leave_accounts a
 JOIN working_days w ON w.org_id = a.org_id
 WHERE a.org_id = @org_id AND a.member_id = @member_id AND NOT a.archived
   AND coalesce(a.leave_type_id = sqlc.narg(leave_type_id)::uuid, a.is_default);
 
--- name: InsertLeaveHalfDays :exec
-INSERT INTO leave_half_days (org_id, member_id, request_id, leave_type_id, is_approved, date, period, is_charged, depends_on_holiday)
-SELECT @org_id, @member_id, @request_id, @leave_type_id, false, unnest((SELECT @dates::date[])::date[]), unnest(@periods::text[]),
-       unnest(@charged_flags::boolean[]), unnest(@holiday_dependent_flags::boolean[]);
+-- name: InsertLeaveDays :exec
+INSERT INTO leave_days (org_id, member_id, request_id, leave_type_id, first_period, last_period, day_count, is_approved,
+                        date, is_charged, depends_on_holiday)
+SELECT @org_id, @member_id, @request_id, @leave_type_id, @first_period, @last_period, @day_count, false,
+       unnest((SELECT @dates::date[])::date[]), unnest(@charged_flags::boolean[]), unnest(@holiday_dependent_flags::boolean[]);
 
 -- name: InsertLeaveReservation :exec
 INSERT INTO leave_entries (org_id, member_id, id, leave_type_id, year, type, days, request_id, start_date, end_date, created_by, at)
 VALUES (@org_id, @member_id, @id, @leave_type_id, @year, 'reserve', @days, @request_id, @start_date, @end_date, @member_id, @at);
 
 -- name: ApproveLeave :exec
-UPDATE leave_half_days SET is_approved = true WHERE org_id = @org_id AND member_id = @member_id AND request_id = @request_id;
+UPDATE leave_days SET is_approved = true WHERE org_id = @org_id AND member_id = @member_id AND request_id = @request_id;
 
 -- name: ReleaseLeave :exec
 WITH released AS (
-    DELETE FROM leave_half_days h
+    DELETE FROM leave_days h
     WHERE h.org_id = @org_id::uuid AND h.member_id = @member_id::uuid AND h.request_id = @request_id::uuid
-    RETURNING h.date, h.leave_type_id, h.is_charged
+    RETURNING h.date, h.leave_type_id, h.is_charged, h.day_count
 )
 INSERT INTO leave_entries (org_id, member_id, id, leave_type_id, year, type, days, request_id, start_date, end_date, created_by, at)
-SELECT @org_id::uuid, @member_id::uuid, gen_random_uuid(), leave_type_id, date_part('year', date), 'release', count(*) * 0.5,
+SELECT @org_id::uuid, @member_id::uuid, gen_random_uuid(), leave_type_id, date_part('year', date), 'release', sum(day_count),
        @request_id::uuid, @from_date::date, @to_date::date, @actor_id::uuid, @at::timestamptz
 FROM released WHERE is_charged
 GROUP BY leave_type_id, date_part('year', date);
@@ -105,13 +106,13 @@ GROUP BY leave_type_id, date_part('year', date);
 -- name: SetHolidayCharges :many
 -- Charges or releases the leave whose charge on date depends on a holiday, and returns the ledger entry of each request.
 WITH changed AS (
-    UPDATE leave_half_days h SET is_charged = @is_charged::boolean
+    UPDATE leave_days h SET is_charged = @is_charged::boolean
     WHERE h.org_id = @org_id::uuid AND h.date = @date::date AND h.depends_on_holiday AND h.is_charged <> @is_charged::boolean
-    RETURNING h.org_id, h.member_id, h.request_id, h.leave_type_id
+    RETURNING h.org_id, h.member_id, h.request_id, h.leave_type_id, h.day_count
 )
 INSERT INTO leave_entries (org_id, member_id, id, leave_type_id, year, type, days, request_id, start_date, end_date, note, created_by, at)
 SELECT changed.org_id, changed.member_id, gen_random_uuid(), changed.leave_type_id, date_part('year', @date::date),
-       CASE WHEN @is_charged::boolean THEN 'reserve' ELSE 'release' END, count(*) * CASE WHEN @is_charged::boolean THEN -0.5 ELSE 0.5 END,
+       CASE WHEN @is_charged::boolean THEN 'reserve' ELSE 'release' END, sum(changed.day_count) * CASE WHEN @is_charged::boolean THEN -1 ELSE 1 END,
        changed.request_id, @date::date, @date::date, @note::text, @actor_id::uuid, @at::timestamptz
 FROM changed
 GROUP BY changed.org_id, changed.member_id, changed.request_id, changed.leave_type_id
@@ -162,7 +163,7 @@ ORDER BY a.start_date, a.request_id;
 SELECT /* custom_plan */ a.* FROM absences a
 WHERE a.org_id = @org_id AND a.end_date >= @from_date::date AND a.start_date <= @to_date::date
   AND a.request_id = ANY (ARRAY(
-      SELECT h.request_id FROM leave_half_days h
+      SELECT h.request_id FROM leave_days h
       WHERE h.org_id = @org_id AND h.date BETWEEN @from_date::date AND @to_date::date AND h.member_id = ANY (ARRAY(
           SELECT m.id FROM members m
           WHERE m.org_id = @org_id AND (m.scope_ids @> ARRAY[@scope_id::uuid]
@@ -176,7 +177,7 @@ LIMIT @row_limit::integer;
 -- Colleagues share the member's manager, or like the member have none. Outside scope_id, only the former's approved leave shows.
 SELECT a.* FROM absences a
 WHERE a.org_id = @org_id AND a.request_id = ANY (ARRAY(
-      SELECT h.request_id FROM leave_half_days h
+      SELECT h.request_id FROM leave_days h
       WHERE h.org_id = @org_id AND h.date BETWEEN @from_date::date AND @to_date::date AND h.member_id = ANY (ARRAY(
           SELECT colleague.id FROM members m
           JOIN members colleague ON colleague.org_id = m.org_id AND colleague.id <> m.id

@@ -16,9 +16,8 @@ import (
 type reservation struct {
 	leaveTypeID uuid.UUID
 	dates       calendar.Range
-	// periods are the halves of each date that the leave covers.
-	periods []string
-	pattern workPattern
+	periods     periodRange
+	pattern     workPattern
 }
 
 // totalByYear charges each date to its own year. The totals are in year order.
@@ -31,7 +30,7 @@ func (r reservation) totalByYear() []yearTotal {
 		if len(totals) == 0 || totals[len(totals)-1].Year != date.Year() {
 			totals = append(totals, yearTotal{Year: date.Year()})
 		}
-		totals[len(totals)-1].PendingDays += halfDay * float64(len(r.periods))
+		totals[len(totals)-1].PendingDays += r.periods.countDays()
 	}
 	return totals
 }
@@ -44,7 +43,7 @@ func (r reservation) countDays() float64 {
 	return dayCount
 }
 
-// store writes each half day, and a ledger entry for each charged year.
+// store writes each date, and a ledger entry for each charged year.
 func (r reservation) store(ctx context.Context, tx *postgres.Tx, request workflow.Request, now time.Time) error {
 	for _, total := range r.totalByYear() {
 		err := tx.Deferred.InsertLeaveReservation(ctx, db.InsertLeaveReservationParams{
@@ -55,14 +54,14 @@ func (r reservation) store(ctx context.Context, tx *postgres.Tx, request workflo
 			return err
 		}
 	}
-	columns := db.InsertLeaveHalfDaysParams{OrgID: request.OrgID, MemberID: request.MemberID, RequestID: request.ID, LeaveTypeID: r.leaveTypeID}
-	for date := r.dates.From; !date.After(r.dates.To); date = calendar.AddDays(date, 1) {
-		for _, period := range r.periods {
-			columns.Dates = append(columns.Dates, date)
-			columns.Periods = append(columns.Periods, period)
-			columns.ChargedFlags = append(columns.ChargedFlags, r.pattern.isCharged(date))
-			columns.HolidayDependentFlags = append(columns.HolidayDependentFlags, r.pattern.dependsOnHoliday(date))
-		}
+	columns := db.InsertLeaveDaysParams{
+		OrgID: request.OrgID, MemberID: request.MemberID, RequestID: request.ID, LeaveTypeID: r.leaveTypeID,
+		FirstPeriod: r.periods.first, LastPeriod: r.periods.last, DayCount: r.periods.countDays(),
 	}
-	return tx.Deferred.InsertLeaveHalfDays(ctx, columns)
+	for date := r.dates.From; !date.After(r.dates.To); date = calendar.AddDays(date, 1) {
+		columns.Dates = append(columns.Dates, date)
+		columns.ChargedFlags = append(columns.ChargedFlags, r.pattern.isCharged(date))
+		columns.HolidayDependentFlags = append(columns.HolidayDependentFlags, r.pattern.dependsOnHoliday(date))
+	}
+	return tx.Deferred.InsertLeaveDays(ctx, columns)
 }

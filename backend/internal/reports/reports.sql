@@ -3,9 +3,9 @@ SELECT /* custom_plan */ id, name FROM members WHERE org_id = @org_id AND scope_
 
 -- name: SumLeaveForReport :many
 SELECT h.member_id, h.date, t.name AS leave_type_name,
-       (count(*) FILTER (WHERE h.is_approved) * 0.5)::float8 AS approved_days,
-       (count(*) FILTER (WHERE NOT h.is_approved) * 0.5)::float8 AS pending_days
-FROM leave_half_days h
+       coalesce(sum(h.day_count) FILTER (WHERE h.is_approved), 0)::float8 AS approved_days,
+       coalesce(sum(h.day_count) FILTER (WHERE NOT h.is_approved), 0)::float8 AS pending_days
+FROM leave_days h
 JOIN leave_types t ON t.org_id = h.org_id AND t.id = h.leave_type_id
 WHERE h.org_id = @org_id AND h.member_id = ANY ((SELECT @member_ids::uuid[])::uuid[]) AND h.date BETWEEN @from_date AND @to_date AND h.is_charged
 GROUP BY h.member_id, h.date, t.name;

@@ -29,7 +29,7 @@ ORDER BY m.name, m.id
 LIMIT sqlc.narg(row_limit)::integer;
 
 -- name: ListApprovedLeaveDates :many
-SELECT DISTINCT member_id, date FROM leave_half_days
+SELECT DISTINCT member_id, date FROM leave_days
 WHERE org_id = @org_id AND member_id = ANY ((SELECT @member_ids::uuid[])::uuid[]) AND date BETWEEN @from_date AND @to_date AND is_approved
 ORDER BY member_id, date;
 
@@ -45,7 +45,7 @@ WHERE s.org_id = @org_id AND s.date BETWEEN @from_date AND @to_date
   AND (NOT @active_only::boolean OR s.member_id NOT IN (SELECT m.id FROM members m WHERE m.org_id = @org_id AND NOT m.active))
   AND (@template_ids::uuid[] IS NULL OR s.template_id = ANY (@template_ids::uuid[]))
   AND (sqlc.narg(site_id)::uuid IS NULL OR s.site_id = sqlc.narg(site_id)::uuid)
-  AND NOT EXISTS (SELECT FROM leave_half_days l
+  AND NOT EXISTS (SELECT FROM leave_days l
                   WHERE l.org_id = s.org_id AND l.member_id = s.member_id AND l.date = s.date AND l.is_approved
                     AND l.date BETWEEN @from_date AND @to_date)
 GROUP BY s.date, s.template_id;

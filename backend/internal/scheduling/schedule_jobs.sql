@@ -39,9 +39,9 @@ WITH due AS (
     INSERT INTO shift_reminders (org_id, member_id, clock_type, due_at)
     SELECT due.org_id, due.member_id, @clock_type::text, due.due_at FROM due
     WHERE due.due_at > @due_after::timestamptz AND due.due_at <= @due_until::timestamptz
-      AND NOT EXISTS (SELECT FROM leave_half_days l
+      AND NOT EXISTS (SELECT FROM leave_days l
                       WHERE l.org_id = due.org_id AND l.member_id = due.member_id AND l.date = due.date AND l.is_approved
-                        AND l.period = CASE @clock_type::text WHEN 'in' THEN 'am' ELSE 'pm' END)
+                        AND CASE @clock_type::text WHEN 'in' THEN l.first_period = 'am' ELSE l.last_period = 'pm' END)
       -- The member's latest record for the shift must be the opposite of the one that the reminder asks for.
       AND coalesce((SELECT CASE WHEN r.at <= due.ends_at THEN r.type END FROM clock_records r
                     WHERE r.org_id = due.org_id AND r.member_id = due.member_id AND r.at >= due.starts_at - interval '4 hours'

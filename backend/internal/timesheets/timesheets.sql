@@ -12,7 +12,7 @@ WHERE m.org_id = @org_id AND m.scope_ids @> ARRAY[@scope_id::uuid]
       SELECT true FROM clock_records r
       WHERE r.org_id = m.org_id AND r.member_id = m.id AND r.at >= @from_instant AND r.at < @to_instant
       UNION ALL
-      SELECT true FROM leave_half_days h
+      SELECT true FROM leave_days h
       WHERE h.org_id = m.org_id AND h.member_id = m.id AND h.date BETWEEN @from_date AND @to_date AND h.is_approved
       UNION ALL
       SELECT true FROM overtime_days o

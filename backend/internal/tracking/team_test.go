@@ -93,6 +93,24 @@ func TestUntrackedClockInHidesTheEarlierSessionsPoint(t *testing.T) {
 	require.Nil(t, location.Point)
 }
 
+func TestAdminsTeamMapIsPagedByName(t *testing.T) {
+	team := apitest.New(t).NewTeam()
+	listNames := func(path string) (names []string, nextCursor *string) {
+		result := apitest.Decode[api.TeamLocationPage](team.Admin.Get(path))
+		for _, location := range result.Items {
+			names = append(names, location.Name)
+		}
+		return names, result.NextCursor
+	}
+
+	allNames, _ := listNames("/team/locations")
+	firstNames, nextCursor := listNames("/team/locations?limit=2")
+	laterNames, _ := listNames("/team/locations?cursor=" + *nextCursor)
+
+	require.IsIncreasing(t, allNames)
+	require.Equal(t, allNames, append(firstNames, laterNames...))
+}
+
 func TestOfficeMemberIsOnDutyWithoutAPoint(t *testing.T) {
 	team := apitest.New(t).NewTeam()
 	team.Colleague.ClockAt("in", getTime(1, 9, 0), apitest.BuildFix(0))

@@ -90,35 +90,39 @@ WHERE (s.org_id, s.id) IN (SELECT org_id, id FROM session) AND s.ended_at < @cut
 
 -- name: ListTeamLocations :many
 -- sqlc types a lateral column as not null, so each has a default. fix is null without a point.
--- MATERIALIZED keeps the planner on the scope index; it would otherwise filter the whole organisation in name order.
+-- The whole organisation is read in name order. For a team, MATERIALIZED keeps the planner on the scope index.
+-- Any later record ends a session, so the clock-in of a running session is the member's latest record.
 WITH team AS MATERIALIZED (
     SELECT t.id, t.name, t.is_field FROM members t
     WHERE t.org_id = @org_id AND t.scope_ids @> ARRAY[@scope_id::uuid] AND t.active AND t.id <> @caller_id
+), page AS (
+    (SELECT t.id, t.name, t.is_field FROM members t
+     WHERE @scope_id::uuid = @org_id AND t.org_id = @org_id AND t.active AND t.id <> @caller_id AND (t.name, t.id) > (@after_name::text, @after_id::uuid)
+     ORDER BY t.name, t.id LIMIT @row_limit::integer)
+    UNION ALL
+    (SELECT t.id, t.name, t.is_field FROM team t
+     WHERE @scope_id::uuid <> @org_id AND (t.name, t.id) > (@after_name::text, @after_id::uuid)
+     ORDER BY t.name, t.id LIMIT @row_limit::integer)
 )
 SELECT m.id, m.name, m.is_field,
-       coalesce(record.type = 'in', false)::boolean AS is_clocked_in,
-       coalesce(record.at, 'epoch')::timestamptz AS clocked_at,
-       coalesce(session.id = record.id AND session.ended_at IS NULL, false)::boolean AS has_open_session,
+       coalesce(session.is_running OR record.type = 'in', false)::boolean AS is_clocked_in,
+       coalesce(record.at, session.started_at, 'epoch')::timestamptz AS clocked_at,
+       coalesce(session.is_running, false)::boolean AS has_open_session,
        coalesce(session.paused, false)::boolean AS paused,
        coalesce(session.last_fix_at, point.at, 'epoch')::timestamptz AS point_at,
        coalesce(session.last_fix, point.fix)::float8[] AS fix
-FROM (
-    SELECT t.id, t.name, t.is_field FROM team t
-    WHERE (t.name, t.id) > (@after_name::text, @after_id::uuid)
-    ORDER BY t.name, t.id
-    LIMIT @row_limit::integer
-) m
+FROM page m
 LEFT JOIN LATERAL (
-    SELECT r.id, r.type, r.at FROM clock_records r
-    WHERE r.org_id = @org_id AND r.member_id = m.id AND r.at >= @clocked_since AND r.replaced_work_date IS NULL
-    ORDER BY r.at DESC, r.type LIMIT 1
-) record ON true
-LEFT JOIN LATERAL (
-    SELECT s.id, s.ended_at, s.paused, s.last_fix_at, s.last_fix FROM track_sessions s
+    SELECT s.started_at, s.ended_at IS NULL AND s.started_at >= @clocked_since AS is_running, s.paused, s.last_fix_at, s.last_fix
+    FROM track_sessions s
     WHERE m.is_field AND s.org_id = @org_id AND s.member_id = m.id
-      AND s.started_at >= CASE WHEN record.type = 'in' THEN record.at ELSE '-infinity' END
     ORDER BY s.started_at DESC LIMIT 1
 ) session ON true
+LEFT JOIN LATERAL (
+    SELECT r.type, r.at FROM clock_records r
+    WHERE session.is_running IS NOT TRUE AND r.org_id = @org_id AND r.member_id = m.id AND r.at >= @clocked_since AND r.replaced_work_date IS NULL
+    ORDER BY r.at DESC, r.type LIMIT 1
+) record ON true
 LEFT JOIN LATERAL (
     SELECT p.at, ARRAY[p.lat, p.lng, p.accuracy_m] AS fix FROM track_points p
     WHERE m.is_field AND session.last_fix IS NULL AND p.org_id = @org_id AND p.member_id = m.id
