@@ -82,7 +82,7 @@ func (s *Service) evaluateClaim(ctx context.Context, queries *db.Queries, conten
 		FileIDsByPath: listReceipts(items),
 		OnSaveDraft:   storeItems,
 		OnSubmit:      storeItems,
-		AddPreview: func(ctx context.Context, preview *api.RequestPreview) (err error) {
+		AddPreview: func(ctx context.Context, queries *db.Queries, preview *api.RequestPreview) (err error) {
 			preview.DuplicateItemIndexes, err = findDuplicateIndexes(ctx, queries, submitter.OrgID, submitter.MemberID, content.RequestID, items)
 			return err
 		},

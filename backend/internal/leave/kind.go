@@ -57,7 +57,7 @@ func (s *Service) evaluateLeave(ctx context.Context, queries *db.Queries, conten
 	}
 	values.SetText(leaveTypeKey, account.leaveType.ID.String())
 	evaluation := workflow.Evaluation{Title: buildTitle(account.leaveType.Name), Dates: input.dates}
-	evaluation.AddPreview = func(ctx context.Context, preview *api.RequestPreview) (err error) {
+	evaluation.AddPreview = func(ctx context.Context, queries *db.Queries, preview *api.RequestPreview) (err error) {
 		preview.Leave, err = s.loadContext(ctx, queries, submitter, submitter.MemberID, account, input.dates)
 		return err
 	}

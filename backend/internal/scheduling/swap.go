@@ -57,7 +57,7 @@ func (s *Service) evaluateSwap(ctx context.Context, queries *db.Queries, content
 	return workflow.Evaluation{
 		Title: "Shift swap with " + swap.Colleague.Name, Dates: new(calendar.NewDayRange(swap.Shift.Date.Time)),
 		LeadingApproverID: &swap.Colleague.ID, OnSubmit: saveSwap,
-		AddPreview: func(_ context.Context, preview *api.RequestPreview) error {
+		AddPreview: func(_ context.Context, _ *db.Queries, preview *api.RequestPreview) error {
 			preview.Swap = swap
 			return nil
 		},

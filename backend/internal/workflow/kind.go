@@ -28,7 +28,8 @@ type Kind struct {
 
 	// Evaluate checks content for a preview, a draft or a submission, and writes nothing. Content may be incomplete:
 	// it reports invalid values through content.Data, and returns an error only for a failure.
-	// For a submission, queries is the transaction, and it holds the lock on the submitter's member row.
+	// queries is a step of a pipeline, so it is valid only until Evaluate returns.
+	// For a submission it is in the transaction, which holds the lock on the submitter's member row.
 	Evaluate func(ctx context.Context, queries *db.Queries, content Content) (Evaluation, error)
 	// OnRelease undoes Evaluation.OnSubmit when a pending request is rejected, returned or withdrawn.
 	OnRelease Hook
@@ -83,7 +84,7 @@ type Evaluation struct {
 	FileIDsByPath map[string]uuid.UUID
 
 	// AddPreview adds the kind's context. It runs only for a preview.
-	AddPreview func(ctx context.Context, preview *api.RequestPreview) error
+	AddPreview func(ctx context.Context, queries *db.Queries, preview *api.RequestPreview) error
 	// OnSaveDraft runs after a draft has been stored, whether or not its content is valid.
 	OnSaveDraft Hook
 	// OnSubmit runs after valid content has been stored as a pending request, on every resubmission too.

@@ -16,6 +16,9 @@ SELECT pg_advisory_xact_lock_shared(uuid_hash_extended(submitter.org_id, 0)) FRO
 -- name: LockApprovers :exec
 SELECT pg_advisory_xact_lock(uuid_hash_extended(@org_id::uuid, 0));
 
+-- name: GetFormKind :one
+SELECT kind FROM form_templates WHERE org_id = @org_id AND id = @id;
+
 -- name: GetFormForSubmitter :one
 SELECT t.id, t.name, t.kind, t.fields, t.archived, f.steps, m.manager_id, manager.name AS active_manager_name,
        coalesce((SELECT r.state FROM requests r WHERE r.org_id = @org_id AND r.id = @request_id), '')::text AS stored_state

@@ -26,26 +26,26 @@ func (s *Service) SubmitRequest(ctx context.Context, request api.SubmitRequestRe
 	caller, input := organisation.GetCaller(ctx), request.Body
 	content := newContent(caller, optional.GetID(input.ID), input.Data, input.Items)
 	submitted, err := postgres.QueryInTx(ctx, s.database, func(tx *postgres.Tx) (api.Request, error) {
-		switch form, err := lockForm(ctx, tx, input.TemplateID, content); {
+		switch result, err := s.lockAndEvaluate(ctx, tx, input.TemplateID, content); {
 		case err != nil:
 			return api.Request{}, err
-		case isSubmitted(form):
+		case isSubmitted(result.form):
 			return loadRepeatedSubmission(ctx, tx.Queries, content)
-		case form.Archived:
+		case result.form.Archived:
 			return api.Request{}, errFormArchived
 		default:
-			return s.submit(ctx, tx, form, content)
+			return s.submit(ctx, tx, result)
 		}
 	})
 	return api.SubmitRequest201JSONResponse(submitted), replaceTakenID(err, apperror.ErrIDConflict)
 }
 
-// lockForm takes the submitter's lock first, so the stored state that it returns holds until tx ends.
-func lockForm(ctx context.Context, tx *postgres.Tx, templateID uuid.UUID, content Content) (form, error) {
+// lockAndEvaluate takes the submitter's lock first, so its result holds until tx ends.
+func (s *Service) lockAndEvaluate(ctx context.Context, tx *postgres.Tx, templateID uuid.UUID, content Content) (evaluated, error) {
 	if err := tx.Deferred.LockSubmitter(ctx, content.Submitter.OrgID, content.Submitter.MemberID); err != nil {
-		return form{}, err
+		return evaluated{}, err
 	}
-	return loadForm(ctx, tx.Queries, templateID, content)
+	return s.evaluate(ctx, tx.Queries, templateID, content)
 }
 
 func isSubmitted(form form) bool {
@@ -78,12 +78,11 @@ func (s *Service) ResubmitRequest(ctx context.Context, request api.ResubmitReque
 		if stored.State != api.RequestStateReturned {
 			return errNotReturned
 		}
-		content := newContent(caller, stored.ID, input.Data, input.Items)
-		form, err := loadForm(ctx, tx.Queries, stored.TemplateID, content)
+		result, err := s.evaluate(ctx, tx.Queries, stored.TemplateID, newContent(caller, stored.ID, input.Data, input.Items))
 		if err != nil {
 			return err
 		}
-		_, err = s.submit(ctx, tx, form, content)
+		_, err = s.submit(ctx, tx, result)
 		return err
 	})
 	return api.ResubmitRequest200JSONResponse(resubmitted), err
@@ -94,16 +93,12 @@ func (s *Service) SaveDraft(ctx context.Context, request api.SaveDraftRequestObj
 	caller, input := organisation.GetCaller(ctx), request.Body
 	content := newContent(caller, request.ID, input.Data, input.Items)
 	draft, err := postgres.QueryInTx(ctx, s.database, func(tx *postgres.Tx) (api.Request, error) {
-		form, err := lockForm(ctx, tx, input.TemplateID, content)
+		result, err := s.lockAndEvaluate(ctx, tx, input.TemplateID, content)
 		if err != nil {
 			return api.Request{}, err
 		}
-		if isSubmitted(form) {
+		if isSubmitted(result.form) {
 			return api.Request{}, errNotDraft
-		}
-		result, err := s.evaluate(ctx, tx.Queries, form, content)
-		if err != nil {
-			return api.Request{}, err
 		}
 		_, err = storeContent(ctx, tx, result, result.OnSaveDraft, db.InsertRequestParams{
 			State: api.RequestStateDraft, UpdatedAt: s.now(), ListedApproverIds: []uuid.UUID{},
@@ -133,16 +128,12 @@ func (s *Service) DeleteDraft(ctx context.Context, request api.DeleteDraftReques
 	return api.DeleteDraft204Response{}, err
 }
 
-// submit stores content as a pending request: a new one, or in place of the submitter's draft or returned request.
-func (s *Service) submit(ctx context.Context, tx *postgres.Tx, form form, content Content) (api.Request, error) {
-	result, err := s.evaluate(ctx, tx.Queries, form, content)
-	if err != nil {
-		return api.Request{}, err
+// submit stores result as a pending request: a new one, or in place of the submitter's draft or returned request.
+func (s *Service) submit(ctx context.Context, tx *postgres.Tx, result evaluated) (api.Request, error) {
+	if len(result.Data.Errors) > 0 {
+		return api.Request{}, apperror.NewInvalidFields(result.Data.Errors)
 	}
-	if len(content.Data.Errors) > 0 {
-		return api.Request{}, apperror.NewInvalidFields(content.Data.Errors)
-	}
-	orgID, now := content.Submitter.OrgID, s.now().UTC().Truncate(time.Microsecond)
+	orgID, now := result.Submitter.OrgID, s.now().UTC().Truncate(time.Microsecond)
 	firstStep, _ := findNextStep(result.route.steps, 0)
 	assigned, err := result.route.startStep(ctx, tx.Queries, orgID, firstStep)
 	if err != nil {

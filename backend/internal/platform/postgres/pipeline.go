@@ -5,11 +5,14 @@ import (
 	"context"
 	"errors"
 	"iter"
+	"runtime"
 
 	"github.com/jackc/pgx/v5"
 
 	"daymark/backend/internal/db"
 )
+
+const stepStackBytes = 8 << 10
 
 var errPipelineStopped = errors.New("pipeline stopped before the statement was sent")
 
@@ -80,6 +83,7 @@ type coroutine struct {
 func startCoroutine(step Step) *coroutine {
 	c := &coroutine{}
 	c.resume, c.stop = iter.Pull(func(yield func([]*pgx.QueuedQuery) bool) {
+		growStack()
 		c.err = step(newQueries(func(_ context.Context, statements ...*pgx.QueuedQuery) (pgx.BatchResults, error) {
 			if !yield(statements) {
 				return nil, errPipelineStopped
@@ -89,6 +93,15 @@ func startCoroutine(step Step) *coroutine {
 	})
 	c.statements, _ = c.resume()
 	return c
+}
+
+// growStack enlarges a new goroutine's stack in one step, while it is empty.
+// Reading a result would otherwise copy the stack several times, each time with more frames.
+//
+//go:noinline
+func growStack() {
+	var frame [stepStackBytes]byte
+	runtime.KeepAlive(&frame)
 }
 
 // sharedResults stay open for the next step.

@@ -10,8 +10,11 @@ import (
 type uuidCodec struct{ pgtype.UUIDCodec }
 
 func (c uuidCodec) PlanEncode(types *pgtype.Map, oid uint32, format int16, value any) pgtype.EncodePlan {
-	if _, isUUID := value.(uuid.UUID); isUUID && format == pgtype.BinaryFormatCode {
-		return binaryUUIDPlan{}
+	switch value.(type) {
+	case uuid.UUID, *uuid.UUID:
+		if format == pgtype.BinaryFormatCode {
+			return binaryUUIDPlan{}
+		}
 	}
 	return c.UUIDCodec.PlanEncode(types, oid, format, value)
 }
@@ -25,7 +28,11 @@ func (c uuidCodec) PlanScan(types *pgtype.Map, oid uint32, format int16, target 
 
 type binaryUUIDPlan struct{}
 
+// Encode receives no nil pointer, which pgx sends as NULL itself.
 func (binaryUUIDPlan) Encode(value any, buffer []byte) ([]byte, error) {
+	if id, isPointer := value.(*uuid.UUID); isPointer {
+		return append(buffer, id[:]...), nil
+	}
 	id := value.(uuid.UUID)
 	return append(buffer, id[:]...), nil
 }
