@@ -29,6 +29,9 @@ CREATE TABLE form_templates (
     FOREIGN KEY (org_id, created_by) REFERENCES members
 );
 
+-- A domain's check is parsed once for each connection, and a column's for each statement.
+CREATE DOMAIN request_state AS text CHECK (VALUE IN ('draft', 'pending', 'approved', 'rejected', 'returned', 'withdrawn', 'cancelled'));
+
 -- A request copies the fields and steps that it was submitted with.
 CREATE TABLE requests (
     org_id        uuid NOT NULL,
@@ -42,7 +45,7 @@ CREATE TABLE requests (
     steps         jsonb NOT NULL,
     data          jsonb NOT NULL,
     labels        jsonb NOT NULL DEFAULT '{}', -- the names of the ids in data, as the submitter saw them
-    state         text NOT NULL CHECK (state IN ('draft', 'pending', 'approved', 'rejected', 'returned', 'withdrawn', 'cancelled')),
+    state         request_state NOT NULL,
     step          integer NOT NULL,
     revision      integer NOT NULL,
     total_minor   bigint NOT NULL,
@@ -115,7 +118,7 @@ CREATE TABLE request_events (
 
 -- A request as lists show it.
 CREATE VIEW request_summaries AS
-SELECT r.org_id, r.id, r.member_id, m.name AS member_name, r.template_id, r.template_name, r.kind, r.title, r.state, r.step,
+SELECT r.org_id, r.id, r.member_id, m.name AS member_name, r.template_id, r.template_name, r.kind, r.title, r.state::text AS state, r.step,
        r.step_number, r.step_count, r.decision_comment,
        r.revision, r.total_minor, r.day_count, r.start_date, r.end_date,
        r.waiting_since, r.submitted_at, r.updated_at, r.paid_on, r.claim_status,

@@ -66,6 +66,8 @@ CREATE TABLE leave_days (
 );
 CREATE INDEX leave_days_date_idx ON leave_days (org_id, date) WHERE depends_on_holiday OR is_approved;
 
+CREATE DOMAIN leave_entry_type AS text CHECK (VALUE IN ('reserve', 'release', 'adjustment'));
+
 -- The ledger of leave balances. Rows are only ever added.
 CREATE TABLE leave_entries (
     org_id          uuid NOT NULL,
@@ -73,7 +75,7 @@ CREATE TABLE leave_entries (
     id              uuid NOT NULL,
     leave_type_id   uuid NOT NULL,
     year            integer NOT NULL,
-    type            text NOT NULL CHECK (type IN ('reserve', 'release', 'adjustment')),
+    type            leave_entry_type NOT NULL,
     days            double precision NOT NULL,
     request_id      uuid,
     start_date      date, -- the request's dates at the time, which a resubmission may change
