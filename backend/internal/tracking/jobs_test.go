@@ -120,3 +120,22 @@ func TestVisitJobIncludesAPointOlderThanTheLastFix(t *testing.T) {
 
 	require.Equal(t, []time.Time{getTime(1, 9, 45)}, duty.listStoredArrivals(t))
 }
+
+func TestRouteShowsTheVisitsThatTheJobStored(t *testing.T) {
+	duty := startStop(apitest.NewIsolated(t))
+
+	visits := getRoute(duty.Worker).Visits
+
+	require.Len(t, visits, 1)
+	require.Equal(t, getTime(1, 10, 30), visits[0].DepartedAt)
+}
+
+func TestRouteIncludesPointsThatTheJobHasNotProcessed(t *testing.T) {
+	duty := startStop(apitest.NewIsolated(t))
+	duty.upload(buildPoint(getTime(1, 10, 45), 0))
+
+	visits := getRoute(duty.Worker).Visits
+
+	require.Len(t, visits, 1)
+	require.Equal(t, getTime(1, 10, 45), visits[0].DepartedAt)
+}
