@@ -118,3 +118,21 @@ func TestOfficeMemberIsOnDutyWithoutAPoint(t *testing.T) {
 	expected := api.TeamLocation{MemberID: team.Colleague.ID, Name: "Cal Colleague", Status: "on_duty", ClockedInAt: new(getTime(1, 9, 0))}
 	require.Equal(t, expected, listLocations(team.Manager, "").Items[0])
 }
+
+func TestEnablingAReplacedClockInStartsNoTracking(t *testing.T) {
+	env := apitest.New(t)
+	team := env.NewTeam()
+	original := team.Worker.ClockAt("in", getTime(1, 9, 0))
+	env.Clock.Set(getTime(1, 11, 0))
+	team.Manager.Approve(apitest.Decode[api.Request](team.Worker.Submit(api.RequestKindCorrection, JSON{
+		"date": "2027-03-01", "reason": "Phone was flat", "clock_in_at": getTime(1, 8, 30), "replaced_record_ids": []any{original.ID},
+	})))
+	putTracking(team.Worker, original.ID, true).RequireSuccess()
+
+	team.Worker.ClockAt("out", getTime(1, 17, 0))
+	env.Clock.Set(getTime(1, 18, 0))
+	postBatch(team.Worker, original.ID, buildPoint(getTime(1, 18, 0), 0))
+
+	expected := api.TeamLocation{MemberID: team.Worker.ID, Name: "Wen Worker", IsField: true, Status: "off_duty"}
+	require.Equal(t, expected, getWorkerLocation(team))
+}

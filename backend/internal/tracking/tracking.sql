@@ -57,9 +57,11 @@ WITH session AS (
            nullif(unnest(@speeds::float8[]), @unknown_speed::float8) AS speed
     FROM session
 ), appended AS (
-    INSERT INTO track_points SELECT * FROM point WHERE @expects_no_duplicate::boolean RETURNING 1
+    INSERT INTO track_points (org_id, member_id, at, session_id, lat, lng, accuracy_m, speed)
+    SELECT * FROM point WHERE @expects_no_duplicate::boolean RETURNING 1
 ), merged AS (
-    INSERT INTO track_points SELECT * FROM point WHERE NOT @expects_no_duplicate::boolean ON CONFLICT DO NOTHING RETURNING 1
+    INSERT INTO track_points (org_id, member_id, at, session_id, lat, lng, accuracy_m, speed)
+    SELECT * FROM point WHERE NOT @expects_no_duplicate::boolean ON CONFLICT DO NOTHING RETURNING 1
 )
 SELECT ((SELECT count(*) FROM appended) + (SELECT count(*) FROM merged))::integer AS inserted_count FROM session;
 

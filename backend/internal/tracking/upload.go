@@ -54,6 +54,10 @@ func (s *Service) SetTrackingEnabled(ctx context.Context, request api.SetTrackin
 		if err != nil || sessionCount > 0 || !isEnabled {
 			return err
 		}
+		// No record pairs with a replaced clock-in, so no clock-out would end its session.
+		if clockIn.ReplacedWorkDate != nil {
+			return nil
+		}
 		session, err := s.openSession(ctx, tx, clockIn)
 		if err != nil {
 			return err

@@ -12,7 +12,7 @@ import (
 	"daymark/backend/internal/platform/page"
 )
 
-const maxListedApprovers = 10
+const maxChainStepApprovers = 10
 
 // step is one element of requests.steps. Conditions are judged once, on submission.
 type step struct {
@@ -182,7 +182,7 @@ func (r route) loadChain(ctx context.Context, queries *db.Queries, orgID uuid.UU
 		chain[index] = api.ChainStep{
 			Type: planned.Type, Ref: planned.Ref, State: api.ChainStepStateWaiting,
 			Fallback: assigned.fallback, ApproverCount: len(assigned.approvers),
-			Approvers: page.Map(assigned.approvers[:min(len(assigned.approvers), maxListedApprovers)], func(approver candidate) api.MemberRef {
+			Approvers: page.Map(assigned.approvers[:min(len(assigned.approvers), maxChainStepApprovers)], func(approver candidate) api.MemberRef {
 				return api.MemberRef{ID: approver.ID, Name: approver.Name}
 			}),
 		}
