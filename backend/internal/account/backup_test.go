@@ -37,7 +37,7 @@ func TestRestoredBackupServesTheSameData(t *testing.T) {
 	restored := admin.On(env.NewRestored(target.Database, uploadDirectory))
 	for _, path := range []string{
 		"/portal", "/members?q=zoe", "/attendance?month=2027-02", "/shifts?from=2027-02-22&to=2027-02-28", "/team/locations",
-		"/leave/balances", "/subscription", "/files/" + photo.ID.String(),
+		"/leave/balances", "/pipeline", "/projects", "/subscription", "/files/" + photo.ID.String(),
 	} {
 		expected := admin.Get(path)
 		expected.RequireSuccess()

@@ -4,6 +4,7 @@ import (
 	"net/http"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"daymark/backend/internal/api"
@@ -174,4 +175,15 @@ func TestPreviewShowsEachYearsBalanceAfterTheLeave(t *testing.T) {
 
 	require.Equal(t, 18.0, *preview.Leave.Balances[0].RemainingDays)
 	require.Equal(t, 19.0, *preview.Leave.Balances[1].RemainingDays)
+}
+
+func TestRepeatedSubmissionDoesNotOverlapItself(t *testing.T) {
+	worker := apitest.New(t).NewTeam().Worker
+	input := JSON{
+		"id": uuid.New(), "template_id": worker.FindForm(api.RequestKindLeave).ID, "data": JSON{"start_date": "2027-03-10", "end_date": "2027-03-11"},
+	}
+	submit := func() *apitest.Response { return worker.Post("/requests", input) }
+
+	require.Equal(t, []int{201, 201, 201}, apitest.ListStatuses(apitest.SendConcurrently(submit, submit, submit)))
+	require.InDelta(t, 18, getRemainingDays(worker, 2027), 0)
 }

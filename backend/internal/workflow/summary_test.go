@@ -39,3 +39,21 @@ func TestListShowsTheCommentOfTheLatestReturnOrRejection(t *testing.T) {
 	team.Manager.PostToRequest(request, "actions", JSON{"action": reject, "step": 0}).RequireSuccess()
 	require.Nil(t, getComment())
 }
+
+func TestListNamesTheCurrentApproversAfterEachChange(t *testing.T) {
+	team := apitest.New(t).NewTeam()
+	request := submitForm(team.Worker, createForm(team.Admin, managerStep, buildMemberStep(team.OtherManager)), nil)
+	listApproverNames := func() []string {
+		return apitest.Decode[api.RequestPage](team.Worker.Get("/requests")).Items[0].ApproverNames
+	}
+	require.Equal(t, []string{team.Manager.Name}, listApproverNames())
+
+	request = team.Manager.Approve(request)
+	require.Equal(t, []string{team.OtherManager.Name}, listApproverNames())
+
+	team.Admin.PatchMember(team.OtherManager, JSON{"active": false}).RequireSuccess()
+	require.Equal(t, []string{team.Admin.Name}, listApproverNames())
+
+	team.Admin.Approve(request)
+	require.Empty(t, listApproverNames())
+}
