@@ -2548,7 +2548,7 @@ paths:
     get:
       tags: [portal]
       operationId: search
-      summary: 'Up to 10 matches of each kind that the caller may open, without regard to case or accents.'
+      summary: 'Up to 10 matches of each kind that the caller may open, without regard to case or accents. One or two letters match only at the start of a word.'
       parameters:
         - { name: q, in: query, required: true, schema: { type: string }, x-oapi-codegen-extra-tags: { validate: 'notblank,max=200' } }
       responses:
@@ -2583,7 +2583,7 @@ components:
     Search:
       name: q
       in: query
-      description: Text to find, without regard to case or accents.
+      description: Text to find, without regard to case or accents. One or two letters match only at the start of a word.
       schema: { type: string, maxLength: 200 }
       x-oapi-codegen-extra-tags: { validate: 'omitnil,max=200' }
     MemberID: { name: member_id, in: query, description: Defaults to the caller., schema: { type: string, format: uuid } }

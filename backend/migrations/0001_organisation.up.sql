@@ -1,16 +1,35 @@
 CREATE EXTENSION IF NOT EXISTS unaccent;
 CREATE EXTENSION IF NOT EXISTS pg_trgm;
+CREATE EXTENSION IF NOT EXISTS btree_gin;
 
--- Folds case and accents. unaccent itself is not immutable, so an index cannot use it.
+-- Folds case and accents, and puts a space before each word: symbols and Chinese, Japanese and Korean characters become words of their own.
+-- unaccent itself is not immutable, so an index cannot use it.
 -- PL/pgSQL keeps its plan, whereas each statement would plan a SQL function again. A restore runs with an empty search_path.
 CREATE FUNCTION search_text(value text) RETURNS text
 LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE STRICT SET search_path FROM CURRENT
-AS $$ BEGIN RETURN lower(unaccent('unaccent'::regdictionary, value)); END $$;
+AS $$
+DECLARE
+    symbol_or_cjk CONSTANT text := '[^[:alnum:] ]|[\u2E80-\u9FFF\uAC00-\uD7FF\uF900-\uFAFF\uFF66-\uFFDC\U00020000-\U0003FFFF]';
+    folded_value text := lower(unaccent('unaccent'::regdictionary, value));
+BEGIN
+    RETURN ' ' || replace(regexp_replace(folded_value, symbol_or_cjk, ' \& ', 'g'), '  ', ' ');
+END $$;
 
--- The LIKE pattern for search_text values that contain term. Wildcards in term match only themselves.
+-- The text that the search_text of a match contains. One or two letters have a trigram only at the start of a word, so they keep
+-- the leading space. That excludes the scripts from U+0E00 on, some of which, such as Thai, do not separate words.
+CREATE FUNCTION search_term(term text) RETURNS text
+LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE STRICT
+AS $$
+DECLARE
+    folded_term text := search_text(term);
+BEGIN
+    RETURN CASE WHEN folded_term ~ '^ [\u0021-\u0DFF]{1,2}$' THEN folded_term ELSE substr(folded_term, 2) END;
+END $$;
+
+-- The LIKE pattern for search_text values that match term. Wildcards in term match only themselves.
 CREATE FUNCTION search_pattern(term text) RETURNS text
 LANGUAGE sql IMMUTABLE PARALLEL SAFE STRICT
-RETURN '%' || replace(replace(replace(search_text(term), '\', '\\'), '%', '\%'), '_', '\_') || '%';
+RETURN '%' || replace(replace(replace(search_term(term), '\', '\\'), '%', '\%'), '_', '\_') || '%';
 
 CREATE TABLE organisations (
     id                uuid PRIMARY KEY,

@@ -79,11 +79,13 @@ CREATE TABLE requests (
     FOREIGN KEY (org_id, template_id) REFERENCES form_templates
 );
 CREATE INDEX requests_member_idx ON requests (org_id, member_id, updated_at, id);
-CREATE INDEX requests_pending_idx ON requests (org_id, waiting_since, id) WHERE state = 'pending';
+-- An entry holds at most 2,704 bytes. A title and a form name of 200 four-byte characters each make a search_title of 2,002.
+CREATE INDEX requests_pending_idx ON requests (org_id, waiting_since, id) INCLUDE (member_id, kind, updated_at, search_title) WHERE state = 'pending';
 CREATE INDEX requests_pending_member_idx ON requests (org_id, coalesce(on_behalf_of_id, member_id)) WHERE state = 'pending' AND end_date IS NOT NULL;
 CREATE INDEX requests_reminder_idx ON requests (remind_at) WHERE remind_at IS NOT NULL;
-CREATE INDEX requests_search_idx ON requests USING gin (search_title gin_trgm_ops);
-CREATE INDEX requests_recent_idx ON requests (org_id, updated_at, id) WHERE state <> 'pending'; -- The condition spares each submission an entry.
+-- The condition of these two spares each submission an entry. A search finds pending requests through requests_pending_idx.
+CREATE INDEX requests_search_idx ON requests USING gin (kind, search_title gin_trgm_ops) WHERE state <> 'pending';
+CREATE INDEX requests_recent_idx ON requests (org_id, kind, updated_at, id) WHERE state <> 'pending';
 
 -- Past and current approvers. Both may see the request.
 CREATE TABLE request_approvers (
@@ -99,6 +101,15 @@ CREATE TABLE request_approvers (
 CREATE INDEX request_approvers_current_idx ON request_approvers (org_id, member_id) WHERE is_current;
 CREATE INDEX request_approvers_past_idx ON request_approvers (org_id, member_id) WHERE NOT is_current;
 CREATE INDEX request_approvers_acted_idx ON request_approvers (org_id, member_id, acted_at, request_id) WHERE acted_at IS NOT NULL;
+
+-- The requests of which a member is a current or past approver. Each branch of the UNION has a partial index.
+CREATE FUNCTION list_approver_request_ids(caller_org_id uuid, caller_member_id uuid) RETURNS SETOF uuid
+LANGUAGE sql STABLE PARALLEL SAFE
+AS $$
+    SELECT a.request_id FROM request_approvers a WHERE a.org_id = caller_org_id AND a.member_id = caller_member_id AND a.is_current
+    UNION ALL
+    SELECT a.request_id FROM request_approvers a WHERE a.org_id = caller_org_id AND a.member_id = caller_member_id AND NOT a.is_current
+$$;
 
 CREATE TABLE request_events (
     org_id     uuid NOT NULL,
@@ -128,4 +139,4 @@ FROM requests r
 JOIN members m ON m.org_id = r.org_id AND m.id = r.member_id;
 
 CREATE FUNCTION contains_text(content text, search text) RETURNS boolean LANGUAGE sql STABLE
-AS $$ SELECT search = '' OR strpos(search_text(content), search_text(search)) > 0 $$;
+AS $$ SELECT search = '' OR strpos(search_text(content), search_term(search)) > 0 $$;

@@ -1,5 +1,3 @@
-CREATE EXTENSION IF NOT EXISTS btree_gin;
-
 CREATE TABLE threads (
     org_id        uuid NOT NULL,
     id            uuid NOT NULL,
@@ -37,7 +35,7 @@ CREATE TABLE messages (
     version       integer NOT NULL,
     sender_id     uuid NOT NULL,
     body          text NOT NULL,
-    search_body   text GENERATED ALWAYS AS (search_text(body)) STORED, -- for terms too short for the trigram index
+    search_body   text GENERATED ALWAYS AS (search_text(body)) STORED, -- folding each body costs more than matching it
     image_file_id uuid,
     reply_to_id   uuid,
     mention_ids   uuid[] NOT NULL,

@@ -22,7 +22,7 @@ CREATE INDEX customers_owner_idx ON customers (org_id, owner_id);
 CREATE INDEX customers_position_idx ON customers (org_id, lat, lng) WHERE lat IS NOT NULL AND NOT archived;
 
 -- The members that a customer is shared with. The owner has a row too.
--- The last three columns follow the customer through the foreign key, so that each list of a member is one index range.
+-- archived, name and has_opportunity follow the customer through the foreign key, so that each list of a member is one index range.
 CREATE TABLE customer_members (
     org_id          uuid NOT NULL,
     customer_id     uuid NOT NULL,
@@ -30,12 +30,14 @@ CREATE TABLE customer_members (
     archived        boolean NOT NULL,
     name            text NOT NULL,
     has_opportunity boolean NOT NULL,
+    search_name     text GENERATED ALWAYS AS (search_text(name)) STORED,
     PRIMARY KEY (org_id, customer_id, member_id),
     FOREIGN KEY (org_id, archived, name, customer_id, has_opportunity)
         REFERENCES customers (org_id, archived, name, id, has_opportunity) ON UPDATE CASCADE,
     FOREIGN KEY (org_id, member_id) REFERENCES members
 );
-CREATE INDEX customer_members_list_idx ON customer_members (org_id, member_id, archived, name, customer_id);
+CREATE INDEX customer_members_list_idx ON customer_members (org_id, member_id, archived, name, customer_id) INCLUDE (search_name);
+CREATE INDEX customer_members_search_idx ON customer_members USING gin (search_name gin_trgm_ops) WHERE NOT archived;
 CREATE INDEX customer_members_opportunity_idx ON customer_members (org_id, member_id, customer_id) WHERE has_opportunity;
 
 -- A caller may open a customer when one of its rows here contains the caller's scope id.

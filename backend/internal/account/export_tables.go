@@ -15,7 +15,7 @@ var wholeTables = []string{
 	"leave_types", "past_leave_policies", "working_days", "holidays", "leave_days", "leave_entries",
 	"expense_categories", "expense_items", "claim_payments", "claim_targets", "mileage_settings", "mileage_lines",
 	"projects", "project_members", "task_comments",
-	"customer_members", "activities",
+	"activities",
 	"announcements", "acknowledgements", "resources", "bookings", "asset_loans", "documents",
 	"notification_settings",
 }
@@ -27,14 +27,15 @@ var filteredTables = map[string]string{
 	"organisations": "SELECT to_jsonb(t) FROM organisations t WHERE id = @org_id",
 	"members": `SELECT to_jsonb(t) - 'search_profile' || jsonb_build_object('email', coalesce(u.email, t.invited_email))
 		FROM members t LEFT JOIN users u ON u.id = t.user_id WHERE t.org_id = @org_id`,
-	"customers":     "SELECT to_jsonb(t) - 'search_name' FROM customers t WHERE org_id = @org_id",
-	"assets":        "SELECT to_jsonb(t) - 'search_name' FROM assets t WHERE org_id = @org_id",
-	"opportunities": "SELECT to_jsonb(t) - 'search_title' FROM opportunities t WHERE org_id = @org_id",
-	"requests":      "SELECT to_jsonb(t) - 'search_title' FROM requests t WHERE org_id = @org_id",
-	"tasks":         "SELECT to_jsonb(t) - 'search_body' FROM tasks t WHERE org_id = @org_id",
-	"invites":       "SELECT to_jsonb(t) - 'code' FROM invites t WHERE org_id = @org_id",
-	"files":         "SELECT to_jsonb(t) - 'storage_id' FROM files t WHERE org_id = @org_id AND id = ANY (@file_ids)",
-	"track_points":  "SELECT to_jsonb(t) FROM track_points t WHERE org_id = @org_id AND at >= @location_cutoff",
+	"customers":        "SELECT to_jsonb(t) - 'search_name' FROM customers t WHERE org_id = @org_id",
+	"customer_members": "SELECT to_jsonb(t) - 'search_name' FROM customer_members t WHERE org_id = @org_id",
+	"assets":           "SELECT to_jsonb(t) - 'search_name' FROM assets t WHERE org_id = @org_id",
+	"opportunities":    "SELECT to_jsonb(t) - 'search_title' FROM opportunities t WHERE org_id = @org_id",
+	"requests":         "SELECT to_jsonb(t) - 'search_title' FROM requests t WHERE org_id = @org_id",
+	"tasks":            "SELECT to_jsonb(t) - 'search_body' FROM tasks t WHERE org_id = @org_id",
+	"invites":          "SELECT to_jsonb(t) - 'code' FROM invites t WHERE org_id = @org_id",
+	"files":            "SELECT to_jsonb(t) - 'storage_id' FROM files t WHERE org_id = @org_id AND id = ANY (@file_ids)",
+	"track_points":     "SELECT to_jsonb(t) FROM track_points t WHERE org_id = @org_id AND at >= @location_cutoff",
 	// last_fix copies a point, which may have expired.
 	"track_sessions": "SELECT to_jsonb(t) - 'last_fix' - 'last_fix_at' - 'upload_count' - 'processed_upload_count' FROM track_sessions t WHERE org_id = @org_id",
 	"visits": `SELECT to_jsonb(t) || CASE WHEN arrived_at < @location_cutoff THEN '{"lat": null, "lng": null}'::jsonb ELSE '{}' END

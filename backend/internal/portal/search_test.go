@@ -12,6 +12,7 @@ import (
 	"daymark/backend/internal/api"
 	"daymark/backend/internal/apitest"
 	"daymark/backend/internal/platform/page"
+	"daymark/backend/internal/workflow"
 )
 
 // matchCounts is the number of search results of each kind.
@@ -48,6 +49,37 @@ func TestSearchFindsChineseAndAccentedText(t *testing.T) {
 	}
 }
 
+func TestSearchFindsAShortWordInScriptsWithoutSpaces(t *testing.T) {
+	team := apitest.New(t).NewTeam()
+	createRecords(team, "新しいガス管 서울보일러 วันนี้ไปทำงาน 北京HQ")
+
+	for _, term := range []string{"ガス", "보일", "ไป", "hq", "京hq"} {
+		require.Equal(t, matchCounts{1, 1, 1, 1, 1}, countMatches(team.Worker, term), term)
+	}
+}
+
+func TestSearchMatchesOneOrTwoLettersOnlyAtTheStartOfAWord(t *testing.T) {
+	team := apitest.New(t).NewTeam()
+	createRecords(team, "Žuk Jaxzy-Qvist")
+
+	for _, term := range []string{"z", "zu", "ja", "qv", "axz", "y-q"} {
+		require.Equal(t, matchCounts{1, 1, 1, 1, 1}, countMatches(team.Worker, term), term)
+	}
+	require.Zero(t, countMatches(team.Worker, "xz"))
+}
+
+func TestSearchFindsAPendingRequestWithTheLongestTitle(t *testing.T) {
+	team := apitest.New(t).NewTeam()
+	// Distinct four-byte characters make the largest index entry that does not compress.
+	title := make([]rune, workflow.MaxNameLength)
+	for index := range title {
+		title[index] = 0x20000 + rune(index*211)
+	}
+	submitGeneralRequest(team.Worker, string(title))
+
+	require.Equal(t, 1, countMatches(team.Worker, string(title)).requests)
+}
+
 func TestSearchReturnsOnlyWhatTheCallerMayOpen(t *testing.T) {
 	team := apitest.New(t).NewTeam()
 	createRecords(team, "Harbour")
@@ -62,10 +94,11 @@ func TestSearchReturnsOnlyWhatTheCallerMayOpen(t *testing.T) {
 func TestSearchOpensLeaveToHRAndNotToFinance(t *testing.T) {
 	team := apitest.New(t).NewTeam()
 	team.Worker.Submit(api.RequestKindLeave, JSON{"start_date": "2027-03-08", "end_date": "2027-03-08"}).RequireSuccess()
+	team.Manager.Approve(apitest.Decode[api.Request](team.Worker.Submit(api.RequestKindLeave, JSON{"start_date": "2027-03-09", "end_date": "2027-03-09"})))
 	team.Admin.PatchMember(team.Colleague, JSON{"permissions": []string{"hr"}}).RequireSuccess()
 	team.Admin.PatchMember(team.OtherManager, JSON{"permissions": []string{"finance"}}).RequireSuccess()
 
-	require.Equal(t, 1, countMatches(team.Colleague, "leave").requests)
+	require.Equal(t, 2, countMatches(team.Colleague, "leave").requests)
 	require.Equal(t, 0, countMatches(team.OtherManager, "leave").requests)
 }
 
@@ -109,6 +142,21 @@ func TestSearchReturnsTheLatestTenRequestsWhetherPendingOrDecided(t *testing.T) 
 		actualIDs := page.Map(fetchResults(client, "harbour").Requests, func(request api.Request) uuid.UUID { return request.ID })
 		require.Equal(t, latestIDs[:10], actualIDs, client.Name)
 	}
+}
+
+func TestSearchFindsARequestBehindHundredsOfLaterOnes(t *testing.T) {
+	env := apitest.New(t)
+	team := env.NewTeam()
+	request := submitGeneralRequest(team.Worker, "Harbour")
+	team.Manager.Approve(request)
+	_, err := env.Database.Pool.Exec(t.Context(), `
+		INSERT INTO requests (org_id, id, member_id, template_id, template_name, kind, title, fields, steps, data, state, step, revision, total_minor, updated_at)
+		SELECT org_id, gen_random_uuid(), member_id, template_id, template_name, kind, CASE number WHEN 300 THEN title ELSE 'Other' END,
+		       fields, steps, data, state, step, revision, total_minor, updated_at + number * interval '1 second'
+		FROM requests, generate_series(1, 300) number WHERE id = $1`, request.ID)
+	require.NoError(t, err)
+
+	require.Equal(t, 2, countMatches(team.Admin, "harbour").requests)
 }
 
 func TestSearchReturnsTheLatestTenMessagesOfAllThreads(t *testing.T) {

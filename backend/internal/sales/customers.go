@@ -21,7 +21,7 @@ func (s *Service) ListCustomers(ctx context.Context, request api.ListCustomersRe
 	return api.ListCustomers200JSONResponse(customers), err
 }
 
-// SearchCustomers returns the first customers that caller sees whose name contains search, without regard to case or accents.
+// SearchCustomers returns the first customers that caller sees whose name matches search.
 func SearchCustomers(ctx context.Context, queries *db.Queries, caller organisation.Caller, search string, rowLimit int) ([]api.Customer, error) {
 	customers, err := listCustomers(ctx, queries, caller, api.ListCustomersParams{Q: &search, Limit: &rowLimit})
 	return customers.Items, err
@@ -35,18 +35,18 @@ func listCustomers(ctx context.Context, queries *db.Queries, caller organisation
 	search, isMineOnly := optional.Trim(params.Q), optional.Get(params.MineOnly, false)
 	var rows []db.CustomerSummary
 	switch {
+	case caller.IsAdmin() && !isMineOnly:
+		rows, err = queries.ListAllCustomers(ctx, db.ListAllCustomersParams{
+			OrgID: caller.OrgID, Search: search, AfterName: after.Key, AfterID: after.ID, RowLimit: after.RowLimit(),
+		})
 	case search != "":
-		rows, err = queries.SearchCustomers(ctx, db.SearchCustomersParams{
-			OrgID: caller.OrgID, ScopeID: caller.ScopeID(), MemberID: caller.MemberID, MineOnly: isMineOnly, Search: search,
+		rows, err = queries.SearchTeamCustomers(ctx, db.SearchTeamCustomersParams{
+			OrgID: caller.OrgID, MemberID: caller.MemberID, MineOnly: isMineOnly, Search: search,
 			AfterName: after.Key, AfterID: after.ID, RowLimit: after.RowLimit(),
 		})
 	case isMineOnly || !caller.IsManager():
 		rows, err = queries.ListMemberCustomers(ctx, db.ListMemberCustomersParams{
 			OrgID: caller.OrgID, MemberID: caller.MemberID, AfterName: after.Key, AfterID: after.ID, RowLimit: after.RowLimit(),
-		})
-	case caller.IsAdmin():
-		rows, err = queries.ListAllCustomers(ctx, db.ListAllCustomersParams{
-			OrgID: caller.OrgID, AfterName: after.Key, AfterID: after.ID, RowLimit: after.RowLimit(),
 		})
 	default:
 		rows, err = queries.ListTeamCustomers(ctx, db.ListTeamCustomersParams{

@@ -1,6 +1,7 @@
 -- name: ListAllCustomers :many
-SELECT c.* FROM customer_summaries c
+SELECT /* custom_plan */ c.* FROM customer_summaries c
 WHERE c.org_id = @org_id AND c.archived = false AND (c.name, c.id) > (@after_name::text, @after_id::uuid)
+  AND (@search::text = '' OR c.search_name LIKE search_pattern(@search::text))
 ORDER BY c.name, c.id
 LIMIT @row_limit::integer;
 
@@ -35,15 +36,20 @@ WHERE c.org_id = @org_id AND c.id = ANY (ARRAY(
 ))
 ORDER BY c.name, c.id;
 
--- name: SearchCustomers :many
+-- name: SearchTeamCustomers :many
+-- It matches and sorts rows of customer_members, so that only the page's customers are read.
 SELECT /* custom_plan */ c.* FROM customer_summaries c
-WHERE c.org_id = @org_id AND NOT c.archived AND c.search_name LIKE search_pattern(@search::text)
-  AND (c.name, c.id) > (@after_name::text, @after_id::uuid)
-  AND EXISTS (SELECT FROM customer_viewers w WHERE w.org_id = c.org_id AND w.customer_id = c.id AND @scope_id::uuid = ANY (w.scope_ids))
-  AND (NOT @mine_only::boolean
-      OR EXISTS (SELECT FROM customer_members cm WHERE cm.org_id = c.org_id AND cm.customer_id = c.id AND cm.member_id = @member_id))
-ORDER BY c.name, c.id
-LIMIT @row_limit::integer;
+WHERE c.org_id = @org_id AND c.id = ANY (ARRAY(
+    SELECT DISTINCT ON (cm.name, cm.customer_id) cm.customer_id
+    FROM customer_members cm
+    JOIN members m ON m.org_id = cm.org_id AND m.id = cm.member_id
+    WHERE cm.org_id = @org_id AND NOT cm.archived AND cm.search_name LIKE search_pattern(@search::text)
+      AND m.scope_ids @> ARRAY[@member_id::uuid] AND (NOT @mine_only::boolean OR cm.member_id = @member_id)
+      AND (cm.name, cm.customer_id) > (@after_name::text, @after_id::uuid)
+    ORDER BY cm.name, cm.customer_id
+    LIMIT @row_limit::integer
+))
+ORDER BY c.name, c.id;
 
 -- name: GetCustomer :one
 SELECT sqlc.embed(c), stored.contacts,

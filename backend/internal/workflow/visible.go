@@ -2,6 +2,7 @@ package workflow
 
 import (
 	"context"
+	"slices"
 
 	"github.com/google/uuid"
 
@@ -9,6 +10,7 @@ import (
 	"daymark/backend/internal/db"
 	"daymark/backend/internal/organisation"
 	"daymark/backend/internal/platform/page"
+	"daymark/backend/internal/platform/postgres"
 )
 
 // LoadRequestCards returns the chat cards of those requestIDs that caller may see.
@@ -28,7 +30,7 @@ func (s *Service) LoadRequestCards(ctx context.Context, queries *db.Queries, cal
 	return cards, err
 }
 
-// SearchRequests returns the latest requests that caller may see and whose title or form name contains term.
+// SearchRequests returns the latest requests that caller may see and whose title or form name matches term.
 func (s *Service) SearchRequests(ctx context.Context, queries *db.Queries, caller organisation.Caller, term string, limit int) ([]api.Request, error) {
 	requestIDs, err := s.searchRequestIDs(ctx, queries, caller, term, limit)
 	if err != nil || len(requestIDs) == 0 {
@@ -40,19 +42,31 @@ func (s *Service) SearchRequests(ctx context.Context, queries *db.Queries, calle
 
 // searchRequestIDs returns ids that include the latest limit matches that caller may see.
 func (s *Service) searchRequestIDs(ctx context.Context, queries *db.Queries, caller organisation.Caller, term string, limit int) ([]uuid.UUID, error) {
-	var kindIDs []uuid.UUID
-	var err error
-	if viewerKinds := s.listViewerKinds(caller); len(viewerKinds) > 0 {
-		kindIDs, err = queries.SearchRequestIDsOfKinds(ctx, db.SearchRequestIDsOfKindsParams{
+	viewerKinds := s.listViewerKinds(caller)
+	var pendingIDs, kindIDs, teamIDs []uuid.UUID
+	steps := []postgres.Step{func(queries *db.Queries) (err error) {
+		pendingIDs, err = queries.SearchPendingRequestIDs(ctx, db.SearchPendingRequestIDsParams{
 			OrgID: caller.OrgID, MemberID: caller.MemberID, ViewerKinds: viewerKinds, Search: term, RowLimit: limit,
+		})
+		return err
+	}}
+	if len(viewerKinds) > 0 {
+		steps = append(steps, func(queries *db.Queries) (err error) {
+			kindIDs, err = queries.SearchRequestIDsOfKinds(ctx, db.SearchRequestIDsOfKindsParams{
+				OrgID: caller.OrgID, MemberID: caller.MemberID, ViewerKinds: viewerKinds, Search: term, RowLimit: limit,
+			})
+			return err
 		})
 	}
 	// An admin has every kind.
-	if err != nil || caller.IsAdmin() {
-		return kindIDs, err
+	if !caller.IsAdmin() {
+		steps = append(steps, func(queries *db.Queries) (err error) {
+			teamIDs, err = queries.SearchTeamRequestIDs(ctx, db.SearchTeamRequestIDsParams{OrgID: caller.OrgID, MemberID: caller.MemberID, Search: term, RowLimit: limit})
+			return err
+		})
 	}
-	teamIDs, err := queries.SearchTeamRequestIDs(ctx, db.SearchTeamRequestIDsParams{OrgID: caller.OrgID, MemberID: caller.MemberID, Search: term, RowLimit: limit})
-	return append(kindIDs, teamIDs...), err
+	err := postgres.RunPipelined(ctx, queries, steps...)
+	return slices.Concat(pendingIDs, kindIDs, teamIDs), err
 }
 
 // listVisibleRequests returns those of requestIDs that caller may see, latest first.
