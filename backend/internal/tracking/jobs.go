@@ -5,8 +5,6 @@ import (
 	"errors"
 	"slices"
 
-	"github.com/google/uuid"
-
 	"daymark/backend/internal/db"
 	"daymark/backend/internal/platform/postgres"
 )
@@ -63,26 +61,12 @@ func (s *Service) StoreRunningVisits(ctx context.Context) error {
 	return errors.Join(failures...)
 }
 
-// processUploads stores the visits of sessions. It records the upload count that was read before the points,
-// so the next run repeats a session that failed or that received an upload in the meantime.
 func (s *Service) processUploads(ctx context.Context, sessions []db.TrackSession) error {
 	detected, err := detectRunningVisits(ctx, s.database.Queries, sessions)
 	if err != nil {
 		return err
 	}
-	var orgIDs, sessionIDs []uuid.UUID
-	var uploadCounts []int
-	var failures []error
-	for index, session := range sessions {
-		if err := s.refreshVisits(ctx, session, detected[index]); err != nil {
-			failures = append(failures, err)
-			continue
-		}
-		orgIDs, sessionIDs = append(orgIDs, session.OrgID), append(sessionIDs, session.ID)
-		uploadCounts = append(uploadCounts, session.UploadCount)
-	}
-	failures = append(failures, s.database.SetProcessedUploadCounts(ctx, orgIDs, sessionIDs, uploadCounts))
-	return errors.Join(failures...)
+	return s.storeDetectedVisits(ctx, sessions, detected)
 }
 
 // detectRunningVisits returns the visits of each of sessions, in two round trips.

@@ -2,6 +2,7 @@ package tracking
 
 import (
 	"context"
+	"errors"
 	"math"
 	"slices"
 	"strings"
@@ -19,6 +20,24 @@ import (
 
 // maxGeofenceRadiusM is the largest radius of a site or a customer.
 const maxGeofenceRadiusM = 1000
+
+// storeDetectedVisits stores the visits of each of the running sessions. It records the upload count that was read before the points,
+// so a session that fails, or that has received an upload in the meantime, stays unprocessed.
+func (s *Service) storeDetectedVisits(ctx context.Context, sessions []db.TrackSession, detected [][]db.Visit) error {
+	var orgIDs, sessionIDs []uuid.UUID
+	var uploadCounts []int
+	var failures []error
+	for index, session := range sessions {
+		if err := s.refreshVisits(ctx, session, detected[index]); err != nil {
+			failures = append(failures, err)
+			continue
+		}
+		orgIDs, sessionIDs = append(orgIDs, session.OrgID), append(sessionIDs, session.ID)
+		uploadCounts = append(uploadCounts, session.UploadCount)
+	}
+	failures = append(failures, s.database.SetProcessedUploadCounts(ctx, orgIDs, sessionIDs, uploadCounts))
+	return errors.Join(failures...)
+}
 
 // refreshVisits stores the visits of a running session, if detected differs from the stored ones.
 func (s *Service) refreshVisits(ctx context.Context, session db.TrackSession, detected []db.Visit) error {

@@ -54,28 +54,25 @@ func listDayVisits(ctx context.Context, queries *db.Queries, viewer organisation
 	return page.Map(rows, func(row db.ListSessionVisitsRow) api.Visit { return toVisit(row, now) }), err
 }
 
-// updateVisits adds the uploads that StoreRunningVisits has not yet processed to stored, the visits of day.
+// updateVisits processes the uploads of tracks that stored, the visits of day, does not include yet.
 // Storing the result gives every visit that a client sees a lasting id.
 func (s *Service) updateVisits(ctx context.Context, viewer organisation.Caller, day api.AttendanceDay, tracks []track, stored []api.Visit) ([]api.Visit, error) {
-	isOutdated := false
+	var sessions []db.TrackSession
+	var detected [][]db.Visit
 	for _, track := range tracks {
-		if session := track.session; session.EndedAt != nil || session.ProcessedUploadCount == session.UploadCount {
-			continue
+		if session := track.session; session.EndedAt == nil && session.UploadCount > session.ProcessedUploadCount {
+			visits, err := detectSessionVisits(ctx, s.database.Queries, session, track.points)
+			if err != nil {
+				return nil, err
+			}
+			sessions, detected = append(sessions, session), append(detected, visits)
 		}
-		detected, err := detectSessionVisits(ctx, s.database.Queries, track.session, track.points)
-		if err != nil {
-			return nil, err
-		}
-		if len(detected)+len(stored) == 0 {
-			continue
-		}
-		if err := s.refreshVisits(ctx, track.session, detected); err != nil {
-			return nil, err
-		}
-		isOutdated = true
 	}
-	if !isOutdated {
+	if len(sessions) == 0 {
 		return stored, nil
+	}
+	if err := s.storeDetectedVisits(ctx, sessions, detected); err != nil {
+		return nil, err
 	}
 	return listDayVisits(ctx, s.database.Queries, viewer, day, s.now())
 }
