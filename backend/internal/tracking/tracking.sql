@@ -65,11 +65,6 @@ WITH session AS (
 )
 SELECT ((SELECT count(*) FROM appended) + (SELECT count(*) FROM merged))::integer AS inserted_count FROM session;
 
--- name: ListTrackPoints :many
-SELECT at, lat, lng, accuracy_m FROM track_points
-WHERE org_id = @org_id AND member_id = @member_id AND at BETWEEN @from_instant AND @to_instant
-ORDER BY at;
-
 -- name: DeleteTrackPointsAfter :exec
 DELETE FROM track_points
 WHERE org_id = @org_id AND member_id = @member_id AND session_id = @session_id AND at > @after AND at <= @until;

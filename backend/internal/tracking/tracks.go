@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 
 	"daymark/backend/internal/api"
 	"daymark/backend/internal/db"
@@ -13,6 +14,9 @@ import (
 	"daymark/backend/internal/platform/page"
 	"daymark/backend/internal/platform/postgres"
 )
+
+// initialPointCapacity exceeds the 168 points of a member who stands still for a whole session.
+const initialPointCapacity = 256
 
 // track is a session with its points.
 type track struct {
@@ -41,39 +45,50 @@ func loadTracks(ctx context.Context, queries *db.Queries, orgID uuid.UUID, day a
 	first, last := clockIns[0], clockIns[len(clockIns)-1]
 
 	var sessions []db.TrackSession
-	var rows []db.ListTrackPointsRow
+	var points []api.RoutePoint
 	err := postgres.RunPipelined(ctx, queries,
 		func(queries *db.Queries) (err error) {
 			sessions, err = queries.ListTrackSessions(ctx, orgID, ListSessionIDs(day))
 			return err
 		},
 		func(queries *db.Queries) (err error) {
-			rows, err = queries.ListTrackPoints(ctx, db.ListTrackPointsParams{
-				OrgID: orgID, MemberID: first.MemberID, FromInstant: first.At, ToInstant: last.At.Add(maxSessionDuration),
-			})
+			points, err = queryPoints(ctx, queries, orgID, first.MemberID, first.At, last.At.Add(maxSessionDuration))
 			return err
 		})
 	return page.Map(sessions, func(session db.TrackSession) track {
-		return track{session: session, points: selectPoints(rows, session.StartedAt, getDeadline(session))}
+		return track{session: session, points: selectPoints(points, session.StartedAt, getDeadline(session))}
 	}), err
 }
 
 // loadPoints returns the points of session up to endedAt, expired ones included, with outliers marked.
 func loadPoints(ctx context.Context, queries *db.Queries, session db.TrackSession, endedAt time.Time) ([]api.RoutePoint, error) {
-	rows, err := queries.ListTrackPoints(ctx, db.ListTrackPointsParams{
-		OrgID: session.OrgID, MemberID: session.MemberID, FromInstant: session.StartedAt, ToInstant: endedAt,
-	})
-	return selectPoints(rows, session.StartedAt, endedAt), err
+	points, err := queryPoints(ctx, queries, session.OrgID, session.MemberID, session.StartedAt, endedAt)
+	markOutliers(points)
+	return points, err
 }
 
-// selectPoints returns the rows from startedAt to endedAt inclusive, with outliers marked.
-func selectPoints(rows []db.ListTrackPointsRow, startedAt, endedAt time.Time) []api.RoutePoint {
-	points := make([]api.RoutePoint, 0, len(rows))
-	for _, row := range rows {
-		if !row.At.Before(startedAt) && !row.At.After(endedAt) {
-			points = append(points, api.RoutePoint{At: row.At, Lat: row.Lat, Lng: row.Lng, AccuracyM: row.AccuracyM})
-		}
+// queryPoints returns a member's points from one instant to another inclusive, in time order.
+// It does not use sqlc, which allocates twice for each row.
+func queryPoints(ctx context.Context, queries *db.Queries, orgID, memberID uuid.UUID, from, to time.Time) ([]api.RoutePoint, error) {
+	rows, err := queries.GetConn().Query(ctx, `SELECT at, lat, lng, accuracy_m FROM track_points
+		WHERE org_id = $1 AND member_id = $2 AND at BETWEEN $3 AND $4 ORDER BY at`, orgID, memberID, from, to)
+	if err != nil {
+		return nil, err
 	}
-	markOutliers(points)
-	return points
+	var point api.RoutePoint
+	points := make([]api.RoutePoint, 0, initialPointCapacity)
+	_, err = pgx.ForEachRow(rows, []any{&point.At, &point.Lat, &point.Lng, &point.AccuracyM}, func() error {
+		points = append(points, point)
+		return nil
+	})
+	return points, err
+}
+
+// selectPoints returns a copy of the points from startedAt to endedAt inclusive, with outliers marked.
+func selectPoints(points []api.RoutePoint, startedAt, endedAt time.Time) []api.RoutePoint {
+	selected := slices.DeleteFunc(slices.Clone(points), func(point api.RoutePoint) bool {
+		return point.At.Before(startedAt) || point.At.After(endedAt)
+	})
+	markOutliers(selected)
+	return selected
 }
