@@ -62,9 +62,8 @@ LIMIT @row_limit::integer;
 
 -- name: SearchSubmittedClaims :many
 -- Reads a page of matching titles and a page of matching claimants, because an OR of both has no good plan. Each LIKE is there for its index.
--- The condition on state is always true. It lets a rare title combine requests_pending_idx and requests_search_idx.
 WITH claims AS NOT MATERIALIZED (
-    SELECT r.id, r.member_id, r.state, r.title, r.search_title, r.updated_at FROM requests r
+    SELECT r.id, r.member_id, r.title, r.search_title, r.updated_at FROM requests r
     WHERE r.org_id = @org_id AND r.claim_status <> 'draft' AND (@status::text = '' OR r.claim_status = @status::text)
       AND (r.updated_at, r.id) < (@after_at::timestamptz, @after_id::uuid)
 )
@@ -72,7 +71,6 @@ SELECT /* custom_plan */ s.* FROM request_summaries s
 WHERE s.org_id = @org_id AND s.id = ANY (ARRAY(
     (SELECT c.id FROM claims c
      WHERE c.search_title LIKE search_pattern(@search::text) AND contains_text(c.title, @search::text)
-       AND (c.state = 'pending' OR c.state <> 'pending')
      ORDER BY c.updated_at DESC, c.id DESC LIMIT @row_limit::integer)
     UNION ALL
     (SELECT c.id FROM claims c

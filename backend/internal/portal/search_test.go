@@ -70,7 +70,6 @@ func TestSearchMatchesOneOrTwoLettersOnlyAtTheStartOfAWord(t *testing.T) {
 
 func TestSearchFindsAPendingRequestWithTheLongestTitle(t *testing.T) {
 	team := apitest.New(t).NewTeam()
-	// Distinct four-byte characters make the largest index entry that does not compress.
 	title := make([]rune, workflow.MaxNameLength)
 	for index := range title {
 		title[index] = 0x20000 + rune(index*211)

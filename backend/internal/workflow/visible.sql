@@ -11,9 +11,9 @@ WHERE s.org_id = @org_id AND s.id = ANY ((SELECT @request_ids::uuid[])::uuid[])
 ORDER BY s.updated_at DESC, s.id DESC;
 
 -- name: SearchPendingRequestIDs :many
--- It reads all of the organisation's pending requests from requests_pending_idx. The subqueries run once, and only after a match.
-SELECT r.id FROM requests r
-WHERE r.org_id = @org_id AND r.state = 'pending' AND r.search_title LIKE (SELECT search_pattern(@search::text))
+-- A rare term uses requests_search_idx, and a frequent one reads the organisation's pending requests. The subqueries run once, and only after a match.
+SELECT /* custom_plan */ r.id FROM requests r
+WHERE r.org_id = @org_id AND r.state = 'pending' AND r.search_title LIKE search_pattern(@search::text)
   AND (r.kind = ANY ((SELECT @viewer_kinds::text[])::text[])
        OR r.member_id IN (SELECT m.id FROM members m WHERE m.org_id = @org_id AND m.scope_ids @> ARRAY[(SELECT @member_id::uuid)])
        OR r.id IN (SELECT * FROM list_approver_request_ids(@org_id, (SELECT @member_id::uuid))))
