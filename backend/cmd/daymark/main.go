@@ -30,7 +30,7 @@ const usage = `usage: daymark serve
        daymark org set ORG_ID [--plan NAME] [--seats COUNT|none] [--paid-through YYYY-MM-DD|none]
        daymark org clear ORG_ID`
 
-const heapBallastBytes = 24 << 20
+const heapBallastBytes = 18 << 20
 
 func main() {
 	var err error
